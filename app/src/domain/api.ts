@@ -1,0 +1,33 @@
+import type { RefusalBody } from '@kwian/core/contract/refusal';
+import type {
+  Route,
+  RouteInput,
+  RouteOutput,
+} from '@kwian/core/contract/route';
+import type { LocalPhoto } from './device';
+
+/** The server's routes, as the contract declares them by area. Nothing is ever queued. */
+export interface Api {
+  /** Rejects with `Refused` or `Unreachable`. */
+  call<R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+  ): Promise<RouteOutput<R>>;
+  /** Resolves to the photo's path on the server. */
+  uploadPhoto(photo: LocalPhoto): Promise<string>;
+  /** Resolves to a URI that an Image can show; a photo's own path needs the bearer token. */
+  loadPhoto(path: string): Promise<string>;
+}
+
+/** The server said no, in a message that is ready to show. */
+export class Refused extends Error {
+  constructor(
+    readonly status: number,
+    readonly body: RefusalBody,
+  ) {
+    super(body.message);
+  }
+}
+
+/** No answer came, so the request may or may not have taken effect. */
+export class Unreachable extends Error {}

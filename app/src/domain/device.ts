@@ -1,0 +1,137 @@
+import type { Language } from '@kwian/core/language';
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+/** One secret, kept in the keychain. */
+export interface Vault {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+/** A JPEG on the device. */
+export interface LocalPhoto {
+  uri: string;
+}
+
+export type PhotoSource = 'camera' | 'gallery';
+
+export type PickResult =
+  | { outcome: 'picked'; photos: LocalPhoto[] }
+  | { outcome: 'cancelled' | 'denied' | 'unavailable' };
+
+export interface Photos {
+  /** May return more than `limit` where the system's picker ignores it. */
+  pick(source: PhotoSource, limit: number): Promise<PickResult>;
+  /** Brings a photo within MAX_PHOTO_EDGE_PX and MAX_PHOTO_BYTES, or rejects. */
+  compress(photo: LocalPhoto): Promise<LocalPhoto>;
+  /** A multipart body whose `file` field is the photo. */
+  toFormData(photo: LocalPhoto): Promise<FormData>;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export type LocateResult =
+  { outcome: 'found'; at: Coordinates } | { outcome: 'denied' | 'unavailable' };
+
+export interface Locator {
+  locate(): Promise<LocateResult>;
+}
+
+/** What tapping an alert opens: a notification's type and refId. */
+export interface AlertSubject {
+  type: string;
+  refId: string;
+}
+
+export interface Alert {
+  /** An alert replaces an earlier one with the same id. */
+  id: string;
+  title: string;
+  body: string;
+  subject: AlertSubject;
+}
+
+export interface Reminder extends Alert {
+  /** Counted from now, since the phone's clock may be wrong. */
+  dueInMs: number;
+}
+
+export interface Alerts {
+  /** Asks for permission where needed. `channelName` is what Android's settings show. */
+  enable(channelName: string): Promise<boolean>;
+  show(alert: Alert): Promise<void>;
+  /** Makes these the only pending reminders. */
+  setReminders(reminders: Reminder[]): Promise<void>;
+  /** Removes every shown alert and pending reminder. */
+  clear(): Promise<void>;
+  /** Also reports the tap that started the app, once. */
+  onOpen(listener: (subject: AlertSubject) => void): Unsubscribe;
+}
+
+export interface Network {
+  /** Reports the current state, then each change. */
+  onChange(listener: (online: boolean) => void): Unsubscribe;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface Sharing {
+  shareText(title: string, text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** A wall-clock "YYYY-MM-DD" or "HH:mm", free of the phone's time zone. */
+  value: string;
+  label: string;
+  language: Language;
+  onPick(value: string): void;
+  /** The picker's dialog has closed. An inline picker never calls this. */
+  onClose(): void;
+}
+
+export interface MapProps {
+  center: Coordinates;
+  pin: Coordinates | null;
+  /** Makes the map movable, and a tap drop the pin. Without it the map is a still preview. */
+  onPin?(at: Coordinates): void;
+}
+
+export interface System {
+  language(): Language;
+  openSettings(): Promise<void>;
+  dial(phone: string): Promise<void>;
+}
+
+/** Everything that the app needs from the phone. */
+export interface Device {
+  vault: Vault;
+  storage: KeyValueStorage;
+  photos: Photos;
+  locator: Locator;
+  alerts: Alerts;
+  network: Network;
+  sharing: Sharing;
+  system: System;
+  /** Open for as long as it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent. Null in a build without a Maps key. */
+  Map: ComponentType<MapProps> | null;
+}

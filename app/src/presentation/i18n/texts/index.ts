@@ -1,0 +1,31 @@
+import { account } from './account';
+import { admin } from './admin';
+import { adminMarket } from './adminMarket';
+import { adminRequests } from './adminRequests';
+import { auctions } from './auctions';
+import { auth } from './auth';
+import { common } from './common';
+import { coop } from './coop';
+import { enquiry } from './enquiry';
+import { notifications } from './notifications';
+import { offer } from './offer';
+import { orders } from './orders';
+import { profile } from './profile';
+import { symbols } from './symbols';
+
+export const texts = {
+  account,
+  admin,
+  adminMarket,
+  adminRequests,
+  auctions,
+  auth,
+  common,
+  coop,
+  enquiry,
+  notifications,
+  offer,
+  orders,
+  profile,
+  symbols,
+};

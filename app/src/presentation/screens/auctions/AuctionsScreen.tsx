@@ -1,0 +1,3 @@
+export function AuctionsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CoopHomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LotsScreen(): null {
+  return null;
+}

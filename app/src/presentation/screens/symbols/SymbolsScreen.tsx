@@ -1,0 +1,3 @@
+export function SymbolsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { defineRefusals } from '../refusal';
+
+export const symbolRefusals = defineRefusals({});

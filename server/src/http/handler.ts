@@ -1,0 +1,40 @@
+import type {
+  PathParams,
+  Route,
+  RouteOutput,
+} from '@kwian/core/contract/route';
+import type { Language } from '@kwian/core/language';
+import type { z } from 'zod';
+import type { Actor } from '../actor';
+import type { Market } from '../market';
+
+/** A request that has passed its route's access rule, limits and schemas. */
+export interface Call<R extends Route> {
+  readonly actor: R['access'] extends readonly (infer Allowed)[]
+    ? Extract<Actor, { role: Allowed }>
+    : undefined;
+  readonly params: PathParams<R>;
+  readonly query: R extends { query: infer Query }
+    ? z.output<Query>
+    : undefined;
+  readonly body: R extends { body: infer Body } ? z.output<Body> : undefined;
+  /** The bytes of a multipart route's `file` field. */
+  readonly file: R extends { accepts: string } ? Buffer : undefined;
+  readonly idempotencyKey: string | undefined;
+  readonly language: Language;
+}
+
+type Answer<R extends Route> = R extends { produces: string }
+  ? string | Buffer
+  : RouteOutput<R>;
+
+export interface Handler {
+  readonly route: Route;
+  readonly run: (market: Market, call: never) => unknown;
+}
+
+/** Binds a route of the contract to its work. To say no, throw a Refusal. */
+export const handle = <R extends Route>(
+  route: R,
+  run: (market: Market, call: Call<R>) => Answer<R> | Promise<Answer<R>>,
+): Handler => ({ route, run });

@@ -1,0 +1,17 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Mailer } from './mail/mailer';
+import type { Publisher } from './realtime/publisher';
+import type { Settings } from './settings';
+import type { Store } from './store/store';
+
+/** What every command, query and job works with. */
+export interface Market {
+  readonly store: Store;
+  readonly clock: Clock;
+  readonly publisher: Publisher;
+  /** Absent where the operator has set no SMTP server. */
+  readonly mailer: Mailer | undefined;
+  readonly settings: Settings;
+  readonly log: Logger;
+}
