@@ -1,0 +1,12 @@
+import { Refused, Unreachable } from '../../domain/api';
+import { i18n } from './i18n';
+
+/** What to tell the user about a failed call. A refusal shows as the server words it. */
+export function errorMessage(error: unknown): string {
+  if (error instanceof Refused) return error.message;
+  return i18n.t(
+    error instanceof Unreachable
+      ? 'common.error.unreachable'
+      : 'common.error.unexpected',
+  );
+}
