@@ -1,3 +1,29 @@
+import { z } from 'zod';
+import { instant } from './fields';
 import { defineRoutes } from './route';
 
-export const systemRoutes = defineRoutes('system', {});
+export const MAX_BODY_BYTES = 64_000;
+export const MAX_IDEMPOTENCY_KEY_LENGTH = 128;
+
+export const systemRoutes = defineRoutes('system', {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 200 once the server is ready and its database responds',
+    access: 'public',
+    response: z.object({ status: z.literal('ok') }),
+  },
+  ping: {
+    method: 'GET',
+    path: '/ping',
+    summary: "An empty answer for a phone's reachability check; takes HEAD too",
+    access: 'public',
+  },
+  time: {
+    method: 'GET',
+    path: '/time',
+    summary: "The market's clock",
+    access: 'public',
+    response: z.object({ serverTime: instant }),
+  },
+});
