@@ -19,5 +19,58 @@ CREATE TABLE auctions (
   bid_count INTEGER NOT NULL DEFAULT 0,
   high_bid_thb INTEGER,
   covered_kg INTEGER NOT NULL DEFAULT 0 CHECK (covered_kg BETWEEN 0 AND volume_kg),
+  proceeds_satang INTEGER NOT NULL DEFAULT 0,
+  -- The weakest winning bid and its fill. Standing bids that rank above it are
+  -- filled in full and those below get nothing, so no bid stores its own fill.
+  margin_price_thb INTEGER,
+  margin_seq INTEGER,
+  margin_filled_kg INTEGER CHECK (margin_filled_kg BETWEEN 1 AND covered_kg),
+  -- Per tonne; set by a close that sells something.
+  clearing_price_satang INTEGER CHECK (clearing_price_satang IS NULL OR status = 'closed'),
   FOREIGN KEY (symbol_id, symbol_version) REFERENCES symbol_versions (symbol_id, version)
 ) STRICT;
+
+-- A bid changes none of the indexed columns unless it extends the auction.
+CREATE INDEX auctions_by_end ON auctions (status, ends_at, id);
+CREATE INDEX auctions_by_commodity ON auctions (commodity, status, ends_at, id);
+CREATE INDEX auctions_by_symbol ON auctions (symbol_id, status, ends_at, id);
+CREATE INDEX auctions_by_cooperative ON auctions (cooperative_id, status, ends_at, id);
+CREATE INDEX auctions_upcoming ON auctions (starts_at, id) WHERE status = 'scheduled';
+
+CREATE TABLE bidders (
+  auction_id TEXT NOT NULL REFERENCES auctions (id),
+  buyer_id TEXT NOT NULL REFERENCES users (id),
+  code TEXT NOT NULL,
+  joined_at INTEGER NOT NULL,
+  PRIMARY KEY (auction_id, buyer_id),
+  UNIQUE (auction_id, code)
+) STRICT, WITHOUT ROWID;
+
+CREATE INDEX bidders_by_buyer ON bidders (buyer_id, joined_at, auction_id);
+
+-- A bid's id is made of its key. With one index beside the table, a bid dirties two pages.
+CREATE TABLE bids (
+  auction_id TEXT NOT NULL,
+  seq INTEGER NOT NULL,
+  buyer_id TEXT NOT NULL,
+  price_thb INTEGER NOT NULL CHECK (price_thb > 0),
+  qty_kg INTEGER NOT NULL CHECK (qty_kg >= 1000),
+  created_at INTEGER NOT NULL,
+  idempotency_key TEXT,
+  -- Why the bid stopped standing, and at which of the auction's events.
+  ended_as TEXT CHECK (ended_as IN ('replaced', 'withdrawn')),
+  ended_seq INTEGER CHECK (ended_seq > seq),
+  CHECK ((ended_as IS NULL) = (ended_seq IS NULL)),
+  PRIMARY KEY (auction_id, seq),
+  FOREIGN KEY (auction_id, buyer_id) REFERENCES bidders (auction_id, buyer_id)
+) STRICT, WITHOUT ROWID;
+
+CREATE UNIQUE INDEX bids_by_bidder ON bids (auction_id, buyer_id, idempotency_key);
+
+-- Keys whose sender was told that no bid landed. A delayed request that carries one is refused.
+CREATE TABLE abandoned_bids (
+  auction_id TEXT NOT NULL REFERENCES auctions (id) ON DELETE CASCADE,
+  buyer_id TEXT NOT NULL REFERENCES users (id),
+  idempotency_key TEXT NOT NULL,
+  PRIMARY KEY (auction_id, buyer_id, idempotency_key)
+) STRICT, WITHOUT ROWID;

@@ -1,3 +1,78 @@
-import { defineRefusals } from '../refusal';
+import { formatBaht, formatNumber } from '../../format/numbers';
+import { formatBangkok } from '../../format/time';
+import { defineRefusals, type RefusalReason } from '../refusal';
 
-export const auctionRefusals = defineRefusals({});
+interface RaisedBid {
+  priceTHB: number;
+  winningT: number;
+}
+
+const NOTHING_TO_RAISE: RefusalReason = {
+  status: 409,
+  en: 'A raise needs a standing bid of yours in this auction. Check your bids and try again.',
+  th: 'เพิ่มราคาได้เฉพาะข้อเสนอของคุณที่ยังมีผลในการประมูลนี้ กรุณาตรวจสอบข้อเสนอแล้วลองอีกครั้ง',
+};
+
+function tooSmallARaise({ priceTHB, winningT }: RaisedBid): RefusalReason {
+  const [price, tonnes] = [formatBaht(priceTHB), formatNumber(winningT)];
+  const en = `A raise needs a price above ${price} per tonne`;
+  const th = `การเพิ่มราคาต้องเสนอสูงกว่าตันละ ${price}`;
+  return winningT === 0
+    ? { status: 409, en, th }
+    : {
+        status: 409,
+        en: `${en} and at least the ${tonnes} t that you are winning`,
+        th: `${th} และไม่น้อยกว่า ${tonnes} ตันที่คุณนำอยู่`,
+      };
+}
+
+export const auctionRefusals = defineRefusals({
+  auction_not_started: (startsAtMs: number) => ({
+    status: 409,
+    en: `Bidding opens on ${formatBangkok(startsAtMs, 'dateTime', 'en')}, Bangkok time`,
+    th: `เปิดให้เสนอราคาวันที่ ${formatBangkok(startsAtMs, 'dateTime', 'th')}`,
+  }),
+  auction_closed: () => ({
+    status: 409,
+    en: 'Auction closed',
+    th: 'ปิดประมูลแล้ว',
+  }),
+  auction_locked: () => ({
+    status: 409,
+    en: 'The terms cannot change once the auction has opened',
+    th: 'เปิดประมูลแล้ว จึงแก้ไขเงื่อนไขไม่ได้',
+  }),
+  quantity_out_of_range: (minT: number, maxT: number) => ({
+    status: 422,
+    field: 'qtyT',
+    details: { minT, maxT },
+    en: `The quantity must be from ${formatNumber(minT)} to ${formatNumber(maxT)} t`,
+    th: `ปริมาณต้องอยู่ระหว่าง ${formatNumber(minT)} ถึง ${formatNumber(maxT)} ตัน`,
+  }),
+  below_minimum: (minPriceTHB: number) => ({
+    status: 422,
+    field: 'priceTHB',
+    details: { minPriceTHB },
+    en: `The minimum price is ${formatBaht(minPriceTHB)} per tonne`,
+    th: `ราคาขั้นต่ำคือตันละ ${formatBaht(minPriceTHB)}`,
+  }),
+  invalid_raise: (raised?: RaisedBid) =>
+    raised ? tooSmallARaise(raised) : NOTHING_TO_RAISE,
+  price_too_low: (neededTHB: number) => ({
+    status: 409,
+    field: 'priceTHB',
+    details: { neededTHB },
+    en: `Bid at least ${formatBaht(neededTHB)} per tonne to win this quantity`,
+    th: `ต้องเสนออย่างน้อยตันละ ${formatBaht(neededTHB)} จึงจะได้ปริมาณนี้`,
+  }),
+  bid_abandoned: () => ({
+    status: 409,
+    en: 'This bid arrived too late and was not placed. Bid again if you still want it.',
+    th: 'ข้อเสนอนี้มาถึงช้าเกินไปและไม่ได้รับการบันทึก หากยังต้องการ กรุณาเสนอราคาใหม่',
+  }),
+  bid_not_saved: () => ({
+    status: 503,
+    en: 'The market could not save your bid, so it was not placed. Try again.',
+    th: 'ระบบบันทึกข้อเสนอของคุณไม่สำเร็จ ข้อเสนอจึงยังไม่มีผล กรุณาลองอีกครั้ง',
+  }),
+});
