@@ -1,0 +1,24 @@
+import type { Commodity } from '../contract/fields';
+import type { BuyerStatus } from '../contract/profile';
+import type { Refusal } from '../contract/refusal';
+import { buyerRefusals } from '../contract/refusals/buyers';
+
+export interface Standing {
+  readonly status: BuyerStatus;
+  /** The commodities that an admin approved, not those that the buyer named. */
+  readonly approvedCommodities: readonly Commodity[];
+}
+
+/** Why a buyer may not bid on a commodity, if anything. A Profile is a Standing. */
+export function biddingRefusal(
+  standing: Standing | null,
+  commodity: Commodity,
+): Refusal | undefined {
+  if (!standing) return buyerRefusals.not_verified('no_profile');
+  if (standing.status === 'suspended') return buyerRefusals.suspended();
+  if (standing.status !== 'verified')
+    return buyerRefusals.not_verified(standing.status);
+  return standing.approvedCommodities.includes(commodity)
+    ? undefined
+    : buyerRefusals.not_verified('other_commodity');
+}

@@ -1,0 +1,74 @@
+import type { PaperKind } from '@kwian/core/contract/profile';
+import { uploadRefusals } from '@kwian/core/contract/refusals/uploads';
+import type { Actor, Buyer } from '../actor';
+import type { Market } from '../market';
+import { idOfUpload } from './urls';
+
+/** Who may read a photo, besides its uploader and the admins. */
+export type Readers = 'signed_in' | { userId?: string; cooperativeId?: string };
+
+/**
+ * Keeps photos from expiring until each attachment has been released. They must
+ * be the actor's own uploads, or already in use by the actor's cooperative.
+ */
+export function attachPhotos(
+  market: Market,
+  actor: Actor,
+  urls: readonly string[],
+  readers: Readers,
+): void {
+  const names = readers === 'signed_in' ? [readers] : Object.values(readers);
+  market.store.transaction(() => {
+    for (const id of urls.map(idOfUpload)) {
+      holdUpload(market, actor, id);
+      for (const reader of names.filter(Boolean)) {
+        market.store.run(
+          'INSERT OR IGNORE INTO upload_readers (upload_id, reader) VALUES (?, ?)',
+          id,
+          reader,
+        );
+      }
+    }
+  });
+}
+
+function holdUpload(market: Market, actor: Actor, id: string): void {
+  const held = market.store.run(
+    `UPDATE uploads SET attachments = attachments + 1
+     WHERE id = ? AND (owner_id = ? OR (
+       attachments > 0 AND (SELECT cooperative_id FROM users WHERE users.id = owner_id) = ?))`,
+    id,
+    actor.userId,
+    actor.role === 'seller' ? actor.cooperativeId : null,
+  );
+  if (held === 0) throw uploadRefusals.photo_unavailable('photoUrls');
+}
+
+/** Attaches a buyer's own upload as an ID or document, and returns its fingerprint. */
+export function attachPaper(
+  market: Market,
+  buyer: Buyer,
+  paper: { kind: PaperKind; url: string; field: string },
+): string {
+  const held = market.store.get<{ fingerprint: string }>(
+    `UPDATE uploads SET attachments = attachments + 1, paper = ?
+     WHERE id = ? AND owner_id = ? RETURNING fingerprint`,
+    paper.kind,
+    idOfUpload(paper.url),
+    buyer.userId,
+  );
+  if (!held) throw uploadRefusals.photo_unavailable(paper.field);
+  return held.fingerprint;
+}
+
+/** Undoes one attachment of each photo. One that nothing else holds then expires. */
+export function releasePhotos(market: Market, urls: readonly string[]): void {
+  for (const url of urls) {
+    market.store.run(
+      `UPDATE uploads SET attachments = attachments - 1, idle_since_at = ?
+       WHERE id = ? AND attachments > 0`,
+      market.clock.now(),
+      idOfUpload(url),
+    );
+  }
+}
