@@ -1,6 +1,6 @@
 import type { PaperKind } from '@kwian/core/contract/profile';
 import { uploadRefusals } from '@kwian/core/contract/refusals/uploads';
-import type { Actor, Buyer } from '../actor';
+import type { Actor } from '../actor';
 import type { Market } from '../market';
 import { idOfUpload } from './urls';
 
@@ -47,7 +47,7 @@ function holdUpload(market: Market, actor: Actor, id: string): void {
 /** Attaches a buyer's own upload as an ID or document, and returns its fingerprint. */
 export function attachPaper(
   market: Market,
-  buyer: Buyer,
+  buyerId: string,
   paper: { kind: PaperKind; url: string; field: string },
 ): string {
   const held = market.store.get<{ fingerprint: string }>(
@@ -55,7 +55,7 @@ export function attachPaper(
      WHERE id = ? AND owner_id = ? RETURNING fingerprint`,
     paper.kind,
     idOfUpload(paper.url),
-    buyer.userId,
+    buyerId,
   );
   if (!held) throw uploadRefusals.photo_unavailable(paper.field);
   return held.fingerprint;

@@ -1,3 +1,18 @@
+import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
 import type { Job } from '../jobs/job';
+import type { Market } from '../market';
+import { removeStrayFiles } from './files';
 
-export const uploadJobs: Job[] = [];
+const UNATTACHED_LIFETIME_MS = DAY_MS;
+
+function expireUploads(market: Market): void {
+  market.store.run(
+    'DELETE FROM uploads WHERE attachments = 0 AND idle_since_at <= ?',
+    market.clock.now() - UNATTACHED_LIFETIME_MS,
+  );
+  removeStrayFiles(market);
+}
+
+export const uploadJobs: Job[] = [
+  { name: 'expire-uploads', everyMs: MINUTE_MS, run: expireUploads },
+];

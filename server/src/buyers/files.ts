@@ -1,0 +1,79 @@
+import type { BuyerFile, BuyerQuery } from '@kwian/core/contract/buyers';
+import type { Page } from '@kwian/core/contract/paging';
+import { commonRefusals } from '@kwian/core/contract/refusal';
+import { renewalHorizon } from '@kwian/core/rules/licences';
+import type { Market } from '../market';
+import {
+  lastDecidedDetails,
+  toProfile,
+  type ProfileRow,
+} from '../profile/reading';
+import { readCursor, toPage } from '../store/paging';
+import { duplicatesOf } from './duplicates';
+import { soughtKeys } from './searchKeys';
+
+interface FileRow extends ProfileRow {
+  email: string;
+  licence_expiring: 0 | 1;
+}
+
+const SELECT_FILES = `
+  SELECT p.*, u.email, EXISTS (
+    SELECT 1 FROM licence_expiries l WHERE l.user_id = p.user_id AND l.expires_on <= @horizon
+  ) AS licence_expiring
+  FROM buyer_profiles p JOIN users u ON u.id = p.user_id`;
+
+const MATCHES_SEARCH = `(instr(p.search_key, @key) OR instr(p.search_key, @phone)
+  OR instr(replace(u.email, '-', ''), @key))`;
+
+const toFile = (market: Market, row: FileRow): BuyerFile => ({
+  ...toProfile(row),
+  email: row.email,
+  review: row.review,
+  lastDecided: lastDecidedDetails(market, row),
+  duplicates: duplicatesOf(market, row.user_id),
+  licenceExpiring: row.licence_expiring === 1,
+});
+
+export function buyerFile(market: Market, userId: string): BuyerFile {
+  const row = market.store.get<FileRow>(
+    `${SELECT_FILES} WHERE p.user_id = @userId`,
+    {
+      userId,
+      horizon: renewalHorizon(market.clock.now()),
+    },
+  );
+  if (!row) throw commonRefusals.not_found();
+  return toFile(market, row);
+}
+
+export function listBuyerFiles(
+  market: Market,
+  { status, search, licenceExpiring, cursor, limit }: BuyerQuery,
+): Page<BuyerFile> {
+  const [afterAt, afterId] = readCursor(cursor, [0, '']);
+  const conditions = [
+    '(p.submitted_at, p.user_id) > (@afterAt, @afterId)',
+    status && 'p.status = @status',
+    search && MATCHES_SEARCH,
+    licenceExpiring && 'licence_expiring',
+  ].filter(Boolean);
+  const rows = market.store.all<FileRow>(
+    `${SELECT_FILES} WHERE ${conditions.join(' AND ')}
+     ORDER BY p.submitted_at, p.user_id LIMIT @limit + 1`,
+    {
+      ...soughtKeys(search ?? ''),
+      horizon: renewalHorizon(market.clock.now()),
+      afterAt,
+      afterId,
+      status,
+      limit,
+    },
+  );
+  return toPage(
+    rows,
+    limit,
+    row => [row.submitted_at, row.user_id],
+    row => toFile(market, row),
+  );
+}

@@ -1,0 +1,42 @@
+import { rmSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Market } from '../market';
+import type { Settings } from '../settings';
+
+const REMOVALS_AT_ONCE = 200;
+
+export const photoDirectory = (settings: Settings): string =>
+  join(settings.dataDir, 'photos');
+
+const pathOf = (market: Market, id: string): string =>
+  join(photoDirectory(market.settings), `${id}.jpg`);
+
+export async function writePhotoFile(
+  market: Market,
+  id: string,
+  jpeg: Buffer,
+): Promise<void> {
+  await mkdir(photoDirectory(market.settings), {
+    recursive: true,
+    mode: 0o700,
+  });
+  await writeFile(pathOf(market, id), jpeg, { mode: 0o600, flush: true });
+}
+
+export const readPhotoFile = (market: Market, id: string): Promise<Buffer> =>
+  readFile(pathOf(market, id));
+
+/** A file leaves the list only if its removal succeeded, so any failure is tried again. */
+export function removeStrayFiles(market: Market): void {
+  market.store.transaction(() => {
+    const strays = market.store.all<{ id: string }>(
+      `DELETE FROM stray_files
+       WHERE id IN (SELECT id FROM stray_files WHERE remove_at <= ? LIMIT ?)
+       RETURNING id`,
+      market.clock.now(),
+      REMOVALS_AT_ONCE,
+    );
+    for (const { id } of strays) rmSync(pathOf(market, id), { force: true });
+  });
+}
