@@ -10,7 +10,16 @@ import {
 import { fonts, typeScale } from './typography';
 
 const measures = {
-  space: { xs: 4, sm: 8, md: 12, gutter: 16, field: 20, xl: 24, xxl: 32 },
+  space: {
+    none: 0,
+    xs: 4,
+    sm: 8,
+    md: 12,
+    gutter: 16,
+    field: 20,
+    xl: 24,
+    xxl: 32,
+  },
   radius: { small: 8, input: 14, card: 14, section: 16, sheet: 24, pill: 999 },
   size: { touch: 44, input: 52, button: 54 },
   pressedOpacity: 0.7,

@@ -15,6 +15,8 @@ export const common = {
   optional: { en: 'Optional', th: 'ไม่บังคับ' },
   reason: { en: 'Reason', th: 'เหตุผล' },
   choose: { en: 'Choose', th: 'เลือก' },
+  clear: { en: 'Clear: {{label}}', th: 'ล้าง{{label}}' },
+  clockTime: { en: '{{time}}', th: '{{time}} น.' },
   clearSearch: { en: 'Clear search', th: 'ล้างคำค้นหา' },
   showPassword: { en: 'Show password', th: 'แสดงรหัสผ่าน' },
   hidePassword: { en: 'Hide password', th: 'ซ่อนรหัสผ่าน' },

@@ -1,0 +1,92 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { makeStyles, useTheme } from '../../theme/theme';
+import { AppText } from './AppText';
+import { Icon, type IconShape } from './Icon';
+import { Touchable } from './Touchable';
+
+const ICONS: Record<Tone, IconShape> = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface CalloutProps {
+  message: string;
+  title?: string;
+  /** A "danger" callout is an alert, which screen readers announce. */
+  tone?: Tone;
+  icon?: IconShape;
+  action?: Action;
+  children?: ReactNode;
+}
+
+export function Callout({
+  message,
+  title,
+  tone = 'info',
+  icon = ICONS[tone],
+  action,
+  children,
+}: CalloutProps): ReactElement {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const isAlert = tone === 'danger';
+  return (
+    <View style={[styles.callout, { backgroundColor: tones[tone].fill }]}>
+      <Icon icon={icon} tone={tone} />
+      <View style={styles.body}>
+        <View
+          accessible
+          role={isAlert ? 'alert' : undefined}
+          aria-live={isAlert ? 'assertive' : undefined}
+        >
+          {title ? (
+            <AppText variant="strong" tone={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant={title ? 'caption' : 'label'} tone={tone}>
+            {message}
+          </AppText>
+        </View>
+        {children}
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText variant="strong" tone={tone} style={styles.link}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius }) => ({
+  callout: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+  },
+  body: { flex: 1 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginBottom: -space.sm,
+  },
+  link: { textDecorationLine: 'underline' },
+}));

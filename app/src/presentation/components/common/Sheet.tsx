@@ -1,0 +1,114 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../theme/theme';
+import { AppText, MAX_FIXED_FONT_SCALE } from './AppText';
+import { IconButton } from './IconButton';
+import { KeyboardSafeView } from './KeyboardSafeView';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Holds the sheet open, while a request that it made is in flight. */
+  busy?: boolean;
+  /** Stays in view under the scrolling children. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is mounted, so that every opening starts afresh. */
+export function Sheet({
+  title,
+  onClose,
+  busy,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const close = (): void => {
+    if (!busy) onClose();
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <KeyboardSafeView>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={close}
+          style={styles.outside}
+        />
+        <View
+          onAccessibilityEscape={close}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.heading}>
+            <AppText
+              variant="header"
+              role="heading"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              disabled={busy}
+              onPress={close}
+            />
+          </View>
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardSafeView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  outside: { flexGrow: 1, minHeight: 56 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.md,
+  },
+}));

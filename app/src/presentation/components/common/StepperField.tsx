@@ -1,0 +1,89 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/theme';
+import { AppText, MAX_FIXED_FONT_SCALE } from './AppText';
+import { IconButton } from './IconButton';
+import { InputBox, type InputProps } from './InputBox';
+
+interface StepperFieldProps extends InputProps {
+  label: string;
+  /** Shown opposite the label. */
+  unit: string;
+  /** The field is too narrow for a message, so its parent shows that. */
+  invalid?: boolean;
+  onStep: (direction: 1 | -1) => void;
+}
+
+/** A figure that is typed or stepped, narrow enough for two to share a row. */
+export function StepperField({
+  label,
+  unit,
+  onStep,
+  ...input
+}: StepperFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View>
+      <View style={styles.heading}>
+        <AppText
+          variant="label"
+          color="label"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
+          {unit}
+        </AppText>
+      </View>
+      <InputBox
+        aria-label={label}
+        accessibilityHint={unit}
+        inputMode="decimal"
+        selectTextOnFocus
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        {...input}
+        style={styles.figure}
+        before={
+          <IconButton
+            icon={Minus}
+            label={t('common.decrease', { label })}
+            color="primary"
+            onPress={() => onStep(-1)}
+          />
+        }
+        after={
+          <IconButton
+            icon={Plus}
+            label={t('common.increase', { label })}
+            color="primary"
+            onPress={() => onStep(1)}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ fonts, space }) => ({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xs,
+    paddingBottom: 2,
+  },
+  figure: {
+    paddingHorizontal: 0,
+    fontFamily: fonts.heavy,
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { Checkbox, type CheckboxProps } from '../common/Checkbox';
+import {
+  ChoiceField,
+  MultiChoiceField,
+  type ChoiceFieldProps,
+  type MultiChoiceFieldProps,
+  type OptionValue,
+} from '../common/ChoiceField';
+import { TextField, type TextFieldProps } from '../common/TextField';
+import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
+
+/** A control's props, with its value and error taken from a form. */
+export type Bound<Props, Values extends FieldValues, Output> = Omit<
+  Props,
+  | 'value'
+  | 'values'
+  | 'checked'
+  | 'error'
+  | 'onChange'
+  | 'onChangeText'
+  | 'onBlur'
+  | 'ref'
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<TextFieldProps, Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={String(value ?? '')}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
+  );
+}
+
+/** In an `optional` field, a second tap takes the choice back. */
+export function FormChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<ChoiceFieldProps<OptionValue>, Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <ChoiceField
+      {...props}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={value =>
+        field.onChange(props.optional && value === field.value ? null : value)
+      }
+    />
+  );
+}
+
+export function FormMultiChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<MultiChoiceFieldProps<OptionValue>, Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <MultiChoiceField
+      {...props}
+      values={field.value ?? []}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  );
+}
+
+export function FormCheckbox<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<CheckboxProps, Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Checkbox
+      {...props}
+      checked={field.value === true}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  );
+}
+
+export function FormDateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<DateTimeFieldProps, Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateTimeField
+      {...props}
+      value={field.value ?? ''}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  );
+}
