@@ -1,0 +1,86 @@
+import type {
+  Definition,
+  SymbolSummary,
+  SymbolVersion,
+} from '@kwian/core/contract/definition';
+import { commonRefusals } from '@kwian/core/contract/refusal';
+import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
+import { toIso } from '@kwian/core/format/time';
+import { DELIVERY_DAYS } from '@kwian/core/limits';
+import type { Market } from '../market';
+
+/** A symbol joined to one of its versions. */
+export interface VersionRow {
+  id: string;
+  code: string;
+  cooperative_id: string | null;
+  retired_at: number | null;
+  version: number;
+  definition: string;
+  defined_at: number;
+}
+
+const SELECT_VERSIONS = `
+  SELECT s.id, s.code, s.cooperative_id, s.retired_at, v.version, v.definition, v.defined_at
+  FROM symbols s JOIN symbol_versions v ON v.symbol_id = s.id`;
+
+export const SELECT_CURRENT = `${SELECT_VERSIONS} AND v.version = s.current_version`;
+
+export const toDefinition = (row: VersionRow): Definition =>
+  JSON.parse(row.definition) as Definition;
+
+export const toVersion = (row: VersionRow): SymbolVersion => ({
+  id: row.id,
+  code: row.code,
+  version: row.version,
+  ...toDefinition(row),
+  unit: 'tonne',
+  deliveryDays: DELIVERY_DAYS,
+  definedAt: toIso(row.defined_at),
+});
+
+export function currentRow(market: Market, symbolId: string): VersionRow {
+  const row = market.store.get<VersionRow>(
+    `${SELECT_CURRENT} WHERE s.id = ?`,
+    symbolId,
+  );
+  if (!row) throw commonRefusals.not_found();
+  return row;
+}
+
+export function symbolVersion(
+  market: Market,
+  symbolId: string,
+  version: number,
+): SymbolVersion {
+  const row = market.store.get<VersionRow>(
+    `${SELECT_VERSIONS} WHERE s.id = ? AND v.version = ?`,
+    symbolId,
+    version,
+  );
+  if (!row) throw commonRefusals.not_found();
+  return toVersion(row);
+}
+
+export function symbolSummary(
+  market: Market,
+  symbolId: string,
+  version: number,
+): SymbolSummary {
+  const { id, code, commodity, grade, name, weightBasis } = symbolVersion(
+    market,
+    symbolId,
+    version,
+  );
+  return { id, code, version, commodity, grade, name, weightBasis };
+}
+
+/** The version that a new offer is made under. */
+export function offerableSymbol(
+  market: Market,
+  symbolId: string,
+): SymbolVersion {
+  const row = currentRow(market, symbolId);
+  if (row.retired_at !== null) throw symbolRefusals.symbol_retired(row.code);
+  return toVersion(row);
+}
