@@ -1,3 +1,7 @@
+import { HOUR_MS } from '@kwian/core/limits';
 import type { Job } from '../jobs/job';
+import { endIdleSessions } from './sessions';
 
-export const authJobs: Job[] = [];
+export const authJobs: Job[] = [
+  { name: 'end idle sessions', everyMs: HOUR_MS, run: endIdleSessions },
+];

@@ -1,3 +1,10 @@
-import type { Handler } from '../http/handler';
+import { enquiryRoutes } from '@kwian/core/contract/enquiries';
+import { handle, type Handler } from '../http/handler';
+import { listEnquiries, saveEnquiry } from './enquiries';
 
-export const enquiryHandlers: Handler[] = [];
+export const enquiryHandlers: Handler[] = [
+  handle(enquiryRoutes.create, (market, { body }) => saveEnquiry(market, body)),
+  handle(enquiryRoutes.list, (market, { query }) =>
+    listEnquiries(market, query),
+  ),
+];

@@ -13,6 +13,8 @@ export interface Call<R extends Route> {
   readonly actor: R['access'] extends readonly (infer Allowed)[]
     ? Extract<Actor, { role: Allowed }>
     : undefined;
+  /** The network address of a caller who is not signed in. */
+  readonly address: R['access'] extends 'public' ? string : undefined;
   readonly params: PathParams<R>;
   readonly query: R extends { query: infer Query }
     ? z.output<Query>

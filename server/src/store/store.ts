@@ -24,6 +24,11 @@ export class Store {
     return this.prepared(sql).run(...values).changes;
   }
 
+  /** Returns the rowid of the new row. */
+  insert(sql: string, ...values: unknown[]): number {
+    return Number(this.prepared(sql).run(...values).lastInsertRowid);
+  }
+
   /** Runs `work` atomically. Inside another transaction it is a savepoint. */
   transaction<Result>(work: () => Result): Result {
     const effectsBefore = this.effects.length;

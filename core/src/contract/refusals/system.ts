@@ -1,6 +1,6 @@
-import { MAX_PHOTO_BYTES } from '../../limits';
 import { defineRefusals } from '../refusal';
 import { MAX_BODY_BYTES } from '../system';
+import { MAX_UPLOAD_BYTES } from '../uploads';
 
 const LONGEST_WAIT_IN_SECONDS = 90;
 
@@ -17,8 +17,8 @@ export const systemRefusals = defineRefusals({
   }),
   file_too_large: () => ({
     status: 413,
-    en: `A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB`,
-    th: `รูปต้องมีขนาดไม่เกิน ${MAX_PHOTO_BYTES / 1e6} MB`,
+    en: `A photo can be at most ${MAX_UPLOAD_BYTES / 1e6} MB`,
+    th: `รูปต้องมีขนาดไม่เกิน ${MAX_UPLOAD_BYTES / 1e6} MB`,
   }),
   file_missing: () => ({
     status: 422,
@@ -43,6 +43,11 @@ export const systemRefusals = defineRefusals({
     status: 409,
     en: `You can watch at most ${most} auctions at once`,
     th: `ดูการประมูลพร้อมกันได้ไม่เกิน ${most} รายการ`,
+  }),
+  too_many_sockets: (most: number) => ({
+    status: 429,
+    en: `An account can have at most ${most} live connections`,
+    th: `หนึ่งบัญชีเชื่อมต่อพร้อมกันได้ไม่เกิน ${most} เครื่อง`,
   }),
   unavailable: () => ({
     status: 503,

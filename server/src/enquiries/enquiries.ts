@@ -1,0 +1,45 @@
+import type { Enquiry, EnquiryInput } from '@kwian/core/contract/enquiries';
+import type { Page, PageQuery } from '@kwian/core/contract/paging';
+import { toIso } from '@kwian/core/format/time';
+import type { Market } from '../market';
+import { newId } from '../store/ids';
+import { readCursor, toPage } from '../store/paging';
+
+type EnquiryRow = Omit<Enquiry, 'createdAt'> & { created_at: number };
+
+const toEnquiry = ({ created_at, ...row }: EnquiryRow): Enquiry => ({
+  ...row,
+  createdAt: toIso(created_at),
+});
+
+export function saveEnquiry(
+  { store, clock, publisher }: Market,
+  input: EnquiryInput,
+): Enquiry {
+  const row: EnquiryRow = {
+    ...input,
+    id: newId(),
+    contact: input.contact ?? null,
+    created_at: clock.now(),
+  };
+  store.run(
+    `INSERT INTO enquiries (id, name, organisation, country, commodities, message, contact, created_at)
+     VALUES (:id, :name, :organisation, :country, :commodities, :message, :contact, :created_at)`,
+    row,
+  );
+  publisher.changed('admins', 'enquiries', 'desk');
+  return toEnquiry(row);
+}
+
+export function listEnquiries(
+  { store }: Market,
+  { cursor, limit }: PageQuery,
+): Page<Enquiry> {
+  const rows = store.all<EnquiryRow>(
+    `SELECT * FROM enquiries WHERE (created_at, id) < (?, ?)
+     ORDER BY created_at DESC, id DESC LIMIT ?`,
+    ...readCursor(cursor, [Number.MAX_SAFE_INTEGER, '']),
+    limit + 1,
+  );
+  return toPage(rows, limit, row => [row.created_at, row.id], toEnquiry);
+}

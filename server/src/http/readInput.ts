@@ -1,0 +1,61 @@
+import { commonRefusals } from '@kwian/core/contract/refusal';
+import { systemRefusals } from '@kwian/core/contract/refusals/system';
+import {
+  MAX_BODY_BYTES,
+  MAX_IDEMPOTENCY_KEY_LENGTH,
+} from '@kwian/core/contract/system';
+import { MAX_UPLOAD_BYTES } from '@kwian/core/contract/uploads';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import getRawBody from 'raw-body';
+
+/** The JSON body; a request without one reads as `{}`. */
+export const readJson = (request: Request): Promise<unknown> =>
+  new Promise((resolve, reject) => {
+    const length = request.headers['content-length'];
+    getRawBody(request, { length, limit: MAX_BODY_BYTES }, (error, bytes) => {
+      if (error?.type === 'entity.too.large') {
+        return reject(systemRefusals.body_too_large());
+      }
+      if (error) return reject(systemRefusals.malformed_request());
+      try {
+        resolve(bytes.length === 0 ? {} : JSON.parse(bytes.toString()));
+      } catch {
+        reject(systemRefusals.malformed_request());
+      }
+    });
+  });
+
+const receiveFile = multer({
+  limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5, fieldSize: 1000 },
+}).single('file');
+
+/** The bytes of the multipart field `file`. */
+export const readFile = (
+  request: Request,
+  response: Response,
+): Promise<Buffer> =>
+  new Promise((resolve, reject) => {
+    receiveFile(request, response, (error: unknown) => {
+      if (!error && request.file) return resolve(request.file.buffer);
+      const tooLarge =
+        error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
+      reject(
+        tooLarge
+          ? systemRefusals.file_too_large()
+          : systemRefusals.file_missing(),
+      );
+    });
+  });
+
+export function readIdempotencyKey(request: Request): string | undefined {
+  const key = request.headers['idempotency-key'];
+  if (typeof key !== 'string' || key === '') return undefined;
+  if (key.length <= MAX_IDEMPOTENCY_KEY_LENGTH) return key;
+  throw commonRefusals.invalid_input({
+    'Idempotency-Key': {
+      en: `An Idempotency-Key has at most ${MAX_IDEMPOTENCY_KEY_LENGTH} characters`,
+      th: `Idempotency-Key ยาวได้ไม่เกิน ${MAX_IDEMPOTENCY_KEY_LENGTH} ตัวอักษร`,
+    },
+  });
+}

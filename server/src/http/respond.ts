@@ -1,0 +1,57 @@
+import type { ServerResponse } from 'node:http';
+import type { Refusal } from '@kwian/core/contract/refusal';
+import type { Route } from '@kwian/core/contract/route';
+import type { Language } from '@kwian/core/language';
+
+const JSON_TYPE = 'application/json; charset=utf-8';
+const CONTENT_TYPES = {
+  'text/csv': 'text/csv; charset=utf-8',
+  'image/jpeg': 'image/jpeg',
+};
+
+// A flat list, which Node writes out without building a table of headers first.
+const ALWAYS = Object.entries({
+  'Cache-Control': 'no-store',
+  'X-Content-Type-Options': 'nosniff',
+  'Strict-Transport-Security': 'max-age=31536000',
+}).flat();
+
+function send(
+  response: ServerResponse,
+  status: number,
+  type: string,
+  body: string | Buffer,
+): void {
+  const length = String(Buffer.byteLength(body));
+  const headers = ['Content-Type', type, 'Content-Length', length, ...ALWAYS];
+  response.writeHead(status, headers).end(body);
+}
+
+export function sendAnswer(
+  response: ServerResponse,
+  route: Route,
+  answer: unknown,
+): void {
+  if (route.produces) {
+    const type = CONTENT_TYPES[route.produces];
+    send(response, 200, type, answer as string | Buffer);
+  } else if (route.response) {
+    const status = route.creates ? 201 : 200;
+    send(response, status, JSON_TYPE, JSON.stringify(answer));
+  } else {
+    response.writeHead(204, ALWAYS).end();
+  }
+}
+
+export function sendRefusal(
+  response: ServerResponse,
+  refusal: Refusal,
+  language: Language,
+): void {
+  const { status, details } = refusal.reason;
+  if (status === 401) response.setHeader('WWW-Authenticate', 'Bearer');
+  if (details?.retryAfterSeconds) {
+    response.setHeader('Retry-After', details.retryAfterSeconds);
+  }
+  send(response, status, JSON_TYPE, JSON.stringify(refusal.toBody(language)));
+}

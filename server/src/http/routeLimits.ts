@@ -1,0 +1,20 @@
+import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { authRoutes } from '@kwian/core/contract/auth';
+import { enquiryRoutes } from '@kwian/core/contract/enquiries';
+import type { Route } from '@kwian/core/contract/route';
+import type { RateLimit } from './rateLimiter';
+
+/** The limit that a route counts against: by account if signed in, else by address. */
+export function rateLimitOf(route: Route): RateLimit | undefined {
+  // A bidder needs these to stay in an auction, so a neighbour on the same address must
+  // not be able to use them up. A refresh is counted once its account is known.
+  if (route.area === 'system') return undefined;
+  if (route === authRoutes.refresh) return undefined;
+  if (route === authRoutes.logout) return undefined;
+
+  if (route === enquiryRoutes.create) return 'enquiries';
+  if (route.access === 'public') return 'anonymous';
+  if (route === auctionRoutes.bid) return 'bids';
+  if (route.accepts) return 'uploads';
+  return route.method === 'GET' ? 'reads' : 'writes';
+}

@@ -1,0 +1,120 @@
+import type {
+  AuctionEvent,
+  AuctionEventName,
+  AuctionEvents,
+  Quote,
+  ServerEvents,
+  UserEvents,
+} from '@kwian/core/contract/events';
+import type { Area } from '@kwian/core/contract/route';
+import type { Store } from '../store/store';
+import { Bursts } from './bursts';
+import {
+  auctionRoom,
+  audienceRoom,
+  batchedRoom,
+  MARKET_ROOM,
+  sessionRoom,
+  type Audience,
+} from './rooms';
+import type { Sockets } from './sockets';
+
+const AUCTION_REST_MS = 10;
+const CHANGES_REST_MS = 250;
+const QUOTES_REST_MS = 500;
+
+/** Tells sockets what happened. Every method waits for the open transaction to commit. */
+export class Publisher {
+  private readonly auctionEvents = new Bursts<AuctionEvent>(
+    AUCTION_REST_MS,
+    (auctionId, events) => {
+      const room = batchedRoom(auctionId);
+      const lone = events.length === 1 && events[0];
+      if (lone) this.emit(room, lone.name, lone.payload);
+      else this.emit(room, 'auction:batch', { auctionId, events });
+    },
+  );
+
+  private readonly changes = new Bursts<Area[]>(
+    CHANGES_REST_MS,
+    (room, areas) =>
+      this.emit(room, 'data:changed', { areas: [...new Set(areas.flat())] }),
+  );
+
+  private readonly quotes = new Bursts<Quote>(QUOTES_REST_MS, (room, all) => {
+    const latest = new Map(all.map(quote => [quote.auctionId, quote]));
+    this.emit(room, 'market:quotes', [...latest.values()]);
+  });
+
+  constructor(
+    private readonly store: Store,
+    private readonly sockets: Sockets,
+    private readonly hasGateways: boolean,
+  ) {}
+
+  toAuction<Name extends AuctionEventName>(
+    name: Name,
+    payload: AuctionEvents[Name],
+  ): void {
+    const { auctionId } = payload;
+    const event = { name, payload } as AuctionEvent;
+    this.store.afterCommit(() => {
+      this.emit(auctionRoom(auctionId), event.name, event.payload);
+      if (this.isHeard(batchedRoom(auctionId))) {
+        this.auctionEvents.add(auctionId, event);
+      }
+    });
+  }
+
+  toUser<Name extends keyof UserEvents>(
+    userId: string,
+    name: Name,
+    payload: ServerEvents[Name],
+  ): void {
+    this.store.afterCommit(() =>
+      this.emit(audienceRoom({ userId }), name, payload),
+    );
+  }
+
+  /** Tells `audience` that what it has fetched from `areas` is out of date. */
+  changed(audience: Audience, ...areas: Area[]): void {
+    const room = audienceRoom(audience);
+    this.store.afterCommit(() => {
+      if (this.isHeard(room)) this.changes.add(room, areas);
+    });
+  }
+
+  quote(quote: Quote): void {
+    this.store.afterCommit(() => {
+      if (this.isHeard(MARKET_ROOM)) this.quotes.add(MARKET_ROOM, quote);
+    });
+  }
+
+  /** Ends a session's sockets, on every gateway too. */
+  disconnect(sessionId: string): void {
+    this.store.afterCommit(() =>
+      this.sockets.in(sessionRoom(sessionId)).disconnectSockets(true),
+    );
+  }
+
+  /** Sends whatever is still held back. */
+  flush(): void {
+    this.auctionEvents.flushAll();
+    this.changes.flushAll();
+    this.quotes.flushAll();
+  }
+
+  // Spares encoding an event for an empty room. Who is on a gateway is not known here.
+  private isHeard(room: string): boolean {
+    return this.hasGateways || this.sockets.sockets.adapter.rooms.has(room);
+  }
+
+  private emit<Name extends keyof ServerEvents>(
+    room: string,
+    name: Name,
+    payload: ServerEvents[Name],
+  ): void {
+    if (!this.isHeard(room)) return;
+    this.sockets.to(room).emit<keyof ServerEvents>(name, payload as never);
+  }
+}

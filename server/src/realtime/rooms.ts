@@ -1,0 +1,36 @@
+import type { Actor } from '../actor';
+
+export type Audience =
+  | { readonly userId: string }
+  | { readonly cooperativeId: string }
+  | 'admins'
+  | 'everyone';
+
+export const MARKET_ROOM = 'market';
+
+export const auctionRoom = (auctionId: string): string =>
+  `auction:${auctionId}`;
+
+/** For the watchers of an auction who take a burst of events as one frame. */
+export const batchedRoom = (auctionId: string): string =>
+  `auction-batched:${auctionId}`;
+
+export const sessionRoom = (sessionId: string): string =>
+  `session:${sessionId}`;
+
+export function audienceRoom(audience: Audience): string {
+  if (typeof audience === 'string') return audience;
+  return 'userId' in audience
+    ? `user:${audience.userId}`
+    : `cooperative:${audience.cooperativeId}`;
+}
+
+/** The rooms that a socket is in from the moment it connects. */
+export function ownRooms(actor: Actor): string[] {
+  const audiences: Audience[] = ['everyone', { userId: actor.userId }];
+  if (actor.role === 'admin') audiences.push('admins');
+  if (actor.role === 'seller') {
+    audiences.push({ cooperativeId: actor.cooperativeId });
+  }
+  return [sessionRoom(actor.sessionId), ...audiences.map(audienceRoom)];
+}

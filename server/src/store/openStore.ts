@@ -1,0 +1,30 @@
+import { mkdirSync } from 'node:fs';
+import Database from 'better-sqlite3';
+import { databasePath } from '../paths';
+import { migrate, refuseNewerDatabase } from './migrate';
+import { Store } from './store';
+
+/** The folder holds identity documents, so only its owner may enter. */
+export function makePrivateDir(path: string): void {
+  mkdirSync(path, { recursive: true, mode: 0o700 });
+}
+
+/** Opens the database in `dataDir`, making or migrating it as needed. */
+export function openStore(dataDir: string): Store {
+  makePrivateDir(dataDir);
+  const db = new Database(databasePath(dataDir));
+  try {
+    refuseNewerDatabase(db);
+    db.pragma('journal_mode = WAL');
+    // WAL lowers this to NORMAL, which can lose acknowledged bids in a power cut.
+    db.pragma('synchronous = FULL');
+    db.pragma('secure_delete = ON');
+    // Savepoints keep their undo pages in a temporary journal.
+    db.pragma('temp_store = MEMORY');
+    migrate(db);
+  } catch (error) {
+    db.close();
+    throw error;
+  }
+  return new Store(db);
+}

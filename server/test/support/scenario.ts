@@ -1,0 +1,180 @@
+import { auctionRoutes } from '@kwian/core/contract/auctions';
+import type { Auction, AuctionDetail } from '@kwian/core/contract/auctions';
+import type { Bid } from '@kwian/core/contract/bids';
+import { buyerRoutes } from '@kwian/core/contract/buyers';
+import type { Commodity } from '@kwian/core/contract/fields';
+import { notificationRoutes } from '@kwian/core/contract/notifications';
+import type { Notification } from '@kwian/core/contract/notifications';
+import { profileRoutes, type ProfileInput } from '@kwian/core/contract/profile';
+import type { Route } from '@kwian/core/contract/route';
+import { allRoutes } from '@kwian/core/contract/routes';
+import { symbolRoutes, type ListedSymbol } from '@kwian/core/contract/symbols';
+import { uploadRoutes } from '@kwian/core/contract/uploads';
+import { MAX_PAGE_SIZE } from '@kwian/core/limits';
+import type { Clock } from '../../src/clock';
+import { Client } from './client';
+import { Listener } from './listener';
+import { PASSWORD, photoForm, samplePhoto, sampleProfile } from './samples';
+
+export const ADMIN_LOGIN = { email: 'admin@example.com', password: PASSWORD };
+
+export interface Cooperative {
+  readonly id: string;
+  readonly name: string;
+  readonly seller: Client;
+}
+
+type BuyerDetails = Partial<ProfileInput> & { email?: string };
+
+const post = (path: string): Route =>
+  allRoutes.find(each => each.method === 'POST' && each.path === path) as Route;
+
+/**
+ * Sets scenes through the real API of the server at `url`. Sign `admin` in first.
+ * Each user has the password PASSWORD.
+ */
+export class Scenario<C extends Clock = Clock> {
+  readonly admin: Client;
+  private serial = 0;
+
+  constructor(
+    public url: string,
+    readonly clock: C,
+  ) {
+    this.admin = this.visitor();
+  }
+
+  /** Somebody who has not signed in. */
+  visitor(): Client {
+    return new Client(this, this.clock);
+  }
+
+  /** A buyer's account without a profile. */
+  signUp(email = `buyer${++this.serial}@example.com`): Promise<Client> {
+    return this.visitor().signUp({ email, password: PASSWORD });
+  }
+
+  /** The same user in a second session, as on another phone. */
+  signInAgain({ email }: Client): Promise<Client> {
+    return this.visitor().signIn({ email, password: PASSWORD });
+  }
+
+  async pendingBuyer({
+    email,
+    ...details
+  }: BuyerDetails = {}): Promise<Client> {
+    const buyer = await this.signUp(email);
+    const profile = sampleProfile(++this.serial, await this.photo(buyer));
+    await buyer.call(profileRoutes.save, { body: { ...profile, ...details } });
+    return buyer;
+  }
+
+  async approve(buyer: Client): Promise<void> {
+    const { revision } = await buyer.call(profileRoutes.get);
+    await this.admin.call(buyerRoutes.approve, {
+      params: { userId: buyer.userId },
+      body: { revision },
+    });
+  }
+
+  /** A verified buyer. */
+  async buyer(details?: BuyerDetails): Promise<Client> {
+    const buyer = await this.pendingBuyer(details);
+    await this.approve(buyer);
+    return buyer;
+  }
+
+  /** A cooperative with one seller. */
+  async cooperative(details: object = {}): Promise<Cooperative> {
+    const { id, name } = (await this.admin.call(post('/admin/cooperatives'), {
+      body: {
+        name: `Thung Kula Cooperative ${++this.serial}`,
+        province: 'Roi Et',
+        lat: 15.6,
+        lng: 103.8,
+        ...details,
+      },
+    })) as unknown as Cooperative;
+    return { id, name, seller: await this.seller({ id }) };
+  }
+
+  async invitation({ id }: { id: string }): Promise<string> {
+    const { code } = (await this.admin.call(
+      post('/admin/cooperatives/:id/invitations'),
+      { params: { id } },
+    )) as unknown as { code: string };
+    return code;
+  }
+
+  /** Another member of a cooperative's staff. */
+  async seller(
+    cooperative: { id: string },
+    email = `seller${++this.serial}@example.com`,
+  ): Promise<Client> {
+    const invitationCode = await this.invitation(cooperative);
+    return this.visitor().signUp({ email, password: PASSWORD, invitationCode });
+  }
+
+  /** The catalogue's first symbol of a commodity. */
+  async symbol(commodity: Commodity = 'rice'): Promise<ListedSymbol> {
+    const query = { commodity, limit: 1 };
+    const [symbol] = (await this.admin.call(symbolRoutes.list, { query }))
+      .items;
+    if (!symbol) throw new Error(`The catalogue has no ${commodity} symbol`);
+    return symbol;
+  }
+
+  /** By default the lot of the worked examples: 50 t from 15,000 by 100, live for 30 minutes. */
+  async offer(seller: Client, terms: object = {}): Promise<Auction> {
+    return (await seller.call(post('/coop/auctions'), {
+      body: {
+        symbolId: (await this.symbol()).id,
+        volumeT: 50,
+        minPriceTHB: 15_000,
+        tickTHB: 100,
+        durationMin: 30,
+        commitsToDelivery: true,
+        ...terms,
+      },
+    })) as unknown as Auction;
+  }
+
+  auction({ id }: { id: string }, reader = this.admin): Promise<AuctionDetail> {
+    return reader.call(auctionRoutes.get, { params: { id } });
+  }
+
+  /** Reads like "30 t at 16,000". */
+  bid(
+    buyer: Client,
+    { id }: { id: string },
+    qtyT: number,
+    priceTHB: number,
+    more: { replacesBidId?: string; idempotencyKey?: string } = {},
+  ): Promise<Bid> {
+    return buyer.call(auctionRoutes.bid, {
+      params: { id },
+      body: { qtyT, priceTHB, replacesBidId: more.replacesBidId },
+      idempotencyKey: more.idempotencyKey,
+    });
+  }
+
+  /** Uploads a photo and returns its URL. */
+  async photo(uploader: Client, bytes?: Uint8Array): Promise<string> {
+    const body = photoForm(bytes ?? (await samplePhoto()));
+    return (await uploader.call(uploadRoutes.create, { body })).url;
+  }
+
+  /** The newest notifications of a user. */
+  async notifications(user: Client): Promise<Notification[]> {
+    const query = { limit: MAX_PAGE_SIZE };
+    return (await user.call(notificationRoutes.list, { query })).items;
+  }
+
+  /** A user's socket, in the room of `auction` if one is given. */
+  async listen(user: Client, auction?: { id: string }): Promise<Listener> {
+    const listener = await Listener.of(user);
+    const joined = auction && (await listener.join(auction.id));
+    if (joined && !joined.ok) throw new Error(`Join refused: ${joined.code}`);
+    return listener;
+  }
+}

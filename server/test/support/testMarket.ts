@@ -1,0 +1,121 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { createAdmin } from '../../src/auth/createAdmin';
+import { systemClock } from '../../src/clock';
+import { createServer, type MarketServer } from '../../src/createServer';
+import { readSettings, type Environment } from '../../src/settings';
+import { openStore } from '../../src/store/openStore';
+import type { Store } from '../../src/store/store';
+import { createLog } from '../../src/system/log';
+import { Mailbox } from './mailbox';
+import { MovableClock } from './movableClock';
+import { ADMIN_LOGIN, Scenario } from './scenario';
+
+/** A Monday, 09:00 in Bangkok. */
+export const OPENING_TIME = '2027-02-01T02:00:00.000Z';
+
+export interface MarketOptions {
+  /** Time passes and jobs run by themselves, starting from the real time. */
+  readonly ticking?: boolean;
+  readonly now?: number | string;
+  /** Rate limits are out of reach unless this sets RATE_LIMIT_SCALE. */
+  readonly environment?: Environment;
+  /** False for a market without an SMTP server. */
+  readonly mail?: boolean;
+  readonly log?: Logger;
+}
+
+/** The real server in this process, on a folder of its own, with a clock that can be moved. */
+export class TestMarket extends Scenario<MovableClock> {
+  readonly dataDir = mkdtempSync(join(tmpdir(), 'kwian-'));
+  readonly mailbox = new Mailbox();
+  private running: MarketServer | undefined;
+
+  constructor(private readonly options: MarketOptions) {
+    const { ticking, now } = options;
+    const startAt = now ?? (ticking ? systemClock.now() : OPENING_TIME);
+    super('http://127.0.0.1:0', new MovableClock(startAt, ticking));
+  }
+
+  get server(): MarketServer {
+    if (!this.running) throw new Error('The market is not running');
+    return this.running;
+  }
+
+  get store(): Store {
+    return this.server.market.store;
+  }
+
+  /** Starts the server; after `halt`, on the same data and port. */
+  async start(): Promise<void> {
+    const { environment, mail = true, log, ticking } = this.options;
+    this.running = createServer({
+      settings: readSettings({
+        DATA_DIR: this.dataDir,
+        PORT: new URL(this.url).port,
+        RATE_LIMIT_SCALE: '100000',
+        ...environment,
+      }),
+      store: openStore(this.dataDir),
+      clock: this.clock,
+      mailer: mail ? this.mailbox : undefined,
+      log: log ?? createLog('error'),
+    });
+    this.url = await this.running.start();
+    if (!ticking) await this.running.jobs.stop();
+  }
+
+  /** Stops the server and keeps its data. */
+  async halt(): Promise<void> {
+    const server = this.running;
+    this.running = undefined;
+    await server?.stop();
+    server?.market.store.db.close();
+  }
+
+  async restart(downtimeMs = 0): Promise<void> {
+    await this.halt();
+    this.clock.advance(downtimeMs);
+    await this.start();
+  }
+
+  /** Stops the server and deletes its data. */
+  async stop(): Promise<void> {
+    await this.halt();
+    rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  async runJobs(): Promise<void> {
+    const failed = await this.server.jobs.runAll();
+    if (failed.length > 0) throw new Error(`Jobs failed: ${failed.join(', ')}`);
+  }
+
+  /** Moves the clock and runs the jobs. `clock.advance` alone leaves the jobs behind. */
+  async advance(ms: number): Promise<void> {
+    this.clock.advance(ms);
+    await this.runJobs();
+  }
+
+  async advanceTo(instant: number | string): Promise<void> {
+    this.clock.set(instant);
+    await this.runJobs();
+  }
+
+  /** Moves to the end of an auction, extensions included, which closes it. */
+  async close(auction: { id: string }): Promise<void> {
+    await this.advanceTo((await this.auction(auction)).endsAt);
+  }
+}
+
+/** A running market with one admin signed in, and nothing else. */
+export async function startMarket(
+  options: MarketOptions = {},
+): Promise<TestMarket> {
+  const market = new TestMarket(options);
+  await market.start();
+  await createAdmin(market, ADMIN_LOGIN);
+  await market.admin.signIn(ADMIN_LOGIN);
+  return market;
+}
