@@ -1,3 +1,86 @@
+import { z } from 'zod';
+import { auctionSchema, cancellationSchema } from './auctions';
+import { id, optional } from './fields';
+import {
+  checkSmallestBid,
+  commitmentSchema,
+  commitsToDelivery,
+  evidenceFields,
+  termsFields,
+} from './offerTerms';
 import { defineRoutes } from './route';
 
-export const offerRoutes = defineRoutes('offers', {});
+export const MAX_DAYS_AHEAD = 90;
+
+export const offerInput = termsFields
+  .extend({
+    ...evidenceFields.shape,
+    /** Absent means now. */
+    startsAt: optional(z.iso.datetime({ offset: true })),
+  })
+  .superRefine(checkSmallestBid);
+export type OfferInput = z.output<typeof offerInput>;
+
+/** What only the selling cooperative sees of an auction. */
+const offerRecordSchema = z.object({
+  auctionId: id,
+  commitment: commitmentSchema,
+  /** The auction in which this one's unsold tonnes were offered again. */
+  reofferedAsId: id.nullable(),
+});
+export type OfferRecord = z.output<typeof offerRecordSchema>;
+
+export const offerRoutes = defineRoutes('offers', {
+  publish: {
+    method: 'POST',
+    path: '/coop/auctions',
+    summary: 'Offer a lot in one auction, which opens now or at `startsAt`',
+    access: ['seller'],
+    body: offerInput,
+    response: auctionSchema,
+    creates: true,
+    idempotent: true,
+  },
+  get: {
+    method: 'GET',
+    path: '/coop/auctions/:id',
+    summary: 'Who committed to an offer, and where its unsold tonnes went',
+    access: ['seller'],
+    response: offerRecordSchema,
+  },
+  edit: {
+    method: 'PUT',
+    path: '/coop/auctions/:id',
+    summary:
+      "Replace an offer that has not opened. A schedule's run keeps its symbol and its day",
+    access: ['seller'],
+    body: offerInput,
+    response: auctionSchema,
+  },
+  cancel: {
+    method: 'POST',
+    path: '/coop/auctions/:id/cancel',
+    summary: 'Cancel an auction that has had no bid',
+    access: ['seller'],
+    body: cancellationSchema,
+    response: auctionSchema,
+  },
+  skip: {
+    method: 'POST',
+    path: '/coop/auctions/:id/skip',
+    summary: 'Skip one run of a schedule before it opens',
+    access: ['seller'],
+    response: auctionSchema,
+  },
+  reoffer: {
+    method: 'POST',
+    path: '/coop/auctions/:id/reoffer',
+    summary:
+      "Offer a closed auction's unsold tonnes again, now and on the same terms",
+    access: ['seller'],
+    body: z.object({ commitsToDelivery }),
+    response: auctionSchema,
+    creates: true,
+    idempotent: true,
+  },
+});

@@ -1,3 +1,63 @@
 import { defineRefusals } from '../refusal';
 
-export const offerRefusals = defineRefusals({});
+export const offerRefusals = defineRefusals({
+  start_in_past: () => ({
+    status: 422,
+    field: 'startsAt',
+    en: 'This time has passed. Choose a later one, or open now.',
+    th: 'เวลานี้ผ่านไปแล้ว กรุณาเลือกเวลาใหม่ หรือเปิดประมูลทันที',
+  }),
+  start_too_far: (days: number) => ({
+    status: 422,
+    field: 'startsAt',
+    en: `An auction can be announced up to ${days} days ahead`,
+    th: `ประกาศขายล่วงหน้าได้ไม่เกิน ${days} วัน`,
+  }),
+  terms_locked: () => ({
+    status: 409,
+    en: 'This auction has opened, so its terms are locked',
+    th: 'การประมูลนี้เปิดแล้ว จึงแก้ไขเงื่อนไขไม่ได้',
+  }),
+  offer_over: () => ({
+    status: 409,
+    en: 'This auction has already closed or been cancelled',
+    th: 'การประมูลนี้ปิดหรือถูกยกเลิกไปแล้ว',
+  }),
+  offer_has_bids: () => ({
+    status: 409,
+    en: 'A buyer has bid, so only the market can cancel this auction now',
+    th: 'มีผู้เสนอราคาแล้ว หากต้องการยกเลิก กรุณาติดต่อผู้ดูแลตลาด',
+  }),
+  nothing_to_reoffer: (leastT: number) => ({
+    status: 409,
+    en: `Only a closed auction with at least ${leastT} t unsold can be offered again`,
+    th: `ประกาศขายอีกครั้งได้เมื่อปิดประมูลแล้ว และเหลืออย่างน้อย ${leastT} ตัน`,
+  }),
+  already_reoffered: (auctionId: string) => ({
+    status: 409,
+    en: 'These tonnes have already been offered again',
+    th: 'ส่วนที่เหลือของล็อตนี้ประกาศขายอีกครั้งไปแล้ว',
+    details: { auctionId },
+  }),
+  not_a_run: () => ({
+    status: 409,
+    en: 'This auction is not part of a schedule. Cancel it instead.',
+    th: 'การประมูลนี้ไม่ได้อยู่ในตารางประมูล กรุณาใช้การยกเลิกแทน',
+  }),
+  run_is_fixed: (field: 'symbolId' | 'startsAt') => ({
+    status: 422,
+    field,
+    en: 'A run keeps its symbol and its day. Skip it and make a separate offer instead.',
+    th: 'รอบในตารางเปลี่ยนรหัสสินค้าหรือวันไม่ได้ กรุณาข้ามรอบนี้ แล้วประกาศขายแยกต่างหาก',
+  }),
+  schedule_ended: () => ({
+    status: 409,
+    en: 'This schedule has ended. Make a new offer to sell again.',
+    th: 'ตารางประมูลนี้สิ้นสุดแล้ว หากต้องการขายอีก กรุณาประกาศขายใหม่',
+  }),
+  too_many_schedules: (most: number) => ({
+    status: 409,
+    en: `A cooperative can keep up to ${most} schedules. End one first.`,
+    th: `สหกรณ์มีตารางประมูลได้ไม่เกิน ${most} ตาราง กรุณาสิ้นสุดตารางที่ไม่ใช้ก่อน`,
+  }),
+});
