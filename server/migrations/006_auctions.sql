@@ -57,10 +57,9 @@ CREATE TABLE bids (
   qty_kg INTEGER NOT NULL CHECK (qty_kg >= 1000),
   created_at INTEGER NOT NULL,
   idempotency_key TEXT,
-  -- Why the bid stopped standing, and at which of the auction's events.
+  replaces_seq INTEGER CHECK (replaces_seq < seq),
+  -- NULL while the bid stands.
   ended_as TEXT CHECK (ended_as IN ('replaced', 'withdrawn')),
-  ended_seq INTEGER CHECK (ended_seq > seq),
-  CHECK ((ended_as IS NULL) = (ended_seq IS NULL)),
   PRIMARY KEY (auction_id, seq),
   FOREIGN KEY (auction_id, buyer_id) REFERENCES bidders (auction_id, buyer_id)
 ) STRICT, WITHOUT ROWID;

@@ -29,7 +29,16 @@ export type AuctionEvent = {
 
 /** The part of a list row that moves. */
 export type Quote = Sequenced &
-  Pick<Auction, 'status' | 'endsAt' | 'highBidTHB' | 'coveredT' | 'bidCount'>;
+  Pick<
+    Auction,
+    | 'status'
+    | 'endsAt'
+    | 'highBidTHB'
+    | 'coveredT'
+    | 'bidCount'
+    | 'proceedsTHB'
+    | 'result'
+  >;
 
 /** The events of a user's own room. */
 export interface UserEvents {

@@ -1,0 +1,104 @@
+import {
+  LADDER_LENGTH,
+  type Bid,
+  type FilledBid,
+  type PublicBid,
+} from '@kwian/core/contract/bids';
+import { toIso } from '@kwian/core/format/time';
+import {
+  allocate,
+  fillKg,
+  type Fill,
+  type RankedBid,
+} from '@kwian/core/rules/allocation';
+import { kgToTonnes } from '@kwian/core/rules/money';
+import { bidId, standingState } from '@kwian/core/rules/ownBids';
+import type { Store } from '../store/store';
+import { marginOf, type AuctionRow } from './reading';
+
+export interface BidRow extends RankedBid {
+  readonly buyerId: string;
+  readonly bidderCode: string;
+  readonly createdAt: number;
+  readonly replacesSeq: number | null;
+  readonly endedAs: 'replaced' | 'withdrawn' | null;
+}
+
+const selectFrom = (bids: string): string => `
+  SELECT seq, price_thb AS priceTHB, qty_kg AS qtyKg, buyer_id AS buyerId, code AS bidderCode,
+    created_at AS createdAt, replaces_seq AS replacesSeq, ended_as AS endedAs
+  FROM ${bids} CROSS JOIN bidders USING (auction_id, buyer_id) WHERE auction_id = ?`;
+
+// Left to itself, the planner walks all of an auction's bids rather than use the index.
+const OF_BUYER = `${selectFrom('bids INDEXED BY bids_by_bidder')} AND buyer_id = ?`;
+const BY_KEY = `${OF_BUYER} AND idempotency_key = ?`;
+const BY_SEQ = `${selectFrom('bids')} AND seq = ?`;
+const STANDING = `${selectFrom('bids')} AND ended_as IS NULL AND price_thb >= ?`;
+const LATEST = `${selectFrom('bids')} ORDER BY seq DESC LIMIT ${LADDER_LENGTH}`;
+
+export const bidBySeq = (
+  store: Store,
+  auctionId: string,
+  seq: number,
+): BidRow | undefined => store.get(BY_SEQ, auctionId, seq);
+
+export const bidByKey = (
+  store: Store,
+  auctionId: string,
+  buyerId: string,
+  idempotencyKey: string,
+): BidRow | undefined => store.get(BY_KEY, auctionId, buyerId, idempotencyKey);
+
+export const bidsOfBuyer = (
+  store: Store,
+  auctionId: string,
+  buyerId: string,
+): BidRow[] => store.all(`${OF_BUYER} ORDER BY seq DESC`, auctionId, buyerId);
+
+export const latestBids = (store: Store, auctionId: string): BidRow[] =>
+  store.all(LATEST, auctionId);
+
+export const standingBids = (
+  store: Store,
+  auctionId: string,
+  fromPriceTHB = 0,
+): BidRow[] => store.all(STANDING, auctionId, fromPriceTHB);
+
+/** Best first. */
+export const winningFills = (store: Store, row: AuctionRow): Fill<BidRow>[] =>
+  allocate(standingBids(store, row.id, marginOf(row)?.priceTHB), row.volume_kg);
+
+export const fillOf = (row: AuctionRow, bid: BidRow): Fill<BidRow> => ({
+  bid,
+  filledKg: bid.endedAs ? 0 : fillKg(bid, marginOf(row)),
+});
+
+export const toPublicBid = (bid: BidRow): PublicBid => ({
+  seq: bid.seq,
+  bidderCode: bid.bidderCode,
+  priceTHB: bid.priceTHB,
+  qtyT: kgToTonnes(bid.qtyKg),
+  createdAt: toIso(bid.createdAt),
+});
+
+export const toFilledBid = ({ bid, filledKg }: Fill<BidRow>): FilledBid => ({
+  filledT: kgToTonnes(filledKg),
+  ...toPublicBid(bid),
+});
+
+const orderIdOf = (store: Store, id: string): string | null =>
+  store.get<{ id: string }>('SELECT id FROM orders WHERE bid_id = ?', id)?.id ??
+  null;
+
+export function toBid(store: Store, row: AuctionRow, bid: BidRow): Bid {
+  const id = bidId(row.id, bid.seq);
+  const fill = fillOf(row, bid);
+  const hasOrder = row.status === 'closed' && fill.filledKg > 0;
+  return {
+    id,
+    auctionId: row.id,
+    state: bid.endedAs ?? standingState(row.status, fill),
+    orderId: hasOrder ? orderIdOf(store, id) : null,
+    ...toFilledBid(fill),
+  };
+}

@@ -1,0 +1,45 @@
+import { randomInt } from 'node:crypto';
+import type { Store } from '../store/store';
+
+// Without vowels and look-alikes, a code spells no word and is easy to read out.
+const CODE_ALPHABET = '23456789BCDFGHJKMNPQRTVWXY';
+const CODE_LENGTH = 4;
+
+const randomCode = (): string =>
+  Array.from({ length: CODE_LENGTH }, () =>
+    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
+  ).join('');
+
+/** A buyer's code in an auction, drawn at random on their first bid. */
+export function assignBidderCode(
+  store: Store,
+  auctionId: string,
+  buyerId: string,
+  nowMs: number,
+): string {
+  const bidder = store.get<{ code: string }>(
+    'SELECT code FROM bidders WHERE auction_id = ? AND buyer_id = ?',
+    auctionId,
+    buyerId,
+  );
+  if (bidder) return bidder.code;
+  const code = randomCode();
+  const isFree = store.run(
+    `INSERT INTO bidders (auction_id, buyer_id, code, joined_at) VALUES (?, ?, ?, ?)
+     ON CONFLICT (auction_id, code) DO NOTHING`,
+    auctionId,
+    buyerId,
+    code,
+    nowMs,
+  );
+  return isFree ? code : assignBidderCode(store, auctionId, buyerId, nowMs);
+}
+
+/** The buyers who have a standing bid in an auction. */
+export const standingBuyerIds = (store: Store, auctionId: string): string[] =>
+  store
+    .all<{ buyer_id: string }>(
+      'SELECT DISTINCT +buyer_id AS buyer_id FROM bids WHERE auction_id = ? AND ended_as IS NULL',
+      auctionId,
+    )
+    .map(bid => bid.buyer_id);

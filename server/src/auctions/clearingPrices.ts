@@ -1,0 +1,40 @@
+import type { ClearingPrice } from '@kwian/core/contract/clearingPrice';
+import { toIso } from '@kwian/core/format/time';
+import { kgToTonnes, satangToBaht } from '@kwian/core/rules/money';
+import type { Market } from '../market';
+
+interface SaleRow {
+  id: string;
+  symbol_version: number;
+  ends_at: number;
+  clearing_price_satang: number;
+  margin_price_thb: number;
+  high_bid_thb: number;
+  covered_kg: number;
+}
+
+const toClearingPrice = (row: SaleRow): ClearingPrice => ({
+  auctionId: row.id,
+  symbolVersion: row.symbol_version,
+  closedAt: toIso(row.ends_at),
+  priceTHB: satangToBaht(row.clearing_price_satang),
+  lowTHB: row.margin_price_thb,
+  highTHB: row.high_bid_thb,
+  soldT: kgToTonnes(row.covered_kg),
+});
+
+/** A symbol's latest sales, newest first. */
+export const clearingPrices = (
+  market: Market,
+  symbolId: string,
+  count: number,
+): ClearingPrice[] =>
+  market.store
+    .all<SaleRow>(
+      `SELECT id, symbol_version, ends_at, clearing_price_satang, margin_price_thb, high_bid_thb, covered_kg
+       FROM auctions WHERE symbol_id = ? AND status = 'closed' AND covered_kg > 0
+       ORDER BY ends_at DESC, id DESC LIMIT ?`,
+      symbolId,
+      count,
+    )
+    .map(toClearingPrice);

@@ -1,0 +1,68 @@
+import type { Commodity } from '@kwian/core/contract/fields';
+import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
+import { statusDue } from '@kwian/core/rules/auctionTime';
+import type { Market } from '../market';
+import { newId } from '../store/ids';
+import { advanceAuction } from './advance';
+import { announceChange } from './announce';
+import { findAuction, timingOf } from './reading';
+
+/** Times are milliseconds since the epoch. */
+export interface AuctionTerms {
+  readonly scheduleId: string | null;
+  readonly cooperativeId: string;
+  readonly symbolId: string;
+  readonly symbolVersion: number;
+  readonly commodity: Commodity;
+  readonly startsAt: number;
+  readonly endsAt: number;
+  readonly volumeKg: number;
+  readonly minBidKg: number;
+  readonly minPriceTHB: number;
+  readonly tickTHB: number;
+}
+
+function putOnMarket(market: Market, auctionId: string): void {
+  const row = findAuction(market, auctionId);
+  announceChange(market, row);
+  advanceAuction(market, row, market.clock.now());
+  market.publisher.changed('everyone', 'auctions');
+}
+
+/** Returns the id of the new auction, which is live at once if its start has come. */
+export function insertAuction(market: Market, terms: AuctionTerms): string {
+  const id = newId();
+  market.store.transaction(() => {
+    market.store.run(
+      `INSERT INTO auctions (id, schedule_id, cooperative_id, symbol_id, symbol_version, commodity,
+         status, starts_at, ends_at, volume_kg, min_bid_kg, min_price_thb, tick_thb)
+       VALUES (@id, @scheduleId, @cooperativeId, @symbolId, @symbolVersion, @commodity,
+         'scheduled', @startsAt, @endsAt, @volumeKg, @minBidKg, @minPriceTHB, @tickTHB)`,
+      { ...terms, id },
+    );
+    putOnMarket(market, id);
+  });
+  return id;
+}
+
+/** Changes the terms of an auction whose start has not come. */
+export function reviseAuction(
+  market: Market,
+  auctionId: string,
+  terms: Omit<AuctionTerms, 'scheduleId' | 'cooperativeId'>,
+): void {
+  market.store.transaction(() => {
+    const timing = timingOf(findAuction(market, auctionId));
+    if (statusDue(timing, market.clock.now()) !== 'scheduled') {
+      throw auctionRefusals.auction_locked();
+    }
+    market.store.run(
+      `UPDATE auctions SET symbol_id = @symbolId, symbol_version = @symbolVersion,
+         commodity = @commodity, starts_at = @startsAt, ends_at = @endsAt, volume_kg = @volumeKg,
+         min_bid_kg = @minBidKg, min_price_thb = @minPriceTHB, tick_thb = @tickTHB, seq = seq + 1
+       WHERE id = @auctionId`,
+      { ...terms, auctionId },
+    );
+    putOnMarket(market, auctionId);
+  });
+}

@@ -1,0 +1,47 @@
+import type { Market } from '../market';
+import { notify } from '../notifications/notify';
+import { advanceAuction } from './advance';
+import { announceChange, announceStatus } from './announce';
+import { Floor } from './floor';
+import { liveAuctionsOf } from './positions';
+import type { AuctionRow } from './reading';
+import { saveTotals } from './totals';
+
+// These floors are not the kept one, which must survive a rollback of the caller's transaction.
+function withdrawFrom(market: Market, row: AuctionRow, buyerId: string): void {
+  const before = new Floor(market, row);
+  market.store.run(
+    "UPDATE bids SET ended_as = 'withdrawn' WHERE auction_id = ? AND buyer_id = ? AND ended_as IS NULL",
+    row.id,
+    buyerId,
+  );
+  const after = new Floor(market, row);
+  const next = saveTotals(
+    market.store,
+    { ...row, seq: row.seq + 1 },
+    after.book,
+  );
+  announceChange(market, next);
+  announceStatus(market, next);
+
+  for (const [userId, holding] of after.holdings) {
+    if (holding.winningKg === before.holdings.get(userId)?.winningKg) continue;
+    notify(market, userId, {
+      type: 'winning_again',
+      refId: row.id,
+      facts: after.factsOf(holding),
+    });
+    market.publisher.changed({ userId }, 'auctions');
+  }
+}
+
+/** Withdraws a buyer's bids from live auctions. One whose time is up closes with them. */
+export function withdrawBids(market: Market, buyerId: string): void {
+  market.store.transaction(() => {
+    for (const stored of liveAuctionsOf(market, buyerId)) {
+      const row = advanceAuction(market, stored, market.clock.now());
+      if (row.status === 'live') withdrawFrom(market, row, buyerId);
+    }
+    market.publisher.changed({ userId: buyerId }, 'auctions');
+  });
+}
