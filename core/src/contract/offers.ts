@@ -17,6 +17,8 @@ export const offerInput = termsFields
     ...evidenceFields.shape,
     /** Absent means now. */
     startsAt: optional(z.iso.datetime({ offset: true })),
+    /** When publishing: the auction whose unsold tonnes these are, so they go on offer once. */
+    reoffersAuctionId: optional(id),
   })
   .superRefine(checkSmallestBid);
 export type OfferInput = z.output<typeof offerInput>;

@@ -62,6 +62,8 @@ const scheduleSchema = z.object({
   cooperativeId: id,
   symbolId: id,
   symbol: symbolSummarySchema,
+  /** Runs keep the version that was committed to until the schedule is edited. */
+  symbolWasRevised: z.boolean(),
   state: scheduleState,
   recurrence,
   weekday: z.number().int().nullable(),

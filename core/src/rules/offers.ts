@@ -1,14 +1,15 @@
-import type { Auction } from '../contract/auctions';
+import type { Auction, AuctionStatus } from '../contract/auctions';
 import { MAX_DAYS_AHEAD } from '../contract/offers';
+import { SMALLEST_LOT_T } from '../contract/offerTerms';
 import type { Refusal } from '../contract/refusal';
+import { auctionRefusals } from '../contract/refusals/auctions';
 import { offerRefusals } from '../contract/refusals/offers';
 import { DAY_MS, MINUTE_MS } from '../limits';
+import { EXTENSION_MS, isFinished } from './auctionTime';
 import { bahtToSatang, satangToBaht, tonnesToKg, totalSatang } from './money';
 
 /** A start this recent was still ahead when it was chosen, and means now. */
 const START_GRACE_MS = MINUTE_MS;
-
-type Progress = Pick<Auction, 'status' | 'startsAt' | 'endsAt' | 'bidCount'>;
 
 export function startRefusal(
   startsAtMs: number,
@@ -20,29 +21,34 @@ export function startRefusal(
   return undefined;
 }
 
-// The clock decides, as the status changes only when a job next runs.
-const isOver = ({ status, endsAt }: Progress, nowMs: number): boolean =>
-  status === 'closed' || status === 'cancelled' || nowMs >= Date.parse(endsAt);
-
 /** Terms lock when an auction opens. */
-export function editRefusal(
-  auction: Progress,
-  nowMs: number,
-): Refusal | undefined {
-  if (isOver(auction, nowMs)) return offerRefusals.offer_over();
-  if (auction.status === 'live' || nowMs >= Date.parse(auction.startsAt))
-    return offerRefusals.terms_locked();
-  return undefined;
+export function editRefusal(status: AuctionStatus): Refusal | undefined {
+  if (isFinished(status)) return offerRefusals.offer_over();
+  return status === 'live' ? auctionRefusals.auction_locked() : undefined;
 }
 
 /** A cooperative can cancel until the first bid. */
 export function cancelRefusal(
-  auction: Progress,
-  nowMs: number,
+  status: AuctionStatus,
+  bidCount: number,
 ): Refusal | undefined {
-  if (isOver(auction, nowMs)) return offerRefusals.offer_over();
-  return auction.bidCount > 0 ? offerRefusals.offer_has_bids() : undefined;
+  if (isFinished(status)) return offerRefusals.offer_over();
+  return bidCount > 0 ? offerRefusals.offer_has_bids() : undefined;
 }
+
+/** The unsold tonnes of a closed auction, where they are enough for a lot of their own. */
+export const reofferableT = ({
+  result,
+}: Pick<Auction, 'result'>): number | undefined =>
+  result && result.unsoldT >= SMALLEST_LOT_T ? result.unsoldT : undefined;
+
+export const durationMinOf = (
+  auction: Pick<Auction, 'startsAt' | 'endsAt' | 'extensions'>,
+): number =>
+  (Date.parse(auction.endsAt) -
+    auction.extensions * EXTENSION_MS -
+    Date.parse(auction.startsAt)) /
+  MINUTE_MS;
 
 /** What the winning bids pay beyond the same tonnes at the minimum price. */
 export const gainOverMinimumTHB = ({

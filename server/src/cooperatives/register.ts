@@ -60,7 +60,7 @@ export function updateCooperative(
   return market.store.transaction(() => {
     const { id } = findCooperative(market, cooperativeId);
     recordAdminAction(market, admin, {
-      action: 'cooperative_updated',
+      action: 'cooperative_edited',
       refId: id,
       note: input.name,
     });

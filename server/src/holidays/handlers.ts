@@ -1,3 +1,16 @@
-import type { Handler } from '../http/handler';
+import { holidayRoutes } from '@kwian/core/contract/holidays';
+import { handle, type Handler } from '../http/handler';
+import { addHoliday, removeHoliday } from './change';
+import { listHolidays } from './reading';
 
-export const holidayHandlers: Handler[] = [];
+export const holidayHandlers: Handler[] = [
+  handle(holidayRoutes.list, (market, { query }) =>
+    listHolidays(market, query),
+  ),
+  handle(holidayRoutes.add, (market, { actor, body }) =>
+    addHoliday(market, actor, body),
+  ),
+  handle(holidayRoutes.remove, (market, { actor, params }) =>
+    removeHoliday(market, actor, params.day),
+  ),
+];

@@ -1,3 +1,4 @@
+import { formatBangkok } from '../../format/time';
 import { defineRefusals } from '../refusal';
 
 export const offerRefusals = defineRefusals({
@@ -12,11 +13,6 @@ export const offerRefusals = defineRefusals({
     field: 'startsAt',
     en: `An auction can be announced up to ${days} days ahead`,
     th: `ประกาศขายล่วงหน้าได้ไม่เกิน ${days} วัน`,
-  }),
-  terms_locked: () => ({
-    status: 409,
-    en: 'This auction has opened, so its terms are locked',
-    th: 'การประมูลนี้เปิดแล้ว จึงแก้ไขเงื่อนไขไม่ได้',
   }),
   offer_over: () => ({
     status: 409,
@@ -49,6 +45,11 @@ export const offerRefusals = defineRefusals({
     field,
     en: 'A run keeps its symbol and its day. Skip it and make a separate offer instead.',
     th: 'รอบในตารางเปลี่ยนรหัสสินค้าหรือวันไม่ได้ กรุณาข้ามรอบนี้ แล้วประกาศขายแยกต่างหาก',
+  }),
+  run_outside_limits: (startsAtMs: number) => ({
+    status: 409,
+    en: `The lot of ${formatBangkok(startsAtMs, 'date', 'en')} measures outside the symbol's new limits. Skip or correct that run first.`,
+    th: `ผลตรวจคุณภาพของรอบวันที่ ${formatBangkok(startsAtMs, 'date', 'th')} ไม่ผ่านเกณฑ์ใหม่ของรหัสสินค้า กรุณาข้ามหรือแก้ไขรอบนั้นก่อน`,
   }),
   schedule_ended: () => ({
     status: 409,

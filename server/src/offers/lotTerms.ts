@@ -1,0 +1,64 @@
+import type { SymbolVersion } from '@kwian/core/contract/definition';
+import {
+  SMALLEST_LOT_T,
+  type TermsInput,
+} from '@kwian/core/contract/offerTerms';
+import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
+import { MINUTE_MS } from '@kwian/core/limits';
+import { tonnesToKg } from '@kwian/core/rules/money';
+import type { AuctionTerms } from '../auctions/terms';
+import type { Market } from '../market';
+import { offerableSymbol } from '../symbols/versions';
+
+/** What is offered, in stored units and apart from when. */
+export interface LotTerms {
+  readonly symbol: SymbolVersion;
+  readonly volumeKg: number;
+  readonly minBidKg: number;
+  readonly minPriceTHB: number;
+  readonly tickTHB: number;
+  readonly durationMin: number;
+  readonly cropYear: string | null;
+  readonly note: string | null;
+}
+
+/** The symbol's current version, unless the seller reviewed an older one. */
+export function reviewedSymbol(
+  market: Market,
+  { symbolId, symbolVersion }: TermsInput,
+): SymbolVersion {
+  const symbol = offerableSymbol(market, symbolId);
+  if (symbolVersion !== undefined && symbolVersion !== symbol.version) {
+    throw symbolRefusals.symbol_changed();
+  }
+  return symbol;
+}
+
+export const toLotTerms = (
+  input: TermsInput,
+  symbol: SymbolVersion,
+): LotTerms => ({
+  symbol,
+  volumeKg: tonnesToKg(input.volumeT),
+  minBidKg: tonnesToKg(input.minBidT ?? SMALLEST_LOT_T),
+  minPriceTHB: input.minPriceTHB,
+  tickTHB: input.tickTHB,
+  durationMin: input.durationMin,
+  cropYear: input.cropYear ?? null,
+  note: input.note ?? null,
+});
+
+export const toAuctionTerms = (
+  terms: LotTerms,
+  startsAt: number,
+): Omit<AuctionTerms, 'scheduleId' | 'cooperativeId'> => ({
+  symbolId: terms.symbol.id,
+  symbolVersion: terms.symbol.version,
+  commodity: terms.symbol.commodity,
+  startsAt,
+  endsAt: startsAt + terms.durationMin * MINUTE_MS,
+  volumeKg: terms.volumeKg,
+  minBidKg: terms.minBidKg,
+  minPriceTHB: terms.minPriceTHB,
+  tickTHB: terms.tickTHB,
+});

@@ -1,0 +1,65 @@
+import type { Page, PageQuery } from '@kwian/core/contract/paging';
+import type { Schedule, ScheduleDetail } from '@kwian/core/contract/schedules';
+import { toIsoOrNull } from '@kwian/core/format/time';
+import { kgToTonnes } from '@kwian/core/rules/money';
+import type { Seller } from '../actor';
+import { toAuction } from '../auctions/reading';
+import type { Market } from '../market';
+import { findCommitment } from '../offers/commitments';
+import { readCursor, toPage } from '../store/paging';
+import { currentRow, symbolSummary } from '../symbols/versions';
+import type { ScheduleRow } from './rows';
+import { runsFromToday, unopenedRuns } from './runs';
+
+const toSchedule = (market: Market, row: ScheduleRow): Schedule => ({
+  id: row.id,
+  cooperativeId: row.cooperative_id,
+  symbolId: row.symbol_id,
+  symbol: symbolSummary(market, row.symbol_id, row.symbol_version),
+  symbolWasRevised:
+    currentRow(market, row.symbol_id).version > row.symbol_version,
+  state: row.state,
+  recurrence: row.recurrence,
+  weekday: row.weekday,
+  startTime: row.start_time,
+  durationMin: row.duration_min,
+  skipsHolidays: row.skips_holidays === 1,
+  volumeT: kgToTonnes(row.volume_kg),
+  minBidT: kgToTonnes(row.min_bid_kg),
+  minPriceTHB: row.min_price_thb,
+  tickTHB: row.tick_thb,
+  cropYear: row.crop_year,
+  note: row.note,
+  nextRunAt: toIsoOrNull(unopenedRuns(market, row.id)[0]?.starts_at ?? null),
+});
+
+export const toScheduleDetail = (
+  market: Market,
+  row: ScheduleRow,
+): ScheduleDetail => ({
+  ...toSchedule(market, row),
+  commitment: findCommitment(market, row.commitment_id),
+  runs: runsFromToday(market, row.id).map(run => toAuction(market, run)),
+});
+
+export function listSchedules(
+  market: Market,
+  seller: Seller,
+  { cursor, limit }: PageQuery,
+): Page<Schedule> {
+  const before = readCursor(cursor, [1, Number.MAX_SAFE_INTEGER, '']);
+  const rows = market.store.all<ScheduleRow>(
+    `SELECT * FROM schedules
+     WHERE cooperative_id = ? AND (in_use, created_at, id) < (?, ?, ?)
+     ORDER BY in_use DESC, created_at DESC, id DESC LIMIT ?`,
+    seller.cooperativeId,
+    ...before,
+    limit + 1,
+  );
+  return toPage(
+    rows,
+    limit,
+    row => [row.in_use, row.created_at, row.id],
+    row => toSchedule(market, row),
+  );
+}

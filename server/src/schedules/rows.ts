@@ -1,0 +1,68 @@
+import { commonRefusals } from '@kwian/core/contract/refusal';
+import type { Recurrence, ScheduleState } from '@kwian/core/contract/schedules';
+import type { RunPattern } from '@kwian/core/rules/runDays';
+import type { Seller } from '../actor';
+import type { Market } from '../market';
+import type { LotTerms } from '../offers/lotTerms';
+import { symbolVersion } from '../symbols/versions';
+
+export interface ScheduleRow {
+  id: string;
+  cooperative_id: string;
+  commitment_id: string;
+  state: ScheduleState;
+  in_use: 0 | 1;
+  symbol_id: string;
+  symbol_version: number;
+  recurrence: Recurrence;
+  weekday: number | null;
+  start_time: string;
+  duration_min: number;
+  skips_holidays: 0 | 1;
+  volume_kg: number;
+  min_bid_kg: number;
+  min_price_thb: number;
+  tick_thb: number;
+  crop_year: string | null;
+  note: string | null;
+  created_at: number;
+}
+
+export function findSchedule(market: Market, id: string): ScheduleRow {
+  const row = market.store.get<ScheduleRow>(
+    'SELECT * FROM schedules WHERE id = ?',
+    id,
+  );
+  if (!row) throw commonRefusals.not_found();
+  return row;
+}
+
+export function ownSchedule(
+  market: Market,
+  seller: Seller,
+  id: string,
+): ScheduleRow {
+  const row = findSchedule(market, id);
+  if (row.cooperative_id !== seller.cooperativeId) {
+    throw commonRefusals.not_found();
+  }
+  return row;
+}
+
+export const patternOf = (row: ScheduleRow): RunPattern => ({
+  recurrence: row.recurrence,
+  weekday: row.weekday,
+  startTime: row.start_time,
+  skipsHolidays: row.skips_holidays === 1,
+});
+
+export const termsOf = (market: Market, row: ScheduleRow): LotTerms => ({
+  symbol: symbolVersion(market, row.symbol_id, row.symbol_version),
+  volumeKg: row.volume_kg,
+  minBidKg: row.min_bid_kg,
+  minPriceTHB: row.min_price_thb,
+  tickTHB: row.tick_thb,
+  durationMin: row.duration_min,
+  cropYear: row.crop_year,
+  note: row.note,
+});

@@ -1,0 +1,92 @@
+import { offerRefusals } from '@kwian/core/contract/refusals/offers';
+import {
+  MAX_SCHEDULES_PER_COOPERATIVE,
+  type ScheduleInput,
+  type ScheduleTermsInput,
+} from '@kwian/core/contract/schedules';
+import type { Seller } from '../actor';
+import type { Market } from '../market';
+import { recordCommitment } from '../offers/commitments';
+import { saveEvidence } from '../offers/lots';
+import { reviewedSymbol, toLotTerms } from '../offers/lotTerms';
+import { newId } from '../store/ids';
+import { planRuns } from './plan';
+import { reviseRuns } from './reviseRuns';
+import { findSchedule, ownSchedule, termsOf, type ScheduleRow } from './rows';
+import { runsFromToday } from './runs';
+
+function saveSchedule(
+  market: Market,
+  seller: Seller,
+  id: string,
+  input: ScheduleTermsInput,
+): ScheduleRow {
+  const { symbol, ...terms } = toLotTerms(input, reviewedSymbol(market, input));
+  market.store.run(
+    `INSERT INTO schedules (id, cooperative_id, commitment_id, symbol_id, symbol_version,
+       recurrence, weekday, start_time, duration_min, skips_holidays,
+       volume_kg, min_bid_kg, min_price_thb, tick_thb, crop_year, note, created_at)
+     VALUES (@id, @cooperativeId, @commitmentId, @symbolId, @symbolVersion,
+       @recurrence, @weekday, @startTime, @durationMin, @skipsHolidays,
+       @volumeKg, @minBidKg, @minPriceTHB, @tickTHB, @cropYear, @note, @now)
+     ON CONFLICT (id) DO UPDATE SET
+       commitment_id = @commitmentId, symbol_id = @symbolId, symbol_version = @symbolVersion,
+       recurrence = @recurrence, weekday = @weekday, start_time = @startTime,
+       duration_min = @durationMin, skips_holidays = @skipsHolidays,
+       volume_kg = @volumeKg, min_bid_kg = @minBidKg, min_price_thb = @minPriceTHB,
+       tick_thb = @tickTHB, crop_year = @cropYear, note = @note`,
+    {
+      ...terms,
+      id,
+      cooperativeId: seller.cooperativeId,
+      commitmentId: recordCommitment(market, seller),
+      symbolId: symbol.id,
+      symbolVersion: symbol.version,
+      recurrence: input.recurrence,
+      weekday: input.recurrence === 'weekly' ? input.weekday : null,
+      startTime: input.startTime,
+      skipsHolidays: input.skipsHolidays ? 1 : 0,
+      now: market.clock.now(),
+    },
+  );
+  return findSchedule(market, id);
+}
+
+/** Returns the new schedule's id. Runs inside `publishOnce`. */
+export function publishSchedule(
+  market: Market,
+  seller: Seller,
+  input: ScheduleInput,
+): string {
+  const inUse = market.store.all(
+    'SELECT 1 FROM schedules WHERE cooperative_id = ? AND in_use = 1',
+    seller.cooperativeId,
+  );
+  if (inUse.length >= MAX_SCHEDULES_PER_COOPERATIVE) {
+    throw offerRefusals.too_many_schedules(MAX_SCHEDULES_PER_COOPERATIVE);
+  }
+  const schedule = saveSchedule(market, seller, newId(), input);
+  planRuns(market, schedule.id);
+  const [firstRun] = runsFromToday(market, schedule.id);
+  if (firstRun) {
+    const { symbol } = termsOf(market, schedule);
+    saveEvidence(market, seller, { auctionId: firstRun.id, symbol }, input);
+  }
+  return schedule.id;
+}
+
+export function editSchedule(
+  market: Market,
+  seller: Seller,
+  id: string,
+  input: ScheduleTermsInput,
+): ScheduleRow {
+  return market.store.transaction(() => {
+    const before = ownSchedule(market, seller, id);
+    if (before.state === 'ended') throw offerRefusals.schedule_ended();
+    const after = saveSchedule(market, seller, id, input);
+    reviseRuns(market, before, after);
+    planRuns(market, id);
+    return after;
+  });
+}
