@@ -1,13 +1,15 @@
 CREATE TABLE symbols (
   id TEXT PRIMARY KEY,
+  -- The order of lists: the starter catalogue, then the others as they were defined.
+  position INTEGER NOT NULL UNIQUE,
   code TEXT NOT NULL COLLATE NOCASE UNIQUE,
   commodity TEXT NOT NULL CHECK (commodity IN ('rice', 'rubber', 'other')),
   -- Who defined it and may revise it. NULL for the starter catalogue.
   cooperative_id TEXT REFERENCES cooperatives (id),
-  current_version INTEGER NOT NULL CHECK (current_version > 0),
+  current_version INTEGER NOT NULL DEFAULT 1 CHECK (current_version > 0),
   -- Both are derived from the current version.
-  search_text TEXT NOT NULL,
-  terms_key TEXT NOT NULL,
+  search_text TEXT NOT NULL DEFAULT '',
+  terms_key TEXT NOT NULL DEFAULT '',
   retired_at INTEGER
 ) STRICT;
 

@@ -135,3 +135,5 @@ export const newSymbolInput = definitionFields
 export const revisionInput = definitionFields
   .extend({ version: optional(z.number().int().min(1)) })
   .check(holdsTogether);
+
+export type DefinitionInput = z.input<typeof definitionFields>;

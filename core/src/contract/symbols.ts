@@ -50,8 +50,7 @@ export const symbolRoutes = defineRoutes('symbols', {
   list: {
     method: 'GET',
     path: '/symbols',
-    summary:
-      "List symbols by code: the starter catalogue, then the cooperatives' own",
+    summary: "List symbols: the starter catalogue, then the cooperatives' own",
     access: ROLES,
     query: symbolsQuery,
     response: pageOf(listedSymbolSchema),

@@ -12,6 +12,7 @@ import type { Market } from '../market';
 /** A symbol joined to one of its versions. */
 export interface VersionRow {
   id: string;
+  position: number;
   code: string;
   cooperative_id: string | null;
   retired_at: number | null;
@@ -21,7 +22,8 @@ export interface VersionRow {
 }
 
 const SELECT_VERSIONS = `
-  SELECT s.id, s.code, s.cooperative_id, s.retired_at, v.version, v.definition, v.defined_at
+  SELECT s.id, s.position, s.code, s.cooperative_id, s.retired_at,
+    v.version, v.definition, v.defined_at
   FROM symbols s JOIN symbol_versions v ON v.symbol_id = s.id`;
 
 export const SELECT_CURRENT = `${SELECT_VERSIONS} AND v.version = s.current_version`;

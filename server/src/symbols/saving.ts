@@ -1,0 +1,77 @@
+import type { Definition } from '@kwian/core/contract/definition';
+import type { Commodity } from '@kwian/core/contract/fields';
+import { GOODS_FORMS } from '@kwian/core/rules/goodsForms';
+import { termsKey } from '@kwian/core/rules/symbolIdentity';
+import { searchKey } from '@kwian/core/rules/typedInput';
+import type { Actor, Seller } from '../actor';
+import type { Market } from '../market';
+import { newId } from '../store/ids';
+
+const COMMODITY_WORDS: Record<Commodity, string[]> = {
+  rice: ['rice', 'ข้าว'],
+  rubber: ['rubber', 'ยางพารา'],
+  other: [],
+};
+
+const searchText = (code: string, definition: Definition): string =>
+  [
+    code,
+    definition.grade,
+    definition.gradeInThai ?? '',
+    ...Object.values(definition.name),
+    ...Object.values(GOODS_FORMS[definition.form].name),
+    ...COMMODITY_WORDS[definition.commodity],
+  ]
+    .map(searchKey)
+    .join(' ');
+
+interface NewVersion {
+  id: string;
+  code: string;
+  version: number;
+  definition: Definition;
+}
+
+/** Adds a version and makes it the symbol's current one. */
+export function saveVersion(
+  market: Market,
+  { id, code, version, definition }: NewVersion,
+  author?: Actor,
+): void {
+  market.store.run(
+    `INSERT INTO symbol_versions (symbol_id, version, definition, defined_by, defined_at)
+     VALUES (?, ?, ?, ?, ?)`,
+    id,
+    version,
+    JSON.stringify(definition),
+    author?.userId,
+    market.clock.now(),
+  );
+  market.store.run(
+    'UPDATE symbols SET current_version = ?, search_text = ?, terms_key = ? WHERE id = ?',
+    version,
+    searchText(code, definition),
+    termsKey(definition),
+    id,
+  );
+}
+
+/** Returns the new symbol's id. Without an author it is the market's own. */
+export function saveSymbol(
+  market: Market,
+  code: string,
+  definition: Definition,
+  author?: Seller,
+): string {
+  const id = newId();
+  market.store.run(
+    `INSERT INTO symbols (id, position, code, commodity, cooperative_id)
+     SELECT ?, coalesce(max(position), 0) + 1, ?, ?, ? FROM symbols`,
+    id,
+    code,
+    definition.commodity,
+    author?.cooperativeId,
+  );
+  saveVersion(market, { id, code, version: 1, definition }, author);
+  return id;
+}
