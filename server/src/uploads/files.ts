@@ -7,7 +7,7 @@ import type { Settings } from '../settings';
 const REMOVALS_AT_ONCE = 200;
 
 export const photoDirectory = (settings: Settings): string =>
-  join(settings.dataDir, 'photos');
+  join(settings.DATA_DIR, 'photos');
 
 const pathOf = (market: Market, id: string): string =>
   join(photoDirectory(market.settings), `${id}.jpg`);
