@@ -1,3 +1,4 @@
+import { accountJobs } from './account/jobs';
 import { auctionJobs } from './auctions/jobs';
 import { authJobs } from './auth/jobs';
 import { orderJobs } from './orders/jobs';
@@ -14,4 +15,5 @@ export const allJobs: readonly Job[] = [
   ...profileJobs,
   ...uploadJobs,
   ...authJobs,
+  ...accountJobs,
 ];

@@ -19,6 +19,7 @@ export const decisionInput = z.object({
   outcome: z.enum(['buyer', 'seller']),
   note: optional(text(1, MAX_STATEMENT_LENGTH)),
 });
+export type DecisionInput = z.output<typeof decisionInput>;
 
 export const disputeRoutes = defineRoutes('disputes', {
   list: {

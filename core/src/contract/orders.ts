@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { bangkokDayStartMs } from '../format/time';
 import { DAY_MS } from '../limits';
-import { ORDER_STATES } from '../rules/orderStates';
+import { ORDER_STATES, SIDES } from '../rules/orderStates';
 import { tonnes } from './amounts';
 import { calendarDay } from './calendar';
 import { cooperativeSummarySchema } from './cooperatives';
@@ -47,7 +47,7 @@ export const orderSchema = z.object({
   priceTHB: z.number(),
   totalTHB: z.number(),
   state: orderState,
-  waitsFor: z.array(z.enum(['buyer', 'seller'])),
+  waitsFor: z.array(z.enum(SIDES)),
   createdAt: instant,
   deliverBy: instant,
   deliveredAt: instant.nullable(),
@@ -68,7 +68,7 @@ export const disputeSchema = z.object({
   answer: z.string().nullable(),
   answerPhotoUrls: z.array(z.string()),
   answeredAt: instant.nullable(),
-  outcome: z.enum(['open', 'buyer', 'seller']),
+  outcome: z.enum(['open', ...SIDES]),
   note: z.string().nullable(),
 });
 export type Dispute = z.output<typeof disputeSchema>;
@@ -92,6 +92,7 @@ export const disputeInput = z.object({
   reason: statementText,
   photoUrls: photoUrls.default([]),
 });
+export type DisputeInput = z.output<typeof disputeInput>;
 
 export const deliveryInput = z.object({
   photoUrls: photoUrls.default([]),
@@ -99,6 +100,7 @@ export const deliveryInput = z.object({
   weighedT: optional(tonnes),
   transportReference: optional(text(1, 80)),
 });
+export type DeliveryInput = z.output<typeof deliveryInput>;
 
 const daysBetween = (from: string, to: string): number =>
   (bangkokDayStartMs(to) - bangkokDayStartMs(from)) / DAY_MS;
@@ -124,7 +126,12 @@ export const exportRange = z
     ),
   );
 
-const SIDES = ['buyer', 'seller'] as const;
+const ordersQuery = pageQuery.extend({
+  filter: optional(z.enum(['all', 'to_do'])),
+  state: optional(orderState),
+  auctionId: optional(id),
+});
+export type OrdersQuery = z.output<typeof ordersQuery>;
 
 export const orderRoutes = defineRoutes('orders', {
   list: {
@@ -133,11 +140,7 @@ export const orderRoutes = defineRoutes('orders', {
     summary:
       'My orders: those that wait for me, then other open ones, then the latest finished',
     access: SIDES,
-    query: pageQuery.extend({
-      filter: optional(z.enum(['all', 'to_do'])),
-      state: optional(orderState),
-      auctionId: optional(id),
-    }),
+    query: ordersQuery,
     response: pageOf(orderSchema),
   },
   export: {

@@ -1,5 +1,4 @@
-import { DAY_MS, DELIVERY_DAYS } from '../limits';
-
+/** An order only ever moves down this list. */
 export const ORDER_STATES = [
   'awaiting_delivery',
   'late',
@@ -25,13 +24,18 @@ export const canMove = (from: OrderState, to: OrderState): boolean =>
 export const isFinished = (state: OrderState): boolean =>
   MOVES[state].length === 0;
 
-export const deliveryDeadlineMs = (endsAtMs: number): number =>
-  endsAtMs + DELIVERY_DAYS * DAY_MS;
-
-export type Side = 'buyer' | 'seller';
+export const SIDES = ['buyer', 'seller'] as const;
+export type Side = (typeof SIDES)[number];
 
 /** The states in which an order waits for one side, most urgent first. */
 export const WAITS_FOR: Record<Side, readonly OrderState[]> = {
   buyer: ['delivered', 'late'],
   seller: ['late', 'disputed', 'awaiting_delivery'],
 };
+
+/** Once a dispute is answered it waits only for the market. */
+export const sidesAwaited = (
+  state: OrderState,
+  disputeAnswered: boolean,
+): Side[] =>
+  SIDES.filter(side => !disputeAnswered && WAITS_FOR[side].includes(state));

@@ -1,0 +1,38 @@
+import { MINUTE_MS } from '@kwian/core/limits';
+import type { Market } from '../market';
+
+// Rewriting the file holds up every request, so a large one waits for a pause in trading.
+const QUICK_REWRITE_BYTES = 32_000_000;
+const QUIET_AHEAD_MS = 5 * MINUTE_MS;
+
+const canRewriteNow = ({ store, clock }: Market): boolean =>
+  store.get(
+    `SELECT 1 FROM pragma_page_count, pragma_page_size
+     WHERE page_count * page_size <= ?
+        OR NOT EXISTS (SELECT 1 FROM auctions WHERE status IN ('live', 'scheduled') AND starts_at < ?)`,
+    QUICK_REWRITE_BYTES,
+    clock.now() + QUIET_AHEAD_MS,
+  ) !== undefined;
+
+/**
+ * Takes erased rows off the disk. `secure_delete` zeroes the rows themselves, but not their
+ * pages in the write-ahead log, nor copies left behind when a page was rebalanced.
+ */
+export function sweepErasedData(market: Market): void {
+  const { store, log } = market;
+  const unswept = "state = 'done' AND NOT swept";
+  if (!store.get(`SELECT 1 FROM deletion_requests WHERE ${unswept}`)) return;
+  try {
+    const rewrites = canRewriteNow(market);
+    if (rewrites) store.db.exec('VACUUM');
+    const checkpoint = store.get<{ busy: number }>(
+      'PRAGMA wal_checkpoint(TRUNCATE)',
+    );
+    if (rewrites && checkpoint?.busy === 0) {
+      store.run(`UPDATE deletion_requests SET swept = 1 WHERE ${unswept}`);
+    }
+  } catch (error) {
+    // The erasure has committed, and the job keeps trying.
+    log.error(error, 'Could not sweep erased data yet');
+  }
+}

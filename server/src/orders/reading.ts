@@ -1,0 +1,94 @@
+import type {
+  Order,
+  OrderDetail,
+  OrdersQuery,
+} from '@kwian/core/contract/orders';
+import type { Page } from '@kwian/core/contract/paging';
+import type { Role } from '@kwian/core/contract/route';
+import { toIso } from '@kwian/core/format/time';
+import {
+  isFinished,
+  ORDER_STATES,
+  WAITS_FOR,
+  type OrderState,
+} from '@kwian/core/rules/orderStates';
+import type { Market } from '../market';
+import { pageByState } from '../store/pageByState';
+import { symbolVersion } from '../symbols/versions';
+import { toDispute, type DisputeRow } from './disputeRows';
+import {
+  findOrder,
+  ownership,
+  SELECT_ORDERS,
+  toOrder,
+  type OrderRow,
+  type Party,
+} from './orderRows';
+
+export function listOrders(
+  market: Market,
+  party: Party,
+  query: OrdersQuery,
+): Page<Order> {
+  const { column, owner } = ownership(party);
+  const toDo = query.filter === 'to_do';
+  const states = [
+    ...new Set([...WAITS_FOR[party.role], ...(toDo ? [] : ORDER_STATES)]),
+  ].filter(state => state === (query.state ?? state));
+  // The unary plus makes SQLite take the auction's index, which is the narrower one.
+  const scope = query.auctionId
+    ? `o.auction_id = @auctionId AND +o.${column} = @owner`
+    : `o.${column} = @owner`;
+  return pageByState(
+    market.store,
+    {
+      sql: `${SELECT_ORDERS} WHERE ${scope} AND o.state = @state
+            ${toDo ? 'AND d.answered_at IS NULL' : ''}`,
+      values: { owner, auctionId: query.auctionId },
+      open: states.filter(state => !isFinished(state)),
+      finished: states.filter(isFinished),
+    },
+    query,
+    (row: OrderRow) => toOrder(market, row),
+  );
+}
+
+function timelineOf(market: Market, order: OrderRow): OrderDetail['timeline'] {
+  const moves = market.store.all<{
+    state: OrderState;
+    moved_at: number;
+    role: Role | null;
+  }>(
+    `SELECT m.state, m.moved_at, u.role
+     FROM order_moves m LEFT JOIN users u ON u.id = m.actor_id WHERE m.order_number = ?`,
+    order.number,
+  );
+  moves.push({
+    state: 'awaiting_delivery',
+    moved_at: order.created_at,
+    role: null,
+  });
+  return moves
+    .sort(
+      (a, b) => ORDER_STATES.indexOf(a.state) - ORDER_STATES.indexOf(b.state),
+    )
+    .map(move => ({
+      state: move.state,
+      at: toIso(move.moved_at),
+      by: move.role ?? 'market',
+    }));
+}
+
+export function orderDetail(market: Market, orderId: string): OrderDetail {
+  const row = findOrder(market, orderId);
+  const dispute = market.store.get<DisputeRow>(
+    'SELECT * FROM disputes WHERE order_id = ?',
+    orderId,
+  );
+  return {
+    ...toOrder(market, row),
+    definition: symbolVersion(market, row.symbol_id, row.symbol_version),
+    timeline: timelineOf(market, row),
+    dispute: dispute ? toDispute(dispute) : null,
+  };
+}
