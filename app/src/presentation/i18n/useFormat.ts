@@ -19,12 +19,16 @@ type WeightBasis = 'dry' | 'as_weighed';
 export interface Format {
   language: Language;
   localized(text: Localized): string;
+  /** "a · b", leaving out what is absent. */
+  join(...parts: (string | null | undefined)[]): string;
   /** "15,100" */
   number(value: number, maxDecimals?: number): string;
   /** "฿756,192.98" */
   baht(amountTHB: number): string;
   /** "approx. US$21,483" */
   approxUsd(amountTHB: number, thbPerUsd: number): string;
+  /** "t" or "dry t" */
+  tonneUnit(basis?: WeightBasis): string;
   /** "12.5 t" or "12.5 dry t" */
   tonnes(qtyT: number, basis?: WeightBasis): string;
   /** "฿15,100/t" or "฿61,250/dry t" */
@@ -88,10 +92,12 @@ function createFormat(language: Language): Format {
   return {
     language,
     localized: text => text[language],
+    join: (...parts) => parts.filter(Boolean).join(' · '),
     number: formatNumber,
     baht: formatBaht,
     approxUsd: (amountTHB, thbPerUsd) =>
       t('common.approxUsd', { amount: formatNumber(amountTHB / thbPerUsd, 0) }),
+    tonneUnit: tonne,
     tonnes: (qtyT, basis) => `${formatNumber(qtyT)} ${tonne(basis)}`,
     pricePerTonne: (priceTHB, basis) =>
       `${formatBaht(priceTHB)}/${tonne(basis)}`,

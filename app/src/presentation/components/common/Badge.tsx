@@ -6,7 +6,8 @@ import { AppText, MAX_FIXED_FONT_SCALE } from './AppText';
 import { Icon, type IconShape } from './Icon';
 
 interface BadgeProps {
-  label: string;
+  /** Words, or a text element such as a countdown. */
+  label: string | ReactElement;
   tone?: Tone;
   icon?: IconShape;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -19,7 +20,11 @@ const LABEL_COLORS = {
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  /** A smaller second line. */
+  detail?: string;
+  onPress?: () => void;
+  onPressIn?: () => void;
+  onPressOut?: () => void;
   variant?: keyof typeof LABEL_COLORS;
   /** 44 high in place of 54. */
   small?: boolean;
@@ -34,24 +39,30 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'primary',
   small = variant === 'link',
   icon,
   disabled = false,
   loading = false,
-  'aria-label': spokenLabel,
   style,
+  ...touchable
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const color = disabled ? 'muted' : LABEL_COLORS[variant];
+  const text = {
+    color,
+    align: 'center',
+    maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+  } as const;
   return (
     <Touchable
-      aria-label={spokenLabel}
+      {...touchable}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={() => onPress?.()}
       style={[
         styles.pill,
         small ? styles.small : styles.large,
@@ -62,15 +73,16 @@ export function Button({
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !loading && <Icon icon={icon} size={18} color={color} />}
-      <AppText
-        variant={small ? 'strong' : 'title'}
-        color={color}
-        align="center"
-        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText {...text} variant={small ? 'strong' : 'title'}>
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText {...text} variant="caption" style={styles.detail}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </Touchable>
   );
 }
@@ -92,4 +104,5 @@ const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
   link: { paddingHorizontal: space.sm },
   disabled: { backgroundColor: colors.border },
   label: { flexShrink: 1 },
+  detail: { marginTop: -space.xs },
 }));

@@ -2,12 +2,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconShape } from './Icon';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 const ICONS: Record<Tone, IconShape> = {
@@ -30,6 +33,7 @@ interface CalloutProps {
   tone?: Tone;
   icon?: IconShape;
   action?: Action;
+  onDismiss?: () => void;
   children?: ReactNode;
 }
 
@@ -39,8 +43,10 @@ export function Callout({
   tone = 'info',
   icon = ICONS[tone],
   action,
+  onDismiss,
   children,
 }: CalloutProps): ReactElement {
+  const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
   const isAlert = tone === 'danger';
@@ -71,6 +77,16 @@ export function Callout({
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            icon={X}
+            label={t('common.close')}
+            color="muted"
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -88,5 +104,6 @@ const useStyles = makeStyles(({ space, radius }) => ({
     justifyContent: 'center',
     marginBottom: -space.sm,
   },
+  dismiss: { margin: -space.md, marginLeft: -space.sm },
   link: { textDecorationLine: 'underline' },
 }));

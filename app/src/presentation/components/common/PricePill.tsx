@@ -1,5 +1,6 @@
 import { formatBaht } from '@kwian/core/format/numbers';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
 import { AppText, MAX_FIXED_FONT_SCALE } from './AppText';
 import { Gradient } from './Gradient';
@@ -7,30 +8,38 @@ import { Gradient } from './Gradient';
 interface PricePillProps {
   amountTHB: number;
   large?: boolean;
+  /** Greys a price that may no longer hold. */
+  faded?: boolean;
 }
 
 /** For the one price that matters on a card or screen. */
-export function PricePill({ amountTHB, large }: PricePillProps): ReactElement {
+export function PricePill({
+  amountTHB,
+  large,
+  faded,
+}: PricePillProps): ReactElement {
   const styles = useStyles();
+  const Ground = faded ? View : Gradient;
   return (
-    <Gradient style={[styles.pill, large && styles.large]}>
+    <Ground style={[styles.pill, large && styles.large, faded && styles.faded]}>
       <AppText
         variant={large ? 'header' : 'title'}
-        color="onGradient"
+        color={faded ? 'text' : 'onGradient'}
         align="center"
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       >
         {formatBaht(amountTHB)}
       </AppText>
-    </Gradient>
+    </Ground>
   );
 }
 
-const useStyles = makeStyles(({ space, radius }) => ({
+const useStyles = makeStyles(({ colors, space, radius }) => ({
   pill: {
     borderRadius: radius.pill,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
   },
   large: { paddingHorizontal: space.field, paddingVertical: 6 },
+  faded: { backgroundColor: colors.border },
 }));

@@ -1,1 +1,174 @@
-export const auctions = {};
+export const auctions = {
+  title: { en: 'Auctions', th: 'การประมูล' },
+  auction: { en: 'Auction', th: 'การประมูล' },
+  bangkokTime: { en: 'Bangkok time', th: 'เวลาประเทศไทย' },
+  volume: { en: 'Volume', th: 'ปริมาณ' },
+  minimum: { en: 'Minimum', th: 'ราคาขั้นต่ำ' },
+  tick: { en: 'Tick', th: 'ช่วงราคา' },
+  highBid: { en: 'High bid', th: 'ราคาสูงสุด' },
+  lastKnownHighBid: { en: 'Last known high bid', th: 'ราคาสูงสุดที่ทราบล่าสุด' },
+  clearingPrice: { en: 'Clearing price', th: 'ราคาปิด' },
+  noBids: { en: 'No bids yet', th: 'ยังไม่มีผู้เสนอ' },
+  unsold: { en: 'Unsold', th: 'ไม่มีการซื้อขาย' },
+  bidCount_one: { en: '{{count}} bid', th: '{{count}} ข้อเสนอ' },
+  bidCount_other: { en: '{{count}} bids', th: '{{count}} ข้อเสนอ' },
+  filter: {
+    mine: { en: 'My bids', th: 'ที่ฉันเสนอ' },
+    followed: { en: 'Following', th: 'ที่ติดตาม' },
+    clear: { en: 'Show all auctions', th: 'ดูการประมูลทั้งหมด' },
+  },
+  group: {
+    live: { en: 'Live now', th: 'กำลังประมูล' },
+    upcoming: { en: 'Upcoming', th: 'กำลังจะเริ่ม' },
+    closed: { en: 'Closed today', th: 'ปิดแล้ววันนี้' },
+  },
+  empty: {
+    all: {
+      en: 'No auctions scheduled. Follow symbols to be notified.',
+      th: 'ยังไม่มีกำหนดการประมูล ติดตามสินค้าเพื่อรับการแจ้งเตือน',
+    },
+    mine: {
+      en: 'Auctions that you bid in today appear here.',
+      th: 'การประมูลที่คุณเสนอราคาวันนี้จะแสดงที่นี่',
+    },
+    browse: { en: 'Browse symbols', th: 'ดูรายการสินค้า' },
+  },
+  totals: {
+    none: { en: 'Not winning in any live auction', th: 'ยังไม่ได้นำในการประมูลใด' },
+    winning_one: {
+      en: 'Winning in {{count}} live auction',
+      th: 'นำอยู่ใน {{count}} การประมูล',
+    },
+    winning_other: {
+      en: 'Winning in {{count}} live auctions',
+      th: 'นำอยู่ใน {{count}} การประมูล',
+    },
+  },
+  phase: {
+    upcoming: { en: 'Scheduled', th: 'รอเปิด' },
+    opening: { en: 'Opening', th: 'กำลังเปิด' },
+    live: { en: 'Live', th: 'สด' },
+    closing: { en: 'Awaiting result', th: 'รอผล' },
+    closed: { en: 'Closed', th: 'ปิดแล้ว' },
+    cancelled: { en: 'Cancelled', th: 'ยกเลิกแล้ว' },
+  },
+  notLive: { en: 'Prices may be old', th: 'ราคาอาจไม่เป็นปัจจุบัน' },
+  opensIn: { en: 'Opens in', th: 'เปิดในอีก' },
+  closesIn: { en: 'Closes in', th: 'ปิดในอีก' },
+  extension: {
+    en: 'Extension {{used}} of {{most}}',
+    th: 'ต่อเวลาครั้งที่ {{used}} จาก {{most}}',
+  },
+  position: {
+    title: { en: 'My position', th: 'สถานะของฉัน' },
+    none: { en: 'You have not bid', th: 'คุณยังไม่ได้เสนอราคา' },
+    winning: { en: 'Winning {{tonnes}}', th: 'นำอยู่ {{tonnes}}' },
+    partlyWinning: {
+      en: 'Winning {{part}} of {{tonnes}}',
+      th: 'นำอยู่ {{part}} จาก {{tonnes}}',
+    },
+    outbid: { en: 'Outbid', th: 'ถูกแซงราคา' },
+    won: { en: 'Won {{tonnes}}', th: 'ประมูลได้ {{tonnes}}' },
+    partlyWon: {
+      en: 'Partial: won {{part}} of {{tonnes}}',
+      th: 'ได้บางส่วน {{part}} จาก {{tonnes}}',
+    },
+    lost: { en: 'Not won', th: 'ประมูลไม่ได้' },
+    withdrawn: { en: 'Withdrawn', th: 'ถูกถอน' },
+    void: { en: 'Your bid is void', th: 'ข้อเสนอเป็นโมฆะ' },
+    lastKnown: {
+      en: 'Last known: {{position}}',
+      th: 'ที่ทราบล่าสุด: {{position}}',
+    },
+  },
+  coverage: {
+    title: { en: 'Lot coverage', th: 'ปริมาณที่มีผู้เสนอซื้อ' },
+    covered: {
+      en: '{{part}} of {{tonnes}} covered',
+      th: 'มีผู้เสนอซื้อ {{part}} จาก {{tonnes}}',
+    },
+    mine: { en: 'Mine', th: 'ของฉัน' },
+    others: { en: 'Others', th: 'รายอื่น' },
+    bidFor: { en: 'Covered', th: 'มีผู้เสนอ' },
+    open: { en: 'Uncovered', th: 'ยังว่าง' },
+  },
+  ladder: {
+    title: { en: 'Latest bids', th: 'ข้อเสนอล่าสุด' },
+    empty: { en: 'Nobody has bid on this lot.', th: 'ยังไม่มีผู้เสนอราคาล็อตนี้' },
+    time: { en: 'Time', th: 'เวลา' },
+    bidder: { en: 'Bidder', th: 'ผู้เสนอ' },
+    fill: { en: 'Gets / bid, {{unit}}', th: 'ได้/เสนอ ({{unit}})' },
+    you: { en: 'You', th: 'คุณ' },
+  },
+  myBids: {
+    title: { en: 'My bids', th: 'ข้อเสนอของฉัน' },
+    terms: { en: '{{tonnes}} at {{price}}', th: '{{tonnes}} ที่ {{price}}' },
+  },
+  result: {
+    won: { en: 'You won {{tonnes}}', th: 'คุณประมูลได้ {{tonnes}}' },
+    partial: {
+      en: 'You won {{part}} of {{tonnes}}',
+      th: 'คุณประมูลได้ {{part}} จาก {{tonnes}}',
+    },
+    wonMessage: {
+      en: '{{total}} in all. Delivery is due by {{deadline}}.',
+      th: 'ยอดรวม {{total}} ส่งมอบภายใน {{deadline}}',
+    },
+    lost: { en: 'You did not win this lot', th: 'คุณประมูลล็อตนี้ไม่ได้' },
+    lostMessage: {
+      en: 'Other bids took all of it. You owe nothing.',
+      th: 'ผู้เสนอรายอื่นได้ไปทั้งล็อต คุณไม่มียอดต้องชำระ',
+    },
+    closed: { en: 'Auction closed', th: 'ปิดประมูลแล้ว' },
+    unsoldMessage: { en: 'Nothing was sold.', th: 'ไม่มีการซื้อขายในรอบนี้' },
+    cancelled: { en: 'Auction cancelled', th: 'การประมูลถูกยกเลิก' },
+    cancelledMessage: {
+      en: 'No bid counts and nothing is owed.',
+      th: 'ทุกข้อเสนอเป็นโมฆะและไม่มียอดต้องชำระ',
+    },
+    missed: {
+      en: 'The market was unavailable while it was due to run.',
+      th: 'ระบบตลาดขัดข้องตลอดช่วงเวลาประมูล',
+    },
+    sold: { en: 'Sold', th: 'ขายได้' },
+    soldOf: { en: '{{part}} of {{tonnes}}', th: '{{part}} จาก {{tonnes}}' },
+    range: { en: 'Low and high', th: 'ต่ำสุดและสูงสุด' },
+    viewOrder: { en: 'View my order', th: 'ดูคำสั่งซื้อ' },
+    viewOrderOf: { en: 'View my order: {{terms}}', th: 'ดูคำสั่งซื้อ {{terms}}' },
+  },
+  terms: {
+    title: { en: 'Terms', th: 'เงื่อนไขการประมูล' },
+    opens: { en: 'Opens', th: 'เปิดประมูล' },
+    closes: { en: 'Closes', th: 'ปิดประมูล' },
+    deliverBy: { en: 'Delivery deadline', th: 'กำหนดส่งมอบ' },
+    afterClose: {
+      en: '{{days}} days after the close',
+      th: '{{days}} วันหลังปิดประมูล',
+    },
+    smallestBid: { en: 'Smallest bid', th: 'เสนอซื้อขั้นต่ำ' },
+    lastClearing: { en: 'Last clearing price', th: 'ราคาปิดครั้งล่าสุด' },
+    noTrades: { en: 'No trades yet', th: 'ยังไม่เคยซื้อขาย' },
+    rules: {
+      en: 'The highest prices fill the lot first, and each winner pays their own price. A bid in the last minute adds a minute, up to {{most}} times.',
+      th: 'ผู้ให้ราคาสูงกว่าได้สินค้าก่อน และจ่ายตามราคาที่ตนเสนอ หากมีการเสนอราคาในนาทีสุดท้ายจะต่อเวลา 1 นาที ไม่เกิน {{most}} ครั้ง',
+    },
+  },
+  lot: {
+    title: { en: 'This lot', th: 'ล็อตนี้' },
+    photos: { en: 'Lot photo', th: 'รูปสินค้า' },
+    cropYear: { en: 'Crop year', th: 'ปีการผลิต' },
+    viewSymbol: { en: 'Price history', th: 'ประวัติราคา' },
+  },
+  cooperative: {
+    title: { en: 'Cooperative', th: 'สหกรณ์' },
+    record_one: {
+      en: 'On time for {{onTime}} of {{count}} delivery',
+      th: 'ส่งมอบตรงเวลา {{onTime}} จาก {{count}} ครั้ง',
+    },
+    record_other: {
+      en: 'On time for {{onTime}} of {{count}} deliveries',
+      th: 'ส่งมอบตรงเวลา {{onTime}} จาก {{count}} ครั้ง',
+    },
+    noRecord: { en: 'No deliveries on record yet', th: 'ยังไม่มีประวัติการส่งมอบ' },
+  },
+} as const;

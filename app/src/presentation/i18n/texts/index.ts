@@ -4,6 +4,7 @@ import { adminMarket } from './adminMarket';
 import { adminRequests } from './adminRequests';
 import { auctions } from './auctions';
 import { auth } from './auth';
+import { bidding } from './bidding';
 import { common } from './common';
 import { coop } from './coop';
 import { enquiry } from './enquiry';
@@ -20,6 +21,7 @@ export const texts = {
   adminRequests,
   auctions,
   auth,
+  bidding,
   common,
   coop,
   enquiry,

@@ -1,0 +1,105 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useFormat } from '../../i18n/useFormat';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { CommodityIcon } from '../common/CommodityIcon';
+import { Divider } from '../common/Divider';
+import { PricePill } from '../common/PricePill';
+import { Row, Stack } from '../common/Stack';
+import { describePosition } from './describePosition';
+import { Figure } from './Figure';
+import { PhaseBadge } from './PhaseBadge';
+import { useHours } from './useHours';
+import { useLotFormat } from './useLotFormat';
+
+function HighBid({ auction }: { auction: Auction }): ReactElement | null {
+  const { t } = useTranslation();
+  const lot = useLotFormat(auction.symbol);
+  const { status, highBidTHB } = auction;
+  if (status === 'scheduled' || status === 'cancelled') return null;
+  const perKg = highBidTHB === null ? undefined : lot.perKg(highBidTHB);
+  return (
+    <Stack gap="none" align="flex-end" style={styles.highBid}>
+      <AppText variant="caption" color="muted">
+        {t('auctions.highBid')}
+      </AppText>
+      {highBidTHB === null ? (
+        <AppText variant="strong" color="muted">
+          {t(status === 'live' ? 'auctions.noBids' : 'auctions.unsold')}
+        </AppText>
+      ) : (
+        <PricePill amountTHB={highBidTHB} />
+      )}
+      {perKg ? (
+        <AppText variant="caption" color="muted">
+          {perKg}
+        </AppText>
+      ) : null}
+    </Stack>
+  );
+}
+
+interface AuctionCardProps {
+  auction: Auction;
+  /** Keep it stable, so that a quote redraws only its own card. */
+  onOpen?: (auctionId: string) => void;
+}
+
+function AuctionSummary({ auction, onOpen }: AuctionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { symbol, cooperative, myPosition } = auction;
+  const lot = useLotFormat(symbol);
+  const hours = useHours(auction);
+  return (
+    <Card onPress={onOpen && (() => onOpen(auction.id))}>
+      <Row gap="md" align="flex-start">
+        <CommodityIcon commodity={symbol.commodity} />
+        <Stack gap="none" fill>
+          <Row justify="space-between" gap="xs" wrap>
+            <AppText variant="title">{symbol.code}</AppText>
+            <PhaseBadge auction={auction} />
+          </Row>
+          <AppText variant="label" numberOfLines={2}>
+            {format.localized(symbol.name)}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {cooperative.name}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {hours}
+          </AppText>
+        </Stack>
+      </Row>
+      <Divider />
+      <Row gap="md" align="flex-start" wrap>
+        <Figure
+          label={t('auctions.volume')}
+          value={lot.tonnes(auction.volumeT)}
+        />
+        <Figure
+          label={t('auctions.minimum')}
+          value={lot.price(auction.minPriceTHB)}
+          hint={lot.perKg(auction.minPriceTHB)}
+        />
+        <HighBid auction={auction} />
+      </Row>
+      {myPosition && (
+        <Badge {...describePosition(myPosition, auction.status, lot)} />
+      )}
+    </Card>
+  );
+}
+
+export const AuctionCard = memo(
+  AuctionSummary,
+  (before, after) =>
+    before.onOpen === after.onOpen && shallow(before.auction, after.auction),
+);
+
+const styles = StyleSheet.create({ highBid: { marginLeft: 'auto' } });

@@ -1,0 +1,119 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { FilledBid } from '@kwian/core/contract/bids';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat, type Format } from '../../i18n/useFormat';
+import type { ColorName } from '../../theme/colors';
+import { makeStyles } from '../../theme/theme';
+import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
+import { useLotFormat } from './useLotFormat';
+
+const CELL = {
+  role: 'cell',
+  variant: 'caption',
+  maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+} as const;
+
+const HEADING = { ...CELL, role: 'columnheader', color: 'muted' } as const;
+
+function fillColor({ filledT, qtyT }: FilledBid): ColorName {
+  if (filledT === 0) return 'muted';
+  return filledT < qtyT ? 'warning' : 'success';
+}
+
+interface RungProps {
+  bid: FilledBid;
+  /** What to call the bidder, if it is the reader. */
+  ownName: string | undefined;
+  format: Format;
+}
+
+const Rung = memo(function Rung({
+  bid,
+  ownName,
+  format,
+}: RungProps): ReactElement {
+  const styles = useStyles();
+  const color = bid.filledT === 0 ? 'muted' : 'text';
+  return (
+    <View
+      accessible
+      role="row"
+      style={[styles.row, ownName !== undefined && styles.own]}
+    >
+      <AppText {...CELL} color="muted" style={styles.narrow}>
+        {format.time(bid.createdAt, 'timeWithSeconds')}
+      </AppText>
+      <AppText
+        {...CELL}
+        variant="label"
+        color={ownName ? 'primary' : color}
+        style={styles.narrow}
+      >
+        {ownName ?? bid.bidderCode}
+      </AppText>
+      <AppText {...CELL} color={fillColor(bid)} style={styles.fill}>
+        {`${format.number(bid.filledT)} / ${format.number(bid.qtyT)}`}
+      </AppText>
+      <AppText {...CELL} variant="label" color={color} style={styles.price}>
+        {format.baht(bid.priceTHB)}
+      </AppText>
+    </View>
+  );
+});
+
+/** The latest bids, newest first, each with the tonnes that it gets as things stand. */
+export function BidLadder({
+  auction,
+}: {
+  auction: AuctionDetail;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { unit } = useLotFormat(auction.symbol);
+  if (auction.ladder.length === 0)
+    return <AppText color="muted">{t('auctions.ladder.empty')}</AppText>;
+
+  const you = t('auctions.ladder.you');
+  return (
+    <View role="table" aria-label={t('auctions.ladder.title')}>
+      <View role="row" style={styles.row}>
+        <AppText {...HEADING} style={styles.narrow}>
+          {t('auctions.ladder.time')}
+        </AppText>
+        <AppText {...HEADING} style={styles.narrow}>
+          {t('auctions.ladder.bidder')}
+        </AppText>
+        <AppText {...HEADING} style={styles.fill}>
+          {t('auctions.ladder.fill', { unit })}
+        </AppText>
+        <AppText {...HEADING} style={styles.price}>{`฿/${unit}`}</AppText>
+      </View>
+      {auction.ladder.map(bid => (
+        <Rung
+          key={bid.seq}
+          bid={bid}
+          ownName={bid.bidderCode === auction.myBidderCode ? you : undefined}
+          format={format}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: 5,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  own: { backgroundColor: colors.tint },
+  narrow: { flex: 4 },
+  fill: { flex: 7, textAlign: 'right' },
+  price: { flex: 4.5, textAlign: 'right' },
+}));

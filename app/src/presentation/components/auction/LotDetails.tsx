@@ -1,0 +1,41 @@
+import type { Lot } from '@kwian/core/contract/lot';
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../common/AppText';
+import { DetailRow } from '../common/DetailRow';
+import { Section } from '../common/Section';
+import { PhotoGrid } from '../photo/PhotoGrid';
+import { DefinitionCard } from '../symbol/DefinitionCard';
+
+interface LotDetailsProps {
+  definition: ComponentProps<typeof DefinitionCard>['definition'];
+  lot: Lot;
+}
+
+/** What is for sale: the cooperative's own evidence, then the definition with the measured values. */
+export const LotDetails = memo(function LotDetails({
+  definition,
+  lot,
+}: LotDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const { photoUrls, cropYear, note, measurements } = lot;
+  const hasPhotos = photoUrls.length > 0;
+  return (
+    <>
+      {(hasPhotos || cropYear !== null || note !== null) && (
+        <Section title={t('auctions.lot.title')}>
+          {hasPhotos && (
+            <PhotoGrid urls={photoUrls} label={t('auctions.lot.photos')} />
+          )}
+          {cropYear !== null && (
+            <DetailRow label={t('auctions.lot.cropYear')} value={cropYear} />
+          )}
+          {note !== null && <AppText>{note}</AppText>}
+        </Section>
+      )}
+      <Section title={t('symbols.definition.title')}>
+        <DefinitionCard definition={definition} measurements={measurements} />
+      </Section>
+    </>
+  );
+});

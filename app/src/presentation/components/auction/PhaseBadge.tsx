@@ -1,0 +1,32 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../common/Badge';
+import { Countdown } from '../data/Countdown';
+import { usePhase } from './usePhase';
+
+/** The time left in a live auction, or else its status. */
+export function PhaseBadge({ auction }: { auction: Auction }): ReactElement {
+  const { t } = useTranslation();
+  const phase = usePhase(auction);
+  return phase === 'live' ? (
+    <Badge
+      tone="info"
+      icon={Timer}
+      label={
+        <Countdown
+          to={auction.endsAt}
+          variant="label"
+          weight="heavy"
+          tone="info"
+        />
+      }
+    />
+  ) : (
+    <Badge
+      tone={phase === 'cancelled' ? 'danger' : 'neutral'}
+      label={t(`auctions.phase.${phase}`)}
+    />
+  );
+}

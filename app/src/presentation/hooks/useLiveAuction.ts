@@ -1,0 +1,58 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { Bid } from '@kwian/core/contract/bids';
+import { SECOND_MS } from '@kwian/core/limits';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
+import { isPassing } from '../../domain/api';
+import { AuctionFeed, type Freshness } from '../store/AuctionFeed';
+import { useObservable } from './useObservable';
+import { useOnline } from './useOnline';
+import { useServices } from './useServices';
+
+const POLL_WHILE_BEHIND_MS = 5 * SECOND_MS;
+
+export interface LiveAuction {
+  query: UseQueryResult<AuctionDetail>;
+  /** Prices may be shown as current only while this is "live". */
+  freshness: Freshness;
+  takeMyBid: (bid: Bid) => void;
+}
+
+/** An auction that follows its room for as long as the screen is in front. */
+export function useLiveAuction(auctionId: string): LiveAuction {
+  const services = useServices();
+  const client = useQueryClient();
+  const isFocused = useIsFocused();
+  const online = useOnline();
+  const feed = useMemo(
+    () => new AuctionFeed(services, client, auctionId),
+    [services, client, auctionId],
+  );
+  const freshness = useObservable(feed.freshness);
+
+  const query = useQuery({
+    queryKey: feed.queryKey,
+    queryFn: () => feed.fetch(),
+    enabled: isFocused,
+    refetchInterval: ({ state: { error } }) =>
+      (error ? isPassing(error) : freshness !== 'live') && POLL_WHILE_BEHIND_MS,
+    // The core's fold already keeps unchanged rows, which sharing by position would copy.
+    structuralSharing: false,
+  });
+
+  const { refetch } = query;
+  useEffect(() => {
+    if (isFocused) return feed.follow(() => refetch({ cancelRefetch: false }));
+  }, [feed, isFocused, refetch]);
+
+  return {
+    query,
+    freshness: online ? freshness : 'saved',
+    takeMyBid: useCallback(bid => feed.takeMyBid(bid), [feed]),
+  };
+}

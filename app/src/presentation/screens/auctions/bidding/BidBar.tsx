@@ -1,0 +1,118 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { Bid, BidRequest } from '@kwian/core/contract/bids';
+import { isFinished } from '@kwian/core/rules/auctionTime';
+import { bidToRaise } from '@kwian/core/rules/bidPreview';
+import { isStanding } from '@kwian/core/rules/ownBids';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/common/Button';
+import { Callout } from '../../../components/common/Callout';
+import { ScreenFooter } from '../../../components/common/Screen';
+import { useUsdRate } from '../../../hooks/useUsdRate';
+import type { Freshness } from '../../../store/AuctionFeed';
+import { BidBox } from './BidBox';
+import { BidModeChips } from './BidModeChips';
+import { BidOutcome, wasInDoubt } from './BidOutcome';
+import { ConfirmBidSheet } from './ConfirmBidSheet';
+import { useBidBarrier } from './useBidBarrier';
+import { usePlaceBid } from './usePlaceBid';
+
+interface RaiseOrAddProps {
+  auction: AuctionDetail;
+  disabled: boolean;
+  onReview: (request: BidRequest) => void;
+}
+
+/** Raises a standing bid unless the buyer chooses to add one, so that nobody buys twice by accident. */
+function RaiseOrAdd({ auction, ...box }: RaiseOrAddProps): ReactElement {
+  const [chosenId, setChosenId] = useState<string | null>();
+  const standing = auction.myBids.filter(isStanding);
+  const raised =
+    chosenId === null
+      ? undefined
+      : (standing.find(({ id }) => id === chosenId) ?? bidToRaise(auction));
+  return (
+    <BidBox key={raised?.id} {...box} auction={auction} raised={raised}>
+      {standing.length > 0 && (
+        <BidModeChips
+          standing={standing}
+          raised={raised}
+          onChoose={setChosenId}
+        />
+      )}
+    </BidBox>
+  );
+}
+
+interface BidBarProps {
+  auction: AuctionDetail;
+  freshness: Freshness;
+  onPlaced: (bid: Bid) => void;
+}
+
+/** The sticky bar under an auction, and the sheet that confirms its bids. */
+export function BidBar({
+  auction,
+  freshness,
+  onPlaced,
+}: BidBarProps): ReactElement {
+  const { t } = useTranslation();
+  const barrier = useBidBarrier(auction, freshness);
+  const { progress, review, confirm, dismiss } = usePlaceBid(
+    auction.id,
+    onPlaced,
+  );
+  // Asked for here, so that the sheet opens complete.
+  const thbPerUsd = useUsdRate();
+
+  const isRunning = !isFinished(auction.status);
+  const isChecking = progress.step === 'checking';
+  // Until the auction shows the new bid, a further one would not know to replace it.
+  const isCatchingUp =
+    progress.step === 'placed' && auction.seq < progress.bid.seq;
+
+  const controls =
+    barrier && !barrier.isPassing ? (
+      <Button label={t('bidding.bid')} disabled />
+    ) : (
+      // Each new bid of the buyer's starts the box afresh, set to raise.
+      <RaiseOrAdd
+        key={auction.myBids[0]?.id}
+        auction={auction}
+        disabled={barrier !== undefined || isChecking || isCatchingUp}
+        onReview={request => {
+          Keyboard.dismiss();
+          review(request);
+        }}
+      />
+    );
+
+  return (
+    <>
+      {(isRunning || wasInDoubt(progress)) && (
+        <ScreenFooter>
+          <BidOutcome
+            symbol={auction.symbol}
+            progress={progress}
+            onDismiss={isCatchingUp ? undefined : dismiss}
+          />
+          {isRunning && barrier && !isChecking && <Callout {...barrier} />}
+          {isRunning && controls}
+        </ScreenFooter>
+      )}
+      {(progress.step === 'reviewing' || progress.step === 'sending') && (
+        <ConfirmBidSheet
+          auction={auction}
+          progress={progress}
+          barrier={barrier}
+          isLive={freshness === 'live'}
+          thbPerUsd={thbPerUsd}
+          onRevise={review}
+          onConfirm={confirm}
+          onClose={dismiss}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LotFormat } from '../../../components/auction/useLotFormat';
+import { Callout } from '../../../components/common/Callout';
+
+interface BidRefusalProps {
+  message: string;
+  /** Offered as the way out. Taking it leads to a fresh confirmation, never straight to a bid. */
+  winningPriceTHB?: number;
+  lot: LotFormat;
+  onChangePrice: (priceTHB: number) => void;
+}
+
+export function BidRefusal({
+  message,
+  winningPriceTHB,
+  lot,
+  onChangePrice,
+}: BidRefusalProps): ReactElement {
+  const { t } = useTranslation();
+  const action =
+    winningPriceTHB === undefined
+      ? undefined
+      : {
+          label: t('bidding.changeTo', { price: lot.price(winningPriceTHB) }),
+          onPress: () => onChangePrice(winningPriceTHB),
+        };
+  return <Callout tone="danger" message={message} action={action} />;
+}

@@ -1,0 +1,95 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { HOUR_MS } from '@kwian/core/limits';
+import { biddingRefusal } from '@kwian/core/rules/verification';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { usePhase } from '../../../components/auction/usePhase';
+import type { Action } from '../../../components/common/Callout';
+import { useOnline } from '../../../hooks/useOnline';
+import { useProfile } from '../../../hooks/useProfile';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { useUser } from '../../../hooks/useUser';
+import { useFormat } from '../../../i18n/useFormat';
+import type { Freshness } from '../../../store/AuctionFeed';
+import type { Tone } from '../../../theme/colors';
+
+/** Why the bid button is disabled. */
+export interface BidBarrier {
+  message: string;
+  tone: Tone;
+  action?: Action;
+  /** It may lift in a moment, so what was typed stays on screen. */
+  isPassing?: boolean;
+}
+
+function useStandingBarrier({ symbol }: Auction): BidBarrier | undefined {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { role } = useUser();
+  const { data: profile } = useProfile();
+  if (role !== 'buyer')
+    return { tone: 'neutral', message: t('bidding.blocked.admin') };
+  if (profile === undefined)
+    return { tone: 'neutral', message: t('bidding.blocked.profile') };
+
+  const refusal = biddingRefusal(profile, symbol.commodity);
+  if (!refusal) return undefined;
+  const barrier = {
+    tone: 'warning',
+    message: format.localized(refusal.reason),
+  } as const;
+  if (profile?.status === 'pending' || profile?.status === 'suspended')
+    return barrier;
+  return {
+    ...barrier,
+    action: {
+      label: t(
+        profile
+          ? 'bidding.blocked.editProfile'
+          : 'bidding.blocked.setUpProfile',
+      ),
+      onPress: () =>
+        navigation.navigate(profile ? 'EditProfile' : 'ProfileSetup'),
+    },
+  };
+}
+
+export function useBidBarrier(
+  auction: Auction,
+  freshness: Freshness,
+): BidBarrier | undefined {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const phase = usePhase(auction);
+  const nowMs = useServerNow(HOUR_MS);
+  const standing = useStandingBarrier(auction);
+
+  if (phase === 'closed' || phase === 'cancelled')
+    return { tone: 'danger', message: t(`auctions.result.${phase}`) };
+  if (standing) return standing;
+  if (auction.status === 'scheduled') {
+    const time = format.dayTime(auction.startsAt, nowMs);
+    return { tone: 'info', message: t('bidding.blocked.upcoming', { time }) };
+  }
+  if (!online)
+    return {
+      tone: 'warning',
+      message: t('bidding.blocked.offline'),
+      isPassing: true,
+    };
+  if (freshness === 'saved')
+    return {
+      tone: 'neutral',
+      message: t('bidding.blocked.loading'),
+      isPassing: true,
+    };
+  if (phase === 'closing')
+    return {
+      tone: 'info',
+      message: t('bidding.blocked.closing'),
+      isPassing: true,
+    };
+  return undefined;
+}

@@ -1,0 +1,76 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import { isFinished } from '@kwian/core/rules/auctionTime';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { LotDetails } from '../../../components/auction/LotDetails';
+import { ScreenBody } from '../../../components/common/Screen';
+import { Stack } from '../../../components/common/Stack';
+import { makeStyles } from '../../../theme/theme';
+import { BidActivity } from './BidActivity';
+import { CooperativeSection } from './CooperativeSection';
+import { PriceCard } from './PriceCard';
+import { ResultCard } from './ResultCard';
+import { CARD_OVERLAP, StatusStrip } from './StatusStrip';
+import { TermsSection } from './TermsSection';
+
+interface AuctionBodyProps {
+  auction: AuctionDetail;
+  isLive: boolean;
+}
+
+export function AuctionBody({
+  auction,
+  isLive,
+}: AuctionBodyProps): ReactElement {
+  const styles = useStyles();
+  const isOver = isFinished(auction.status);
+  // The ladder is the costly part of a redraw, so it gives way to typing and taps.
+  const unhurried = useDeferredValue(auction);
+
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (isOver) scroller.current?.scrollTo({ y: 0 });
+  }, [isOver]);
+
+  const { symbol, status, startsAt, endsAt } = auction;
+  return (
+    <ScreenBody ref={scroller} padded={false}>
+      <StatusStrip
+        status={status}
+        startsAt={startsAt}
+        endsAt={endsAt}
+        extensions={auction.extensions}
+        isLive={isLive}
+      />
+      <Stack gap="xl" style={styles.sections}>
+        {isOver ? (
+          <ResultCard auction={auction} />
+        ) : (
+          <PriceCard auction={auction} isLive={isLive} />
+        )}
+        <BidActivity auction={unhurried} />
+        <TermsSection
+          symbol={symbol}
+          startsAt={startsAt}
+          endsAt={endsAt}
+          deliverBy={auction.deliverBy}
+          minBidT={auction.minBidT}
+          lastClearingPrice={auction.lastClearingPrice}
+        />
+        <LotDetails definition={auction.definition} lot={auction.lot} />
+        <CooperativeSection
+          cooperative={auction.cooperative}
+          record={auction.deliveryRecord}
+        />
+      </Stack>
+    </ScreenBody>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  sections: {
+    marginTop: -CARD_OVERLAP,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xl,
+  },
+}));

@@ -1,0 +1,71 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BidLadder } from '../../../components/auction/BidLadder';
+import { CoverageBar } from '../../../components/auction/CoverageBar';
+import { describePosition } from '../../../components/auction/describePosition';
+import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Section } from '../../../components/common/Section';
+import { Row, Stack } from '../../../components/common/Stack';
+
+interface BidActivityProps {
+  auction: AuctionDetail;
+}
+
+function MyBids({ auction }: BidActivityProps): ReactElement | null {
+  const { t } = useTranslation();
+  const lot = useLotFormat(auction.symbol);
+  const bids = auction.myBids.filter(bid => bid.state !== 'replaced');
+  if (bids.length === 0) return null;
+  return (
+    <Section title={t('auctions.myBids.title')}>
+      <Stack gap="sm" role="list" aria-label={t('auctions.myBids.title')}>
+        {bids.map(bid => (
+          <Row key={bid.id} role="listitem" justify="space-between" wrap>
+            <AppText variant="strong">{lot.terms(bid)}</AppText>
+            {bid.state === 'withdrawn' ? (
+              <Badge label={t('auctions.position.withdrawn')} />
+            ) : (
+              <Badge
+                {...describePosition(
+                  { askedT: bid.qtyT, winningT: bid.filledT },
+                  auction.status,
+                  lot,
+                )}
+              />
+            )}
+          </Row>
+        ))}
+      </Stack>
+    </Section>
+  );
+}
+
+/** The sections that every bid changes. */
+export const BidActivity = memo(function BidActivity({
+  auction,
+}: BidActivityProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (auction.status === 'scheduled') return null;
+  if (auction.status === 'cancelled') return <MyBids auction={auction} />;
+  return (
+    <>
+      <Section title={t('auctions.coverage.title')}>
+        <CoverageBar auction={auction} />
+      </Section>
+      <MyBids auction={auction} />
+      <Section
+        title={t('auctions.ladder.title')}
+        action={
+          <AppText variant="caption" color="muted">
+            {t('auctions.bidCount', { count: auction.bidCount })}
+          </AppText>
+        }
+      >
+        <BidLadder auction={auction} />
+      </Section>
+    </>
+  );
+});

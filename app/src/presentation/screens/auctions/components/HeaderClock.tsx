@@ -1,0 +1,61 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { EXTENSION_MS } from '@kwian/core/rules/auctionTime';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePhase } from '../../../components/auction/usePhase';
+import {
+  AppText,
+  MAX_FIXED_FONT_SCALE,
+} from '../../../components/common/AppText';
+import { Countdown } from '../../../components/data/Countdown';
+import { useServerTime } from '../../../hooks/useServerNow';
+import { makeStyles } from '../../../theme/theme';
+
+/** The countdown sits in the header, so it stays in view while scrolling and typing. */
+export function HeaderClock({
+  auction,
+}: {
+  auction: Auction;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const phase = usePhase(auction);
+  const isLastMinute = useServerTime(
+    nowMs => Date.parse(auction.endsAt) - nowMs <= EXTENSION_MS,
+  );
+  if (phase === 'closed' || phase === 'cancelled') return null;
+
+  const hasOpened = auction.status === 'live';
+  const text = {
+    color: isLastMinute ? 'danger' : 'onGradient',
+    align: 'center',
+    maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+  } as const;
+  return (
+    <View accessible style={[styles.clock, isLastMinute && styles.urgent]}>
+      <AppText {...text} variant="caption">
+        {t(hasOpened ? 'auctions.closesIn' : 'auctions.opensIn')}
+      </AppText>
+      <Countdown
+        {...text}
+        to={hasOpened ? auction.endsAt : auction.startsAt}
+        variant="header"
+        style={styles.digits}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones, space, radius }) => ({
+  clock: {
+    marginRight: space.sm,
+    marginVertical: 6,
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.gradientShade,
+  },
+  urgent: { backgroundColor: tones.danger.fill },
+  digits: { marginTop: -6 },
+}));

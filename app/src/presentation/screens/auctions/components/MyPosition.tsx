@@ -1,0 +1,73 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { formatBaht } from '@kwian/core/format/numbers';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  describePosition,
+  type PositionLook,
+} from '../../../components/auction/describePosition';
+import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { Row } from '../../../components/common/Stack';
+import { makeStyles, useTheme } from '../../../theme/theme';
+
+interface MyPositionProps {
+  auction: Auction;
+  isLive: boolean;
+}
+
+export function MyPosition({ auction, isLive }: MyPositionProps): ReactElement {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const lot = useLotFormat(auction.symbol);
+  const { myPosition } = auction;
+
+  function look(): PositionLook {
+    if (!myPosition)
+      return {
+        label: t('auctions.position.none'),
+        tone: 'neutral',
+        icon: CircleDashed,
+      };
+    const known = describePosition(myPosition, auction.status, lot);
+    if (isLive) return known;
+    const label = t('auctions.position.lastKnown', { position: known.label });
+    return { label, tone: 'neutral', icon: CircleDashed };
+  }
+
+  const { label, tone, icon } = look();
+  return (
+    <Row
+      role="status"
+      aria-label={t('auctions.position.title')}
+      style={[styles.position, { backgroundColor: tones[tone].fill }]}
+    >
+      <Icon icon={icon} tone={tone} />
+      <AppText
+        variant="strong"
+        tone={tone}
+        aria-live="polite"
+        style={styles.words}
+      >
+        {label}
+      </AppText>
+      {isLive && myPosition && myPosition.winningT > 0 && (
+        <AppText variant="label" tone={tone}>
+          {formatBaht(myPosition.winningTHB)}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius }) => ({
+  position: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1 },
+}));

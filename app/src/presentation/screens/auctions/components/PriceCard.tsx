@@ -1,0 +1,70 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import { formatBaht } from '@kwian/core/format/numbers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Figure } from '../../../components/auction/Figure';
+import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { PricePill } from '../../../components/common/PricePill';
+import { Row, Stack } from '../../../components/common/Stack';
+import { useUser } from '../../../hooks/useUser';
+import { MyPosition } from './MyPosition';
+
+interface PriceCardProps {
+  auction: AuctionDetail;
+  isLive: boolean;
+}
+
+function HighBid({ auction, isLive }: PriceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const lot = useLotFormat(auction.symbol);
+  const { highBidTHB } = auction;
+  const label = t(isLive ? 'auctions.highBid' : 'auctions.lastKnownHighBid');
+  return (
+    <Row role="group" aria-label={label}>
+      <Stack gap="none" fill>
+        <AppText variant="title">{label}</AppText>
+        <AppText variant="caption" color="muted">
+          {(highBidTHB !== null && lot.perKg(highBidTHB)) || `฿/${lot.unit}`}
+        </AppText>
+      </Stack>
+      {highBidTHB === null ? (
+        <AppText variant="title" color="muted">
+          {t('auctions.noBids')}
+        </AppText>
+      ) : (
+        <PricePill amountTHB={highBidTHB} large faded={!isLive} />
+      )}
+    </Row>
+  );
+}
+
+/** What a bidder needs without scrolling: the price to beat, where they stand, and the lot. */
+export function PriceCard({ auction, isLive }: PriceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const lot = useLotFormat(auction.symbol);
+  const isBuyer = useUser().role === 'buyer';
+  const hasOpened = auction.status === 'live';
+  return (
+    <Card variant="raised">
+      {hasOpened && <HighBid auction={auction} isLive={isLive} />}
+      {hasOpened && isBuyer && <MyPosition auction={auction} isLive={isLive} />}
+      <Row justify="space-between" align="flex-start" wrap>
+        <Figure
+          label={t('auctions.volume')}
+          value={lot.tonnes(auction.volumeT)}
+        />
+        <Figure
+          label={t('auctions.minimum')}
+          value={lot.price(auction.minPriceTHB)}
+          hint={lot.perKg(auction.minPriceTHB)}
+        />
+        <Figure
+          label={t('auctions.tick')}
+          value={formatBaht(auction.tickTHB)}
+        />
+      </Row>
+    </Card>
+  );
+}

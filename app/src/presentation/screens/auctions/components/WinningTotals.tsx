@@ -1,0 +1,45 @@
+import { auctionRoutes } from '@kwian/core/contract/auctions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Gradient } from '../../../components/common/Gradient';
+import { Row } from '../../../components/common/Stack';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useFormat } from '../../../i18n/useFormat';
+import { makeStyles } from '../../../theme/theme';
+
+/** What the buyer would get and owe if every live auction closed now. */
+export function WinningTotals(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { data: totals } = useApiQuery(auctionRoutes.totals, {});
+  if (!totals) return null;
+  return (
+    <Gradient accessible role="status" style={styles.totals}>
+      <AppText variant="label" color="onGradientMuted">
+        {totals.auctionCount === 0
+          ? t('auctions.totals.none')
+          : t('auctions.totals.winning', { count: totals.auctionCount })}
+      </AppText>
+      <Row justify="space-between" wrap>
+        <AppText variant="header" color="onGradient">
+          {format.tonnes(totals.winningT)}
+        </AppText>
+        <AppText variant="header" color="onGradient">
+          {format.baht(totals.winningTHB)}
+        </AppText>
+      </Row>
+    </Gradient>
+  );
+}
+
+const useStyles = makeStyles(({ space, radius }) => ({
+  totals: {
+    marginHorizontal: space.gutter,
+    marginBottom: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderRadius: radius.section,
+  },
+}));

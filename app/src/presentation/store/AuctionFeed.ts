@@ -1,0 +1,141 @@
+import {
+  auctionRoutes,
+  type AuctionDetail,
+} from '@kwian/core/contract/auctions';
+import type { Bid } from '@kwian/core/contract/bids';
+import type {
+  AuctionEvent,
+  AuctionEventName,
+} from '@kwian/core/contract/events';
+import { applyAuctionEvents, withMyBid } from '@kwian/core/rules/liveAuction';
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+import type { Unsubscribe } from '../../domain/device';
+import type { Services } from '../../domain/services';
+import { queryKeyOf, type ApiQueryKey } from './queryKeys';
+
+const EVENT_NAMES: readonly AuctionEventName[] = [
+  'bid:new',
+  'auction:extended',
+  'auction:closed',
+  'auction:changed',
+];
+
+/** A lone event shows at once; a burst is drawn at this pace, which leaves time for taps. */
+const REDRAW_EVERY_MS = 250;
+/** Enough to replay over a slow fetch. Past that a gap shows, and the auction is fetched again. */
+const MAX_REMEMBERED_EVENTS = 1000;
+
+/**
+ * - saved: a copy from before this visit.
+ * - lagging: fetched during this visit, but events may have been missed since.
+ * - live: fetched while in the auction's room, with every later event applied.
+ */
+export type Freshness = 'saved' | 'lagging' | 'live';
+
+/** Shares a fetch that is already under way. */
+type Refetch = () => Promise<unknown>;
+
+/** Keeps one cached auction in step with its room, and knows when it is not. */
+export class AuctionFeed {
+  readonly queryKey: ApiQueryKey;
+  readonly freshness = createStore<Freshness>(() => 'saved');
+
+  /** The events of the current stay in the room. Each stay has an array of its own. */
+  private heard: AuctionEvent[] | null = null;
+  private redrawTimer: ReturnType<typeof setTimeout> | undefined;
+  private hasUndrawnEvents = false;
+  private isResyncing = false;
+
+  constructor(
+    private readonly services: Pick<Services, 'api' | 'realtime'>,
+    private readonly client: QueryClient,
+    private readonly auctionId: string,
+  ) {
+    this.queryKey = queryKeyOf(auctionRoutes.get, {
+      params: { id: auctionId },
+    });
+  }
+
+  /** Fetches the auction, and replays the events that overtook the answer. */
+  async fetch(): Promise<AuctionDetail> {
+    const stayAtStart = this.heard;
+    const fetched = await this.services.api.call(auctionRoutes.get, {
+      params: { id: this.auctionId },
+    });
+    const { auction, stale } = applyAuctionEvents(fetched, this.heard ?? []);
+    const wasInRoomThroughout =
+      stayAtStart !== null && stayAtStart === this.heard;
+    this.freshness.setState(wasInRoomThroughout && !stale ? 'live' : 'lagging');
+    return auction;
+  }
+
+  follow(refetch: Refetch): Unsubscribe {
+    const { realtime } = this.services;
+    const subscriptions = [
+      ...EVENT_NAMES.map(name =>
+        realtime.on(name, payload =>
+          this.hear({ name, payload } as AuctionEvent, refetch),
+        ),
+      ),
+      realtime.connection.subscribe(connection => {
+        if (connection === 'live') return;
+        this.heard = null;
+        this.fallBehind();
+      }),
+      realtime.joinAuction(this.auctionId, () => {
+        this.heard = [];
+        void this.resync(refetch);
+      }),
+    ];
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      clearTimeout(this.redrawTimer);
+      this.redrawTimer = undefined;
+      this.heard = null;
+      this.freshness.setState('saved');
+    };
+  }
+
+  takeMyBid(bid: Bid): void {
+    this.client.setQueryData<AuctionDetail>(
+      this.queryKey,
+      auction => auction && withMyBid(auction, bid),
+    );
+  }
+
+  private hear(event: AuctionEvent, refetch: Refetch): void {
+    if (!this.heard || event.payload.auctionId !== this.auctionId) return;
+    if (this.heard.push(event) > MAX_REMEMBERED_EVENTS) this.heard.shift();
+    this.hasUndrawnEvents = true;
+    // The zero wait gathers what came in one frame, such as a bid and its extension.
+    this.redrawTimer ??= setTimeout(() => this.redraw(refetch), 0);
+  }
+
+  private redraw(refetch: Refetch): void {
+    this.redrawTimer = undefined;
+    const cached = this.client.getQueryData<AuctionDetail>(this.queryKey);
+    if (!cached || !this.hasUndrawnEvents) return;
+    this.hasUndrawnEvents = false;
+    this.redrawTimer = setTimeout(() => this.redraw(refetch), REDRAW_EVERY_MS);
+
+    const { auction, stale } = applyAuctionEvents(cached, this.heard ?? []);
+    if (auction !== cached) this.client.setQueryData(this.queryKey, auction);
+    if (stale) void this.resync(refetch);
+  }
+
+  private fallBehind(): void {
+    if (this.freshness.getState() === 'live')
+      this.freshness.setState('lagging');
+  }
+
+  private async resync(refetch: Refetch): Promise<void> {
+    this.fallBehind();
+    if (this.isResyncing) return;
+    this.isResyncing = true;
+    await refetch();
+    // That may have been a fetch from before the join or the gap, which proves nothing.
+    if (this.heard && this.freshness.getState() !== 'live') await refetch();
+    this.isResyncing = false;
+  }
+}
