@@ -13,9 +13,9 @@ import { commodity, id, instant, optional, text } from './fields';
 import { lotSchema } from './lot';
 import { flag, pageOf, pageQuery } from './paging';
 import { defineRoutes, ROLES } from './route';
+import { MAX_IDEMPOTENCY_KEY_LENGTH } from './system';
 
 const MAX_CANCEL_REASON_LENGTH = 500;
-const MAX_KEY_LENGTH = 255;
 
 export const AUCTION_STATUSES = [
   'scheduled',
@@ -137,7 +137,7 @@ export const auctionRoutes = defineRoutes('auctions', {
     summary:
       'Learn whether the bid sent with an Idempotency-Key landed. If not, it never will',
     access: ['buyer'],
-    body: z.object({ idempotencyKey: text(1, MAX_KEY_LENGTH) }),
+    body: z.object({ idempotencyKey: text(1, MAX_IDEMPOTENCY_KEY_LENGTH) }),
     response: z.object({ bid: bidSchema.nullable() }),
   },
   totals: {

@@ -1,7 +1,7 @@
 import type { AuctionStatus } from '../contract/auctions';
 import type { Refusal } from '../contract/refusal';
 import { auctionRefusals } from '../contract/refusals/auctions';
-import { DAY_MS, DELIVERY_DAYS, MINUTE_MS } from '../limits';
+import { MINUTE_MS } from '../limits';
 
 export const EXTENSION_MS = MINUTE_MS;
 export const MAX_EXTENSIONS = 10;
@@ -50,6 +50,3 @@ export function extension(
     ? { endsAt: endsAt + EXTENSION_MS, extensions: extensions + 1 }
     : undefined;
 }
-
-export const deliverByMs = (endsAtMs: number): number =>
-  endsAtMs + DELIVERY_DAYS * DAY_MS;

@@ -8,9 +8,9 @@ import {
 import type { AuctionEvent, AuctionEvents, Quote } from '../contract/events';
 import { toIso } from '../format/time';
 import type { Fill, RankedBid } from './allocation';
-import { deliverByMs } from './auctionTime';
 import { Book } from './book';
 import { kgToTonnes, satangToBaht, tonnesToKg } from './money';
+import { deliveryDeadlineMs } from './orderStates';
 import { bidId, isStanding, positionOf, standingState } from './ownBids';
 
 export const toRanked = ({ seq, priceTHB, qtyT }: PublicBid): RankedBid => ({
@@ -33,7 +33,7 @@ export const bookOf = (auction: AuctionDetail): Book<Entry> =>
 
 const endingAt = (endsAt: string): Pick<Auction, 'endsAt' | 'deliverBy'> => ({
   endsAt,
-  deliverBy: toIso(deliverByMs(Date.parse(endsAt))),
+  deliverBy: toIso(deliveryDeadlineMs(Date.parse(endsAt))),
 });
 
 /** Derives the states of the reader's bids, and their position, from the bids' fills. */

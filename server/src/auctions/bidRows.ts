@@ -55,6 +55,9 @@ export const bidsOfBuyer = (
   buyerId: string,
 ): BidRow[] => store.all(`${OF_BUYER} ORDER BY seq DESC`, auctionId, buyerId);
 
+export const everyBid = (store: Store, auctionId: string): BidRow[] =>
+  store.all(`${selectFrom('bids')} ORDER BY seq`, auctionId);
+
 export const latestBids = (store: Store, auctionId: string): BidRow[] =>
   store.all(LATEST, auctionId);
 

@@ -8,8 +8,9 @@ import type { Commodity } from '@kwian/core/contract/fields';
 import { commonRefusals } from '@kwian/core/contract/refusal';
 import { toIso } from '@kwian/core/format/time';
 import type { Margin } from '@kwian/core/rules/allocation';
-import { deliverByMs, type AuctionTiming } from '@kwian/core/rules/auctionTime';
+import type { AuctionTiming } from '@kwian/core/rules/auctionTime';
 import { kgToTonnes, satangToBaht } from '@kwian/core/rules/money';
+import { deliveryDeadlineMs } from '@kwian/core/rules/orderStates';
 import type { Actor } from '../actor';
 import { cooperativeSummary } from '../cooperatives/reading';
 import type { Market } from '../market';
@@ -116,7 +117,7 @@ export const toAuction = (market: Market, row: AuctionRow): Auction => ({
   symbol: symbolSummary(market, row.symbol_id, row.symbol_version),
   cooperative: cooperativeSummary(market, row.cooperative_id),
   startsAt: toIso(row.starts_at),
-  deliverBy: toIso(deliverByMs(row.ends_at)),
+  deliverBy: toIso(deliveryDeadlineMs(row.ends_at)),
   extensions: row.extensions,
   volumeT: kgToTonnes(row.volume_kg),
   minBidT: kgToTonnes(row.min_bid_kg),
