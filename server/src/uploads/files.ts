@@ -1,23 +1,19 @@
 import { rmSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Market } from '../market';
-import type { Settings } from '../settings';
+import { photoPath, photosDir } from '../paths';
 
 const REMOVALS_AT_ONCE = 200;
 
-export const photoDirectory = (settings: Settings): string =>
-  join(settings.DATA_DIR, 'photos');
-
 const pathOf = (market: Market, id: string): string =>
-  join(photoDirectory(market.settings), `${id}.jpg`);
+  photoPath(market.settings.DATA_DIR, id);
 
 export async function writePhotoFile(
   market: Market,
   id: string,
   jpeg: Buffer,
 ): Promise<void> {
-  await mkdir(photoDirectory(market.settings), {
+  await mkdir(photosDir(market.settings.DATA_DIR), {
     recursive: true,
     mode: 0o700,
   });

@@ -1,1 +1,211 @@
-export const profile = {};
+export const profile = {
+  openSettings: { en: 'Open settings', th: 'เปิดการตั้งค่า' },
+  setup: {
+    title: { en: 'Profile setup', th: 'กรอกข้อมูลผู้ซื้อ' },
+    intro: {
+      en: 'Cooperatives sell only to verified traders. Tell us who you are, and browse the market while we check.',
+      th: 'สหกรณ์ขายให้เฉพาะผู้ค้าที่ยืนยันตัวตนแล้ว กรอกข้อมูลของคุณ แล้วดูการประมูลได้เลยระหว่างรอตรวจสอบ',
+    },
+    submit: { en: 'Submit for verification', th: 'ส่งข้อมูลเพื่อยืนยันตัวตน' },
+    signOut: { en: 'Sign out', th: 'ออกจากระบบ' },
+  },
+  edit: {
+    title: { en: 'Edit profile', th: 'แก้ไขข้อมูลผู้ซื้อ' },
+    save: { en: 'Save changes', th: 'บันทึกการแก้ไข' },
+    resubmit: { en: 'Resubmit for verification', th: 'ส่งตรวจสอบอีกครั้ง' },
+    warningTitle: { en: 'This needs verifying again', th: 'ต้องยืนยันตัวตนใหม่' },
+    warning: {
+      en: 'You changed your tax ID or a document. You cannot place or raise bids until it is approved. Bids already placed still stand.',
+      th: 'คุณเปลี่ยนเลขผู้เสียภาษีหรือเอกสาร จะเสนอราคาหรือเพิ่มราคาไม่ได้จนกว่าจะได้รับอนุมัติ ส่วนราคาที่เสนอไว้แล้วยังมีผลอยู่',
+    },
+  },
+  form: {
+    business: { en: 'Business', th: 'ข้อมูลกิจการ' },
+    contact: { en: 'Contact and delivery', th: 'ผู้ติดต่อและที่ส่งมอบ' },
+    documents: { en: 'Supporting documents', th: 'เอกสารประกอบ' },
+    documentsHint: {
+      en: 'Optional. Add those that you have.',
+      th: 'ไม่บังคับ แนบเฉพาะที่มี',
+    },
+    companyHint: {
+      en: 'As registered, or your own name if you trade alone',
+      th: 'ชื่อตามที่จดทะเบียน หรือชื่อของคุณหากค้าในนามบุคคล',
+    },
+    taxIdHint: {
+      en: '13 digits. A sole trader uses their citizen ID.',
+      th: '13 หลัก บุคคลธรรมดาใช้เลขบัตรประชาชน',
+    },
+    branchHint: { en: '00000 is the head office', th: 'สำนักงานใหญ่ใช้ 00000' },
+    idHint: {
+      en: "The contact's ID card or passport. Only you and the market's administrators see it.",
+      th: 'บัตรประชาชนหรือหนังสือเดินทางของผู้ติดต่อ มีเพียงคุณและผู้ดูแลตลาดที่เห็น',
+    },
+    idAdviceTitle: {
+      en: 'Cover religion and blood group first',
+      th: 'ปิดศาสนาและหมู่เลือดก่อนถ่าย',
+    },
+    idAdvice: {
+      en: 'Keep the name, number and face sharp, with all four corners in view.',
+      th: 'ถ่ายให้เห็นชื่อ เลขบัตร และใบหน้าชัดเจน ครบทั้งสี่มุม',
+    },
+    addDocument: { en: 'Add {{label}}', th: 'เพิ่ม{{label}}' },
+    removeDocument: { en: 'Remove {{label}}', th: 'นำ{{label}}ออก' },
+    accept: {
+      en: 'I accept the market terms and have read the privacy notice',
+      th: 'ฉันยอมรับข้อกำหนดของตลาด และอ่านประกาศความเป็นส่วนตัวแล้ว',
+    },
+    acceptHint: {
+      en: 'A bid stands until the close and may be filled in part.',
+      th: 'ราคาที่เสนอมีผลผูกพันจนปิดประมูล และอาจได้สินค้าเพียงบางส่วน',
+    },
+    faults: { en: 'Check: {{fields}}', th: 'กรุณาตรวจสอบ: {{fields}}' },
+  },
+  field: {
+    companyName: { en: 'Company name', th: 'ชื่อกิจการ' },
+    taxId: { en: 'Tax ID', th: 'เลขผู้เสียภาษี' },
+    branchNumber: { en: 'Branch number', th: 'เลขที่สาขา' },
+    businessKind: { en: 'Kind of business', th: 'ประเภทกิจการ' },
+    commodities: { en: 'Commodities traded', th: 'สินค้าที่ซื้อขาย' },
+    contactName: { en: 'Contact name', th: 'ชื่อผู้ติดต่อ' },
+    phone: { en: 'Phone', th: 'เบอร์โทร' },
+    address: { en: 'Delivery address', th: 'ที่อยู่ส่งมอบ' },
+    pin: { en: 'Map pin', th: 'หมุดบนแผนที่' },
+    number: { en: 'Document number', th: 'เลขที่เอกสาร' },
+    expiresOn: { en: 'Expiry date', th: 'วันหมดอายุ' },
+    expiresOnHint: {
+      en: 'Day/month/year, such as 31/12/2027',
+      th: 'วัน/เดือน/ปี เช่น 31/12/2570',
+    },
+  },
+  headOffice: { en: 'Head office', th: 'สำนักงานใหญ่' },
+  businessKind: {
+    mill: { en: 'Mill', th: 'โรงสี' },
+    factory: { en: 'Factory', th: 'โรงงาน' },
+    exporter: { en: 'Exporter', th: 'ผู้ส่งออก' },
+    dealer: { en: 'Dealer', th: 'ผู้ค้า' },
+  },
+  paper: {
+    id: { en: 'ID document', th: 'เอกสารยืนยันตัวตน' },
+    dbd_certificate: { en: 'DBD certificate', th: 'หนังสือรับรองนิติบุคคล' },
+    por_por_20: { en: 'Por Por 20', th: 'ภ.พ.20' },
+    rice_licence: { en: 'Rice trading licence', th: 'ใบอนุญาตค้าข้าว' },
+    rubber_licence: { en: 'Rubber trading licence', th: 'ใบอนุญาตค้ายาง' },
+  },
+  licence: {
+    expiring: {
+      en: '{{label}} expires on {{date}}',
+      th: '{{label}}จะหมดอายุ {{date}}',
+    },
+    expired: {
+      en: '{{label}} expired on {{date}}',
+      th: '{{label}}หมดอายุแล้วเมื่อ {{date}}',
+    },
+  },
+  status: {
+    pending: { en: 'Pending', th: 'รอตรวจสอบ' },
+    verified: { en: 'Verified', th: 'ยืนยันตัวตนแล้ว' },
+    rejected: { en: 'Rejected', th: 'ไม่ผ่านการตรวจ' },
+    suspended: { en: 'Suspended', th: 'ถูกระงับ' },
+  },
+  standing: {
+    pending: {
+      title: { en: 'Awaiting verification', th: 'รอการยืนยันตัวตน' },
+      message: {
+        en: 'We will tell you as soon as it is decided. Until then you can browse and follow symbols.',
+        th: 'เราจะแจ้งทันทีที่ตรวจสอบเสร็จ ระหว่างนี้ดูการประมูลและติดตามสินค้าได้',
+      },
+    },
+    verified: {
+      title: { en: 'You are verified', th: 'ยืนยันตัวตนเรียบร้อย' },
+      message: { en: 'Bidding is open to you now.', th: 'คุณเสนอราคาได้แล้วตอนนี้' },
+    },
+    rejected: {
+      title: { en: 'Verification not approved', th: 'การยืนยันตัวตนไม่ผ่าน' },
+      message: {
+        en: 'Correct your profile and send it again.',
+        th: 'กรุณาแก้ไขข้อมูลแล้วส่งอีกครั้ง',
+      },
+    },
+    suspended: {
+      title: { en: 'Account suspended', th: 'บัญชีถูกระงับ' },
+      message: {
+        en: 'You cannot bid, and any bids in live auctions were withdrawn. Your existing orders carry on.',
+        th: 'คุณเสนอราคาไม่ได้ และข้อเสนอในการประมูลที่ยังไม่ปิดถูกถอนแล้ว คำสั่งซื้อเดิมยังดำเนินต่อตามปกติ',
+      },
+    },
+    submitted: { en: 'Submitted', th: 'ส่งเมื่อ' },
+    mayBidOn: { en: 'Approved for', th: 'สินค้าที่อนุมัติ' },
+    browse: { en: 'Browse auctions', th: 'ดูการประมูล' },
+    correct: { en: 'Correct and resubmit', th: 'แก้ไขและส่งใหม่' },
+    orders: { en: 'See my orders', th: 'ดูคำสั่งซื้อของฉัน' },
+  },
+  legal: {
+    terms: { en: 'Market terms', th: 'ข้อกำหนดของตลาด' },
+    privacy: { en: 'Privacy notice', th: 'ประกาศความเป็นส่วนตัว' },
+    version: { en: 'Version {{version}}', th: 'ฉบับที่ {{version}}' },
+    accepted: {
+      en: 'You accepted version {{version}} on {{time}}',
+      th: 'คุณยอมรับฉบับที่ {{version}} เมื่อ {{time}}',
+    },
+  },
+  photo: {
+    camera: {
+      pick: { en: 'Take photo', th: 'ถ่ายรูป' },
+      denied: {
+        en: 'Kwian needs the camera to take this photo. Allow it in settings, or choose from the gallery.',
+        th: 'แอปต้องใช้กล้องเพื่อถ่ายรูปนี้ กรุณาอนุญาตในการตั้งค่า หรือเลือกจากคลังรูป',
+      },
+      unavailable: {
+        en: 'The camera did not open. Choose from the gallery instead.',
+        th: 'เปิดกล้องไม่ได้ กรุณาเลือกจากคลังรูปแทน',
+      },
+    },
+    gallery: {
+      pick: { en: 'Choose from gallery', th: 'เลือกจากคลังรูป' },
+      denied: {
+        en: 'Kwian needs access to your photos to attach one. Allow it in settings, or use the camera.',
+        th: 'แอปต้องเข้าถึงคลังรูปเพื่อแนบรูป กรุณาอนุญาตในการตั้งค่า หรือใช้กล้องถ่าย',
+      },
+      unavailable: {
+        en: 'The gallery did not open. Use the camera instead.',
+        th: 'เปิดคลังรูปไม่ได้ กรุณาใช้กล้องถ่ายแทน',
+      },
+    },
+    retake: { en: 'Retake', th: 'เปลี่ยนรูป' },
+    uploading: { en: 'Sending photo…', th: 'กำลังส่งรูป…' },
+    unreadable: {
+      en: 'That file could not be read as a photo. Choose another.',
+      th: 'เปิดไฟล์นี้เป็นรูปไม่ได้ กรุณาเลือกรูปอื่น',
+    },
+    unsent: { en: 'The photo was not sent', th: 'ส่งรูปไม่สำเร็จ' },
+    resend: { en: 'Send it again', th: 'ส่งรูปอีกครั้ง' },
+    notLoaded: { en: 'Photo not loaded', th: 'โหลดรูปไม่ได้' },
+    position: {
+      en: 'Photo {{number}} of {{total}}',
+      th: 'รูปที่ {{number}} จาก {{total}}',
+    },
+    remove: { en: 'Remove photo {{number}}', th: 'นำรูปที่ {{number}} ออก' },
+    enlarge: { en: 'Enlarge {{label}}', th: 'ขยายดู{{label}}' },
+    previous: { en: 'Previous photo', th: 'รูปก่อนหน้า' },
+    next: { en: 'Next photo', th: 'รูปถัดไป' },
+    zoomIn: { en: 'Zoom in', th: 'ซูมเข้า' },
+    zoomOut: { en: 'Zoom out', th: 'ซูมออก' },
+    rotate: { en: 'Rotate', th: 'หมุนรูป' },
+  },
+  map: {
+    pick: { en: 'Pick on map', th: 'ปักหมุดเอง' },
+    locate: { en: 'My location', th: 'ตำแหน่งฉัน' },
+    tapToPin: { en: 'Tap the map to drop the pin', th: 'แตะแผนที่เพื่อปักหมุด' },
+    confirm: { en: 'Use this pin', th: 'ใช้หมุดนี้' },
+    pinned: { en: 'Pinned', th: 'ปักหมุดแล้ว' },
+    remove: { en: 'Remove pin', th: 'นำหมุดออก' },
+    denied: {
+      en: 'Kwian is not allowed to use your location. Enter the place by hand, or allow it in settings.',
+      th: 'แอปไม่ได้รับอนุญาตให้ใช้ตำแหน่ง กรอกที่อยู่เองได้ หรืออนุญาตในการตั้งค่า',
+    },
+    unavailable: {
+      en: 'Your location could not be found. Try again outdoors, or enter the place by hand.',
+      th: 'หาตำแหน่งของคุณไม่พบ ลองอีกครั้งในที่โล่ง หรือกรอกที่อยู่เอง',
+    },
+  },
+} as const;

@@ -1,0 +1,54 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/theme';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { PhotoViewer, type ViewedPhoto } from './PhotoViewer';
+import { RemotePhoto } from './RemotePhoto';
+
+const ID_CARD_ASPECT = 1.58;
+
+/** A whole document, uncropped and as wide as its parent, that opens full screen. */
+export function DocumentPhoto(photo: ViewedPhoto): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('profile.photo.enlarge', { label: photo.label })}
+        onPress={() => setOpen(true)}
+        style={styles.frame}
+      >
+        <RemotePhoto url={photo.url} label={photo.label} fit="contain" />
+        <View style={styles.enlarge}>
+          <Icon icon={Maximize2} size={16} color="onGradient" />
+        </View>
+      </Touchable>
+      {isOpen && (
+        <PhotoViewer photos={[photo]} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  frame: {
+    aspectRatio: ID_CARD_ASPECT,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  enlarge: {
+    margin: space.sm,
+    padding: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+  },
+}));

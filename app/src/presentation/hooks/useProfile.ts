@@ -1,0 +1,10 @@
+import { profileRoutes, type Profile } from '@kwian/core/contract/profile';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useApiQuery } from './useApiQuery';
+import { useOptionalUser } from './useUser';
+
+/** The signed-in buyer's profile: null until they have one, and never loaded for other roles. */
+export function useProfile(): UseQueryResult<Profile | null> {
+  const enabled = useOptionalUser()?.role === 'buyer';
+  return useApiQuery(profileRoutes.get, {}, { enabled, notFoundAsNull: true });
+}
