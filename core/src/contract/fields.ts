@@ -50,7 +50,7 @@ export const optional = <Schema extends z.ZodType>(
       z.ZodOptional<Schema>,
       z.input<Schema> | '' | null | undefined
     >(blankToUndefined, schema.optional())
-    .optional() as never;
+    .optional();
 
 export const email = z
   .string()

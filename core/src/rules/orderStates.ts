@@ -1,3 +1,5 @@
+import { DAY_MS, DELIVERY_DAYS } from '../limits';
+
 /** An order only ever moves down this list. */
 export const ORDER_STATES = [
   'awaiting_delivery',
@@ -23,6 +25,9 @@ export const canMove = (from: OrderState, to: OrderState): boolean =>
 
 export const isFinished = (state: OrderState): boolean =>
   MOVES[state].length === 0;
+
+export const deliveryDeadlineMs = (endsAtMs: number): number =>
+  endsAtMs + DELIVERY_DAYS * DAY_MS;
 
 export const SIDES = ['buyer', 'seller'] as const;
 export type Side = (typeof SIDES)[number];

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kwian/core/limits';
 import { kgToTonnes, totalSatang } from '@kwian/core/rules/money';
-import { deliverByMs } from '@kwian/core/rules/auctionTime';
+import { deliveryDeadlineMs } from '@kwian/core/rules/orderStates';
 import assert from 'node:assert';
 import type { Market } from '../market';
 import { notify } from '../notifications/notify';
@@ -37,7 +37,7 @@ export function createOrders(
     auction.symbolId,
     auction.symbolVersion,
   ).code;
-  const deliverBy = deliverByMs(endsAt);
+  const deliverBy = deliveryDeadlineMs(endsAt);
 
   for (const { bidId, buyerId, priceTHB, qtyKg, askedKg } of fills) {
     const id = newId();
