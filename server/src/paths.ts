@@ -14,3 +14,8 @@ export const signingKeyPath = (dataDir: string): string =>
 
 export const lockPath = (dataDir: string): string =>
   join(dataDir, 'server.lock');
+
+export const photosDir = (dataDir: string): string => join(dataDir, 'photos');
+
+export const photoPath = (dataDir: string, uploadId: string): string =>
+  join(photosDir(dataDir), `${uploadId}.jpg`);

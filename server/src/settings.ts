@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 const port = z.coerce.number().int().min(0).max(65_535);
 
-const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|::1|127(\.\d{1,3}){3})$/.test(host);
 
 const settingsSchema = z
   .object({
@@ -41,8 +42,7 @@ const settingsSchema = z
     error: 'SMTP_URL needs MAIL_FROM, the address that mail is sent from',
   })
   .refine(
-    given =>
-      LOOPBACK.test(given.HOST) || given.TLS_CERT_FILE || given.TRUST_PROXY,
+    given => isLoopback(given.HOST) || given.TLS_CERT_FILE || given.TRUST_PROXY,
     {
       error:
         'plain HTTP is served on loopback only: set TLS_CERT_FILE and TLS_KEY_FILE, or declare an HTTPS proxy with TRUST_PROXY',

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import type { Express } from 'express';
 import type { Settings } from '../settings';
@@ -62,8 +63,10 @@ export async function drain(server: http.Server): Promise<void> {
     response.setHeader('Connection', 'close'),
   );
   const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
-  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-  await new Promise(closed => server.close(closed));
+  await Promise.race([
+    new Promise(closed => server.close(closed)),
+    setTimeout(DRAIN_MS, undefined, { ref: false }),
+  ]);
   clearInterval(sweep);
-  clearTimeout(deadline);
+  server.closeAllConnections();
 }

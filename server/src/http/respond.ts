@@ -27,19 +27,24 @@ function send(
   response.writeHead(status, headers).end(body);
 }
 
+export function successStatus(route: Route): number {
+  if (!route.response && !route.produces) return 204;
+  return route.creates ? 201 : 200;
+}
+
 export function sendAnswer(
   response: ServerResponse,
   route: Route,
   answer: unknown,
 ): void {
+  const status = successStatus(route);
   if (route.produces) {
     const type = CONTENT_TYPES[route.produces];
-    send(response, 200, type, answer as string | Buffer);
+    send(response, status, type, answer as string | Buffer);
   } else if (route.response) {
-    const status = route.creates ? 201 : 200;
     send(response, status, JSON_TYPE, JSON.stringify(answer));
   } else {
-    response.writeHead(204, ALWAYS).end();
+    response.writeHead(status, ALWAYS).end();
   }
 }
 

@@ -17,7 +17,7 @@ import {
   sessionRoom,
   type Audience,
 } from './rooms';
-import type { Sockets } from './sockets';
+import type { Outlet } from './sockets';
 
 const AUCTION_REST_MS = 10;
 const CHANGES_REST_MS = 250;
@@ -48,8 +48,7 @@ export class Publisher {
 
   constructor(
     private readonly store: Store,
-    private readonly sockets: Sockets,
-    private readonly hasGateways: boolean,
+    private readonly outlets: readonly Outlet[],
   ) {}
 
   toAuction<Name extends AuctionEventName>(
@@ -92,9 +91,13 @@ export class Publisher {
 
   /** Ends a session's sockets, on every gateway too. */
   disconnect(sessionId: string): void {
-    this.store.afterCommit(() =>
-      this.sockets.in(sessionRoom(sessionId)).disconnectSockets(true),
-    );
+    const room = sessionRoom(sessionId);
+    this.store.afterCommit(() => {
+      for (const outlet of this.outlets) {
+        if (outlet.reaches(room))
+          outlet.sockets.in(room).disconnectSockets(true);
+      }
+    });
   }
 
   /** Sends whatever is still held back. */
@@ -104,9 +107,8 @@ export class Publisher {
     this.quotes.flushAll();
   }
 
-  // Spares encoding an event for an empty room. Who is on a gateway is not known here.
   private isHeard(room: string): boolean {
-    return this.hasGateways || this.sockets.sockets.adapter.rooms.has(room);
+    return this.outlets.some(outlet => outlet.reaches(room));
   }
 
   private emit<Name extends keyof ServerEvents>(
@@ -114,7 +116,9 @@ export class Publisher {
     name: Name,
     payload: ServerEvents[Name],
   ): void {
-    if (!this.isHeard(room)) return;
-    this.sockets.to(room).emit<keyof ServerEvents>(name, payload as never);
+    for (const outlet of this.outlets) {
+      if (!outlet.reaches(room)) continue;
+      outlet.sockets.to(room).emit<keyof ServerEvents>(name, payload as never);
+    }
   }
 }

@@ -39,3 +39,15 @@ export const createSockets = (): Sockets =>
     connectTimeout: 10 * SECOND_MS,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
+
+/** A way out for events. */
+export interface Outlet {
+  readonly sockets: Sockets;
+  /** False where nobody would hear, which spares encoding the event. */
+  reaches(room: string): boolean;
+}
+
+export const ownOutlet = (sockets: Sockets): Outlet => ({
+  sockets,
+  reaches: room => sockets.sockets.adapter.rooms.has(room),
+});

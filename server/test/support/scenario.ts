@@ -2,12 +2,14 @@ import { auctionRoutes } from '@kwian/core/contract/auctions';
 import type { Auction, AuctionDetail } from '@kwian/core/contract/auctions';
 import type { Bid } from '@kwian/core/contract/bids';
 import { buyerRoutes } from '@kwian/core/contract/buyers';
+import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
+import type { CooperativeInput } from '@kwian/core/contract/cooperatives';
 import type { Commodity } from '@kwian/core/contract/fields';
 import { notificationRoutes } from '@kwian/core/contract/notifications';
 import type { Notification } from '@kwian/core/contract/notifications';
+import { offerRoutes } from '@kwian/core/contract/offers';
 import { profileRoutes, type ProfileInput } from '@kwian/core/contract/profile';
-import type { Route } from '@kwian/core/contract/route';
-import { allRoutes } from '@kwian/core/contract/routes';
+import type { RouteInput } from '@kwian/core/contract/route';
 import { symbolRoutes, type ListedSymbol } from '@kwian/core/contract/symbols';
 import { uploadRoutes } from '@kwian/core/contract/uploads';
 import { MAX_PAGE_SIZE } from '@kwian/core/limits';
@@ -24,10 +26,8 @@ export interface Cooperative {
   readonly seller: Client;
 }
 
+type OfferBody = RouteInput<typeof offerRoutes.publish>['body'];
 type BuyerDetails = Partial<ProfileInput> & { email?: string };
-
-const post = (path: string): Route =>
-  allRoutes.find(each => each.method === 'POST' && each.path === path) as Route;
 
 /**
  * Sets scenes through the real API of the server at `url`. Sign `admin` in first.
@@ -85,8 +85,10 @@ export class Scenario<C extends Clock = Clock> {
   }
 
   /** A cooperative with one seller. */
-  async cooperative(details: object = {}): Promise<Cooperative> {
-    const { id, name } = (await this.admin.call(post('/admin/cooperatives'), {
+  async cooperative(
+    details: Partial<CooperativeInput> = {},
+  ): Promise<Cooperative> {
+    const { id, name } = await this.admin.call(cooperativeRoutes.register, {
       body: {
         name: `Thung Kula Cooperative ${++this.serial}`,
         province: 'Roi Et',
@@ -94,16 +96,13 @@ export class Scenario<C extends Clock = Clock> {
         lng: 103.8,
         ...details,
       },
-    })) as unknown as Cooperative;
+    });
     return { id, name, seller: await this.seller({ id }) };
   }
 
   async invitation({ id }: { id: string }): Promise<string> {
-    const { code } = (await this.admin.call(
-      post('/admin/cooperatives/:id/invitations'),
-      { params: { id } },
-    )) as unknown as { code: string };
-    return code;
+    const params = { id };
+    return (await this.admin.call(cooperativeRoutes.invite, { params })).code;
   }
 
   /** Another member of a cooperative's staff. */
@@ -125,10 +124,13 @@ export class Scenario<C extends Clock = Clock> {
   }
 
   /** By default the lot of the worked examples: 50 t from 15,000 by 100, live for 30 minutes. */
-  async offer(seller: Client, terms: object = {}): Promise<Auction> {
-    return (await seller.call(post('/coop/auctions'), {
+  async offer(
+    seller: Client,
+    terms: Partial<OfferBody> = {},
+  ): Promise<Auction> {
+    return seller.call(offerRoutes.publish, {
       body: {
-        symbolId: (await this.symbol()).id,
+        symbolId: terms.symbolId ?? (await this.symbol()).id,
         volumeT: 50,
         minPriceTHB: 15_000,
         tickTHB: 100,
@@ -136,7 +138,7 @@ export class Scenario<C extends Clock = Clock> {
         commitsToDelivery: true,
         ...terms,
       },
-    })) as unknown as Auction;
+    });
   }
 
   auction({ id }: { id: string }, reader = this.admin): Promise<AuctionDetail> {

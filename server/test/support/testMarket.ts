@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { createAdmin } from '../../src/auth/createAdmin';
 import { systemClock } from '../../src/clock';
@@ -73,6 +74,9 @@ export class TestMarket extends Scenario<MovableClock> {
     this.running = undefined;
     await server?.stop();
     server?.market.store.db.close();
+    // One whole turn of the loop, in which fetch learns that its idle connections are gone.
+    await setImmediate();
+    await setImmediate();
   }
 
   async restart(downtimeMs = 0): Promise<void> {

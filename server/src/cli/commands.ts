@@ -1,0 +1,123 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import {
+  RESET_CODE_MINUTES,
+  resetRequestSchema,
+} from '@kwian/core/contract/auth';
+import { parseOrRefuse } from '@kwian/core/contract/issues';
+import { rateInputSchema } from '@kwian/core/contract/rate';
+import { createAdmin } from '../auth/createAdmin';
+import { issueResetCode } from '../auth/resetPassword';
+import { systemClock } from '../clock';
+import type { Records } from '../market';
+import { databasePath } from '../paths';
+import { storeRate } from '../rate/rate';
+import { SetupError, type Settings } from '../settings';
+import { openStore } from '../store/openStore';
+import { openApiDocument } from '../system/openApi';
+import { backUp, restore, type PhotoCount } from './backup';
+import { readPassword } from './readPassword';
+
+interface Command {
+  /** The name, then its argument if it takes one. */
+  readonly usage: string;
+  readonly summary: string;
+  /** Returns what to print. */
+  run(dataDir: string, argument: string): string | Promise<string>;
+}
+
+type Work = (records: Records) => string | Promise<string>;
+
+async function withRecords(dataDir: string, work: Work): Promise<string> {
+  const store = openStore(dataDir);
+  try {
+    return await work({ store, clock: systemClock });
+  } finally {
+    store.db.close();
+  }
+}
+
+/** A mistyped DATA_DIR must not pass for an empty market, least of all in a backup. */
+function withMarket(dataDir: string, work: Work): Promise<string> {
+  if (existsSync(databasePath(dataDir))) return withRecords(dataDir, work);
+  throw new SetupError(`There is no market in ${dataDir}. Check DATA_DIR.`);
+}
+
+const describeCopy = (
+  { copied, missing }: PhotoCount,
+  folder: string,
+): string =>
+  `Copied the database and ${copied} photos to ${folder}.` +
+  (missing > 0 ? ` Warning: the files of ${missing} photos are missing.` : '');
+
+const COMMANDS: Command[] = [
+  {
+    usage: 'create EMAIL',
+    summary: 'Make an admin; asks for the password, or reads it from a pipe',
+    run: (dataDir, email) =>
+      withRecords(dataDir, async records => {
+        const password = await readPassword();
+        const admin = await createAdmin(records, { email, password });
+        return `Made the admin ${admin.email}.`;
+      }),
+  },
+  {
+    usage: 'reset-code EMAIL',
+    summary: 'Issue the code for a forgotten password',
+    run: (dataDir, typed) =>
+      withMarket(dataDir, async records => {
+        const { email } = parseOrRefuse(resetRequestSchema, { email: typed });
+        const code = await issueResetCode(records, email);
+        if (!code) throw new SetupError(`No account has the address ${email}.`);
+        return `${code} is the code for ${email}, good once and for ${RESET_CODE_MINUTES} minutes.`;
+      }),
+  },
+  {
+    usage: 'rate THB_PER_USD',
+    summary: 'Set the reference rate for US dollars',
+    run: (dataDir, typed) =>
+      withMarket(dataDir, records => {
+        const rate = parseOrRefuse(rateInputSchema, { thbPerUsd: typed });
+        storeRate(records, rate.thbPerUsd);
+        return `One US dollar is now ${rate.thbPerUsd} baht.`;
+      }),
+  },
+  {
+    usage: 'backup FOLDER',
+    summary:
+      'Copy the database and photos to a new folder; the server may be running',
+    run: (dataDir, folder) =>
+      withMarket(dataDir, async ({ store }) =>
+        describeCopy(await backUp(store.db, dataDir, resolve(folder)), folder),
+      ),
+  },
+  {
+    usage: 'restore FOLDER',
+    summary: 'Fill an empty DATA_DIR from a backup',
+    run: async (dataDir, folder) =>
+      describeCopy(await restore(folder, dataDir), dataDir),
+  },
+  {
+    usage: 'openapi',
+    summary: 'Print the OpenAPI document',
+    run: () => JSON.stringify(openApiDocument(), null, 2),
+  },
+];
+
+const USAGE = [
+  'Usage: npm run admin -- COMMAND',
+  ...COMMANDS.map(({ usage, summary }) => `  ${usage.padEnd(18)}${summary}`),
+].join('\n');
+
+export function runCommand(
+  { DATA_DIR }: Settings,
+  words: string[],
+): string | Promise<string> {
+  if (words[0] === 'help' || words[0] === '--help') return USAGE;
+  const command = COMMANDS.find(({ usage }) => {
+    const expected = usage.split(' ');
+    return expected[0] === words[0] && expected.length === words.length;
+  });
+  if (!command) throw new SetupError(USAGE);
+  return command.run(DATA_DIR, words[1] ?? '');
+}

@@ -1,0 +1,66 @@
+import type { Logger } from 'pino';
+import { asRefusal } from '../http/asRefusal';
+import type { Admission } from '../realtime/admission';
+import type { Outlet, Sockets } from '../realtime/sockets';
+import { newId } from '../store/ids';
+import { QUESTIONS_CHANNEL } from './questions';
+import type { Asking, Question, Reply } from './questions';
+import { linkToRedis, type RedisLink } from './redis';
+
+/**
+ * The book's side of the gateways. It is an outlet of its own, so that neither bids nor
+ * the book's own sockets ever wait for Redis.
+ */
+export class Relay implements Outlet {
+  readonly sockets: Sockets;
+  private readonly link: RedisLink;
+  private epoch = newId();
+
+  constructor(
+    redisUrl: string,
+    private readonly log: Logger,
+  ) {
+    this.link = linkToRedis(redisUrl, log);
+    this.sockets = this.link.sockets;
+    this.link.redis.on('close', () => (this.epoch = newId()));
+  }
+
+  /** Who is in a gateway's rooms is not known here. */
+  reaches(): boolean {
+    return this.link.redis.status === 'ready';
+  }
+
+  answerGateways(admission: Admission): void {
+    this.link.hear(QUESTIONS_CHANNEL, ({ id, replyTo, question }: Asking) => {
+      const reply = (outcome: Pick<Reply, 'answer' | 'refusal'>): void =>
+        this.link.tell(replyTo, { id, epoch: this.epoch, ...outcome });
+      this.answer(question, admission).then(
+        answer => reply({ answer }),
+        (error: unknown) => {
+          const { code, reason } = asRefusal(error, this.log, 'gateway');
+          reply({ refusal: { code, reason } });
+        },
+      );
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.sockets.sockets.adapter.close();
+    this.link.close();
+  }
+
+  private async answer(
+    question: Question,
+    admission: Admission,
+  ): Promise<unknown> {
+    switch (question.kind) {
+      case 'identify':
+        return admission.identify(question.token);
+      case 'watch':
+        return admission.allowWatching(question.actor, question.auctionId);
+      case 'pulse':
+        // Until it has read one entry, a gateway has no place in the stream to resume from.
+        return this.sockets.to('nobody').emit('data:changed', { areas: [] });
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import { enquiryRoutes } from '@kwian/core/contract/enquiries';
+import { afterEach, beforeEach, expect, it } from 'vitest';
+import {
+  OPENING_TIME,
+  startMarket,
+  type TestMarket,
+} from '../support/testMarket';
+
+const enquiry = {
+  name: 'Bounmy Phommachanh',
+  organisation: "Bolaven Growers' Union",
+  country: 'Laos',
+  commodities: 'Coffee, ข้าวเหนียว',
+  message: 'We would like a market of our own.\nWhere do we start?',
+};
+
+let market: TestMarket;
+beforeEach(async () => {
+  market = await startMarket();
+});
+afterEach(() => market.stop());
+
+it("Acceptance check 12: a visitor's enquiry reaches the admin's list", async () => {
+  const listener = await market.listen(market.admin);
+  const body = { ...enquiry, contact: ' LINE: bounmy ' };
+  const { id } = await market.visitor().call(enquiryRoutes.create, { body });
+
+  expect((await market.admin.call(enquiryRoutes.list)).items).toEqual([
+    { ...enquiry, id, contact: 'LINE: bounmy', createdAt: OPENING_TIME },
+  ]);
+  expect((await listener.waitFor('data:changed')).areas).toContain('enquiries');
+});
+
+it('pages newest first, and needs no way to reply', async () => {
+  for (const name of ['First', 'Second', 'Third']) {
+    await market
+      .visitor()
+      .call(enquiryRoutes.create, { body: { ...enquiry, name, contact: '' } });
+    market.clock.advance(1);
+  }
+  const first = await market.admin.call(enquiryRoutes.list, {
+    query: { limit: 2 },
+  });
+  const rest = await market.admin.call(enquiryRoutes.list, {
+    query: { cursor: first.nextCursor },
+  });
+  expect(first.items).toMatchObject([{ name: 'Third' }, { name: 'Second' }]);
+  expect(rest).toMatchObject({
+    items: [{ name: 'First', contact: null }],
+    nextCursor: null,
+  });
+});
+
+it('names each faulty field and saves nothing', async () => {
+  const body = { ...enquiry, country: '  ', message: 'x'.repeat(2001) };
+  const { fields } = await market
+    .visitor()
+    .refusal(enquiryRoutes.create, { body });
+  expect(fields).toEqual({
+    country: 'Fill this in',
+    message: 'At most 2,000 characters',
+  });
+  expect((await market.admin.call(enquiryRoutes.list)).items).toEqual([]);
+});
