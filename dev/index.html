@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Kwian</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./src/browser/page.css" />
+  </head>
+  <body>
+    <div id="phone"></div>
+    <script type="module" src="./src/browser/buyer.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+import { BuyerApp } from '@kwian/app/src/presentation/BuyerApp';
+import { mount } from './mount';
+
+mount('buyer', BuyerApp);

@@ -1,0 +1,55 @@
+import type {
+  Alert,
+  Alerts,
+  AlertSubject,
+  Reminder,
+} from '@kwian/app/src/domain/device';
+import { currentConditions, handset } from '../handset';
+
+// A longer delay overflows, and the timer fires at once.
+const MAX_TIMER_MS = 2 ** 31 - 1;
+
+const openListeners = new Set<(subject: AlertSubject) => void>();
+let reminderTimers: number[] = [];
+
+const isAllowed = (): boolean => currentConditions().alerts === 'allowed';
+
+const alertsOtherThan = (id: string): Alert[] =>
+  handset.getState().alerts.filter(alert => alert.id !== id);
+
+function show(alert: Alert): void {
+  if (!isAllowed()) return;
+  handset.setState({ alerts: [...alertsOtherThan(alert.id), alert] });
+}
+
+function setReminders(reminders: Reminder[]): void {
+  for (const timer of reminderTimers) window.clearTimeout(timer);
+  reminderTimers = reminders.map(({ dueInMs, ...alert }) =>
+    window.setTimeout(() => show(alert), Math.min(dueInMs, MAX_TIMER_MS)),
+  );
+  handset.setState({ reminders });
+}
+
+function clear(): void {
+  setReminders([]);
+  handset.setState({ alerts: [] });
+}
+
+export function tapAlert(id: string): void {
+  const tapped = handset.getState().alerts.find(alert => alert.id === id);
+  if (!tapped) throw new Error(`No alert ${id} is showing`);
+  handset.setState({ alerts: alertsOtherThan(id) });
+  for (const listener of openListeners) listener(tapped.subject);
+}
+
+/** Alerts collect in the panel beside the phone. */
+export const browserAlerts: Alerts = {
+  enable: () => Promise.resolve(isAllowed()),
+  show: alert => Promise.resolve(show(alert)),
+  setReminders: reminders => Promise.resolve(setReminders(reminders)),
+  clear: () => Promise.resolve(clear()),
+  onOpen(listener) {
+    openListeners.add(listener);
+    return () => void openListeners.delete(listener);
+  },
+};
