@@ -33,6 +33,7 @@ export type Quote = Sequenced &
     Auction,
     | 'status'
     | 'endsAt'
+    | 'extensions'
     | 'highBidTHB'
     | 'coveredT'
     | 'bidCount'
