@@ -46,8 +46,11 @@ function holdRunToItsPlace(
   }
 }
 
-function tellColleagues(market: Market, { cooperativeId }: Seller): void {
-  market.publisher.changed({ cooperativeId }, 'offers', 'schedules');
+/** A run that was moved or cancelled may have been its schedule's next. */
+function afterChange(market: Market, row: AuctionRow): AuctionRow {
+  if (row.schedule_id) planRuns(market, row.schedule_id);
+  market.publisher.changed({ cooperativeId: row.cooperative_id }, 'offers');
+  return findAuction(market, row.id);
 }
 
 export function editOffer(
@@ -65,8 +68,7 @@ export function editOffer(
     saveLot(market, auctionId, recordCommitment(market, seller), terms);
     saveEvidence(market, seller, { auctionId, symbol }, input);
     reviseAuction(market, auctionId, toAuctionTerms(terms, startsAt));
-    tellColleagues(market, seller);
-    return findAuction(market, auctionId);
+    return afterChange(market, row);
   });
 }
 
@@ -80,10 +82,8 @@ export function cancelOffer(
     const row = visibleAuction(market, seller, auctionId);
     const refusal = cancelRefusal(statusNow(market, row), row.bid_count);
     if (refusal) throw refusal;
-    const cancelled = cancelAuction(market, auctionId, reason);
-    if (row.schedule_id) planRuns(market, row.schedule_id);
-    tellColleagues(market, seller);
-    return cancelled;
+    cancelAuction(market, auctionId, reason);
+    return afterChange(market, row);
   });
 }
 
