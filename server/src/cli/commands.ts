@@ -17,6 +17,10 @@ import { openStore } from '../store/openStore';
 import { openApiDocument } from '../system/openApi';
 import { backUp, restore, type PhotoCount } from './backup';
 import { readPassword } from './readPassword';
+import { verifyOrders } from './verify';
+
+// A busy server leaves few gaps between its writes, and a command can afford to wait.
+const LOCK_WAIT_MS = 60_000;
 
 interface Command {
   /** The name, then its argument if it takes one. */
@@ -29,7 +33,7 @@ interface Command {
 type Work = (records: Records) => string | Promise<string>;
 
 async function withRecords(dataDir: string, work: Work): Promise<string> {
-  const store = openStore(dataDir);
+  const store = openStore(dataDir, LOCK_WAIT_MS);
   try {
     return await work({ store, clock: systemClock });
   } finally {
@@ -47,8 +51,8 @@ const describeCopy = (
   { copied, missing }: PhotoCount,
   folder: string,
 ): string =>
-  `Copied the database and ${copied} photos to ${folder}.` +
-  (missing > 0 ? ` Warning: the files of ${missing} photos are missing.` : '');
+  `Copied the market to ${folder}. Photos: ${copied}.` +
+  (missing > 0 ? ` Warning: photos without a file: ${missing}.` : '');
 
 const COMMANDS: Command[] = [
   {
@@ -96,6 +100,11 @@ const COMMANDS: Command[] = [
     summary: 'Fill an empty DATA_DIR from a backup',
     run: async (dataDir, folder) =>
       describeCopy(await restore(folder, dataDir), dataDir),
+  },
+  {
+    usage: 'verify',
+    summary: 'Replay every closed auction, and report any order that differs',
+    run: dataDir => withMarket(dataDir, verifyOrders),
   },
   {
     usage: 'openapi',

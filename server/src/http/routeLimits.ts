@@ -6,9 +6,9 @@ import type { RateLimit } from './rateLimiter';
 
 /** The limit that a route counts against: by account if signed in, else by address. */
 export function rateLimitOf(route: Route): RateLimit | undefined {
-  // A bidder needs these to stay in an auction, so a neighbour on the same address must
-  // not be able to use them up. A refresh is counted once its account is known.
-  if (route.area === 'system') return undefined;
+  // These cost next to nothing and a bidder needs them, so a neighbour on the same address
+  // must not be able to use them up. A refresh is counted once its account is known.
+  if (route.access === 'public' && route.method === 'GET') return undefined;
   if (route === authRoutes.refresh) return undefined;
   if (route === authRoutes.logout) return undefined;
 

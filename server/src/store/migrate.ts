@@ -10,11 +10,14 @@ const migrations = (): { file: string; version: number }[] =>
     .sort()
     .map(file => ({ file, version: Number.parseInt(file, 10) }));
 
+const latestVersion = (): number =>
+  Math.max(...migrations().map(({ version }) => version));
+
 const versionOf = (db: Database): number =>
   db.pragma('user_version', { simple: true }) as number;
 
 export function refuseNewerDatabase(db: Database): void {
-  const known = Math.max(...migrations().map(({ version }) => version));
+  const known = latestVersion();
   if (versionOf(db) <= known) return;
   throw new SetupError(
     `${db.name} was written by a newer release (schema ${versionOf(db)}; this one knows ${known}). Run that release, or restore an older backup.`,
@@ -23,6 +26,7 @@ export function refuseNewerDatabase(db: Database): void {
 
 /** Applies the missing migrations, all or none. */
 export function migrate(db: Database): void {
+  if (versionOf(db) === latestVersion()) return;
   db.transaction(() => {
     const current = versionOf(db);
     for (const { file, version } of migrations()) {

@@ -9,8 +9,11 @@ export function makePrivateDir(path: string): void {
   mkdirSync(path, { recursive: true, mode: 0o700 });
 }
 
-/** Opens the database in `dataDir`, making or migrating it as needed. */
-export function openStore(dataDir: string): Store {
+/**
+ * Opens the database in `dataDir`, making or migrating it as needed. Waiting for another
+ * process's lock stops this one altogether, so the wait is short by default.
+ */
+export function openStore(dataDir: string, lockWaitMs = 1000): Store {
   makePrivateDir(dataDir);
   const db = new Database(databasePath(dataDir));
   try {
@@ -22,6 +25,7 @@ export function openStore(dataDir: string): Store {
     // Savepoints keep their undo pages in a temporary journal.
     db.pragma('temp_store = MEMORY');
     migrate(db);
+    db.pragma(`busy_timeout = ${lockWaitMs}`);
   } catch (error) {
     db.close();
     throw error;

@@ -15,6 +15,8 @@ const speaksForItself = (error: unknown): error is Error =>
 
 /** Runs a program and exits. What an operator can put right is shown without a stack. */
 export async function runProgram(main: () => Promise<void>): Promise<void> {
+  // Whatever it writes may hold personal data.
+  process.umask(0o077);
   try {
     await main();
   } catch (error) {

@@ -1,7 +1,9 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { systemClock } from '../../src/clock';
 import type { Environment } from '../../src/settings';
+import { ADMIN_LOGIN, Scenario } from './scenario';
 
 const SERVER_DIR = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -88,4 +90,20 @@ export async function runAdmin(
     { words, input },
   );
   return admin.ended;
+}
+
+/** The production server on an empty `dataDir`, with one admin signed in. */
+export async function startProduction(
+  dataDir: string,
+  environment: Environment = {},
+): Promise<{ server: Program; market: Scenario }> {
+  await runAdmin(dataDir, ['create', ADMIN_LOGIN.email], ADMIN_LOGIN.password);
+  const server = await Program.start('main', {
+    DATA_DIR: dataDir,
+    RATE_LIMIT_SCALE: '100000',
+    ...environment,
+  });
+  const market = new Scenario(await server.url(), systemClock);
+  await market.admin.signIn(ADMIN_LOGIN);
+  return { server, market };
 }
