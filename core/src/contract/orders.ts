@@ -11,6 +11,7 @@ import { saying } from './issues';
 import { pageOf, pageQuery } from './paging';
 import { defineRoutes, ROLES } from './route';
 
+export const MIN_STATEMENT_LENGTH = 10;
 export const MAX_STATEMENT_LENGTH = 1000;
 const MAX_EXPORT_DAYS = 366;
 
@@ -86,7 +87,7 @@ export const orderDetailSchema = orderSchema.extend({
 });
 export type OrderDetail = z.output<typeof orderDetailSchema>;
 
-const statementText = text(10, MAX_STATEMENT_LENGTH);
+const statementText = text(MIN_STATEMENT_LENGTH, MAX_STATEMENT_LENGTH);
 
 export const disputeInput = z.object({
   reason: statementText,
@@ -150,7 +151,6 @@ export const orderRoutes = defineRoutes('orders', {
     access: SIDES,
     query: exportRange,
     produces: 'text/csv',
-    response: z.string(),
   },
   get: {
     method: 'GET',

@@ -94,7 +94,9 @@ export type RouteOutput<R extends Route> = R extends {
   response: infer Response;
 }
   ? z.output<Response>
-  : void;
+  : R extends { produces: 'text/csv' }
+    ? string
+    : void;
 
 export const fillPath = (
   route: Route,

@@ -35,7 +35,7 @@ export type Side = (typeof SIDES)[number];
 /** The states in which an order waits for one side, most urgent first. */
 export const WAITS_FOR: Record<Side, readonly OrderState[]> = {
   buyer: ['delivered', 'late'],
-  seller: ['late', 'disputed', 'awaiting_delivery'],
+  seller: ['late', 'awaiting_delivery', 'disputed'],
 };
 
 /** Once a dispute is answered it waits only for the market. */
