@@ -1,1 +1,7 @@
-export const deliveryScreens = {};
+import { AnswerDisputeScreen } from './AnswerDisputeScreen';
+import { MarkDeliveredScreen } from './MarkDeliveredScreen';
+
+export const deliveryScreens = {
+  MarkDelivered: MarkDeliveredScreen,
+  AnswerDispute: AnswerDisputeScreen,
+};

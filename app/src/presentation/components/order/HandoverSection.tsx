@@ -1,0 +1,90 @@
+import type { OrderDetail } from '@kwian/core/contract/orders';
+import { formatPhone } from '@kwian/core/format/identity';
+import { handoverPlace } from '@kwian/core/rules/handover';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { useUser } from '../../hooks/useUser';
+import { useFormat } from '../../i18n/useFormat';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Section } from '../common/Section';
+import { Row, Stack } from '../common/Stack';
+import { LocationCard } from '../map/LocationCard';
+import { buyerName } from './buyerName';
+
+interface ContactCardProps {
+  label: string;
+  name: string;
+  contact: { contactName: string | null; phone: string | null } | null;
+}
+
+function ContactCard({ label, name, contact }: ContactCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { device } = useServices();
+  const phone = contact?.phone;
+  const person = format.join(contact?.contactName, phone && formatPhone(phone));
+  return (
+    <Card>
+      <Row gap="md">
+        <Stack gap="none" fill>
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+          <AppText variant="strong">{name}</AppText>
+          {person ? (
+            <AppText variant="caption" selectable>
+              {person}
+            </AppText>
+          ) : null}
+        </Stack>
+        {phone ? (
+          <Button
+            small
+            variant="secondary"
+            icon={Phone}
+            label={t('orders.handover.call')}
+            aria-label={t('orders.handover.callNamed', { name })}
+            onPress={() => void device.system.dial(phone)}
+          />
+        ) : null}
+      </Row>
+    </Card>
+  );
+}
+
+/** Where the goods change hands, who pays the freight, and whom to call. */
+export function HandoverSection({
+  order,
+}: {
+  order: OrderDetail;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { role } = useUser();
+  const terms =
+    `symbols.deliveryTerms.${order.definition.deliveryTerms}` as const;
+  const { address, pin } = handoverPlace(order);
+  return (
+    <Section title={t('orders.handover.title')} hint={t(`${terms}.meaning`)}>
+      <LocationCard title={t(`${terms}.name`)} subtitle={address} at={pin} />
+      {role !== 'seller' && (
+        <ContactCard
+          label={t('orders.handover.cooperative')}
+          name={order.cooperative.name}
+          contact={order.cooperative}
+        />
+      )}
+      {role !== 'buyer' && (
+        <ContactCard
+          label={t('orders.handover.buyer')}
+          name={buyerName(order, t)}
+          contact={order.buyer}
+        />
+      )}
+    </Section>
+  );
+}

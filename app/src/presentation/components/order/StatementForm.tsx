@@ -1,0 +1,89 @@
+import {
+  disputeInput,
+  MAX_STATEMENT_LENGTH,
+  MIN_STATEMENT_LENGTH,
+  type orderRoutes,
+} from '@kwian/core/contract/orders';
+import { formatNumber } from '@kwian/core/format/numbers';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../hooks/useOnline';
+import { useOrderMove } from '../../hooks/useOrderMove';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { Screen } from '../common/Screen';
+import { DiscardGuard } from '../form/DiscardGuard';
+import { FormTextField } from '../form/fields';
+import { FormError } from '../form/FormError';
+import { useSchemaForm } from '../form/useSchemaForm';
+import { FormPhotoField } from '../photo/PhotoField';
+import { useIsUploadingPhoto } from '../photo/usePhotoPicker';
+
+interface StatementFormProps {
+  route: (typeof orderRoutes)['dispute' | 'answerDispute'];
+  orderId: string;
+  title: string;
+  intro: string;
+  textLabel: string;
+  sendLabel: string;
+}
+
+/** The screen on which either side states its case in a dispute. */
+export function StatementForm({
+  route,
+  orderId,
+  title,
+  intro,
+  textLabel,
+  sendLabel,
+}: StatementFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const uploading = useIsUploadingPhoto();
+  const state = useOrderMove(route);
+  const { control, submit } = useSchemaForm(disputeInput, {
+    reason: '',
+    photoUrls: [],
+  });
+  const send = submit(async body => {
+    await state.mutateAsync({ params: { id: orderId }, body });
+    navigation.goBack();
+  });
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={sendLabel}
+            disabled={!online || uploading}
+            loading={state.isPending}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      <Callout message={intro} />
+      <FormTextField
+        control={control}
+        name="reason"
+        multiline
+        label={textLabel}
+        hint={t('orders.dispute.length', {
+          min: formatNumber(MIN_STATEMENT_LENGTH),
+          max: formatNumber(MAX_STATEMENT_LENGTH),
+        })}
+      />
+      <FormPhotoField
+        control={control}
+        name="photoUrls"
+        optional
+        label={t('orders.dispute.photos')}
+      />
+      <DiscardGuard control={control} />
+    </Screen>
+  );
+}

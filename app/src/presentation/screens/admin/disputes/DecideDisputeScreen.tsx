@@ -1,0 +1,86 @@
+import { decisionInput, disputeRoutes } from '@kwian/core/contract/disputes';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Callout } from '../../../components/common/Callout';
+import { Screen } from '../../../components/common/Screen';
+import { DiscardGuard } from '../../../components/form/DiscardGuard';
+import {
+  FormChoiceField,
+  FormTextField,
+} from '../../../components/form/fields';
+import { FormError } from '../../../components/form/FormError';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useOnline } from '../../../hooks/useOnline';
+
+export function DecideDisputeScreen({
+  route,
+}: StaticScreenProps<{ disputeId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const params = { id: route.params.disputeId };
+  const { data: dispute } = useApiQuery(disputeRoutes.get, { params });
+  const decide = useApiMutation(disputeRoutes.resolve, {
+    alsoChanges: ['desk'],
+  });
+  const { control, submit } = useSchemaForm(decisionInput, { note: '' });
+  const send = submit(async body => {
+    await decide.mutateAsync({ params, body });
+    navigation.goBack();
+  });
+  return (
+    <Screen
+      title={t('orders.dispute.decision')}
+      subtitle={dispute?.order.reference}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={t('orders.desk.send')}
+            disabled={!online}
+            loading={decide.isPending}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      {dispute?.answeredAt === null && (
+        <Callout tone="warning" message={t('orders.dispute.unanswered')} />
+      )}
+      <FormChoiceField
+        control={control}
+        name="outcome"
+        layout="cards"
+        label={t('orders.desk.inFavourOf')}
+        options={[
+          {
+            value: 'buyer',
+            label: t('orders.handover.buyer'),
+            hint: dispute?.order.buyer?.companyName,
+          },
+          {
+            value: 'seller',
+            label: t('orders.handover.cooperative'),
+            hint: dispute?.order.cooperative.name,
+          },
+        ]}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        multiline
+        optional
+        label={t('orders.desk.note')}
+        hint={t('orders.desk.final')}
+      />
+      <DiscardGuard control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  disputeRoutes,
+  type ListedDispute,
+} from '@kwian/core/contract/disputes';
+import { useNavigation } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Card } from '../../../components/common/Card';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { Row } from '../../../components/common/Stack';
+import { PagedList } from '../../../components/data/PagedList';
+import { buyerName } from '../../../components/order/buyerName';
+import { useApiList } from '../../../hooks/useApiList';
+import { useFormat } from '../../../i18n/useFormat';
+
+function ProgressBadge({ dispute }: { dispute: ListedDispute }): ReactElement {
+  const { t } = useTranslation();
+  if (dispute.outcome !== 'open')
+    return <Badge label={t(`orders.dispute.decided.${dispute.outcome}`)} />;
+  return dispute.answeredAt ? (
+    <Badge tone="info" label={t('orders.desk.answered')} />
+  ) : (
+    <Badge tone="warning" label={t('orders.desk.unanswered')} />
+  );
+}
+
+function DisputeCard({ dispute }: { dispute: ListedDispute }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { order } = dispute;
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('AdminDispute', { disputeId: dispute.id })
+      }
+    >
+      <Row justify="space-between">
+        <AppText variant="strong" color="label">
+          {order.reference}
+        </AppText>
+        <ProgressBadge dispute={dispute} />
+      </Row>
+      <AppText numberOfLines={2}>
+        {dispute.reason ?? t('orders.dispute.erased')}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {format.join(buyerName(order, t), order.cooperative.name)}
+      </AppText>
+      <Row justify="space-between">
+        <AppText variant="caption" color="muted">
+          {format.time(dispute.createdAt, 'dateTime')}
+        </AppText>
+        <AppText variant="title">{format.baht(order.totalTHB)}</AppText>
+      </Row>
+    </Card>
+  );
+}
+
+export function DisputesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const list = useApiList(disputeRoutes.list, {});
+  return (
+    <Screen title={t('orders.desk.title')} scroll={false}>
+      <PagedList
+        list={list}
+        keyOf={dispute => dispute.id}
+        bandOf={dispute =>
+          t(
+            dispute.outcome === 'open'
+              ? 'orders.desk.open'
+              : 'orders.desk.decided',
+          )
+        }
+        renderItem={dispute => <DisputeCard dispute={dispute} />}
+        empty={
+          <EmptyState
+            icon={Scale}
+            title={t('orders.desk.emptyTitle')}
+            message={t('orders.desk.empty')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

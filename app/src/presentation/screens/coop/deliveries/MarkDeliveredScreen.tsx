@@ -1,0 +1,173 @@
+import {
+  deliveryInput,
+  orderRoutes,
+  type DeliveryInput,
+  type Order,
+} from '@kwian/core/contract/orders';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { Button } from '../../../components/common/Button';
+import { Callout } from '../../../components/common/Callout';
+import { Card } from '../../../components/common/Card';
+import { ConfirmSheet } from '../../../components/common/ConfirmSheet';
+import { DetailRow } from '../../../components/common/DetailRow';
+import {
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '../../../components/common/Screen';
+import { QueryView } from '../../../components/data/QueryView';
+import { DiscardGuard } from '../../../components/form/DiscardGuard';
+import { FormTextField } from '../../../components/form/fields';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { buyerName } from '../../../components/order/buyerName';
+import { WeightRows } from '../../../components/order/WeightRows';
+import { FormPhotoField } from '../../../components/photo/PhotoField';
+import { useIsUploadingPhoto } from '../../../components/photo/usePhotoPicker';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useOnline } from '../../../hooks/useOnline';
+import { useOrderMove } from '../../../hooks/useOrderMove';
+
+interface DeliverySheetProps {
+  order: Order;
+  delivery: DeliveryInput;
+  onClose: () => void;
+}
+
+/** A second look, which shows up kilograms typed as tonnes before the buyer sees them. */
+function DeliverySheet({
+  order,
+  delivery,
+  onClose,
+}: DeliverySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const deliver = useOrderMove(orderRoutes.deliver);
+  return (
+    <ConfirmSheet
+      title={t('orders.delivery.sureTitle')}
+      message={t('orders.delivery.sureMessage')}
+      confirmLabel={t('orders.delivery.sure')}
+      disabled={!online}
+      busy={deliver.isPending}
+      error={deliver.error}
+      onConfirm={() =>
+        deliver.mutate(
+          { params: { id: order.id }, body: delivery },
+          { onSuccess: () => navigation.goBack() },
+        )
+      }
+      onClose={onClose}
+    >
+      {delivery.weighedT !== undefined && (
+        <WeightRows order={order} weighedT={delivery.weighedT} />
+      )}
+      {delivery.photoUrls.length === 0 && (
+        <Callout
+          tone="warning"
+          title={t('orders.delivery.noPhotos')}
+          message={t('orders.delivery.photosHint')}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}
+
+function DeliveryForm({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const lot = useLotFormat(order.symbol);
+  const uploading = useIsUploadingPhoto();
+  const [checked, setChecked] = useState<DeliveryInput | null>(null);
+  const { control, submit, reset } = useSchemaForm(deliveryInput, {
+    photoUrls: [],
+    weighedT: '',
+    transportReference: '',
+  });
+
+  function keepEditing(): void {
+    setChecked(null);
+    // Nothing was sent, so the form counts as unsaved again.
+    reset(undefined, { keepValues: true, keepDirty: true });
+  }
+
+  return (
+    <>
+      <ScreenBody>
+        <Card variant="filled">
+          <DetailRow
+            label={t('orders.handover.buyer')}
+            value={buyerName(order, t)}
+          />
+          <DetailRow
+            label={t('orders.delivery.contracted')}
+            value={lot.tonnes(order.qtyT)}
+            hint={order.symbol.code}
+          />
+        </Card>
+        <FormPhotoField
+          control={control}
+          name="photoUrls"
+          label={t('orders.delivery.photos')}
+          hint={t('orders.delivery.photosHint')}
+        />
+        <FormTextField
+          control={control}
+          name="weighedT"
+          optional
+          inputMode="decimal"
+          unit={lot.unit}
+          label={t('orders.delivery.weighedField')}
+          hint={
+            order.symbol.weightBasis === 'dry'
+              ? t('orders.delivery.dryHint')
+              : undefined
+          }
+        />
+        <FormTextField
+          control={control}
+          name="transportReference"
+          optional
+          label={t('orders.delivery.transport')}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label={t('orders.delivery.send')}
+          disabled={uploading}
+          onPress={submit(delivery => setChecked(delivery))}
+        />
+      </ScreenFooter>
+      {checked ? (
+        <DeliverySheet order={order} delivery={checked} onClose={keepEditing} />
+      ) : (
+        <DiscardGuard control={control} />
+      )}
+    </>
+  );
+}
+
+export function MarkDeliveredScreen({
+  route,
+}: StaticScreenProps<{ orderId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useApiQuery(orderRoutes.get, {
+    params: { id: route.params.orderId },
+  });
+  return (
+    <Screen
+      scroll={false}
+      title={t('orders.delivery.mark')}
+      subtitle={query.data?.reference}
+    >
+      <QueryView query={query}>
+        {order => <DeliveryForm order={order} />}
+      </QueryView>
+    </Screen>
+  );
+}

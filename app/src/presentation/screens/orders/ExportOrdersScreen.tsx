@@ -1,0 +1,65 @@
+import { exportRange, orderRoutes } from '@kwian/core/contract/orders';
+import { bangkokDay } from '@kwian/core/format/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import { FormDateTimeField } from '../../components/form/fields';
+import { FormError } from '../../components/form/FormError';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { useOnline } from '../../hooks/useOnline';
+import { useServices } from '../../hooks/useServices';
+
+export function ExportOrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { api, clock, device } = useServices();
+  const online = useOnline();
+  const today = bangkokDay(clock.now());
+  const firstOfMonth = today.replace(/\d+$/, '01');
+  const { control, formState, submit } = useSchemaForm(exportRange, {
+    from: firstOfMonth,
+    to: today,
+  });
+
+  const send = submit(async days => {
+    const csv = await api.call(orderRoutes.export, { query: days });
+    await device.sharing.shareFile({
+      name: `kwian-orders-${days.from}-${days.to}.csv`,
+      mimeType: 'text/csv',
+      // Decoding the answer may drop the byte-order mark, without which Excel garbles Thai.
+      text: csv.replace(/^\uFEFF?/, '\uFEFF'),
+    });
+  });
+
+  return (
+    <Screen
+      title={t('orders.export.title')}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={t('orders.export.send')}
+            disabled={!online}
+            loading={formState.isSubmitting}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      <AppText color="muted">{t('orders.export.intro')}</AppText>
+      <FormDateTimeField
+        control={control}
+        name="from"
+        mode="date"
+        label={t('orders.export.from')}
+      />
+      <FormDateTimeField
+        control={control}
+        name="to"
+        mode="date"
+        label={t('orders.export.to')}
+      />
+    </Screen>
+  );
+}

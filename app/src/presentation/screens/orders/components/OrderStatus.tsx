@@ -1,0 +1,44 @@
+import type { OrderDetail } from '@kwian/core/contract/orders';
+import { canMove } from '@kwian/core/rules/orderStates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { Row, Stack } from '../../../components/common/Stack';
+import { Deadline } from '../../../components/order/Deadline';
+import { OrderStateBadge } from '../../../components/order/OrderStateBadge';
+import { useSide } from '../../../hooks/useSide';
+import { useFormat } from '../../../i18n/useFormat';
+
+/** Where the order stands, and what happens next. */
+export function OrderStatus({ order }: { order: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const side = useSide();
+  const { state, timeline } = order;
+  const since =
+    timeline.find(step => step.state === state)?.at ?? order.createdAt;
+  return (
+    <Card variant="filled" role="status" aria-label={t('orders.one')}>
+      <Row>
+        <OrderStateBadge state={state} />
+        <Stack fill>
+          {canMove(state, 'delivered') ? (
+            <Deadline
+              deliverBy={order.deliverBy}
+              variant="strong"
+              align="right"
+            />
+          ) : (
+            <AppText variant="caption" color="muted" align="right">
+              {format.time(since, 'dateTime')}
+            </AppText>
+          )}
+        </Stack>
+      </Row>
+      {state !== 'received' && state !== 'resolved' && (
+        <AppText>{t(`orders.next.${side}.${state}`)}</AppText>
+      )}
+    </Card>
+  );
+}

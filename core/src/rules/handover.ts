@@ -1,0 +1,22 @@
+import type { OrderDetail } from '../contract/orders';
+
+interface Place {
+  address: string | undefined;
+  pin: { lat: number; lng: number } | null;
+}
+
+/** Where an order's goods change hands, by the delivery terms that were bid on. */
+export function handoverPlace({
+  definition,
+  cooperative,
+  buyer,
+}: OrderDetail): Place {
+  const { address, lat, lng } =
+    definition.deliveryTerms === 'collected'
+      ? { ...cooperative, address: cooperative.address ?? cooperative.province }
+      : (buyer ?? { address: null, lat: null, lng: null });
+  return {
+    address: address ?? undefined,
+    pin: lat === null || lng === null ? null : { lat, lng },
+  };
+}
