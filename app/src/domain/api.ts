@@ -31,3 +31,11 @@ export class Refused extends Error {
 
 /** No answer came, so the request may or may not have taken effect. */
 export class Unreachable extends Error {}
+
+/** Whether the same request may well succeed a moment later. */
+export const isPassing = (error: unknown): boolean =>
+  error instanceof Unreachable ||
+  (error instanceof Refused && (error.status >= 500 || error.status === 429));
+
+export const isRefusedWith = (error: unknown, status: number): boolean =>
+  error instanceof Refused && error.status === status;

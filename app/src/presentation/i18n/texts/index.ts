@@ -12,6 +12,7 @@ import { notifications } from './notifications';
 import { offer } from './offer';
 import { orders } from './orders';
 import { profile } from './profile';
+import { shell } from './shell';
 import { symbols } from './symbols';
 
 export const texts = {
@@ -29,5 +30,6 @@ export const texts = {
   offer,
   orders,
   profile,
+  shell,
   symbols,
 };

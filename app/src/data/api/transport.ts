@@ -1,0 +1,71 @@
+import { refusalSchema } from '@kwian/core/contract/refusal';
+import type { Language } from '@kwian/core/language';
+import { SECOND_MS } from '@kwian/core/limits';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { Refused, Unreachable } from '../../domain/api';
+import type { Observable } from '../../domain/observable';
+import type { Reachability } from '../network/reachability';
+import { readBlob } from './readBlob';
+
+export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
+
+/** Sends one request, once. Resolves to the answer's body; rejects with `Refused` or `Unreachable`. */
+export type Transport = <Body>(request: AxiosRequestConfig) => Promise<Body>;
+
+interface Dependencies {
+  apiUrl: string;
+  language: Observable<Language>;
+  reachability: Reachability;
+}
+
+const hasType = (response: AxiosResponse, type: string): boolean =>
+  String(response.headers['content-type']).startsWith(type);
+
+async function bodyOf<Body>(response: AxiosResponse<Body>): Promise<Body> {
+  const { status, data, config } = response;
+  if (status < 300 && !hasType(response, 'text/html')) return data;
+
+  const refusal = refusalSchema.safeParse(
+    config.responseType === 'blob' && hasType(response, 'application/json')
+      ? JSON.parse(await readBlob(data as Blob, 'readAsText'))
+      : data,
+  );
+  // Anything else is a proxy's error or a Wi-Fi login page, which says nothing of the market.
+  throw refusal.success
+    ? new Refused(status, refusal.data)
+    : new Error(`An intermediary answered with status ${status}`);
+}
+
+export function createTransport({
+  apiUrl,
+  language,
+  reachability,
+}: Dependencies): Transport {
+  const http = axios.create({
+    baseURL: apiUrl,
+    allowAbsoluteUrls: false,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  return async <Body>(request: AxiosRequestConfig): Promise<Body> => {
+    try {
+      const body = await http
+        .request<Body>({
+          ...request,
+          headers: {
+            ...request.headers,
+            'Accept-Language': language.getState(),
+          },
+          signal: reachability.untilNetworkLost(),
+        })
+        .then(bodyOf);
+      reachability.report(true);
+      return body;
+    } catch (cause) {
+      const answered = cause instanceof Refused;
+      reachability.report(answered);
+      throw answered ? cause : new Unreachable('No answer', { cause });
+    }
+  };
+}

@@ -1,0 +1,79 @@
+import type { Session as Grant } from '@kwian/core/contract/auth';
+import { createStore } from 'zustand/vanilla';
+import type { Connection } from '../../domain/realtime';
+import type { TokenSession } from '../session/TokenSession';
+import { retryDelayMs, type MarketSocket } from './marketSocket';
+
+/** Keeps a socket connected, with a good token, from `open` until `close`. */
+export class SocketLink {
+  readonly connection = createStore<Connection>(() => 'connecting');
+  private isOpen = false;
+  private failures = 0;
+  private nextAttempt: ReturnType<typeof setTimeout> | undefined;
+  private presented: Grant | null = null;
+
+  constructor(
+    private readonly socket: MarketSocket,
+    private readonly session: TokenSession,
+  ) {
+    socket.auth = (present): void => {
+      this.presented = session.grant;
+      present({ token: this.presented?.accessToken });
+    };
+    socket.on('connect', () => {
+      this.failures = 0;
+      this.connection.setState('live');
+    });
+    socket.on('disconnect', () => this.retryLater());
+    socket.on('connect_error', error => void this.recoverFrom(error));
+  }
+
+  open(): void {
+    this.isOpen = true;
+    this.attempt();
+  }
+
+  close(): void {
+    this.isOpen = false;
+    this.failures = 0;
+    this.cancelRetry();
+    this.socket.disconnect();
+    this.connection.setState('connecting');
+  }
+
+  /** Gives up a connection that is known to be dead, without waiting for a missed ping. */
+  drop(): void {
+    this.socket.disconnect();
+    this.retryLater();
+  }
+
+  /** Cuts the wait for the next attempt short. */
+  hurry(): void {
+    if (this.nextAttempt !== undefined) this.attempt();
+  }
+
+  private attempt(): void {
+    this.cancelRetry();
+    this.socket.connect();
+  }
+
+  private async recoverFrom(error: Error): Promise<void> {
+    const isFirstFailure = this.failures <= 1;
+    this.retryLater();
+    if (error.message !== 'unauthorized' || !this.presented) return;
+    const renewed = await this.session.renew(this.presented).catch(() => null);
+    if (renewed && isFirstFailure) this.hurry();
+  }
+
+  private retryLater(): void {
+    if (!this.isOpen || this.nextAttempt !== undefined) return;
+    const delayMs = retryDelayMs(this.failures++);
+    this.nextAttempt = setTimeout(() => this.attempt(), delayMs);
+    this.connection.setState('reconnecting');
+  }
+
+  private cancelRetry(): void {
+    clearTimeout(this.nextAttempt);
+    this.nextAttempt = undefined;
+  }
+}

@@ -1,0 +1,69 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import type { Services } from '../domain/services';
+import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { useObservable } from './hooks/useObservable';
+import { useRunningServices } from './hooks/useRunningServices';
+import { ServicesContext, useServices } from './hooks/useServices';
+import { Splash } from './screens/auth/components/Splash';
+import { createQueryClient } from './store/queryClient';
+import { UserScope } from './store/UserScope';
+import { useTheme } from './theme/theme';
+
+function SessionScope({ children }: { children: ReactNode }): ReactElement {
+  const session = useObservable(useServices().session.state);
+  const [visitorClient] = useState(createQueryClient);
+
+  switch (session.status) {
+    case 'restoring':
+      return <Splash />;
+    case 'signedOut':
+      return (
+        <QueryClientProvider client={visitorClient}>
+          {children}
+        </QueryClientProvider>
+      );
+    case 'signedIn':
+      return (
+        <UserScope
+          key={session.user.id}
+          user={session.user}
+          storage={session.storage}
+          whileRestoring={<Splash />}
+        >
+          {children}
+        </UserScope>
+      );
+  }
+}
+
+export interface AppProps {
+  services: Services;
+}
+
+/** What both apps stand on. Its children are mounted afresh for each sign-in and sign-out. */
+export function AppRoot({
+  services,
+  children,
+}: AppProps & { children: ReactNode }): ReactElement {
+  const { dark } = useTheme();
+  useRunningServices(services);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+        <ErrorBoundary>
+          <ServicesContext value={services}>
+            <SessionScope>{children}</SessionScope>
+          </ServicesContext>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,78 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createStaticNavigation,
+  type StaticParamList,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { accountScreens } from '../screens/account';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { AdminHomeScreen } from '../screens/admin/AdminHomeScreen';
+import { adminBuyerScreens } from '../screens/admin/buyers';
+import { adminDisputeScreens } from '../screens/admin/disputes';
+import { adminMarketScreens } from '../screens/admin/market';
+import { adminRequestScreens } from '../screens/admin/requests';
+import { auctionScreens } from '../screens/auctions';
+import { AuctionsScreen } from '../screens/auctions/AuctionsScreen';
+import { LoadingProfileScreen } from '../screens/auth/LoadingProfileScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { orderScreens } from '../screens/orders';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { profileScreens } from '../screens/profile';
+import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { symbolScreens } from '../screens/symbols';
+import { SymbolsScreen } from '../screens/symbols/SymbolsScreen';
+import { AfterProfileSetup } from './AfterProfileSetup';
+import { sharedGroups, stackDefaults, tabDefaults } from './shared';
+import { atStage, useIsAdmin, useIsBuyer } from './stage';
+
+const Tabs = createBottomTabNavigator({
+  ...tabDefaults,
+  screens: {
+    Admin: { if: useIsAdmin, screen: AdminHomeScreen },
+    Auctions: AuctionsScreen,
+    Symbols: SymbolsScreen,
+    Orders: { if: useIsBuyer, screen: OrdersScreen },
+    Notifications: { if: useIsBuyer, screen: NotificationsScreen },
+    Account: AccountScreen,
+  },
+});
+
+const Stack = createNativeStackNavigator({
+  ...stackDefaults,
+  layout: ({ children }) => <AfterProfileSetup>{children}</AfterProfileSetup>,
+  groups: {
+    Member: {
+      if: atStage('member'),
+      screens: {
+        Tabs,
+        ...auctionScreens,
+        ...symbolScreens,
+        ...orderScreens,
+        ...profileScreens,
+        ...accountScreens,
+      },
+    },
+    Admin: {
+      if: useIsAdmin,
+      screens: {
+        ...adminBuyerScreens,
+        ...adminDisputeScreens,
+        ...adminMarketScreens,
+        ...adminRequestScreens,
+      },
+    },
+    Arriving: {
+      if: atStage('loadingProfile'),
+      screens: { LoadingProfile: LoadingProfileScreen },
+    },
+    NewBuyer: {
+      if: atStage('newBuyer'),
+      screens: { ProfileSetup: ProfileSetupScreen },
+    },
+    ...sharedGroups,
+  },
+});
+
+export type BuyerParams = StaticParamList<typeof Stack>;
+
+export const BuyerNavigation = createStaticNavigation(Stack);

@@ -1,0 +1,27 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement, ReactNode } from 'react';
+import { visitorScreens } from '../screens/auth';
+import { WrongAppScreen } from '../screens/auth/WrongAppScreen';
+import { TermsScreen } from '../screens/profile/TermsScreen';
+import { ScreenFrame } from './ScreenFrame';
+import { atStage } from './stage';
+import { TabBar } from './TabBar';
+
+export const tabDefaults = {
+  screenOptions: { headerShown: false },
+  tabBar: (props: BottomTabBarProps): ReactElement => <TabBar {...props} />,
+};
+
+export const stackDefaults = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }: { children: ReactNode }): ReactElement => (
+    <ScreenFrame>{children}</ScreenFrame>
+  ),
+};
+
+/** These go last, since a stack opens on the first screen that exists. */
+export const sharedGroups = {
+  Visitor: { if: atStage('visitor'), screens: visitorScreens },
+  Misplaced: { if: atStage('wrongApp'), screens: { WrongApp: WrongAppScreen } },
+  Anyone: { screens: { Terms: TermsScreen } },
+};

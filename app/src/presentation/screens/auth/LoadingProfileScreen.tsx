@@ -1,0 +1,3 @@
+export function LoadingProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WrongAppScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { WelcomeScreen } from './WelcomeScreen';
+
+export const visitorScreens = { Welcome: WelcomeScreen };

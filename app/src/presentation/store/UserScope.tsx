@@ -1,0 +1,78 @@
+import type { User } from '@kwian/core/contract/auth';
+import { AREAS } from '@kwian/core/contract/route';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { Unsubscribe } from '../../domain/device';
+import type { Realtime } from '../../domain/realtime';
+import type { UserStorage } from '../../domain/session';
+import { useServices } from '../hooks/useServices';
+import { UserContext } from '../hooks/useUser';
+import { createDraftStore, DraftContext } from './draftStore';
+import { createQueryClient } from './queryClient';
+import { refreshAreas } from './refreshAreas';
+import { savedCacheOptions } from './savedCache';
+
+function followChanges(realtime: Realtime, client: QueryClient): Unsubscribe {
+  const stops = [
+    realtime.on(
+      'data:changed',
+      ({ areas }) => void refreshAreas(client, areas),
+    ),
+    realtime.on(
+      'notification:new',
+      () => void refreshAreas(client, ['notifications']),
+    ),
+    // Anything may have changed while nobody was listening.
+    realtime.connection.subscribe(connection => {
+      if (connection === 'live') void refreshAreas(client, AREAS);
+    }),
+  ];
+  return () => stops.forEach(stop => stop());
+}
+
+interface UserScopeProps {
+  user: User;
+  storage: UserStorage;
+  whileRestoring: ReactElement;
+  children: ReactNode;
+}
+
+/** One user's cache and drafts. Key it by the user, and nothing in memory outlives their sign-in. */
+export function UserScope({
+  user,
+  storage,
+  whileRestoring,
+  children,
+}: UserScopeProps): ReactElement {
+  const { realtime } = useServices();
+  const [client] = useState(createQueryClient);
+  const [drafts] = useState(() => createDraftStore(storage));
+  const [isRestored, setRestored] = useState(false);
+
+  useEffect(() => {
+    const [stopSaving, cacheRestored] = persistQueryClient({
+      queryClient: client,
+      ...savedCacheOptions(storage),
+    });
+    void Promise.allSettled([
+      cacheRestored,
+      Promise.resolve(drafts.persist.rehydrate()),
+    ]).then(() => setRestored(true));
+    return () => {
+      stopSaving();
+      client.clear();
+    };
+  }, [client, drafts, storage]);
+
+  useEffect(() => followChanges(realtime, client), [realtime, client]);
+
+  if (!isRestored) return whileRestoring;
+  return (
+    <QueryClientProvider client={client}>
+      <UserContext value={user}>
+        <DraftContext value={drafts}>{children}</DraftContext>
+      </UserContext>
+    </QueryClientProvider>
+  );
+}
