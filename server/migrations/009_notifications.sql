@@ -12,4 +12,4 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_by_user ON notifications (user_id, read, id);
 
 -- Only the latest outbid notice of an auction is kept.
-CREATE UNIQUE INDEX notifications_outbid ON notifications (user_id, ref_id) WHERE type = 'outbid';
+CREATE UNIQUE INDEX notifications_outbid ON notifications (ref_id, user_id) WHERE type = 'outbid';

@@ -118,7 +118,7 @@ export class Publisher {
   ): void {
     for (const outlet of this.outlets) {
       if (!outlet.reaches(room)) continue;
-      outlet.sockets.to(room).emit<keyof ServerEvents>(name, payload as never);
+      outlet.sockets.to(room).emit<keyof ServerEvents>(name, payload);
     }
   }
 }

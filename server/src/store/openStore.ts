@@ -22,6 +22,8 @@ export function openStore(dataDir: string, lockWaitMs = 1000): Store {
     // WAL lowers this to NORMAL, which can lose acknowledged bids in a power cut.
     db.pragma('synchronous = FULL');
     db.pragma('secure_delete = ON');
+    // Bids rewrite the same few pages, so a longer log means copying each far less often.
+    db.pragma('wal_autocheckpoint = 8000');
     // Savepoints keep their undo pages in a temporary journal.
     db.pragma('temp_store = MEMORY');
     migrate(db);

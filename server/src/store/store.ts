@@ -7,8 +7,8 @@ export class Store {
   private readonly atomically: <Result>(work: () => Result) => Result;
 
   constructor(readonly db: Database) {
-    this.atomically = db.transaction((work: () => unknown) => work())
-      .immediate as Store['atomically'];
+    const wrapped = db.transaction((work: () => unknown) => work());
+    this.atomically = wrapped.immediate.bind(wrapped) as Store['atomically'];
   }
 
   get<Row>(sql: string, ...values: unknown[]): Row | undefined {

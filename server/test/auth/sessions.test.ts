@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { authRoutes } from '@kwian/core/contract/auth';
 import { notificationRoutes } from '@kwian/core/contract/notifications';
 import { DAY_MS } from '@kwian/core/limits';
@@ -5,6 +6,7 @@ import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { SESSION_IDLE_MS } from '../../src/auth/sessions';
 import { ACCESS_TOKEN_MS } from '../../src/auth/tokens';
+import { signingKeyPath } from '../../src/paths';
 import { PASSWORD } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';
 
@@ -115,6 +117,16 @@ describe('access tokens', () => {
     const { accessToken } = (await market.signUp()).session;
     await market.restart();
     expect(await statusWith(accessToken)).toBe(200);
+  });
+
+  it('are renewed, with nobody signed out, after the signing key changes', async () => {
+    const { accessToken, refreshToken } = (await market.signUp()).session;
+    rmSync(signingKeyPath(market.dataDir));
+    await market.restart();
+    expect(await statusWith(accessToken)).toBe(401);
+    expect(await statusWith((await refresh(refreshToken)).accessToken)).toBe(
+      200,
+    );
   });
 
   it('are refused when unsigned, or signed with another key', async () => {
