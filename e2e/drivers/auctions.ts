@@ -1,3 +1,4 @@
+import type { Auction } from '@kwian/core/contract/auctions';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** The Auctions tab and an auction's own screen, in English. */
@@ -71,7 +72,21 @@ export class AuctionsDriver {
     return parts.reduce((seconds, part) => seconds * 60 + Number(part), 0);
   }
 
+  async back(): Promise<void> {
+    await this.page.getByRole('button', { name: 'Back' }).click();
+  }
+
   async openMyOrder(): Promise<void> {
     await this.page.getByRole('button', { name: 'View my order' }).click();
   }
+}
+
+/** Opens the one auction of its cooperative. */
+export async function openAuction(
+  { page }: { page: Page },
+  { cooperative }: Auction,
+): Promise<AuctionsDriver> {
+  const driver = new AuctionsDriver(page);
+  await driver.open(cooperative.name);
+  return driver;
 }

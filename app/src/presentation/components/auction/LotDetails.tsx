@@ -24,9 +24,7 @@ export const LotDetails = memo(function LotDetails({
     <>
       {(hasPhotos || cropYear !== null || note !== null) && (
         <Section title={t('auctions.lot.title')}>
-          {hasPhotos && (
-            <PhotoGrid urls={photoUrls} label={t('auctions.lot.photos')} />
-          )}
+          {hasPhotos && <PhotoGrid urls={photoUrls} />}
           {cropYear !== null && (
             <DetailRow label={t('auctions.lot.cropYear')} value={cropYear} />
           )}

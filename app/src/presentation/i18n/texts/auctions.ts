@@ -155,7 +155,6 @@ export const auctions = {
   },
   lot: {
     title: { en: 'This lot', th: 'ล็อตนี้' },
-    photos: { en: 'Lot photo', th: 'รูปสินค้า' },
     cropYear: { en: 'Crop year', th: 'ปีการผลิต' },
     viewSymbol: { en: 'Price history', th: 'ประวัติราคา' },
   },

@@ -28,7 +28,7 @@ export const bidding = {
       th: 'กำลังตรวจสอบสถานะการยืนยันตัวตน…',
     },
     setUpProfile: { en: 'Set up my profile', th: 'กรอกข้อมูลผู้ซื้อ' },
-    editProfile: { en: 'Update my profile', th: 'แก้ไขข้อมูลผู้ซื้อ' },
+    viewStatus: { en: 'View my verification', th: 'ดูสถานะการยืนยันตัวตน' },
   },
   confirm: {
     bid: { en: 'Confirm your bid', th: 'ยืนยันการเสนอราคา' },

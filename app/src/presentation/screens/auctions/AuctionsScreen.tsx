@@ -1,3 +1,48 @@
-export function AuctionsScreen(): null {
-  return null;
+import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AuctionCard } from '../../components/auction/AuctionCard';
+import { Screen } from '../../components/common/Screen';
+import { PagedList } from '../../components/data/PagedList';
+import { useApiList } from '../../hooks/useApiList';
+import { useQuotedAuctions } from '../../hooks/useQuotedAuctions';
+import { AuctionFilters, NO_FILTER } from './components/AuctionFilters';
+import { NoAuctions } from './components/NoAuctions';
+import { WinningTotals } from './components/WinningTotals';
+
+const GROUPS = {
+  live: 'live',
+  scheduled: 'upcoming',
+  closed: 'closed',
+  cancelled: 'closed',
+} as const;
+
+export function AuctionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const list = useApiList(auctionRoutes.list, {
+    query: { ...filter, closedToday: true },
+  });
+  const items = useQuotedAuctions(list.items);
+  const open = useCallback(
+    (auctionId: string) => navigation.navigate('AuctionDetail', { auctionId }),
+    [navigation],
+  );
+  return (
+    <Screen title={t('auctions.title')} scroll={false}>
+      <AuctionFilters filter={filter} onChange={setFilter} />
+      {filter.mine && <WinningTotals />}
+      <PagedList
+        list={{ ...list, items }}
+        keyOf={auction => auction.id}
+        bandOf={auction => t(`auctions.group.${GROUPS[auction.status]}`)}
+        renderItem={auction => <AuctionCard auction={auction} onOpen={open} />}
+        empty={
+          <NoAuctions filter={filter} onClear={() => setFilter(NO_FILTER)} />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,1 +1,3 @@
-export const auctionScreens = {};
+import { AuctionDetailScreen } from './AuctionDetailScreen';
+
+export const auctionScreens = { AuctionDetail: AuctionDetailScreen };

@@ -35,22 +35,15 @@ function useStandingBarrier({ symbol }: Auction): BidBarrier | undefined {
 
   const refusal = biddingRefusal(profile, symbol.commodity);
   if (!refusal) return undefined;
-  const barrier = {
+  return {
     tone: 'warning',
     message: format.localized(refusal.reason),
-  } as const;
-  if (profile?.status === 'pending' || profile?.status === 'suspended')
-    return barrier;
-  return {
-    ...barrier,
     action: {
       label: t(
-        profile
-          ? 'bidding.blocked.editProfile'
-          : 'bidding.blocked.setUpProfile',
+        profile ? 'bidding.blocked.viewStatus' : 'bidding.blocked.setUpProfile',
       ),
       onPress: () =>
-        navigation.navigate(profile ? 'EditProfile' : 'ProfileSetup'),
+        navigation.navigate(profile ? 'AwaitingVerification' : 'ProfileSetup'),
     },
   };
 }

@@ -22,16 +22,17 @@ export const CooperativeSection = memo(function CooperativeSection({
         at={cooperative}
         title={cooperative.name}
         subtitle={cooperative.province}
-      />
-      <Badge
-        icon={Truck}
-        tone={total === 0 ? 'neutral' : 'info'}
-        label={
-          total === 0
-            ? t('auctions.cooperative.noRecord')
-            : t('auctions.cooperative.record', { onTime, count: total })
-        }
-      />
+      >
+        <Badge
+          icon={Truck}
+          tone={total === 0 ? 'neutral' : 'info'}
+          label={
+            total === 0
+              ? t('auctions.cooperative.noRecord')
+              : t('auctions.cooperative.record', { onTime, count: total })
+          }
+        />
+      </LocationCard>
     </Section>
   );
 });
