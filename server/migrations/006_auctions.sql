@@ -48,7 +48,8 @@ CREATE TABLE bidders (
 
 CREATE INDEX bidders_by_buyer ON bidders (buyer_id, joined_at, auction_id);
 
--- A bid's id is made of its key. With one index beside the table, a bid dirties two pages.
+-- An auction's bids lie together, and a bid's id is made of its key. There is no other
+-- index, as one more page to write for each bid doubles the cost of a commit.
 CREATE TABLE bids (
   auction_id TEXT NOT NULL,
   seq INTEGER NOT NULL,
@@ -63,8 +64,6 @@ CREATE TABLE bids (
   PRIMARY KEY (auction_id, seq),
   FOREIGN KEY (auction_id, buyer_id) REFERENCES bidders (auction_id, buyer_id)
 ) STRICT, WITHOUT ROWID;
-
-CREATE UNIQUE INDEX bids_by_bidder ON bids (auction_id, buyer_id, idempotency_key);
 
 -- Keys whose sender was told that no bid landed. A delayed request that carries one is refused.
 CREATE TABLE abandoned_bids (

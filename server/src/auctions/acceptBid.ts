@@ -13,23 +13,23 @@ import { floorOf } from './floor';
 import { timingOf, type AuctionRow } from './reading';
 import { saveTotals } from './totals';
 
-function saveBid(store: Store, attempt: BidAttempt, bid: BidRow): void {
+function saveBid(store: Store, auctionId: string, bid: BidRow): void {
   store.run(
     `INSERT INTO bids (auction_id, seq, buyer_id, price_thb, qty_kg, created_at, idempotency_key, replaces_seq)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    attempt.auctionId,
+    auctionId,
     bid.seq,
     bid.buyerId,
     bid.priceTHB,
     bid.qtyKg,
     bid.createdAt,
-    attempt.idempotencyKey ?? null,
+    bid.idempotencyKey,
     bid.replacesSeq,
   );
   if (bid.replacesSeq === null) return;
   store.run(
     "UPDATE bids SET ended_as = 'replaced' WHERE auction_id = ? AND seq = ?",
-    attempt.auctionId,
+    auctionId,
     bid.replacesSeq,
   );
 }
@@ -76,13 +76,14 @@ export function acceptBid(
     qtyKg: tonnesToKg(request.qtyT),
     buyerId,
     bidderCode:
-      floor.holdings.get(buyerId)?.bidderCode ??
+      floor.bidders.get(buyerId)?.bidderCode ??
       assignBidderCode(store, auctionId, buyerId, nowMs),
     createdAt: Math.max(nowMs, floor.notBeforeMs),
+    idempotencyKey: attempt.idempotencyKey ?? null,
     replacesSeq: raised?.seq ?? null,
     endedAs: null,
   };
-  saveBid(store, attempt, bid);
+  saveBid(store, auctionId, bid);
   publisher.toAuction('bid:new', {
     auctionId,
     replacesSeq: bid.replacesSeq,
@@ -94,19 +95,18 @@ export function acceptBid(
     seq: bid.seq,
     bid_count: row.bid_count + 1,
   });
-  const next = extendIfLate(market, counted, bid);
-  floor.seq = next.seq;
+  floor.row = extendIfLate(market, counted, bid);
 
-  announceQuote(market, next);
+  announceQuote(market, floor.row);
   publisher.changed({ userId: buyerId }, 'auctions');
-  for (const holding of outbid) {
-    const facts = { highBidTHB: bid.priceTHB, ...floor.factsOf(holding) };
-    notify(market, holding.buyerId, {
+  for (const bidder of outbid) {
+    const facts = { highBidTHB: bid.priceTHB, ...floor.factsOf(bidder) };
+    notify(market, bidder.buyerId, {
       type: 'outbid',
       refId: auctionId,
       facts,
     });
-    publisher.changed({ userId: holding.buyerId }, 'auctions');
+    publisher.changed({ userId: bidder.buyerId }, 'auctions');
   }
-  return toBid(store, next, bid);
+  return toBid(store, floor.row, bid);
 }

@@ -6,6 +6,7 @@ import { tonnesToKg } from '@kwian/core/rules/money';
 import { bidId } from '@kwian/core/rules/ownBids';
 import type { Market } from '../market';
 import { bidByKey, toBid } from './bidRows';
+import { floorOf } from './floor';
 import { findAuction, type AuctionRow } from './reading';
 
 /** One request to bid. Copies of it carry the same key. */
@@ -18,12 +19,18 @@ export interface BidAttempt {
 
 /** The answer that an attempt's key has already been given, if any. */
 export function earlierVerdict(
-  { store }: Market,
+  market: Market,
   row: AuctionRow,
   { buyerId, request, idempotencyKey }: BidAttempt,
 ): Bid | Refusal | undefined {
   if (idempotencyKey === undefined) return undefined;
-  const bid = bidByKey(store, row.id, buyerId, idempotencyKey);
+  const { store } = market;
+  const isUnused =
+    row.status === 'live' &&
+    !floorOf(market, row)
+      .bidders.get(buyerId)
+      ?.idempotencyKeys.has(idempotencyKey);
+  const bid = !isUnused && bidByKey(store, row.id, buyerId, idempotencyKey);
   if (bid) {
     const raisedId = bid.replacesSeq
       ? bidId(row.id, bid.replacesSeq)

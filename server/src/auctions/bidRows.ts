@@ -20,21 +20,25 @@ export interface BidRow extends RankedBid {
   readonly buyerId: string;
   readonly bidderCode: string;
   readonly createdAt: number;
+  readonly idempotencyKey: string | null;
   readonly replacesSeq: number | null;
   readonly endedAs: 'replaced' | 'withdrawn' | null;
 }
 
-const selectFrom = (bids: string): string => `
-  SELECT seq, price_thb AS priceTHB, qty_kg AS qtyKg, buyer_id AS buyerId, code AS bidderCode,
-    created_at AS createdAt, replaces_seq AS replacesSeq, ended_as AS endedAs
-  FROM ${bids} CROSS JOIN bidders USING (auction_id, buyer_id) WHERE auction_id = ?`;
+const COLUMNS = `seq, price_thb AS priceTHB, qty_kg AS qtyKg, buyer_id AS buyerId, code AS bidderCode,
+  created_at AS createdAt, idempotency_key AS idempotencyKey, replaces_seq AS replacesSeq,
+  ended_as AS endedAs`;
 
-// Left to itself, the planner walks all of an auction's bids rather than use the index.
-const OF_BUYER = `${selectFrom('bids INDEXED BY bids_by_bidder')} AND buyer_id = ?`;
+/** The bidder comes first, so that no bid is read for someone who has placed none. */
+export const BIDS_OF_BUYER =
+  'bidders CROSS JOIN bids USING (auction_id, buyer_id) WHERE buyer_id = ?';
+
+const OF_BUYER = `SELECT ${COLUMNS} FROM ${BIDS_OF_BUYER} AND auction_id = ?`;
+const OF_AUCTION = `SELECT ${COLUMNS} FROM bids CROSS JOIN bidders USING (auction_id, buyer_id) WHERE auction_id = ?`;
 const BY_KEY = `${OF_BUYER} AND idempotency_key = ?`;
-const BY_SEQ = `${selectFrom('bids')} AND seq = ?`;
-const STANDING = `${selectFrom('bids')} AND ended_as IS NULL AND price_thb >= ?`;
-const LATEST = `${selectFrom('bids')} ORDER BY seq DESC LIMIT ${LADDER_LENGTH}`;
+const BY_SEQ = `${OF_AUCTION} AND seq = ?`;
+const STANDING_FROM_PRICE = `${OF_AUCTION} AND price_thb >= ? AND ended_as IS NULL`;
+const LATEST = `${OF_AUCTION} ORDER BY seq DESC LIMIT ${LADDER_LENGTH}`;
 
 export const bidBySeq = (
   store: Store,
@@ -47,29 +51,26 @@ export const bidByKey = (
   auctionId: string,
   buyerId: string,
   idempotencyKey: string,
-): BidRow | undefined => store.get(BY_KEY, auctionId, buyerId, idempotencyKey);
+): BidRow | undefined => store.get(BY_KEY, buyerId, auctionId, idempotencyKey);
 
 export const bidsOfBuyer = (
   store: Store,
   auctionId: string,
   buyerId: string,
-): BidRow[] => store.all(`${OF_BUYER} ORDER BY seq DESC`, auctionId, buyerId);
+): BidRow[] => store.all(`${OF_BUYER} ORDER BY seq DESC`, buyerId, auctionId);
 
 export const everyBid = (store: Store, auctionId: string): BidRow[] =>
-  store.all(`${selectFrom('bids')} ORDER BY seq`, auctionId);
+  store.all(`${OF_AUCTION} ORDER BY seq`, auctionId);
 
 export const latestBids = (store: Store, auctionId: string): BidRow[] =>
   store.all(LATEST, auctionId);
 
-export const standingBids = (
-  store: Store,
-  auctionId: string,
-  fromPriceTHB = 0,
-): BidRow[] => store.all(STANDING, auctionId, fromPriceTHB);
-
 /** Best first. */
 export const winningFills = (store: Store, row: AuctionRow): Fill<BidRow>[] =>
-  allocate(standingBids(store, row.id, marginOf(row)?.priceTHB), row.volume_kg);
+  allocate(
+    store.all<BidRow>(STANDING_FROM_PRICE, row.id, row.margin_price_thb ?? 0),
+    row.volume_kg,
+  );
 
 export const fillOf = (row: AuctionRow, bid: BidRow): Fill<BidRow> => ({
   bid,

@@ -10,19 +10,13 @@ const randomCode = (): string =>
     CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
   ).join('');
 
-/** A buyer's code in an auction, drawn at random on their first bid. */
+/** Drawn at random on a buyer's first bid in an auction, so it says nothing about them. */
 export function assignBidderCode(
   store: Store,
   auctionId: string,
   buyerId: string,
   nowMs: number,
 ): string {
-  const bidder = store.get<{ code: string }>(
-    'SELECT code FROM bidders WHERE auction_id = ? AND buyer_id = ?',
-    auctionId,
-    buyerId,
-  );
-  if (bidder) return bidder.code;
   const code = randomCode();
   const isFree = store.run(
     `INSERT INTO bidders (auction_id, buyer_id, code, joined_at) VALUES (?, ?, ?, ?)

@@ -11,8 +11,8 @@ import { acceptBid } from './acceptBid';
 import { advanceAuction } from './advance';
 import { earlierVerdict, type BidAttempt } from './attempts';
 import { bidBySeq, type BidRow } from './bidRows';
-import { floorOf } from './floor';
-import { auctionById, timingOf } from './reading';
+import { currentRow, floorOf } from './floor';
+import { termsOf, timingOf } from './reading';
 
 function raisedBid(
   { store }: Market,
@@ -26,7 +26,7 @@ function raisedBid(
 
 /** Returns a refusal rather than throwing it, as other bids share the transaction. */
 export function decideBid(market: Market, attempt: BidAttempt): Bid | Refusal {
-  const stored = auctionById(market, attempt.auctionId);
+  const stored = currentRow(market, attempt.auctionId);
   if (!stored) return commonRefusals.not_found();
 
   // Not waiting for the job makes "Auction closed" final, even if the clock then steps back.
@@ -38,13 +38,8 @@ export function decideBid(market: Market, attempt: BidAttempt): Bid | Refusal {
     timingRefusal(timingOf(row), nowMs);
   if (settled) return settled;
 
-  const terms = {
-    minBidKg: row.min_bid_kg,
-    minPriceTHB: row.min_price_thb,
-    tickTHB: row.tick_thb,
-  };
   const raises = raisedBid(market, attempt);
-  const verdict = judgeBid(terms, floorOf(market, row).book, {
+  const verdict = judgeBid(termsOf(row), floorOf(market, row).book, {
     priceTHB: attempt.request.priceTHB,
     qtyKg: tonnesToKg(attempt.request.qtyT),
     raises,

@@ -2,13 +2,14 @@ import { Book } from '@kwian/core/rules/book';
 import { kgToTonnes } from '@kwian/core/rules/money';
 import type { Market } from '../market';
 import type { Store } from '../store/store';
-import { latestBids, standingBids, type BidRow } from './bidRows';
-import { symbolCodeOf, type AuctionRow } from './reading';
+import { everyBid, type BidRow } from './bidRows';
+import { auctionById, symbolCodeOf, type AuctionRow } from './reading';
 
-/** A buyer's standing bids in one auction, added up. */
-export interface Holding {
+/** A buyer who has bid in an auction, with their standing bids added up. */
+export interface Bidder {
   readonly buyerId: string;
   readonly bidderCode: string;
+  readonly idempotencyKeys: Set<string | null>;
   askedKg: number;
   winningKg: number;
 }
@@ -16,63 +17,75 @@ export interface Holding {
 /** What judging a bid needs of a live auction, so that no bid reads the earlier ones. */
 export class Floor {
   readonly book: Book<BidRow>;
-  readonly holdings = new Map<string, Holding>();
-  /** The auction's `seq` that this floor reflects. */
-  seq: number;
+  readonly bidders = new Map<string, Bidder>();
   /** No bid is dated before this, even if the clock steps back. */
   notBeforeMs: number;
   private readonly symbolCode: string;
 
-  constructor(market: Market, row: AuctionRow) {
-    const standing = standingBids(market.store, row.id);
-    this.seq = row.seq;
-    this.notBeforeMs =
-      latestBids(market.store, row.id)[0]?.createdAt ?? row.starts_at;
+  constructor(
+    market: Market,
+    public row: AuctionRow,
+  ) {
+    const bids = everyBid(market.store, row.id);
+    const standing = bids.filter(bid => bid.endedAs === null);
+    this.notBeforeMs = row.starts_at;
     this.symbolCode = symbolCodeOf(market, row);
     this.book = new Book(row.volume_kg, standing);
+    for (const bid of bids) this.note(bid);
     for (const bid of standing) this.count(bid, 1);
   }
 
   /** Takes in an accepted bid. Returns the other buyers who lose tonnes to it. */
-  enter(bid: BidRow, raised: BidRow | undefined): Set<Holding> {
-    const outbid = new Set<Holding>();
+  enter(bid: BidRow, raised: BidRow | undefined): Set<Bidder> {
+    const outbid = new Set<Bidder>();
     if (raised) this.count(raised, -1);
     for (const loss of this.book.enter(bid, raised)) {
-      const holding = this.holdingOf(loss.bid);
-      holding.winningKg -= loss.lostKg;
-      if (holding.buyerId !== bid.buyerId) outbid.add(holding);
+      const bidder = this.bidderOf(loss.bid);
+      bidder.winningKg -= loss.lostKg;
+      if (bidder.buyerId !== bid.buyerId) outbid.add(bidder);
     }
     this.count(bid, 1);
-    this.notBeforeMs = bid.createdAt;
+    this.note(bid);
     return outbid;
   }
 
   /** What a notice says of a buyer's position. */
-  factsOf(holding: Holding): {
+  factsOf(bidder: Bidder): {
     symbolCode: string;
     keptT: number;
     qtyT: number;
   } {
     return {
       symbolCode: this.symbolCode,
-      keptT: kgToTonnes(holding.winningKg),
-      qtyT: kgToTonnes(holding.askedKg),
+      keptT: kgToTonnes(bidder.winningKg),
+      qtyT: kgToTonnes(bidder.askedKg),
     };
   }
 
-  private count(bid: BidRow, sign: 1 | -1): void {
-    const holding = this.holdingOf(bid);
-    holding.askedKg += sign * bid.qtyKg;
-    holding.winningKg += sign * this.book.fillKg(bid);
+  private note(bid: BidRow): void {
+    this.bidderOf(bid).idempotencyKeys.add(bid.idempotencyKey);
+    this.notBeforeMs = bid.createdAt;
   }
 
-  private holdingOf({ buyerId, bidderCode }: BidRow): Holding {
-    let holding = this.holdings.get(buyerId);
-    if (!holding) {
-      holding = { buyerId, bidderCode, askedKg: 0, winningKg: 0 };
-      this.holdings.set(buyerId, holding);
+  private count(bid: BidRow, sign: 1 | -1): void {
+    const bidder = this.bidderOf(bid);
+    bidder.askedKg += sign * bid.qtyKg;
+    bidder.winningKg += sign * this.book.fillKg(bid);
+  }
+
+  private bidderOf({ buyerId, bidderCode }: BidRow): Bidder {
+    let bidder = this.bidders.get(buyerId);
+    if (!bidder) {
+      bidder = {
+        buyerId,
+        bidderCode,
+        idempotencyKeys: new Set(),
+        askedKg: 0,
+        winningKg: 0,
+      };
+      this.bidders.set(buyerId, bidder);
     }
-    return holding;
+    return bidder;
   }
 }
 
@@ -82,10 +95,23 @@ const floorsByStore = new WeakMap<Store, Map<string, Floor>>();
 export function floorOf(market: Market, row: AuctionRow): Floor {
   const floors = floorsByStore.get(market.store) ?? new Map<string, Floor>();
   const kept = floors.get(row.id);
-  if (kept?.seq === row.seq) return kept;
+  if (kept?.row.seq === row.seq) return kept;
   const floor = new Floor(market, row);
   floorsByStore.set(market.store, floors.set(row.id, floor));
   return floor;
+}
+
+/** As `auctionById`, at a tenth of the cost for an auction that has a floor. */
+export function currentRow(
+  market: Market,
+  auctionId: string,
+): AuctionRow | undefined {
+  const kept = floorsByStore.get(market.store)?.get(auctionId)?.row;
+  const stored = market.store.get<{ seq: number }>(
+    'SELECT seq FROM auctions WHERE id = ?',
+    auctionId,
+  );
+  return kept?.seq === stored?.seq ? kept : auctionById(market, auctionId);
 }
 
 export function forgetFloor(market: Market, auctionId: string): void {

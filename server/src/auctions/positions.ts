@@ -6,10 +6,10 @@ import {
 } from '@kwian/core/rules/allocation';
 import { positionOf } from '@kwian/core/rules/ownBids';
 import type { Market } from '../market';
+import { BIDS_OF_BUYER } from './bidRows';
 import { marginOf, type AuctionRow } from './reading';
 
-const STANDING_BIDS_OF_BUYER =
-  'bids INDEXED BY bids_by_bidder WHERE buyer_id = ? AND ended_as IS NULL';
+const STANDING_BIDS_OF_BUYER = `${BIDS_OF_BUYER} AND ended_as IS NULL`;
 
 function fillsOfBuyer(
   market: Market,

@@ -9,6 +9,7 @@ import { commonRefusals } from '@kwian/core/contract/refusal';
 import { toIso } from '@kwian/core/format/time';
 import type { Margin } from '@kwian/core/rules/allocation';
 import type { AuctionTiming } from '@kwian/core/rules/auctionTime';
+import type { BiddingTerms } from '@kwian/core/rules/bidding';
 import { kgToTonnes, satangToBaht } from '@kwian/core/rules/money';
 import { deliveryDeadlineMs } from '@kwian/core/rules/orderStates';
 import type { Actor } from '../actor';
@@ -73,6 +74,12 @@ export const timingOf = (row: AuctionRow): AuctionTiming => ({
   startsAt: row.starts_at,
   endsAt: row.ends_at,
   extensions: row.extensions,
+});
+
+export const termsOf = (row: AuctionRow): BiddingTerms => ({
+  minBidKg: row.min_bid_kg,
+  minPriceTHB: row.min_price_thb,
+  tickTHB: row.tick_thb,
 });
 
 export const marginOf = ({

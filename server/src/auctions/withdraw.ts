@@ -24,12 +24,13 @@ function withdrawFrom(market: Market, row: AuctionRow, buyerId: string): void {
   announceChange(market, next);
   announceStatus(market, next);
 
-  for (const [userId, holding] of after.holdings) {
-    if (holding.winningKg === before.holdings.get(userId)?.winningKg) continue;
+  for (const [userId, bidder] of after.bidders) {
+    if (bidder.winningKg <= (before.bidders.get(userId)?.winningKg ?? 0))
+      continue;
     notify(market, userId, {
       type: 'winning_again',
       refId: row.id,
-      facts: after.factsOf(holding),
+      facts: after.factsOf(bidder),
     });
     market.publisher.changed({ userId }, 'auctions');
   }
