@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Language } from '../language';
 import { plainDigits } from '../rules/typedInput';
 import { REQUIRED, saying } from './issues';
 
@@ -38,3 +39,10 @@ export const calendarDay = z
     );
     return z.NEVER;
   });
+
+/** A day as its reader would type it: 31/12/2027, or in Thai 31/12/2570. */
+export function dayAsTyped(day: string, language: Language): string {
+  const [year, month, date] = day.split('-');
+  const offset = language === 'th' ? BUDDHIST_ERA_OFFSET : 0;
+  return [date, month, Number(year) + offset].join('/');
+}

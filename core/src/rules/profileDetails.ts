@@ -1,19 +1,9 @@
 import {
-  DOCUMENT_KINDS,
   profileDetailsSchema,
   type PaperKind,
   type ProfileDetails,
   type ProfileInput,
 } from '../contract/profile';
-
-export type DetailName = keyof ProfileDetails;
-
-const DETAIL_NAMES = profileDetailsSchema.keyof().options;
-const VERIFIED_DETAILS: readonly DetailName[] = [
-  'taxId',
-  'idDocUrl',
-  'documents',
-];
 
 /** A submitted form in its one stored shape, so that revisions can be compared. */
 export function toDetails(input: ProfileInput): ProfileDetails {
@@ -29,34 +19,44 @@ export function toDetails(input: ProfileInput): ProfileDetails {
     lat: input.lat ?? null,
     lng: input.lng ?? null,
     idDocUrl: input.idDocUrl,
-    documents: (input.documents ?? [])
-      .map(({ kind, url, number = null, expiresOn = null }) => ({
+    documents: (input.documents ?? []).map(
+      ({ kind, url, number = null, expiresOn = null }) => ({
         kind,
         url,
         number,
         expiresOn,
-      }))
-      .sort(
-        (a, b) =>
-          DOCUMENT_KINDS.indexOf(a.kind) - DOCUMENT_KINDS.indexOf(b.kind),
-      ),
+      }),
+    ),
   };
 }
 
-export const changedDetails = (
+/** The order of the documents means nothing. */
+const comparable = (details: ProfileDetails): ProfileDetails => ({
+  ...details,
+  documents: [...details.documents].sort((a, b) => (a.kind < b.kind ? -1 : 1)),
+});
+
+function differIn(
+  names: readonly (keyof ProfileDetails)[],
   before: ProfileDetails,
   after: ProfileDetails,
-): DetailName[] =>
-  DETAIL_NAMES.filter(
-    name => JSON.stringify(before[name]) !== JSON.stringify(after[name]),
+): boolean {
+  const [was, now] = [comparable(before), comparable(after)];
+  return names.some(
+    name => JSON.stringify(was[name]) !== JSON.stringify(now[name]),
   );
+}
+
+export const hasChanged = (
+  before: ProfileDetails,
+  after: ProfileDetails,
+): boolean => differIn(profileDetailsSchema.keyof().options, before, after);
 
 /** A changed tax ID or document has to be verified again. */
 export const needsReview = (
   before: ProfileDetails,
   after: ProfileDetails,
-): boolean =>
-  changedDetails(before, after).some(name => VERIFIED_DETAILS.includes(name));
+): boolean => differIn(['taxId', 'idDocUrl', 'documents'], before, after);
 
 export interface Paper {
   kind: PaperKind;

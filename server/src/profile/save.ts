@@ -6,7 +6,7 @@ import {
 } from '@kwian/core/contract/profile';
 import type { Language } from '@kwian/core/language';
 import {
-  changedDetails,
+  hasChanged,
   needsReview,
   toDetails,
 } from '@kwian/core/rules/profileDetails';
@@ -60,7 +60,7 @@ function edit(market: Market, row: ProfileRow, details: ProfileDetails): void {
 
   // Sending the same details again changes nothing, except that it answers a rejection.
   const resubmits = row.review === 'rejected';
-  if (!resubmits && changedDetails(before, details).length === 0) return;
+  if (!resubmits && !hasChanged(before, details)) return;
 
   addRevision(market, userId, details, before.language);
   releasePapers(market, before);

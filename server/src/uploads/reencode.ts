@@ -6,18 +6,11 @@ import sharp from 'sharp';
 // The last of these brings even pure noise under the byte limit.
 const JPEG_QUALITIES = [82, 60, 40, 20, 5];
 const MAX_WAITING_BYTES = 200_000_000;
+// JPEG, PNG and WebP, in hex. No other decoder (SVG, TIFF, HEIF) ever sees an upload.
+const SIGNATURES = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 sharp.concurrency(1);
 sharp.cache(false);
-// No other decoder (SVG, TIFF, HEIF and the rest) ever sees an upload.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: [
-    'VipsForeignLoadJpegBuffer',
-    'VipsForeignLoadPngBuffer',
-    'VipsForeignLoadWebpBuffer',
-  ],
-});
 
 let lastInLine: Promise<unknown> = Promise.resolve();
 let waitingBytes = 0;
@@ -27,6 +20,7 @@ let waitingBytes = 0;
  * turns on one thread, so that a burst of them leaves the other cores to bids.
  */
 export function reencode(file: Buffer): Promise<Buffer> {
+  if (!SIGNATURES.test(file.toString('hex', 0, 12))) refuseUnreadable();
   if (waitingBytes > MAX_WAITING_BYTES) throw uploadRefusals.uploads_busy();
   waitingBytes += file.length;
   const jpeg = lastInLine
@@ -41,7 +35,9 @@ function refuseUnreadable(): never {
 }
 
 async function toJpeg(file: Buffer): Promise<Buffer> {
-  const { width, height } = await readSize(file).catch(refuseUnreadable);
+  const { width, height } = await sharp(file, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseUnreadable);
   if (width * height > MAX_UPLOAD_PIXELS)
     throw uploadRefusals.too_many_pixels();
 
@@ -60,11 +56,4 @@ async function toJpeg(file: Buffer): Promise<Buffer> {
     if (jpeg.length <= MAX_PHOTO_BYTES) return jpeg;
   }
   throw new Error('No JPEG quality brought a photo under the byte limit');
-}
-
-/** Reads only the header, so no pixel limit is needed yet. */
-async function readSize(
-  file: Buffer,
-): Promise<{ width: number; height: number }> {
-  return await sharp(file, { limitInputPixels: false }).metadata();
 }

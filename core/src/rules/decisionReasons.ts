@@ -1,0 +1,34 @@
+import type { Language, Localized } from '../language';
+
+/** The reasons that an admin can give with one tap. */
+export const READY_REASONS = {
+  reject: [
+    { en: 'The ID photo is blurred or cut off', th: 'รูปบัตรไม่ชัดหรือไม่ครบทั้งใบ' },
+    { en: 'The name does not match the documents', th: 'ชื่อไม่ตรงกับเอกสาร' },
+    {
+      en: 'The tax ID does not match the business',
+      th: 'เลขผู้เสียภาษีไม่ตรงกับกิจการ',
+    },
+    { en: 'A valid trading licence is needed', th: 'ต้องมีใบอนุญาตค้าที่ยังไม่หมดอายุ' },
+    { en: 'This business already has an account', th: 'กิจการนี้มีบัญชีอยู่แล้ว' },
+  ],
+  suspend: [
+    { en: 'An order was not paid for', th: 'ไม่ชำระค่าสินค้า' },
+    {
+      en: 'Delivery was refused without cause',
+      th: 'ไม่รับมอบสินค้าโดยไม่มีเหตุอันควร',
+    },
+    { en: 'Suspected bid rigging', th: 'สงสัยว่าฮั้วประมูล' },
+    { en: 'The trading licence has expired', th: 'ใบอนุญาตค้าหมดอายุ' },
+  ],
+  reinstate: [
+    { en: 'The matter is settled', th: 'แก้ไขปัญหาเรียบร้อยแล้ว' },
+    { en: 'Suspended by mistake', th: 'ระงับโดยผิดพลาด' },
+  ],
+} satisfies Record<string, Localized[]>;
+
+/** A ready-made reason in its reader's language. A typed one stays as it was typed. */
+export const decisionReasonIn = (reason: string, language: Language): string =>
+  Object.values(READY_REASONS)
+    .flat()
+    .find(ready => Object.values(ready).includes(reason))?.[language] ?? reason;
