@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import type { Localized } from '../language';
-import { definitionFaults } from '../rules/definitionFaults';
+import {
+  definitionFaults,
+  qualityFaults,
+  type Fault,
+} from '../rules/definitionFaults';
 import { knownParameter } from '../rules/parameters';
 import { plainDigits } from '../rules/typedInput';
 import { typedNumber } from './amounts';
@@ -95,8 +99,7 @@ const eitherLanguage = (
     return any === undefined ? null : { th: any, en: typed?.en ?? any };
   });
 
-/** The fields of a definition, each checked alone. `holdsTogether` checks them as a whole. */
-export const definitionFields = z.object({
+const definitionFields = z.object({
   commodity,
   form: goodsForm,
   grade: text(1, MAX_GRADE_LENGTH),
@@ -118,22 +121,48 @@ export const definitionFields = z.object({
   deliveryTerms,
 });
 
-const holdsTogether = z.superRefine<Definition>(
-  (definition, context) => {
-    for (const fault of definitionFaults(definition))
-      context.addIssue(saying(fault.text, fault.path));
-  },
-  { when: ({ issues }) => issues.length === 0 },
+export type DefinitionInput = z.input<typeof definitionFields>;
+
+/** Checks fields as a whole, once each is sound by itself. */
+const together = <Fields>(
+  faultsOf: (fields: Fields) => Fault[],
+): z.core.$ZodCheck<Fields> =>
+  z.superRefine<Fields>(
+    (fields, context) => {
+      for (const fault of faultsOf(fields))
+        context.addIssue(saying(fault.text, fault.path));
+    },
+    { when: ({ issues }) => issues.length === 0 },
+  );
+
+// The guided form asks for the goods, then their quality, then the rest.
+export const goodsInput = definitionFields.pick({
+  form: true,
+  grade: true,
+  gradeInThai: true,
+  name: true,
+});
+
+export const qualityInput = definitionFields
+  .pick({
+    commodity: true,
+    form: true,
+    limits: true,
+    standard: true,
+    appearance: true,
+  })
+  .check(together(qualityFaults));
+
+export const definitionInput = definitionFields.check(
+  together(definitionFaults),
 );
 
 /** Without a code, the symbol takes the suggested one. */
-export const newSymbolInput = definitionFields
-  .extend({ code: optional(symbolCode) })
-  .check(holdsTogether);
+export const newSymbolInput = definitionInput.safeExtend({
+  code: optional(symbolCode),
+});
 
 /** With `version`, a revision is refused if the symbol has moved on from it. */
-export const revisionInput = definitionFields
-  .extend({ version: optional(z.number().int().min(1)) })
-  .check(holdsTogether);
-
-export type DefinitionInput = z.input<typeof definitionFields>;
+export const revisionInput = definitionInput.safeExtend({
+  version: optional(z.number().int().min(1)),
+});

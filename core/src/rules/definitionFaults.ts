@@ -10,13 +10,15 @@ export interface Fault {
   text: Localized;
 }
 
+type Quality = Pick<Definition, 'commodity' | 'form' | 'limits' | 'appearance'>;
+
 const TEXTS = {
   notForTheseGoods: {
     en: 'This does not apply to these goods',
     th: 'ใช้กับสินค้าชนิดนี้ไม่ได้',
   },
   needsFigure: {
-    en: 'Give a minimum or a maximum, or say that it is measured per lot',
+    en: 'Enter a figure, or say that it is measured per lot',
     th: 'กรุณากรอกตัวเลข หรือเลือก “วัดเป็นรายล็อต”',
   },
   oneKindOnly: {
@@ -84,7 +86,7 @@ function figureFaults(limit: QualityLimit): Fault[] {
   ];
 }
 
-function limitFaults({ commodity, form, limits }: Definition): Fault[] {
+function limitFaults({ commodity, form, limits }: Quality): Fault[] {
   const allowed: readonly string[] = GOODS_FORMS[form].parameters;
   const names = limits.map(({ parameter }) =>
     searchKey(parameterName(parameter).th),
@@ -113,7 +115,7 @@ function limitFaults({ commodity, form, limits }: Definition): Fault[] {
 }
 
 /** Limits that are possible one by one, but that no goods could meet together. */
-function contradictions({ limits }: Definition): Fault[] {
+function contradictions({ limits }: Quality): Fault[] {
   const least = (parameter: string): number =>
     limits.find(limit => limit.parameter === parameter)?.min ?? 0;
   return limits.flatMap(({ parameter, min, max }, index) => [
@@ -136,31 +138,24 @@ function contradictions({ limits }: Definition): Fault[] {
   ]);
 }
 
-function omissions({
-  form,
-  limits,
-  appearance,
-  weightBasis,
-}: Definition): Fault[] {
-  const has = (parameter: string): boolean =>
-    limits.some(limit => limit.parameter === parameter);
+const isLimited = ({ limits }: Quality, parameter: string): boolean =>
+  limits.some(limit => limit.parameter === parameter);
+
+function omissions(quality: Quality): Fault[] {
+  const { form, limits, appearance } = quality;
   const { name: goods, required } = GOODS_FORMS[form];
-  if (required && !has(required)) {
-    const name = parameterName(required);
-    const text = {
-      en: `${goods.en} needs a limit for: ${name.en}`,
-      th: `${goods.th}ต้องมีเกณฑ์${name.th}`,
-    };
-    return [{ path: ['limits'], text }];
-  }
-  return [
-    ...when(limits.length === 0 && !appearance, TEXTS.needsQuality, 'limits'),
-    ...when(
-      weightBasis === 'dry' && !has('drc') && !has('moisture'),
-      TEXTS.dryNeedsContent,
-      'weightBasis',
-    ),
-  ];
+  if (!required)
+    return when(
+      limits.length === 0 && !appearance,
+      TEXTS.needsQuality,
+      'limits',
+    );
+  const name = parameterName(required);
+  const text = {
+    en: `${goods.en} needs a limit for: ${name.en}`,
+    th: `${goods.th}ต้องมีเกณฑ์${name.th}`,
+  };
+  return when(!isLimited(quality, required), text, 'limits');
 }
 
 function packagingFaults({ form, packaging }: Definition): Fault[] {
@@ -184,11 +179,23 @@ function packagingFaults({ form, packaging }: Definition): Fault[] {
   ];
 }
 
-/** Everything that keeps a definition from being a contract that goods could meet. */
-export function definitionFaults(definition: Definition): Fault[] {
-  if (GOODS_FORMS[definition.form].commodity !== definition.commodity)
+export function qualityFaults(quality: Quality): Fault[] {
+  if (GOODS_FORMS[quality.form].commodity !== quality.commodity)
     return [{ path: ['form'], text: TEXTS.notForTheseGoods }];
-  return [limitFaults, contradictions, omissions, packagingFaults].flatMap(
-    check => check(definition),
+  return [limitFaults, contradictions, omissions].flatMap(check =>
+    check(quality),
   );
 }
+
+/** Everything that keeps a definition from being a contract that goods could meet. */
+export const definitionFaults = (definition: Definition): Fault[] => [
+  ...qualityFaults(definition),
+  ...packagingFaults(definition),
+  ...when(
+    definition.weightBasis === 'dry' &&
+      !isLimited(definition, 'drc') &&
+      !isLimited(definition, 'moisture'),
+    TEXTS.dryNeedsContent,
+    'weightBasis',
+  ),
+];

@@ -1,5 +1,5 @@
 import { parseOrRefuse } from '@kwian/core/contract/issues';
-import { newSymbolInput } from '@kwian/core/contract/definitionInput';
+import { definitionInput } from '@kwian/core/contract/definitionInput';
 import type { Market } from '../market';
 import { saveSymbol } from './saving';
 import { STARTER_RICE } from './starterRice';
@@ -13,6 +13,6 @@ export function stockStarterCatalogue(market: Market): void {
       ...STARTER_RICE,
       ...STARTER_RUBBER,
     }))
-      saveSymbol(market, code, parseOrRefuse(newSymbolInput, grade));
+      saveSymbol(market, code, parseOrRefuse(definitionInput, grade));
   });
 }

@@ -78,7 +78,7 @@ describe('defining a symbol', () => {
     ],
     [
       'limits.0.max',
-      /minimum or a maximum/,
+      /Enter a figure/,
       riceDefinition({ limits: [{ parameter: 'moisture' }] }),
     ],
     [

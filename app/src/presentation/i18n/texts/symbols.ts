@@ -1,3 +1,5 @@
+import { definitionForm } from './definitionForm';
+
 export const symbols = {
   title: { en: 'Symbols', th: 'สินค้า' },
   one: { en: 'Symbol', th: 'รหัสสินค้า' },
@@ -10,6 +12,7 @@ export const symbols = {
     en: 'Following {{code}}. Unfollow',
     th: 'ติดตามอยู่ {{code}} แตะเพื่อเลิกติดตาม',
   },
+  followFailed: { en: 'Not saved. Try again.', th: 'ไม่สำเร็จ ลองอีกครั้ง' },
   noMatch: {
     title: { en: 'No symbol matches', th: 'ไม่พบสินค้า' },
     message: {
@@ -52,7 +55,6 @@ export const symbols = {
     first: { en: 'First trade', th: 'ซื้อขายครั้งแรก' },
     unchanged: { en: 'Unchanged', th: 'ราคาคงที่' },
     sold: { en: '{{tonnes}} sold', th: 'ขายได้ {{tonnes}}' },
-    range: { en: '{{low}} to {{high}}', th: '{{low}} ถึง {{high}}' },
     chart: {
       en: 'Chart of clearing prices, from {{first}} to {{last}}',
       th: 'กราฟราคาปิด จาก {{first}} เป็น {{last}}',
@@ -104,11 +106,20 @@ export const symbols = {
   deliveryTerms: {
     collected: {
       name: { en: 'Collected at the cooperative', th: 'ผู้ซื้อมารับที่สหกรณ์' },
+      within: {
+        en: 'Collected within {{days}} days',
+        th: 'รับที่สหกรณ์ภายใน {{days}} วัน',
+      },
       meaning: { en: 'The buyer pays the freight', th: 'ผู้ซื้อออกค่าขนส่ง' },
     },
     delivered: {
       name: { en: 'Delivered to the buyer', th: 'ส่งถึงที่อยู่ผู้ซื้อ' },
+      within: {
+        en: 'Delivered within {{days}} days',
+        th: 'ส่งถึงที่ภายใน {{days}} วัน',
+      },
       meaning: { en: 'The cooperative pays the freight', th: 'สหกรณ์ออกค่าขนส่ง' },
     },
   },
+  define: definitionForm,
 } as const;

@@ -1,0 +1,116 @@
+import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import {
+  formatGrade,
+  formatLimit,
+  formatPackaging,
+} from '@kwian/core/format/definition';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { makeStyles } from '../../theme/theme';
+import { useLotFormat } from '../auction/useLotFormat';
+import { AppText } from '../common/AppText';
+import { CommodityIcon } from '../common/CommodityIcon';
+import { Row, Stack } from '../common/Stack';
+import { Touchable } from '../common/Touchable';
+import { PriceChange } from './PriceChange';
+
+const DISC_SIZE = 40;
+const HEADLINE_PARAMETERS = ['moisture', 'drc'];
+
+function useTermsLine(symbol: ListedSymbol): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { language } = format;
+  const { limits, weightBasis, deliveryTerms } = symbol;
+  const headline =
+    limits.find(({ parameter }) => HEADLINE_PARAMETERS.includes(parameter)) ??
+    limits[0];
+  return format.join(
+    t(`common.commodity.${symbol.commodity}`),
+    formatGrade(symbol, language),
+    headline ? formatLimit(headline, language) : t('symbols.gradedByEye'),
+    weightBasis === 'dry' ? t('symbols.weightBasis.dry.name') : null,
+    formatPackaging(symbol.packaging, language),
+    t(`symbols.deliveryTerms.${deliveryTerms}.within`, {
+      days: symbol.deliveryDays,
+    }),
+  );
+}
+
+function LastPrice({ symbol }: { symbol: ListedSymbol }): ReactElement {
+  const { t } = useTranslation();
+  const lot = useLotFormat(symbol);
+  if (symbol.lastPriceTHB === null)
+    return (
+      <AppText variant="caption" color="muted">
+        {t('symbols.prices.none')}
+      </AppText>
+    );
+  const perKg = lot.perKg(symbol.lastPriceTHB);
+  return (
+    <>
+      <Row gap="xs" wrap>
+        <AppText variant="title">{lot.price(symbol.lastPriceTHB)}</AppText>
+        <PriceChange changeTHB={symbol.priceChangeTHB} />
+      </Row>
+      {perKg && (
+        <AppText variant="caption" color="muted">
+          {perKg}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+interface SymbolRowProps {
+  symbol: ListedSymbol;
+  onPress: () => void;
+  /** Sits opposite the last price. */
+  trailing?: ReactNode;
+}
+
+export function SymbolRow({
+  symbol,
+  onPress,
+  trailing,
+}: SymbolRowProps): ReactElement {
+  const format = useFormat();
+  const styles = useStyles();
+  const termsLine = useTermsLine(symbol);
+  return (
+    <View role="group" aria-label={symbol.code} style={styles.row}>
+      <Touchable onPress={() => onPress()} style={styles.summary}>
+        <CommodityIcon commodity={symbol.commodity} size={DISC_SIZE} />
+        <Stack gap="none" fill>
+          <AppText variant="title">{symbol.code}</AppText>
+          <AppText variant="strong">{format.localized(symbol.name)}</AppText>
+          <AppText variant="caption" color="muted">
+            {termsLine}
+          </AppText>
+        </Stack>
+      </Touchable>
+      {(symbol.lastPriceTHB !== null || trailing) && (
+        <Row style={styles.market}>
+          <Stack gap="none" fill>
+            <LastPrice symbol={symbol} />
+          </Stack>
+          {trailing}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  row: {
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  summary: { flexDirection: 'row', gap: space.md },
+  market: { paddingLeft: DISC_SIZE + space.md },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../common/Button';
+import { FieldError } from '../common/Field';
+import type { SchemaForm } from '../form/useSchemaForm';
+import { WizardStep, type WizardStepProps } from './WizardStep';
+
+interface FormStepProps<Input extends FieldValues, Output> extends Omit<
+  WizardStepProps,
+  'footer'
+> {
+  form: SchemaForm<Input, Output>;
+  /** Holds the step, as while a photo uploads. */
+  busy?: boolean;
+  onNext: (answers: Output) => void;
+}
+
+/** A step that moves on once its form is sound. */
+export function FormStep<Input extends FieldValues, Output>({
+  form,
+  busy,
+  onNext,
+  ...step
+}: FormStepProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  // The field at fault may be scrolled out of sight.
+  const hasFaults = Object.keys(form.formState.errors).length > 0;
+  return (
+    <WizardStep
+      {...step}
+      footer={
+        <>
+          {hasFaults && <FieldError message={t('offer.checkFields')} />}
+          <Button
+            label={t('common.next')}
+            loading={busy}
+            onPress={form.submit(onNext)}
+          />
+        </>
+      }
+    />
+  );
+}

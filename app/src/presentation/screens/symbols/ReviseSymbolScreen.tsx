@@ -1,0 +1,110 @@
+import type { Definition } from '@kwian/core/contract/definition';
+import { definitionInput } from '@kwian/core/contract/definitionInput';
+import { symbolRoutes, type ListedSymbol } from '@kwian/core/contract/symbols';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { Callout } from '../../components/common/Callout';
+import { DefinitionCard } from '../../components/symbol/DefinitionCard';
+import { WizardLoader } from '../../components/wizard/WizardLoader';
+import { WizardStep, type StepFrame } from '../../components/wizard/WizardStep';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useOnline } from '../../hooks/useOnline';
+import { errorMessage } from '../../i18n/errorMessage';
+import { revisionOf } from './definition/definitionDraft';
+import { DefinitionWizard } from './definition/DefinitionWizard';
+
+const meaningOf = (answers: unknown): string =>
+  JSON.stringify(definitionInput.safeParse(answers).data);
+
+interface RevisionReviewProps {
+  frame: StepFrame;
+  symbol: ListedSymbol;
+  definition: Definition;
+}
+
+function RevisionReview({
+  frame,
+  symbol: { id, code, version },
+  definition,
+}: RevisionReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const revise = useApiMutation(symbolRoutes.revise);
+  const save = (): void =>
+    revise.mutate(
+      { params: { id }, body: { ...definition, version } },
+      { onSuccess: () => navigation.dispatch(StackActions.pop()) },
+    );
+  return (
+    <WizardStep
+      frame={frame}
+      footer={
+        <>
+          {revise.error && (
+            <Callout tone="danger" message={errorMessage(revise.error)} />
+          )}
+          <Button
+            label={t('symbols.define.review.saveVersion', {
+              version: version + 1,
+            })}
+            disabled={!online || !frame.unsaved}
+            loading={revise.isPending}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <Callout
+        message={t(
+          frame.unsaved
+            ? 'symbols.define.review.revisionEffect'
+            : 'symbols.define.review.unchanged',
+        )}
+      />
+      <DefinitionCard definition={{ ...definition, code }} />
+    </WizardStep>
+  );
+}
+
+function Revision({ symbol }: { symbol: ListedSymbol }): ReactElement {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(() => revisionOf(symbol));
+  return (
+    <DefinitionWizard
+      frame={{
+        title: t('symbols.define.reviseTitle'),
+        subtitle: symbol.code,
+        unsaved: meaningOf(draft.answers) !== meaningOf(symbol),
+      }}
+      draft={draft}
+      isRevision
+      onChange={setDraft}
+    >
+      {(definition, frame) => (
+        <RevisionReview frame={frame} symbol={symbol} definition={definition} />
+      )}
+    </DefinitionWizard>
+  );
+}
+
+export function ReviseSymbolScreen({
+  route,
+}: StaticScreenProps<{ symbolId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useApiQuery(symbolRoutes.get, {
+    params: { id: route.params.symbolId },
+  });
+  return (
+    <WizardLoader title={t('symbols.define.reviseTitle')} query={query}>
+      {symbol => <Revision symbol={symbol} />}
+    </WizardLoader>
+  );
+}

@@ -1,0 +1,74 @@
+import { symbolRoutes, type SymbolDetail } from '@kwian/core/contract/symbols';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../components/common/Callout';
+import { Screen, ScreenBody } from '../../components/common/Screen';
+import { Section } from '../../components/common/Section';
+import { QueryView } from '../../components/data/QueryView';
+import { ClearingPriceList } from '../../components/symbol/ClearingPriceList';
+import { DefinitionCard } from '../../components/symbol/DefinitionCard';
+import { SymbolHeading } from '../../components/symbol/SymbolHeading';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useUser } from '../../hooks/useUser';
+import { useFormat } from '../../i18n/useFormat';
+import { FollowButton } from './components/FollowButton';
+import { LastPriceCard } from './components/LastPriceCard';
+import { PriceChart } from './components/PriceChart';
+import { SymbolAuctions } from './components/SymbolAuctions';
+import { useFreshPrices } from './hooks/useFreshPrices';
+
+function SymbolBody({ symbol }: { symbol: SymbolDetail }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { retiredAt, clearingPrices } = symbol;
+  return (
+    <ScreenBody>
+      <SymbolHeading symbol={symbol} />
+      {retiredAt && (
+        <Callout
+          tone="warning"
+          message={t('symbols.retired', {
+            date: format.time(retiredAt, 'date'),
+          })}
+        />
+      )}
+      <LastPriceCard symbol={symbol} />
+      <Section title={t('symbols.definition.title')}>
+        <DefinitionCard definition={symbol} named={false} />
+      </Section>
+      {clearingPrices.length > 0 && (
+        <Section
+          title={t('symbols.prices.title')}
+          hint={t('symbols.prices.hint')}
+        >
+          <PriceChart prices={clearingPrices} />
+          <ClearingPriceList symbol={symbol} />
+        </Section>
+      )}
+      <SymbolAuctions symbolId={symbol.id} />
+    </ScreenBody>
+  );
+}
+
+export function SymbolDetailScreen({
+  route,
+}: StaticScreenProps<{ symbolId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const isBuyer = useUser().role === 'buyer';
+  const query = useApiQuery(symbolRoutes.get, {
+    params: { id: route.params.symbolId },
+  });
+  useFreshPrices();
+  return (
+    <Screen
+      title={t('symbols.one')}
+      scroll={false}
+      actions={isBuyer && query.data && <FollowButton symbol={query.data} />}
+    >
+      <QueryView query={query}>
+        {symbol => <SymbolBody symbol={symbol} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Definition } from '@kwian/core/contract/definition';
+import { definitionInput } from '@kwian/core/contract/definitionInput';
+import type { ReactElement } from 'react';
+import type { StepFrame } from '../../../components/wizard/WizardStep';
+import {
+  DEFINITION_STEPS,
+  type DefinitionAnswers,
+  type DefinitionDraft,
+} from './definitionDraft';
+import { GoodsStep } from './GoodsStep';
+import { QualityStep } from './QualityStep';
+import { TermsStep } from './TermsStep';
+
+const QUESTIONS = { goods: GoodsStep, quality: QualityStep, terms: TermsStep };
+
+interface DefinitionWizardProps {
+  /** Its `onBack` is for going back from the first step. */
+  frame: Omit<StepFrame, 'position' | 'count'>;
+  draft: DefinitionDraft;
+  isRevision?: boolean;
+  onChange: (draft: DefinitionDraft) => void;
+  /** Draws the last step, which saves the finished definition. */
+  children: (definition: Definition, frame: StepFrame) => ReactElement;
+}
+
+/** The guided form behind both a new symbol and a revision. */
+export function DefinitionWizard({
+  frame: outer,
+  draft: { step, answers },
+  isRevision = false,
+  onChange,
+  children: review,
+}: DefinitionWizardProps): ReactElement {
+  const index = DEFINITION_STEPS.indexOf(step);
+  const move = (steps: number, changes?: Partial<DefinitionAnswers>): void =>
+    onChange({
+      step: DEFINITION_STEPS[index + steps] ?? step,
+      answers: { ...answers, ...changes },
+    });
+  const frame: StepFrame = {
+    ...outer,
+    position: index + 1,
+    count: DEFINITION_STEPS.length,
+    onBack: index === 0 ? outer.onBack : () => move(-1),
+  };
+
+  if (step === 'review') return review(definitionInput.parse(answers), frame);
+  const Question = QUESTIONS[step];
+  return (
+    <Question
+      frame={frame}
+      answers={answers}
+      isRevision={isRevision}
+      onChange={changes => move(0, changes)}
+      onNext={changes => move(1, changes)}
+    />
+  );
+}

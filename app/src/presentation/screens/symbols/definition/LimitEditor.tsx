@@ -1,0 +1,151 @@
+import type { qualityInput } from '@kwian/core/contract/definitionInput';
+import { formatUnit } from '@kwian/core/format/definition';
+import { knownParameter } from '@kwian/core/rules/parameters';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { Chip, ChipRow } from '../../../components/common/Chip';
+import { FieldError } from '../../../components/common/Field';
+import { IconButton } from '../../../components/common/IconButton';
+import { Row, Stack } from '../../../components/common/Stack';
+import { FormTextField } from '../../../components/form/fields';
+import { useLanguage } from '../../../i18n/i18n';
+import {
+  LIMIT_RULES,
+  ruleOf,
+  withRule,
+  type LimitAnswer,
+} from './definitionDraft';
+
+const FIGURES = ['min', 'max', 'pricedAt'] as const;
+
+export type QualityControl = Control<
+  z.input<typeof qualityInput>,
+  unknown,
+  z.output<typeof qualityInput>
+>;
+
+interface LimitFieldsProps {
+  control: QualityControl;
+  index: number;
+}
+
+function OwnParameterFields({
+  control,
+  index,
+}: LimitFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name={`limits.${index}.parameter`}
+        label={t('symbols.define.quality.ownName')}
+        hint={t('symbols.define.quality.ownNameHint')}
+      />
+      <FormTextField
+        control={control}
+        name={`limits.${index}.unit`}
+        label={t('symbols.define.quality.ownUnit')}
+        autoCapitalize="none"
+        optional
+      />
+    </>
+  );
+}
+
+function FigureFields({
+  control,
+  index,
+  limit,
+}: LimitFieldsProps & { limit: LimitAnswer }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { errors } = useFormState({ control });
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        {FIGURES.filter(figure => limit[figure] !== null).map(figure => (
+          <Stack key={figure} fill>
+            <FormTextField
+              control={control}
+              name={`limits.${index}.${figure}`}
+              label={t(`symbols.define.quality.rule.${figure}`)}
+              hint={
+                figure === 'pricedAt'
+                  ? t('symbols.define.quality.pricedAtHint')
+                  : undefined
+              }
+              unit={formatUnit(limit.unit ?? '', language)}
+              inputMode="decimal"
+            />
+          </Stack>
+        ))}
+      </Row>
+      {/* A limit without any figure is at fault in `max`, even under a rule that hides it. */}
+      {limit.max === null && (
+        <FieldError message={errors.limits?.[index]?.max?.message} />
+      )}
+    </>
+  );
+}
+
+interface LimitEditorProps extends LimitFieldsProps {
+  onReplace: (limit: LimitAnswer) => void;
+  /** Absent for the limit that these goods cannot do without. */
+  onRemove?: () => void;
+}
+
+export function LimitEditor({
+  onReplace,
+  onRemove,
+  ...fields
+}: LimitEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const limit = useWatch({
+    control: fields.control,
+    name: `limits.${fields.index}`,
+  });
+  const known = knownParameter(limit.parameter);
+  const name = known?.name[language] ?? t('symbols.define.quality.own');
+  return (
+    <Card role="group" aria-label={name}>
+      <Row align="flex-start">
+        <Stack gap="none" fill>
+          <AppText variant="title">{name}</AppText>
+          {known && (
+            <AppText variant="caption" color="muted">
+              {known.meaning[language]}
+            </AppText>
+          )}
+        </Stack>
+        {onRemove && (
+          <IconButton
+            icon={X}
+            label={t('symbols.define.quality.remove', { name })}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+      {!known && <OwnParameterFields {...fields} />}
+      <Stack role="radiogroup" aria-label={name}>
+        <ChipRow wrap>
+          {LIMIT_RULES.map(rule => (
+            <Chip
+              key={rule}
+              label={t(`symbols.define.quality.rule.${rule}`)}
+              selected={rule === ruleOf(limit)}
+              onPress={() => onReplace(withRule(limit, rule))}
+            />
+          ))}
+        </ChipRow>
+      </Stack>
+      {!limit.perLot && <FigureFields {...fields} limit={limit} />}
+    </Card>
+  );
+}

@@ -1,0 +1,108 @@
+import type { Definition, GoodsForm } from '@kwian/core/contract/definition';
+import type { DefinitionInput } from '@kwian/core/contract/definitionInput';
+import type { Commodity } from '@kwian/core/contract/fields';
+import { GOODS_FORMS } from '@kwian/core/rules/goodsForms';
+import { knownParameter } from '@kwian/core/rules/parameters';
+import type { StepFrame } from '../../../components/wizard/WizardStep';
+
+export const DEFINITION_STEPS = [
+  'goods',
+  'quality',
+  'terms',
+  'review',
+] as const;
+
+/** A definition as typed so far. */
+export type DefinitionAnswers = Partial<DefinitionInput> &
+  Pick<DefinitionInput, 'commodity' | 'limits' | 'packaging'>;
+
+export interface DefinitionDraft {
+  step: (typeof DEFINITION_STEPS)[number];
+  answers: DefinitionAnswers;
+}
+
+export interface DefinitionStepProps {
+  frame: StepFrame;
+  answers: DefinitionAnswers;
+  /** A revision keeps the form of the goods and the weight basis. */
+  isRevision: boolean;
+  onChange: (answers: Partial<DefinitionAnswers>) => void;
+  onNext: (answers?: Partial<DefinitionAnswers>) => void;
+}
+
+export const blankDefinition = (commodity: Commodity): DefinitionDraft => ({
+  step: 'goods',
+  answers: {
+    commodity,
+    grade: '',
+    name: { th: '' },
+    limits: [],
+    packaging: [],
+  },
+});
+
+// English that only repeats the Thai was left blank, and should follow the Thai when that changes.
+const asTyped = ({ th, en }: Definition['name']): DefinitionInput['name'] => ({
+  th,
+  en: en === th ? '' : en,
+});
+
+export const revisionOf = (definition: Definition): DefinitionDraft => ({
+  step: 'goods',
+  answers: {
+    ...definition,
+    name: asTyped(definition.name),
+    standard: definition.standard && asTyped(definition.standard),
+    appearance: definition.appearance && asTyped(definition.appearance),
+  },
+});
+
+export type LimitAnswer = DefinitionInput['limits'][number];
+export const LIMIT_RULES = [
+  'max',
+  'min',
+  'range',
+  'perLot',
+  'pricedAt',
+] as const;
+export type LimitRule = (typeof LIMIT_RULES)[number];
+
+/** A figure that the rule asks for is text, if only blank; the others are null. */
+export function ruleOf({ min, max, pricedAt, perLot }: LimitAnswer): LimitRule {
+  if (perLot) return 'perLot';
+  if (pricedAt !== null) return 'pricedAt';
+  if (min === null) return 'max';
+  return max === null ? 'min' : 'range';
+}
+
+export const withRule = (limit: LimitAnswer, rule: LimitRule): LimitAnswer => ({
+  parameter: limit.parameter,
+  unit: limit.unit,
+  min: rule === 'min' || rule === 'range' ? (limit.min ?? '') : null,
+  max: rule === 'max' || rule === 'range' ? (limit.max ?? '') : null,
+  pricedAt: rule === 'pricedAt' ? (limit.pricedAt ?? '') : null,
+  perLot: rule === 'perLot',
+});
+
+export function blankLimit(parameter: string): LimitAnswer {
+  const { unit = '%', usualBound = 'min' } = knownParameter(parameter) ?? {};
+  return withRule({ parameter, unit }, usualBound);
+}
+
+/** Drops the limits and packs that this form of goods cannot have, and adds the limit that it needs. */
+export function fitToForm(
+  { limits, packaging }: DefinitionAnswers,
+  form: GoodsForm,
+): Pick<DefinitionAnswers, 'limits' | 'packaging'> {
+  const { parameters, required, packs } = GOODS_FORMS[form];
+  const kept = limits.filter(
+    ({ parameter }) =>
+      !knownParameter(parameter) || parameters.some(key => key === parameter),
+  );
+  const isMissing =
+    required && !kept.some(({ parameter }) => parameter === required);
+  return {
+    limits: isMissing ? [blankLimit(required), ...kept] : kept,
+    packaging: packaging.filter(({ kind }) => packs.includes(kind)),
+  };
+}

@@ -1,0 +1,24 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useServices } from '../../../hooks/useServices';
+import { refreshAreas } from '../../../store/refreshAreas';
+
+/** Keeps clearing prices current while a screen is in front. A close is announced only as a quote. */
+export function useFreshPrices(): void {
+  const { realtime } = useServices();
+  const client = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const refresh = (): void => void refreshAreas(client, ['symbols']);
+      const stopListening = realtime.on('market:quotes', quotes => {
+        if (quotes.some(({ status }) => status === 'closed')) refresh();
+      });
+      const leave = realtime.joinMarket(refresh);
+      return () => {
+        stopListening();
+        leave();
+      };
+    }, [realtime, client]),
+  );
+}
