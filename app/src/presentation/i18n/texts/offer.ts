@@ -1,1 +1,161 @@
-export const offer = {};
+import { offerReview } from './offerReview';
+
+export const offer = {
+  title: {
+    new: { en: 'New offer', th: 'ประกาศขาย' },
+    unsold: { en: 'Offer the unsold tonnes', th: 'ประกาศขายส่วนที่เหลือ' },
+    auction: { en: 'Edit offer', th: 'แก้ไขประกาศขาย' },
+    run: { en: 'Edit this run', th: 'แก้ไขรอบนี้' },
+    schedule: { en: 'Edit all future runs', th: 'แก้ไขทุกรอบถัดไป' },
+  },
+  progress: {
+    en: 'Step {{position}} of {{total}}',
+    th: 'ขั้นตอนที่ {{position}} จาก {{total}}',
+  },
+  checkFields: {
+    en: 'Correct what is marked above to go on.',
+    th: 'กรุณาแก้ไขช่องที่มีข้อความเตือนด้านบน',
+  },
+  draft: {
+    close: { en: 'Save the draft and close', th: 'เก็บฉบับร่างแล้วปิด' },
+    discard: { en: 'Discard the draft', th: 'ทิ้งฉบับร่าง' },
+    discardQuestion: {
+      en: 'Discard this draft and start again?',
+      th: 'ทิ้งฉบับร่างนี้แล้วเริ่มใหม่หรือไม่',
+    },
+    clash: { en: 'You have an unfinished draft', th: 'มีฉบับร่างที่ยังทำไม่เสร็จ' },
+    clashHint: {
+      en: 'It is for {{goods}}. Repeating this offer would replace it.',
+      th: 'เป็นประกาศขาย{{goods}} หากประกาศขายล็อตนี้ซ้ำ ฉบับร่างเดิมจะหายไป',
+    },
+    resume: { en: 'Finish the draft first', th: 'ทำฉบับร่างเดิมต่อ' },
+    replace: { en: 'Replace the draft', th: 'ทิ้งฉบับร่างเดิม' },
+  },
+  commodity: {
+    question: { en: 'What are you selling?', th: 'จะขายอะไร' },
+    rice: { en: 'Paddy, milled, parboiled', th: 'ข้าวเปลือก ข้าวสาร ข้าวนึ่ง' },
+    rubber: {
+      en: 'Sheet, block, latex, cup lump',
+      th: 'ยางแผ่น ยางแท่ง น้ำยาง ยางก้อนถ้วย',
+    },
+    other: {
+      en: 'Cassava, maize or any other crop',
+      th: 'มันสำปะหลัง ข้าวโพด หรือพืชอื่น',
+    },
+  },
+  symbol: {
+    question: { en: 'Which grade is it?', th: 'ชนิดและเกรดไหน' },
+    chosen: { en: 'Chosen', th: 'เลือกอยู่' },
+    keep: { en: 'Keep {{code}}', th: 'ใช้ {{code}} ต่อ' },
+    use: { en: 'Sell under this symbol', th: 'ขายด้วยรหัสนี้' },
+    define: {
+      en: 'Not listed? Define a new symbol',
+      th: 'ไม่มีในรายการ สร้างรหัสสินค้าใหม่',
+    },
+    none: {
+      en: 'Try another word, or define a new symbol for your goods.',
+      th: 'ลองค้นด้วยคำอื่น หรือสร้างรหัสใหม่ให้สินค้าของคุณ',
+    },
+    noneYet: {
+      en: 'Define the first one for your goods.',
+      th: 'สร้างรหัสแรกให้สินค้าของคุณได้จากปุ่มด้านล่าง',
+    },
+  },
+  lot: {
+    question: { en: 'How much are you selling?', th: 'จะขายเท่าไร' },
+    volume: { en: 'Volume', th: 'ปริมาณ' },
+    volumeInKg: { en: 'That is {{kg}} {{unit}}', th: 'เท่ากับ {{kg}} {{unit}}' },
+    dry: {
+      en: 'This symbol counts dry tonnes. 10 t on the scale at 32% dry content is 3.2 dry t.',
+      th: 'รหัสนี้นับเป็นตันแห้ง เช่น ชั่งได้ 10 ตัน มีเนื้อแห้ง 32% คิดเป็น 3.2 ตันแห้ง',
+    },
+    smallestBid: { en: 'Smallest bid', th: 'ปริมาณเสนอซื้อขั้นต่ำ' },
+    smallestBidHint: {
+      en: 'The least that one buyer may ask for. Blank means {{tonnes}}.',
+      th: 'ผู้ซื้อหนึ่งรายต้องขอซื้ออย่างน้อยเท่านี้ เว้นว่างคือ {{tonnes}}',
+    },
+    evidence: { en: 'Show buyers this lot', th: 'ให้ผู้ซื้อเห็นล็อตนี้' },
+    evidenceHint: {
+      en: 'All optional, but buyers bid on what they can see.',
+      th: 'ไม่บังคับ แต่ช่วยให้ผู้ซื้อเสนอราคาได้มั่นใจขึ้น',
+    },
+    photos: { en: 'Photos', th: 'รูปสินค้า' },
+    measured: { en: '{{name}}, as measured', th: '{{name}} ที่วัดได้' },
+    limit: { en: "The symbol's limit: {{bounds}}", th: 'เกณฑ์: {{bounds}}' },
+    perRun: {
+      en: 'Photos and measured quality belong to one run. Add them by editing that run.',
+      th: 'รูปและค่าคุณภาพที่วัดได้เป็นของแต่ละรอบ เพิ่มได้โดยแก้ไขรอบนั้น',
+    },
+    cropYear: { en: 'Crop year', th: 'ปีการผลิต' },
+    cropYearHint: { en: 'Such as 2569/70', th: 'เช่น 2569/70' },
+    note: { en: 'Note to buyers', th: 'หมายเหตุถึงผู้ซื้อ' },
+  },
+  price: {
+    question: { en: 'What is your lowest price?', th: 'ขายต่ำสุดที่ราคาเท่าไร' },
+    minimum: { en: 'Minimum price', th: 'ราคาขั้นต่ำ' },
+    unit: { en: '฿/{{unit}}', th: 'บาท/{{unit}}' },
+    equals: { en: 'That is {{price}}', th: 'เท่ากับ {{price}}' },
+    tick: { en: 'Tick', th: 'ช่วงราคา' },
+    tickHint: {
+      en: 'The least that a buyer must add to overtake the high bid',
+      th: 'ผู้ซื้อต้องเพิ่มราคาอย่างน้อยเท่านี้ จึงจะแซงราคาสูงสุดได้',
+    },
+    proceeds: { en: 'Proceeds at the minimum', th: 'ยอดขายที่ราคาขั้นต่ำ' },
+    proceedsHint: { en: 'if all {{tonnes}} sell', th: 'หากขายหมด {{tonnes}}' },
+    last: { en: 'Last cleared at {{price}}', th: 'ราคาปิดล่าสุด {{price}}' },
+    recent: { en: 'Recent clearing prices', th: 'ราคาปิดที่ผ่านมา' },
+    noRecent: {
+      en: '{{code}} has not traded yet.',
+      th: '{{code}} ยังไม่เคยมีการซื้อขาย',
+    },
+    doubt: {
+      per_kg: {
+        en: 'This looks like a price per kg. The market prices by the tonne.',
+        th: 'ตัวเลขนี้ดูเหมือนราคาต่อกิโลกรัม แต่ช่องนี้เป็นราคาต่อตัน',
+      },
+      far_below: {
+        en: 'This is under half the last clearing price, {{price}}. Is a zero missing?',
+        th: 'ราคานี้ต่ำกว่าครึ่งของราคาปิดล่าสุด ({{price}}) พิมพ์เลขศูนย์ขาดไปหรือไม่',
+      },
+      far_above: {
+        en: 'This is over twice the last clearing price, {{price}}. Is there a zero too many?',
+        th: 'ราคานี้สูงเกินสองเท่าของราคาปิดล่าสุด ({{price}}) พิมพ์เลขศูนย์เกินมาหรือไม่',
+      },
+      use: { en: 'Change to {{price}}', th: 'เปลี่ยนเป็น {{price}}' },
+      confirm: { en: 'I do mean {{price}}', th: 'ยืนยันว่าต้องการขายที่ {{price}}' },
+    },
+  },
+  timing: {
+    question: { en: 'When does bidding open?', th: 'เปิดประมูลเมื่อไร' },
+    opens: { en: 'Opens', th: 'เปิดประมูล' },
+    when: {
+      now: { en: 'Now', th: 'ทันที' },
+      once: { en: 'Once, later', th: 'ตั้งเวลาครั้งเดียว' },
+      daily: { en: 'Every day', th: 'ทุกวัน' },
+      weekly: { en: 'Every week', th: 'ทุกสัปดาห์' },
+    },
+    day: { en: 'Date', th: 'วันที่' },
+    weekday: { en: 'Day of the week', th: 'วันในสัปดาห์' },
+    startTime: { en: 'Opening time', th: 'เวลาเปิด' },
+    bangkok: { en: 'Bangkok time', th: 'เวลาประเทศไทย' },
+    duration: { en: 'Bidding lasts', th: 'เปิดรับราคานาน' },
+    durationHint: {
+      en: 'A bid in the last minute adds a minute, up to {{most}} times',
+      th: 'หากมีผู้เสนอราคาในนาทีสุดท้าย จะต่อเวลาอีก 1 นาที ไม่เกิน {{most}} ครั้ง',
+    },
+    skipsHolidays: { en: 'Skip market holidays', th: 'เว้นวันหยุดตลาด' },
+    holidaysUnknown: {
+      en: 'The holidays have not loaded, so one of these runs may be skipped.',
+      th: 'ยังโหลดวันหยุดไม่ได้ บางรอบอาจถูกเว้น',
+    },
+    hours: { en: 'Bidding', th: 'ช่วงเวลาประมูล' },
+    nextRuns: { en: 'Next runs', th: 'รอบถัดไป' },
+    atOnce: { en: 'As soon as you publish', th: 'ทันทีที่ประกาศ' },
+    dailyAt: { en: 'Every day at {{time}}', th: 'ทุกวัน {{time}}' },
+    weeklyAt: {
+      en: 'Every {{weekday}} at {{time}}',
+      th: 'ทุก{{weekday}} {{time}}',
+    },
+  },
+  ...offerReview,
+} as const;

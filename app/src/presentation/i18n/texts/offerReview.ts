@@ -1,0 +1,76 @@
+export const offerReview = {
+  review: {
+    question: { en: 'This is what buyers will see', th: 'ผู้ซื้อจะเห็นแบบนี้' },
+    part: {
+      symbol: { en: 'Symbol', th: 'สินค้า' },
+      lot: { en: 'Lot', th: 'ล็อต' },
+      price: { en: 'Price', th: 'ราคา' },
+      timing: { en: 'Timing', th: 'เวลา' },
+    },
+    edit: { en: 'Edit: {{part}}', th: 'แก้ไข{{part}}' },
+    needsWork: {
+      en: 'Something needs correcting first',
+      th: 'มีข้อมูลที่ต้องแก้ไขก่อน',
+    },
+    revised: {
+      en: 'The definition of {{code}} has been revised. This offer will follow version {{version}}, shown below.',
+      th: 'ข้อกำหนดของ {{code}} มีการแก้ไข ประกาศนี้จะใช้ฉบับที่ {{version}} ตามที่แสดงด้านล่าง',
+    },
+    eachRun: { en: '{{tonnes}} in each run', th: 'รอบละ {{tonnes}}' },
+    firstRunOnly: {
+      en: 'The photos and measured quality go with the first run only.',
+      th: 'รูปและค่าคุณภาพที่วัดได้จะแสดงเฉพาะรอบแรก',
+    },
+    publish: { en: 'Publish', th: 'ประกาศขาย' },
+    save: { en: 'Save changes', th: 'บันทึกการแก้ไข' },
+  },
+  commit: {
+    title: { en: 'Commit to deliver', th: 'ยืนยันการส่งมอบ' },
+    lot: { en: '{{tonnes}}, from {{price}}', th: '{{tonnes}} เริ่มที่ {{price}}' },
+    collected: {
+      en: 'We will have the goods ready for collection, as defined, within {{days}} days of the close',
+      th: 'สหกรณ์จะเตรียมสินค้าตามข้อกำหนดให้ผู้ซื้อมารับ ภายใน {{days}} วันหลังปิดประมูล',
+    },
+    delivered: {
+      en: 'We will deliver the goods to each winner, as defined and at our cost, within {{days}} days of the close',
+      th: 'สหกรณ์จะส่งสินค้าตามข้อกำหนดถึงผู้ชนะทุกราย โดยออกค่าขนส่งเอง ภายใน {{days}} วันหลังปิดประมูล',
+    },
+    recorded: {
+      en: 'Recorded under your account, with the time. The terms lock once bidding opens.',
+      th: 'ระบบจะบันทึกบัญชีของคุณและเวลาที่ยืนยัน เปิดประมูลแล้วแก้ไขเงื่อนไขไม่ได้',
+    },
+    publish: { en: 'Commit and publish', th: 'ยืนยันและประกาศขาย' },
+    save: { en: 'Commit and save', th: 'ยืนยันและบันทึก' },
+    unanswered: {
+      en: 'No answer came, so this may already be published. Publishing it again is safe: it goes out only once.',
+      th: 'ยังไม่ได้รับคำตอบจากตลาด ประกาศนี้อาจขึ้นแล้ว กดประกาศอีกครั้งได้เลย ระบบจะไม่ประกาศซ้ำ',
+    },
+  },
+  published: {
+    live: { en: 'Bidding is open', th: 'เปิดประมูลแล้ว' },
+    liveHint: {
+      en: 'Follow the bids as they come in.',
+      th: 'ติดตามราคาที่ผู้ซื้อเสนอได้ทันที',
+    },
+    announced: { en: 'Your offer is published', th: 'ประกาศขายแล้ว' },
+    announcedHint: {
+      en: 'You can edit it until bidding opens.',
+      th: 'แก้ไขได้จนกว่าจะเปิดประมูล',
+    },
+    schedule: { en: 'Your schedule is published', th: 'ประกาศตารางประมูลแล้ว' },
+    scheduleHint: {
+      en: 'Runs open by themselves until you pause or end it.',
+      th: 'แต่ละรอบจะเปิดเองจนกว่าคุณจะพักหรือสิ้นสุดตาราง',
+    },
+    earlier: {
+      en: 'This offer was already published',
+      th: 'ประกาศนี้ขึ้นไปก่อนแล้ว',
+    },
+    earlierHint: {
+      en: 'Your earlier try reached the market, without the changes that you made since. Check it under Lots.',
+      th: 'ตลาดได้รับประกาศตั้งแต่ครั้งก่อน จึงยังไม่รวมส่วนที่แก้ไขภายหลัง กรุณาตรวจดูที่หน้าล็อต',
+    },
+    viewLot: { en: 'View the lot', th: 'ดูล็อตนี้' },
+    viewSchedule: { en: 'View the schedule', th: 'ดูตารางประมูล' },
+  },
+} as const;

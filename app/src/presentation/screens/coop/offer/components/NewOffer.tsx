@@ -1,0 +1,40 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useDraft } from '../../../../hooks/useDraft';
+import { OFFER_DRAFT } from '../hooks/useSavedOffer';
+import type { Sent } from '../hooks/useSendOffer';
+import { blankOffer, type OfferDraft } from '../offerDraft';
+import { DraftActions } from './DraftActions';
+import { OfferSteps } from './OfferSteps';
+import { Published } from './Published';
+
+/** An offer that is saved at every keystroke. Without `start`, it resumes the saved one. */
+export function NewOffer({ start }: { start?: OfferDraft }): ReactElement {
+  const {
+    draft: saved,
+    saveDraft,
+    discardDraft,
+  } = useDraft<OfferDraft>(OFFER_DRAFT);
+  const [draft, setDraft] = useState(() => start ?? saved ?? blankOffer());
+  const [sent, setSent] = useState<Sent>();
+  const hasBegun = draft.commodity !== null;
+
+  useEffect(() => {
+    if (hasBegun) saveDraft(draft);
+    else discardDraft();
+  }, [draft, hasBegun, saveDraft, discardDraft]);
+
+  if (sent) return <Published sent={sent} />;
+  return (
+    <OfferSteps
+      draft={draft}
+      actions={
+        hasBegun && <DraftActions onDiscard={() => setDraft(blankOffer())} />
+      }
+      onChange={change => setDraft(current => ({ ...current, ...change }))}
+      onSent={answer => {
+        discardDraft();
+        setSent(answer);
+      }}
+    />
+  );
+}

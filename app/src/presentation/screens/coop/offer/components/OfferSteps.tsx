@@ -1,0 +1,109 @@
+import { symbolRoutes } from '@kwian/core/contract/symbols';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StepLoader } from '../../../../components/wizard/StepLoader';
+import type { StepFrame } from '../../../../components/wizard/WizardStep';
+import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { useLanguage } from '../../../../i18n/i18n';
+import type { DefinitionDraft } from '../../../symbols/definition/definitionDraft';
+import { DefinitionWizard } from '../../../symbols/definition/DefinitionWizard';
+import { NewSymbolReview } from '../../../symbols/definition/NewSymbolReview';
+import type { Sent } from '../hooks/useSendOffer';
+import { backward, chooseSymbol, stepsOf } from '../moves';
+import { CommodityStep } from './CommodityStep';
+import { LotStep } from './LotStep';
+import { PriceStep } from './PriceStep';
+import { ReviewStep } from './ReviewStep';
+import type { StepProps } from './stepProps';
+import { SymbolStep } from './SymbolStep';
+import { TimingStep } from './TimingStep';
+
+const TERMS_STEPS = {
+  lot: LotStep,
+  price: PriceStep,
+  timing: TimingStep,
+  review: ReviewStep,
+};
+
+interface OfferStepsProps extends Omit<StepProps, 'frame'> {
+  actions?: ReactNode;
+  unsaved?: boolean;
+  onSent: (sent: Sent) => void;
+}
+
+interface TermsProps extends StepProps, Pick<OfferStepsProps, 'onSent'> {
+  step: keyof typeof TERMS_STEPS;
+  symbolId: string;
+}
+
+function Terms({ step, symbolId, ...props }: TermsProps): ReactElement {
+  const query = useApiQuery(symbolRoutes.get, { params: { id: symbolId } });
+  const Step = TERMS_STEPS[step];
+  return (
+    <StepLoader frame={props.frame} query={query}>
+      {/* A revision restarts the step, so that nobody commits to words that they have not seen. */}
+      {symbol => <Step key={symbol.version} {...props} symbol={symbol} />}
+    </StepLoader>
+  );
+}
+
+function NewSymbol({
+  frame,
+  draft,
+  typed,
+  onChange,
+}: StepProps & { typed: DefinitionDraft }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DefinitionWizard
+      frame={{
+        ...frame,
+        title: t('symbols.define.newTitle'),
+        subtitle: t(`common.commodity.${typed.answers.commodity}`),
+        onBack: () => onChange({ isDefining: false }),
+      }}
+      draft={typed}
+      onChange={definition => onChange({ definition })}
+    >
+      {(definition, lastFrame) => (
+        <NewSymbolReview
+          frame={lastFrame}
+          definition={definition}
+          onSymbol={symbol => onChange(chooseSymbol(draft, symbol))}
+        />
+      )}
+    </DefinitionWizard>
+  );
+}
+
+/** The step that a draft is at, whether it makes a new offer or edits one. */
+export function OfferSteps({
+  draft,
+  actions,
+  unsaved,
+  onChange,
+  onSent,
+}: OfferStepsProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { purpose, step, commodity, symbol, definition } = draft;
+  const steps = stepsOf(purpose);
+  const back = backward(draft);
+  const frame: StepFrame = {
+    title: t(`offer.title.${purpose.kind}`),
+    subtitle: symbol?.name[language],
+    actions,
+    unsaved,
+    position: steps.indexOf(step) + 1,
+    count: steps.length,
+    onBack: back && (() => onChange(back)),
+  };
+  const props = { frame, draft, onChange };
+
+  if (step === 'commodity' || !commodity) return <CommodityStep {...props} />;
+  if (draft.isDefining && definition)
+    return <NewSymbol {...props} typed={definition} />;
+  if (step === 'symbol' || !symbol)
+    return <SymbolStep {...props} commodity={commodity} />;
+  return <Terms {...props} step={step} symbolId={symbol.id} onSent={onSent} />;
+}

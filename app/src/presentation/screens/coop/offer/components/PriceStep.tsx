@@ -1,0 +1,101 @@
+import { price, tonnes } from '@kwian/core/contract/amounts';
+import { totalTHB } from '@kwian/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { Card } from '../../../../components/common/Card';
+import { DetailRow } from '../../../../components/common/DetailRow';
+import { Section } from '../../../../components/common/Section';
+import { FormTextField } from '../../../../components/form/fields';
+import { ClearingPriceList } from '../../../../components/symbol/ClearingPriceList';
+import { FormStep } from '../../../../components/wizard/FormStep';
+import { useStepForm } from '../../../../components/wizard/useStepForm';
+import { useFormat } from '../../../../i18n/useFormat';
+import { priceSchema } from '../answers';
+import { forward } from '../moves';
+import { PriceDoubtNotice } from './PriceDoubtNotice';
+import type { TermsStepProps } from './stepProps';
+
+const RECENT_PRICES = 3;
+
+export function PriceStep({
+  frame,
+  draft,
+  symbol,
+  onChange,
+}: TermsStepProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const units = useLotFormat(symbol);
+  const { lastPriceTHB } = symbol;
+  const form = useStepForm(priceSchema(lastPriceTHB), draft.price, answers =>
+    onChange({ price: answers }),
+  );
+  // Every price looks too small while its first digits are typed, so doubts wait for Next.
+  const { isSubmitted } = form.formState;
+
+  const volumeT = tonnes.safeParse(draft.lot.volumeT).data;
+  const minimumTHB = price.safeParse(draft.price.minPriceTHB).data;
+  const perKg = (typed: unknown): string | undefined => {
+    const priceTHB = price.safeParse(typed).data;
+    const words = priceTHB === undefined ? undefined : units.perKg(priceTHB);
+    return words && t('offer.price.equals', { price: words });
+  };
+
+  return (
+    <FormStep
+      frame={frame}
+      question={t('offer.price.question')}
+      hint={
+        lastPriceTHB === null
+          ? t('offer.price.noRecent', { code: symbol.code })
+          : t('offer.price.last', {
+              price: format.join(
+                units.price(lastPriceTHB),
+                units.perKg(lastPriceTHB),
+              ),
+            })
+      }
+      form={form}
+      onNext={() => onChange(forward(draft))}
+    >
+      <FormTextField
+        control={form.control}
+        name="minPriceTHB"
+        label={t('offer.price.minimum')}
+        hint={perKg(minimumTHB)}
+        unit={t('offer.price.unit', { unit: units.unit })}
+        inputMode="decimal"
+      />
+      {isSubmitted && <PriceDoubtNotice form={form} symbol={symbol} />}
+      {volumeT !== undefined && minimumTHB !== undefined && (
+        <Card variant="filled">
+          <DetailRow
+            strong
+            label={t('offer.price.proceeds')}
+            value={format.baht(totalTHB(volumeT, minimumTHB))}
+            hint={t('offer.price.proceedsHint', {
+              tonnes: units.tonnes(volumeT),
+            })}
+          />
+        </Card>
+      )}
+      <FormTextField
+        control={form.control}
+        name="tickTHB"
+        label={t('offer.price.tick')}
+        hint={format.join(
+          t('offer.price.tickHint'),
+          perKg(draft.price.tickTHB),
+        )}
+        unit={t('offer.price.unit', { unit: units.unit })}
+        inputMode="decimal"
+      />
+      {lastPriceTHB !== null && (
+        <Section title={t('offer.price.recent')}>
+          <ClearingPriceList symbol={symbol} count={RECENT_PRICES} />
+        </Section>
+      )}
+    </FormStep>
+  );
+}

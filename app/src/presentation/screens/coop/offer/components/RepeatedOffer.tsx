@@ -1,0 +1,54 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/common/Button';
+import { Outcome } from '../../../../components/common/Outcome';
+import { Screen } from '../../../../components/common/Screen';
+import { Stack } from '../../../../components/common/Stack';
+import { useDraft } from '../../../../hooks/useDraft';
+import { useLanguage } from '../../../../i18n/i18n';
+import { OFFER_DRAFT } from '../hooks/useSavedOffer';
+import type { OfferDraft } from '../offerDraft';
+import { NewOffer } from './NewOffer';
+
+/** The phone keeps one draft, so a repeat asks before it takes the place of another. */
+export function RepeatedOffer({
+  repeat,
+}: {
+  repeat: OfferDraft;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { draft: saved } = useDraft<OfferDraft>(OFFER_DRAFT);
+  const [chosen, setChosen] = useState(saved ? undefined : repeat);
+  if (chosen || !saved?.commodity) return <NewOffer start={chosen ?? repeat} />;
+
+  const goods =
+    saved.symbol?.name[language] ?? t(`common.commodity.${saved.commodity}`);
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={t('offer.draft.resume')}
+            onPress={() => setChosen(saved)}
+          />
+          <Button
+            variant="danger"
+            label={t('offer.draft.replace')}
+            onPress={() => setChosen(repeat)}
+          />
+        </>
+      }
+    >
+      <Stack fill justify="center">
+        <Outcome
+          icon={FilePen}
+          tone="warning"
+          title={t('offer.draft.clash')}
+          message={t('offer.draft.clashHint', { goods })}
+        />
+      </Stack>
+    </Screen>
+  );
+}

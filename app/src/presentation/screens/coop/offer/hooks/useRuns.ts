@@ -1,0 +1,57 @@
+import {
+  holidayRoutes,
+  MAX_COMING_HOLIDAYS,
+} from '@kwian/core/contract/holidays';
+import { toIso } from '@kwian/core/format/time';
+import { MINUTE_MS } from '@kwian/core/limits';
+import {
+  bangkokInstantMs,
+  nextRunStarts,
+  type Holidays,
+} from '@kwian/core/rules/runDays';
+import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { useServerNow } from '../../../../hooks/useServerNow';
+import { repeats, type Timing } from '../answers';
+
+const RUNS_SHOWN = 4;
+
+export interface Run {
+  startsAt: string;
+  endsAt: string;
+}
+
+function startsOf(timing: Timing, nowMs: number, holidays: Holidays): number[] {
+  const { when } = timing;
+  if (repeats(when))
+    return nextRunStarts(
+      { ...timing, recurrence: when },
+      nowMs,
+      holidays,
+      RUNS_SHOWN,
+    );
+  return [
+    when === 'now' ? nowMs : bangkokInstantMs(timing.day, timing.startTime),
+  ];
+}
+
+/** When bidding would open and close if the offer were published now. */
+export function useRuns(timing: Timing): {
+  runs: Run[];
+  mayHitHoliday: boolean;
+} {
+  const nowMs = useServerNow(MINUTE_MS);
+  const heedsHolidays = repeats(timing.when) && timing.skipsHolidays;
+  const { data, isFetching } = useApiQuery(
+    holidayRoutes.list,
+    { query: { limit: MAX_COMING_HOLIDAYS } },
+    { enabled: heedsHolidays },
+  );
+  const holidays = new Set(data?.items.map(holiday => holiday.day));
+  return {
+    runs: startsOf(timing, nowMs, holidays).map(startMs => ({
+      startsAt: toIso(startMs),
+      endsAt: toIso(startMs + timing.durationMin * MINUTE_MS),
+    })),
+    mayHitHoliday: heedsHolidays && !data && !isFetching,
+  };
+}

@@ -1,0 +1,77 @@
+import { offerRoutes } from '@kwian/core/contract/offers';
+import type { Area } from '@kwian/core/contract/route';
+import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { toIso } from '@kwian/core/format/time';
+import { bangkokInstantMs } from '@kwian/core/rules/runDays';
+import { Refused } from '../../../../../domain/api';
+import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { repeats } from '../answers';
+import type { OfferDraft } from '../offerDraft';
+import type { Offer } from '../readOffer';
+
+/** "earlier" means that an unanswered try had gone through, before the draft was changed. */
+export type Sent =
+  | { outcome: 'live' | 'announced' | 'schedule'; id: string }
+  | { outcome: 'earlier' };
+
+const alsoChanges: Area[] = ['auctions', 'offers', 'schedules', 'symbols'];
+
+function recogniseEarlierTry(error: unknown): Sent {
+  if (error instanceof Refused && error.body.code === 'idempotency_key_reused')
+    return { outcome: 'earlier' };
+  throw error;
+}
+
+/** Publishes or saves an offer by the route that its purpose and timing call for. */
+export function useSendOffer({
+  purpose,
+  idempotencyKey,
+}: OfferDraft): (offer: Offer) => Promise<Sent> {
+  const publishAuction = useApiMutation(offerRoutes.publish, { alsoChanges });
+  const editAuction = useApiMutation(offerRoutes.edit, { alsoChanges });
+  const publishSchedule = useApiMutation(scheduleRoutes.publish, {
+    alsoChanges,
+  });
+  const editSchedule = useApiMutation(scheduleRoutes.edit, { alsoChanges });
+
+  async function send({ symbol, terms, lot, timing }: Offer): Promise<Sent> {
+    const { when, day, weekday, startTime, skipsHolidays, durationMin } =
+      timing;
+    const offered = {
+      ...terms,
+      ...lot,
+      symbolId: symbol.id,
+      symbolVersion: symbol.version,
+      durationMin,
+      commitsToDelivery: true,
+    };
+
+    if (repeats(when)) {
+      const body = {
+        ...offered,
+        recurrence: when,
+        weekday,
+        startTime,
+        skipsHolidays,
+      };
+      const { id } = await (purpose.kind === 'schedule'
+        ? editSchedule.mutateAsync({ params: { id: purpose.id }, body })
+        : publishSchedule.mutateAsync({ body, idempotencyKey }));
+      return { outcome: 'schedule', id };
+    }
+
+    const body = {
+      ...offered,
+      startsAt:
+        when === 'once' ? toIso(bangkokInstantMs(day, startTime)) : null,
+      reoffersAuctionId: purpose.kind === 'unsold' ? purpose.id : null,
+    };
+    const { id, status } = await (purpose.kind === 'auction' ||
+    purpose.kind === 'run'
+      ? editAuction.mutateAsync({ params: { id: purpose.id }, body })
+      : publishAuction.mutateAsync({ body, idempotencyKey }));
+    return { outcome: status === 'live' ? 'live' : 'announced', id };
+  }
+
+  return offer => send(offer).catch(recogniseEarlierTry);
+}

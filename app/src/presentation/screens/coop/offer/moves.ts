@@ -1,0 +1,86 @@
+import {
+  symbolSummarySchema,
+  type SymbolSummary,
+} from '@kwian/core/contract/definition';
+import type { Commodity } from '@kwian/core/contract/fields';
+import {
+  blankOffer,
+  isEdit,
+  type OfferDraft,
+  type OfferStep,
+  type Purpose,
+} from './offerDraft';
+
+export type DraftChange = Partial<OfferDraft>;
+
+// 50 baht a tonne is the tick of the RSS 3 futures.
+const USUAL_TICK_THB: Record<Commodity, number> = {
+  rice: 100,
+  rubber: 50,
+  other: 50,
+};
+
+const TERMS_STEPS: OfferStep[] = ['lot', 'price', 'timing', 'review'];
+
+/** A run and unsold tonnes keep their symbol. */
+export const stepsOf = ({ kind }: Purpose): OfferStep[] =>
+  kind === 'run' || kind === 'unsold'
+    ? TERMS_STEPS
+    : ['commodity', 'symbol', ...TERMS_STEPS];
+
+function neighbour(
+  { purpose, step, isDetour }: OfferDraft,
+  distance: 1 | -1,
+): DraftChange | undefined {
+  const steps = stepsOf(purpose);
+  const next = isDetour ? 'review' : steps[steps.indexOf(step) + distance];
+  return next && { step: next, isDetour: false };
+}
+
+export const forward = (draft: OfferDraft): DraftChange =>
+  neighbour(draft, 1) ?? {};
+
+/** Undefined where going back leaves the wizard. An edit begins at its review. */
+export const backward = (draft: OfferDraft): DraftChange | undefined =>
+  isEdit(draft.purpose) && draft.step === 'review'
+    ? undefined
+    : neighbour(draft, -1);
+
+export function chooseCommodity(
+  draft: OfferDraft,
+  commodity: Commodity,
+): DraftChange {
+  if (commodity === draft.commodity) return forward(draft);
+  return {
+    step: 'symbol',
+    commodity,
+    symbol: null,
+    definition: null,
+    lot: { ...draft.lot, measured: [] },
+    price: { ...blankOffer().price, tickTHB: USUAL_TICK_THB[commodity] },
+  };
+}
+
+/** Another symbol has other limits, prices and perhaps other tonnes, so every later step is asked again. */
+export function chooseSymbol(
+  draft: OfferDraft,
+  symbol: SymbolSummary,
+): DraftChange {
+  const chosen = {
+    symbol: symbolSummarySchema.parse(symbol),
+    definition: null,
+    isDefining: false,
+  };
+  if (symbol.id === draft.symbol?.id) return { ...chosen, ...forward(draft) };
+  return {
+    ...chosen,
+    step: 'lot',
+    isDetour: false,
+    price: { ...draft.price, confirmedTHB: null },
+  };
+}
+
+export const detourTo = (step: OfferStep): DraftChange => ({
+  step,
+  isDetour: true,
+});

@@ -1,0 +1,86 @@
+import type { Measurement } from '@kwian/core/contract/definition';
+import { issueMessages } from '@kwian/core/contract/issues';
+import type { Lot } from '@kwian/core/contract/lot';
+import { SMALLEST_LOT_T } from '@kwian/core/contract/offerTerms';
+import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
+import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import type { Language } from '@kwian/core/language';
+import {
+  lotSchema,
+  measuredAgainst,
+  priceSchema,
+  timingSchema,
+  type LotTerms,
+  type Timing,
+} from './answers';
+import type { OfferDraft } from './offerDraft';
+
+/** A draft that is fit to publish. The review shows exactly this, and this is what is sent. */
+export interface Offer {
+  symbol: ListedSymbol;
+  terms: {
+    volumeT: number;
+    minBidT: number;
+    minPriceTHB: number;
+    tickTHB: number;
+  };
+  lot: Lot;
+  timing: Timing;
+}
+
+export type OfferPart = 'symbol' | 'lot' | 'price' | 'timing';
+
+export interface OfferFault {
+  part: OfferPart;
+  message: string;
+}
+
+const toLot = ({ photoUrls, measured, cropYear, note }: LotTerms): Lot => ({
+  photoUrls,
+  measurements: measured.filter(
+    (each): each is Measurement => each.value !== undefined,
+  ),
+  cropYear: cropYear ?? null,
+  note: note ?? null,
+});
+
+/** Answers that were sound can go bad while a draft waits: time passes, and symbols are revised or retired. */
+export function readOffer(
+  draft: OfferDraft,
+  symbol: ListedSymbol,
+  nowMs: number,
+  language: Language,
+): Offer | OfferFault {
+  if (symbol.retiredAt)
+    return {
+      part: 'symbol',
+      message: symbolRefusals.symbol_retired(symbol.code).reason[language],
+    };
+
+  const worded = { error: issueMessages(language) };
+  const faultIn = (
+    part: OfferPart,
+    { issues }: { issues: { message: string }[] },
+  ): OfferFault => ({
+    part,
+    message: [...new Set(issues.map(issue => issue.message))].join('\n'),
+  });
+  const lot = lotSchema(symbol.limits).safeParse(
+    measuredAgainst(symbol.limits, draft.lot),
+    worded,
+  );
+  if (!lot.success) return faultIn('lot', lot.error);
+  const price = priceSchema(symbol.lastPriceTHB).safeParse(draft.price, worded);
+  if (!price.success) return faultIn('price', price.error);
+  const timing = timingSchema(nowMs).safeParse(draft.timing, worded);
+  if (!timing.success) return faultIn('timing', timing.error);
+
+  const { volumeT, minBidT = SMALLEST_LOT_T } = lot.data;
+  const { minPriceTHB, tickTHB } = price.data;
+  return {
+    symbol,
+    terms: { volumeT, minBidT, minPriceTHB, tickTHB },
+    lot: toLot(lot.data),
+    timing: timing.data,
+  };
+}
