@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconDisc } from '../common/IconDisc';
 import { Row, Stack } from '../common/Stack';
-import { formatCoordinates } from './formatCoordinates';
+import { formatCoordinates } from './coordinates';
 import { MapPreview } from './MapPreview';
 
 interface LocationCardProps {

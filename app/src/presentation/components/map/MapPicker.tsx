@@ -6,7 +6,7 @@ import type { Coordinates, MapProps } from '../../../domain/device';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
-import { formatCoordinates } from './formatCoordinates';
+import { formatCoordinates } from './coordinates';
 
 const BANGKOK: Coordinates = { lat: 13.7563, lng: 100.5018 };
 

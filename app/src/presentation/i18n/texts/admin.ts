@@ -1,1 +1,167 @@
-export const admin = {};
+export const admin = {
+  home: {
+    title: { en: 'Market desk', th: 'งานดูแลตลาด' },
+    market: { en: 'Run the market', th: 'จัดการตลาด' },
+    disputes: { en: 'Disputes', th: 'ข้อพิพาท' },
+    deletions: { en: 'Deletion requests', th: 'คำขอลบข้อมูล' },
+    enquiries: { en: 'Enquiries', th: 'ผู้สนใจเปิดตลาด' },
+    auctions: { en: 'Manage auctions', th: 'จัดการการประมูล' },
+    cooperatives: { en: 'Cooperatives', th: 'สหกรณ์' },
+    symbols: { en: 'Manage symbols', th: 'จัดการรหัสสินค้า' },
+    holidays: { en: 'Holidays', th: 'วันหยุดตลาด' },
+    rate: { en: 'Exchange rate', th: 'อัตราแลกเปลี่ยน' },
+    verifiedBuyers: { en: '{{total}} verified', th: 'ยืนยันแล้ว {{total}}' },
+    liveAuctions: { en: '{{total}} live', th: 'เปิดอยู่ {{total}}' },
+    licences_one: {
+      en: '1 buyer has a licence to renew',
+      th: 'ผู้ซื้อ 1 รายต้องต่ออายุใบอนุญาต',
+    },
+    licences_other: {
+      en: '{{count}} buyers have a licence to renew',
+      th: 'ผู้ซื้อ {{count}} รายต้องต่ออายุใบอนุญาต',
+    },
+    seeWho: { en: 'See who', th: 'ดูรายชื่อ' },
+  },
+  queue: {
+    title: { en: 'Verification queue', th: 'คิวยืนยันตัวตน' },
+    order: { en: 'Longest waiting first', th: 'เรียงจากผู้ที่รอนานที่สุด' },
+    emptyTitle: { en: 'Nobody is waiting', th: 'ไม่มีผู้รอตรวจสอบ' },
+    empty: {
+      en: 'New and changed profiles appear here as they arrive.',
+      th: 'เมื่อมีผู้ซื้อส่งหรือแก้ไขข้อมูล จะแสดงที่นี่ทันที',
+    },
+  },
+  buyers: {
+    title: { en: 'Buyers', th: 'ผู้ซื้อ' },
+    search: { en: 'Search buyers', th: 'ค้นหาผู้ซื้อ' },
+    searchHint: {
+      en: 'Name, tax ID, phone or e-mail',
+      th: 'ชื่อ เลขผู้เสียภาษี เบอร์โทร อีเมล',
+    },
+    emptyTitle: { en: 'No buyers found', th: 'ไม่พบผู้ซื้อ' },
+    empty: {
+      en: 'Try fewer letters or another filter.',
+      th: 'ลองพิมพ์ให้สั้นลง หรือเปลี่ยนตัวกรอง',
+    },
+    submitted: { en: 'Submitted: {{time}}', th: 'ส่งเมื่อ {{time}}' },
+    licenceDue: { en: 'Licence to renew', th: 'ต้องต่อใบอนุญาต' },
+    resubmitted: { en: 'Resubmitted', th: 'ส่งตรวจใหม่' },
+    duplicate: { en: 'Matches another account', th: 'ซ้ำกับบัญชีอื่น' },
+    suspendedDuplicate: {
+      en: 'Matches a suspended account',
+      th: 'ซ้ำกับบัญชีที่ถูกระงับ',
+    },
+  },
+  review: {
+    title: { en: 'Buyer', th: 'ข้อมูลผู้ซื้อ' },
+    outdatedTitle: {
+      en: 'The buyer has just changed this profile',
+      th: 'ผู้ซื้อเพิ่งแก้ไขข้อมูล',
+    },
+    readAgain: { en: 'Review the new version', th: 'ตรวจข้อมูลฉบับใหม่' },
+    approvedFor: {
+      en: 'Approved for: {{commodities}}',
+      th: 'สินค้าที่อนุมัติ: {{commodities}}',
+    },
+    changes: {
+      en: 'Changed since the last decision',
+      th: 'สิ่งที่เปลี่ยนจากการตรวจครั้งก่อน',
+    },
+    unchanged: {
+      en: 'Resubmitted with the same details as at the last decision',
+      th: 'ส่งตรวจใหม่โดยข้อมูลเหมือนการตรวจครั้งก่อน',
+    },
+    was: { en: 'Was: {{value}}', th: 'เดิม: {{value}}' },
+    none: { en: 'Not given', th: 'ไม่ระบุ' },
+    attached: { en: 'Attached', th: 'แนบแล้ว' },
+    newPhoto: { en: 'New photo', th: 'เปลี่ยนรูปใหม่' },
+    earlierPhoto: { en: 'Earlier photo', th: 'รูปเดิม' },
+    details: { en: 'Other details', th: 'ข้อมูลอื่น' },
+    email: { en: 'E-mail', th: 'อีเมล' },
+    termsAccepted: { en: 'Terms accepted', th: 'ยอมรับข้อกำหนด' },
+    more: { en: 'More', th: 'เพิ่มเติม' },
+    call: { en: 'Call {{phone}}', th: 'โทร {{phone}}' },
+    shares: {
+      taxId: { en: 'Same tax ID', th: 'เลขผู้เสียภาษีเดียวกัน' },
+      phone: { en: 'Same phone', th: 'เบอร์โทรเดียวกัน' },
+      document: { en: 'Same document image', th: 'รูปเอกสารเดียวกัน' },
+    },
+  },
+  approve: {
+    action: { en: 'Approve', th: 'อนุมัติ' },
+    again: { en: 'Change approved commodities', th: 'เปลี่ยนสินค้าที่อนุมัติ' },
+    title: { en: 'Approve buyer', th: 'อนุมัติผู้ซื้อ' },
+    message: {
+      en: '{{name}} is told at once and can bid on these commodities.',
+      th: '{{name}} จะได้รับแจ้งทันที และเสนอราคาสินค้าที่เลือกได้',
+    },
+    whileSuspended: {
+      en: '{{name}} stays suspended until reinstated.',
+      th: '{{name}} ยังถูกระงับอยู่จนกว่าจะได้รับคืนสิทธิ์',
+    },
+  },
+  reject: {
+    action: { en: 'Reject', th: 'ไม่อนุมัติ' },
+    again: { en: 'Withdraw approval', th: 'เพิกถอนการอนุมัติ' },
+    title: { en: 'Reject profile', th: 'ไม่อนุมัติผู้ซื้อ' },
+    message: {
+      en: '{{name}} sees the reason and can resubmit.',
+      th: '{{name}} จะเห็นเหตุผลนี้ และส่งข้อมูลใหม่ได้',
+    },
+  },
+  suspend: {
+    action: { en: 'Suspend', th: 'ระงับบัญชี' },
+    title: { en: 'Suspend buyer', th: 'ระงับบัญชีผู้ซื้อ' },
+    message: {
+      en: 'All bids of {{name}} in live auctions are withdrawn for good. Their orders carry on, and they see the reason.',
+      th: 'ข้อเสนอทั้งหมดของ {{name}} ในการประมูลที่ยังไม่ปิดจะถูกถอนถาวร คำสั่งซื้อเดิมยังดำเนินต่อ และผู้ซื้อจะเห็นเหตุผลนี้',
+    },
+  },
+  reinstate: {
+    action: { en: 'Reinstate', th: 'คืนสิทธิ์' },
+    title: { en: 'Reinstate buyer', th: 'คืนสิทธิ์ผู้ซื้อ' },
+    message: {
+      en: '{{name}} returns to “{{status}}”. Withdrawn bids are not restored.',
+      th: '{{name}} จะกลับสู่สถานะ “{{status}}” ข้อเสนอที่ถูกถอนไปแล้วจะไม่กลับคืน',
+    },
+  },
+  record: {
+    title: { en: 'Admin record', th: 'บันทึกงานผู้ดูแล' },
+    history: { en: 'History', th: 'ประวัติ' },
+    emptyTitle: { en: 'Nothing recorded yet', th: 'ยังไม่มีบันทึก' },
+    empty: {
+      en: 'Every admin action and document view is kept here.',
+      th: 'ทุกการดำเนินการและการเปิดดูเอกสารของผู้ดูแลจะถูกบันทึกไว้ที่นี่',
+    },
+    revision: {
+      en: 'Profile version {{revision}}',
+      th: 'ข้อมูลฉบับที่ {{revision}}',
+    },
+    action: {
+      buyer_approved: { en: 'Buyer approved', th: 'อนุมัติผู้ซื้อ' },
+      buyer_rejected: { en: 'Buyer rejected', th: 'ไม่อนุมัติผู้ซื้อ' },
+      buyer_suspended: { en: 'Buyer suspended', th: 'ระงับบัญชีผู้ซื้อ' },
+      buyer_reinstated: { en: 'Buyer reinstated', th: 'คืนสิทธิ์ผู้ซื้อ' },
+      document_viewed: { en: 'Document viewed', th: 'เปิดดูเอกสาร' },
+      cooperative_registered: {
+        en: 'Cooperative registered',
+        th: 'ลงทะเบียนสหกรณ์',
+      },
+      cooperative_edited: { en: 'Cooperative edited', th: 'แก้ไขข้อมูลสหกรณ์' },
+      invitation_issued: { en: 'Invitation issued', th: 'ออกรหัสเชิญ' },
+      invitation_revoked: { en: 'Invitation revoked', th: 'ยกเลิกรหัสเชิญ' },
+      staff_removed: { en: 'Staff member removed', th: 'นำเจ้าหน้าที่ออก' },
+      symbol_revised: { en: 'Symbol revised', th: 'แก้ไขรหัสสินค้า' },
+      symbol_retired: { en: 'Symbol retired', th: 'เลิกใช้รหัสสินค้า' },
+      holiday_added: { en: 'Holiday added', th: 'เพิ่มวันหยุด' },
+      holiday_removed: { en: 'Holiday removed', th: 'นำวันหยุดออก' },
+      auction_cancelled: { en: 'Auction cancelled', th: 'ยกเลิกการประมูล' },
+      dispute_resolved: { en: 'Dispute resolved', th: 'ตัดสินข้อพิพาท' },
+      deletion_completed: {
+        en: 'Data deleted on request',
+        th: 'ลบข้อมูลตามคำขอ',
+      },
+      rate_set: { en: 'Exchange rate set', th: 'ตั้งอัตราแลกเปลี่ยน' },
+    },
+  },
+} as const;

@@ -48,7 +48,6 @@ export const profile = {
       en: 'Keep the name, number and face sharp, with all four corners in view.',
       th: 'ถ่ายให้เห็นชื่อ เลขบัตร และใบหน้าชัดเจน ครบทั้งสี่มุม',
     },
-    addDocument: { en: 'Add {{label}}', th: 'เพิ่ม{{label}}' },
     removeDocument: { en: 'Remove {{label}}', th: 'นำ{{label}}ออก' },
     accept: {
       en: 'I accept the market terms and have read the privacy notice',
@@ -133,6 +132,8 @@ export const profile = {
         th: 'คุณเสนอราคาไม่ได้ และข้อเสนอในการประมูลที่ยังไม่ปิดถูกถอนแล้ว คำสั่งซื้อเดิมยังดำเนินต่อตามปกติ',
       },
     },
+    rejectReason: { en: 'Reason for rejection', th: 'เหตุผลที่ไม่ผ่าน' },
+    suspendReason: { en: 'Reason for suspension', th: 'เหตุผลที่ถูกระงับ' },
     submitted: { en: 'Submitted', th: 'ส่งเมื่อ' },
     mayBidOn: { en: 'Approved for', th: 'สินค้าที่อนุมัติ' },
     browse: { en: 'Browse auctions', th: 'ดูการประมูล' },

@@ -1,1 +1,7 @@
-export const profileScreens = {};
+import { AwaitingVerificationScreen } from './AwaitingVerificationScreen';
+import { EditProfileScreen } from './EditProfileScreen';
+
+export const profileScreens = {
+  AwaitingVerification: AwaitingVerificationScreen,
+  EditProfile: EditProfileScreen,
+};

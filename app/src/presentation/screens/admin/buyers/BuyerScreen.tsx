@@ -1,0 +1,111 @@
+import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { BuyerStatusBadge } from '../../../components/buyer/BuyerStatusBadge';
+import { commodityNames } from '../../../components/buyer/commodityNames';
+import { StandingNotices } from '../../../components/buyer/StandingNotices';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Callout } from '../../../components/common/Callout';
+import {
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '../../../components/common/Screen';
+import { Row, Stack } from '../../../components/common/Stack';
+import { QueryView } from '../../../components/data/QueryView';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useFormat } from '../../../i18n/useFormat';
+import { MainActions, MoreActions } from './components/BuyerActions';
+import { Changes } from './components/Changes';
+import { DecisionDialog, type Decision } from './components/DecisionDialog';
+import { Duplicates } from './components/Duplicates';
+import { OtherDetails } from './components/OtherDetails';
+import { Papers } from './components/Papers';
+
+function Heading({ buyer }: { buyer: BuyerFile }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Stack gap="xs">
+      <AppText variant="header" role="heading">
+        {buyer.companyName}
+      </AppText>
+      <Row wrap role="status">
+        <BuyerStatusBadge status={buyer.status} />
+        <AppText variant="caption" color="muted">
+          {buyer.status === 'verified'
+            ? t('admin.review.approvedFor', {
+                commodities: commodityNames(buyer.approvedCommodities, t),
+              })
+            : t('admin.buyers.submitted', {
+                time: format.time(buyer.submittedAt, 'dateTime'),
+              })}
+        </AppText>
+      </Row>
+    </Stack>
+  );
+}
+
+function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
+  const { t } = useTranslation();
+  const body = useRef<ScrollView>(null);
+  const [decision, setDecision] = useState<Decision | null>(null);
+  // The screen follows the buyer's edits live, but a decision must not: it names what was read.
+  const [readRevision, setReadRevision] = useState(buyer.revision);
+
+  function readAgain(): void {
+    setReadRevision(buyer.revision);
+    body.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <>
+      <ScreenBody ref={body}>
+        <Stack>
+          <Heading buyer={buyer} />
+          <StandingNotices profile={buyer} />
+          <Duplicates buyer={buyer} />
+        </Stack>
+        <Changes buyer={buyer} />
+        <Papers buyer={buyer} />
+        <OtherDetails buyer={buyer} />
+        <MoreActions buyer={buyer} onChoose={setDecision} />
+      </ScreenBody>
+      <ScreenFooter>
+        {buyer.revision === readRevision ? (
+          <MainActions buyer={buyer} onChoose={setDecision} />
+        ) : (
+          <>
+            <Callout tone="warning" message={t('admin.review.outdatedTitle')} />
+            <Button label={t('admin.review.readAgain')} onPress={readAgain} />
+          </>
+        )}
+      </ScreenFooter>
+      {decision && (
+        <DecisionDialog
+          decision={decision}
+          buyer={buyer}
+          revision={readRevision}
+          onClose={() => setDecision(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function BuyerScreen({
+  route: { params },
+}: StaticScreenProps<{ userId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useApiQuery(buyerRoutes.get, { params });
+  return (
+    <Screen title={t('admin.review.title')} scroll={false}>
+      <QueryView query={query}>
+        {buyer => <Review key={buyer.userId} buyer={buyer} />}
+      </QueryView>
+    </Screen>
+  );
+}

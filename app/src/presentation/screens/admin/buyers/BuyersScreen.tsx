@@ -1,0 +1,90 @@
+import { buyerRoutes, MAX_SEARCH_LENGTH } from '@kwian/core/contract/buyers';
+import type { StaticScreenProps } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '../../../components/common/Chip';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { SearchField } from '../../../components/common/SearchField';
+import { PagedList } from '../../../components/data/PagedList';
+import { useApiList } from '../../../hooks/useApiList';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { makeStyles } from '../../../theme/theme';
+import { BuyerCard } from './components/BuyerCard';
+
+const FILTERS = [
+  { name: 'all', label: 'common.all', query: {} },
+  ...(['verified', 'pending', 'rejected', 'suspended'] as const).map(
+    status =>
+      ({
+        name: status,
+        label: `profile.status.${status}`,
+        query: { status },
+      }) as const,
+  ),
+  {
+    name: 'licence',
+    label: 'admin.buyers.licenceDue',
+    query: { licenceExpiring: true },
+  },
+] as const;
+
+type FilterName = (typeof FILTERS)[number]['name'];
+
+export function BuyersScreen({
+  route,
+}: StaticScreenProps<{ filter: FilterName } | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState(route.params?.filter ?? 'all');
+  const filter = FILTERS.find(({ name }) => name === chosen) ?? FILTERS[0];
+  const list = useApiList(buyerRoutes.list, {
+    query: { ...filter.query, search: useDebounced(typed) },
+  });
+  return (
+    <Screen
+      title={t('admin.buyers.title')}
+      subtitle={t(filter.label)}
+      scroll={false}
+    >
+      <View style={styles.search}>
+        <SearchField
+          label={t('admin.buyers.search')}
+          placeholder={t('admin.buyers.searchHint')}
+          maxLength={MAX_SEARCH_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </View>
+      <ChipRow>
+        {FILTERS.map(({ name, label }) => (
+          <Chip
+            key={name}
+            label={t(label)}
+            selected={name === chosen}
+            onPress={() => setChosen(name)}
+          />
+        ))}
+      </ChipRow>
+      <PagedList
+        list={list}
+        keyOf={buyer => buyer.userId}
+        renderItem={buyer => <BuyerCard buyer={buyer} />}
+        empty={
+          <EmptyState
+            icon={SearchX}
+            title={t('admin.buyers.emptyTitle')}
+            message={t('admin.buyers.empty')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  search: { paddingHorizontal: space.gutter },
+}));

@@ -1,0 +1,84 @@
+import type { BuyerFile } from '@kwian/core/contract/buyers';
+import { useNavigation } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
+import { Button } from '../../../../components/common/Button';
+import { ListRow } from '../../../../components/common/ListRow';
+import { Section } from '../../../../components/common/Section';
+import { Row, Stack } from '../../../../components/common/Stack';
+import { useOnline } from '../../../../hooks/useOnline';
+import type { Decision } from './DecisionDialog';
+
+const LOOKS = {
+  approve: STATUS_LOOKS.verified,
+  reject: STATUS_LOOKS.rejected,
+  suspend: STATUS_LOOKS.suspended,
+  reinstate: STATUS_LOOKS.verified,
+};
+
+interface ActionsProps {
+  buyer: BuyerFile;
+  onChoose: (decision: Decision) => void;
+}
+
+function decisionsOn(buyer: BuyerFile): Record<'main' | 'more', Decision[]> {
+  const suspension = buyer.status === 'suspended' ? 'reinstate' : 'suspend';
+  if (buyer.review === 'pending')
+    return { main: ['reject', 'approve'], more: [suspension] };
+  return {
+    main: [suspension],
+    more: buyer.review === 'verified' ? ['approve', 'reject'] : ['approve'],
+  };
+}
+
+export function MainActions({ buyer, onChoose }: ActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  return (
+    <Row>
+      {decisionsOn(buyer).main.map(decision => (
+        <Stack key={decision} fill>
+          <Button
+            label={t(`admin.${decision}.action`)}
+            variant={LOOKS[decision].tone === 'danger' ? 'danger' : 'primary'}
+            disabled={!online}
+            onPress={() => onChoose(decision)}
+          />
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+export function MoreActions({ buyer, onChoose }: ActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId, companyName, review } = buyer;
+  const titleOf = (decision: Decision): string =>
+    review === 'verified' && (decision === 'approve' || decision === 'reject')
+      ? t(`admin.${decision}.again`)
+      : t(`admin.${decision}.action`);
+  return (
+    <Section title={t('admin.review.more')} gap="none">
+      <ListRow
+        flush
+        icon={ScrollText}
+        title={t('admin.record.history')}
+        onPress={() =>
+          navigation.navigate('AdminRecord', { userId, companyName })
+        }
+      />
+      {decisionsOn(buyer).more.map(decision => (
+        <ListRow
+          key={decision}
+          flush
+          {...LOOKS[decision]}
+          title={titleOf(decision)}
+          onPress={() => onChoose(decision)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import type { BuyerFile } from '@kwian/core/contract/buyers';
+import { maskTaxId } from '@kwian/core/format/identity';
+import { MINUTE_MS } from '@kwian/core/limits';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuyerStatusBadge } from '../../../../components/buyer/BuyerStatusBadge';
+import { AppText } from '../../../../components/common/AppText';
+import { Badge } from '../../../../components/common/Badge';
+import { Card } from '../../../../components/common/Card';
+import { Row, Stack } from '../../../../components/common/Stack';
+import { useServerNow } from '../../../../hooks/useServerNow';
+import { useFormat } from '../../../../i18n/useFormat';
+import { duplicateFlag, isResubmitted } from '../flags';
+
+export function BuyerCard({ buyer }: { buyer: BuyerFile }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const nowMs = useServerNow(MINUTE_MS);
+  const duplicate = duplicateFlag(buyer);
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('AdminBuyer', { userId: buyer.userId })
+      }
+    >
+      <Stack gap="none">
+        <AppText variant="title">{buyer.companyName}</AppText>
+        <AppText variant="caption" color="muted">
+          {format.join(buyer.contactName, maskTaxId(buyer.taxId))}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t('admin.buyers.submitted', {
+            time: format.dayTime(buyer.submittedAt, nowMs),
+          })}
+        </AppText>
+      </Stack>
+      <Row wrap>
+        <BuyerStatusBadge status={buyer.status} />
+        {isResubmitted(buyer) && (
+          <Badge tone="info" label={t('admin.buyers.resubmitted')} />
+        )}
+        {duplicate && (
+          <Badge icon={Flag} tone={duplicate.tone} label={t(duplicate.label)} />
+        )}
+        {buyer.licenceExpiring && (
+          <Badge
+            icon={CalendarClock}
+            tone="warning"
+            label={t('admin.buyers.licenceDue')}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { BuyerFile } from '@kwian/core/contract/buyers';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../../components/common/Callout';
+import { ListRow } from '../../../../components/common/ListRow';
+import { useFormat } from '../../../../i18n/useFormat';
+import { duplicateFlag } from '../flags';
+
+export function Duplicates({
+  buyer,
+}: {
+  buyer: BuyerFile;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const flag = duplicateFlag(buyer);
+  if (!flag) return null;
+  return (
+    <Callout icon={Flag} tone={flag.tone} message={t(flag.label)}>
+      {buyer.duplicates.map(({ userId, companyName, status, shares }) => (
+        <ListRow
+          key={userId}
+          flush
+          title={companyName}
+          subtitle={format.join(
+            t(`profile.status.${status}`),
+            ...shares.map(kind => t(`admin.review.shares.${kind}`)),
+          )}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('AdminBuyer', { userId }))
+          }
+        />
+      ))}
+    </Callout>
+  );
+}

@@ -1,0 +1,56 @@
+import type { AdminAction, RecordEntry } from '@kwian/core/contract/desk';
+import { decisionReasonIn } from '@kwian/core/rules/decisionReasons';
+import Eye from 'lucide-react-native/icons/eye';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
+import { commodityNames } from '../../../../components/buyer/commodityNames';
+import { AppText } from '../../../../components/common/AppText';
+import type { IconShape } from '../../../../components/common/Icon';
+import { ListRow } from '../../../../components/common/ListRow';
+import { useFormat } from '../../../../i18n/useFormat';
+import type { Tone } from '../../../../theme/colors';
+
+const LOOKS: Partial<Record<AdminAction, { icon: IconShape; tone: Tone }>> = {
+  buyer_approved: STATUS_LOOKS.verified,
+  buyer_rejected: STATUS_LOOKS.rejected,
+  buyer_suspended: STATUS_LOOKS.suspended,
+  buyer_reinstated: { icon: Undo2, tone: 'success' },
+  document_viewed: { icon: Eye, tone: 'neutral' },
+};
+
+interface RecordRowProps {
+  entry: RecordEntry;
+  namesBuyer: boolean;
+}
+
+export function RecordRow({ entry, namesBuyer }: RecordRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { paper, commodities = [], revision } = entry.facts;
+  const subject = format.join(
+    namesBuyer ? entry.companyName : null,
+    paper && t(`profile.paper.${paper}`),
+    commodityNames(commodities, t),
+    revision === undefined ? null : t('admin.record.revision', { revision }),
+  );
+  return (
+    <ListRow
+      icon={PenLine}
+      {...LOOKS[entry.action]}
+      title={t(`admin.record.action.${entry.action}`)}
+    >
+      {subject ? <AppText variant="caption">{subject}</AppText> : null}
+      {entry.note ? (
+        <AppText variant="caption">
+          {decisionReasonIn(entry.note, format.language)}
+        </AppText>
+      ) : null}
+      <AppText variant="caption" color="muted">
+        {format.join(format.time(entry.createdAt), entry.adminEmail)}
+      </AppText>
+    </ListRow>
+  );
+}

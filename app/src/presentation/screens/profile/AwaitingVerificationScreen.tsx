@@ -1,0 +1,103 @@
+import type { Profile } from '@kwian/core/contract/profile';
+import { maskTaxId } from '@kwian/core/format/identity';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { STATUS_LOOKS } from '../../components/buyer/BuyerStatusBadge';
+import { commodityNames } from '../../components/buyer/commodityNames';
+import { StandingNotices } from '../../components/buyer/StandingNotices';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { DetailRow } from '../../components/common/DetailRow';
+import { Outcome } from '../../components/common/Outcome';
+import {
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '../../components/common/Screen';
+import { QueryView } from '../../components/data/QueryView';
+import { useProfile } from '../../hooks/useProfile';
+import { useFormat } from '../../i18n/useFormat';
+
+function Standing({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { status } = profile;
+
+  const browse = {
+    label: t(
+      status === 'suspended'
+        ? 'profile.standing.orders'
+        : 'profile.standing.browse',
+    ),
+    onPress: (): void =>
+      navigation.dispatch(
+        StackActions.popTo('Tabs', {
+          screen: status === 'suspended' ? 'Orders' : 'Auctions',
+        }),
+      ),
+  };
+  const edit = {
+    label: t(
+      status === 'rejected' ? 'profile.standing.correct' : 'profile.edit.title',
+    ),
+    onPress: (): void => navigation.navigate('EditProfile'),
+  };
+  const [first, second] =
+    status === 'rejected' ? [edit, browse] : [browse, edit];
+
+  return (
+    <>
+      <ScreenBody>
+        <View aria-live="polite">
+          <Outcome
+            {...STATUS_LOOKS[status]}
+            title={t(`profile.standing.${status}.title`)}
+            message={t(`profile.standing.${status}.message`)}
+          >
+            <StandingNotices profile={profile} />
+            <Card variant="filled">
+              <DetailRow
+                label={t('profile.field.companyName')}
+                value={profile.companyName}
+              />
+              <DetailRow
+                label={t('profile.field.taxId')}
+                value={maskTaxId(profile.taxId)}
+              />
+              {status === 'verified' ? (
+                <DetailRow
+                  label={t('profile.standing.mayBidOn')}
+                  value={commodityNames(profile.approvedCommodities, t)}
+                />
+              ) : (
+                <DetailRow
+                  label={t('profile.standing.submitted')}
+                  value={format.time(profile.submittedAt, 'dateTime')}
+                />
+              )}
+            </Card>
+          </Outcome>
+        </View>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button {...first} />
+        <Button {...second} variant="link" />
+      </ScreenFooter>
+    </>
+  );
+}
+
+/** The holding screen after a submission, which turns into each later status as it arrives. */
+export function AwaitingVerificationScreen(): ReactElement {
+  const query = useProfile();
+  return (
+    <Screen scroll={false}>
+      <QueryView query={query}>
+        {profile => profile && <Standing profile={profile} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { TERMS_VERSION } from '@kwian/core/contract/profile';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Callout } from '../../components/common/Callout';
+import { Screen } from '../../components/common/Screen';
+import { Stack } from '../../components/common/Stack';
+import { useProfile } from '../../hooks/useProfile';
+import { useFormat } from '../../i18n/useFormat';
+import { LEGAL_CLAUSES } from './legalClauses';
+
+export function TermsScreen({
+  route,
+}: StaticScreenProps<{ document: 'terms' | 'privacy' }>): ReactElement {
+  const { document } = route.params;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data: profile } = useProfile();
+  return (
+    <Screen
+      title={t(`profile.legal.${document}`)}
+      subtitle={t('profile.legal.version', { version: TERMS_VERSION })}
+    >
+      {LEGAL_CLAUSES[document].map(({ heading, body }, index) => (
+        <Stack key={heading.en} gap="xs">
+          <AppText variant="title" color="label" role="heading">
+            {index + 1}. {format.localized(heading)}
+          </AppText>
+          <AppText selectable>{format.localized(body)}</AppText>
+        </Stack>
+      ))}
+      {profile && (
+        <Callout
+          tone="success"
+          message={t('profile.legal.accepted', {
+            version: profile.termsVersion,
+            time: format.time(profile.termsAcceptedAt, 'dateTime'),
+          })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { dayAsTyped } from '@kwian/core/contract/calendar';
+import {
+  TERMS_VERSION,
+  type Profile,
+  type profileInput,
+  type ProfileInput,
+} from '@kwian/core/contract/profile';
+import { formatPhone, formatTaxId } from '@kwian/core/format/identity';
+import type { Language } from '@kwian/core/language';
+import type { Control } from 'react-hook-form';
+import type { z } from 'zod';
+
+export type ProfileValues = z.input<typeof profileInput>;
+
+export interface ProfileFieldsProps {
+  control: Control<ProfileValues, unknown, ProfileInput>;
+}
+
+export const BLANK_PROFILE: ProfileValues = {
+  companyName: '',
+  taxId: '',
+  branchNumber: '',
+  businessKind: null,
+  commodities: [],
+  contactName: '',
+  phone: '',
+  address: '',
+  lat: null,
+  lng: null,
+  idDocUrl: '',
+  documents: [],
+  acceptsTerms: false,
+};
+
+export const toFormValues = (
+  profile: Profile,
+  language: Language,
+): ProfileValues => ({
+  companyName: profile.companyName,
+  taxId: formatTaxId(profile.taxId),
+  branchNumber: profile.branchNumber ?? '',
+  businessKind: profile.businessKind,
+  commodities: profile.commodities,
+  contactName: profile.contactName,
+  phone: formatPhone(profile.phone),
+  address: profile.address,
+  lat: profile.lat,
+  lng: profile.lng,
+  idDocUrl: profile.idDocUrl,
+  documents: profile.documents.map(({ kind, url, number, expiresOn }) => ({
+    kind,
+    url,
+    number: number ?? '',
+    expiresOn: expiresOn ? dayAsTyped(expiresOn, language) : '',
+  })),
+  acceptsTerms: profile.termsVersion === TERMS_VERSION,
+});
