@@ -118,7 +118,8 @@ export class Publisher {
   ): void {
     for (const outlet of this.outlets) {
       if (!outlet.reaches(room)) continue;
-      outlet.sockets.to(room).emit<keyof ServerEvents>(name, payload);
+      // Socket.IO's types cannot pair a generic name with its payload.
+      outlet.sockets.to(room).emit(name, ...([payload] as never));
     }
   }
 }
