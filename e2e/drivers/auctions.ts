@@ -31,7 +31,7 @@ export class AuctionsDriver {
       .getByRole('list', { name: 'My bids' })
       .getByRole('listitem');
     this.ladder = page.getByRole('table', { name: 'Latest bids' });
-    this.countdown = page.getByRole('timer');
+    this.countdown = page.getByRole('timer').first();
   }
 
   /** A row of the list, by words that only it has, such as its cooperative's name. */

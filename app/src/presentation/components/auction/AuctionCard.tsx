@@ -12,17 +12,48 @@ import { Divider } from '../common/Divider';
 import { PricePill } from '../common/PricePill';
 import { Row, Stack } from '../common/Stack';
 import { describePosition } from './describePosition';
-import { Figure } from './Figure';
 import { PhaseBadge } from './PhaseBadge';
 import { useHours } from './useHours';
 import { useLotFormat } from './useLotFormat';
 
+function Term({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactElement {
+  return (
+    <Row align="baseline">
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+      <AppText variant="strong" style={styles.shrinking}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+function PerKg({
+  auction,
+  priceTHB,
+}: {
+  auction: Auction;
+  priceTHB: number;
+}): ReactElement | null {
+  const perKg = useLotFormat(auction.symbol).perKg(priceTHB);
+  return perKg ? (
+    <AppText variant="caption" color="muted" align="right">
+      {perKg}
+    </AppText>
+  ) : null;
+}
+
 function HighBid({ auction }: { auction: Auction }): ReactElement | null {
   const { t } = useTranslation();
-  const lot = useLotFormat(auction.symbol);
   const { status, highBidTHB } = auction;
   if (status === 'scheduled' || status === 'cancelled') return null;
-  const perKg = highBidTHB === null ? undefined : lot.perKg(highBidTHB);
   return (
     <Stack gap="none" align="flex-end" style={styles.highBid}>
       <AppText variant="caption" color="muted">
@@ -33,13 +64,11 @@ function HighBid({ auction }: { auction: Auction }): ReactElement | null {
           {t(status === 'live' ? 'auctions.noBids' : 'auctions.unsold')}
         </AppText>
       ) : (
-        <PricePill amountTHB={highBidTHB} />
+        <>
+          <PricePill amountTHB={highBidTHB} />
+          <PerKg auction={auction} priceTHB={highBidTHB} />
+        </>
       )}
-      {perKg ? (
-        <AppText variant="caption" color="muted">
-          {perKg}
-        </AppText>
-      ) : null}
     </Stack>
   );
 }
@@ -77,16 +106,18 @@ function AuctionSummary({ auction, onOpen }: AuctionCardProps): ReactElement {
         </Stack>
       </Row>
       <Divider />
-      <Row gap="md" align="flex-start" wrap>
-        <Figure
-          label={t('auctions.volume')}
-          value={lot.tonnes(auction.volumeT)}
-        />
-        <Figure
-          label={t('auctions.minimum')}
-          value={lot.price(auction.minPriceTHB)}
-          hint={lot.perKg(auction.minPriceTHB)}
-        />
+      <Row justify="space-between" wrap>
+        <Stack gap="none" style={styles.shrinking}>
+          <Term
+            label={t('auctions.volume')}
+            value={lot.tonnes(auction.volumeT)}
+          />
+          <Term
+            label={t('auctions.minimum')}
+            value={lot.price(auction.minPriceTHB)}
+          />
+          <PerKg auction={auction} priceTHB={auction.minPriceTHB} />
+        </Stack>
         <HighBid auction={auction} />
       </Row>
       {myPosition && (
@@ -102,4 +133,7 @@ export const AuctionCard = memo(
     before.onOpen === after.onOpen && shallow(before.auction, after.auction),
 );
 
-const styles = StyleSheet.create({ highBid: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  highBid: { marginLeft: 'auto' },
+  shrinking: { flexShrink: 1 },
+});

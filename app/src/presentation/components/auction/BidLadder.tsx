@@ -112,7 +112,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  own: { backgroundColor: colors.tint },
+  own: { backgroundColor: colors.surface },
   narrow: { flex: 4 },
   fill: { flex: 7, textAlign: 'right' },
   price: { flex: 4.5, textAlign: 'right' },

@@ -1,5 +1,5 @@
 import type { Auction } from '@kwian/core/contract/auctions';
-import { bangkokDay } from '@kwian/core/format/time';
+import { bangkokDay, formatBangkok } from '@kwian/core/format/time';
 import { HOUR_MS } from '@kwian/core/limits';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
@@ -11,9 +11,9 @@ export function useHours({
 }: Pick<Auction, 'startsAt' | 'endsAt'>): string {
   const format = useFormat();
   const nowMs = useServerNow(HOUR_MS);
-  const end =
-    bangkokDay(startsAt) === bangkokDay(endsAt)
-      ? format.time(endsAt)
-      : format.dayTime(endsAt, nowMs);
-  return `${format.dayTime(startsAt, nowMs)} – ${end}`;
+  if (bangkokDay(startsAt) !== bangkokDay(endsAt))
+    return `${format.dayTime(startsAt, nowMs)} – ${format.dayTime(endsAt, nowMs)}`;
+  // Thai writes its "น." once, after the range.
+  const start = formatBangkok(startsAt, 'time', 'en');
+  return `${format.day(startsAt, nowMs)} ${start} – ${format.time(endsAt)}`;
 }

@@ -95,7 +95,11 @@ const useStyles = makeStyles(({ colors, space }) => ({
     paddingTop: space.sm,
     paddingBottom: space.xl,
   },
+  // Where a keyboard leaves too little room, the top gives way and the controls stay.
   footer: {
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,

@@ -10,6 +10,8 @@ import { KeyboardSafeView } from './KeyboardSafeView';
 
 export interface SheetProps {
   title: string;
+  /** Sits between the title and the close button. */
+  aside?: ReactNode;
   onClose: () => void;
   /** Holds the sheet open, while a request that it made is in flight. */
   busy?: boolean;
@@ -21,6 +23,7 @@ export interface SheetProps {
 /** Open for as long as it is mounted, so that every opening starts afresh. */
 export function Sheet({
   title,
+  aside,
   onClose,
   busy,
   footer,
@@ -61,6 +64,7 @@ export function Sheet({
             >
               {title}
             </AppText>
+            {aside}
             <IconButton
               icon={X}
               label={t('common.close')}

@@ -10,7 +10,7 @@ import { InputBox, type InputProps } from './InputBox';
 
 interface StepperFieldProps extends InputProps {
   label: string;
-  /** Shown opposite the label. */
+  /** Shown after the label. */
   unit: string;
   /** The field is too narrow for a message, so its parent shows that. */
   invalid?: boolean;
@@ -77,7 +77,7 @@ const useStyles = makeStyles(({ fonts, space }) => ({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    columnGap: space.sm,
     paddingHorizontal: space.xs,
     paddingBottom: 2,
   },

@@ -12,6 +12,10 @@ export const auctions = {
   unsold: { en: 'Unsold', th: 'ไม่มีการซื้อขาย' },
   bidCount_one: { en: '{{count}} bid', th: '{{count}} ข้อเสนอ' },
   bidCount_other: { en: '{{count}} bids', th: '{{count}} ข้อเสนอ' },
+  perTonne: {
+    as_weighed: { en: 'per tonne', th: 'ต่อตัน' },
+    dry: { en: 'per dry tonne', th: 'ต่อตันแห้ง' },
+  },
   filter: {
     mine: { en: 'My bids', th: 'ที่ฉันเสนอ' },
     followed: { en: 'Following', th: 'ที่ติดตาม' },
@@ -47,7 +51,7 @@ export const auctions = {
   phase: {
     upcoming: { en: 'Scheduled', th: 'รอเปิด' },
     opening: { en: 'Opening', th: 'กำลังเปิด' },
-    live: { en: 'Live', th: 'สด' },
+    live: { en: 'Live', th: 'กำลังประมูล' },
     closing: { en: 'Awaiting result', th: 'รอผล' },
     closed: { en: 'Closed', th: 'ปิดแล้ว' },
     cancelled: { en: 'Cancelled', th: 'ยกเลิกแล้ว' },
@@ -97,7 +101,7 @@ export const auctions = {
     empty: { en: 'Nobody has bid on this lot.', th: 'ยังไม่มีผู้เสนอราคาล็อตนี้' },
     time: { en: 'Time', th: 'เวลา' },
     bidder: { en: 'Bidder', th: 'ผู้เสนอ' },
-    fill: { en: 'Gets / bid, {{unit}}', th: 'ได้/เสนอ ({{unit}})' },
+    fill: { en: 'Filled ({{unit}})', th: 'ได้/เสนอ ({{unit}})' },
     you: { en: 'You', th: 'คุณ' },
   },
   myBids: {

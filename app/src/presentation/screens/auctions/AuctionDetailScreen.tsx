@@ -1,13 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HeaderClock } from '../../components/auction/HeaderClock';
 import { Screen } from '../../components/common/Screen';
 import { QueryView } from '../../components/data/QueryView';
 import { useLiveAuction } from '../../hooks/useLiveAuction';
 import { useFormat } from '../../i18n/useFormat';
 import { BidBar } from './bidding/BidBar';
 import { AuctionBody } from './components/AuctionBody';
-import { HeaderClock } from './components/HeaderClock';
 
 type AuctionDetailProps = StaticScreenProps<{ auctionId: string }>;
 

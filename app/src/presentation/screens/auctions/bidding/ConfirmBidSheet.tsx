@@ -3,6 +3,7 @@ import type { BidRequest } from '@kwian/core/contract/bids';
 import { previewBid, SECOND_LOOK_PERCENT } from '@kwian/core/rules/bidPreview';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PhaseBadge } from '../../../components/auction/PhaseBadge';
 import { useLotFormat } from '../../../components/auction/useLotFormat';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
@@ -141,6 +142,7 @@ export function ConfirmBidSheet({
   return (
     <Sheet
       title={t(`bidding.confirm.${kindOf(auction, request)}`)}
+      aside={<PhaseBadge auction={latest} />}
       busy={isSending}
       onClose={onClose}
       footer={

@@ -3,14 +3,17 @@ import { isFinished } from '@kwian/core/rules/auctionTime';
 import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { LotDetails } from '../../../components/auction/LotDetails';
+import { PriceCard } from '../../../components/auction/PriceCard';
+import {
+  CARD_OVERLAP,
+  StatusStrip,
+} from '../../../components/auction/StatusStrip';
 import { ScreenBody } from '../../../components/common/Screen';
 import { Stack } from '../../../components/common/Stack';
 import { makeStyles } from '../../../theme/theme';
 import { BidActivity } from './BidActivity';
 import { CooperativeSection } from './CooperativeSection';
-import { PriceCard } from './PriceCard';
 import { ResultCard } from './ResultCard';
-import { CARD_OVERLAP, StatusStrip } from './StatusStrip';
 import { TermsSection } from './TermsSection';
 
 interface AuctionBodyProps {

@@ -3,15 +3,12 @@ import { formatBaht } from '@kwian/core/format/numbers';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  describePosition,
-  type PositionLook,
-} from '../../../components/auction/describePosition';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
-import { Row } from '../../../components/common/Stack';
-import { makeStyles, useTheme } from '../../../theme/theme';
+import { describePosition, type PositionLook } from './describePosition';
+import { useLotFormat } from './useLotFormat';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Stack';
+import { makeStyles, useTheme } from '../../theme/theme';
 
 interface MyPositionProps {
   auction: Auction;

@@ -5,13 +5,13 @@ import Radio from 'lucide-react-native/icons/radio';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHours } from '../../../components/auction/useHours';
-import { usePhase } from '../../../components/auction/usePhase';
-import { AppText } from '../../../components/common/AppText';
-import { Gradient } from '../../../components/common/Gradient';
-import { Icon } from '../../../components/common/Icon';
-import { Row } from '../../../components/common/Stack';
-import { makeStyles } from '../../../theme/theme';
+import { useHours } from './useHours';
+import { usePhase } from './usePhase';
+import { AppText } from '../common/AppText';
+import { Gradient } from '../common/Gradient';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Stack';
+import { makeStyles } from '../../theme/theme';
 
 /** How far the card below rides up over the gradient. */
 export const CARD_OVERLAP = 36;

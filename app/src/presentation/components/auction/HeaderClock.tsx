@@ -3,14 +3,11 @@ import { EXTENSION_MS } from '@kwian/core/rules/auctionTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePhase } from '../../../components/auction/usePhase';
-import {
-  AppText,
-  MAX_FIXED_FONT_SCALE,
-} from '../../../components/common/AppText';
-import { Countdown } from '../../../components/data/Countdown';
-import { useServerTime } from '../../../hooks/useServerNow';
-import { makeStyles } from '../../../theme/theme';
+import { usePhase } from './usePhase';
+import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
+import { Countdown } from '../data/Countdown';
+import { useServerTime } from '../../hooks/useServerNow';
+import { makeStyles } from '../../theme/theme';
 
 /** The countdown sits in the header, so it stays in view while scrolling and typing. */
 export function HeaderClock({

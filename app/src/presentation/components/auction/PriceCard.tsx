@@ -2,13 +2,13 @@ import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import { formatBaht } from '@kwian/core/format/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '../../../components/auction/Figure';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { PricePill } from '../../../components/common/PricePill';
-import { Row, Stack } from '../../../components/common/Stack';
-import { useUser } from '../../../hooks/useUser';
+import { Figure } from './Figure';
+import { useLotFormat } from './useLotFormat';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { PricePill } from '../common/PricePill';
+import { Row, Stack } from '../common/Stack';
+import { useUser } from '../../hooks/useUser';
 import { MyPosition } from './MyPosition';
 
 interface PriceCardProps {
@@ -26,7 +26,8 @@ function HighBid({ auction, isLive }: PriceCardProps): ReactElement {
       <Stack gap="none" fill>
         <AppText variant="title">{label}</AppText>
         <AppText variant="caption" color="muted">
-          {(highBidTHB !== null && lot.perKg(highBidTHB)) || `฿/${lot.unit}`}
+          {(highBidTHB !== null && lot.perKg(highBidTHB)) ||
+            t(`auctions.perTonne.${auction.symbol.weightBasis}`)}
         </AppText>
       </Stack>
       {highBidTHB === null ? (

@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../hooks/useOnline';
+import { Button, type ButtonProps } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+
+interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress' | 'disabled'> {
+  question: string;
+  /** What will follow from a yes. */
+  message: string;
+  /** The sheet closes once this resolves, and shows why if it rejects. */
+  onConfirm: () => Promise<unknown>;
+}
+
+/** A button that asks before it sends a command that is hard to undo. */
+export function ConfirmButton({
+  question,
+  message,
+  onConfirm,
+  ...button
+}: ConfirmButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const [isAsking, setAsking] = useState(false);
+  const command = useMutation({
+    mutationFn: onConfirm,
+    onSuccess: () => setAsking(false),
+  });
+
+  function ask(): void {
+    command.reset();
+    setAsking(true);
+  }
+
+  return (
+    <>
+      <Button variant="danger" {...button} disabled={!online} onPress={ask} />
+      {isAsking && (
+        <ConfirmSheet
+          destructive
+          title={question}
+          message={message}
+          confirmLabel={button.label}
+          cancelLabel={t('common.back')}
+          busy={command.isPending}
+          disabled={!online}
+          error={command.error}
+          onConfirm={command.mutate}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
