@@ -1,0 +1,4 @@
+import { registerApp } from './src/data/device/registerApp';
+import { BuyerApp } from './src/presentation/BuyerApp';
+
+registerApp(BuyerApp);

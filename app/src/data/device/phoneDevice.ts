@@ -1,0 +1,29 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Device } from '../../domain/device';
+import { createAlerts } from './alerts';
+import { GoogleMap } from './GoogleMap';
+import { createLocator } from './locator';
+import { createNetwork } from './network';
+import { PhoneDateTimePicker } from './PhoneDateTimePicker';
+import { photos } from './photos';
+import type { Settings } from './settings';
+import { sharing } from './sharing';
+import { system } from './system';
+import { createVault } from './vault';
+
+/** Call it once, at start-up: some of the libraries take one configuration per process. */
+export function createPhoneDevice({ apiUrl, hasMapsKey }: Settings): Device {
+  const storage = createAsyncStorage('kwian');
+  return {
+    vault: createVault(storage),
+    storage,
+    photos,
+    locator: createLocator(),
+    alerts: createAlerts(),
+    network: createNetwork(apiUrl),
+    sharing,
+    system,
+    DateTimePicker: PhoneDateTimePicker,
+    Map: hasMapsKey ? GoogleMap : null,
+  };
+}
