@@ -42,7 +42,7 @@ const never = {
     message: 'Only the phone entries hand in the device adapters.',
   },
   coop: {
-    regex: '^[./]+/(.*/)?(coop/|Coop(App|Navigator)$)',
+    regex: '^[./]+/(.*/)?(coop/|Coop(App|Navigation)$)',
     message: "The buyers' app holds no co-op screens.",
   },
   iconBarrel: {
@@ -70,7 +70,7 @@ const IMPORT_DIRECTION = {
   ],
   'app/src/data/device/**': [...onThePhone, never.presentation],
   'app/src/presentation/**': [...inScreens, never.coop],
-  'app/src/presentation/{screens/coop/**,CoopApp.tsx,navigation/CoopNavigator.tsx}':
+  'app/src/presentation/{screens/coop/**,CoopApp.tsx,navigation/CoopNavigation.*}':
     inScreens,
 };
 
