@@ -65,7 +65,7 @@ export function createTransport({
     } catch (cause) {
       const answered = cause instanceof Refused;
       reachability.report(answered);
-      throw answered ? cause : new Unreachable('No answer', { cause });
+      throw answered ? cause : new Unreachable(String(cause));
     }
   };
 }

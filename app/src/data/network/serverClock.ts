@@ -1,5 +1,8 @@
 import type { ServerClock } from '../../domain/serverClock';
 
+// React Native provides it, but its type definitions leave it out.
+declare const performance: { now(): number };
+
 interface Anchor {
   /** Server time minus the monotonic clock. */
   offsetMs: number;

@@ -33,9 +33,9 @@ export function useApiList<R extends ListRoute>(
     ...options,
     queryKey: listKeyOf(route, input),
     queryFn: ({ pageParam: cursor }) =>
-      api.call(route, {
-        ...input,
-        query: { ...input.query, cursor },
+      api.call<ListRoute>(route, {
+        params: input.params,
+        query: { ...(input.query as object), cursor },
       }) as Promise<RouteOutput<R> & Page<ItemOf<R>>>,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
