@@ -35,13 +35,18 @@ const resetCode = text(1, 40)
 export const loginSchema = z.object({ email, password });
 export type Login = z.output<typeof loginSchema>;
 
+const invitationCode = text(1, 64);
+
 export const signupSchema = z.object({
   email,
   password: newPassword,
   /** Makes the account a seller of the cooperative that the code was issued for. */
-  invitationCode: optional(text(1, 64)),
+  invitationCode: optional(invitationCode),
 });
 export type Signup = z.output<typeof signupSchema>;
+
+/** Kwian Co-op's form, where a missing code must not open a buyer's account. */
+export const staffSignupSchema = signupSchema.extend({ invitationCode });
 
 export const passwordChangeSchema = z.object({
   currentPassword: password,

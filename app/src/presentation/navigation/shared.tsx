@@ -3,12 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { visitorScreens } from '../screens/auth';
 import { WrongAppScreen } from '../screens/auth/WrongAppScreen';
 import { TermsScreen } from '../screens/profile/TermsScreen';
+import { MemberEffects } from './MemberEffects';
 import { ScreenFrame } from './ScreenFrame';
 import { atStage } from './stage';
 import { TabBar } from './TabBar';
 
 export const tabDefaults = {
   screenOptions: { headerShown: false },
+  layout: ({ children }: { children: ReactNode }): ReactElement => (
+    <MemberEffects>{children}</MemberEffects>
+  ),
   tabBar: (props: BottomTabBarProps): ReactElement => <TabBar {...props} />,
 };
 

@@ -1,1 +1,77 @@
-export const account = {};
+export const account = {
+  title: { en: 'Account', th: 'บัญชี' },
+  role: {
+    buyer: { en: 'Trader', th: 'ผู้ค้า' },
+    admin: { en: 'Market admin', th: 'ผู้ดูแลตลาด' },
+    seller: { en: 'Cooperative staff', th: 'เจ้าหน้าที่สหกรณ์' },
+  },
+  taxId: { en: 'Tax ID', th: 'เลขผู้เสียภาษี' },
+  contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
+  address: { en: 'Deliver to', th: 'ที่อยู่รับสินค้า' },
+  verification: { en: 'Verification', th: 'การยืนยันตัวตน' },
+  settings: { en: 'Settings', th: 'การตั้งค่า' },
+  legal: { en: 'Terms and your data', th: 'ข้อกำหนดและข้อมูลส่วนบุคคล' },
+  language: {
+    title: { en: 'Language', th: 'ภาษา' },
+    notSaved: {
+      en: 'Saved on this phone only',
+      th: 'บันทึกเฉพาะในเครื่องนี้',
+    },
+  },
+  password: {
+    title: { en: 'Change password', th: 'เปลี่ยนรหัสผ่าน' },
+    current: { en: 'Current password', th: 'รหัสผ่านปัจจุบัน' },
+    changed: { en: 'Password changed', th: 'เปลี่ยนรหัสผ่านแล้ว' },
+    othersSignedOut: {
+      en: 'Every other phone has been signed out of your account.',
+      th: 'เครื่องอื่นทุกเครื่องออกจากระบบบัญชีของคุณแล้ว',
+    },
+  },
+  signOut: {
+    action: { en: 'Sign out', th: 'ออกจากระบบ' },
+    question: { en: 'Sign out of this phone?', th: 'ออกจากระบบในเครื่องนี้หรือไม่' },
+    message: {
+      en: 'Saved lists, drafts and reminders are removed from this phone. Bids, offers and orders still stand.',
+      th: 'รายการที่เก็บไว้ ฉบับร่าง และการเตือนจะถูกลบออกจากเครื่องนี้ ส่วนราคาที่เสนอ ประกาศขาย และคำสั่งซื้อยังมีผลตามเดิม',
+    },
+  },
+  deletion: {
+    title: { en: 'Data deletion', th: 'การลบข้อมูล' },
+    request: { en: 'Request data deletion', th: 'ขอลบข้อมูลส่วนบุคคล' },
+    removed: {
+      title: { en: 'What is deleted', th: 'ข้อมูลที่จะถูกลบ' },
+      message: {
+        en: 'Your login, profile, documents and photos. You can no longer sign in.',
+        th: 'บัญชี ข้อมูลส่วนตัว เอกสาร และรูปถ่ายของคุณ หลังจากนั้นจะเข้าสู่ระบบไม่ได้อีก',
+      },
+    },
+    kept: {
+      title: { en: 'What the market keeps', th: 'ข้อมูลที่ตลาดเก็บไว้' },
+      message: {
+        en: 'Past bids and orders, under an anonymous code.',
+        th: 'ประวัติการเสนอราคาและคำสั่งซื้อ โดยใช้รหัสที่ระบุตัวคุณไม่ได้',
+      },
+    },
+    when: {
+      title: { en: 'When', th: 'ระยะเวลาดำเนินการ' },
+      message: {
+        en: 'Within {{days}} days, once your bids, orders and disputes are finished.',
+        th: 'ภายใน {{days}} วัน เมื่อไม่มีราคาที่เสนอ คำสั่งซื้อ หรือข้อพิพาทค้างอยู่',
+      },
+    },
+    question: {
+      en: 'Ask the market to delete your data?',
+      th: 'ยืนยันขอลบข้อมูลหรือไม่',
+    },
+    warning: {
+      en: 'The request cannot be taken back in the app, and deleted data cannot be restored.',
+      th: 'คำขอนี้ยกเลิกในแอปไม่ได้ และข้อมูลที่ลบแล้วกู้คืนไม่ได้',
+    },
+    send: { en: 'Send request', th: 'ส่งคำขอ' },
+    open: { en: 'The market has your request', th: 'ผู้ดูแลตลาดได้รับคำขอแล้ว' },
+    requestedOn: { en: 'Requested', th: 'วันที่ขอ' },
+    dueOn: { en: 'Due by', th: 'ครบกำหนด' },
+    overdueSince: { en: 'Overdue since', th: 'เลยกำหนดตั้งแต่' },
+    completedOn: { en: 'Deleted', th: 'วันที่ลบ' },
+  },
+} as const;

@@ -8,6 +8,7 @@ import { bidding } from './bidding';
 import { common } from './common';
 import { coop } from './coop';
 import { enquiry } from './enquiry';
+import { notices } from './notices';
 import { notifications } from './notifications';
 import { offer } from './offer';
 import { orders } from './orders';
@@ -26,6 +27,7 @@ export const texts = {
   common,
   coop,
   enquiry,
+  notices,
   notifications,
   offer,
   orders,

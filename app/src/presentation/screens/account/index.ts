@@ -1,1 +1,7 @@
-export const accountScreens = {};
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { DataDeletionScreen } from './DataDeletionScreen';
+
+export const accountScreens = {
+  ChangePassword: ChangePasswordScreen,
+  DataDeletion: DataDeletionScreen,
+};

@@ -1,3 +1,45 @@
-export function WelcomeScreen(): null {
-  return null;
+import { DELIVERY_DAYS } from '@kwian/core/limits';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { Callout } from '../../components/common/Callout';
+import { Stack } from '../../components/common/Stack';
+import { useEdition } from '../../hooks/useEdition';
+import { useObservable } from '../../hooks/useObservable';
+import { useServices } from '../../hooks/useServices';
+import { AuthLayout } from './components/AuthLayout';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edition = useEdition();
+  const session = useObservable(useServices().session.state);
+  return (
+    <AuthLayout
+      opening
+      title={t(`auth.welcome.${edition}.title`)}
+      message={t(`auth.welcome.${edition}.message`, { days: DELIVERY_DAYS })}
+    >
+      {session.status === 'signedOut' && session.byServer && (
+        <Callout tone="warning" message={t('auth.signedOut')} />
+      )}
+      <Stack gap="sm">
+        <Button
+          label={t('auth.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+        <Button
+          variant="secondary"
+          label={t('auth.signUp')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          variant="link"
+          label={t('auth.welcome.enquiry')}
+          onPress={() => navigation.navigate('Enquiry')}
+        />
+      </Stack>
+    </AuthLayout>
+  );
 }

@@ -1,3 +1,84 @@
-export function NotificationsScreen(): null {
-  return null;
+import { notificationRoutes } from '@kwian/core/contract/notifications';
+import { MINUTE_MS } from '@kwian/core/limits';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { Callout } from '../../components/common/Callout';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Screen } from '../../components/common/Screen';
+import { PagedList } from '../../components/data/PagedList';
+import { useApiList } from '../../hooks/useApiList';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useEdition } from '../../hooks/useEdition';
+import { useOnline } from '../../hooks/useOnline';
+import { useServerNow } from '../../hooks/useServerNow';
+import { errorMessage } from '../../i18n/errorMessage';
+import { useFormat } from '../../i18n/useFormat';
+import { makeStyles } from '../../theme/theme';
+import { NotificationRow } from './components/NotificationRow';
+import { useUnreadCount } from './hooks/useUnreadCount';
+import { isKnownType } from './noticeKinds';
+
+export function NotificationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const edition = useEdition();
+  const online = useOnline();
+  const nowMs = useServerNow(MINUTE_MS);
+  const list = useApiList(notificationRoutes.list, {});
+  const unread = useUnreadCount();
+  const markAll = useApiMutation(notificationRoutes.markAllRead);
+  return (
+    <Screen
+      title={t('notifications.title')}
+      scroll={false}
+      actions={
+        unread > 0 && (
+          <Button
+            variant="link"
+            label={t('notifications.markAllRead')}
+            disabled={!online}
+            loading={markAll.isPending}
+            onPress={() => markAll.mutate({})}
+          />
+        )
+      }
+    >
+      {markAll.error && (
+        <View style={styles.failure}>
+          <Callout
+            tone="danger"
+            message={errorMessage(markAll.error)}
+            onDismiss={markAll.reset}
+          />
+        </View>
+      )}
+      <PagedList
+        layout="rows"
+        list={{
+          ...list,
+          items: list.items.filter(({ type }) => isKnownType(type)),
+        }}
+        keyOf={notification => notification.id}
+        bandOf={notification => format.day(notification.createdAt, nowMs)}
+        renderItem={notification => (
+          <NotificationRow notification={notification} />
+        )}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title={t('notifications.empty.title')}
+            message={t(`notifications.empty.${edition}`)}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  failure: { paddingHorizontal: space.gutter, paddingBottom: space.md },
+}));

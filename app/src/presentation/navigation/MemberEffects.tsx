@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useProfileLanguage } from '../screens/account/hooks/useProfileLanguage';
+import { useAlerts } from '../screens/notifications/hooks/useAlerts';
+import { useReminders } from '../screens/notifications/hooks/useReminders';
+
+/** What goes on in the background for as long as the tabs exist. */
+export function MemberEffects({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  useAlerts();
+  useReminders();
+  useProfileLanguage();
+  return <>{children}</>;
+}

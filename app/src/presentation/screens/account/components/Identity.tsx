@@ -1,0 +1,73 @@
+import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
+import type { Profile } from '@kwian/core/contract/profile';
+import { formatPhone, maskTaxId } from '@kwian/core/format/identity';
+import Building from 'lucide-react-native/icons/building';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuyerStatusBadge } from '../../../components/buyer/BuyerStatusBadge';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Card } from '../../../components/common/Card';
+import { DetailRow } from '../../../components/common/DetailRow';
+import { IconDisc } from '../../../components/common/IconDisc';
+import { Row, Stack } from '../../../components/common/Stack';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useProfile } from '../../../hooks/useProfile';
+import { useUser } from '../../../hooks/useUser';
+import { makeStyles } from '../../../theme/theme';
+
+const ROLE_ICONS = { buyer: Building, admin: ShieldCheck, seller: Warehouse };
+
+function ProfileFacts({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card variant="filled">
+      <DetailRow label={t('account.taxId')} value={maskTaxId(profile.taxId)} />
+      <DetailRow
+        label={t('account.contact')}
+        value={profile.contactName}
+        hint={formatPhone(profile.phone)}
+      />
+      <DetailRow label={t('account.address')} value={profile.address} />
+    </Card>
+  );
+}
+
+/** Who is signed in, and for which company or cooperative. */
+export function Identity(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { role, email } = useUser();
+  const { data: profile } = useProfile();
+  const { data: cooperative } = useApiQuery(
+    cooperativeRoutes.mine,
+    {},
+    { enabled: role === 'seller' },
+  );
+  const roleName = t(`account.role.${role}`);
+  return (
+    <Stack style={styles.identity}>
+      <Row gap="md">
+        <IconDisc icon={ROLE_ICONS[role]} size={56} />
+        <Stack gap="none" align="flex-start" fill>
+          <AppText variant="section">
+            {profile?.companyName ?? cooperative?.name ?? roleName}
+          </AppText>
+          <AppText variant="caption" color="muted" style={styles.email}>
+            {email}
+          </AppText>
+          {profile && <BuyerStatusBadge status={profile.status} />}
+          {cooperative && <Badge label={roleName} tone="info" />}
+        </Stack>
+      </Row>
+      {profile && <ProfileFacts profile={profile} />}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  identity: { padding: space.gutter, paddingTop: space.xs },
+  email: { maxWidth: '100%', marginBottom: space.xs },
+}));

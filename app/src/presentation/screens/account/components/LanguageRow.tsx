@@ -1,0 +1,48 @@
+import { profileRoutes } from '@kwian/core/contract/profile';
+import { LANGUAGES, type Language } from '@kwian/core/language';
+import Languages from 'lucide-react-native/icons/languages';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/common/Chip';
+import { ListRow } from '../../../components/common/ListRow';
+import { Row } from '../../../components/common/Stack';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useProfile } from '../../../hooks/useProfile';
+import { useServices } from '../../../hooks/useServices';
+import { useLanguage } from '../../../i18n/i18n';
+import { LANGUAGE_NAMES } from '../../../i18n/languageNames';
+
+export function LanguageRow(): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const current = useLanguage();
+  const { data: profile } = useProfile();
+  const save = useApiMutation(profileRoutes.setLanguage);
+
+  function choose(language: Language): void {
+    if (save.isPending) return;
+    services.language.choose(language);
+    if (profile) save.mutate({ body: { language } });
+  }
+
+  return (
+    <ListRow
+      icon={Languages}
+      title={t('account.language.title')}
+      subtitle={save.isError ? t('account.language.notSaved') : undefined}
+      trailing={
+        <Row role="radiogroup" aria-label={t('account.language.title')}>
+          {LANGUAGES.map(language => (
+            <Chip
+              key={language}
+              role="radio"
+              label={LANGUAGE_NAMES[language]}
+              selected={language === current}
+              onPress={() => choose(language)}
+            />
+          ))}
+        </Row>
+      }
+    />
+  );
+}

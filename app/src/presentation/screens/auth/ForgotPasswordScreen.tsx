@@ -1,0 +1,60 @@
+import { authRoutes } from '@kwian/core/contract/auth';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../components/common/Callout';
+import { Bone } from '../../components/common/Skeleton';
+import { QueryView } from '../../components/data/QueryView';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { AuthLayout } from './components/AuthLayout';
+import { RequestCodeForm } from './components/RequestCodeForm';
+import { ResetPasswordForm } from './components/ResetPasswordForm';
+
+interface Progress {
+  step: 'asking' | 'sent' | 'hasCode';
+  email: string;
+}
+
+function ResetByMail({ typedEmail }: { typedEmail: string }): ReactElement {
+  const [progress, setProgress] = useState<Progress>({
+    step: 'asking',
+    email: typedEmail,
+  });
+  return progress.step === 'asking' ? (
+    <RequestCodeForm
+      email={progress.email}
+      onSent={email => setProgress({ step: 'sent', email })}
+      onHasCode={email => setProgress({ step: 'hasCode', email })}
+    />
+  ) : (
+    <ResetPasswordForm
+      email={progress.email}
+      isSent={progress.step === 'sent'}
+      onAskAgain={() => setProgress({ ...progress, step: 'asking' })}
+    />
+  );
+}
+
+export function ForgotPasswordScreen({
+  route,
+}: StaticScreenProps<{ email: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const options = useApiQuery(authRoutes.resetOptions, {});
+  return (
+    <AuthLayout title={t('auth.reset.title')}>
+      <QueryView query={options} skeleton={<Bone height={160} />}>
+        {({ mailAvailable }) =>
+          mailAvailable ? (
+            <ResetByMail typedEmail={email} />
+          ) : (
+            <>
+              <Callout message={t('auth.reset.noMail')} />
+              <ResetPasswordForm email={email} />
+            </>
+          )
+        }
+      </QueryView>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,80 @@
+import {
+  authRoutes,
+  passwordResetSchema,
+  RESET_CODE_MINUTES,
+} from '@kwian/core/contract/auth';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmailField,
+  NewPasswordField,
+} from '../../../components/account/credentialFields';
+import { Button } from '../../../components/common/Button';
+import { Callout } from '../../../components/common/Callout';
+import { Stack } from '../../../components/common/Stack';
+import { FormTextField } from '../../../components/form/fields';
+import { SubmitButton } from '../../../components/form/SubmitButton';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useServices } from '../../../hooks/useServices';
+
+interface ResetPasswordFormProps {
+  email: string;
+  /** A code has just been asked for, so the address is settled. */
+  isSent?: boolean;
+  onAskAgain?: () => void;
+}
+
+export function ResetPasswordForm({
+  email,
+  isSent,
+  onAskAgain,
+}: ResetPasswordFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { api, session } = useServices();
+  const { control, submit } = useSchemaForm(passwordResetSchema, {
+    email,
+    code: '',
+    newPassword: '',
+  });
+  const reset = submit(body =>
+    session.open(api.call(authRoutes.resetPassword, { body })),
+  );
+  return (
+    <>
+      {isSent ? (
+        <Callout
+          message={t('auth.reset.sent', { email, minutes: RESET_CODE_MINUTES })}
+        />
+      ) : (
+        <EmailField control={control} name="email" />
+      )}
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('auth.reset.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <NewPasswordField
+        control={control}
+        name="newPassword"
+        enterKeyHint="go"
+        onSubmitEditing={reset}
+      />
+      <Stack gap="sm">
+        <SubmitButton
+          control={control}
+          label={t('auth.reset.submit')}
+          onPress={reset}
+        />
+        {onAskAgain && (
+          <Button
+            variant="link"
+            label={t('auth.reset.askAgain')}
+            onPress={onAskAgain}
+          />
+        )}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  enquiryInputSchema,
+  enquiryRoutes,
+  type Enquiry,
+} from '@kwian/core/contract/enquiries';
+import { useNavigation } from '@react-navigation/native';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { DetailRow } from '../../components/common/DetailRow';
+import { Outcome } from '../../components/common/Outcome';
+import { Screen } from '../../components/common/Screen';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormTextField } from '../../components/form/fields';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useOnline } from '../../hooks/useOnline';
+
+function ThankYou({ enquiry }: { enquiry: Enquiry }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <Outcome
+        icon={MailCheck}
+        tone="success"
+        title={t('enquiry.thanks')}
+        message={t('enquiry.received')}
+      >
+        <Card variant="filled">
+          <DetailRow
+            label={t('enquiry.organisation')}
+            value={enquiry.organisation}
+          />
+          <DetailRow label={t('enquiry.country')} value={enquiry.country} />
+          {enquiry.contact !== null && (
+            <DetailRow label={t('enquiry.contact')} value={enquiry.contact} />
+          )}
+        </Card>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      </Outcome>
+    </Screen>
+  );
+}
+
+export function EnquiryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const send = useApiMutation(enquiryRoutes.create);
+  const { control, submit } = useSchemaForm(enquiryInputSchema, {
+    name: '',
+    organisation: '',
+    country: '',
+    commodities: '',
+    message: '',
+    contact: '',
+  });
+
+  if (send.data) return <ThankYou enquiry={send.data} />;
+  return (
+    <Screen
+      title={t('enquiry.title')}
+      footer={
+        <SubmitButton
+          control={control}
+          label={t('enquiry.send')}
+          disabled={!online}
+          onPress={submit(body => send.mutateAsync({ body }))}
+        />
+      }
+    >
+      <AppText color="muted">{t('enquiry.intro')}</AppText>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('enquiry.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="organisation"
+        label={t('enquiry.organisation')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="country"
+        label={t('enquiry.country')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="commodities"
+        label={t('enquiry.commodities')}
+        placeholder={t('enquiry.commoditiesExample')}
+      />
+      <FormTextField
+        control={control}
+        name="message"
+        label={t('enquiry.message')}
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="contact"
+        label={t('enquiry.contact')}
+        hint={t('enquiry.contactHint')}
+        optional
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <DiscardGuard control={control} />
+    </Screen>
+  );
+}

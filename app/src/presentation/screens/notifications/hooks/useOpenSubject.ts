@@ -1,0 +1,34 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { AlertSubject } from '../../../../domain/device';
+import { useEdition } from '../../../hooks/useEdition';
+import { isKnownType, NOTICE_KINDS } from '../noticeKinds';
+
+type Screens = ReactNavigation.RootParamList;
+
+/** Opens what a notification or an alert is about, on the screen that this app has for it. */
+export function useOpenSubject(): (subject: AlertSubject) => void {
+  const navigation = useNavigation();
+  const lotScreen = useEdition() === 'coop' ? 'Lot' : 'AuctionDetail';
+  return useCallback(
+    ({ type, refId }) => {
+      if (!isKnownType(type)) return;
+      // Pushed, since navigating would hand another auction to a screen with a bid half typed.
+      const push = <Name extends keyof Screens>(
+        name: Name,
+        params: Screens[Name],
+      ): void => navigation.dispatch(StackActions.push(name, params));
+      switch (NOTICE_KINDS[type].about) {
+        case 'auction':
+          return push(lotScreen, { auctionId: refId });
+        case 'order':
+          return push('OrderDetail', { orderId: refId });
+        case 'profile':
+          return push('AwaitingVerification', undefined);
+        case 'schedule':
+          return push('Schedule', { scheduleId: refId });
+      }
+    },
+    [navigation, lotScreen],
+  );
+}
