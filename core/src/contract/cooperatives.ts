@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { typedNumber } from './amounts';
 import { id, instant, latitude, longitude, optional, text } from './fields';
 import { phone } from './identity';
 import { pageOf, pageQuery } from './paging';
@@ -6,6 +7,7 @@ import { defineRoutes } from './route';
 
 export const INVITATION_DAYS = 7;
 export const MAX_STAFF = 200;
+export const MAX_NAME_LENGTH = 120;
 
 /** What every buyer sees of a cooperative. */
 export const cooperativeSummarySchema = z.object({
@@ -56,12 +58,16 @@ const cooperativeFileSchema = cooperativeSchema.extend({
 });
 export type CooperativeFile = z.output<typeof cooperativeFileSchema>;
 
+/** From a map's pin, or typed where there is no map. */
+const degrees = (most: number): z.ZodType<number, number | string> =>
+  typedNumber({ decimals: 20, min: -most, max: most, unit: /°\s*$/ });
+
 export const cooperativeInput = z.object({
-  name: text(2, 120),
+  name: text(2, MAX_NAME_LENGTH),
   province: text(2, 60),
-  lat: latitude,
-  lng: longitude,
-  contactName: optional(text(2, 120)),
+  lat: degrees(90),
+  lng: degrees(180),
+  contactName: optional(text(2, MAX_NAME_LENGTH)),
   phone: optional(phone),
   /** Where buyers collect their goods. */
   address: optional(text(2, 500)),
@@ -69,7 +75,7 @@ export const cooperativeInput = z.object({
 export type CooperativeInput = z.output<typeof cooperativeInput>;
 
 const cooperativesQuery = pageQuery.extend({
-  search: optional(z.string().max(120)),
+  search: optional(z.string().max(MAX_NAME_LENGTH)),
 });
 export type CooperativesQuery = z.output<typeof cooperativesQuery>;
 

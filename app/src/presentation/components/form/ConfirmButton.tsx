@@ -6,6 +6,8 @@ import { Button, type ButtonProps } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 
 interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress' | 'disabled'> {
+  /** Read out after the label, where a list repeats the button. */
+  subject?: string;
   question: string;
   /** What will follow from a yes. */
   message: string;
@@ -15,6 +17,7 @@ interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress' | 'disabled'> {
 
 /** A button that asks before it sends a command that is hard to undo. */
 export function ConfirmButton({
+  subject,
   question,
   message,
   onConfirm,
@@ -35,7 +38,13 @@ export function ConfirmButton({
 
   return (
     <>
-      <Button variant="danger" {...button} disabled={!online} onPress={ask} />
+      <Button
+        variant="danger"
+        aria-label={subject && `${button.label}: ${subject}`}
+        {...button}
+        disabled={!online}
+        onPress={ask}
+      />
       {isAsking && (
         <ConfirmSheet
           destructive

@@ -1,1 +1,179 @@
-export const coop = {};
+export const coop = {
+  newOffer: { en: 'New offer', th: 'ประกาศขาย' },
+  continueOffer: { en: 'Continue your offer', th: 'ทำประกาศขายที่ค้างไว้ต่อ' },
+  seeAll: { en: 'See all', th: 'ดูทั้งหมด' },
+  seeAllOf: { en: 'See all: {{title}}', th: 'ดูทั้งหมด: {{title}}' },
+  lotFrom: { en: '{{tonnes}} from {{price}}', th: '{{tonnes}} ขั้นต่ำ {{price}}' },
+  home: {
+    title: { en: 'Today', th: 'งานวันนี้' },
+    deliveries: { en: 'Deliveries to see to', th: 'การส่งมอบที่ต้องทำ' },
+    next: { en: 'Coming up', th: 'รอบถัดไป' },
+    emptyTitle: { en: 'Nothing on offer', th: 'ยังไม่มีประกาศขาย' },
+    emptyMessage: {
+      en: 'Offer a lot once, daily or weekly. Its bids and deliveries will show here.',
+      th: 'ประกาศขายได้ทั้งแบบครั้งเดียว ทุกวัน หรือทุกสัปดาห์ แล้วติดตามราคาและการส่งมอบได้ที่หน้านี้',
+    },
+  },
+  lots: {
+    title: { en: 'Lots', th: 'ล็อตของเรา' },
+    view: {
+      all: { en: 'All', th: 'ทั้งหมด' },
+      closed: { en: 'Results', th: 'ผลประมูล' },
+      schedules: { en: 'Schedules', th: 'ตารางประมูล' },
+      cancelled: { en: 'Cancelled', th: 'ที่ยกเลิก' },
+    },
+    empty: {
+      all: {
+        en: 'No lots yet. Make an offer, and buyers see it at once.',
+        th: 'ยังไม่มีล็อต เมื่อประกาศขายแล้ว ผู้ซื้อจะเห็นทันที',
+      },
+      closed: {
+        en: 'Results and winners appear here when an auction closes.',
+        th: 'เมื่อปิดประมูล ผลและรายชื่อผู้ชนะจะแสดงที่นี่',
+      },
+      schedules: {
+        en: 'Sell regularly? Make an offer and choose daily or weekly.',
+        th: 'หากขายเป็นประจำ ให้ประกาศขายแล้วเลือกแบบทุกวันหรือทุกสัปดาห์',
+      },
+      cancelled: {
+        en: 'Nothing has been cancelled or skipped.',
+        th: 'ไม่มีการประมูลที่ยกเลิกหรือข้ามไป',
+      },
+    },
+  },
+  lot: {
+    title: { en: 'Lot', th: 'ล็อต' },
+    proceedsSoFar: { en: 'Proceeds so far', th: 'ยอดขายขณะนี้' },
+    lastKnownProceeds: { en: 'Last known proceeds', th: 'ยอดขายที่ทราบล่าสุด' },
+    anonymous: {
+      en: 'Winners are named after the close',
+      th: 'จะเห็นชื่อผู้ชนะหลังปิดประมูล',
+    },
+    locked: {
+      en: 'The terms are locked. You can cancel until the first bid.',
+      th: 'เปิดประมูลแล้วจึงแก้ไขเงื่อนไขไม่ได้ แต่ยกเลิกได้จนกว่าจะมีผู้เสนอราคา',
+    },
+    lockedWithBids: {
+      en: 'Buyers have bid, so only the market can cancel this auction now.',
+      th: 'มีผู้เสนอราคาแล้ว หากจำเป็นต้องยกเลิก กรุณาติดต่อผู้ดูแลตลาด',
+    },
+    noEvidence: {
+      en: 'Buyers see no photos or measured quality for this lot. Add them before it opens.',
+      th: 'ล็อตนี้ยังไม่มีรูปหรือผลตรวจคุณภาพให้ผู้ซื้อดู กดแก้ไขเพื่อเพิ่มก่อนเปิดประมูล',
+    },
+    repeat: {
+      en: 'Offer another lot like this',
+      th: 'ประกาศขายล็อตใหม่แบบเดียวกัน',
+    },
+    schedule: { en: 'Part of a schedule', th: 'อยู่ในตารางประมูล' },
+    scheduleHint: {
+      en: 'See or change all its runs',
+      th: 'ดูหรือแก้ไขทุกรอบของตารางนี้',
+    },
+  },
+  commitment: {
+    title: {
+      en: 'Committed to deliver within {{days}} days',
+      th: 'ยืนยันส่งมอบภายใน {{days}} วันแล้ว',
+    },
+    by: { en: 'By {{who}} on {{when}}', th: 'โดย {{who}} เมื่อ {{when}}' },
+    formerStaff: { en: 'a former colleague', th: 'อดีตเจ้าหน้าที่' },
+  },
+  cancel: {
+    action: { en: 'Cancel auction', th: 'ยกเลิกการประมูล' },
+    title: { en: 'Cancel this auction?', th: 'ยกเลิกการประมูลนี้หรือไม่' },
+    message: {
+      en: 'Buyers will see your reason. This cannot be undone.',
+      th: 'ผู้ซื้อจะเห็นเหตุผลที่ระบุ และเมื่อยกเลิกแล้วจะเรียกคืนไม่ได้',
+    },
+    notReady: { en: 'The goods are not ready', th: 'สินค้ายังไม่พร้อม' },
+    mistake: { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
+  },
+  skip: {
+    action: { en: 'Skip this run', th: 'ข้ามรอบนี้' },
+    title: { en: 'Skip this run?', th: 'ข้ามรอบนี้หรือไม่' },
+    message: {
+      en: 'There will be no auction on {{when}}. The other runs go ahead. This cannot be undone.',
+      th: 'จะไม่มีการประมูลในวันที่ {{when}} รอบอื่นยังเปิดตามปกติ เมื่อข้ามแล้วจะเรียกคืนไม่ได้',
+    },
+  },
+  result: {
+    title: { en: 'Result', th: 'ผลประมูล' },
+    proceeds: { en: 'Proceeds', th: 'ยอดขาย' },
+    averagePrice: { en: 'Average price', th: 'ราคาเฉลี่ย' },
+    gain: { en: 'Gain over the minimum', th: 'ได้เพิ่มจากราคาขั้นต่ำ' },
+    winners: { en: 'Winners', th: 'ผู้ชนะประมูล' },
+    contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
+    address: { en: 'Delivery address', th: 'ที่อยู่ส่งมอบ' },
+    moreWinners: { en: 'Show more winners', th: 'ดูผู้ชนะเพิ่มเติม' },
+    openOrder: { en: 'Open order', th: 'ดูคำสั่งซื้อ' },
+  },
+  unsold: {
+    offered: {
+      en: 'The unsold tonnes went on offer again.',
+      th: 'ประกาศขายส่วนที่เหลืออีกครั้งแล้ว',
+    },
+    view: { en: 'See that auction', th: 'ดูการประมูลนั้น' },
+    action: {
+      en: 'Offer the unsold {{tonnes}} again',
+      th: 'ขายส่วนที่เหลือ {{tonnes}} อีกครั้ง',
+    },
+    sheetTitle: { en: 'Offer again', th: 'ประกาศขายอีกครั้ง' },
+    opensNow: { en: 'Now, for {{duration}}', th: 'ทันที นาน {{duration}}' },
+    commit: {
+      en: 'We commit to deliver within {{days}} days of the close',
+      th: 'สหกรณ์ยืนยันว่าจะส่งมอบภายใน {{days}} วันหลังปิดประมูล',
+    },
+    confirm: { en: 'Open the auction now', th: 'เปิดประมูลทันที' },
+    change: { en: 'Change the price or time', th: 'เปลี่ยนราคาหรือเวลา' },
+  },
+  schedule: {
+    title: { en: 'Schedule', th: 'ตารางประมูล' },
+    state: {
+      active: { en: 'Running', th: 'ใช้งานอยู่' },
+      paused: { en: 'Paused', th: 'หยุดชั่วคราว' },
+      ended: { en: 'Ended', th: 'สิ้นสุดแล้ว' },
+    },
+    nextRun: { en: 'Next: {{when}}', th: 'รอบถัดไป {{when}}' },
+    eachRun: { en: 'Each run', th: 'ปริมาณต่อรอบ' },
+    duration: { en: 'Open for', th: 'เปิดประมูลนาน' },
+    holidays: { en: 'Market holidays', th: 'วันหยุดตลาด' },
+    skipsHolidays: { en: 'Skipped', th: 'งดประมูล' },
+    runsOnHolidays: { en: 'Runs as usual', th: 'ประมูลตามปกติ' },
+    runs: { en: 'Runs', th: 'รอบประมูล' },
+    runsHint: {
+      en: 'Open a run to change or skip it alone.',
+      th: 'แตะรอบที่ต้องการ เพื่อแก้ไขหรือข้ามเฉพาะรอบนั้น',
+    },
+    edit: { en: 'Edit all future runs', th: 'แก้ไขทุกรอบถัดไป' },
+    resume: { en: 'Resume', th: 'เปิดใช้ต่อ' },
+    pausedNote: {
+      en: 'No new run opens until you resume.',
+      th: 'จะไม่มีรอบใหม่จนกว่าจะเปิดใช้ตารางอีกครั้ง',
+    },
+    endedNote: {
+      en: 'This schedule adds no more runs. Make a new offer to sell again.',
+      th: 'ตารางนี้จะไม่มีรอบใหม่อีก หากต้องการขายต่อ กรุณาประกาศขายใหม่',
+    },
+    symbolRevised: {
+      en: '{{code}} has a newer definition. Your runs keep the one that you committed to until you edit them.',
+      th: 'รหัสสินค้า {{code}} มีข้อกำหนดฉบับใหม่ ทุกรอบยังใช้ฉบับที่สหกรณ์ยืนยันไว้ จนกว่าจะแก้ไขตาราง',
+    },
+    pause: {
+      action: { en: 'Pause', th: 'หยุดชั่วคราว' },
+      title: { en: 'Pause this schedule?', th: 'หยุดตารางนี้ชั่วคราวหรือไม่' },
+      message: {
+        en: 'Runs that have not opened are cancelled, along with their own photos and changes. A live run goes on. You can resume at any time.',
+        th: 'รอบที่ยังไม่เปิดจะถูกยกเลิก รวมถึงรูปและการแก้ไขเฉพาะรอบ รอบที่กำลังประมูลจะดำเนินต่อ และเปิดใช้ตารางอีกครั้งได้ทุกเมื่อ',
+      },
+    },
+    end: {
+      action: { en: 'End schedule', th: 'สิ้นสุดตาราง' },
+      title: { en: 'End this schedule for good?', th: 'สิ้นสุดตารางนี้ถาวรหรือไม่' },
+      message: {
+        en: 'Runs that have not opened are cancelled. A live run goes on, and its orders must still be delivered. This cannot be undone.',
+        th: 'รอบที่ยังไม่เปิดจะถูกยกเลิก รอบที่กำลังประมูลจะดำเนินต่อและยังต้องส่งมอบตามปกติ เมื่อสิ้นสุดแล้วจะเปิดใช้อีกไม่ได้',
+      },
+    },
+  },
+} as const;

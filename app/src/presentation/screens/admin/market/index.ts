@@ -1,1 +1,17 @@
-export const adminMarketScreens = {};
+import { AdminAuctionsScreen } from './AdminAuctionsScreen';
+import { AdminCooperativeScreen } from './AdminCooperativeScreen';
+import { AdminCooperativesScreen } from './AdminCooperativesScreen';
+import { AdminEditCooperativeScreen } from './AdminEditCooperativeScreen';
+import { AdminHolidaysScreen } from './AdminHolidaysScreen';
+import { AdminRegisterCooperativeScreen } from './AdminRegisterCooperativeScreen';
+import { AdminSymbolsScreen } from './AdminSymbolsScreen';
+
+export const adminMarketScreens = {
+  AdminAuctions: AdminAuctionsScreen,
+  AdminCooperative: AdminCooperativeScreen,
+  AdminCooperatives: AdminCooperativesScreen,
+  AdminEditCooperative: AdminEditCooperativeScreen,
+  AdminHolidays: AdminHolidaysScreen,
+  AdminRegisterCooperative: AdminRegisterCooperativeScreen,
+  AdminSymbols: AdminSymbolsScreen,
+};

@@ -1,1 +1,3 @@
-export const lotScreens = {};
+import { LotScreen } from './LotScreen';
+
+export const lotScreens = { Lot: LotScreen };

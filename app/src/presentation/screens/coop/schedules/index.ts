@@ -1,1 +1,3 @@
-export const scheduleScreens = {};
+import { ScheduleScreen } from './ScheduleScreen';
+
+export const scheduleScreens = { Schedule: ScheduleScreen };

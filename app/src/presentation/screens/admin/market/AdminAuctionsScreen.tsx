@@ -1,0 +1,106 @@
+import {
+  auctionRoutes,
+  cancellationSchema,
+  type Auction,
+} from '@kwian/core/contract/auctions';
+import Gavel from 'lucide-react-native/icons/gavel';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AuctionCard } from '../../../components/auction/AuctionCard';
+import { useHours } from '../../../components/auction/useHours';
+import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { Callout } from '../../../components/common/Callout';
+import { Chip, ChipRow } from '../../../components/common/Chip';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { PagedList } from '../../../components/data/PagedList';
+import { ReasonDialog } from '../../../components/form/ReasonDialog';
+import { useApiList } from '../../../hooks/useApiList';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useQuotedAuctions } from '../../../hooks/useQuotedAuctions';
+import { useFormat } from '../../../i18n/useFormat';
+
+const GROUPS = [
+  { status: 'live', label: 'auctions.group.live' },
+  { status: 'scheduled', label: 'auctions.group.upcoming' },
+] as const;
+
+interface CancelDialogProps {
+  auction: Auction;
+  onClose: () => void;
+}
+
+function CancelDialog({ auction, onClose }: CancelDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lot = useLotFormat(auction.symbol);
+  const hours = useHours(auction);
+  const cancel = useApiMutation(auctionRoutes.cancel);
+  return (
+    <ReasonDialog
+      destructive
+      title={t('adminMarket.auctions.cancelTitle')}
+      message={t('adminMarket.auctions.cancelMessage')}
+      schema={cancellationSchema.shape.reason}
+      suggestions={[
+        t('adminMarket.auctions.asked'),
+        t('adminMarket.auctions.mistake'),
+      ]}
+      confirmLabel={t('adminMarket.auctions.cancel')}
+      cancelLabel={t('common.back')}
+      onSubmit={reason =>
+        cancel.mutateAsync({ params: { id: auction.id }, body: { reason } })
+      }
+      onClose={onClose}
+    >
+      <Callout
+        tone="neutral"
+        icon={Gavel}
+        title={format.join(auction.symbol.code, lot.tonnes(auction.volumeT))}
+        message={format.join(auction.cooperative.name, hours)}
+      />
+    </ReasonDialog>
+  );
+}
+
+export function AdminAuctionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<'live' | 'scheduled'>('live');
+  const [chosen, setChosen] = useState<Auction>();
+  const list = useApiList(auctionRoutes.list, { query: { status } });
+  const items = useQuotedAuctions(list.items);
+  return (
+    <Screen
+      title={t('adminMarket.auctions.title')}
+      subtitle={t('adminMarket.auctions.choose')}
+      scroll={false}
+    >
+      <ChipRow>
+        {GROUPS.map(group => (
+          <Chip
+            key={group.status}
+            label={t(group.label)}
+            selected={group.status === status}
+            onPress={() => setStatus(group.status)}
+          />
+        ))}
+      </ChipRow>
+      <PagedList
+        list={{ ...list, items }}
+        keyOf={auction => auction.id}
+        renderItem={auction => (
+          <AuctionCard auction={auction} onOpen={() => setChosen(auction)} />
+        )}
+        empty={
+          <EmptyState
+            icon={Gavel}
+            message={t(`adminMarket.auctions.empty.${status}`)}
+          />
+        }
+      />
+      {chosen && (
+        <CancelDialog auction={chosen} onClose={() => setChosen(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  cooperativeRoutes,
+  MAX_NAME_LENGTH,
+} from '@kwian/core/contract/cooperatives';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { ListRow } from '../../../components/common/ListRow';
+import { Screen } from '../../../components/common/Screen';
+import { PagedList } from '../../../components/data/PagedList';
+import { useApiList } from '../../../hooks/useApiList';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { SearchBar } from './components/SearchBar';
+
+export function AdminCooperativesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim());
+  const list = useApiList(cooperativeRoutes.list, { query: { search } });
+  return (
+    <Screen
+      title={t('adminMarket.cooperatives.title')}
+      scroll={false}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('adminMarket.cooperatives.register')}
+          onPress={() => navigation.navigate('AdminRegisterCooperative')}
+        />
+      }
+    >
+      <SearchBar
+        label={t('adminMarket.cooperatives.search')}
+        maxLength={MAX_NAME_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <PagedList
+        list={list}
+        layout="rows"
+        keyOf={({ id }) => id}
+        renderItem={({ id, name, province }) => (
+          <ListRow
+            icon={Warehouse}
+            title={name}
+            subtitle={province}
+            onPress={() =>
+              navigation.navigate('AdminCooperative', { cooperativeId: id })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Warehouse}
+            message={t(
+              search ? 'adminMarket.noMatch' : 'adminMarket.cooperatives.empty',
+            )}
+          />
+        }
+      />
+    </Screen>
+  );
+}

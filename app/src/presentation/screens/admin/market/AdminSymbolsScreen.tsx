@@ -1,0 +1,90 @@
+import {
+  MAX_SYMBOL_SEARCH_LENGTH,
+  symbolRoutes,
+  type ListedSymbol,
+} from '@kwian/core/contract/symbols';
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/common/Badge';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { Row } from '../../../components/common/Stack';
+import { PagedList } from '../../../components/data/PagedList';
+import { ConfirmButton } from '../../../components/form/ConfirmButton';
+import { SymbolHeading } from '../../../components/symbol/SymbolHeading';
+import { useApiList } from '../../../hooks/useApiList';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { useFormat } from '../../../i18n/useFormat';
+import { SearchBar } from './components/SearchBar';
+
+function SymbolActions({
+  symbol: { id, code },
+}: {
+  symbol: ListedSymbol;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const retire = useApiMutation(symbolRoutes.retire);
+  return (
+    <Row justify="flex-end" wrap>
+      <Button
+        small
+        variant="secondary"
+        label={t('adminMarket.symbols.revise')}
+        aria-label={`${t('adminMarket.symbols.revise')}: ${code}`}
+        onPress={() => navigation.navigate('ReviseSymbol', { symbolId: id })}
+      />
+      <ConfirmButton
+        small
+        label={t('adminMarket.symbols.retire')}
+        subject={code}
+        question={t('adminMarket.symbols.retireTitle', { code })}
+        message={t('adminMarket.symbols.retireMessage')}
+        onConfirm={() => retire.mutateAsync({ params: { id } })}
+      />
+    </Row>
+  );
+}
+
+export function AdminSymbolsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [typed, setTyped] = useState('');
+  const list = useApiList(symbolRoutes.list, {
+    query: { search: useDebounced(typed.trim()), includeRetired: true },
+  });
+  return (
+    <Screen title={t('adminMarket.symbols.title')} scroll={false}>
+      <SearchBar
+        label={t('symbols.search')}
+        maxLength={MAX_SYMBOL_SEARCH_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <PagedList
+        list={list}
+        keyOf={symbol => symbol.id}
+        renderItem={symbol => (
+          <Card>
+            <SymbolHeading symbol={symbol} />
+            {symbol.retiredAt === null ? (
+              <SymbolActions symbol={symbol} />
+            ) : (
+              <Badge
+                label={t('adminMarket.symbols.retired', {
+                  date: format.time(symbol.retiredAt, 'date'),
+                })}
+              />
+            )}
+          </Card>
+        )}
+        empty={<EmptyState icon={SearchX} message={t('adminMarket.noMatch')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  cooperativeInput,
+  type Cooperative,
+  type CooperativeInput,
+} from '@kwian/core/contract/cooperatives';
+import { formatPhone } from '@kwian/core/format/identity';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Coordinates } from '../../../../../domain/device';
+import { Button } from '../../../../components/common/Button';
+import { ScreenBody, ScreenFooter } from '../../../../components/common/Screen';
+import { Section } from '../../../../components/common/Section';
+import { Row, Stack } from '../../../../components/common/Stack';
+import { DiscardGuard } from '../../../../components/form/DiscardGuard';
+import { FormTextField } from '../../../../components/form/fields';
+import { FormError } from '../../../../components/form/FormError';
+import { useSchemaForm } from '../../../../components/form/useSchemaForm';
+import { LocationField } from '../../../../components/map/LocationField';
+import { useOnline } from '../../../../hooks/useOnline';
+
+const pinInput = cooperativeInput.pick({ lat: true, lng: true });
+const AXES = ['lat', 'lng'] as const;
+const METRE_DECIMALS = 5;
+
+interface CooperativeFormProps {
+  cooperative?: Cooperative;
+  onSave: (input: CooperativeInput) => Promise<void>;
+}
+
+export function CooperativeForm({
+  cooperative,
+  onSave,
+}: CooperativeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const form = useSchemaForm(cooperativeInput, {
+    name: cooperative?.name ?? '',
+    province: cooperative?.province ?? '',
+    lat: cooperative?.lat ?? '',
+    lng: cooperative?.lng ?? '',
+    contactName: cooperative?.contactName ?? '',
+    phone: cooperative?.phone ? formatPhone(cooperative.phone) : '',
+    address: cooperative?.address ?? '',
+  });
+  const { control } = form;
+  const pin = pinInput.safeParse(useWatch({ control })).data ?? null;
+
+  function movePin(at: Coordinates | null): void {
+    for (const axis of AXES) {
+      form.setValue(axis, at?.[axis].toFixed(METRE_DECIMALS) ?? '', {
+        shouldDirty: true,
+        shouldValidate: at !== null,
+      });
+    }
+  }
+
+  return (
+    <>
+      <ScreenBody>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('adminMarket.cooperatives.name')}
+        />
+        <FormTextField
+          control={control}
+          name="province"
+          label={t('adminMarket.cooperatives.province')}
+        />
+        <LocationField
+          label={t('adminMarket.cooperatives.pin')}
+          value={pin}
+          onChange={movePin}
+        />
+        <Row gap="md" align="flex-start">
+          {AXES.map(axis => (
+            <Stack key={axis} fill>
+              <FormTextField
+                control={control}
+                name={axis}
+                label={t(`adminMarket.cooperatives.${axis}`)}
+                inputMode="decimal"
+              />
+            </Stack>
+          ))}
+        </Row>
+        <Section
+          gap="field"
+          title={t('adminMarket.cooperatives.contact')}
+          hint={t('adminMarket.cooperatives.contactHint')}
+        >
+          <FormTextField
+            optional
+            control={control}
+            name="contactName"
+            label={t('adminMarket.cooperatives.contactName')}
+          />
+          <FormTextField
+            optional
+            control={control}
+            name="phone"
+            label={t('adminMarket.cooperatives.phone')}
+            inputMode="tel"
+          />
+          <FormTextField
+            optional
+            multiline
+            control={control}
+            name="address"
+            label={t('adminMarket.cooperatives.address')}
+          />
+        </Section>
+      </ScreenBody>
+      <ScreenFooter>
+        <FormError control={control} />
+        <Button
+          label={t('common.save')}
+          loading={form.formState.isSubmitting}
+          disabled={!online}
+          onPress={form.submit(onSave)}
+        />
+      </ScreenFooter>
+      <DiscardGuard control={control} />
+    </>
+  );
+}

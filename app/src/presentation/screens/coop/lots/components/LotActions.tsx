@@ -1,0 +1,119 @@
+import {
+  cancellationSchema,
+  type Auction,
+} from '@kwian/core/contract/auctions';
+import { offerRoutes, type OfferRecord } from '@kwian/core/contract/offers';
+import { cancelRefusal, reofferableT } from '@kwian/core/rules/offers';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePhase } from '../../../../components/auction/usePhase';
+import { Button } from '../../../../components/common/Button';
+import { ScreenFooter } from '../../../../components/common/Screen';
+import { Row } from '../../../../components/common/Stack';
+import { ConfirmButton } from '../../../../components/form/ConfirmButton';
+import { ReasonDialog } from '../../../../components/form/ReasonDialog';
+import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { useOnline } from '../../../../hooks/useOnline';
+import { useFormat } from '../../../../i18n/useFormat';
+import { ReofferButton } from './ReofferButton';
+
+const OUTDATES = { alsoChanges: ['auctions', 'schedules'] } as const;
+
+function CancelButton({ auction }: { auction: Auction }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const cancel = useApiMutation(offerRoutes.cancel, OUTDATES);
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="danger"
+        label={t('coop.cancel.action')}
+        disabled={!online}
+        onPress={() => setAsking(true)}
+        style={styles.action}
+      />
+      {isAsking && (
+        <ReasonDialog
+          destructive
+          title={t('coop.cancel.title')}
+          message={t('coop.cancel.message')}
+          schema={cancellationSchema.shape.reason}
+          suggestions={[t('coop.cancel.notReady'), t('coop.cancel.mistake')]}
+          confirmLabel={t('coop.cancel.action')}
+          cancelLabel={t('common.back')}
+          onSubmit={reason =>
+            cancel.mutateAsync({ params: { id: auction.id }, body: { reason } })
+          }
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function SkipButton({ auction }: { auction: Auction }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const skip = useApiMutation(offerRoutes.skip, OUTDATES);
+  return (
+    <ConfirmButton
+      label={t('coop.skip.action')}
+      question={t('coop.skip.title')}
+      message={t('coop.skip.message', {
+        when: format.time(auction.startsAt, 'dateTime'),
+      })}
+      onConfirm={() => skip.mutateAsync({ params: { id: auction.id } })}
+      style={styles.action}
+    />
+  );
+}
+
+interface LotActionsProps {
+  auction: Auction;
+  record: OfferRecord | undefined;
+}
+
+/** The sticky bar, with whatever the cooperative can still do about this lot. */
+export function LotActions({
+  auction,
+  record,
+}: LotActionsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isUpcoming = usePhase(auction) === 'upcoming';
+  const unsoldT = reofferableT(auction);
+
+  if (unsoldT && record?.reofferedAsId === null) {
+    return (
+      <ScreenFooter>
+        <ReofferButton auction={auction} unsoldT={unsoldT} />
+      </ScreenFooter>
+    );
+  }
+  if (cancelRefusal(auction.status, auction.bidCount)) return null;
+  return (
+    <ScreenFooter>
+      <Row wrap>
+        {isUpcoming && auction.scheduleId !== null ? (
+          <SkipButton auction={auction} />
+        ) : (
+          <CancelButton auction={auction} />
+        )}
+        {isUpcoming && (
+          <Button
+            label={t('common.edit')}
+            onPress={() =>
+              navigation.navigate('OfferWizard', { editAuctionId: auction.id })
+            }
+            style={styles.action}
+          />
+        )}
+      </Row>
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,52 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { OfferRecord } from '@kwian/core/contract/offers';
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../../components/common/Callout';
+
+interface LotAdviceProps {
+  auction: AuctionDetail;
+  record: OfferRecord | undefined;
+}
+
+/** The one thing to know at this stage of a lot. */
+export function LotAdvice({
+  auction,
+  record,
+}: LotAdviceProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, bidCount, lot } = auction;
+  const auctionId = record?.reofferedAsId;
+
+  if (auctionId) {
+    return (
+      <Callout
+        tone="success"
+        message={t('coop.unsold.offered')}
+        action={{
+          label: t('coop.unsold.view'),
+          onPress: () => navigation.navigate('Lot', { auctionId }),
+        }}
+      />
+    );
+  }
+  if (status === 'live') {
+    return (
+      <Callout
+        tone="neutral"
+        icon={Lock}
+        message={t(
+          bidCount > 0 ? 'coop.lot.lockedWithBids' : 'coop.lot.locked',
+        )}
+      />
+    );
+  }
+  const hasEvidence = lot.photoUrls.length + lot.measurements.length > 0;
+  return status === 'scheduled' && !hasEvidence ? (
+    <Callout icon={Camera} message={t('coop.lot.noEvidence')} />
+  ) : null;
+}

@@ -1,0 +1,30 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import type { ReactElement } from 'react';
+import { PhaseBadge } from '../../../../components/auction/PhaseBadge';
+import { useHours } from '../../../../components/auction/useHours';
+import { AppText } from '../../../../components/common/AppText';
+import { CommodityIcon } from '../../../../components/common/CommodityIcon';
+import { Row, Stack } from '../../../../components/common/Stack';
+import { useFormat } from '../../../../i18n/useFormat';
+
+/** Leads with the goods' name, which a clerk knows better than their code. */
+export function LotHeading({ auction }: { auction: Auction }): ReactElement {
+  const format = useFormat();
+  const hours = useHours(auction);
+  return (
+    <Row gap="md" align="flex-start">
+      <CommodityIcon commodity={auction.symbol.commodity} />
+      <Stack gap="none" fill>
+        <AppText variant="title">
+          {format.localized(auction.symbol.name)}
+        </AppText>
+        <Row justify="space-between" gap="xs" wrap>
+          <AppText variant="caption" color="muted">
+            {hours}
+          </AppText>
+          <PhaseBadge auction={auction} />
+        </Row>
+      </Stack>
+    </Row>
+  );
+}

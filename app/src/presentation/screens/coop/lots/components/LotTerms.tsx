@@ -1,0 +1,58 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import type { Commitment } from '@kwian/core/contract/offerTerms';
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { DetailRow } from '../../../../components/common/DetailRow';
+import { ListRow } from '../../../../components/common/ListRow';
+import { Section } from '../../../../components/common/Section';
+import { useFormat } from '../../../../i18n/useFormat';
+import { CommitmentRow } from './CommitmentRow';
+
+interface LotTermsProps {
+  auction: Auction;
+  commitment: Commitment | undefined;
+}
+
+export function LotTerms({ auction, commitment }: LotTermsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const lot = useLotFormat(auction.symbol);
+  const { scheduleId, status, result } = auction;
+  const mayOweDelivery = status !== 'cancelled' && result?.soldT !== 0;
+  return (
+    <Section title={t('auctions.terms.title')} gap="sm">
+      <DetailRow
+        label={t('auctions.tick')}
+        value={format.baht(auction.tickTHB)}
+      />
+      <DetailRow
+        label={t('auctions.terms.smallestBid')}
+        value={lot.tonnes(auction.minBidT)}
+      />
+      {mayOweDelivery && (
+        <DetailRow
+          label={t('auctions.terms.deliverBy')}
+          value={format.time(auction.deliverBy, 'dateTime')}
+        />
+      )}
+      {mayOweDelivery && commitment && (
+        <CommitmentRow commitment={commitment} />
+      )}
+      {scheduleId !== null && (
+        <ListRow
+          flush
+          icon={Repeat}
+          title={t('coop.lot.schedule')}
+          subtitle={t('coop.lot.scheduleHint')}
+          onPress={() =>
+            navigation.navigate('Schedule', { scheduleId }, { pop: true })
+          }
+        />
+      )}
+    </Section>
+  );
+}

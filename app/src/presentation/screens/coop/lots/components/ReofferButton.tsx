@@ -1,0 +1,132 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers';
+import { DELIVERY_DAYS, MINUTE_MS } from '@kwian/core/limits';
+import { durationMinOf } from '@kwian/core/rules/offers';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { Button } from '../../../../components/common/Button';
+import { Card } from '../../../../components/common/Card';
+import { DetailRow } from '../../../../components/common/DetailRow';
+import { Sheet } from '../../../../components/common/Sheet';
+import { FormCheckbox } from '../../../../components/form/fields';
+import { FormError } from '../../../../components/form/FormError';
+import { useSchemaForm } from '../../../../components/form/useSchemaForm';
+import { newIdempotencyKey } from '../../../../hooks/newIdempotencyKey';
+import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { useOnline } from '../../../../hooks/useOnline';
+import { useFormat } from '../../../../i18n/useFormat';
+
+interface ReofferProps {
+  auction: Auction;
+  unsoldT: number;
+}
+
+function ReofferSheet({
+  auction,
+  unsoldT,
+  onClose,
+}: ReofferProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const lot = useLotFormat(auction.symbol);
+  const online = useOnline();
+  const [idempotencyKey] = useState(newIdempotencyKey);
+  const reoffer = useApiMutation(offerRoutes.reoffer, {
+    alsoChanges: ['auctions'],
+  });
+  const form = useSchemaForm(offerRoutes.reoffer.body, {
+    commitsToDelivery: false,
+  });
+
+  const publish = form.submit(async body => {
+    const { id } = await reoffer.mutateAsync({
+      params: { id: auction.id },
+      body,
+      idempotencyKey,
+    });
+    onClose();
+    navigation.navigate('Lot', { auctionId: id });
+  });
+
+  function changeTerms(): void {
+    onClose();
+    navigation.navigate('OfferWizard', {
+      repeatAuctionId: auction.id,
+      volumeT: unsoldT,
+    });
+  }
+
+  return (
+    <Sheet
+      title={t('coop.unsold.sheetTitle')}
+      busy={reoffer.isPending}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button
+            label={t('coop.unsold.confirm')}
+            loading={reoffer.isPending}
+            disabled={!online}
+            onPress={publish}
+          />
+          <Button
+            variant="link"
+            label={t('coop.unsold.change')}
+            disabled={reoffer.isPending}
+            onPress={changeTerms}
+          />
+        </>
+      }
+    >
+      <Card variant="filled">
+        <DetailRow label={t('auctions.volume')} value={lot.tonnes(unsoldT)} />
+        <DetailRow
+          label={t('auctions.minimum')}
+          value={lot.price(auction.minPriceTHB)}
+          hint={lot.perKg(auction.minPriceTHB)}
+        />
+        <DetailRow
+          label={t('auctions.terms.opens')}
+          value={t('coop.unsold.opensNow', {
+            duration: format.duration(durationMinOf(auction) * MINUTE_MS),
+          })}
+        />
+      </Card>
+      <FormCheckbox
+        control={form.control}
+        name="commitsToDelivery"
+        label={t('coop.unsold.commit', { days: DELIVERY_DAYS })}
+      />
+    </Sheet>
+  );
+}
+
+export function ReofferButton({
+  auction,
+  unsoldT,
+}: ReofferProps): ReactElement {
+  const { t } = useTranslation();
+  const lot = useLotFormat(auction.symbol);
+  const online = useOnline();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('coop.unsold.action', { tonnes: lot.tonnes(unsoldT) })}
+        disabled={!online}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <ReofferSheet
+          auction={auction}
+          unsoldT={unsoldT}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

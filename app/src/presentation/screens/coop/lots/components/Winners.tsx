@@ -1,0 +1,75 @@
+import { orderRoutes, type Order } from '@kwian/core/contract/orders';
+import { formatPhone } from '@kwian/core/format/identity';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Figure } from '../../../../components/auction/Figure';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { AppText } from '../../../../components/common/AppText';
+import { Button } from '../../../../components/common/Button';
+import { Card } from '../../../../components/common/Card';
+import { Divider } from '../../../../components/common/Divider';
+import { Section } from '../../../../components/common/Section';
+import { Row, Stack } from '../../../../components/common/Stack';
+import { QueryView } from '../../../../components/data/QueryView';
+import { buyerName } from '../../../../components/order/buyerName';
+import { OrderStateBadge } from '../../../../components/order/OrderStateBadge';
+import { useApiList } from '../../../../hooks/useApiList';
+import { useFormat } from '../../../../i18n/useFormat';
+
+function WinnerCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const lot = useLotFormat(order.symbol);
+  const { contactName, phone, address } = order.buyer ?? {};
+  const contact = format.join(contactName, phone && formatPhone(phone));
+  return (
+    <Card
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    >
+      <Stack gap="none">
+        <AppText variant="title">{buyerName(order, t)}</AppText>
+        <Row justify="space-between" gap="xs" wrap>
+          <AppText>{lot.terms(order)}</AppText>
+          <AppText variant="strong">{format.baht(order.totalTHB)}</AppText>
+        </Row>
+      </Stack>
+      <Divider />
+      {contact ? (
+        <Figure label={t('coop.result.contact')} value={contact} />
+      ) : null}
+      {address ? (
+        <Figure label={t('coop.result.address')} value={address} />
+      ) : null}
+      <Row justify="space-between" wrap>
+        <OrderStateBadge state={order.state} />
+        <AppText variant="label" color="primary">
+          {t('coop.result.openOrder')}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+export function Winners({ auctionId }: { auctionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const orders = useApiList(orderRoutes.list, { query: { auctionId } });
+  return (
+    <Section title={t('coop.result.winners')}>
+      <QueryView query={orders}>
+        {() =>
+          orders.items.map(order => <WinnerCard key={order.id} order={order} />)
+        }
+      </QueryView>
+      {orders.hasNextPage && (
+        <Button
+          variant="link"
+          label={t('coop.result.moreWinners')}
+          loading={orders.isFetchingNextPage}
+          onPress={() => void orders.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}

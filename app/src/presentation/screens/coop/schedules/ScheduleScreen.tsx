@@ -1,0 +1,78 @@
+import {
+  scheduleRoutes,
+  type ScheduleDetail,
+} from '@kwian/core/contract/schedules';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/common/Callout';
+import { Screen, ScreenBody } from '../../../components/common/Screen';
+import { Section } from '../../../components/common/Section';
+import { QueryView } from '../../../components/data/QueryView';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { CommitmentRow } from '../lots/components/CommitmentRow';
+import { RunRow } from './components/RunRow';
+import { ScheduleActions, StopButton } from './components/ScheduleActions';
+import { ScheduleTerms } from './components/ScheduleTerms';
+
+function ScheduleView({
+  schedule,
+}: {
+  schedule: ScheduleDetail;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { state, runs, symbol } = schedule;
+  const isInUse = state !== 'ended';
+  return (
+    <>
+      <ScreenBody>
+        {state === 'paused' && (
+          <Callout tone="warning" message={t('coop.schedule.pausedNote')} />
+        )}
+        {state === 'ended' && (
+          <Callout tone="neutral" message={t('coop.schedule.endedNote')} />
+        )}
+        {isInUse && schedule.symbolWasRevised && (
+          <Callout
+            message={t('coop.schedule.symbolRevised', { code: symbol.code })}
+          />
+        )}
+        <ScheduleTerms schedule={schedule} />
+        {runs.length > 0 && (
+          <Section
+            gap="none"
+            title={t('coop.schedule.runs')}
+            hint={t('coop.schedule.runsHint')}
+          >
+            {runs.map(run => (
+              <RunRow key={run.id} run={run} />
+            ))}
+          </Section>
+        )}
+        <CommitmentRow commitment={schedule.commitment} />
+        {isInUse && <StopButton schedule={schedule} how="end" />}
+      </ScreenBody>
+      {isInUse && <ScheduleActions schedule={schedule} />}
+    </>
+  );
+}
+
+export function ScheduleScreen({
+  route,
+}: StaticScreenProps<{ scheduleId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useApiQuery(scheduleRoutes.get, {
+    params: { id: route.params.scheduleId },
+  });
+  return (
+    <Screen
+      title={t('coop.schedule.title')}
+      subtitle={query.data?.symbol.code}
+      scroll={false}
+    >
+      <QueryView query={query}>
+        {schedule => <ScheduleView schedule={schedule} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhaseBadge } from '../../../../components/auction/PhaseBadge';
+import { useHours } from '../../../../components/auction/useHours';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { AppText } from '../../../../components/common/AppText';
+import { ListRow } from '../../../../components/common/ListRow';
+
+interface RunRowProps {
+  run: Auction;
+  /** For a list that mixes the runs of several symbols. */
+  goods?: string;
+}
+
+export function RunRow({ run, goods }: RunRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lot = useLotFormat(run.symbol);
+  const hours = useHours(run);
+  const isCancelled = run.status === 'cancelled';
+  return (
+    <ListRow
+      flush
+      icon={isCancelled ? CalendarX : CalendarClock}
+      tone={isCancelled ? 'neutral' : undefined}
+      title={hours}
+      subtitle={goods}
+      onPress={() => navigation.navigate('Lot', { auctionId: run.id })}
+    >
+      <AppText variant="caption" color="muted">
+        {t('coop.lotFrom', {
+          tonnes: lot.tonnes(run.volumeT),
+          price: lot.price(run.minPriceTHB),
+        })}
+      </AppText>
+      {run.status !== 'scheduled' && <PhaseBadge auction={run} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,75 @@
+import { scheduleRoutes, type Schedule } from '@kwian/core/contract/schedules';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../../components/common/Button';
+import { Callout } from '../../../../components/common/Callout';
+import { ScreenFooter } from '../../../../components/common/Screen';
+import { Row } from '../../../../components/common/Stack';
+import { ConfirmButton } from '../../../../components/form/ConfirmButton';
+import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { useOnline } from '../../../../hooks/useOnline';
+import { errorMessage } from '../../../../i18n/errorMessage';
+
+const OUTDATES = { alsoChanges: ['auctions'] } as const;
+
+interface StopButtonProps {
+  schedule: Schedule;
+  how: 'pause' | 'end';
+}
+
+export function StopButton({ schedule, how }: StopButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const stop = useApiMutation(scheduleRoutes[how], OUTDATES);
+  return (
+    <ConfirmButton
+      variant={how === 'end' ? 'danger' : 'secondary'}
+      label={t(`coop.schedule.${how}.action`)}
+      question={t(`coop.schedule.${how}.title`)}
+      message={t(`coop.schedule.${how}.message`)}
+      onConfirm={() => stop.mutateAsync({ params: { id: schedule.id } })}
+    />
+  );
+}
+
+export function ScheduleActions({
+  schedule,
+}: {
+  schedule: Schedule;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const resume = useApiMutation(scheduleRoutes.resume, OUTDATES);
+  const isPaused = schedule.state === 'paused';
+  return (
+    <ScreenFooter>
+      {isPaused && resume.error && (
+        <Callout tone="danger" message={errorMessage(resume.error)} />
+      )}
+      <Row wrap>
+        {isPaused ? (
+          <Button
+            label={t('coop.schedule.resume')}
+            loading={resume.isPending}
+            disabled={!online}
+            onPress={() => resume.mutate({ params: { id: schedule.id } })}
+          />
+        ) : (
+          <StopButton schedule={schedule} how="pause" />
+        )}
+        <Button
+          variant={isPaused ? 'secondary' : 'primary'}
+          label={t('coop.schedule.edit')}
+          onPress={() =>
+            navigation.navigate('OfferWizard', { editScheduleId: schedule.id })
+          }
+          style={styles.wide}
+        />
+      </Row>
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });

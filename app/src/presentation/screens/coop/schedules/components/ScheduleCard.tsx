@@ -1,0 +1,50 @@
+import type { Schedule } from '@kwian/core/contract/schedules';
+import { HOUR_MS } from '@kwian/core/limits';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import { Divider } from '../../../../components/common/Divider';
+import { Stack } from '../../../../components/common/Stack';
+import { useServerNow } from '../../../../hooks/useServerNow';
+import { useFormat } from '../../../../i18n/useFormat';
+import { ScheduleHeading } from './ScheduleHeading';
+
+export function ScheduleCard({
+  schedule,
+}: {
+  schedule: Schedule;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const lot = useLotFormat(schedule.symbol);
+  const nowMs = useServerNow(HOUR_MS);
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('Schedule', { scheduleId: schedule.id })
+      }
+    >
+      <ScheduleHeading schedule={schedule} />
+      <Divider />
+      <Stack gap="none">
+        <AppText variant="strong">
+          {t('coop.lotFrom', {
+            tonnes: lot.tonnes(schedule.volumeT),
+            price: lot.price(schedule.minPriceTHB),
+          })}
+        </AppText>
+        {schedule.nextRunAt !== null && (
+          <AppText variant="caption" color="muted">
+            {t('coop.schedule.nextRun', {
+              when: format.dayTime(schedule.nextRunAt, nowMs),
+            })}
+          </AppText>
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Schedule, ScheduleState } from '@kwian/core/contract/schedules';
+import { formatRunPattern } from '@kwian/core/format/runPattern';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../../components/common/AppText';
+import { Badge } from '../../../../components/common/Badge';
+import { CommodityIcon } from '../../../../components/common/CommodityIcon';
+import { Row, Stack } from '../../../../components/common/Stack';
+import { useFormat } from '../../../../i18n/useFormat';
+import type { Tone } from '../../../../theme/colors';
+
+const TONES: Record<ScheduleState, Tone> = {
+  active: 'success',
+  paused: 'warning',
+  ended: 'neutral',
+};
+
+export function ScheduleHeading({
+  schedule,
+}: {
+  schedule: Schedule;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { symbol, state } = schedule;
+  return (
+    <Row gap="md" align="flex-start">
+      <CommodityIcon commodity={symbol.commodity} />
+      <Stack gap="xs" fill>
+        <Stack gap="none">
+          <AppText variant="title">
+            {formatRunPattern(schedule, format.language)}
+          </AppText>
+          <AppText variant="label">{format.localized(symbol.name)}</AppText>
+        </Stack>
+        <Badge tone={TONES[state]} label={t(`coop.schedule.state.${state}`)} />
+      </Stack>
+    </Row>
+  );
+}

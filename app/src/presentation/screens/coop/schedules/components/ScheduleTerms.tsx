@@ -1,0 +1,47 @@
+import type { Schedule } from '@kwian/core/contract/schedules';
+import { MINUTE_MS } from '@kwian/core/limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { Card } from '../../../../components/common/Card';
+import { DetailRow } from '../../../../components/common/DetailRow';
+import { Divider } from '../../../../components/common/Divider';
+import { useFormat } from '../../../../i18n/useFormat';
+import { ScheduleHeading } from './ScheduleHeading';
+
+export function ScheduleTerms({
+  schedule,
+}: {
+  schedule: Schedule;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lot = useLotFormat(schedule.symbol);
+  return (
+    <Card>
+      <ScheduleHeading schedule={schedule} />
+      <Divider />
+      <DetailRow
+        label={t('coop.schedule.eachRun')}
+        value={lot.tonnes(schedule.volumeT)}
+      />
+      <DetailRow
+        label={t('auctions.minimum')}
+        value={lot.price(schedule.minPriceTHB)}
+        hint={lot.perKg(schedule.minPriceTHB)}
+      />
+      <DetailRow
+        label={t('coop.schedule.duration')}
+        value={format.duration(schedule.durationMin * MINUTE_MS)}
+      />
+      <DetailRow
+        label={t('coop.schedule.holidays')}
+        value={t(
+          schedule.skipsHolidays
+            ? 'coop.schedule.skipsHolidays'
+            : 'coop.schedule.runsOnHolidays',
+        )}
+      />
+    </Card>
+  );
+}
