@@ -34,7 +34,7 @@ CREATE TABLE auctions (
 CREATE INDEX auctions_by_end ON auctions (status, ends_at, id);
 CREATE INDEX auctions_by_commodity ON auctions (commodity, status, ends_at, id);
 CREATE INDEX auctions_by_symbol ON auctions (symbol_id, status, ends_at, id);
-CREATE INDEX auctions_by_cooperative ON auctions (cooperative_id, status, ends_at, id);
+CREATE INDEX auctions_by_cooperative ON auctions (cooperative_id, status, ends_at, id, commodity, symbol_id);
 CREATE INDEX auctions_upcoming ON auctions (starts_at, id) WHERE status = 'scheduled';
 
 CREATE TABLE bidders (

@@ -45,10 +45,22 @@ function sourceOf(
   if (query.mine && isFinished(status) && !query.closedToday) {
     return BIDDING_HISTORY;
   }
-  if (query.symbolId || query.followed) return indexed('auctions_by_symbol');
   if (actor.role === 'seller') return indexed('auctions_by_cooperative');
+  if (query.symbolId || query.followed) return indexed('auctions_by_symbol');
   return indexed(query.commodity ? 'auctions_by_commodity' : 'auctions_by_end');
 }
+
+const allOf = (conditions: (string | false | undefined)[]): string =>
+  conditions.filter(Boolean).join(' AND ');
+
+/** Narrowing the symbols first means that filters which exclude each other read no auction. */
+const symbolsSql = (query: AuctionQuery): string =>
+  `SELECT s.id FROM symbols s WHERE ${allOf([
+    query.symbolId && 's.id = @symbolId',
+    query.commodity && 's.commodity = @commodity',
+    query.followed &&
+      's.id IN (SELECT symbol_id FROM follows WHERE buyer_id = @userId)',
+  ])}`;
 
 function groupSql(
   status: AuctionStatus,
@@ -62,17 +74,14 @@ function groupSql(
     `status = '${status}'`,
     actor.role === 'seller' && 'cooperative_id = @cooperativeId',
     query.commodity && 'commodity = @commodity',
-    query.symbolId && 'symbol_id = @symbolId',
-    query.followed &&
-      `symbol_id IN (SELECT s.id FROM follows f JOIN symbols s ON s.id = f.symbol_id
-         WHERE f.buyer_id = @userId AND s.commodity = coalesce(@commodity, s.commodity))`,
+    (query.symbolId || query.followed) && `symbol_id IN (${symbolsSql(query)})`,
     query.mine &&
       '(SELECT 1 FROM bidders b WHERE b.auction_id = auctions.id AND b.buyer_id = @userId)',
     query.closedToday && isFinished(status) && 'ends_at >= @todayStartMs',
     isResumed && `(${time}, ${id}) ${beyond} (@afterMs, @afterId)`,
   ];
   return `SELECT auctions.*, ${time} AS sorted_at FROM ${from}
-    WHERE ${conditions.filter(Boolean).join(' AND ')}
+    WHERE ${allOf(conditions)}
     ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT @limit`;
 }
 
