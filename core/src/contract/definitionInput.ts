@@ -16,7 +16,6 @@ import {
   packKind,
   qualityFigure,
   weightBasis,
-  type Definition,
   type Pack,
   type QualityLimit,
 } from './definition';

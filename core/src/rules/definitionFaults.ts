@@ -1,7 +1,7 @@
 import type { Definition, Pack, QualityLimit } from '../contract/definition';
 import type { Localized } from '../language';
 import { GOODS_FORMS, hasUnitWeight } from './goodsForms';
-import { knownParameter, parameterName } from './parameters';
+import { knownParameter, parameterName, tellsWaterContent } from './parameters';
 import { impossibleFigure, LISTED_TWICE } from './quality';
 import { searchKey } from './typedInput';
 
@@ -138,11 +138,7 @@ function contradictions({ limits }: Quality): Fault[] {
   ]);
 }
 
-const isLimited = ({ limits }: Quality, parameter: string): boolean =>
-  limits.some(limit => limit.parameter === parameter);
-
-function omissions(quality: Quality): Fault[] {
-  const { form, limits, appearance } = quality;
+function omissions({ form, limits, appearance }: Quality): Fault[] {
   const { name: goods, required } = GOODS_FORMS[form];
   if (!required)
     return when(
@@ -155,7 +151,8 @@ function omissions(quality: Quality): Fault[] {
     en: `${goods.en} needs a limit for: ${name.en}`,
     th: `${goods.th}ต้องมีเกณฑ์${name.th}`,
   };
-  return when(!isLimited(quality, required), text, 'limits');
+  const isMissing = !limits.some(({ parameter }) => parameter === required);
+  return when(isMissing, text, 'limits');
 }
 
 function packagingFaults({ form, packaging }: Definition): Fault[] {
@@ -193,8 +190,7 @@ export const definitionFaults = (definition: Definition): Fault[] => [
   ...packagingFaults(definition),
   ...when(
     definition.weightBasis === 'dry' &&
-      !isLimited(definition, 'drc') &&
-      !isLimited(definition, 'moisture'),
+      !definition.limits.some(tellsWaterContent),
     TEXTS.dryNeedsContent,
     'weightBasis',
   ),

@@ -198,5 +198,11 @@ const BY_KEY = new Map<string, Parameter>(Object.entries(PARAMETERS));
 export const knownParameter = (parameter: string): Parameter | undefined =>
   BY_KEY.get(parameter);
 
+export const tellsWaterContent = ({
+  parameter,
+}: {
+  parameter: string;
+}): boolean => parameter === 'moisture' || parameter === 'drc';
+
 export const parameterName = (parameter: string): Localized =>
   knownParameter(parameter)?.name ?? { en: parameter, th: parameter };

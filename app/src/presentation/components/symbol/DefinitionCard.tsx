@@ -33,7 +33,8 @@ export function DefinitionCard({
   named = true,
 }: DefinitionCardProps): ReactElement {
   const { t } = useTranslation();
-  const { language, time } = useFormat();
+  const format = useFormat();
+  const { language } = format;
   const {
     form,
     limits,
@@ -86,7 +87,7 @@ export function DefinitionCard({
         <AppText variant="caption" color="muted">
           {t('symbols.definition.dated', {
             version: definition.version,
-            date: time(definition.definedAt, 'date'),
+            date: format.time(definition.definedAt, 'date'),
           })}
         </AppText>
       )}

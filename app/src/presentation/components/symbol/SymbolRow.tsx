@@ -4,6 +4,7 @@ import {
   formatLimit,
   formatPackaging,
 } from '@kwian/core/format/definition';
+import { tellsWaterContent } from '@kwian/core/rules/parameters';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,16 +18,13 @@ import { Touchable } from '../common/Touchable';
 import { PriceChange } from './PriceChange';
 
 const DISC_SIZE = 40;
-const HEADLINE_PARAMETERS = ['moisture', 'drc'];
 
 function useTermsLine(symbol: ListedSymbol): string {
   const { t } = useTranslation();
   const format = useFormat();
   const { language } = format;
   const { limits, weightBasis, deliveryTerms } = symbol;
-  const headline =
-    limits.find(({ parameter }) => HEADLINE_PARAMETERS.includes(parameter)) ??
-    limits[0];
+  const headline = limits.find(tellsWaterContent) ?? limits[0];
   return format.join(
     t(`common.commodity.${symbol.commodity}`),
     formatGrade(symbol, language),

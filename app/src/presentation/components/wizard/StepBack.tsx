@@ -4,8 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { DiscardSheet } from '../form/DiscardSheet';
 
 export interface StepBackProps {
   /** Absent where going back leaves the wizard. */
@@ -19,7 +18,6 @@ export function StepBack({
   onBack,
   unsaved = false,
 }: StepBackProps): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
@@ -31,17 +29,12 @@ export function StepBack({
 
   if (!leaving) return null;
   return (
-    <ConfirmSheet
-      destructive
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.keep')}
-      onConfirm={() => {
+    <DiscardSheet
+      onDiscard={() => {
         setLeaving(null);
         navigation.dispatch(leaving);
       }}
-      onClose={() => setLeaving(null)}
+      onKeep={() => setLeaving(null)}
     />
   );
 }

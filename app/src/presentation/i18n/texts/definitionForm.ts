@@ -80,7 +80,7 @@ export const definitionForm = {
       en: 'Suggested for you. It cannot be changed later.',
       th: 'ระบบตั้งให้แล้ว ใช้ตามนี้ได้เลย สร้างแล้วเปลี่ยนรหัสไม่ได้',
     },
-    create: { en: 'Create symbol', th: 'สร้างรหัสสินค้า' },
+    create: { en: 'Create symbol', th: 'สร้างรหัสนี้' },
     match: {
       en: 'The market already has this symbol',
       th: 'ตลาดมีรหัสสินค้านี้อยู่แล้ว',

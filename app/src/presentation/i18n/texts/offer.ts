@@ -36,7 +36,7 @@ export const offer = {
     rice: { en: 'Paddy, milled, parboiled', th: 'ข้าวเปลือก ข้าวสาร ข้าวนึ่ง' },
     rubber: {
       en: 'Sheet, block, latex, cup lump',
-      th: 'ยางแผ่น ยางแท่ง น้ำยาง ยางก้อนถ้วย',
+      th: 'ยางแผ่น ยางก้อน น้ำยาง',
     },
     other: {
       en: 'Cassava, maize or any other crop',
@@ -130,7 +130,7 @@ export const offer = {
     opens: { en: 'Opens', th: 'เปิดประมูล' },
     when: {
       now: { en: 'Now', th: 'ทันที' },
-      once: { en: 'Once, later', th: 'ตั้งเวลาครั้งเดียว' },
+      once: { en: 'Once, later', th: 'ตั้งเวลา' },
       daily: { en: 'Every day', th: 'ทุกวัน' },
       weekly: { en: 'Every week', th: 'ทุกสัปดาห์' },
     },
@@ -141,7 +141,7 @@ export const offer = {
     duration: { en: 'Bidding lasts', th: 'เปิดรับราคานาน' },
     durationHint: {
       en: 'A bid in the last minute adds a minute, up to {{most}} times',
-      th: 'หากมีผู้เสนอราคาในนาทีสุดท้าย จะต่อเวลาอีก 1 นาที ไม่เกิน {{most}} ครั้ง',
+      th: 'เสนอราคานาทีสุดท้าย ต่อเวลา 1 นาที ไม่เกิน {{most}} ครั้ง',
     },
     skipsHolidays: { en: 'Skip market holidays', th: 'เว้นวันหยุดตลาด' },
     holidaysUnknown: {
@@ -151,10 +151,9 @@ export const offer = {
     hours: { en: 'Bidding', th: 'ช่วงเวลาประมูล' },
     nextRuns: { en: 'Next runs', th: 'รอบถัดไป' },
     atOnce: { en: 'As soon as you publish', th: 'ทันทีที่ประกาศ' },
-    dailyAt: { en: 'Every day at {{time}}', th: 'ทุกวัน {{time}}' },
-    weeklyAt: {
-      en: 'Every {{weekday}} at {{time}}',
-      th: 'ทุก{{weekday}} {{time}}',
+    summary: {
+      en: '{{opening}}, for {{duration}}',
+      th: '{{opening}} นาน {{duration}}',
     },
   },
   ...offerReview,

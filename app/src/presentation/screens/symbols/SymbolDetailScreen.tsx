@@ -8,7 +8,6 @@ import { Section } from '../../components/common/Section';
 import { QueryView } from '../../components/data/QueryView';
 import { ClearingPriceList } from '../../components/symbol/ClearingPriceList';
 import { DefinitionCard } from '../../components/symbol/DefinitionCard';
-import { SymbolHeading } from '../../components/symbol/SymbolHeading';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../i18n/useFormat';
@@ -24,7 +23,6 @@ function SymbolBody({ symbol }: { symbol: SymbolDetail }): ReactElement {
   const { retiredAt, clearingPrices } = symbol;
   return (
     <ScreenBody>
-      <SymbolHeading symbol={symbol} />
       {retiredAt && (
         <Callout
           tone="warning"
@@ -34,8 +32,9 @@ function SymbolBody({ symbol }: { symbol: SymbolDetail }): ReactElement {
         />
       )}
       <LastPriceCard symbol={symbol} />
+      <SymbolAuctions symbolId={symbol.id} />
       <Section title={t('symbols.definition.title')}>
-        <DefinitionCard definition={symbol} named={false} />
+        <DefinitionCard definition={symbol} />
       </Section>
       {clearingPrices.length > 0 && (
         <Section
@@ -46,7 +45,6 @@ function SymbolBody({ symbol }: { symbol: SymbolDetail }): ReactElement {
           <ClearingPriceList symbol={symbol} />
         </Section>
       )}
-      <SymbolAuctions symbolId={symbol.id} />
     </ScreenBody>
   );
 }
@@ -55,6 +53,7 @@ export function SymbolDetailScreen({
   route,
 }: StaticScreenProps<{ symbolId: string }>): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const isBuyer = useUser().role === 'buyer';
   const query = useApiQuery(symbolRoutes.get, {
     params: { id: route.params.symbolId },
@@ -62,7 +61,8 @@ export function SymbolDetailScreen({
   useFreshPrices();
   return (
     <Screen
-      title={t('symbols.one')}
+      title={query.data?.code ?? t('symbols.one')}
+      subtitle={query.data?.name[language]}
       scroll={false}
       actions={isBuyer && query.data && <FollowButton symbol={query.data} />}
     >

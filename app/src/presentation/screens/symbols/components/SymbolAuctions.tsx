@@ -12,7 +12,7 @@ import { QueryView } from '../../../components/data/QueryView';
 import { useApiList } from '../../../hooks/useApiList';
 import { useQuotedAuctions } from '../../../hooks/useQuotedAuctions';
 
-const AUCTIONS_PER_PAGE = 5;
+const AUCTIONS_PER_PAGE = 3;
 
 export function SymbolAuctions({
   symbolId,

@@ -15,8 +15,8 @@ import { Row, Stack } from '../../../components/common/Stack';
 import { FormTextField } from '../../../components/form/fields';
 import { useLanguage } from '../../../i18n/i18n';
 import {
-  LIMIT_RULES,
   ruleOf,
+  rulesFor,
   withRule,
   type LimitAnswer,
 } from './definitionDraft';
@@ -135,7 +135,7 @@ export function LimitEditor({
       {!known && <OwnParameterFields {...fields} />}
       <Stack role="radiogroup" aria-label={name}>
         <ChipRow wrap>
-          {LIMIT_RULES.map(rule => (
+          {rulesFor(limit).map(rule => (
             <Chip
               key={rule}
               label={t(`symbols.define.quality.rule.${rule}`)}

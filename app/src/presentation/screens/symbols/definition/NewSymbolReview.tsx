@@ -15,7 +15,7 @@ import { z } from 'zod';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { FormTextField } from '../../../components/form/fields';
-import { FormError } from '../../../components/form/FormError';
+import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { DefinitionCard } from '../../../components/symbol/DefinitionCard';
 import { StepLoader } from '../../../components/wizard/StepLoader';
@@ -80,19 +80,16 @@ function CreateStep({
       question={t('symbols.define.review.question')}
       hint={t('symbols.define.review.hint')}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={t('symbols.define.review.create')}
-            disabled={!online}
-            loading={create.isPending}
-            onPress={submit(async ({ code }) =>
-              onSymbol(
-                await create.mutateAsync({ body: { ...definition, code } }),
-              ),
-            )}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label={t('symbols.define.review.create')}
+          disabled={!online}
+          onPress={submit(async ({ code }) =>
+            onSymbol(
+              await create.mutateAsync({ body: { ...definition, code } }),
+            ),
+          )}
+        />
       }
     >
       {advice.similar.map(symbol => (

@@ -2,7 +2,10 @@ import type { Definition, GoodsForm } from '@kwian/core/contract/definition';
 import type { DefinitionInput } from '@kwian/core/contract/definitionInput';
 import type { Commodity } from '@kwian/core/contract/fields';
 import { GOODS_FORMS } from '@kwian/core/rules/goodsForms';
-import { knownParameter } from '@kwian/core/rules/parameters';
+import {
+  knownParameter,
+  tellsWaterContent,
+} from '@kwian/core/rules/parameters';
 import type { StepFrame } from '../../../components/wizard/WizardStep';
 
 export const DEFINITION_STEPS = [
@@ -58,14 +61,9 @@ export const revisionOf = (definition: Definition): DefinitionDraft => ({
 });
 
 export type LimitAnswer = DefinitionInput['limits'][number];
-export const LIMIT_RULES = [
-  'max',
-  'min',
-  'range',
-  'perLot',
-  'pricedAt',
-] as const;
-export type LimitRule = (typeof LIMIT_RULES)[number];
+type LimitRule = 'max' | 'min' | 'range' | 'perLot' | 'pricedAt';
+
+const LIMIT_RULES: LimitRule[] = ['max', 'min', 'range', 'perLot'];
 
 /** A figure that the rule asks for is text, if only blank; the others are null. */
 export function ruleOf({ min, max, pricedAt, perLot }: LimitAnswer): LimitRule {
@@ -73,6 +71,15 @@ export function ruleOf({ min, max, pricedAt, perLot }: LimitAnswer): LimitRule {
   if (pricedAt !== null) return 'pricedAt';
   if (min === null) return 'max';
   return max === null ? 'min' : 'range';
+}
+
+/** Prices are set at a given water content, or at what another crop is bought for, such as starch. */
+export function rulesFor(limit: LimitAnswer): LimitRule[] {
+  const canSetPrice =
+    tellsWaterContent(limit) ||
+    !knownParameter(limit.parameter) ||
+    ruleOf(limit) === 'pricedAt';
+  return canSetPrice ? [...LIMIT_RULES, 'pricedAt'] : LIMIT_RULES;
 }
 
 export const withRule = (limit: LimitAnswer, rule: LimitRule): LimitAnswer => ({

@@ -1,17 +1,24 @@
+import { bangkokDay } from '@kwian/core/format/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHours } from '../../../../components/auction/useHours';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
-import { Stack } from '../../../../components/common/Stack';
+import { Row, Stack } from '../../../../components/common/Stack';
+import { useFormat } from '../../../../i18n/useFormat';
 import { repeats, type Timing } from '../answers';
 import { useRuns, type Run } from '../hooks/useRuns';
 
-function RunHours({ run }: { run: Run }): ReactElement {
+function RunHours({ run: { startsAt, endsAt } }: { run: Run }): ReactElement {
+  const format = useFormat();
+  const endsThatDay = bangkokDay(startsAt) === bangkokDay(endsAt);
   return (
-    <AppText role="listitem" variant="strong">
-      {useHours(run)}
-    </AppText>
+    <Row accessible role="listitem" gap="none" justify="space-between" wrap>
+      <AppText variant="strong">{format.time(startsAt, 'day')}</AppText>
+      <AppText>
+        {format.time(startsAt)} –{' '}
+        {format.time(endsAt, endsThatDay ? 'time' : 'dayTime')}
+      </AppText>
+    </Row>
   );
 }
 

@@ -1,5 +1,6 @@
 import { price } from '@kwian/core/contract/amounts';
 import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import { formatNumber } from '@kwian/core/format/numbers';
 import { priceDoubt } from '@kwian/core/rules/priceDoubt';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -42,7 +43,9 @@ export function PriceDoubtNotice({
             label={t('offer.price.doubt.use', {
               price: units.price(doubt.perTonneTHB),
             })}
-            onPress={() => setValue('minPriceTHB', doubt.perTonneTHB)}
+            onPress={() =>
+              setValue('minPriceTHB', formatNumber(doubt.perTonneTHB))
+            }
           />
         </>
       ) : (

@@ -50,10 +50,7 @@ export function PriceStep({
         lastPriceTHB === null
           ? t('offer.price.noRecent', { code: symbol.code })
           : t('offer.price.last', {
-              price: format.join(
-                units.price(lastPriceTHB),
-                units.perKg(lastPriceTHB),
-              ),
+              price: units.price(lastPriceTHB),
             })
       }
       form={form}

@@ -37,10 +37,12 @@ function FaultyReview({
       frame={frame}
       question={t('offer.review.needsWork')}
       footer={
-        <Button
-          label={t('offer.review.edit', { part })}
-          onPress={() => onChange(detourTo(fault.part))}
-        />
+        stepsOf(draft.purpose).includes(fault.part) && (
+          <Button
+            label={t('offer.review.edit', { part })}
+            onPress={() => onChange(detourTo(fault.part))}
+          />
+        )
       }
     >
       {draft.isUnanswered && <Callout message={t('offer.commit.unanswered')} />}

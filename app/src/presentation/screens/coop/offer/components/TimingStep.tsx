@@ -1,5 +1,5 @@
-import { bangkokDayStartMs } from '@kwian/core/format/time';
-import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
+import { formatWeekday } from '@kwian/core/format/runPattern';
+import { MINUTE_MS } from '@kwian/core/limits';
 import { MAX_EXTENSIONS } from '@kwian/core/rules/auctionTime';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,6 @@ const WAYS_TO_OPEN: Record<Purpose['kind'], When[]> = {
 };
 const USUAL_DURATIONS_MIN = [15, 30, 60, 120, 240, 1440];
 const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-const A_SUNDAY_MS = bangkokDayStartMs('2023-01-01');
 
 export function TimingStep({
   frame,
@@ -85,7 +84,7 @@ export function TimingStep({
           label={t('offer.timing.weekday')}
           options={WEEK_FROM_MONDAY.map(value => ({
             value,
-            label: format.time(A_SUNDAY_MS + value * DAY_MS, 'weekday'),
+            label: formatWeekday(value, format.language),
           }))}
         />
       )}

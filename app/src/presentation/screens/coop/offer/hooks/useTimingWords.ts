@@ -1,24 +1,25 @@
+import { formatRunPattern } from '@kwian/core/format/runPattern';
 import { MINUTE_MS } from '@kwian/core/limits';
+import { bangkokInstantMs } from '@kwian/core/rules/runDays';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../i18n/useFormat';
 import type { Timing } from '../answers';
-import { useRuns } from './useRuns';
 
-/** "Every Friday at 09:00 · 30 min" */
+/** "Every Friday at 09:00, for 30 min" */
 export function useTimingWords(timing: Timing): string {
   const { t } = useTranslation();
   const format = useFormat();
-  const [opens] = useRuns(timing).runs.map(({ startsAt }) => {
-    const time = format.time(startsAt);
-    return {
-      now: t('offer.timing.atOnce'),
-      once: format.time(startsAt, 'dayTime'),
-      daily: t('offer.timing.dailyAt', { time }),
-      weekly: t('offer.timing.weeklyAt', {
-        weekday: format.time(startsAt, 'weekday'),
-        time,
-      }),
-    }[timing.when];
+  const { when, day, startTime, durationMin } = timing;
+
+  function opening(): string {
+    if (when === 'now') return t('offer.timing.atOnce');
+    if (when === 'once')
+      return format.time(bangkokInstantMs(day, startTime), 'dayTime');
+    return formatRunPattern({ ...timing, recurrence: when }, format.language);
+  }
+
+  return t('offer.timing.summary', {
+    opening: opening(),
+    duration: format.duration(durationMin * MINUTE_MS),
   });
-  return format.join(opens, format.duration(timing.durationMin * MINUTE_MS));
 }

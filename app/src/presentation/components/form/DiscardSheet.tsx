@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+
+interface DiscardSheetProps {
+  onDiscard: () => void;
+  onKeep: () => void;
+}
+
+export function DiscardSheet({
+  onDiscard,
+  onKeep,
+}: DiscardSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      destructive
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.keep')}
+      onConfirm={onDiscard}
+      onClose={onKeep}
+    />
+  );
+}

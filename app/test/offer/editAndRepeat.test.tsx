@@ -1,0 +1,120 @@
+import { describe, expect, it } from '@jest/globals';
+import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers';
+import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { cleanupAsync, screen } from '@testing-library/react-native';
+import {
+  openWizard,
+  publish,
+  reachPrice,
+  saveChanges,
+  tap,
+  tapLabelled,
+  type,
+} from './clerk';
+import { announcedLot, sellerApp, sundaySchedule } from './fixtures';
+
+const { id, startsAt, lot } = announcedLot();
+
+async function phoneWithDraft() {
+  const app = sellerApp();
+  await openWizard(app);
+  await reachPrice();
+  await type('Minimum price', '17,777');
+  await cleanupAsync();
+  return app.device;
+}
+
+describe('editing', () => {
+  it("changes one run's volume and nothing else", async () => {
+    const app = sellerApp();
+    app.api.answer(
+      auctionRoutes.get,
+      announcedLot({ scheduleId: 'schedule-1' }),
+    );
+    app.api.answer(offerRoutes.edit, announcedLot());
+    await openWizard(app, { editAuctionId: id });
+    await screen.findByText('Edit this run');
+    expect(screen.queryByLabelText('Edit: Symbol')).toBeNull();
+    await tapLabelled('Edit: Lot');
+    await type('Volume', '35');
+    await tap('Next');
+    await saveChanges();
+
+    expect(app.api.callsTo(offerRoutes.edit)).toMatchObject([
+      {
+        params: { id },
+        body: {
+          ...lot,
+          volumeT: 35,
+          minBidT: 10,
+          minPriceTHB: 15_000,
+          startsAt,
+          durationMin: 60,
+        },
+      },
+    ]);
+  });
+
+  it('changes all future runs without evidence, and leaves the draft alone', async () => {
+    const device = await phoneWithDraft();
+    const app = sellerApp({ device });
+    app.api.answer(scheduleRoutes.get, sundaySchedule());
+    app.api.answer(scheduleRoutes.edit, sundaySchedule());
+    await openWizard(app, { editScheduleId: 'schedule-1' });
+    await screen.findByText('Every Sunday at 10:00, for 45 min');
+    await tapLabelled('Edit: Lot');
+    expect(screen.queryByLabelText('Moisture, as measured')).toBeNull();
+    await type('Volume', '70');
+    await tap('Next');
+    await saveChanges();
+    expect(app.api.callsTo(scheduleRoutes.edit)).toMatchObject([
+      {
+        body: {
+          volumeT: 70,
+          recurrence: 'weekly',
+          weekday: 0,
+          durationMin: 45,
+          skipsHolidays: false,
+        },
+      },
+    ]);
+
+    await cleanupAsync();
+    await openWizard(sellerApp({ device }));
+    expect(await screen.findByLabelText('Minimum price')).toHaveDisplayValue(
+      '17,777',
+    );
+  });
+});
+
+describe('repeating', () => {
+  it('asks before it replaces a draft', async () => {
+    await openWizard(sellerApp({ device: await phoneWithDraft() }), {
+      repeatAuctionId: id,
+    });
+    await tap('Finish the draft first');
+    expect(await screen.findByLabelText('Minimum price')).toHaveDisplayValue(
+      '17,777',
+    );
+  });
+
+  it.each([
+    [
+      'a fresh lot drops the old evidence',
+      undefined,
+      { volumeT: 50, photoUrls: [], measurements: [], reoffersAuctionId: null },
+    ],
+    [
+      'unsold tonnes keep theirs',
+      7.5,
+      { ...lot, volumeT: 7.5, minBidT: 7.5, reoffersAuctionId: id },
+    ],
+  ])('%s', async (_, volumeT, body) => {
+    const app = sellerApp();
+    await openWizard(app, { repeatAuctionId: id, volumeT });
+    await tap('Next', 'Next', 'Now', 'Next');
+    await publish();
+    expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([{ body }]);
+  });
+});
