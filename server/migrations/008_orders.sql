@@ -25,8 +25,9 @@ CREATE TABLE orders (
   transport_reference TEXT
 ) STRICT;
 
-CREATE INDEX orders_by_buyer ON orders (buyer_id, state);
-CREATE INDEX orders_by_cooperative ON orders (cooperative_id, state);
+-- With created_at here, an export finds its days without reading every order of its owner.
+CREATE INDEX orders_by_buyer ON orders (buyer_id, state, number, created_at);
+CREATE INDEX orders_by_cooperative ON orders (cooperative_id, state, number, created_at);
 CREATE INDEX orders_by_auction ON orders (auction_id, state);
 CREATE INDEX orders_by_deadline ON orders (deliver_by) WHERE state = 'awaiting_delivery';
 

@@ -9,6 +9,7 @@ import { accountRefusals } from '@kwian/core/contract/refusals/account';
 import { toIso, toIsoOrNull } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
 import type { OrderState } from '@kwian/core/rules/orderStates';
+import { countLiveBids } from '../auctions/positions';
 import type { Market } from '../market';
 import { newId } from '../store/ids';
 import { pageByState } from '../store/pageByState';
@@ -31,9 +32,9 @@ const SELECT_REQUESTS = `
   LEFT JOIN buyer_profiles p ON p.user_id = u.id
   LEFT JOIN cooperatives c ON c.id = u.cooperative_id`;
 
-function holdsOn({ store }: Market, userId: string): DeletionHolds {
+function holdsOn(market: Market, userId: string): DeletionHolds {
   const count = (rows: string, ...values: unknown[]): number =>
-    store.get<{ count: number }>(
+    market.store.get<{ count: number }>(
       `SELECT count(*) AS count FROM ${rows}`,
       userId,
       ...values,
@@ -44,10 +45,7 @@ function holdsOn({ store }: Market, userId: string): DeletionHolds {
       JSON.stringify(states),
     );
   return {
-    standingBids: count(
-      `bids WHERE buyer_id = ? AND ended_as IS NULL
-       AND auction_id IN (SELECT id FROM auctions WHERE status = 'live')`,
-    ),
+    standingBids: countLiveBids(market, userId),
     unfinishedOrders: ordersIn('awaiting_delivery', 'late', 'delivered'),
     openDisputes: ordersIn('disputed'),
   };

@@ -29,11 +29,10 @@ export function assignBidderCode(
   return isFree ? code : assignBidderCode(store, auctionId, buyerId, nowMs);
 }
 
-/** The buyers who have a standing bid in an auction. */
-export const standingBuyerIds = (store: Store, auctionId: string): string[] =>
+export const bidderIds = (store: Store, auctionId: string): string[] =>
   store
     .all<{ buyer_id: string }>(
-      'SELECT DISTINCT +buyer_id AS buyer_id FROM bids WHERE auction_id = ? AND ended_as IS NULL',
+      'SELECT buyer_id FROM bidders WHERE auction_id = ?',
       auctionId,
     )
-    .map(bid => bid.buyer_id);
+    .map(bidder => bidder.buyer_id);

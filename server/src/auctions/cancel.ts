@@ -7,7 +7,7 @@ import { recordAdminAction } from '../desk/record';
 import type { Market } from '../market';
 import { notify, notifyCooperative } from '../notifications/notify';
 import { announceChange } from './announce';
-import { standingBuyerIds } from './bidders';
+import { bidderIds } from './bidders';
 import {
   findAuction,
   symbolCodeOf,
@@ -25,7 +25,7 @@ const cancelledNotice = (market: Market, row: AuctionRow): Notice => ({
 
 function releaseBidders(market: Market, row: AuctionRow): AuctionRow {
   const notice = cancelledNotice(market, row);
-  for (const userId of standingBuyerIds(market.store, row.id)) {
+  for (const userId of bidderIds(market.store, row.id)) {
     notify(market, userId, notice);
     market.publisher.changed({ userId }, 'auctions');
   }

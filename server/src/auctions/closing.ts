@@ -4,7 +4,7 @@ import { bidId } from '@kwian/core/rules/ownBids';
 import type { Market } from '../market';
 import { notify, notifyCooperative } from '../notifications/notify';
 import { createOrders } from '../orders/createOrders';
-import { standingBuyerIds } from './bidders';
+import { bidderIds } from './bidders';
 import { winningFills } from './bidRows';
 import { resultOf, symbolCodeOf, type AuctionRow } from './reading';
 import { moveAuction } from './status';
@@ -15,7 +15,7 @@ function tellResult(
   winnerIds: ReadonlySet<string>,
 ): void {
   const symbolCode = symbolCodeOf(market, closed);
-  for (const userId of standingBuyerIds(market.store, closed.id)) {
+  for (const userId of bidderIds(market.store, closed.id)) {
     if (winnerIds.has(userId)) continue;
     notify(market, userId, {
       type: 'lost',

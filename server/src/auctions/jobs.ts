@@ -1,38 +1,55 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import type { Job } from '../jobs/job';
 import type { Market } from '../market';
 import { advanceAuction } from './advance';
-import { commitTogether, type AuctionWrite } from './groupCommit';
+import { commitTogether } from './groupCommit';
 import { findAuction } from './reading';
 
-const CHECK_EVERY_MS = 50;
+const CHECK_EVERY_MS = 20;
+const RETRY_AFTER_MS = 500;
 const AUCTIONS_PER_COMMIT = 50;
 
-const advancing = (market: Market, auctionId: string): AuctionWrite => ({
-  auctionId,
-  write(): void {
-    advanceAuction(market, findAuction(market, auctionId), market.clock.now());
-  },
-  failed(error): void {
-    market.log.error({ err: error, auctionId }, 'An auction could not advance');
-  },
-});
-
-/** Opens and closes what is due, letting bids in between one commit and the next. */
-async function advanceDueAuctions(market: Market): Promise<void> {
-  const due = market.store
+const dueAuctionIds = ({ store, clock }: Market): string[] =>
+  store
     .all<{ id: string }>(
       `SELECT id FROM auctions WHERE status = 'live' AND ends_at <= @nowMs
        UNION ALL
        SELECT id FROM auctions INDEXED BY auctions_upcoming
        WHERE status = 'scheduled' AND starts_at <= @nowMs`,
-      { nowMs: market.clock.now() },
+      { nowMs: clock.now() },
     )
-    .map(({ id }) => advancing(market, id));
-  while (due.length > 0) {
-    commitTogether(market, due.splice(0, AUCTIONS_PER_COMMIT));
+    .map(row => row.id);
+
+/** Opens and closes what is due, letting bids in between one commit and the next. */
+async function advanceDueAuctions(market: Market): Promise<void> {
+  const failures = new Map<string, unknown>();
+  const writes = dueAuctionIds(market).map(auctionId => ({
+    auctionId,
+    write: () =>
+      advanceAuction(
+        market,
+        findAuction(market, auctionId),
+        market.clock.now(),
+      ),
+    failed: (error: unknown) => failures.set(auctionId, error),
+  }));
+  while (writes.length > 0) {
+    commitTogether(market, writes.splice(0, AUCTIONS_PER_COMMIT));
     await nextTurn();
   }
+
+  const [first] = failures;
+  if (!first) return;
+  // Without a pause, a lasting fault such as a full disk would flood the log.
+  await sleep(RETRY_AFTER_MS);
+  const [auctionId, cause] = first;
+  throw new Error(
+    `Auction ${auctionId} and ${failures.size - 1} more are stuck`,
+    { cause },
+  );
 }
 
 export const auctionJobs: Job[] = [

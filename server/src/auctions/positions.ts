@@ -44,8 +44,12 @@ export const liveAuctionsOf = (market: Market, buyerId: string): AuctionRow[] =>
     buyerId,
   );
 
-export const hasLiveBids = (market: Market, buyerId: string): boolean =>
-  liveAuctionsOf(market, buyerId).length > 0;
+export const countLiveBids = ({ store }: Market, buyerId: string): number =>
+  store.get<{ count: number }>(
+    `SELECT count(*) AS count FROM ${STANDING_BIDS_OF_BUYER}
+     AND auction_id IN (SELECT id FROM auctions WHERE status = 'live')`,
+    buyerId,
+  )?.count ?? 0;
 
 export function bidTotals(market: Market, buyerId: string): BidTotals {
   const auctions = liveAuctionsOf(market, buyerId).map(row =>

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Order } from '@kwian/core/contract/orders';
 import { orderRefusals } from '@kwian/core/contract/refusals/orders';
 import { ORDER_STATE_NAMES } from '@kwian/core/format/orderStates';
@@ -19,6 +20,8 @@ import {
 } from './orderRows';
 
 const MAX_ORDERS = 5000;
+// Bids are served between one turn and the next.
+const ORDERS_PER_TURN = 100;
 
 const DRY: Localized = { en: 'Dry', th: 'น้ำหนักแห้ง' };
 const AS_WEIGHED: Localized = { en: 'As weighed', th: 'น้ำหนักชั่งจริง' };
@@ -95,31 +98,46 @@ const COLUMNS: (Localized & {
   },
 ];
 
-export function exportOrders(
-  market: Market,
-  party: Party,
-  days: { from: string; to: string },
-  language: Language,
-): string {
-  const { column, owner } = ownership(party);
-  const rows = market.store.all<OrderRow>(
-    `${SELECT_ORDERS} WHERE o.${column} = ? AND o.created_at >= ? AND o.created_at < ?
-     ORDER BY o.number LIMIT ?`,
-    owner,
-    bangkokDayStartMs(days.from),
-    bangkokDayStartMs(days.to) + DAY_MS,
-    MAX_ORDERS + 1,
-  );
-  if (rows.length > MAX_ORDERS)
-    throw orderRefusals.export_too_large(MAX_ORDERS);
-  const lines = rows
-    .map(row => toOrder(market, row))
-    .map(order => COLUMNS.map(({ cell }) => cell(order, language)));
-  return stringify([COLUMNS.map(heading => heading[language]), ...lines], {
-    // Excel reads UTF-8, and so Thai, only after a byte-order mark.
-    bom: true,
+const toCsv = (lines: Cell[][], options?: { bom: boolean }): string =>
+  stringify(lines, {
+    ...options,
     escape_formulas: true,
     quoted_string: true,
     record_delimiter: 'windows',
   });
+
+export async function exportOrders(
+  market: Market,
+  party: Party,
+  days: { from: string; to: string },
+  language: Language,
+): Promise<string> {
+  const { column, owner } = ownership(party);
+  const numbers = market.store
+    .all<{ number: number }>(
+      `SELECT number FROM orders WHERE ${column} = ? AND created_at >= ? AND created_at < ?
+       ORDER BY number LIMIT ?`,
+      owner,
+      bangkokDayStartMs(days.from),
+      bangkokDayStartMs(days.to) + DAY_MS,
+      MAX_ORDERS + 1,
+    )
+    .map(row => row.number);
+  if (numbers.length > MAX_ORDERS)
+    throw orderRefusals.export_too_large(MAX_ORDERS);
+
+  // Excel reads UTF-8, and so Thai, only after a byte-order mark.
+  let csv = toCsv([COLUMNS.map(heading => heading[language])], { bom: true });
+  while (numbers.length > 0) {
+    const lines = market.store
+      .all<OrderRow>(
+        `${SELECT_ORDERS} WHERE o.number IN (SELECT value FROM json_each(?)) ORDER BY o.number`,
+        JSON.stringify(numbers.splice(0, ORDERS_PER_TURN)),
+      )
+      .map(row => toOrder(market, row))
+      .map(order => COLUMNS.map(({ cell }) => cell(order, language)));
+    csv += toCsv(lines);
+    await nextTurn();
+  }
+  return csv;
 }

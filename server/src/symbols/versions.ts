@@ -7,6 +7,7 @@ import { commonRefusals } from '@kwian/core/contract/refusal';
 import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
 import { toIso } from '@kwian/core/format/time';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
+import { LRUCache } from 'lru-cache';
 import type { Market } from '../market';
 
 /** A symbol joined to one of its versions. */
@@ -50,18 +51,26 @@ export function currentRow(market: Market, symbolId: string): VersionRow {
   return row;
 }
 
+// A version never changes once committed, and nearly every row of every list shows one.
+const versions = new LRUCache<string, SymbolVersion>({ max: 5000 });
+
 export function symbolVersion(
   market: Market,
   symbolId: string,
   version: number,
 ): SymbolVersion {
+  const key = `${symbolId} ${version}`;
+  const known = versions.get(key);
+  if (known) return known;
   const row = market.store.get<VersionRow>(
     `${SELECT_VERSIONS} WHERE s.id = ? AND v.version = ?`,
     symbolId,
     version,
   );
   if (!row) throw commonRefusals.not_found();
-  return toVersion(row);
+  const found = toVersion(row);
+  market.store.afterCommit(() => versions.set(key, found));
+  return found;
 }
 
 export function symbolSummary(

@@ -89,7 +89,7 @@ test('a close that fails holds up no other, and is tried again', async () => {
     `CREATE TEMP TRIGGER failing_order BEFORE INSERT ON orders WHEN NEW.price_thb = 77777
      BEGIN SELECT RAISE(ABORT, 'disk I/O error'); END`,
   );
-  await market.close(other);
+  await expect(market.close(other)).rejects.toThrow('advance auctions');
   expect((await market.auction(stuck)).status).toBe('live');
   expect(await ordersOf(other)).toHaveLength(1);
 
