@@ -27,6 +27,7 @@ export function ScreenBody({
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      style={styles.body}
       contentContainerStyle={[styles.content, padded && styles.padded]}
       {...scroll}
     />

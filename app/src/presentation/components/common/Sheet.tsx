@@ -1,12 +1,53 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Easing,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
 import { AppText, MAX_FIXED_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
+
+const RISE_MS = 220;
+const RISE_DISTANCE = 160;
+/** Longer than the gap in a double tap. */
+const SHIELD_MS = 400;
+
+/** A sheet's pill appears under the finger that opened it, so a double tap must reach nothing. */
+function DoubleTapShield(): ReactElement | null {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp ? (
+    <View collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
+}
+
+function useRise(): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(RISE_DISTANCE));
+  useEffect(() => {
+    const rise = Animated.timing(offset, {
+      toValue: 0,
+      duration: RISE_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    rise.start();
+    return () => rise.stop();
+  }, [offset]);
+  return offset;
+}
 
 export interface SheetProps {
   title: string;
@@ -32,6 +73,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const translateY = useRise();
   const close = (): void => {
     if (!busy) onClose();
   };
@@ -51,9 +93,12 @@ export function Sheet({
           onPress={close}
           style={styles.outside}
         />
-        <View
+        <Animated.View
           onAccessibilityEscape={close}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom, transform: [{ translateY }] },
+          ]}
         >
           <View style={styles.heading}>
             <AppText
@@ -81,8 +126,9 @@ export function Sheet({
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
       </KeyboardSafeView>
+      <DoubleTapShield />
     </Modal>
   );
 }

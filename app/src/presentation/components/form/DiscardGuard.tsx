@@ -5,8 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before a screen with unsaved typing is left. Leaving as part of a submit is let through. */
 export function DiscardGuard<Values extends FieldValues, Output>({
@@ -14,7 +13,6 @@ export function DiscardGuard<Values extends FieldValues, Output>({
 }: {
   control: Control<Values, unknown, Output>;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control,
@@ -26,17 +24,12 @@ export function DiscardGuard<Values extends FieldValues, Output>({
   );
   if (!leaving) return null;
   return (
-    <ConfirmSheet
-      destructive
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.keep')}
-      onConfirm={() => {
+    <DiscardSheet
+      onDiscard={() => {
         setLeaving(null);
         navigation.dispatch(leaving);
       }}
-      onClose={() => setLeaving(null)}
+      onKeep={() => setLeaving(null)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { useOnline } from '../../hooks/useOnline';
 import { Chip, ChipRow } from '../common/Chip';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { FormTextField } from './fields';
 import { FormError } from './FormError';
 import { useSchemaForm } from './useSchemaForm';
@@ -44,14 +45,7 @@ export function ReasonDialog({
 
   if (isDiscarding)
     return (
-      <ConfirmSheet
-        destructive
-        title={t('common.discard.title')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
-        onConfirm={onClose}
-        onClose={() => setDiscarding(false)}
-      />
+      <DiscardSheet onDiscard={onClose} onKeep={() => setDiscarding(false)} />
     );
 
   return (

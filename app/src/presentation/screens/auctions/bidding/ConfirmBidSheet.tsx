@@ -1,7 +1,7 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { BidRequest } from '@kwian/core/contract/bids';
 import { previewBid, SECOND_LOOK_PERCENT } from '@kwian/core/rules/bidPreview';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhaseBadge } from '../../../components/auction/PhaseBadge';
 import { useLotFormat } from '../../../components/auction/useLotFormat';
@@ -14,9 +14,6 @@ import { BidRefusal } from './BidRefusal';
 import { BidSummary } from './BidSummary';
 import type { BidBarrier } from './useBidBarrier';
 import type { BidProgress } from './usePlaceBid';
-
-/** The confirm button appears where the bid button was, so a double tap must not reach it. */
-const ARMING_MS = 400;
 
 interface CommitProps {
   price: string;
@@ -35,12 +32,7 @@ function Commit({
   onConfirm,
 }: CommitProps): ReactElement {
   const { t } = useTranslation();
-  const [isArmed, setArmed] = useState(false);
   const [isMeant, setMeant] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, []);
   const needsSecondLook = goingPrice !== undefined;
   return (
     <>
@@ -61,7 +53,7 @@ function Commit({
       )}
       <Button
         label={t('bidding.confirm.submit', { price })}
-        disabled={disabled || !isArmed || (needsSecondLook && !isMeant)}
+        disabled={disabled || (needsSecondLook && !isMeant)}
         loading={isSending}
         onPress={onConfirm}
       />
