@@ -112,16 +112,17 @@ export class TestApp {
   private createServices(): Services {
     const { api, realtime, device, online } = this;
     const session = new TokenSession(device, () => Promise.resolve() as never);
+    const language = createLanguageSetting(device);
     return {
       api,
       realtime,
       device,
       online,
       session,
-      language: createLanguageSetting(device),
+      language,
       clock: { now: () => this.nowMs, sync: () => Promise.resolve() },
       start() {
-        void session.restore();
+        void language.restore().then(() => session.restore());
         return () => undefined;
       },
     };

@@ -1,6 +1,6 @@
-import { afterAll, afterEach, jest } from '@jest/globals';
+import { afterAll, beforeEach, jest } from '@jest/globals';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native/pure';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -12,8 +12,10 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Ahead of the library's own clean-up, which first lets a list's timers fire outside `act`.
-afterEach(cleanup);
+// Lists and navigators run on real timers here, so they may also render between two steps of a test.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 notifyManager.setNotifyFunction(notify => void act(notify));

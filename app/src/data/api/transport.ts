@@ -7,7 +7,7 @@ import type { Observable } from '../../domain/observable';
 import type { Reachability } from '../network/reachability';
 import { readBlob } from './readBlob';
 
-export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Sends one request, once. Resolves to the answer's body; rejects with `Refused` or `Unreachable`. */
 export type Transport = <Body>(request: AxiosRequestConfig) => Promise<Body>;
@@ -49,6 +49,7 @@ export function createTransport({
   });
 
   return async <Body>(request: AxiosRequestConfig): Promise<Body> => {
+    const report = reachability.track();
     try {
       const body = await http
         .request<Body>({
@@ -60,11 +61,11 @@ export function createTransport({
           signal: reachability.untilNetworkLost(),
         })
         .then(bodyOf);
-      reachability.report(true);
+      report(true);
       return body;
     } catch (cause) {
       const answered = cause instanceof Refused;
-      reachability.report(answered);
+      report(answered);
       throw answered ? cause : new Unreachable(String(cause));
     }
   };

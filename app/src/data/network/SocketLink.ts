@@ -1,8 +1,12 @@
 import type { Session as Grant } from '@kwian/core/contract/auth';
+import { SECOND_MS } from '@kwian/core/limits';
 import { createStore } from 'zustand/vanilla';
 import type { Connection } from '../../domain/realtime';
 import type { TokenSession } from '../session/TokenSession';
 import { retryDelayMs, type MarketSocket } from './marketSocket';
+
+/** How long saved prices may show at start-up before the screen says that it is not connected. */
+const FIRST_ATTEMPT_GRACE_MS = 2 * SECOND_MS;
 
 /** Keeps a socket connected, with a good token, from `open` until `close`. */
 export class SocketLink {
@@ -10,6 +14,7 @@ export class SocketLink {
   private isOpen = false;
   private failures = 0;
   private nextAttempt: ReturnType<typeof setTimeout> | undefined;
+  private grace: ReturnType<typeof setTimeout> | undefined;
   private presented: Grant | null = null;
 
   constructor(
@@ -21,6 +26,7 @@ export class SocketLink {
       present({ token: this.presented?.accessToken });
     };
     socket.on('connect', () => {
+      clearTimeout(this.grace);
       this.failures = 0;
       this.connection.setState('live');
     });
@@ -30,12 +36,17 @@ export class SocketLink {
 
   open(): void {
     this.isOpen = true;
+    this.grace = setTimeout(
+      () => this.connection.setState('reconnecting'),
+      FIRST_ATTEMPT_GRACE_MS,
+    );
     this.attempt();
   }
 
   close(): void {
     this.isOpen = false;
     this.failures = 0;
+    clearTimeout(this.grace);
     this.cancelRetry();
     this.socket.disconnect();
     this.connection.setState('connecting');
@@ -47,9 +58,11 @@ export class SocketLink {
     this.retryLater();
   }
 
-  /** Cuts the wait for the next attempt short. */
+  /** Tries now, in place of a wait or of an attempt that began while the link was dead. */
   hurry(): void {
-    if (this.nextAttempt !== undefined) this.attempt();
+    if (!this.isOpen || this.socket.connected) return;
+    this.socket.disconnect();
+    this.attempt();
   }
 
   private attempt(): void {

@@ -7,8 +7,8 @@ const PROBE_EVERY_MS = 2 * SECOND_MS;
 
 export interface Reachability {
   online: Observable<boolean>;
-  /** Records whether a request got an answer from the server. */
-  report(answered: boolean): void;
+  /** Notes that a request is leaving. Call the result with whether the server answered it. */
+  track(): (answered: boolean) => void;
   /** Aborts when the phone loses its network, so that no request lingers until it returns. */
   untilNetworkLost(): AbortSignal;
   /** Follows the phone's network, and calls `probe` for as long as the server is silent. */
@@ -19,10 +19,20 @@ export function createReachability(): Reachability {
   const online = createStore<boolean>(() => true);
   let hasNetwork = true;
   let requests = new AbortController();
+  let sent = 0;
+  let latestAnswered = 0;
 
   return {
     online,
-    report: answered => online.setState(answered && hasNetwork),
+    track() {
+      const turn = ++sent;
+      return answered => {
+        // A request that left during an outage may time out after later ones have got through.
+        if (!answered && turn < latestAnswered) return;
+        if (answered) latestAnswered = Math.max(latestAnswered, turn);
+        online.setState(answered && hasNetwork);
+      };
+    },
     untilNetworkLost: () => requests.signal,
     watch(network, probe) {
       const probeIfSilent = (): void => {

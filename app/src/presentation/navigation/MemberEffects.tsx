@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useProfileLanguage } from '../screens/account/hooks/useProfileLanguage';
 import { useAlerts } from '../screens/notifications/hooks/useAlerts';
 import { useReminders } from '../screens/notifications/hooks/useReminders';
 
@@ -11,6 +10,5 @@ export function MemberEffects({
 }): ReactElement {
   useAlerts();
   useReminders();
-  useProfileLanguage();
   return <>{children}</>;
 }

@@ -94,7 +94,14 @@ export function TabBar({
           name={name as TabName}
           selected={index === state.index}
           unread={name === 'Notifications' ? unread : 0}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => {
+            navigation.emit({
+              type: 'tabPress',
+              target: key,
+              canPreventDefault: true,
+            });
+            navigation.navigate(name);
+          }}
         />
       ))}
     </View>

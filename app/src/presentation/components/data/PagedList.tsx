@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -65,6 +66,8 @@ export function PagedList<Item>({
   const { colors } = useTheme();
   const online = useOnline();
   const [isPulled, setPulled] = useState(false);
+  const scroller = useRef<FlatList<Item>>(null);
+  useScrollToTop(scroller);
 
   // An item that moves between two fetches can turn up on two pages.
   const items = [
@@ -100,6 +103,7 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      ref={scroller}
       tabIndex={0}
       data={items}
       keyExtractor={item => keyOf(item)}

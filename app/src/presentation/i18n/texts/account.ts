@@ -67,7 +67,6 @@ export const account = {
       en: 'The request cannot be taken back in the app, and deleted data cannot be restored.',
       th: 'คำขอนี้ยกเลิกในแอปไม่ได้ และข้อมูลที่ลบแล้วกู้คืนไม่ได้',
     },
-    send: { en: 'Send request', th: 'ส่งคำขอ' },
     open: { en: 'The market has your request', th: 'ผู้ดูแลตลาดได้รับคำขอแล้ว' },
     requestedOn: { en: 'Requested', th: 'วันที่ขอ' },
     dueOn: { en: 'Due by', th: 'ครบกำหนด' },

@@ -10,7 +10,7 @@ export const adminRequests = {
     sent: { en: 'Sent', th: 'ส่งเมื่อ' },
   },
   rate: {
-    title: { en: 'USD rate', th: 'อัตราแลกเปลี่ยนดอลลาร์' },
+    title: { en: 'Exchange rate', th: 'อัตราแลกเปลี่ยน' },
     intro: {
       en: 'Buyers see an approximate USD value beside a total, for 24 hours after you set the rate.',
       th: 'ผู้ซื้อจะเห็นมูลค่าโดยประมาณเป็นดอลลาร์สหรัฐข้างยอดรวม เป็นเวลา 24 ชั่วโมงหลังตั้งอัตรา',

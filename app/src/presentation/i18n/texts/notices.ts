@@ -20,8 +20,8 @@ export const notices = {
   outbid: {
     title: { en: 'Outbid on {{symbolCode}}', th: 'ถูกแซงราคา {{symbolCode}}' },
     body: {
-      en: 'The high bid rose to {{price}}. Raise yours to win again.',
-      th: 'ราคาสูงสุดขึ้นไปที่ {{price}} เพิ่มราคาเพื่อกลับมานำ',
+      en: 'The high bid rose to {{price}}.',
+      th: 'ราคาสูงสุดขึ้นไปที่ {{price}}',
     },
   },
   partlyOutbid: {
@@ -30,8 +30,8 @@ export const notices = {
       th: 'ถูกแซงราคาบางส่วน {{symbolCode}}',
     },
     body: {
-      en: 'That left you {{kept}} of your {{asked}}. The high bid was {{price}}.',
-      th: 'เหลือได้ {{kept}} จาก {{asked}} ที่เสนอ ราคาสูงสุด {{price}}',
+      en: 'The high bid rose to {{price}}, leaving you {{kept}} of your {{asked}}.',
+      th: 'ราคาสูงสุดขึ้นไปที่ {{price}} คุณเหลือ {{kept}} จาก {{asked}} ที่เสนอ',
     },
   },
   winning_again: {
