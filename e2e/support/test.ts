@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { profileRoutes } from '@kwian/core/contract/profile';
 import type { Conditions } from '@kwian/dev/browser/handsetState';
 import { apiProxy } from '@kwian/dev/preview/apiProxy';
 import type { AppName } from '@kwian/dev/preview/pages';
@@ -16,6 +17,8 @@ export interface PhoneOptions extends PhoneSetup {
   /** By default the app that `user` belongs in. */
   app?: AppName;
   conditions?: Partial<Conditions>;
+  /** Something that stands between this phone and the `origin` fixture, such as a bad link. */
+  origin?: string;
 }
 
 export type OpenPhone = (options?: PhoneOptions) => Promise<Phone>;
@@ -52,9 +55,15 @@ export const test = base.extend<Fixtures>({
     await server.close();
   },
 
-  async openPhone({ browser, market, origin }, provide) {
-    await provide(async ({ user, app, conditions, ...setup } = {}) => {
+  async openPhone({ browser, market, origin: direct }, provide) {
+    await provide(async (options = {}) => {
+      const { user, app, conditions, origin = direct, ...setup } = options;
       const session = user && (await market.signInAgain(user)).session;
+      // A buyer's saved language wins over the phone's.
+      if (user?.session.user.role === 'buyer' && setup.language) {
+        const body = { language: setup.language };
+        await user.send(profileRoutes.setLanguage, { body });
+      }
       const ownApp = session?.user.role === 'seller' ? 'coop' : 'buyer';
       const phone = await Phone.switchOn(browser, setup);
       market.phones.push(phone);
