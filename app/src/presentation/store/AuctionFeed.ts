@@ -46,6 +46,8 @@ export class AuctionFeed {
   private redrawTimer: ReturnType<typeof setTimeout> | undefined;
   private hasUndrawnEvents = false;
   private isResyncing = false;
+  /** Set for as long as the auction is followed. */
+  private refetch: Refetch | undefined;
 
   constructor(
     private readonly services: Pick<Services, 'api' | 'realtime'>,
@@ -66,16 +68,18 @@ export class AuctionFeed {
     const { auction, stale } = applyAuctionEvents(fetched, this.heard ?? []);
     const wasInRoomThroughout =
       stayAtStart !== null && stayAtStart === this.heard;
-    this.freshness.setState(wasInRoomThroughout && !stale ? 'live' : 'lagging');
+    const isLive = wasInRoomThroughout && !stale;
+    if (this.refetch) this.freshness.setState(isLive ? 'live' : 'lagging');
     return auction;
   }
 
   follow(refetch: Refetch): Unsubscribe {
     const { realtime } = this.services;
+    this.refetch = refetch;
     const subscriptions = [
       ...EVENT_NAMES.map(name =>
         realtime.on(name, payload =>
-          this.hear({ name, payload } as AuctionEvent, refetch),
+          this.hear({ name, payload } as AuctionEvent),
         ),
       ),
       realtime.connection.subscribe(connection => {
@@ -85,7 +89,7 @@ export class AuctionFeed {
       }),
       realtime.joinAuction(this.auctionId, () => {
         this.heard = [];
-        void this.resync(refetch);
+        void this.resync();
       }),
     ];
     return () => {
@@ -93,6 +97,7 @@ export class AuctionFeed {
       clearTimeout(this.redrawTimer);
       this.redrawTimer = undefined;
       this.heard = null;
+      this.refetch = undefined;
       this.freshness.setState('saved');
     };
   }
@@ -104,24 +109,24 @@ export class AuctionFeed {
     );
   }
 
-  private hear(event: AuctionEvent, refetch: Refetch): void {
+  private hear(event: AuctionEvent): void {
     if (!this.heard || event.payload.auctionId !== this.auctionId) return;
     if (this.heard.push(event) > MAX_REMEMBERED_EVENTS) this.heard.shift();
     this.hasUndrawnEvents = true;
     // The zero wait gathers what came in one frame, such as a bid and its extension.
-    this.redrawTimer ??= setTimeout(() => this.redraw(refetch), 0);
+    this.redrawTimer ??= setTimeout(() => this.redraw(), 0);
   }
 
-  private redraw(refetch: Refetch): void {
+  private redraw(): void {
     this.redrawTimer = undefined;
     const cached = this.client.getQueryData<AuctionDetail>(this.queryKey);
     if (!cached || !this.hasUndrawnEvents) return;
     this.hasUndrawnEvents = false;
-    this.redrawTimer = setTimeout(() => this.redraw(refetch), REDRAW_EVERY_MS);
+    this.redrawTimer = setTimeout(() => this.redraw(), REDRAW_EVERY_MS);
 
     const { auction, stale } = applyAuctionEvents(cached, this.heard ?? []);
     if (auction !== cached) this.client.setQueryData(this.queryKey, auction);
-    if (stale) void this.resync(refetch);
+    if (stale) void this.resync();
   }
 
   private fallBehind(): void {
@@ -129,13 +134,14 @@ export class AuctionFeed {
       this.freshness.setState('lagging');
   }
 
-  private async resync(refetch: Refetch): Promise<void> {
+  private async resync(): Promise<void> {
     this.fallBehind();
     if (this.isResyncing) return;
     this.isResyncing = true;
-    await refetch();
+    await this.refetch?.();
     // That may have been a fetch from before the join or the gap, which proves nothing.
-    if (this.heard && this.freshness.getState() !== 'live') await refetch();
+    if (this.heard && this.freshness.getState() !== 'live')
+      await this.refetch?.();
     this.isResyncing = false;
   }
 }

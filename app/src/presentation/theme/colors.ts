@@ -28,8 +28,8 @@ export const lightColors = {
   border: '#E5E7EB',
   /** Edges and marks that must be seen at 3:1, such as an empty checkbox. */
   outline: '#7C8CA6',
-  success: '#15803D',
-  warning: '#B45309',
+  success: '#147A3A',
+  warning: '#AB4E08',
   danger: '#B91C1C',
   scrim: 'rgba(11, 16, 32, 0.55)',
   shadow: 'rgba(15, 23, 42, 0.14)',

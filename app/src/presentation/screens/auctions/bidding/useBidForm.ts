@@ -39,6 +39,19 @@ export interface BidForm {
   submitAt: (priceTHB: number) => void;
 }
 
+/** An extra bid opens at the tonnes not yet asked for: the whole lot would outbid its own buyer. */
+function openingBid(
+  auction: AuctionDetail,
+  raised: Bid | undefined,
+): BidRequest {
+  if (raised || !auction.myPosition) return suggestBid(auction, raised);
+  const qtyT = Math.max(
+    auction.minBidT,
+    auction.volumeT - auction.myPosition.askedT,
+  );
+  return { qtyT, priceTHB: lowestWinningPrice(auction, qtyT) };
+}
+
 function stepped(
   auction: AuctionDetail,
   name: FieldName,
@@ -59,7 +72,7 @@ export function useBidForm(
   onReview: (request: BidRequest) => void,
 ): BidForm {
   const format = useFormat();
-  const [opening] = useState(() => suggestBid(auction, raised));
+  const [opening] = useState(() => openingBid(auction, raised));
   const form = useSchemaForm(bidRequestSchema, {
     ...opening,
     priceTHB: formatNumber(opening.priceTHB),

@@ -1,0 +1,176 @@
+import { expect, test } from '@jest/globals';
+import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { rateRoutes } from '@kwian/core/contract/rate';
+import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fromNow } from '../support/fixtures';
+import { settle, TestApp } from '../support/TestApp';
+import {
+  bidButton,
+  confirmButton,
+  sentBids,
+  showAuction,
+  tap,
+  type,
+} from './detailDriver';
+import { acceptedBid, bidEvent, lotAfter, ME, openLot, RIVAL } from './lot';
+
+const mine = bidEvent(2, ME, 30, 15_000);
+const wholeLot = bidEvent(2, RIVAL, 50, 15_000);
+
+test('an outbid buyer raises for the earlier quantity in two taps', async () => {
+  const app = await showAuction(lotAfter(mine));
+  await app.emit('bid:new', bidEvent(3, RIVAL, 50, 15_100));
+  expect(screen.getByLabelText('My position')).toHaveTextContent('Outbid');
+
+  await tap(bidButton());
+  await tap(confirmButton());
+
+  expect(sentBids(app)).toEqual([
+    { qtyT: 30, priceTHB: 15_200, replacesBidId: acceptedBid(mine).id },
+  ]);
+});
+
+test('an extra bid takes a choice, and shows the total, dollars, fill and the most owed', async () => {
+  const app = new TestApp();
+  app.api.answer(rateRoutes.get, {
+    base: 'USD',
+    thbPerUsd: 30,
+    fetchedAt: fromNow(0),
+  });
+  await showAuction(lotAfter(mine), app);
+
+  await tap(screen.getByText('Add a bid'));
+  await type('Quantity', '๒๕');
+  await type('Price', '฿15 000');
+  await tap(bidButton());
+
+  for (const text of [
+    'Confirm an extra bid',
+    '฿375,000',
+    'approx. US$12,500',
+    'Only 20 of 25 t',
+    '฿750,000',
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  await tap(confirmButton());
+  expect(sentBids(app)).toEqual([{ qtyT: 25, priceTHB: 15_000 }]);
+});
+
+test('an extra bid opens at the tonnes not yet asked for, so it does not outbid its own buyer', async () => {
+  await showAuction(lotAfter(mine));
+
+  await tap(screen.getByText('Add a bid'));
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('20');
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('15,000');
+});
+
+test('the price on the sheet changes only when the buyer takes the new one', async () => {
+  const app = await showAuction(openLot);
+  await tap(bidButton());
+
+  await app.emit('bid:new', wholeLot);
+  expect(screen.getByText('Confirm ฿15,000/t')).toBeDisabled();
+
+  await tap(screen.getByText('Change to ฿15,100/t'));
+  expect(screen.getByText('Confirm ฿15,100/t')).toBeEnabled();
+  expect(sentBids(app)).toEqual([]);
+});
+
+test.each([
+  ['a finger is on the bid button', () => fireEvent(bidButton(), 'pressIn')],
+  [
+    'the field is being edited',
+    () => fireEvent(screen.getByLabelText('Price'), 'focus'),
+  ],
+])('the suggested price holds still while %s', async (_, touch) => {
+  const app = await showAuction(openLot);
+  await settle(touch);
+
+  await app.emit('bid:new', wholeLot);
+
+  expect(screen.getByLabelText('High bid')).toHaveTextContent(/฿15,000/);
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('15,000');
+});
+
+test('a price over 20% above the going one needs a second look', async () => {
+  await showAuction(openLot);
+  await type('Price', '18,001');
+  await tap(bidButton());
+  expect(confirmButton()).toBeDisabled();
+
+  await tap(screen.getByText('Yes, I mean ฿18,001/t'));
+
+  expect(confirmButton()).toBeEnabled();
+});
+
+test('bad figures are refused by name, and the steppers stay within the terms', async () => {
+  await showAuction(openLot);
+  for (const [typed, message] of [
+    ['12,5', /ambiguous/],
+    ['1.2345', /at most 3 decimals/],
+    ['51', /from 1 to 50 t/],
+  ] as const) {
+    await type('Quantity', typed);
+    await tap(bidButton());
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText('Confirm your bid')).toBeNull();
+
+  await tap(screen.getByLabelText('Increase: Quantity'));
+  await tap(screen.getByLabelText('Decrease: Price'));
+  await tap(screen.getByLabelText('Increase: Price'));
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('50');
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('15,100');
+});
+
+test('a refusal shows in the server’s words, with the new price one tap away', async () => {
+  const app = await showAuction(openLot);
+  app.api.refuse(auctionRoutes.bid, auctionRefusals.price_too_low(15_400));
+  await tap(bidButton());
+
+  await tap(confirmButton());
+
+  expect(screen.getByText(/^Bid at least ฿15,400 per tonne/)).toBeOnTheScreen();
+  expect(screen.getByText('Change to ฿15,400/t')).toBeOnTheScreen();
+});
+
+test('no further bid can start until the placed one shows', async () => {
+  const app = await showAuction(openLot);
+  app.api.answer(auctionRoutes.bid, acceptedBid(mine));
+  await tap(bidButton());
+  await tap(confirmButton());
+  expect(bidButton()).toBeDisabled();
+
+  await app.emit('bid:new', mine);
+
+  expect(screen.getByText(/^Raise to/)).toBeEnabled();
+});
+
+test('an unanswered bid is looked up after a restart, and never sent again', async () => {
+  const app = await showAuction(openLot);
+  app.api.timeOut(auctionRoutes.bid);
+  app.api.timeOut(auctionRoutes.resolveBid);
+  await tap(bidButton());
+  await tap(confirmButton());
+  expect(
+    screen.getByText('Checking whether your bid arrived'),
+  ).toBeOnTheScreen();
+  expect(bidButton()).toBeDisabled();
+  await screen.unmountAsync();
+
+  const restarted = new TestApp({ device: app.device });
+  restarted.api.answer(auctionRoutes.resolveBid, { bid: null });
+  await showAuction(openLot, restarted);
+
+  expect(
+    screen.getByText('Your bid was not placed: 50 t at ฿15,000/t'),
+  ).toBeOnTheScreen();
+  expect(restarted.api.callsTo(auctionRoutes.resolveBid)).toMatchObject(
+    app.api
+      .callsTo(auctionRoutes.bid)
+      .map(({ idempotencyKey }) => ({ body: { idempotencyKey } })),
+  );
+  expect(sentBids(restarted)).toEqual([]);
+});

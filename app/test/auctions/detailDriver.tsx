@@ -1,0 +1,27 @@
+import {
+  auctionRoutes,
+  type AuctionDetail,
+} from '@kwian/core/contract/auctions';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AuctionDetailScreen } from '../../src/presentation/screens/auctions/AuctionDetailScreen';
+import { settle, TestApp } from '../support/TestApp';
+
+export async function showAuction(auction: AuctionDetail, app = new TestApp()) {
+  app.api.answer(auctionRoutes.get, auction);
+  await app.show(
+    <AuctionDetailScreen route={{ params: { auctionId: auction.id } }} />,
+  );
+  return app;
+}
+
+export const bidButton = () => screen.getByText(/^(Bid$|Bid ฿|Raise to ฿)/);
+export const confirmButton = () => screen.getByText(/^Confirm ฿/);
+
+export const tap = (target: ReturnType<typeof bidButton>) =>
+  settle(() => fireEvent.press(target));
+
+export const type = (label: string, text: string) =>
+  settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export const sentBids = (app: TestApp) =>
+  app.api.callsTo(auctionRoutes.bid).map(({ body }) => body);

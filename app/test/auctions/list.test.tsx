@@ -1,0 +1,90 @@
+import { expect, test } from '@jest/globals';
+import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
+import type { Quote } from '@kwian/core/contract/events';
+import { DAY_MS, HOUR_MS } from '@kwian/core/limits';
+import { screen } from '@testing-library/react-native';
+import { AuctionsScreen } from '../../src/presentation/screens/auctions/AuctionsScreen';
+import { fromNow, page, sampleAuction } from '../support/fixtures';
+import { TestApp } from '../support/TestApp';
+import { tap } from './detailDriver';
+
+const live = sampleAuction({ seq: 5, highBidTHB: 15_200 });
+const upcoming = sampleAuction({
+  id: 'auction-2',
+  status: 'scheduled',
+  startsAt: fromNow(DAY_MS),
+  endsAt: fromNow(DAY_MS + HOUR_MS),
+});
+
+const quote = (changes: Partial<Quote>): Quote[] => [
+  {
+    auctionId: live.id,
+    seq: 6,
+    status: 'live',
+    endsAt: live.endsAt,
+    highBidTHB: 15_300,
+    coveredT: 50,
+    proceedsTHB: 765_000,
+    bidCount: 3,
+    result: null,
+    ...changes,
+  },
+];
+
+async function showList(auctions: Auction[]) {
+  const app = new TestApp();
+  app.api.answer(auctionRoutes.list, page(auctions));
+  await app.show(<AuctionsScreen />);
+  return app;
+}
+
+const bands = () =>
+  screen
+    .getAllByText(/^(Live now|Upcoming|Closed today)$/)
+    .flatMap(band => band.children);
+
+test('rows follow newer quotes only, and change group at the close', async () => {
+  const app = await showList([live, upcoming]);
+  expect(bands()).toEqual(['Live now', 'Upcoming']);
+  expect(screen.getByText('Tomorrow 09:00 – 10:00')).toBeOnTheScreen();
+
+  await app.emit('market:quotes', quote({ seq: 4, highBidTHB: 15_100 }));
+  expect(screen.getByText('฿15,200')).toBeOnTheScreen();
+
+  await app.emit('market:quotes', quote({ status: 'closed' }));
+  expect(screen.getByText('฿15,300')).toBeOnTheScreen();
+  expect(bands()).toEqual(['Upcoming', 'Closed today']);
+});
+
+test('filters combine, and "My bids" totals what I am winning', async () => {
+  const myPosition = { askedT: 30, winningT: 20, winningTHB: 310_000 };
+  const app = await showList([{ ...live, myPosition }]);
+  app.api.answer(auctionRoutes.totals, { ...myPosition, auctionCount: 1 });
+
+  for (const chip of ['My bids', 'Following', 'Rice', 'Rubber'])
+    await tap(screen.getByText(chip));
+
+  expect(app.api.callsTo(auctionRoutes.list).pop()?.query).toEqual({
+    closedToday: true,
+    mine: true,
+    followed: true,
+    commodity: 'rubber',
+  });
+  expect(screen.getByRole('status')).toHaveTextContent(
+    'Winning in 1 live auction20 t฿310,000',
+  );
+  expect(screen.getByText('Winning 20 of 30 t')).toBeOnTheScreen();
+});
+
+test('an empty market says what to do', async () => {
+  const app = await showList([]);
+  expect(
+    screen.getByText('No auctions scheduled. Follow symbols to be notified.'),
+  ).toBeOnTheScreen();
+
+  await tap(screen.getByText('Browse symbols'));
+
+  expect(app.visits).toMatchObject([
+    { name: 'Tabs', params: { screen: 'Symbols' } },
+  ]);
+});
