@@ -44,7 +44,9 @@ function AndroidDialog(props: DateTimePickerProps): null {
 /** The wheels report only a turn, so what they show on opening counts as picked. */
 function IosWheels(props: DateTimePickerProps): ReactElement {
   const pickShown = useEffectEvent(() => props.onPick(props.value));
-  useEffect(() => pickShown(), []);
+  useEffect(() => {
+    pickShown();
+  }, []);
 
   return (
     <Picker

@@ -7,7 +7,9 @@ export function BrowserDateTimePicker(
   props: DateTimePickerProps,
 ): ReactElement {
   const pickShown = useEffectEvent(() => props.onPick(props.value));
-  useEffect(() => pickShown(), []);
+  useEffect(() => {
+    pickShown();
+  }, []);
 
   return (
     <input

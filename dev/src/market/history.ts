@@ -1,0 +1,75 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { bangkokDay } from '@kwian/core/format/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
+import { bangkokInstantMs } from '@kwian/core/rules/runDays';
+import { moveGoods } from './deliveries';
+import type { Floor } from './floor';
+import { DAILY_LOTS, LOT_CODES, MORNING_SESSION } from './lots';
+import { offerLot, restock, upcomingLots } from './offers';
+import { orderStories } from './orderStories';
+import { rivalBids, RIVALS } from './rivals';
+import { pauseAt, type Step, type Story } from './step';
+
+export const HISTORY_DAYS = 10;
+
+const OCCASIONAL_LOTS = LOT_CODES.filter(code => !DAILY_LOTS.includes(code));
+const OCCASIONAL_EVERY_DAYS = 4;
+const RESTOCKED_MINUTES_AGO = [58, 41, 27, 12, 1];
+
+const biddingRound = (floor: Floor, fromMs: number, apartMs: number): Step[] =>
+  RIVALS.map((rival, index) => ({
+    atMs: fromMs + (index + 1) * apartMs,
+    act: () => rivalBids(floor, rival),
+  }));
+
+function morningSession(floor: Floor, dayMs: number): Story {
+  const { startTime, durationMin } = MORNING_SESSION;
+  const atMs = bangkokInstantMs(bangkokDay(dayMs), startTime);
+  const dayNumber = Math.floor(atMs / DAY_MS);
+  const lots = OCCASIONAL_LOTS.filter(
+    (_, index) => (dayNumber + index) % OCCASIONAL_EVERY_DAYS === 0,
+  );
+  return [
+    { atMs, act: () => moveGoods(floor) },
+    ...lots.map(code => ({
+      atMs,
+      act: () => offerLot(floor, code, { durationMin }),
+    })),
+    ...biddingRound(floor, atMs, 11 * MINUTE_MS),
+    pauseAt(atMs + (durationMin + 1) * MINUTE_MS),
+  ];
+}
+
+/** Without a step inside its hours, the server would call the auction off as missed. */
+const sale = (floor: Floor, { startsAt, endsAt }: Auction): Step[] => [
+  ...biddingRound(floor, Date.parse(startsAt), MINUTE_MS),
+  pauseAt(Date.parse(endsAt)),
+];
+
+const restocking = (floor: Floor, atMs: number): Story => [
+  { atMs, act: () => restock(floor) },
+  ...biddingRound(floor, atMs, 13 * SECOND_MS),
+];
+
+/** What the market did between two times while nobody was running it, earliest first. */
+export async function historyBetween(
+  floor: Floor,
+  fromMs: number,
+  nowMs: number,
+): Promise<Step[]> {
+  const stories = [
+    ...Array.from({ length: HISTORY_DAYS }, (_, daysAgo) =>
+      morningSession(floor, nowMs - daysAgo * DAY_MS),
+    ),
+    ...orderStories(floor, nowMs),
+    ...RESTOCKED_MINUTES_AGO.map(ago =>
+      restocking(floor, nowMs - ago * MINUTE_MS),
+    ),
+  ];
+  return stories
+    .filter(([first]) => first.atMs > fromMs)
+    .flat()
+    .concat((await upcomingLots(floor)).flatMap(lot => sale(floor, lot)))
+    .filter(step => step.atMs < nowMs)
+    .sort((a, b) => a.atMs - b.atMs);
+}

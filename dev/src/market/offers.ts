@@ -1,0 +1,85 @@
+import { randomInt } from 'node:crypto';
+import type { Auction } from '@kwian/core/contract/auctions';
+import { offerRoutes, type OfferInput } from '@kwian/core/contract/offers';
+import { toIso } from '@kwian/core/format/time';
+import { MINUTE_MS } from '@kwian/core/limits';
+import { drawGoods } from './drawings';
+import { unlessRefused, type Floor } from './floor';
+import { LOT_CODES, LOTS, type LotCode, type UsualLot } from './lots';
+
+const LIVE_LOTS = 5;
+const UPCOMING_LOTS = 3;
+const QUICK_LOT_MIN = 5;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+type Timing = Pick<OfferInput, 'durationMin' | 'startsAt'>;
+
+/** A cooperative's usual lot, at a price that wanders a little from day to day. */
+export async function usualTerms(
+  floor: Floor,
+  code: LotCode,
+): Promise<Omit<OfferInput, keyof Timing>> {
+  const { cooperative, goods, measured, ...terms }: UsualLot = LOTS[code];
+  const seller = floor.staffOf(cooperative);
+  return {
+    ...terms,
+    symbolId: await floor.symbolId(seller, code),
+    minPriceTHB: terms.minPriceTHB + randomInt(-4, 5) * terms.tickTHB,
+    photoUrls: await floor.album(seller, goods, () => drawGoods(goods)),
+    measurements: Object.entries(measured).map(([parameter, value]) => ({
+      parameter,
+      value,
+    })),
+    commitsToDelivery: true,
+  };
+}
+
+export async function offerLot(
+  floor: Floor,
+  code: LotCode,
+  timing: Timing,
+): Promise<Auction> {
+  const body = { ...(await usualTerms(floor, code)), ...timing };
+  return floor
+    .staffOf(LOTS[code].cooperative)
+    .call(offerRoutes.publish, { body });
+}
+
+function gapsOnBoard(
+  live: Auction[],
+  upcoming: Auction[],
+  nowMs: number,
+): Timing[] {
+  const closesSoon = ({ endsAt }: Auction): boolean => {
+    const minutesLeft = (Date.parse(endsAt) - nowMs) / MINUTE_MS;
+    return minutesLeft > 1 && minutesLeft <= QUICK_LOT_MIN;
+  };
+  const quarter = Math.ceil(nowMs / QUARTER_HOUR_MS) + randomInt(5, 16);
+
+  const gaps: Timing[] = [];
+  if (!live.some(closesSoon)) gaps.push({ durationMin: QUICK_LOT_MIN });
+  if (live.length < LIVE_LOTS) gaps.push({ durationMin: 15 * randomInt(5, 9) });
+  if (upcoming.length < UPCOMING_LOTS) {
+    gaps.push({ durationMin: 45, startsAt: toIso(quarter * QUARTER_HOUR_MS) });
+  }
+  return gaps;
+}
+
+/** Those offered singly, as opposed to a schedule's runs. */
+export async function upcomingLots(floor: Floor): Promise<Auction[]> {
+  const scheduled = await floor.auctions(floor.trader('exporter'), 'scheduled');
+  return scheduled.filter(auction => auction.scheduleId === null);
+}
+
+/** Tops the board up with live lots, upcoming ones, and one that closes within minutes. */
+export async function restock(floor: Floor): Promise<void> {
+  const live = await floor.auctions(floor.trader('exporter'), 'live');
+  const upcoming = await upcomingLots(floor);
+  const taken = [...live, ...upcoming].map(auction => auction.symbol.code);
+  const free = LOT_CODES.filter(code => !taken.includes(code));
+
+  for (const timing of gapsOnBoard(live, upcoming, floor.clock.now())) {
+    const [code = 'RICE-WH-B'] = free.splice(Math.random() * free.length, 1);
+    await unlessRefused(offerLot(floor, code, timing));
+  }
+}

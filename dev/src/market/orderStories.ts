@@ -1,0 +1,118 @@
+import type { Auction } from '@kwian/core/contract/auctions';
+import { disputeRoutes } from '@kwian/core/contract/disputes';
+import { orderRoutes } from '@kwian/core/contract/orders';
+import { HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
+import type { Client } from '../../../server/test/support/client';
+import { deliver } from './deliveries';
+import { drawGoods, type Goods } from './drawings';
+import type { Floor } from './floor';
+import { LOTS, type LotCode } from './lots';
+import { offerLot } from './offers';
+import { pauseAt, type Story } from './step';
+
+const AUCTION_MIN = 30;
+const HOURS_BETWEEN_EVENTS = 14;
+
+interface Deal {
+  floor: Floor;
+  buyer: Client;
+  seller: Client;
+  goods: Goods;
+  params: { id: string };
+}
+
+type OrderEvent = (deal: Deal) => Promise<unknown>;
+
+const delivered: OrderEvent = ({ floor, seller, params }) =>
+  deliver(floor, seller, params.id);
+
+const received: OrderEvent = ({ buyer, params }) =>
+  buyer.call(orderRoutes.receive, { params });
+
+const disputed: OrderEvent = async ({ floor, buyer, goods, params }) =>
+  buyer.call(orderRoutes.dispute, {
+    params,
+    body: {
+      reason:
+        'About two tonnes at the back of the lorry arrived wet, and some of it is mouldy.',
+      photoUrls: await floor.album(buyer, goods, () => drawGoods(goods)),
+    },
+  });
+
+const answered: OrderEvent = ({ seller, params }) =>
+  seller.call(orderRoutes.answerDispute, {
+    params,
+    body: {
+      reason:
+        'The load left us dry. The driver says that the tarpaulin tore in a storm.',
+    },
+  });
+
+const resolved: OrderEvent = async ({ floor, buyer, params }) => {
+  const { dispute } = await buyer.call(orderRoutes.get, { params });
+  if (!dispute) return;
+  await floor.admin.call(disputeRoutes.resolve, {
+    params: { id: dispute.id },
+    body: {
+      outcome: 'buyer',
+      note: 'The cooperative will replace the two tonnes this week.',
+    },
+  });
+};
+
+/** Between them they leave both test buyers an order in every state. */
+const PLOTS: { code: LotCode; hoursAgo: number; events: OrderEvent[] }[] = [
+  {
+    code: 'RICE-GL-10',
+    hoursAgo: 200,
+    events: [delivered, disputed, answered, resolved],
+  },
+  { code: 'RUB-STR-20', hoursAgo: 150, events: [delivered, received] },
+  { code: 'RUB-USS', hoursAgo: 80, events: [] },
+  { code: 'RICE-PADDY-HM', hoursAgo: 50, events: [delivered, disputed] },
+  { code: 'RUB-RSS-3', hoursAgo: 26, events: [delivered] },
+  { code: 'RICE-HM-A', hoursAgo: 20, events: [] },
+];
+
+/** Each test buyer asks for over half of the lot, so the second is filled in part. */
+async function sellToTestBuyers(floor: Floor, code: LotCode): Promise<Auction> {
+  const lot = await offerLot(floor, code, { durationMin: AUCTION_MIN });
+  const qtyT = Math.round(lot.volumeT * 0.6);
+  const priceTHB = lot.minPriceTHB + 2 * lot.tickTHB;
+  await floor.bid(floor.trader('secondBuyer'), lot, qtyT, priceTHB);
+  await floor.bid(floor.trader('buyer'), lot, qtyT, priceTHB + lot.tickTHB);
+  return lot;
+}
+
+async function befall(
+  floor: Floor,
+  code: LotCode,
+  auctionId: string,
+  event: OrderEvent,
+): Promise<void> {
+  const { cooperative, goods } = LOTS[code];
+  const seller = floor.staffOf(cooperative);
+  for (const buyer of [floor.trader('buyer'), floor.trader('secondBuyer')]) {
+    const orders = await buyer.call(orderRoutes.list, { query: { auctionId } });
+    for (const { id } of orders.items) {
+      await event({ floor, buyer, seller, goods, params: { id } });
+    }
+  }
+}
+
+export const orderStories = (floor: Floor, nowMs: number): Story[] =>
+  PLOTS.map(({ code, hoursAgo, events }) => {
+    const opensAtMs = (Math.floor(nowMs / HOUR_MS) - hoursAgo) * HOUR_MS;
+    let lot: Auction | undefined;
+    return [
+      {
+        atMs: opensAtMs,
+        act: async () => (lot = await sellToTestBuyers(floor, code)),
+      },
+      pauseAt(opensAtMs + (AUCTION_MIN + 1) * MINUTE_MS),
+      ...events.map((event, index) => ({
+        atMs: opensAtMs + (index + 1) * HOURS_BETWEEN_EVENTS * HOUR_MS,
+        act: async () => lot && befall(floor, code, lot.id, event),
+      })),
+    ];
+  });

@@ -1,0 +1,123 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buyerRoutes } from '@kwian/core/contract/buyers';
+import { disputeRoutes } from '@kwian/core/contract/disputes';
+import { enquiryRoutes } from '@kwian/core/contract/enquiries';
+import { orderRoutes } from '@kwian/core/contract/orders';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
+import { ORDER_STATES } from '@kwian/core/rules/orderStates';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { MovableClock } from '../../server/test/support/movableClock';
+import { openDemoMarket, type DemoMarket } from '../src/market/demoMarket';
+import { Floor } from '../src/market/floor';
+import { LOT_CODES } from '../src/market/lots';
+import { rivalBids, RIVALS } from '../src/market/rivals';
+
+const dataDir = mkdtempSync(join(tmpdir(), 'kwian-demo-'));
+const present = new MovableClock('2027-02-07T03:10:00+07:00', true);
+let market: DemoMarket;
+let floor: Floor;
+
+async function open() {
+  market = await openDemoMarket(dataDir, '0', present);
+  floor = new Floor(market.url, present);
+  await floor.signEveryoneIn();
+}
+
+afterAll(async () => {
+  await market.stop();
+  rmSync(dataDir, { recursive: true });
+});
+
+function itLooksLikeAWorkingMarket() {
+  it('has live lots with bids and photos, one closing within minutes, and more to come', async () => {
+    const buyer = floor.trader('buyer');
+    const live = await floor.auctions(buyer, 'live');
+    const soonest = await floor.auction(live[0], buyer);
+
+    expect(live.length).toBeGreaterThanOrEqual(5);
+    expect(Date.parse(soonest.endsAt) - present.now()).toBeLessThan(
+      5 * MINUTE_MS,
+    );
+    expect(soonest.bidCount).toBeGreaterThan(0);
+    expect(soonest.lot.photoUrls).not.toEqual([]);
+    expect(await floor.auctions(buyer, 'scheduled')).not.toEqual([]);
+  });
+
+  it('has sold every kind of lot, and missed no scheduled run', async () => {
+    const closed = await floor.auctions(floor.admin, 'closed');
+    const sold = closed.filter(auction => auction.result?.soldT);
+
+    expect(new Set(sold.map(auction => auction.symbol.code))).toEqual(
+      new Set(LOT_CODES),
+    );
+    expect(await floor.auctions(floor.admin, 'cancelled')).toEqual([]);
+  });
+
+  it.each(['buyer', 'secondBuyer'] as const)(
+    'gives %s an order in every state',
+    async key => {
+      const { items } = await floor.trader(key).call(orderRoutes.list);
+      expect(new Set(items.map(order => order.state))).toEqual(
+        new Set(ORDER_STATES),
+      );
+    },
+  );
+}
+
+describe('a first start, at three on a Sunday morning', () => {
+  beforeAll(open);
+  itLooksLikeAWorkingMarket();
+
+  it('leaves the admin a verification, a dispute and an enquiry', async () => {
+    const { admin } = floor;
+    const pending = await admin.call(buyerRoutes.list, {
+      query: { status: 'pending' },
+    });
+    const disputes = await admin.call(disputeRoutes.list);
+
+    expect(pending.items).toMatchObject([
+      { email: 'pending@example.com', duplicates: [] },
+    ]);
+    expect(disputes.items.map(dispute => dispute.outcome)).toContain('open');
+    expect((await admin.call(enquiryRoutes.list)).items).toHaveLength(1);
+  });
+
+  it('has rivals who answer a bid and then give up', async () => {
+    const buyer = floor.trader('buyer');
+    const [lot] = await floor.auctions(buyer, 'live');
+    let seen = await floor.auction(lot, buyer);
+
+    while (seen.myPosition?.winningT !== lot.volumeT) {
+      await floor.bid(buyer, lot, lot.volumeT, seen.highBidTHB + lot.tickTHB, {
+        replacesBidId: seen.myBids[0]?.id,
+      });
+      for (const rival of RIVALS) await rivalBids(floor, rival);
+      seen = await floor.auction(lot, buyer);
+    }
+
+    expect(seen.myBids.length).toBeGreaterThan(1);
+    expect(seen.myBids.length).toBeLessThan(5);
+  });
+});
+
+describe('a start four days later, with a rival suspended meanwhile', () => {
+  beforeAll(async () => {
+    await floor.admin.call(buyerRoutes.suspend, {
+      params: { userId: floor.trader('dealer').userId },
+      body: { reason: 'Trying the admin screens' },
+    });
+    await market.stop();
+    present.advance(4 * DAY_MS + 7 * HOUR_MS);
+    await open();
+  });
+  itLooksLikeAWorkingMarket();
+
+  it('keeps what was done before', async () => {
+    const query = { status: 'suspended' } as const;
+    expect(
+      (await floor.admin.call(buyerRoutes.list, { query })).items,
+    ).toHaveLength(1);
+  });
+});
