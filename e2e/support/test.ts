@@ -17,8 +17,6 @@ export interface PhoneOptions extends PhoneSetup {
   /** By default the app that `user` belongs in. */
   app?: AppName;
   conditions?: Partial<Conditions>;
-  /** Something that stands between this phone and the `origin` fixture, such as a bad link. */
-  origin?: string;
 }
 
 export type OpenPhone = (options?: PhoneOptions) => Promise<Phone>;
@@ -55,9 +53,9 @@ export const test = base.extend<Fixtures>({
     await server.close();
   },
 
-  async openPhone({ browser, market, origin: direct }, provide) {
+  async openPhone({ browser, market, origin }, provide) {
     await provide(async (options = {}) => {
-      const { user, app, conditions, origin = direct, ...setup } = options;
+      const { user, app, conditions, ...setup } = options;
       const session = user && (await market.signInAgain(user)).session;
       // A buyer's saved language wins over the phone's.
       if (user?.session.user.role === 'buyer' && setup.language) {

@@ -52,11 +52,8 @@ async function catchUp(
   { clock, jobs }: DevServer,
   present: Clock,
 ): Promise<void> {
-  for (const { atMs, act } of historyBetween(
-    floor,
-    clock.now(),
-    present.now(),
-  )) {
+  const steps = await historyBetween(floor, clock.now(), present.now());
+  for (const { atMs, act } of steps) {
     clock.set(Math.max(atMs, clock.now()));
     await jobs.runAll();
     await unlessRefused(act());
