@@ -79,6 +79,11 @@ export const TOO_MANY_PHOTOS: Localized = {
   th: `แนบรูปได้ไม่เกิน ${MAX_PHOTOS} รูป`,
 };
 
-export const photoUrls = z
-  .array(photoUrl)
-  .refine(urls => urls.length <= MAX_PHOTOS, saying(TOO_MANY_PHOTOS));
+// One too many is enough to refuse the list, and spares wording a fault for each of thousands.
+export const photoUrls = z.preprocess(
+  (urls: string[]) =>
+    Array.isArray(urls) ? urls.slice(0, MAX_PHOTOS + 1) : urls,
+  z
+    .array(photoUrl)
+    .refine(urls => urls.length <= MAX_PHOTOS, saying(TOO_MANY_PHOTOS)),
+);

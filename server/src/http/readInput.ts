@@ -9,6 +9,9 @@ import type { Request, Response } from 'express';
 import multer from 'multer';
 import getRawBody from 'raw-body';
 
+// Drops a byte-order mark, and refuses Thai in another encoding rather than garbling it.
+const utf8 = new TextDecoder('utf-8', { fatal: true });
+
 /** The JSON body; a request without one reads as `{}`. */
 export const readJson = (request: Request): Promise<unknown> =>
   new Promise((resolve, reject) => {
@@ -19,7 +22,7 @@ export const readJson = (request: Request): Promise<unknown> =>
       }
       if (error) return reject(systemRefusals.malformed_request());
       try {
-        resolve(bytes.length === 0 ? {} : JSON.parse(bytes.toString()));
+        resolve(bytes.length === 0 ? {} : JSON.parse(utf8.decode(bytes)));
       } catch {
         reject(systemRefusals.malformed_request());
       }
