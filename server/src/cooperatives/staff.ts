@@ -35,6 +35,8 @@ export function removeStaff(
     // With the login gone, this entry is what names the author of their commitments.
     recordAdminAction(market, admin, {
       action: 'staff_removed',
+      // So that erasing them takes the note away.
+      buyerId: userId,
       refId: userId,
       note: member.email,
     });

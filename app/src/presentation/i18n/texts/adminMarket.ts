@@ -30,7 +30,7 @@ export const adminMarket = {
   staff: {
     title: { en: 'Staff', th: 'เจ้าหน้าที่' },
     none: {
-      en: 'Nobody has joined yet. Issue a code for each member of staff.',
+      en: 'No staff. Issue a code for each person who should join.',
       th: 'ยังไม่มีเจ้าหน้าที่ กรุณาออกรหัสเชิญให้คนละหนึ่งรหัส',
     },
     joined: { en: 'Joined {{date}}', th: 'เข้าร่วมเมื่อ {{date}}' },
@@ -100,7 +100,7 @@ export const adminMarket = {
     },
   },
   auctions: {
-    title: { en: 'Cancel an auction', th: 'ยกเลิกการประมูล' },
+    title: { en: 'Manage auctions', th: 'จัดการการประมูล' },
     empty: {
       live: { en: 'No auction is live.', th: 'ขณะนี้ไม่มีการประมูลที่เปิดอยู่' },
       scheduled: {

@@ -6,7 +6,7 @@ export const coop = {
   lotFrom: { en: '{{tonnes}} from {{price}}', th: '{{tonnes}} ขั้นต่ำ {{price}}' },
   home: {
     title: { en: 'Today', th: 'งานวันนี้' },
-    deliveries: { en: 'Deliveries to see to', th: 'การส่งมอบที่ต้องทำ' },
+    deliveries: { en: 'Deliveries due', th: 'การส่งมอบที่ต้องทำ' },
     next: { en: 'Coming up', th: 'รอบถัดไป' },
     emptyTitle: { en: 'Nothing on offer', th: 'ยังไม่มีประกาศขาย' },
     emptyMessage: {
@@ -101,7 +101,7 @@ export const coop = {
     title: { en: 'Result', th: 'ผลประมูล' },
     proceeds: { en: 'Proceeds', th: 'ยอดขาย' },
     averagePrice: { en: 'Average price', th: 'ราคาเฉลี่ย' },
-    gain: { en: 'Gain over the minimum', th: 'ได้เพิ่มจากราคาขั้นต่ำ' },
+    gain: { en: 'Gain over minimum', th: 'ได้เพิ่มจากราคาขั้นต่ำ' },
     winners: { en: 'Winners', th: 'ผู้ชนะประมูล' },
     contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
     address: { en: 'Delivery address', th: 'ที่อยู่ส่งมอบ' },

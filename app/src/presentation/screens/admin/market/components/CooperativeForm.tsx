@@ -8,13 +8,12 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '../../../../../domain/device';
-import { Button } from '../../../../components/common/Button';
 import { ScreenBody, ScreenFooter } from '../../../../components/common/Screen';
 import { Section } from '../../../../components/common/Section';
 import { Row, Stack } from '../../../../components/common/Stack';
 import { DiscardGuard } from '../../../../components/form/DiscardGuard';
 import { FormTextField } from '../../../../components/form/fields';
-import { FormError } from '../../../../components/form/FormError';
+import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { LocationField } from '../../../../components/map/LocationField';
 import { useOnline } from '../../../../hooks/useOnline';
@@ -113,10 +112,10 @@ export function CooperativeForm({
         </Section>
       </ScreenBody>
       <ScreenFooter>
-        <FormError control={control} />
-        <Button
+        <SubmitButton
+          control={control}
           label={t('common.save')}
-          loading={form.formState.isSubmitting}
+
           disabled={!online}
           onPress={form.submit(onSave)}
         />

@@ -26,7 +26,7 @@ export function Proceeds({
   const label = t(isFinal ? 'coop.result.proceeds' : running);
   return (
     <Row role="group" aria-label={label} justify="space-between" wrap>
-      <AppText variant={large ? 'title' : 'strong'}>{label}</AppText>
+      <AppText variant="strong">{label}</AppText>
       {auction.coveredT === 0 ? (
         <AppText variant="strong" color="muted">
           {t(isFinal ? 'auctions.unsold' : 'auctions.noBids')}

@@ -11,7 +11,7 @@ import { Card } from '../../../../components/common/Card';
 import { DetailRow } from '../../../../components/common/DetailRow';
 import { Sheet } from '../../../../components/common/Sheet';
 import { FormCheckbox } from '../../../../components/form/fields';
-import { FormError } from '../../../../components/form/FormError';
+import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { newIdempotencyKey } from '../../../../hooks/newIdempotencyKey';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
@@ -66,10 +66,10 @@ function ReofferSheet({
       onClose={onClose}
       footer={
         <>
-          <FormError control={form.control} />
-          <Button
+          <SubmitButton
+            control={form.control}
             label={t('coop.unsold.confirm')}
-            loading={reoffer.isPending}
+
             disabled={!online}
             onPress={publish}
           />

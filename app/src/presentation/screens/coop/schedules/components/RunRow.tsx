@@ -4,10 +4,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhaseBadge } from '../../../../components/auction/PhaseBadge';
 import { useHours } from '../../../../components/auction/useHours';
 import { useLotFormat } from '../../../../components/auction/useLotFormat';
 import { AppText } from '../../../../components/common/AppText';
+import { Badge } from '../../../../components/common/Badge';
 import { ListRow } from '../../../../components/common/ListRow';
 
 interface RunRowProps {
@@ -37,7 +37,12 @@ export function RunRow({ run, goods }: RunRowProps): ReactElement {
           price: lot.price(run.minPriceTHB),
         })}
       </AppText>
-      {run.status !== 'scheduled' && <PhaseBadge auction={run} />}
+      {run.status !== 'scheduled' && (
+        <Badge
+          tone={run.status === 'live' ? 'info' : 'neutral'}
+          label={t(`auctions.phase.${run.status}`)}
+        />
+      )}
     </ListRow>
   );
 }

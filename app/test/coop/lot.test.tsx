@@ -1,0 +1,75 @@
+import { describe, expect, it } from '@jest/globals';
+import { offerRoutes } from '@kwian/core/contract/offers';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { LotScreen } from '../../src/presentation/screens/coop/lots/LotScreen';
+import { announcedLot } from '../offer/fixtures';
+import { sampleAuction } from '../support/fixtures';
+import { settle, type TestApp } from '../support/TestApp';
+import { firstBid, liveLot, sellerOf, unsoldLot } from './lots';
+
+const openLot = (app: TestApp) =>
+  app.show(<LotScreen route={{ params: { auctionId: liveLot.id } }} />);
+const button = (name: string) => screen.queryByRole('button', { name });
+
+async function tap(name: string) {
+  const target = await screen.findByRole('button', { name });
+  await settle(() => fireEvent.press(target));
+}
+
+describe('a lot', () => {
+  it('cannot be edited from its start, even before the server says that it is live', async () => {
+    const lot = announcedLot();
+    const app = sellerOf(lot);
+    await openLot(app);
+    await screen.findByRole('button', { name: 'Edit' });
+    app.nowMs = Date.parse(lot.startsAt);
+    await screen.findByText('Opening');
+    expect(button('Edit')).toBeNull();
+  });
+
+  it('cannot be cancelled from the first bid, and says why', async () => {
+    const app = sellerOf(liveLot);
+    await openLot(app);
+    await screen.findByRole('button', { name: 'Cancel auction' });
+    await app.emit('bid:new', firstBid);
+    expect(await screen.findByText(/only the market can cancel/)).toBeTruthy();
+    expect(button('Cancel auction')).toBeNull();
+  });
+});
+
+describe('unsold tonnes', () => {
+  const OFFER_AGAIN = 'Offer the unsold 50 t again';
+
+  it('need the commitment, and go out under one key however often it takes', async () => {
+    const app = sellerOf(unsoldLot);
+    await openLot(app);
+    await tap(OFFER_AGAIN);
+    await tap('Open the auction now');
+    expect(await screen.findByText(/^To publish, commit/)).toBeTruthy();
+    expect(app.api.callsTo(offerRoutes.reoffer)).toEqual([]);
+
+    app.api.timeOut(offerRoutes.reoffer);
+    await settle(() => fireEvent.press(screen.getByRole('checkbox')));
+    await tap('Open the auction now');
+    await screen.findByText(/did not answer/);
+    app.api.answer(offerRoutes.reoffer, sampleAuction({ id: 'again' }));
+    await tap('Open the auction now');
+
+    const [lost, repeated] = app.api.callsTo(offerRoutes.reoffer);
+    expect(lost?.idempotencyKey).toBeTruthy();
+    expect(repeated).toEqual(lost);
+    expect(app.visits).toMatchObject([
+      { name: 'Lot', params: { auctionId: 'again' } },
+    ]);
+  });
+
+  it('lead to their new auction once offered', async () => {
+    const app = sellerOf(unsoldLot, 'again');
+    await openLot(app);
+    await tap('See that auction');
+    expect(button(OFFER_AGAIN)).toBeNull();
+    expect(app.visits).toMatchObject([
+      { name: 'Lot', params: { auctionId: 'again' } },
+    ]);
+  });
+});
