@@ -23,6 +23,7 @@ export function completeDeletion(
 
     eraseProfile(market, userId);
     eraseUploads(market, userId, anonymiseOrders(market, userId));
+    store.run('DELETE FROM follows WHERE buyer_id = ?', userId);
     store.run('DELETE FROM enquiries WHERE lower(contact) = ?', email);
     closeAccount(market, userId);
 

@@ -50,6 +50,12 @@ export function markLateIfDue(
   });
 }
 
+const lastMovedAt = ({ store }: Market, order: OrderRow): number =>
+  store.get<{ at: number | null }>(
+    'SELECT max(moved_at) AS at FROM order_moves WHERE order_number = ?',
+    order.number,
+  )?.at ?? order.created_at;
+
 /** Moves an order inside the caller's transaction. A passed deadline counts even if no job has run. */
 export function moveOrder(
   market: Market,
@@ -57,7 +63,8 @@ export function moveOrder(
   order: OrderRow,
   to: OrderState,
 ): void {
-  const now = market.clock.now();
+  // A timeline runs forwards, even if the clock has stepped back.
+  const now = Math.max(market.clock.now(), lastMovedAt(market, order));
   recordMove(market, markLateIfDue(market, order, now), {
     to,
     at: now,

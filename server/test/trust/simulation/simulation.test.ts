@@ -1,0 +1,123 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { verifyClosedAuctions } from '../../../src/auctions/verify';
+import { startMarket } from '../../support/testMarket';
+import { Dice } from '../dice';
+import { DAY } from './auctionModel';
+import * as bidding from './biddingSteps';
+import * as buyers from './buyerSteps';
+import * as clock from './clockSteps';
+import { checkRecords, checkView } from './invariants';
+import * as offers from './offerSteps';
+import * as orders from './orderSteps';
+import * as schedules from './scheduleSteps';
+import { World, type Step } from './world';
+
+const { SEED, SEEDS = 1 } = process.env;
+const seeds = SEED
+  ? [Number(SEED)]
+  : Array.from({ length: Number(SEEDS) }, (_, index) => index + 1);
+
+const often = (times: number, ...steps: Step[]) =>
+  Array<Step[]>(times).fill(steps).flat();
+
+const STEPS = [
+  often(24, bidding.contest),
+  often(12, orders.moveOrder),
+  often(8, clock.wait),
+  often(4, offers.offer, schedules.switchHoliday, buyers.switchSuspension),
+  often(3, offers.cancelOffer, schedules.switchSchedule, buyers.eraseBuyer),
+  often(2, offers.editOffer, schedules.publishSchedule, schedules.editSchedule),
+  often(
+    2,
+    buyers.switchFollowing,
+    buyers.switchReview,
+    orders.deliverAtTheDeadline,
+  ),
+  often(
+    2,
+    bidding.snipe,
+    bidding.resendBid,
+    clock.restart,
+    clock.stepClockBack,
+  ),
+  [offers.skipRun, offers.reviseSymbol, offers.replaceSymbol],
+].flat();
+
+const outcomes = (name: string, list: string) =>
+  list.split(' ').map(outcome => `${name}: ${outcome}`);
+
+const MUST_HAPPEN = [
+  ['raise', 'bid resent', 'extension', 'no eleventh extension', 'partial fill'],
+  ['run sold', 'run lost to a holiday', 'run back from a holiday'],
+  ['bids cancelled', 'delivery at the deadline', 'winner erased'],
+  ['restart', 'clock stepped back'],
+  outcomes(
+    'auctions.bid',
+    'done suspended not_verified auction_not_started auction_closed quantity_out_of_range below_minimum invalid_raise price_too_low',
+  ),
+  outcomes(
+    'notice',
+    'starting outbid winning_again won lost auction_missed late delivered received disputed dispute_resolved',
+  ),
+  outcomes('offers.edit', 'done auction_locked'),
+  outcomes('offers.cancel', 'done offer_has_bids'),
+  outcomes('account.completeDeletion', 'deletion_held'),
+  'offers.skip symbols.revise symbols.retire buyers.reinstate buyers.approve schedules.edit schedules.pause schedules.resume schedules.end'
+    .split(' ')
+    .map(name => `${name}: done`),
+].flat();
+
+const happened = new Map<string, number>();
+const saw = (event: string) =>
+  void happened.set(event, (happened.get(event) ?? 0) + 1);
+
+async function foundWorld(seed: number) {
+  const market = await startMarket();
+  onTestFinished(() => market.stop());
+  const world = new World(market, new Dice(seed), saw);
+  for (const commodity of ['rice', 'rubber'] as const) {
+    const { seller } = await market.cooperative();
+    world.users.set(seller.userId, seller);
+    world.sellerIds.push(seller.userId);
+    await offers.defineSymbol(world, commodity);
+  }
+  for (let count = 0; count < 5; count++) await buyers.admitBuyer(world);
+  await schedules.publishSchedule(world, {
+    startTime: '10:00',
+    skipsHolidays: true,
+  });
+  await offers.offer(world);
+  await world.runJobs();
+  return world;
+}
+
+it.each(seeds)(
+  'agrees with the model after each step of two weeks (replay with SEED=%i)',
+  async seed => {
+    const world = await foundWorld(seed);
+    const endsAt = world.model.now + 14 * DAY;
+    for (let count = 1; world.model.now < endsAt; count++) {
+      const step = world.dice.pick(STEPS);
+      try {
+        await step(world);
+        await world.runJobs();
+        checkRecords(world);
+        await checkView(world);
+        saw('step');
+      } catch (cause) {
+        throw new Error(
+          `Step ${count}, ${step.name}. Replay: SEED=${seed} npm run test:simulation`,
+          { cause },
+        );
+      }
+    }
+    expect(verifyClosedAuctions(world.market.store)).toEqual([]);
+  },
+);
+
+it.skipIf(SEED)('saw every kind of step take effect', async ({ annotate }) => {
+  expect(MUST_HAPPEN.filter(event => !happened.has(event))).toEqual([]);
+  await annotate(
+    `${happened.get('step')} steps, ${happened.get('auctions.bid: done')} bids, ${happened.get('notice: won')} orders`,
+  );
+});
