@@ -47,7 +47,7 @@ export const phone = typedDigits.transform((digits, context): string => {
   const parsed = parsePhoneNumberFromString(digits, {
     defaultCountry: 'TH',
   });
-  if (parsed?.isValid()) return parsed.number;
+  if (parsed?.isValid() && !parsed.ext) return parsed.number;
   context.addIssue(
     saying({
       en: 'Enter a phone number, such as 081 234 5678',

@@ -89,7 +89,7 @@ export const profileInput = z
     lat: optional(latitude),
     lng: optional(longitude),
     idDocUrl: photoUrl,
-    documents: optional(documentsInput),
+    documents: documentsInput.nullish(),
     language: optional(language),
     acceptsTerms: z.boolean().refine(
       accepted => accepted,

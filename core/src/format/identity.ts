@@ -15,5 +15,5 @@ export const formatTaxId = (taxId: string): string =>
 /** A company's ID is public; of a citizen ID only the last three digits show. */
 export const maskTaxId = (taxId: string): string =>
   formatTaxId(
-    isCompanyTaxId(taxId) ? taxId : taxId.slice(-3).padStart(taxId.length, '•'),
+    isCompanyTaxId(taxId) ? taxId : taxId.slice(-3).padStart(taxId.length, 'x'),
   );

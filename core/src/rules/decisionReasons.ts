@@ -3,13 +3,13 @@ import type { Language, Localized } from '../language';
 /** The reasons that an admin can give with one tap. */
 export const READY_REASONS = {
   reject: [
-    { en: 'The ID photo is blurred or cut off', th: 'รูปบัตรไม่ชัดหรือไม่ครบทั้งใบ' },
-    { en: 'The name does not match the documents', th: 'ชื่อไม่ตรงกับเอกสาร' },
+    { en: 'ID photo unclear', th: 'รูปบัตรไม่ชัดหรือไม่ครบทั้งใบ' },
+    { en: 'Name does not match', th: 'ชื่อไม่ตรงกับเอกสาร' },
     {
-      en: 'The tax ID does not match the business',
+      en: 'Wrong tax ID',
       th: 'เลขผู้เสียภาษีไม่ตรงกับกิจการ',
     },
-    { en: 'A valid trading licence is needed', th: 'ต้องมีใบอนุญาตค้าที่ยังไม่หมดอายุ' },
+    { en: 'Valid licence needed', th: 'ต้องมีใบอนุญาตค้าที่ยังไม่หมดอายุ' },
     { en: 'This business already has an account', th: 'กิจการนี้มีบัญชีอยู่แล้ว' },
   ],
   suspend: [

@@ -19,22 +19,32 @@ export function rememberIdentifiers(
   }
 }
 
+// Thousands of accounts may share one value, so their list is never read to its end: the
+// suspended are sought among the suspended, and of the rest the first few are enough.
+const SELECT_DUPLICATES = `
+  WITH shared AS NOT MATERIALIZED (
+    SELECT theirs.user_id, kind
+    FROM buyer_identifiers mine CROSS JOIN buyer_identifiers theirs USING (kind, value)
+    WHERE mine.user_id = @userId AND theirs.user_id <> @userId
+  ), suspended AS (
+    SELECT user_id FROM buyer_profiles p
+    WHERE status = 'suspended' AND EXISTS (SELECT 1 FROM shared WHERE user_id = p.user_id)
+    LIMIT @limit
+  ), first_few AS (SELECT DISTINCT user_id FROM shared LIMIT @limit)
+  SELECT user_id AS userId, company_name AS companyName, status, (
+    SELECT json_group_array(DISTINCT kind ORDER BY kind DESC) FROM shared WHERE user_id = p.user_id
+  ) AS shares
+  FROM buyer_profiles p
+  WHERE user_id IN (SELECT * FROM suspended UNION SELECT * FROM first_few)
+  ORDER BY status = 'suspended' DESC, submitted_at LIMIT @limit`;
+
 /** The other accounts that share an identifier with a buyer, suspended ones first. */
 export const duplicatesOf = (market: Market, userId: string): Duplicate[] =>
   market.store
-    .all<Omit<Duplicate, 'shares'> & { shares: string }>(
-      `SELECT p.user_id AS userId, p.company_name AS companyName, p.status,
-         json_group_array(DISTINCT mine.kind ORDER BY mine.kind DESC) AS shares
-       FROM buyer_identifiers mine
-       JOIN buyer_identifiers theirs USING (kind, value)
-       JOIN buyer_profiles p ON p.user_id = theirs.user_id
-       WHERE mine.user_id = ? AND theirs.user_id <> mine.user_id
-       GROUP BY p.user_id
-       ORDER BY p.status = 'suspended' DESC, p.submitted_at
-       LIMIT ?`,
+    .all<Omit<Duplicate, 'shares'> & { shares: string }>(SELECT_DUPLICATES, {
       userId,
-      MAX_DUPLICATES,
-    )
+      limit: MAX_DUPLICATES,
+    })
     .map(row => ({
       ...row,
       shares: JSON.parse(row.shares) as IdentifierKind[],

@@ -17,10 +17,11 @@ interface FileRow extends ProfileRow {
   licence_expiring: 0 | 1;
 }
 
+const HAS_LICENCE_DUE =
+  'p.user_id IN (SELECT user_id FROM licence_expiries WHERE expires_on <= @horizon)';
+
 const SELECT_FILES = `
-  SELECT p.*, u.email, EXISTS (
-    SELECT 1 FROM licence_expiries l WHERE l.user_id = p.user_id AND l.expires_on <= @horizon
-  ) AS licence_expiring
+  SELECT p.*, u.email, ${HAS_LICENCE_DUE} AS licence_expiring
   FROM buyer_profiles p JOIN users u ON u.id = p.user_id`;
 
 const MATCHES_SEARCH = `(instr(p.search_key, @key) OR instr(p.search_key, @phone)
@@ -56,7 +57,7 @@ export function listBuyerFiles(
     '(p.submitted_at, p.user_id) > (@afterAt, @afterId)',
     status && 'p.status = @status',
     search && MATCHES_SEARCH,
-    licenceExpiring && 'licence_expiring',
+    licenceExpiring && HAS_LICENCE_DUE,
   ].filter(Boolean);
   const rows = market.store.all<FileRow>(
     `${SELECT_FILES} WHERE ${conditions.join(' AND ')}

@@ -41,7 +41,8 @@ async function toJpeg(file: Buffer): Promise<Buffer> {
   if (width * height > MAX_UPLOAD_PIXELS)
     throw uploadRefusals.too_many_pixels();
 
-  const picture = sharp(file)
+  // Some phones write JPEGs that decode whole but with a warning.
+  const picture = sharp(file, { failOn: 'error' })
     .autoOrient()
     .resize(MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX, {
       fit: 'inside',

@@ -169,6 +169,27 @@ test('shared identifiers are flagged, a suspended account first, even once it ha
   expect((await desk.file(unrelated)).duplicates).toEqual([]);
 });
 
+test('a suspended match is not crowded out by many others', async () => {
+  const twins = await Promise.all(
+    Array.from({ length: 11 }, () => market.pendingBuyer()),
+  );
+  const userId = String(
+    twins
+      .map(twin => twin.userId)
+      .sort()
+      .at(-1),
+  );
+  await market.admin.call(buyerRoutes.suspend, {
+    params: { userId },
+    body: { reason: 'Unpaid' },
+  });
+
+  const { duplicates } = await desk.file(await market.pendingBuyer());
+
+  expect(duplicates).toHaveLength(10);
+  expect(duplicates[0]).toMatchObject({ userId, status: 'suspended' });
+});
+
 describe('the admin record', () => {
   test("holds each action and document view, as the buyer's history", async () => {
     const buyer = await market.pendingBuyer();

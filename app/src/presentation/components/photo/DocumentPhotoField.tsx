@@ -30,6 +30,7 @@ export function DocumentPhotoField<Values extends FieldValues, Output>({
   return (
     <Stack gap="sm" role="group" aria-label={label}>
       {url !== '' && <DocumentPhoto url={url} label={label} />}
+      <PhotoTroubleNotice picker={picker} />
       {url === '' || isRetaking ? (
         <PhotoSources picker={picker} />
       ) : (
@@ -41,7 +42,6 @@ export function DocumentPhotoField<Values extends FieldValues, Output>({
           onPress={() => setRetaking(true)}
         />
       )}
-      <PhotoTroubleNotice picker={picker} />
       <FieldError message={fieldState.error?.message} />
     </Stack>
   );

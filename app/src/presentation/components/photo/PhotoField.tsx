@@ -31,8 +31,8 @@ export function PhotoField({
           urls={urls}
           onRemove={removed => onChange(urls.filter(url => url !== removed))}
         />
-        <PhotoSources picker={picker} />
         <PhotoTroubleNotice picker={picker} />
+        <PhotoSources picker={picker} />
       </Stack>
     </Field>
   );

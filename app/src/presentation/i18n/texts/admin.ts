@@ -54,7 +54,7 @@ export const admin = {
   },
   review: {
     title: { en: 'Buyer', th: 'ข้อมูลผู้ซื้อ' },
-    outdatedTitle: {
+    outdated: {
       en: 'The buyer has just changed this profile',
       th: 'ผู้ซื้อเพิ่งแก้ไขข้อมูล',
     },

@@ -14,6 +14,10 @@ export const profile = {
     save: { en: 'Save changes', th: 'บันทึกการแก้ไข' },
     resubmit: { en: 'Resubmit for verification', th: 'ส่งตรวจสอบอีกครั้ง' },
     warningTitle: { en: 'This needs verifying again', th: 'ต้องยืนยันตัวตนใหม่' },
+    warningWhileSuspended: {
+      en: 'You changed your tax ID or a document. It must be approved before you can bid, even after your suspension ends.',
+      th: 'คุณเปลี่ยนเลขผู้เสียภาษีหรือเอกสาร แม้พ้นการระงับแล้วก็ต้องได้รับอนุมัติใหม่ก่อนจึงจะเสนอราคาได้',
+    },
     warning: {
       en: 'You changed your tax ID or a document. You cannot place or raise bids until it is approved. Bids already placed still stand.',
       th: 'คุณเปลี่ยนเลขผู้เสียภาษีหรือเอกสาร จะเสนอราคาหรือเพิ่มราคาไม่ได้จนกว่าจะได้รับอนุมัติ ส่วนราคาที่เสนอไว้แล้วยังมีผลอยู่',
@@ -57,7 +61,7 @@ export const profile = {
       en: 'A bid stands until the close and may be filled in part.',
       th: 'ราคาที่เสนอมีผลผูกพันจนปิดประมูล และอาจได้สินค้าเพียงบางส่วน',
     },
-    faults: { en: 'Check: {{fields}}', th: 'กรุณาตรวจสอบ: {{fields}}' },
+    faults: { en: 'Still to fix: {{group}}', th: 'ยังต้องแก้ไข: {{group}}' },
   },
   field: {
     companyName: { en: 'Company name', th: 'ชื่อกิจการ' },
@@ -128,7 +132,7 @@ export const profile = {
     suspended: {
       title: { en: 'Account suspended', th: 'บัญชีถูกระงับ' },
       message: {
-        en: 'You cannot bid, and any bids in live auctions were withdrawn. Your existing orders carry on.',
+        en: 'You cannot bid, and any live bids were withdrawn. Your orders carry on.',
         th: 'คุณเสนอราคาไม่ได้ และข้อเสนอในการประมูลที่ยังไม่ปิดถูกถอนแล้ว คำสั่งซื้อเดิมยังดำเนินต่อตามปกติ',
       },
     },
@@ -195,7 +199,7 @@ export const profile = {
   },
   map: {
     pick: { en: 'Pick on map', th: 'ปักหมุดเอง' },
-    locate: { en: 'My location', th: 'ตำแหน่งฉัน' },
+    locate: { en: 'My location', th: 'ตำแหน่งของฉัน' },
     tapToPin: { en: 'Tap the map to drop the pin', th: 'แตะแผนที่เพื่อปักหมุด' },
     confirm: { en: 'Use this pin', th: 'ใช้หมุดนี้' },
     pinned: { en: 'Pinned', th: 'ปักหมุดแล้ว' },

@@ -1,5 +1,5 @@
 import { deskRoutes } from '@kwian/core/contract/desk';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Gavel from 'lucide-react-native/icons/gavel';
@@ -80,6 +80,8 @@ export function AdminHomeScreen(): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const { data: counts, error, refetch } = useApiQuery(deskRoutes.counts, {});
+  const open = (screen: keyof ReactNavigation.RootParamList): void =>
+    navigation.dispatch(CommonActions.navigate(screen));
   return (
     <Screen title={t('admin.home.title')}>
       {error && !counts && (
@@ -96,7 +98,7 @@ export function AdminHomeScreen(): ReactElement {
             label={t(label)}
             icon={icon}
             count={counts?.[count]}
-            onPress={() => navigation.navigate(screen)}
+            onPress={() => open(screen)}
           />
         ))}
       </Row>
@@ -125,7 +127,7 @@ export function AdminHomeScreen(): ReactElement {
                   })
                 : undefined
             }
-            onPress={() => navigation.navigate(tool.screen)}
+            onPress={() => open(tool.screen)}
           />
         ))}
       </Section>

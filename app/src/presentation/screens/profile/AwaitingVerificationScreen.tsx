@@ -1,6 +1,6 @@
 import type { Profile } from '@kwian/core/contract/profile';
 import { maskTaxId } from '@kwian/core/format/identity';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,10 +33,12 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
         : 'profile.standing.browse',
     ),
     onPress: (): void =>
-      navigation.dispatch(
-        StackActions.popTo('Tabs', {
+      navigation.navigate(
+        'Tabs',
+        {
           screen: status === 'suspended' ? 'Orders' : 'Auctions',
-        }),
+        },
+        { pop: true },
       ),
   };
   const edit = {

@@ -53,7 +53,11 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
       {isWarning && (
         <ConfirmSheet
           title={t('profile.edit.warningTitle')}
-          message={t('profile.edit.warning')}
+          message={t(
+            profile.status === 'suspended'
+              ? 'profile.edit.warningWhileSuspended'
+              : 'profile.edit.warning',
+          )}
           confirmLabel={t('profile.edit.resubmit')}
           cancelLabel={t('common.discard.keep')}
           onConfirm={() => {

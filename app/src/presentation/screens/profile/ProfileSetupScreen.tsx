@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { Screen } from '../../components/common/Screen';
+import { DiscardSheet } from '../../components/form/DiscardSheet';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useDraft } from '../../hooks/useDraft';
 import { useServices } from '../../hooks/useServices';
@@ -53,15 +53,7 @@ export function ProfileSetupScreen(): ReactElement {
         onSubmit={submit(values => save(values).then(discardDraft))}
       />
       {isLeaving && (
-        <ConfirmSheet
-          destructive
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('profile.setup.signOut')}
-          cancelLabel={t('common.discard.keep')}
-          onConfirm={signOut}
-          onClose={() => setLeaving(false)}
-        />
+        <DiscardSheet onDiscard={signOut} onKeep={() => setLeaving(false)} />
       )}
     </Screen>
   );

@@ -66,8 +66,8 @@ function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
       <ScreenBody ref={body}>
         <Stack>
           <Heading buyer={buyer} />
-          <StandingNotices profile={buyer} />
           <Duplicates buyer={buyer} />
+          <StandingNotices profile={buyer} />
         </Stack>
         <Changes buyer={buyer} />
         <Papers buyer={buyer} />
@@ -79,7 +79,7 @@ function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
           <MainActions buyer={buyer} onChoose={setDecision} />
         ) : (
           <>
-            <Callout tone="warning" message={t('admin.review.outdatedTitle')} />
+            <Callout tone="warning" message={t('admin.review.outdated')} />
             <Button label={t('admin.review.readAgain')} onPress={readAgain} />
           </>
         )}

@@ -47,7 +47,7 @@ export function BuyersScreen({
   return (
     <Screen
       title={t('admin.buyers.title')}
-      subtitle={t(filter.label)}
+      subtitle={chosen === 'all' ? undefined : t(filter.label)}
       scroll={false}
     >
       <View style={styles.search}>

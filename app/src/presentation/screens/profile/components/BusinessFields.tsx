@@ -1,7 +1,7 @@
-import { COMMODITIES } from '@kwian/core/contract/fields';
 import { BUSINESS_KINDS } from '@kwian/core/contract/profile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { commodityOptions } from '../../../components/buyer/commodityNames';
 import { Section } from '../../../components/common/Section';
 import {
   FormChoiceField,
@@ -52,10 +52,7 @@ export function BusinessFields({ control }: ProfileFieldsProps): ReactElement {
         control={control}
         name="commodities"
         label={t('profile.field.commodities')}
-        options={COMMODITIES.map(value => ({
-          value,
-          label: t(`common.commodity.${value}`),
-        }))}
+        options={commodityOptions(t)}
         optional
       />
     </Section>

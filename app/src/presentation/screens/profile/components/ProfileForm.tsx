@@ -9,9 +9,8 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
 import { ScreenBody, ScreenFooter } from '../../../components/common/Screen';
-import { FormError } from '../../../components/form/FormError';
+import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useIsUploadingPhoto } from '../../../components/photo/usePhotoPicker';
 import { useOnline } from '../../../hooks/useOnline';
 import { makeStyles } from '../../../theme/theme';
@@ -26,22 +25,31 @@ const GROUPS = [
   {
     title: 'profile.form.business',
     Fields: BusinessFields,
+    isTyped: true,
     names: ['companyName', 'taxId', 'branchNumber'],
   },
   {
     title: 'profile.form.contact',
     Fields: ContactFields,
+    isTyped: true,
     names: ['contactName', 'phone', 'address', 'lat', 'lng'],
   },
-  { title: 'profile.paper.id', Fields: IdFields, names: ['idDocUrl'] },
+  {
+    title: 'profile.paper.id',
+    Fields: IdFields,
+    isTyped: false,
+    names: ['idDocUrl'],
+  },
   {
     title: 'profile.form.documents',
     Fields: DocumentFields,
+    isTyped: false,
     names: ['documents'],
   },
   {
     title: 'profile.legal.terms',
     Fields: ConsentFields,
+    isTyped: false,
     names: ['acceptsTerms'],
   },
 ] as const;
@@ -64,51 +72,48 @@ export function ProfileForm({
   const styles = useStyles();
   const online = useOnline();
   const isUploading = useIsUploadingPhoto();
-  const { errors, submitCount, isSubmitting } = useFormState({ control });
-  const faulty = GROUPS.filter(({ names }) => names.some(name => errors[name]));
+  const { errors, submitCount } = useFormState({ control });
+  const faulty = GROUPS.find(({ names }) => names.some(name => errors[name]));
 
-  // A photo or a checkbox takes no focus, so its fault could stay out of sight.
+  // A faulty text field takes the focus and so comes into view. A photo or a checkbox does not.
   const body = useRef<ScrollView>(null);
-  const tops = useRef(new Map<string, number>());
+  const content = useRef<View>(null);
+  const firstFaulty = useRef<View>(null);
   const revealFirstFault = useEffectEvent(() => {
-    if (faulty[0])
-      body.current?.scrollTo({ y: tops.current.get(faulty[0].title) });
+    if (faulty?.isTyped || !content.current) return;
+    firstFaulty.current?.measureLayout(content.current, (_x, y) =>
+      body.current?.scrollTo({ y }),
+    );
   });
   useEffect(() => revealFirstFault(), [submitCount]);
 
   return (
     <>
       <ScreenBody ref={body}>
-        {intro}
-        {GROUPS.map(({ title, Fields }) => (
-          <View
-            key={title}
-            onLayout={({ nativeEvent }) =>
-              tops.current.set(title, nativeEvent.layout.y)
-            }
-            style={styles.group}
-          >
-            <Fields control={control} />
-          </View>
-        ))}
+        <View ref={content} style={styles.content}>
+          {intro}
+          {GROUPS.map(group => (
+            <View
+              key={group.title}
+              ref={group === faulty ? firstFaulty : null}
+              style={styles.group}
+            >
+              <group.Fields control={control} />
+            </View>
+          ))}
+        </View>
       </ScreenBody>
       <ScreenFooter>
-        <FormError control={control} />
-        {faulty.length > 0 && (
-          <AppText
-            variant="label"
-            color="danger"
-            align="center"
-            numberOfLines={2}
-          >
+        {faulty && (
+          <AppText variant="label" color="danger" align="center">
             {t('profile.form.faults', {
-              fields: faulty.map(({ title }) => t(title)).join(', '),
+              group: t(faulty.title),
             })}
           </AppText>
         )}
-        <Button
+        <SubmitButton
+          control={control}
           label={submitLabel}
-          loading={isSubmitting}
           disabled={!online || isUploading}
           onPress={onSubmit}
         />
@@ -118,5 +123,6 @@ export function ProfileForm({
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  content: { gap: space.field },
   group: { paddingBottom: space.sm },
 }));

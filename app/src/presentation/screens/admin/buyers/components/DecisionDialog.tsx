@@ -8,6 +8,7 @@ import { READY_REASONS } from '@kwian/core/rules/decisionReasons';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { commodityOptions } from '../../../../components/buyer/commodityNames';
 import { Callout } from '../../../../components/common/Callout';
 import { MultiChoiceField } from '../../../../components/common/ChoiceField';
 import { ConfirmSheet } from '../../../../components/common/ConfirmSheet';
@@ -69,10 +70,7 @@ function ApprovalSheet({
       {flag && <Callout icon={Flag} tone={flag.tone} message={t(flag.label)} />}
       <MultiChoiceField
         label={t('profile.standing.mayBidOn')}
-        options={COMMODITIES.map(value => ({
-          value,
-          label: t(`common.commodity.${value}`),
-        }))}
+        options={commodityOptions(t)}
         values={commodities}
         onChange={setCommodities}
       />

@@ -1,0 +1,101 @@
+import { expect, test } from '@jest/globals';
+import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
+import { buyerRefusals } from '@kwian/core/contract/refusals/buyers';
+import { screen } from '@testing-library/react-native';
+import { BuyerScreen } from '../../src/presentation/screens/admin/buyers/BuyerScreen';
+import { sampleProfile } from '../support/fixtures';
+import { TestApp } from '../support/TestApp';
+import { tap } from './hands';
+
+const sampleFile = (changes: Partial<BuyerFile> = {}): BuyerFile => ({
+  ...sampleProfile({ status: 'pending', approvedCommodities: [] }),
+  email: 'malee@example.com',
+  review: 'pending',
+  lastDecided: null,
+  duplicates: [],
+  licenceExpiring: false,
+  ...changes,
+});
+
+async function reviewing(changes?: Partial<BuyerFile>) {
+  const app = new TestApp({ role: 'admin' });
+  app.api.answer(buyerRoutes.get, sampleFile(changes));
+  app.api.answer(buyerRoutes.approve, sampleFile());
+  await app.show(<BuyerScreen route={{ params: { userId: 'buyer-1' } }} />);
+  return app;
+}
+
+const approvalsBy = (app: TestApp) =>
+  app.api.callsTo(buyerRoutes.approve).map(({ body }) => body);
+
+test('a decision names the revision that was read, not one that arrived behind the sheet', async () => {
+  const app = await reviewing();
+  await tap('Approve');
+  app.api.answer(
+    buyerRoutes.get,
+    sampleFile({ revision: 2, idDocUrl: '/uploads/swapped' }),
+  );
+  app.api.refuse(buyerRoutes.approve, buyerRefusals.profile_changed());
+  await app.emit('data:changed', { areas: ['buyers'] });
+  await screen.findByText('The buyer has just changed this profile');
+
+  await tap('Approve');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Review it again/);
+
+  await tap('Cancel');
+  expect(screen.queryByText('Approve')).toBeNull();
+  await tap('Review the new version');
+  await tap('Approve');
+  await tap('Approve');
+  expect(approvalsBy(app)).toMatchObject([{ revision: 1 }, { revision: 2 }]);
+});
+
+test('approving again keeps an earlier narrowing, which the admin can alter', async () => {
+  const app = await reviewing({ approvedCommodities: ['rice'] });
+  await tap('Approve');
+  await tap('Rubber');
+  await tap('Approve');
+  expect(approvalsBy(app)).toEqual([
+    { revision: 1, commodities: ['rice', 'rubber'] },
+  ]);
+});
+
+test('a changed tax ID, a removed licence and a suspended twin are pointed out', async () => {
+  const app = await reviewing({
+    lastDecided: sampleProfile({
+      taxId: '0994000617721',
+      documents: [
+        {
+          kind: 'rice_licence',
+          url: '/uploads/licence',
+          number: 'KK 12',
+          expiresOn: '2027-03-31',
+        },
+      ],
+    }),
+    duplicates: [
+      {
+        userId: 'buyer-2',
+        companyName: 'Banned Ltd',
+        status: 'suspended',
+        shares: ['phone'],
+      },
+    ],
+  });
+  expect(screen.getByText('Was: 0-9940-00617-72-1')).toBeOnTheScreen();
+  expect(screen.getByText('Was: KK 12 · 31 Mar 2027')).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Matches a suspended account',
+  );
+
+  await tap('Banned Ltd');
+  expect(app.visits).toMatchObject([
+    { name: 'AdminBuyer', params: { userId: 'buyer-2' } },
+  ]);
+});
+
+test('reinstating says when the buyer will still be unverified', async () => {
+  await reviewing({ status: 'suspended', suspendReason: 'Unpaid' });
+  await tap('Reinstate');
+  expect(screen.getByText(/returns to “Pending”/)).toBeOnTheScreen();
+});
