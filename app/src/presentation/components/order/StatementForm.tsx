@@ -10,12 +10,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/useOnline';
 import { useOrderMove } from '../../hooks/useOrderMove';
-import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Screen } from '../common/Screen';
 import { DiscardGuard } from '../form/DiscardGuard';
 import { FormTextField } from '../form/fields';
-import { FormError } from '../form/FormError';
+import { SubmitButton } from '../form/SubmitButton';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { FormPhotoField } from '../photo/PhotoField';
 import { useIsUploadingPhoto } from '../photo/usePhotoPicker';
@@ -42,28 +41,26 @@ export function StatementForm({
   const navigation = useNavigation();
   const online = useOnline();
   const uploading = useIsUploadingPhoto();
-  const state = useOrderMove(route);
+  const statement = useOrderMove(route);
   const { control, submit } = useSchemaForm(disputeInput, {
     reason: '',
     photoUrls: [],
   });
   const send = submit(async body => {
-    await state.mutateAsync({ params: { id: orderId }, body });
+    await statement.mutateAsync({ params: { id: orderId }, body });
     navigation.goBack();
   });
   return (
     <Screen
       title={title}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={sendLabel}
-            disabled={!online || uploading}
-            loading={state.isPending}
-            onPress={send}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label={sendLabel}
+          disabled={!online || uploading}
+
+          onPress={send}
+        />
       }
     >
       <Callout message={intro} />

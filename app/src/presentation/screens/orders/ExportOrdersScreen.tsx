@@ -3,10 +3,9 @@ import { bangkokDay } from '@kwian/core/format/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { FormDateTimeField } from '../../components/form/fields';
-import { FormError } from '../../components/form/FormError';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useOnline } from '../../hooks/useOnline';
 import { useServices } from '../../hooks/useServices';
@@ -17,7 +16,7 @@ export function ExportOrdersScreen(): ReactElement {
   const online = useOnline();
   const today = bangkokDay(clock.now());
   const firstOfMonth = today.replace(/\d+$/, '01');
-  const { control, formState, submit } = useSchemaForm(exportRange, {
+  const { control, submit } = useSchemaForm(exportRange, {
     from: firstOfMonth,
     to: today,
   });
@@ -36,15 +35,13 @@ export function ExportOrdersScreen(): ReactElement {
     <Screen
       title={t('orders.export.title')}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={t('orders.export.send')}
-            disabled={!online}
-            loading={formState.isSubmitting}
-            onPress={send}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label={t('orders.export.send')}
+          disabled={!online}
+
+          onPress={send}
+        />
       }
     >
       <AppText color="muted">{t('orders.export.intro')}</AppText>

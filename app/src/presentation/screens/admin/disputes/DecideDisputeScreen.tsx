@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { Screen } from '../../../components/common/Screen';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
@@ -13,7 +12,7 @@ import {
   FormChoiceField,
   FormTextField,
 } from '../../../components/form/fields';
-import { FormError } from '../../../components/form/FormError';
+import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useApiQuery } from '../../../hooks/useApiQuery';
@@ -40,15 +39,13 @@ export function DecideDisputeScreen({
       title={t('orders.dispute.decision')}
       subtitle={dispute?.order.reference}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={t('orders.desk.send')}
-            disabled={!online}
-            loading={decide.isPending}
-            onPress={send}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label={t('orders.desk.send')}
+          disabled={!online}
+
+          onPress={send}
+        />
       }
     >
       {dispute?.answeredAt === null && (

@@ -1,0 +1,148 @@
+import { orderRoutes } from '@kwian/core/contract/orders';
+import { OrderScene } from '../server/test/orders/orderScene';
+import { OrdersDriver } from './drivers/orders';
+import { expect, test } from './support/test';
+
+test('Acceptance check 7: an order past its deadline becomes late, and the buyer is notified', async ({
+  market,
+  openPhone,
+}) => {
+  const scene = await OrderScene.in(market);
+  const order = await scene.won();
+  const phone = await openPhone({ user: scene.buyer });
+  const orders = new OrdersDriver(phone);
+  await orders.open(order.reference);
+  await expect(orders.status).toContainText('Due in 2 d 23 h');
+
+  await market.advanceTo(order.deliverBy);
+
+  await expect(orders.status).toContainText(/Late.*Overdue by/);
+  await expect(orders.button('Raise dispute')).toBeEnabled();
+  await expect(orders.button('Confirm received')).toBeHidden();
+  await orders.button('Back').click();
+  await phone.page.getByRole('tab', { name: 'Notifications' }).click();
+  await expect(
+    phone.page.getByRole('button', { name: /deadline.*KW-100-001/i }),
+  ).toBeVisible();
+});
+
+test('Acceptance check 8: confirming receipt records the time', async ({
+  market,
+  openPhone,
+}) => {
+  const scene = await OrderScene.in(market);
+  const order = await scene.orderIn('delivered');
+  const phone = await openPhone({ user: scene.buyer });
+  const orders = new OrdersDriver(phone);
+  await orders.open('Check and confirm receipt');
+
+  await phone.setOffline(true);
+  await expect(orders.button('Confirm received')).toBeDisabled();
+  await phone.setOffline(false);
+  await orders.confirmReceived();
+
+  await expect(orders.timeline.last()).toHaveText(
+    /confirmed receipt1 Feb 2027, 09:\d\d/,
+  );
+  await expect(orders.button('Raise dispute')).toBeHidden();
+  expect(await scene.read(order)).toMatchObject({
+    state: 'received',
+    receivedAt: expect.stringMatching(/^2027-02-01T02/),
+  });
+});
+
+test('Acceptance check 9: a sixth photo is refused, and the dispute runs through all three roles', async ({
+  market,
+  openPhone,
+}) => {
+  const scene = await OrderScene.in(market);
+  const order = await scene.won();
+  const [buyer, seller, admin] = await Promise.all(
+    [scene.buyer, scene.seller, market.admin].map(
+      async user => new OrdersDriver(await openPhone({ user })),
+    ),
+  );
+  await buyer.open();
+  await seller.open();
+  await seller.markDelivered({ weighedT: '29.4', reference: '81-2345' });
+  await expect(buyer.page.getByText('0.6 t short')).toBeVisible();
+
+  await buyer.button('Raise dispute').click();
+  await buyer.addPhotos(5);
+  await buyer.button('Choose from gallery').click();
+  await expect(buyer.page.getByRole('alert')).toHaveText('Up to 5 photos');
+  const reason = buyer.page.getByRole('textbox', { name: 'What is wrong?' });
+  await reason.fill('Wet');
+  await buyer.button('Send dispute').click();
+  await expect(buyer.page.getByText('At least 10 characters')).toBeVisible();
+  await reason.fill('Wet, and 600 kg short');
+  await buyer.button('Send dispute').click();
+  await expect(buyer.status).toContainText('Disputed');
+  expect((await scene.read(order)).dispute?.photoUrls).toHaveLength(5);
+
+  await seller.button('Answer the dispute').click();
+  await seller.page
+    .getByRole('textbox', { name: 'Your answer' })
+    .fill('It left us dry');
+  await seller.button('Send answer').click();
+  await expect(buyer.page.getByText('It left us dry')).toBeVisible();
+  await expect(seller.button('Answer the dispute')).toBeHidden();
+
+  await admin.page.getByRole('button', { name: 'Disputes' }).click();
+  await admin.cards.filter({ hasText: 'Wet, and 600 kg short' }).click();
+  await expect(admin.page.getByText('It left us dry')).toBeVisible();
+  await expect(admin.timeline).toHaveCount(3);
+  await admin.button('Decide').click();
+  await admin.page.getByRole('radio', { name: 'Buyer' }).click();
+  await admin.page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('Deduct the shortfall');
+  await admin.button('Send decision').click();
+
+  for (const { page } of [buyer, seller, admin]) {
+    await expect(
+      page.getByText('Decided for the buyerDeduct the shortfall'),
+    ).toBeVisible();
+  }
+});
+
+test('a buyer filters orders, calls the cooperative and keeps the books', async ({
+  market,
+  openPhone,
+}) => {
+  const scene = await OrderScene.in(market, { companyName: 'โรงสีทองดี' });
+  const phone = await openPhone({ user: scene.buyer });
+  const orders = new OrdersDriver(phone);
+  await orders.openTab();
+  await expect(phone.page.getByText('No orders yet')).toBeVisible();
+
+  await scene.won(12.345, 61_255);
+  const { id } = await scene.won();
+  await scene.seller.call(orderRoutes.deliver, { params: { id }, body: {} });
+  await expect(orders.cards).toHaveText([
+    /KW-100-002Delivered/,
+    /KW-100-001Awaiting delivery/,
+  ]);
+  await phone.page.getByRole('radio', { name: 'Awaiting delivery' }).click();
+  await expect(orders.cards).toHaveText([/฿756,192.98/]);
+
+  await orders.button('Export orders').click();
+  await orders.button('Export CSV').click();
+  await expect
+    .poll(() => phone.read('sharedFiles'))
+    .toMatchObject([
+      {
+        name: 'kwian-orders-2027-02-01-2027-02-01.csv',
+        text: expect.stringMatching(/^\uFEFF"Reference".*โรงสีทองดี/s),
+      },
+    ]);
+
+  await orders.button('Back').click();
+  await orders.cards.click();
+  await phone.page.getByRole('button', { name: /^Call Thung Kula/ }).click();
+  await expect.poll(() => phone.read('dialled')).toEqual(['+6643511222']);
+  await orders.button('Share trade confirmation').click();
+  await expect
+    .poll(async () => JSON.stringify(await phone.read('sharedTexts')))
+    .toMatch(/KW-100-001.*โรงสีทองดี.*Total: ฿756,192.98/);
+});
