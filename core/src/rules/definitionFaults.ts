@@ -93,9 +93,7 @@ function limitFaults({ commodity, form, limits }: Quality): Fault[] {
   );
   return limits.flatMap((limit, index) => {
     const known = knownParameter(limit.parameter);
-    const applies = known
-      ? allowed.includes(limit.parameter)
-      : commodity === 'other';
+    const applies = commodity === 'other' || allowed.includes(limit.parameter);
     const faults = [
       ...when(!applies, TEXTS.notForTheseGoods, 'parameter'),
       ...when(

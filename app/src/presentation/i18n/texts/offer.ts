@@ -25,8 +25,8 @@ export const offer = {
     },
     clash: { en: 'You have an unfinished draft', th: 'มีฉบับร่างที่ยังทำไม่เสร็จ' },
     clashHint: {
-      en: 'It is for {{goods}}. Repeating this offer would replace it.',
-      th: 'เป็นประกาศขาย{{goods}} หากประกาศขายล็อตนี้ซ้ำ ฉบับร่างเดิมจะหายไป',
+      en: 'Repeating this offer would replace your draft ({{goods}}).',
+      th: 'หากประกาศขายล็อตนี้ซ้ำ ฉบับร่างเดิม ({{goods}}) จะหายไป',
     },
     resume: { en: 'Finish the draft first', th: 'ทำฉบับร่างเดิมต่อ' },
     replace: { en: 'Replace the draft', th: 'ทิ้งฉบับร่างเดิม' },
@@ -71,7 +71,7 @@ export const offer = {
     },
     smallestBid: { en: 'Smallest bid', th: 'ปริมาณเสนอซื้อขั้นต่ำ' },
     smallestBidHint: {
-      en: 'The least that one buyer may ask for. Blank means {{tonnes}}.',
+      en: 'The least one buyer may ask for; {{tonnes}} if blank',
       th: 'ผู้ซื้อหนึ่งรายต้องขอซื้ออย่างน้อยเท่านี้ เว้นว่างคือ {{tonnes}}',
     },
     evidence: { en: 'Show buyers this lot', th: 'ให้ผู้ซื้อเห็นล็อตนี้' },
@@ -150,7 +150,7 @@ export const offer = {
     },
     hours: { en: 'Bidding', th: 'ช่วงเวลาประมูล' },
     nextRuns: { en: 'Next runs', th: 'รอบถัดไป' },
-    atOnce: { en: 'As soon as you publish', th: 'ทันทีที่ประกาศ' },
+    atOnce: { en: 'Opens at once', th: 'เปิดทันที' },
     summary: {
       en: '{{opening}}, for {{duration}}',
       th: '{{opening}} นาน {{duration}}',

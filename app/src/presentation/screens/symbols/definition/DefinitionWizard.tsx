@@ -26,11 +26,16 @@ interface DefinitionWizardProps {
 /** The guided form behind both a new symbol and a revision. */
 export function DefinitionWizard({
   frame: outer,
-  draft: { step, answers },
+  draft: { step: savedStep, answers },
   isRevision = false,
   onChange,
   children: review,
 }: DefinitionWizardProps): ReactElement {
+  // A draft can outlive the rules that it was written under.
+  const step =
+    savedStep === 'review' && !definitionInput.safeParse(answers).success
+      ? 'goods'
+      : savedStep;
   const index = DEFINITION_STEPS.indexOf(step);
   const move = (steps: number, changes?: Partial<DefinitionAnswers>): void =>
     onChange({

@@ -2,7 +2,7 @@ import type { qualityInput } from '@kwian/core/contract/definitionInput';
 import { formatUnit } from '@kwian/core/format/definition';
 import { knownParameter } from '@kwian/core/rules/parameters';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -111,7 +111,9 @@ export function LimitEditor({
     control: fields.control,
     name: `limits.${fields.index}`,
   });
-  const known = knownParameter(limit.parameter);
+  // Settled once, or typing "potato" would turn the limit into Po on the way.
+  const [known] = useState(knownParameter(limit.parameter));
+  const faults = useFormState(fields).errors.limits?.[fields.index];
   const name = known?.name[language] ?? t('symbols.define.quality.own');
   return (
     <Card role="group" aria-label={name}>
@@ -132,7 +134,11 @@ export function LimitEditor({
           />
         )}
       </Row>
-      {!known && <OwnParameterFields {...fields} />}
+      {known ? (
+        <FieldError message={(faults?.parameter ?? faults?.unit)?.message} />
+      ) : (
+        <OwnParameterFields {...fields} />
+      )}
       <Stack role="radiogroup" aria-label={name}>
         <ChipRow wrap>
           {rulesFor(limit).map(rule => (

@@ -8,15 +8,22 @@ import { useFormat } from '../../../../i18n/useFormat';
 import { repeats, type Timing } from '../answers';
 import { useRuns, type Run } from '../hooks/useRuns';
 
-function RunHours({ run: { startsAt, endsAt } }: { run: Run }): ReactElement {
+interface RunHoursProps extends Run {
+  startTime: string;
+}
+
+function RunHours({
+  startsAt,
+  endsAt,
+  startTime,
+}: RunHoursProps): ReactElement {
   const format = useFormat();
   const endsThatDay = bangkokDay(startsAt) === bangkokDay(endsAt);
   return (
     <Row accessible role="listitem" gap="none" justify="space-between" wrap>
       <AppText variant="strong">{format.time(startsAt, 'day')}</AppText>
       <AppText>
-        {format.time(startsAt)} –{' '}
-        {format.time(endsAt, endsThatDay ? 'time' : 'dayTime')}
+        {startTime} – {format.time(endsAt, endsThatDay ? 'time' : 'dayTime')}
       </AppText>
     </Row>
   );
@@ -35,7 +42,7 @@ export function NextRuns({ timing }: { timing: Timing }): ReactElement {
       </AppText>
       <Stack gap="xs" role="list" aria-label={title}>
         {runs.map(run => (
-          <RunHours key={run.startsAt} run={run} />
+          <RunHours key={run.startsAt} {...run} startTime={timing.startTime} />
         ))}
       </Stack>
       {mayHitHoliday && (

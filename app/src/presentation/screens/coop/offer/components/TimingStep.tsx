@@ -114,7 +114,7 @@ export function TimingStep({
           label={t('offer.timing.skipsHolidays')}
         />
       )}
-      {timing && <NextRuns timing={timing} />}
+      {timing && when !== 'now' && <NextRuns timing={timing} />}
     </FormStep>
   );
 }
