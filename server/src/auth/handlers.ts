@@ -3,12 +3,14 @@ import { handle, type Handler } from '../http/handler';
 import { changePassword } from './changePassword';
 import { mailResetCode, resetPassword } from './resetPassword';
 import { endSession, refreshSession } from './sessions';
-import { signIn, signUp } from './signIn';
+import { signIn, signUp, welcome } from './signIn';
 
 export const authHandlers: Handler[] = [
-  handle(authRoutes.signup, (market, { body }) => signUp(market, body)),
-  handle(authRoutes.login, (market, { body, address }) =>
-    signIn(market, body, address),
+  handle(authRoutes.signup, async (market, { body, visitor }) =>
+    welcome(market, visitor, await signUp(market, body)),
+  ),
+  handle(authRoutes.login, async (market, { body, visitor }) =>
+    welcome(market, visitor, await signIn(market, body, visitor)),
   ),
   handle(authRoutes.refresh, (market, { body }) =>
     refreshSession(market, body.refreshToken),
@@ -25,7 +27,7 @@ export const authHandlers: Handler[] = [
   handle(authRoutes.requestReset, (market, { body, language }) =>
     mailResetCode(market, body.email, language),
   ),
-  handle(authRoutes.resetPassword, (market, { body }) =>
-    resetPassword(market, body),
+  handle(authRoutes.resetPassword, async (market, { body, visitor }) =>
+    welcome(market, visitor, await resetPassword(market, body)),
   ),
 ];

@@ -1,4 +1,9 @@
-import { createHmac, createSecretKey, subtle } from 'node:crypto';
+import {
+  createHmac,
+  createSecretKey,
+  subtle,
+  timingSafeEqual,
+} from 'node:crypto';
 import type { KeyObject, webcrypto } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import { errors, jwtVerify, SignJWT } from 'jose';
@@ -51,9 +56,20 @@ export class Tokens {
 
   /** Derived, not drawn, so that a resent refresh gets the same answer. */
   refreshTokenAfter(refreshToken: string): string {
-    return createHmac('sha256', this.secret)
-      .update(`refresh ${refreshToken}`)
-      .digest('base64url');
+    return this.derive(`refresh ${refreshToken}`);
+  }
+
+  /** Shows that a phone has been signed in to this account before. It opens nothing. */
+  deviceMarkFor(email: string): string {
+    return this.derive(`device ${email}`);
+  }
+
+  isDeviceMarkFor(email: string, mark = ''): boolean {
+    const [shown, due] = [
+      Buffer.from(mark),
+      Buffer.from(this.deviceMarkFor(email)),
+    ];
+    return shown.length === due.length && timingSafeEqual(shown, due);
   }
 
   /** Who an access token speaks for; nobody if it is forged, expired or revoked. */
@@ -70,6 +86,10 @@ export class Tokens {
 
   forget(sessionId: string): void {
     this.actors.delete(sessionId);
+  }
+
+  private derive(text: string): string {
+    return createHmac('sha256', this.secret).update(text).digest('base64url');
   }
 
   private async verify(token: string): Promise<Claims | undefined> {

@@ -18,6 +18,7 @@ import { preferredLanguage } from './language';
 import { readFile, readIdempotencyKey, readJson } from './readInput';
 import { sendAnswer, sendRefusal } from './respond';
 import { rateLimitOf } from './routeLimits';
+import { visitorAt } from './visitor';
 
 const BEARER = /^Bearer +/i;
 
@@ -50,7 +51,7 @@ async function answer(
 
   const call = {
     actor,
-    address: actor ? undefined : caller,
+    visitor: actor ? undefined : visitorAt(caller, response),
     params: request.params,
     query: route.query && parseOrRefuse(route.query, request.query),
     body: route.body && parseOrRefuse(route.body, await readJson(request)),

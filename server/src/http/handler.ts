@@ -7,14 +7,14 @@ import type { Language } from '@kwian/core/language';
 import type { z } from 'zod';
 import type { Actor } from '../actor';
 import type { Market } from '../market';
+import type { Visitor } from './visitor';
 
 /** A request that has passed its route's access rule, limits and schemas. */
 export interface Call<R extends Route> {
   readonly actor: R['access'] extends readonly (infer Allowed)[]
     ? Extract<Actor, { role: Allowed }>
     : undefined;
-  /** The network address of a caller who is not signed in. */
-  readonly address: R['access'] extends 'public' ? string : undefined;
+  readonly visitor: R['access'] extends 'public' ? Visitor : undefined;
   readonly params: PathParams<R>;
   readonly query: R extends { query: infer Query }
     ? z.output<Query>

@@ -12,6 +12,7 @@ export const RATE_LIMITS = {
   uploads: { count: 60, perMs: 10 * MINUTE_MS },
   refreshes: { count: 60, perMs: MINUTE_MS },
   socketRequests: { count: 600, perMs: MINUTE_MS },
+  knownDeviceSignIns: { count: 10, perMs: 5 * MINUTE_MS },
   // By e-mail address; at sign-in, together with the network address.
   passwordGuesses: { count: 10, perMs: 5 * MINUTE_MS },
   resetMails: { count: 5, perMs: HOUR_MS },
@@ -24,6 +25,7 @@ export type RateLimit = keyof typeof RATE_LIMITS;
 
 export class RateLimiter {
   private readonly counters = new Map<RateLimit, MemoryStore>();
+  private readonly lastInLine = new Map<string, Promise<unknown>>();
 
   constructor(private readonly scale: number) {}
 
@@ -32,18 +34,41 @@ export class RateLimiter {
     return Math.ceil(count * this.scale);
   }
 
-  /** Counts one use, and refuses it if `key` is over the limit. */
-  async spend(limit: RateLimit, key: string): Promise<void> {
+  /** Counts one use. Returns the seconds to wait if `key` is over the limit, or else 0. */
+  async count(limit: RateLimit, key: string): Promise<number> {
     const { totalHits, resetTime } = await this.counter(limit).increment(key);
-    if (totalHits <= this.scaled(RATE_LIMITS[limit].count)) return;
+    if (totalHits <= this.scaled(RATE_LIMITS[limit].count)) return 0;
     const waitMs = Number(resetTime) - systemClock.now();
-    throw systemRefusals.rate_limited(
-      Math.max(1, Math.ceil(waitMs / SECOND_MS)),
-    );
+    return Math.max(1, Math.ceil(waitMs / SECOND_MS));
   }
 
-  forgive(limit: RateLimit, key: string): Promise<void> {
-    return this.counter(limit).resetKey(key);
+  /** Counts one use, and refuses it if `key` is over the limit. */
+  async spend(limit: RateLimit, key: string): Promise<void> {
+    const waitSeconds = await this.count(limit, key);
+    if (waitSeconds > 0) throw systemRefusals.rate_limited(waitSeconds);
+  }
+
+  /**
+   * Limits the failures in a row. A key's attempts take turns, since until one has ended
+   * nobody knows whether it counts.
+   */
+  limitFailures<Result>(
+    limit: RateLimit,
+    key: string,
+    attempt: () => Promise<Result>,
+  ): Promise<Result> {
+    const turn = Promise.allSettled([this.lastInLine.get(key)])
+      .then(async () => {
+        await this.spend(limit, key);
+        const result = await attempt();
+        await this.counter(limit).resetKey(key);
+        return result;
+      })
+      .finally(() => {
+        if (this.lastInLine.get(key) === turn) this.lastInLine.delete(key);
+      });
+    this.lastInLine.set(key, turn);
+    return turn;
   }
 
   close(): void {

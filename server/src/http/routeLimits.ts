@@ -11,6 +11,8 @@ export function rateLimitOf(route: Route): RateLimit | undefined {
   if (route.access === 'public' && route.method === 'GET') return undefined;
   if (route === authRoutes.refresh) return undefined;
   if (route === authRoutes.logout) return undefined;
+  // Counted once it is known whether the phone is one of the account's own.
+  if (route === authRoutes.login) return undefined;
 
   if (route === enquiryRoutes.create) return 'enquiries';
   if (route.access === 'public') return 'anonymous';
