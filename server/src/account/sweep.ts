@@ -1,17 +1,26 @@
-import { MINUTE_MS } from '@kwian/core/limits';
+import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
 import type { Market } from '../market';
 
 // Rewriting the file holds up every request, so a large one waits for a pause in trading.
 const QUICK_REWRITE_BYTES = 32_000_000;
 const QUIET_AHEAD_MS = 5 * MINUTE_MS;
+// Auctions can overlap for weeks. After this long it is enough that none is about to close.
+const PATIENCE_MS = 3 * DAY_MS;
+
+const UNSWEPT = "state = 'done' AND NOT swept";
 
 const canRewriteNow = ({ store, clock }: Market): boolean =>
   store.get(
     `SELECT 1 FROM pragma_page_count, pragma_page_size
-     WHERE page_count * page_size <= ?
-        OR NOT EXISTS (SELECT 1 FROM auctions WHERE status IN ('live', 'scheduled') AND starts_at < ?)`,
-    QUICK_REWRITE_BYTES,
-    clock.now() + QUIET_AHEAD_MS,
+     WHERE page_count * page_size <= @quickBytes OR NOT EXISTS (
+       SELECT 1 FROM auctions WHERE status IN ('live', 'scheduled') AND @quietUntil > iif(
+         EXISTS (SELECT 1 FROM deletion_requests WHERE ${UNSWEPT} AND completed_at <= @overdueAt),
+         ends_at, starts_at))`,
+    {
+      quickBytes: QUICK_REWRITE_BYTES,
+      quietUntil: clock.now() + QUIET_AHEAD_MS,
+      overdueAt: clock.now() - PATIENCE_MS,
+    },
   ) !== undefined;
 
 /**
@@ -20,8 +29,7 @@ const canRewriteNow = ({ store, clock }: Market): boolean =>
  */
 export function sweepErasedData(market: Market): void {
   const { store, log } = market;
-  const unswept = "state = 'done' AND NOT swept";
-  if (!store.get(`SELECT 1 FROM deletion_requests WHERE ${unswept}`)) return;
+  if (!store.get(`SELECT 1 FROM deletion_requests WHERE ${UNSWEPT}`)) return;
   try {
     const rewrites = canRewriteNow(market);
     if (rewrites) store.db.exec('VACUUM');
@@ -29,7 +37,7 @@ export function sweepErasedData(market: Market): void {
       'PRAGMA wal_checkpoint(TRUNCATE)',
     );
     if (rewrites && checkpoint?.busy === 0) {
-      store.run(`UPDATE deletion_requests SET swept = 1 WHERE ${unswept}`);
+      store.run(`UPDATE deletion_requests SET swept = 1 WHERE ${UNSWEPT}`);
     }
   } catch (error) {
     // The erasure has committed, and the job keeps trying.
