@@ -165,7 +165,7 @@ test('an unanswered bid is looked up after a restart, and never sent again', asy
   await showAuction(openLot, restarted);
 
   expect(
-    screen.getByText('Your bid was not placed: 50 t at ฿15,000/t'),
+    await screen.findByText('Your bid was not placed: 50 t at ฿15,000/t'),
   ).toBeOnTheScreen();
   expect(restarted.api.callsTo(auctionRoutes.resolveBid)).toMatchObject(
     app.api

@@ -7,10 +7,14 @@ import { AuctionDetailScreen } from '../../src/presentation/screens/auctions/Auc
 import { settle, TestApp } from '../support/TestApp';
 
 export async function showAuction(auction: AuctionDetail, app = new TestApp()) {
-  app.api.answer(auctionRoutes.get, auction);
+  // The answer is held back until `settle`, so that what it sets off happens inside `act`.
+  let release: (auction: AuctionDetail) => void;
+  const answer = new Promise<AuctionDetail>(resolve => (release = resolve));
+  app.api.respond(auctionRoutes.get, () => answer);
   await app.show(
     <AuctionDetailScreen route={{ params: { auctionId: auction.id } }} />,
   );
+  await settle(() => release(auction));
   return app;
 }
 

@@ -1,7 +1,7 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { Bid } from '@kwian/core/contract/bids';
 import type { AuctionEvents } from '@kwian/core/contract/events';
-import { applyAuctionEvents } from '@kwian/core/rules/liveAuction';
+import { applyAuctionEvents, withMyBid } from '@kwian/core/rules/liveAuction';
 import { bidId } from '@kwian/core/rules/ownBids';
 import { announcedLot } from '../offer/fixtures';
 import { fromNow, sampleAuction } from '../support/fixtures';
@@ -12,10 +12,7 @@ export const ME = 'MINE';
 export const RIVAL = 'RIVL';
 
 /** 50 t from 15,000 by 100, at seq 1. */
-export const openLot: AuctionDetail = {
-  ...announcedLot(sampleAuction()),
-  myBidderCode: ME,
-};
+export const openLot: AuctionDetail = announcedLot(sampleAuction());
 
 export const bidEvent = (
   seq: number,
@@ -31,12 +28,6 @@ export const bidEvent = (
   createdAt: fromNow(0),
   replacesSeq: null,
 });
-
-export const lotAfter = (...bids: BidEvent[]): AuctionDetail =>
-  applyAuctionEvents(
-    openLot,
-    bids.map(payload => ({ name: 'bid:new', payload })),
-  ).auction;
 
 export const acceptedBid = ({
   auctionId,
@@ -54,5 +45,22 @@ export const acceptedBid = ({
   createdAt,
   filledT: qtyT,
   state: 'active',
+  buyerId: 'me',
   orderId: null,
 });
+
+export const lotAfter = (...bids: BidEvent[]): AuctionDetail =>
+  bids.reduce((lot, payload) => {
+    const { auction } = applyAuctionEvents(lot, [{ name: 'bid:new', payload }]);
+    return payload.bidderCode === ME
+      ? withMyBid(auction, acceptedBid(payload))
+      : auction;
+  }, openLot);
+
+export const lotAfter = (...bids: BidEvent[]): AuctionDetail =>
+  bids.reduce((lot, payload) => {
+    const { auction } = applyAuctionEvents(lot, [{ name: 'bid:new', payload }]);
+    return payload.bidderCode === ME
+      ? withMyBid(auction, acceptedBid(payload))
+      : auction;
+  }, openLot);

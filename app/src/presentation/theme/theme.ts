@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import {
   darkColors,
   darkTones,
@@ -47,8 +48,14 @@ export const darkTheme: Theme = {
   tones: darkTones,
 };
 
-export const useTheme = (): Theme =>
-  useColorScheme() === 'dark' ? darkTheme : lightTheme;
+const systemTheme = (): Theme =>
+  Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+// One listener for the app: with useColorScheme, every text on screen would add its own.
+export const useTheme: () => Theme = create<Theme>(set => {
+  Appearance.addChangeListener(() => set(systemTheme(), true));
+  return systemTheme();
+});
 
 /** Makes a `useStyles` hook whose sheet is built once per theme and shared by all its users. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -3,6 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { useConnection } from '../../hooks/useConnection';
+import { useOnline } from '../../hooks/useOnline';
 import { useFormat } from '../../i18n/useFormat';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -52,6 +54,8 @@ function PerKg({
 
 function HighBid({ auction }: { auction: Auction }): ReactElement | null {
   const { t } = useTranslation();
+  const online = useOnline();
+  const isLinked = useConnection() === 'live' && online;
   const { status, highBidTHB } = auction;
   if (status === 'scheduled' || status === 'cancelled') return null;
   return (
@@ -65,7 +69,10 @@ function HighBid({ auction }: { auction: Auction }): ReactElement | null {
         </AppText>
       ) : (
         <>
-          <PricePill amountTHB={highBidTHB} />
+          <PricePill
+            amountTHB={highBidTHB}
+            faded={status === 'live' && !isLinked}
+          />
           <PerKg auction={auction} priceTHB={highBidTHB} />
         </>
       )}

@@ -91,9 +91,10 @@ export function BidLadder({
         </AppText>
         <AppText {...HEADING} style={styles.price}>{`฿/${unit}`}</AppText>
       </View>
-      {auction.ladder.map(bid => (
+      {/* Keyed by place: in a burst, rewording the rows costs less than replacing them. */}
+      {auction.ladder.map((bid, place) => (
         <Rung
-          key={bid.seq}
+          key={place}
           bid={bid}
           ownName={bid.bidderCode === auction.myBidderCode ? you : undefined}
           format={format}

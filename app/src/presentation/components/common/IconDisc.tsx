@@ -8,20 +8,27 @@ interface IconDiscProps {
   icon: IconShape;
   tone?: Tone;
   size?: number;
+  /** For a tinted ground, on which a tinted disc would vanish. */
+  onTint?: boolean;
 }
 
 export function IconDisc({
   icon,
   tone = 'info',
   size = 40,
+  onTint,
 }: IconDiscProps): ReactElement {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const styles = useStyles();
   return (
     <View
       style={[
         styles.disc,
-        { width: size, height: size, backgroundColor: tones[tone].fill },
+        {
+          width: size,
+          height: size,
+          backgroundColor: onTint ? colors.page : tones[tone].fill,
+        },
       ]}
     >
       <Icon icon={icon} size={size / 2} tone={tone} />

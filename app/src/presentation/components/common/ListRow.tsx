@@ -42,7 +42,7 @@ export function ListRow({
   const styles = useStyles();
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={tone} />}
+      {icon && <IconDisc icon={icon} tone={tone} onTint={highlighted} />}
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {subtitle ? (

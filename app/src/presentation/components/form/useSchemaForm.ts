@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { issueMessages } from '@kwian/core/contract/issues';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -44,11 +44,18 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): SchemaForm<Input, Output> {
+  const language = useLanguage();
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, { error: issueMessages(useLanguage()) }),
+    resolver: zodResolver(schema, { error: issueMessages(language) }),
     defaultValues,
   });
   const isRunning = useRef(false);
+
+  const { errors } = form.formState;
+  const rewordErrors = useEffectEvent(() => {
+    if (Object.keys(errors).length > 0) void form.trigger();
+  });
+  useEffect(() => rewordErrors(), [language]);
 
   async function run(save: (values: Output) => unknown): Promise<void> {
     if (isRunning.current) return;

@@ -45,6 +45,9 @@ function RaiseOrAdd({ auction, ...box }: RaiseOrAddProps): ReactElement {
   );
 }
 
+const hasReached = ({ seq, myBids }: AuctionDetail, bid: Bid): boolean =>
+  seq >= bid.seq && myBids.some(own => own.seq >= bid.seq);
+
 interface BidBarProps {
   auction: AuctionDetail;
   freshness: Freshness;
@@ -70,7 +73,7 @@ export function BidBar({
   const isChecking = progress.step === 'checking';
   // Until the auction shows the new bid, a further one would not know to replace it.
   const isCatchingUp =
-    progress.step === 'placed' && auction.seq < progress.bid.seq;
+    progress.step === 'placed' && !hasReached(auction, progress.bid);
 
   const controls =
     barrier && !barrier.isPassing ? (

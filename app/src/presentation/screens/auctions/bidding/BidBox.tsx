@@ -1,13 +1,14 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { Bid, BidRequest } from '@kwian/core/contract/bids';
+import { MAX_PRICE_THB } from '@kwian/core/limits';
 import { totalTHB } from '@kwian/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLotFormat } from '../../../components/auction/useLotFormat';
 import { Button } from '../../../components/common/Button';
-import { Row, Stack } from '../../../components/common/Stack';
-import { StepperField } from '../../../components/common/StepperField';
+import { Row } from '../../../components/common/Stack';
 import { useFormat } from '../../../i18n/useFormat';
+import { BidField } from './BidField';
 import { BidRefusal } from './BidRefusal';
 import { useBidForm } from './useBidForm';
 
@@ -31,11 +32,9 @@ export function BidBox({
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
-  const { field, request, fault, setPressed, submit, submitAt } = useBidForm(
-    auction,
-    raised,
-    onReview,
-  );
+  const { control, claimPrice, request, fault, setPressed, submit, submitAt } =
+    useBidForm(auction, raised, onReview);
+  const shownFault = disabled ? undefined : fault;
   const isLeading = raised !== undefined && raised.filledT === raised.qtyT;
 
   const wording = request && {
@@ -53,25 +52,32 @@ export function BidBox({
   // Whatever comes and goes is at the top, so that no control moves under a finger.
   return (
     <>
-      {fault && !disabled && (
-        <BidRefusal {...fault} lot={lot} onChangePrice={submitAt} />
+      {shownFault && (
+        <BidRefusal {...shownFault} lot={lot} onChangePrice={submitAt} />
       )}
       {children}
       <Row align="flex-end">
-        <Stack fill>
-          <StepperField
-            label={t('bidding.price')}
-            unit={`฿/${lot.unit}`}
-            {...field('priceTHB')}
-          />
-        </Stack>
-        <Stack fill>
-          <StepperField
-            label={t('bidding.quantity')}
-            unit={lot.unit}
-            {...field('qtyT')}
-          />
-        </Stack>
+        <BidField
+          control={control}
+          name="priceTHB"
+          label={t('bidding.price')}
+          unit={`฿/${lot.unit}`}
+          invalid={shownFault?.field === 'priceTHB'}
+          step={auction.tickTHB}
+          least={auction.minPriceTHB}
+          most={MAX_PRICE_THB}
+          onTouch={claimPrice}
+        />
+        <BidField
+          control={control}
+          name="qtyT"
+          label={t('bidding.quantity')}
+          unit={lot.unit}
+          invalid={shownFault?.field === 'qtyT'}
+          step={1}
+          least={auction.minBidT}
+          most={auction.volumeT}
+        />
       </Row>
       <Button
         label={t('bidding.bid')}

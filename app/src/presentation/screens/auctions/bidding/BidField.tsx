@@ -1,0 +1,56 @@
+import { bidRequestSchema } from '@kwian/core/contract/bids';
+import { formatNumber } from '@kwian/core/format/numbers';
+import { memo, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Stack } from '../../../components/common/Stack';
+import { StepperField } from '../../../components/common/StepperField';
+import type { BidControl } from './useBidForm';
+
+interface BidFieldProps {
+  control: BidControl;
+  name: 'priceTHB' | 'qtyT';
+  label: string;
+  unit: string;
+  invalid: boolean;
+  step: number;
+  /** The steppers' bounds. A typed figure outside them is refused, not corrected. */
+  least: number;
+  most: number;
+  onTouch?: () => void;
+}
+
+/** Takes no auction, so that other people's bids do not redraw it. */
+export const BidField = memo(function BidField({
+  control,
+  name,
+  step,
+  least,
+  most,
+  onTouch,
+  ...shown
+}: BidFieldProps): ReactElement {
+  const { value, onChange } = useController({ control, name }).field;
+
+  function change(text: string): void {
+    onTouch?.();
+    onChange(text);
+  }
+
+  function stepBy(direction: number): void {
+    const from = bidRequestSchema.shape[name].safeParse(value).data;
+    const next = from === undefined ? least : from + direction * step;
+    change(formatNumber(Math.min(most, Math.max(least, next))));
+  }
+
+  return (
+    <Stack fill>
+      <StepperField
+        {...shown}
+        value={String(value)}
+        onFocus={onTouch}
+        onChangeText={change}
+        onStep={stepBy}
+      />
+    </Stack>
+  );
+});
