@@ -56,11 +56,3 @@ export const lotAfter = (...bids: BidEvent[]): AuctionDetail =>
       ? withMyBid(auction, acceptedBid(payload))
       : auction;
   }, openLot);
-
-export const lotAfter = (...bids: BidEvent[]): AuctionDetail =>
-  bids.reduce((lot, payload) => {
-    const { auction } = applyAuctionEvents(lot, [{ name: 'bid:new', payload }]);
-    return payload.bidderCode === ME
-      ? withMyBid(auction, acceptedBid(payload))
-      : auction;
-  }, openLot);

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { price, TONNES_RULES, typedNumber } from './amounts';
+import { PRICE_RULES, TONNES_RULES, typedNumber } from './amounts';
 import { id, instant, optional } from './fields';
 
 export const LADDER_LENGTH = 20;
 
+// The lot's own limits judge these, so that a refusal names them.
 export const bidRequestSchema = z.object({
-  priceTHB: price,
-  // Zero passes, so that the refusal names this lot's own range.
-  qtyT: typedNumber({ ...TONNES_RULES, min: 0 }),
+  priceTHB: typedNumber({ ...PRICE_RULES, min: 0 }),
+  qtyT: typedNumber({ ...TONNES_RULES, min: -Infinity, max: Infinity }),
   /** The standing bid to raise. Without it the bid is an additional commitment. */
   replacesBidId: optional(id),
 });
@@ -45,6 +45,7 @@ export type BidState = (typeof BID_STATES)[number];
 export const bidSchema = filledBidSchema.extend({
   id,
   auctionId: id,
+  buyerId: id,
   state: z.enum(BID_STATES),
   orderId: id.nullable(),
 });

@@ -61,6 +61,7 @@ function withBid(
 
   // Rows whose fill is unchanged keep their identity, so that they are not redrawn.
   const refill = <B extends FilledBid>(bid: B): B => {
+    if (bid.seq > placed.seq) return bid;
     const isOut = bid.filledT === 0 || bid.seq === replacesSeq;
     const filledT = isOut ? 0 : kgToTonnes(book.fillKg(toRanked(bid)));
     return filledT === bid.filledT ? bid : { ...bid, filledT };
@@ -69,9 +70,10 @@ function withBid(
   const mine = auction.myBids.map<Bid>(bid =>
     bid.seq === replacesSeq ? { ...bid, state: 'replaced' } : bid,
   );
-  if (placed.bidderCode === auction.myBidderCode) {
+  const [latest] = mine;
+  if (latest?.bidderCode === placed.bidderCode && latest.seq < placed.seq) {
     const id = bidId(auctionId, placed.seq);
-    mine.unshift({ ...placed, id, auctionId, state: 'active', orderId: null });
+    mine.unshift({ ...latest, ...placed, id, state: 'active' });
   }
 
   return withMyBids(
@@ -133,14 +135,19 @@ export function applyAuctionEvents(
   return { auction, stale: isBehind || lacksOrders };
 }
 
-/** Takes in the answer to the reader's own bid, whose event may come before or after it. */
+/**
+ * Takes in the answer to the reader's first bid, whose event may come before or after it.
+ * From then on their bids are known by their code.
+ */
 export function withMyBid(auction: AuctionDetail, bid: Bid): AuctionDetail {
-  const recognised = { ...auction, myBidderCode: bid.bidderCode };
-  if (bid.seq > auction.seq || auction.myBids.some(({ id }) => id === bid.id)) {
-    return recognised;
-  }
-  const filledT = auction.book.find(({ seq }) => seq === bid.seq)?.filledT ?? 0;
-  return withMyBids(recognised, [{ ...bid, filledT }, ...auction.myBids]);
+  if (auction.myBids.length > 0) return auction;
+  const winning =
+    bid.seq > auction.seq
+      ? bid
+      : auction.book.find(({ seq }) => seq === bid.seq);
+  return withMyBids({ ...auction, myBidderCode: bid.bidderCode }, [
+    { ...bid, filledT: winning?.filledT ?? 0 },
+  ]);
 }
 
 /** A list row with a quote applied, if the quote is for it and is newer. */

@@ -101,6 +101,7 @@ export function toBid(store: Store, row: AuctionRow, bid: BidRow): Bid {
   return {
     id,
     auctionId: row.id,
+    buyerId: bid.buyerId,
     state: bid.endedAs ?? standingState(row.status, fill),
     orderId: hasOrder ? orderIdOf(store, id) : null,
     ...toFilledBid(fill),
