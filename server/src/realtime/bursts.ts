@@ -1,9 +1,12 @@
+const TURN_MS = 2;
+
 /**
  * Sends what one turn adds under a key at once, and whatever follows within `restMs` of
- * that as one burst. The rest starts after the sending, so a big room cannot starve bids.
+ * that as one burst. Keys that are due together take turns, with bids served in between.
  */
 export class Bursts<Item> {
   private readonly waiting = new Map<string, Item[]>();
+  private readonly due: string[] = [];
 
   constructor(
     private readonly restMs: number,
@@ -16,7 +19,7 @@ export class Bursts<Item> {
       items.push(item);
     } else {
       this.waiting.set(key, [item]);
-      queueMicrotask(() => this.flush(key));
+      if (this.due.push(key) === 1) queueMicrotask(() => this.sendDue());
     }
   }
 
@@ -24,13 +27,26 @@ export class Bursts<Item> {
     for (const key of this.waiting.keys()) this.flush(key);
   }
 
+  private sendDue(): void {
+    const untilMs = performance.now() + TURN_MS;
+    for (let key = this.due.shift(); key; key = this.due.shift()) {
+      this.flush(key);
+      if (performance.now() >= untilMs) break;
+    }
+    if (this.due.length > 0) setImmediate(() => this.sendDue());
+  }
+
   private flush(key: string): void {
     const items = this.waiting.get(key)?.splice(0);
     if (items?.length) {
       this.send(key, items);
-      setTimeout(() => this.flush(key), this.restMs).unref();
+      setTimeout(() => this.endRest(key), this.restMs).unref();
     } else {
       this.waiting.delete(key);
     }
+  }
+
+  private endRest(key: string): void {
+    if (this.due.push(key) === 1) setImmediate(() => this.sendDue());
   }
 }

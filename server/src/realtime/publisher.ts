@@ -8,32 +8,23 @@ import type {
 } from '@kwian/core/contract/events';
 import type { Area } from '@kwian/core/contract/route';
 import type { Store } from '../store/store';
+import { Batcher } from './batcher';
 import { Bursts } from './bursts';
 import {
   auctionRoom,
   audienceRoom,
-  batchedRoom,
   MARKET_ROOM,
   sessionRoom,
   type Audience,
 } from './rooms';
-import type { Outlet } from './sockets';
+import { emitThrough, type Outlet } from './sockets';
 
-const AUCTION_REST_MS = 10;
 const CHANGES_REST_MS = 250;
 const QUOTES_REST_MS = 500;
 
 /** Tells sockets what happened. Every method waits for the open transaction to commit. */
 export class Publisher {
-  private readonly auctionEvents = new Bursts<AuctionEvent>(
-    AUCTION_REST_MS,
-    (auctionId, events) => {
-      const room = batchedRoom(auctionId);
-      const lone = events.length === 1 && events[0];
-      if (lone) this.emit(room, lone.name, lone.payload);
-      else this.emit(room, 'auction:batch', { auctionId, events });
-    },
-  );
+  private readonly batchers: readonly Batcher[];
 
   private readonly changes = new Bursts<Area[]>(
     CHANGES_REST_MS,
@@ -49,7 +40,9 @@ export class Publisher {
   constructor(
     private readonly store: Store,
     private readonly outlets: readonly Outlet[],
-  ) {}
+  ) {
+    this.batchers = outlets.map(outlet => new Batcher(outlet));
+  }
 
   toAuction<Name extends AuctionEventName>(
     name: Name,
@@ -59,9 +52,7 @@ export class Publisher {
     const event = { name, payload } as AuctionEvent;
     this.store.afterCommit(() => {
       this.emit(auctionRoom(auctionId), event.name, event.payload);
-      if (this.isHeard(batchedRoom(auctionId))) {
-        this.auctionEvents.add(auctionId, event);
-      }
+      for (const batcher of this.batchers) batcher.add(event);
     });
   }
 
@@ -102,7 +93,7 @@ export class Publisher {
 
   /** Sends whatever is still held back. */
   flush(): void {
-    this.auctionEvents.flushAll();
+    for (const batcher of this.batchers) batcher.flush();
     this.changes.flushAll();
     this.quotes.flushAll();
   }
@@ -116,10 +107,6 @@ export class Publisher {
     name: Name,
     payload: ServerEvents[Name],
   ): void {
-    for (const outlet of this.outlets) {
-      if (!outlet.reaches(room)) continue;
-      // Socket.IO's types cannot pair a generic name with its payload.
-      outlet.sockets.to(room).emit(name, ...([payload] as never));
-    }
+    for (const outlet of this.outlets) emitThrough(outlet, room, name, payload);
   }
 }

@@ -15,6 +15,15 @@ export const auctionRoom = (auctionId: string): string =>
 export const batchedRoom = (auctionId: string): string =>
   `auction-batched:${auctionId}`;
 
+export const SECTIONS = 16;
+
+/**
+ * A batched room is written to a section at a time. Writing to thousands of sockets in
+ * one go would hold up every bid, and the last socket would get old news.
+ */
+export const sectionRoom = (room: string, section: number): string =>
+  `${room}:${section}`;
+
 export const sessionRoom = (sessionId: string): string =>
   `session:${sessionId}`;
 

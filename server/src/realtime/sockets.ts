@@ -1,10 +1,12 @@
 import type {
   ClientToServerEvents,
+  ServerEvents,
   ServerToClientEvents,
 } from '@kwian/core/contract/events';
 import { SECOND_MS } from '@kwian/core/limits';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Actor } from '../actor';
+import { sectionRoom, SECTIONS } from './rooms';
 
 interface SocketData {
   actor: Actor;
@@ -45,9 +47,30 @@ export interface Outlet {
   readonly sockets: Sockets;
   /** False where nobody would hear, which spares encoding the event. */
   reaches(room: string): boolean;
+  /** The rooms through which a batched room is written to. */
+  partsOf(room: string): string[];
 }
 
-export const ownOutlet = (sockets: Sockets): Outlet => ({
-  sockets,
-  reaches: room => sockets.sockets.adapter.rooms.has(room),
-});
+export function ownOutlet(sockets: Sockets): Outlet {
+  const reaches = (room: string): boolean =>
+    sockets.sockets.adapter.rooms.has(room);
+  return {
+    sockets,
+    reaches,
+    partsOf: room =>
+      Array.from({ length: SECTIONS }, (_, n) => sectionRoom(room, n)).filter(
+        reaches,
+      ),
+  };
+}
+
+export function emitThrough<Name extends keyof ServerEvents>(
+  outlet: Outlet,
+  room: string,
+  name: Name,
+  payload: ServerEvents[Name],
+): void {
+  if (!outlet.reaches(room)) return;
+  // Socket.IO's types cannot pair a generic name with its payload.
+  outlet.sockets.to(room).emit(name, ...([payload] as never));
+}

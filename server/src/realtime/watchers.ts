@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import {
   auctionRoomSchema,
   type Acknowledgement,
@@ -17,6 +18,8 @@ import {
   batchedRoom,
   MARKET_ROOM,
   ownRooms,
+  sectionRoom,
+  SECTIONS,
 } from './rooms';
 import type { Sockets, Watcher } from './sockets';
 
@@ -66,6 +69,19 @@ async function admit(
 
 function requestsOf(socket: Watcher, admission: Admission): Requests {
   const watching = new Set<string>();
+  const section = randomInt(SECTIONS);
+
+  function roomsOf(auctionId: string, batched = false): string[] {
+    const room = batchedRoom(auctionId);
+    return batched
+      ? [room, sectionRoom(room, section)]
+      : [auctionRoom(auctionId)];
+  }
+
+  async function leave(auctionId: string, batched: boolean): Promise<void> {
+    for (const room of roomsOf(auctionId, batched)) await socket.leave(room);
+  }
+
   return {
     async 'auction:join'(payload) {
       const { auctionId, batched } = parseOrRefuse(auctionRoomSchema, payload);
@@ -77,14 +93,14 @@ function requestsOf(socket: Watcher, admission: Admission): Requests {
       }
       await admission.allowWatching(socket.data.actor, auctionId);
       watching.add(auctionId);
-      await socket.leave((batched ? auctionRoom : batchedRoom)(auctionId));
-      await socket.join((batched ? batchedRoom : auctionRoom)(auctionId));
+      await leave(auctionId, !batched);
+      await socket.join(roomsOf(auctionId, batched));
     },
     async 'auction:leave'(payload) {
       const { auctionId } = parseOrRefuse(auctionRoomSchema, payload);
       watching.delete(auctionId);
-      await socket.leave(auctionRoom(auctionId));
-      await socket.leave(batchedRoom(auctionId));
+      await leave(auctionId, false);
+      await leave(auctionId, true);
     },
     'market:join'() {
       // Quotes cover every cooperative's lots, and a seller sees only its own.

@@ -30,6 +30,11 @@ export class Relay implements Outlet {
     return this.link.redis.status === 'ready';
   }
 
+  /** A gateway has no bids to hold up, so a burst crosses Redis once. */
+  partsOf(room: string): string[] {
+    return [room];
+  }
+
   answerGateways(admission: Admission): void {
     this.link.hear(QUESTIONS_CHANNEL, ({ id, replyTo, question }: Asking) => {
       const reply = (outcome: Pick<Reply, 'answer' | 'refusal'>): void =>

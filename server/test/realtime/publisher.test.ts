@@ -118,3 +118,17 @@ it('rests between bursts, and is prompt again after a quiet spell', async () => 
   await addThenWait(4, 0);
   expect(sent).toEqual([[1], [2, 3], [4]]);
 });
+
+it('lets other work in between bursts that take long to send', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const done: string[] = [];
+  const bursts = new Bursts<number>(100, room => {
+    vi.advanceTimersByTime(10);
+    done.push(room);
+  });
+
+  setImmediate(() => done.push('a bid'));
+  for (const room of ['first', 'second']) bursts.add(room, 1);
+  await expect.poll(() => done).toEqual(['first', 'a bid', 'second']);
+});
