@@ -79,11 +79,10 @@ export const TOO_MANY_PHOTOS: Localized = {
   th: `แนบรูปได้ไม่เกิน ${MAX_PHOTOS} รูป`,
 };
 
-// One too many is enough to refuse the list, and spares wording a fault for each of thousands.
-export const photoUrls = z.preprocess(
-  (urls: string[]) =>
-    Array.isArray(urls) ? urls.slice(0, MAX_PHOTOS + 1) : urls,
-  z
-    .array(photoUrl)
-    .refine(urls => urls.length <= MAX_PHOTOS, saying(TOO_MANY_PHOTOS)),
-);
+// Counted first, which spares wording a fault for each item of a huge list.
+export const photoUrls = z.preprocess((urls: string[], context) => {
+  if (Array.isArray(urls) && urls.length > MAX_PHOTOS) {
+    context.addIssue(saying(TOO_MANY_PHOTOS));
+  }
+  return urls;
+}, z.array(photoUrl));

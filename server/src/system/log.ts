@@ -1,4 +1,4 @@
-import { pino, stdTimeFunctions } from 'pino';
+import { destination, pino, stdTimeFunctions } from 'pino';
 import type { DestinationStream, Logger } from 'pino';
 import type { Settings } from '../settings';
 
@@ -24,7 +24,8 @@ function describeError(error: unknown): object {
 /** One JSON object a line, to standard output unless told otherwise. */
 export const createLog = (
   level: Settings['LOG_LEVEL'],
-  destination?: DestinationStream,
+  // Written at once: a buffer would lose the lines that explain a crash, and reorder the last.
+  stream: DestinationStream = destination({ sync: true }),
 ): Logger =>
   pino(
     {
@@ -33,5 +34,5 @@ export const createLog = (
       serializers: { err: describeError },
       redact: SECRET_FIELDS.flatMap(field => [field, `*.${field}`]),
     },
-    destination,
+    stream,
   );

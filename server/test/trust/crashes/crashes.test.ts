@@ -9,6 +9,8 @@ import { audit } from './audit';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 const MOMENTS = ['amid bids', 'inside a close', 'around a close'] as const;
+// Deep enough to reach beyond the orders of the first auction that closes.
+const CLOSE_DEPTH = 14;
 type Moment = (typeof MOMENTS)[number];
 
 async function tradeUntilKilled(market: CrashingMarket, moment: Moment) {
@@ -39,7 +41,7 @@ it(
     for (let kill = 0; kill < KILLS; kill++) {
       const moment = MOMENTS[kill % MOMENTS.length];
       await market.start(
-        moment === 'inside a close' ? market.dice.between(1, 12) : 0,
+        moment === 'inside a close' ? 1 + (kill % CLOSE_DEPTH) : 0,
       );
       await market.resend(interrupted);
       market.live = audit(market.dataDir, interrupted);

@@ -44,10 +44,10 @@ export class ModelSchedule {
       });
   }
 
-  /** Runs take what changed, and keep whatever else they were given one by one. */
+  /** Runs take the symbol's version and what changed, and keep their other terms. */
   edit(terms: Terms, pattern: Pattern, now: number) {
     const changes = Object.entries(terms).filter(
-      ([name, value]) => this.terms[name] !== value,
+      ([name, value]) => name === 'version' || this.terms[name] !== value,
     );
     this.terms = terms;
     this.pattern = pattern;
