@@ -33,12 +33,18 @@ interface Options {
 
 const Stack = createNativeStackNavigator<{ Subject: undefined }>();
 
+const nextTask = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));
+
 /** Runs `change`, then lets the answers that it sets off reach the screen. */
-export const settle = (change?: () => unknown): Promise<void> =>
-  act(async () => {
+export async function settle(change?: () => unknown): Promise<void> {
+  await act(async () => {
     await change?.();
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await nextTask();
   });
+  // What has just been drawn may ask for data of its own.
+  await act(nextTask);
+}
 
 /** The app on stand-ins: by default a verified buyer, in English, with the market's clock standing still. */
 export class TestApp {

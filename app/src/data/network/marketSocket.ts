@@ -3,7 +3,7 @@ import type {
   ServerToClientEvents,
 } from '@kwian/core/contract/events';
 import { SECOND_MS } from '@kwian/core/limits';
-import { io, type Socket } from 'socket.io-client';
+import { io, type Manager, type Socket } from 'socket.io-client';
 
 export type MarketSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
@@ -16,8 +16,8 @@ export const retryDelayMs = (failures: number): number =>
   Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) *
   (0.5 + Math.random() / 2);
 
-export const createMarketSocket = (apiUrl: string): MarketSocket =>
-  io(apiUrl, {
+export function createMarketSocket(apiUrl: string): MarketSocket {
+  const socket = io(apiUrl, {
     transports: ['websocket'],
     timeout: ANSWER_TIMEOUT_MS,
     autoConnect: false,
@@ -25,3 +25,10 @@ export const createMarketSocket = (apiUrl: string): MarketSocket =>
     // The library's own retries stop for good once the server has refused or dropped a socket.
     reconnection: false,
   });
+
+  // The library leaves a handshake pending when it gives up on it, and later ones may queue behind it for good.
+  const manager: Partial<Pick<Manager, 'engine'>> = socket.io;
+  const hangUp = (): void => void manager.engine?.transport.close();
+  socket.io.on('error', hangUp).on('close', hangUp);
+  return socket;
+}

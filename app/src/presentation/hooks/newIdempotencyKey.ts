@@ -5,4 +5,4 @@ const randomPart = (): string => Math.random().toString(36).slice(2, 12);
  * a key only has to differ from the same user's other keys.
  */
 export const newIdempotencyKey = (): string =>
-  [Date.now().toString(36), randomPart(), randomPart()].join('-');
+  [randomPart(), randomPart(), randomPart()].join('-');

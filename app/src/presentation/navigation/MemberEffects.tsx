@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useProfileLanguage } from '../screens/account/hooks/useProfileLanguage';
 import { useAlerts } from '../screens/notifications/hooks/useAlerts';
 import { useReminders } from '../screens/notifications/hooks/useReminders';
 
@@ -10,5 +11,6 @@ export function MemberEffects({
 }): ReactElement {
   useAlerts();
   useReminders();
+  useProfileLanguage();
   return <>{children}</>;
 }

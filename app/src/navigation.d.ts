@@ -1,5 +1,5 @@
-import type { BuyerParams } from './BuyerNavigation';
-import type { CoopParams } from './CoopNavigation';
+import type { BuyerParams } from './presentation/navigation/BuyerNavigation';
+import type { CoopParams } from './presentation/navigation/CoopNavigation';
 
 // Types `useNavigation()` everywhere. Both apps are in it because they share screens.
 declare global {
