@@ -40,6 +40,8 @@ export async function makeReleaseBundle(
     `--entry-file=${app.entry}`,
     '--dev=false',
     '--minify=true',
+    // The two platforms run side by side, and each further worker warms up Babel afresh.
+    '--max-workers=1',
     `--bundle-output=${script}`,
     `--sourcemap-output=${sourceMap}`,
   );

@@ -74,6 +74,10 @@ body {
     text-transform: capitalize;
   }
 
+  select {
+    width: 110px;
+  }
+
   button {
     width: 100%;
     margin-bottom: 6px;

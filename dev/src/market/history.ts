@@ -16,9 +16,15 @@ const OCCASIONAL_LOTS = LOT_CODES.filter(code => !DAILY_LOTS.includes(code));
 const OCCASIONAL_EVERY_DAYS = 4;
 const RESTOCKED_MINUTES_AGO = [58, 41, 27, 12, 1];
 
-const biddingRound = (floor: Floor, fromMs: number, apartMs: number): Step[] =>
+/** Each rival takes one turn. `shift` changes who goes first, and with that the price. */
+const biddingRound = (
+  floor: Floor,
+  fromMs: number,
+  apartMs: number,
+  shift = 0,
+): Step[] =>
   RIVALS.map((rival, index) => ({
-    atMs: fromMs + (index + 1) * apartMs,
+    atMs: fromMs + (((index + shift) % RIVALS.length) + 1) * apartMs,
     act: () => rivalBids(floor, rival),
   }));
 
@@ -35,7 +41,7 @@ function morningSession(floor: Floor, dayMs: number): Story {
       atMs,
       act: () => offerLot(floor, code, { durationMin }),
     })),
-    ...biddingRound(floor, atMs, 11 * MINUTE_MS),
+    ...biddingRound(floor, atMs, 11 * MINUTE_MS, dayNumber),
     pauseAt(atMs + (durationMin + 1) * MINUTE_MS),
   ];
 }

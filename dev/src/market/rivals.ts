@@ -34,7 +34,8 @@ function nextPriceTHB(
 
   const lengthMs = Date.parse(auction.endsAt) - Date.parse(auction.startsAt);
   const ticks = rival.limitTicks * (1 - leftMs / lengthMs / 2);
-  const priceTHB = highBidTHB === null ? minPriceTHB : highBidTHB + tickTHB;
+  const openingTHB = minPriceTHB + Math.floor(Math.random() * ticks) * tickTHB;
+  const priceTHB = highBidTHB === null ? openingTHB : highBidTHB + tickTHB;
   return priceTHB <= minPriceTHB + ticks * tickTHB ? priceTHB : undefined;
 }
 

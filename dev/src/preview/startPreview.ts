@@ -1,19 +1,32 @@
 import type { AddressInfo } from 'node:net';
-import { createServer } from 'vite';
+import { createLogger, createServer, type Logger } from 'vite';
 import { apiProxy } from './apiProxy';
 import { viteConfig } from './viteConfig';
 
 const HOST = '127.0.0.1';
+const HANG_UP = /ws proxy.*(ECONNRESET|EPIPE|ended by the other party)/s;
 
 export interface Preview {
   readonly origin: string;
   stop(): Promise<void>;
 }
 
+/** Closing or reloading a tab resets its socket, which the proxy would print as an error. */
+function loggerWithoutHangUps(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!HANG_UP.test(message)) logger.error(message, options);
+    },
+  };
+}
+
 /** Serves both apps with hot reloading, in front of the API at `apiUrl`. */
 export async function startPreview(apiUrl: string): Promise<Preview> {
   const vite = await createServer({
     ...viteConfig,
+    customLogger: loggerWithoutHangUps(),
     server: {
       host: HOST,
       proxy: apiProxy(apiUrl),
