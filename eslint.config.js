@@ -45,6 +45,10 @@ const never = {
     regex: '^[./]+/(.*/)?(coop/|Coop(App|Navigation)$)',
     message: "The buyers' app holds no co-op screens.",
   },
+  timezonePlugin: {
+    regex: '^dayjs/plugin/timezone',
+    message: 'It misreads dates on Hermes. Use core/format/time.',
+  },
   iconBarrel: {
     regex: '^lucide-react-native$',
     allowTypeImports: true,
@@ -52,12 +56,17 @@ const never = {
   },
 };
 
-const onThePhone = [never.server, never.node, never.iconBarrel];
+const onThePhone = [
+  never.server,
+  never.node,
+  never.timezonePlugin,
+  never.iconBarrel,
+];
 const inScreens = [...onThePhone, never.data, never.deviceLibraries];
 
 /** What each part may not import. A later row replaces an earlier one. */
 const IMPORT_DIRECTION = {
-  'core/src/**': [never.app, never.server, never.node, never.react],
+  'core/src/**': [...onThePhone, never.app, never.react],
   'server/src/**': [never.app],
   'app/index.js': [...onThePhone, never.coop],
   'app/index.coop.js': onThePhone,
@@ -135,6 +144,20 @@ export default defineConfig(
           selector:
             'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
           message: "Read the market's clock.",
+        },
+      ],
+    },
+  },
+  {
+    // The `lib` of app/tsconfig.json keeps out the rest of what Hermes lacks.
+    files: ['{core,app}/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          property: 'PluralRules',
+          message: 'Hermes lacks it.',
         },
       ],
     },
