@@ -1,9 +1,10 @@
 import { expect, test } from '@jest/globals';
 import { auctionRoutes } from '@kwian/core/contract/auctions';
 import { profileRoutes, type Profile } from '@kwian/core/contract/profile';
+import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { sampleProfile } from '../support/fixtures';
-import { TestApp } from '../support/TestApp';
+import { settle, TestApp } from '../support/TestApp';
 import { bidButton, showAuction, type } from './detailDriver';
 import { bidEvent, lotAfter, ME, openLot, RIVAL } from './lot';
 
@@ -35,6 +36,17 @@ test('offline, nothing passes for live, bidding is off, and what was typed stays
   await app.setOnline(true);
   expect(screen.getByText('Live')).toBeOnTheScreen();
   expect(screen.getByText('Raise to ฿15,750/t')).toBeEnabled();
+});
+
+test('after the phone has slept, prices are not live until the market has answered again', async () => {
+  const app = await showAuction(openLot);
+  await settle(() => focusManager.setFocused(false));
+  app.api.timeOut(auctionRoutes.get);
+
+  await settle(() => focusManager.setFocused(true));
+
+  expect(screen.getByText('Prices may be old')).toBeOnTheScreen();
+  expect(bidButton()).toBeDisabled();
 });
 
 test('a countdown tick redraws only the countdown, and at zero bidding stops', async () => {

@@ -1,7 +1,6 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { Bid } from '@kwian/core/contract/bids';
 import { SECOND_MS } from '@kwian/core/limits';
-import { useIsFocused } from '@react-navigation/native';
 import {
   useQuery,
   useQueryClient,
@@ -10,6 +9,7 @@ import {
 import { useCallback, useEffect, useMemo } from 'react';
 import { isPassing } from '../../domain/api';
 import { AuctionFeed, type Freshness } from '../store/AuctionFeed';
+import { useIsInFront } from './useIsInFront';
 import { useObservable } from './useObservable';
 import { useOnline } from './useOnline';
 import { useServices } from './useServices';
@@ -27,7 +27,7 @@ export interface LiveAuction {
 export function useLiveAuction(auctionId: string): LiveAuction {
   const services = useServices();
   const client = useQueryClient();
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   const online = useOnline();
   const feed = useMemo(
     () => new AuctionFeed(services, client, auctionId),
@@ -38,7 +38,7 @@ export function useLiveAuction(auctionId: string): LiveAuction {
   const query = useQuery({
     queryKey: feed.queryKey,
     queryFn: () => feed.fetch(),
-    enabled: isFocused,
+    enabled: isInFront,
     refetchInterval: ({ state: { error } }) =>
       (error ? isPassing(error) : freshness !== 'live') && POLL_WHILE_BEHIND_MS,
     // The core's fold already keeps unchanged rows, which sharing by position would copy.
@@ -47,8 +47,8 @@ export function useLiveAuction(auctionId: string): LiveAuction {
 
   const { refetch } = query;
   useEffect(() => {
-    if (isFocused) return feed.follow(() => refetch({ cancelRefetch: false }));
-  }, [feed, isFocused, refetch]);
+    if (isInFront) return feed.follow(() => refetch({ cancelRefetch: false }));
+  }, [feed, isInFront, refetch]);
 
   return {
     query,

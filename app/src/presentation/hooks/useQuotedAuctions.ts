@@ -1,10 +1,10 @@
 import type { Auction, AuctionStatus } from '@kwian/core/contract/auctions';
 import type { Quote } from '@kwian/core/contract/events';
 import { applyQuote } from '@kwian/core/rules/liveAuction';
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { refreshAreas } from '../store/refreshAreas';
+import { useIsInFront } from './useIsInFront';
 import { useServices } from './useServices';
 
 const GROUP_ORDER: Record<AuctionStatus, number> = {
@@ -18,12 +18,12 @@ const GROUP_ORDER: Record<AuctionStatus, number> = {
 export function useQuotedAuctions(rows: readonly Auction[]): Auction[] {
   const { realtime } = useServices();
   const client = useQueryClient();
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   // Kept beside the cache, so that a slow answer cannot overwrite a newer quote.
   const [quotes, setQuotes] = useState<Record<string, Quote>>({});
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isInFront) return;
     const stopListening = realtime.on('market:quotes', latest =>
       setQuotes(earlier => ({
         ...earlier,
@@ -37,7 +37,7 @@ export function useQuotedAuctions(rows: readonly Auction[]): Auction[] {
       stopListening();
       leave();
     };
-  }, [realtime, client, isFocused]);
+  }, [realtime, client, isInFront]);
 
   return useMemo(
     () =>

@@ -115,8 +115,8 @@ export const auctions = {
       th: 'คุณประมูลได้ {{part}} จาก {{tonnes}}',
     },
     wonMessage: {
-      en: '{{total}} in all. Delivery is due by {{deadline}}.',
-      th: 'ยอดรวม {{total}} ส่งมอบภายใน {{deadline}}',
+      en: '{{total}} in all.\nDelivery is due by {{deadline}}.',
+      th: 'ยอดรวม {{total}}\nส่งมอบภายใน {{deadline}}',
     },
     lost: { en: 'You did not win this lot', th: 'คุณประมูลล็อตนี้ไม่ได้' },
     lostMessage: {

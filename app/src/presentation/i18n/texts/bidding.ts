@@ -15,8 +15,8 @@ export const bidding = {
     },
     upcoming: { en: 'Bidding opens: {{time}}', th: 'เปิดให้เสนอราคา {{time}}' },
     offline: {
-      en: 'You cannot bid while offline. Nothing is sent later.',
-      th: 'เสนอราคาไม่ได้ขณะออฟไลน์ และจะไม่มีการส่งย้อนหลัง',
+      en: 'You cannot bid while offline.',
+      th: 'เสนอราคาไม่ได้ขณะออฟไลน์',
     },
     closing: {
       en: 'Time is up. Waiting for the result.',
