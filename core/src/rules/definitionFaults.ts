@@ -182,14 +182,18 @@ export function qualityFaults(quality: Quality): Fault[] {
   );
 }
 
-/** Everything that keeps a definition from being a contract that goods could meet. */
-export const definitionFaults = (definition: Definition): Fault[] => [
-  ...qualityFaults(definition),
-  ...packagingFaults(definition),
-  ...when(
-    definition.weightBasis === 'dry' &&
-      !definition.limits.some(tellsWaterContent),
-    TEXTS.dryNeedsContent,
-    'weightBasis',
-  ),
-];
+/** What keeps a definition from being a contract that goods could meet. */
+export function definitionFaults(definition: Definition): Fault[] {
+  const { weightBasis, limits } = definition;
+  // A wrong form or a missing limit would also put the blame on fields that are right.
+  const ofQuality = qualityFaults(definition);
+  if (ofQuality.length > 0) return ofQuality;
+  return [
+    ...packagingFaults(definition),
+    ...when(
+      weightBasis === 'dry' && !limits.some(tellsWaterContent),
+      TEXTS.dryNeedsContent,
+      'weightBasis',
+    ),
+  ];
+}
