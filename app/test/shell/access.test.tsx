@@ -96,7 +96,7 @@ it("takes the profile's language once, so that a choice made offline lasts", asy
   await press('บัญชี', 'tab');
   await press('English', 'radio');
   expect(screen.queryByText('Saved on this phone only')).not.toBeNull();
-  await screen.unmountAsync();
+  screen.unmount();
 
   const app = new TestApp({ device: before.device, language: 'th' });
   await app.launch(BuyerApp);

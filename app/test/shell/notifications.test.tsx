@@ -6,6 +6,7 @@ import {
   type Notice,
 } from '@kwian/core/contract/notifications';
 import { orderRoutes } from '@kwian/core/contract/orders';
+import type { Role } from '@kwian/core/contract/route';
 import { LANGUAGES } from '@kwian/core/language';
 import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -66,13 +67,13 @@ describe('wording', () => {
 });
 
 describe('the list', () => {
-  it.each([
+  it.each<[Role, Notice['type'], string, unknown]>([
     ['buyer', 'outbid', 'AuctionDetail', { auctionId: 'subject' }],
     ['buyer', 'late', 'OrderDetail', { orderId: 'subject' }],
     ['buyer', 'rejected', 'AwaitingVerification', undefined],
     ['seller', 'auction_result', 'Lot', { auctionId: 'subject' }],
     ['seller', 'schedule_ended', 'Schedule', { scheduleId: 'subject' }],
-  ] as const)(
+  ])(
     'takes a %s from "%s" to %s, and marks it read',
     async (role, type, name, params) => {
       const app = new TestApp({ role });

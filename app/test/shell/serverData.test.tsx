@@ -104,7 +104,7 @@ describe('a list', () => {
     before.api.timeOut(auctionRoutes.list);
     await before.emit('data:changed', { areas: ['auctions'] });
     await untilSaved(before, '"errorUpdateCount":1');
-    await screen.unmountAsync();
+    screen.unmount();
 
     const app = new TestApp({ device: before.device });
     await app.setOnline(false);
@@ -169,7 +169,7 @@ describe('a draft', () => {
     const before = new TestApp();
     await before.show(<OwnNote />);
     await press('Blank');
-    await screen.unmountAsync();
+    screen.unmount();
 
     const app = new TestApp({ device: before.device });
     await app.show(<OwnNote />);

@@ -5,7 +5,7 @@ import type { Role } from '@kwian/core/contract/route';
 import type { Language } from '@kwian/core/language';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, renderAsync } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { createLanguageSetting } from '../../src/data/session/languageSetting';
@@ -33,17 +33,17 @@ interface Options {
 
 const Stack = createNativeStackNavigator<{ Subject: undefined }>();
 
-const nextTask = (): Promise<void> =>
-  new Promise(resolve => setTimeout(resolve, 0));
+/** A start is the longest chain of renders and answers, and each link takes one turn of the event loop at most. */
+const TURNS_TO_SETTLE = 20;
 
 /** Runs `change`, then lets the answers that it sets off reach the screen. */
 export async function settle(change?: () => unknown): Promise<void> {
-  await act(async () => {
-    await change?.();
-    await nextTask();
-  });
-  // What has just been drawn may ask for data of its own.
-  await act(nextTask);
+  let changing: unknown;
+  act(() => void (changing = change?.()));
+  await changing;
+  for (let turn = 0; turn < TURNS_TO_SETTLE; turn++) {
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+  }
 }
 
 /** The app on stand-ins: by default a verified buyer, in English, with the market's clock standing still. */
@@ -76,7 +76,7 @@ export class TestApp {
 
   /** Starts a whole app, with its navigators. */
   async launch(App: ComponentType<AppProps>): Promise<void> {
-    await renderAsync(<App services={this.services} />);
+    render(<App services={this.services} />);
     await settle();
   }
 

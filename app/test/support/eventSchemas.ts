@@ -30,6 +30,7 @@ export const eventSchemas: {
     sequenced.extend({
       status: auction.status,
       endsAt: auction.endsAt,
+      extensions: auction.extensions,
       highBidTHB: auction.highBidTHB,
       coveredT: auction.coveredT,
       bidCount: auction.bidCount,

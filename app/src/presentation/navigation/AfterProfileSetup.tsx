@@ -1,21 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useStage } from './stage';
+
+interface AfterProfileSetupProps {
+  /** The screens that the stack has now. */
+  routeNames: readonly string[];
+  children: ReactNode;
+}
 
 /** Lands a buyer who has just sent their profile on the holding screen, with the market behind it. */
 export function AfterProfileSetup({
+  routeNames,
   children,
-}: {
-  children: ReactNode;
-}): ReactElement {
+}: AfterProfileSetupProps): ReactElement {
   const navigation = useNavigation();
-  const stage = useStage();
-  const previous = useRef(stage);
+  const isSettingUp = routeNames.includes('ProfileSetup');
+  const wasSettingUp = useRef(isSettingUp);
   useEffect(() => {
-    if (previous.current === 'newBuyer' && stage === 'member') {
+    if (wasSettingUp.current && !isSettingUp) {
       navigation.navigate('AwaitingVerification');
     }
-    previous.current = stage;
-  }, [navigation, stage]);
+    wasSettingUp.current = isSettingUp;
+  }, [navigation, isSettingUp]);
   return <>{children}</>;
 }

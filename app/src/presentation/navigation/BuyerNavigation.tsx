@@ -39,7 +39,11 @@ const Tabs = createBottomTabNavigator({
 
 const Stack = createNativeStackNavigator({
   ...stackDefaults,
-  layout: ({ children }) => <AfterProfileSetup>{children}</AfterProfileSetup>,
+  layout: ({ state, children }) => (
+    <AfterProfileSetup routeNames={state.routeNames}>
+      {children}
+    </AfterProfileSetup>
+  ),
   groups: {
     Member: {
       if: atStage('member'),

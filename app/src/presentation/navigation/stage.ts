@@ -5,7 +5,7 @@ import { useOptionalUser } from '../hooks/useUser';
 type Stage = 'visitor' | 'wrongApp' | 'loadingProfile' | 'newBuyer' | 'member';
 
 /** How far the user has come, which decides the screens that exist. */
-export function useStage(): Stage {
+function useStage(): Stage {
   const user = useOptionalUser();
   const edition = useEdition();
   const { data: profile } = useProfile();
