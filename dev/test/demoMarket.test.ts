@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buyerRoutes } from '@kwian/core/contract/buyers';
+import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
 import { disputeRoutes } from '@kwian/core/contract/disputes';
 import { enquiryRoutes } from '@kwian/core/contract/enquiries';
 import { orderRoutes } from '@kwian/core/contract/orders';
@@ -102,11 +103,16 @@ describe('a first start, at three on a Sunday morning', () => {
   });
 });
 
-describe('a start four days later, with a rival suspended meanwhile', () => {
+describe('a start four days later, with a rival suspended and a seller removed', () => {
   beforeAll(async () => {
     await floor.admin.call(buyerRoutes.suspend, {
       params: { userId: floor.trader('dealer').userId },
       body: { reason: 'Trying the admin screens' },
+    });
+    const { id: userId, cooperativeId: id } =
+      floor.staffOf('north').session.user;
+    await floor.admin.call(cooperativeRoutes.removeStaff, {
+      params: { id, userId },
     });
     await market.stop();
     present.advance(4 * DAY_MS + 7 * HOUR_MS);

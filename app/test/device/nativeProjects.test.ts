@@ -21,6 +21,7 @@ const captures = (file: string, pattern: RegExp) =>
 
 it.each([
   ['android/app/build.gradle', /\$packages\/([^"%]+)/g, '../node_modules'],
+  ['android/app/build.gradle', /assets\.srcDir "(.+)"/g, 'android/app'],
   ['android/settings.gradle', /includeBuild\(.(.+?).\)/g, 'android'],
   ['ios/Podfile', /:path => '(.+)'/g, 'ios'],
   [

@@ -27,7 +27,7 @@ export async function unlessRefused(attempt: Promise<unknown>): Promise<void> {
 /** The demo's people, each a client of the real API. */
 export class Floor extends Scenario {
   private readonly clients = new Map([[TEST_LOGINS.admin.email, this.admin]]);
-  private readonly albums = new Map<string, string[]>();
+  private readonly albums = new Map<Client, Record<string, string[]>>();
   private readonly symbolIds = new Map<string, string>();
 
   person(email: string): Client {
@@ -81,11 +81,11 @@ export class Floor extends Scenario {
     name: string,
     draw: () => Promise<Buffer[]>,
   ): Promise<string[]> {
-    const key = `${owner.email} ${name}`;
+    const own = this.albums.get(owner);
     const urls =
-      this.albums.get(key) ??
+      own?.[name] ??
       (await Promise.all((await draw()).map(jpeg => this.photo(owner, jpeg))));
-    this.albums.set(key, urls);
+    this.albums.set(owner, { ...own, [name]: urls });
     return urls;
   }
 }
