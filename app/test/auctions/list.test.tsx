@@ -26,6 +26,7 @@ const quote = (changes: Partial<Quote>): Quote[] => [
     coveredT: 50,
     proceedsTHB: 765_000,
     bidCount: 3,
+    extensions: 0,
     result: null,
     ...changes,
   },

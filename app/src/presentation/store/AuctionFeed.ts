@@ -22,7 +22,7 @@ const EVENT_NAMES: readonly AuctionEventName[] = [
 ];
 
 /** A lone event shows at once; a burst is drawn at this pace, which leaves time for taps. */
-const REDRAW_EVERY_MS = 250;
+const REDRAW_EVERY_MS = 500;
 /** Enough to replay over a slow fetch. Past that a gap shows, and the auction is fetched again. */
 const MAX_REMEMBERED_EVENTS = 1000;
 

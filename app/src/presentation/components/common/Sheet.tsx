@@ -1,5 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -61,8 +67,7 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** Open for as long as it is mounted, so that every opening starts afresh. */
-export function Sheet({
+function Panel({
   title,
   aside,
   onClose,
@@ -74,27 +79,17 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useRise();
-  const close = (): void => {
-    if (!busy) onClose();
-  };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
-      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+    <>
       <KeyboardSafeView>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={close}
+          onPress={onClose}
           style={styles.outside}
         />
         <Animated.View
-          onAccessibilityEscape={close}
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             { paddingBottom: insets.bottom, transform: [{ translateY }] },
@@ -114,7 +109,7 @@ export function Sheet({
               icon={X}
               label={t('common.close')}
               disabled={busy}
-              onPress={close}
+              onPress={onClose}
             />
           </View>
           <ScrollView
@@ -129,6 +124,28 @@ export function Sheet({
         </Animated.View>
       </KeyboardSafeView>
       <DoubleTapShield />
+    </>
+  );
+}
+
+/** Open for as long as it is mounted, so that every opening starts afresh. */
+export function Sheet({ onClose, ...panel }: SheetProps): ReactElement {
+  const styles = useStyles();
+  // The scrim answers the tap at once; the panel, which costs more, follows it.
+  const hasDimmed = useDeferredValue(true, false);
+  const close = (): void => {
+    if (!panel.busy) onClose();
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={close}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      {hasDimmed && <Panel {...panel} onClose={close} />}
     </Modal>
   );
 }
