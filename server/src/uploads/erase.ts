@@ -1,17 +1,24 @@
 import type { Market } from '../market';
+import { releasePhotos } from './attach';
 import { removeStrayFiles } from './files';
 import { idOfUpload } from './urls';
 
-/** Erases every photo that a user uploaded, and those of others that `alsoUrls` names. */
+/**
+ * Erases the photos that a user uploaded, and those just taken off their orders. One that a
+ * cooperative still shows elsewhere stays: it is the evidence of somebody else's trade.
+ */
 export function eraseUploads(
   market: Market,
   userId: string,
-  alsoUrls: readonly string[],
+  detachedUrls: readonly string[],
 ): void {
+  releasePhotos(market, detachedUrls);
   market.store.run(
-    'DELETE FROM uploads WHERE owner_id = ? OR id IN (SELECT value FROM json_each(?))',
+    `DELETE FROM uploads
+     WHERE (owner_id = ? OR id IN (SELECT value FROM json_each(?)))
+       AND (attachments = 0 OR (SELECT role FROM users WHERE users.id = owner_id) <> 'seller')`,
     userId,
-    JSON.stringify(alsoUrls.map(idOfUpload)),
+    JSON.stringify(detachedUrls.map(idOfUpload)),
   );
   market.store.afterCommit(() => {
     try {

@@ -1,3 +1,4 @@
+import { commonRefusals } from '@kwian/core/contract/refusal';
 import { rmSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import type { Market } from '../market';
@@ -20,8 +21,14 @@ export async function writePhotoFile(
   await writeFile(pathOf(market, id), jpeg, { mode: 0o600, flush: true });
 }
 
+/** A photo can expire or be erased after its row was read. */
 export const readPhotoFile = (market: Market, id: string): Promise<Buffer> =>
-  readFile(pathOf(market, id));
+  readFile(pathOf(market, id)).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? commonRefusals.not_found() : error;
+  });
+
+export const removePhotoFile = (market: Market, id: string): void =>
+  rmSync(pathOf(market, id), { force: true });
 
 /** A file leaves the list only if its removal succeeded, so any failure is tried again. */
 export function removeStrayFiles(market: Market): void {
@@ -33,6 +40,6 @@ export function removeStrayFiles(market: Market): void {
       market.clock.now(),
       REMOVALS_AT_ONCE,
     );
-    for (const { id } of strays) rmSync(pathOf(market, id), { force: true });
+    for (const { id } of strays) removePhotoFile(market, id);
   });
 }

@@ -1,9 +1,10 @@
+import { commonRefusals } from '@kwian/core/contract/refusal';
 import { HOUR_MS } from '@kwian/core/limits';
 import { createHash } from 'node:crypto';
 import type { Actor } from '../actor';
 import type { Market } from '../market';
 import { newId } from '../store/ids';
-import { writePhotoFile } from './files';
+import { removePhotoFile, writePhotoFile } from './files';
 import { reencode } from './reencode';
 import { urlOfUpload } from './urls';
 
@@ -23,6 +24,11 @@ export async function saveUpload(
     clock.now() + HOUR_MS,
   );
   await writePhotoFile(market, id, jpeg);
+  // Its owner may have been erased while it waited its turn.
+  if (!market.tokens.actorOf(actor.sessionId)) {
+    removePhotoFile(market, id);
+    throw commonRefusals.unauthorized();
+  }
   store.transaction(() => {
     store.run('DELETE FROM stray_files WHERE id = ?', id);
     store.run(
