@@ -64,7 +64,7 @@ describe('unsold tonnes', () => {
   });
 
   it('lead to their new auction once offered', async () => {
-    const app = sellerOf(unsoldLot, 'again');
+    const app = sellerOf(unsoldLot, { reofferedAsId: 'again' });
     await openLot(app);
     await tap('See that auction');
     expect(button(OFFER_AGAIN)).toBeNull();

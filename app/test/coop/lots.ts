@@ -2,7 +2,7 @@ import {
   auctionRoutes,
   type AuctionDetail,
 } from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
+import { offerRoutes, type OfferRecord } from '@kwian/core/contract/offers';
 import { orderRoutes } from '@kwian/core/contract/orders';
 import { fromNow, page, sampleAuction } from '../support/fixtures';
 import { announcedLot, sellerApp, sundaySchedule } from '../offer/fixtures';
@@ -37,7 +37,7 @@ export const firstBid = {
 /** A cooperative whose only business is this lot. */
 export function sellerOf(
   lot: AuctionDetail,
-  reofferedAsId: string | null = null,
+  record: Partial<OfferRecord> = {},
 ): TestApp {
   const app = sellerApp();
   const { commitment } = sundaySchedule();
@@ -48,7 +48,9 @@ export function sellerOf(
   app.api.answer(offerRoutes.get, {
     auctionId: lot.id,
     commitment,
-    reofferedAsId,
+    reofferedAsId: null,
+    canRestore: false,
+    ...record,
   });
   app.api.answer(orderRoutes.list, page([]));
   return app;

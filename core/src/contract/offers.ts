@@ -29,6 +29,8 @@ const offerRecordSchema = z.object({
   commitment: commitmentSchema,
   /** The auction in which this one's unsold tonnes were offered again. */
   reofferedAsId: id.nullable(),
+  /** It is a skipped run that can still be announced again. */
+  canRestore: z.boolean(),
 });
 export type OfferRecord = z.output<typeof offerRecordSchema>;
 
@@ -71,6 +73,13 @@ export const offerRoutes = defineRoutes('offers', {
     method: 'POST',
     path: '/coop/auctions/:id/skip',
     summary: 'Skip one run of a schedule before it opens',
+    access: ['seller'],
+    response: auctionSchema,
+  },
+  restore: {
+    method: 'POST',
+    path: '/coop/auctions/:id/restore',
+    summary: 'Announce a skipped run again, as it was',
     access: ['seller'],
     response: auctionSchema,
   },

@@ -5,7 +5,8 @@ import type { Market } from '../market';
 import { newId } from '../store/ids';
 import { advanceAuction } from './advance';
 import { announceChange } from './announce';
-import { findAuction, timingOf } from './reading';
+import { findAuction, timingOf, type AuctionRow } from './reading';
+import { moveAuction } from './status';
 
 /** Times are milliseconds since the epoch. */
 export interface AuctionTerms {
@@ -43,6 +44,15 @@ export function insertAuction(market: Market, terms: AuctionTerms): string {
     putOnMarket(market, id);
   });
   return id;
+}
+
+/** Undoes the cancellation of an auction whose start has not come. */
+export function reinstateAuction(market: Market, row: AuctionRow): AuctionRow {
+  return market.store.transaction(() => {
+    moveAuction(market, row, { status: 'scheduled', cancel_reason: null });
+    putOnMarket(market, row.id);
+    return findAuction(market, row.id);
+  });
 }
 
 /** Changes the terms of an auction whose start has not come. */

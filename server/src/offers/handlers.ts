@@ -1,6 +1,7 @@
 import { offerRoutes } from '@kwian/core/contract/offers';
 import { findAuction, toAuction } from '../auctions/reading';
 import { handle, type Handler } from '../http/handler';
+import { restoreRun } from '../schedules/restore';
 import { cancelOffer, editOffer, skipRun } from './change';
 import { offerRecord } from './offerRecord';
 import { publishOffer, reofferUnsold } from './publish';
@@ -24,6 +25,9 @@ export const offerHandlers: Handler[] = [
   ),
   handle(offerRoutes.skip, (market, { actor, params }) =>
     toAuction(market, skipRun(market, actor, params.id)),
+  ),
+  handle(offerRoutes.restore, (market, { actor, params }) =>
+    toAuction(market, restoreRun(market, actor, params.id)),
   ),
   handle(offerRoutes.reoffer, (market, call) => {
     const id = publishOnce(market, call, () =>

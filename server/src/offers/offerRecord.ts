@@ -1,7 +1,9 @@
 import type { OfferRecord } from '@kwian/core/contract/offers';
 import { commonRefusals } from '@kwian/core/contract/refusal';
 import type { Seller } from '../actor';
+import { visibleAuction } from '../auctions/reading';
 import type { Market } from '../market';
+import { canRestore } from '../schedules/restore';
 import { findCommitment } from './commitments';
 
 export function offerRecord(
@@ -9,23 +11,23 @@ export function offerRecord(
   seller: Seller,
   auctionId: string,
 ): OfferRecord {
+  const auction = visibleAuction(market, seller, auctionId);
   // Cancelling a second offer frees its tonnes for a third.
-  const row = market.store.get<{
+  const lot = market.store.get<{
     commitment_id: string;
     reoffered_as_id: string | null;
   }>(
     `SELECT l.commitment_id, again.id AS reoffered_as_id
      FROM lots l
-     JOIN auctions a ON a.id = l.auction_id
      LEFT JOIN auctions again ON again.id = l.reoffered_as_id AND again.status <> 'cancelled'
-     WHERE l.auction_id = ? AND a.cooperative_id = ?`,
+     WHERE l.auction_id = ?`,
     auctionId,
-    seller.cooperativeId,
   );
-  if (!row) throw commonRefusals.not_found();
+  if (!lot) throw commonRefusals.not_found();
   return {
     auctionId,
-    commitment: findCommitment(market, row.commitment_id),
-    reofferedAsId: row.reoffered_as_id,
+    commitment: findCommitment(market, lot.commitment_id),
+    reofferedAsId: lot.reoffered_as_id,
+    canRestore: canRestore(market, auction),
   };
 }

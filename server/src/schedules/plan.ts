@@ -75,6 +75,7 @@ export function planRuns(market: Market, scheduleId: string): void {
     market.publisher.changed(
       { cooperativeId: schedule.cooperative_id },
       'schedules',
+      'offers',
     );
   });
 }

@@ -27,6 +27,7 @@ export function moveSchedule(
     market.publisher.changed(
       { cooperativeId: seller.cooperativeId },
       'schedules',
+      'offers',
     );
     return findSchedule(market, id);
   });

@@ -81,6 +81,7 @@ describe('another cooperative', () => {
     offerRoutes.edit,
     offerRoutes.cancel,
     offerRoutes.skip,
+    offerRoutes.restore,
     offerRoutes.reoffer,
   ])('gets 404 from $method $path', async route => {
     for (const auction of [closed, ...schedule.runs.slice(0, 1)]) {

@@ -40,25 +40,30 @@ export const offerRefusals = defineRefusals({
     en: 'This auction is not part of a schedule. Cancel it instead.',
     th: 'การประมูลนี้ไม่ได้อยู่ในตารางประมูล กรุณาใช้การยกเลิกแทน',
   }),
+  not_restorable: () => ({
+    status: 409,
+    en: 'Only a skipped run can be restored, before its start and while its schedule still runs that day',
+    th: 'นำกลับมาได้เฉพาะรอบที่งดไว้ ซึ่งยังไม่ถึงเวลาเปิด และตารางยังมีประมูลในวันนั้น',
+  }),
   run_is_fixed: (field: 'symbolId' | 'startsAt') => ({
     status: 422,
     field,
     en: 'A run keeps its symbol and its day. Skip it and make a separate offer instead.',
-    th: 'รอบในตารางเปลี่ยนรหัสสินค้าหรือวันไม่ได้ กรุณาข้ามรอบนี้ แล้วประกาศขายแยกต่างหาก',
+    th: 'รอบในตารางเปลี่ยนรหัสสินค้าหรือวันไม่ได้ กรุณางดรอบนี้ แล้วประกาศขายแยกต่างหาก',
   }),
   run_outside_limits: (startsAtMs: number) => ({
     status: 409,
     en: `The lot of ${formatBangkok(startsAtMs, 'date', 'en')} measures outside the symbol's new limits. Skip or correct that run first.`,
-    th: `ผลตรวจคุณภาพของรอบวันที่ ${formatBangkok(startsAtMs, 'date', 'th')} ไม่ผ่านเกณฑ์ใหม่ของรหัสสินค้า กรุณาข้ามหรือแก้ไขรอบนั้นก่อน`,
+    th: `ผลตรวจคุณภาพของรอบวันที่ ${formatBangkok(startsAtMs, 'date', 'th')} ไม่ผ่านเกณฑ์ใหม่ของรหัสสินค้า กรุณางดหรือแก้ไขรอบนั้นก่อน`,
   }),
   schedule_ended: () => ({
     status: 409,
     en: 'This schedule has ended. Make a new offer to sell again.',
-    th: 'ตารางประมูลนี้สิ้นสุดแล้ว หากต้องการขายอีก กรุณาประกาศขายใหม่',
+    th: 'ตารางประมูลนี้เลิกใช้แล้ว หากต้องการขายอีก กรุณาประกาศขายใหม่',
   }),
   too_many_schedules: (most: number) => ({
     status: 409,
     en: `A cooperative can keep up to ${most} schedules. End one first.`,
-    th: `สหกรณ์มีตารางประมูลได้ไม่เกิน ${most} ตาราง กรุณาสิ้นสุดตารางที่ไม่ใช้ก่อน`,
+    th: `สหกรณ์มีตารางประมูลได้ไม่เกิน ${most} ตาราง กรุณาเลิกใช้บางตารางก่อน`,
   }),
 });

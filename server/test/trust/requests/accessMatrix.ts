@@ -55,6 +55,7 @@ ok      ok     ok          ok      ok           ok     POST /auth/reset
 401     403    403         ok      404          403    PUT /coop/auctions/:id
 401     403    403         ok      404          403    POST /coop/auctions/:id/cancel
 401     403    403         ok      404          403    POST /coop/auctions/:id/skip
+401     403    403         ok      404          403    POST /coop/auctions/:id/restore
 401     403    403         ok      404          403    POST /coop/auctions/:id/reoffer
 401     403    403         ok      ok           403    GET /coop/schedules
 401     403    403         ok      ok           403    POST /coop/schedules
@@ -91,6 +92,7 @@ ok      ok     ok          ok      ok           ok     POST /auth/reset
 401     403    403         403     403          ok     GET /admin/deletion-requests
 401     403    403         403     403          ok     POST /admin/deletion-requests/:id/complete
 401     403    403         403     403          ok     GET /admin/enquiries
+401     403    403         403     403          ok     DELETE /admin/enquiries/:id
 401     403    403         403     403          ok     PUT /admin/rate
 `;
 

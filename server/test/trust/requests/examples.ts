@@ -2,6 +2,7 @@ import { accountRoutes } from '@kwian/core/contract/account';
 import { authRoutes } from '@kwian/core/contract/auth';
 import { buyerRoutes } from '@kwian/core/contract/buyers';
 import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
+import { enquiryRoutes } from '@kwian/core/contract/enquiries';
 import { holidayRoutes } from '@kwian/core/contract/holidays';
 import { rateRoutes } from '@kwian/core/contract/rate';
 import type { Route, RouteInput } from '@kwian/core/contract/route';
@@ -24,6 +25,13 @@ const cooperative = {
   province: 'Roi Et',
   lat: 15.5,
   lng: 104,
+};
+const enquiry = {
+  name: 'Dara',
+  organisation: 'Mekong Growers',
+  country: 'Laos',
+  commodities: 'Coffee',
+  message: 'How do we start?',
 };
 
 const sending =
@@ -110,13 +118,10 @@ const MAKERS: Record<string, Maker> = {
   'disputes.get': onDispute(),
   'disputes.resolve': onDispute({ outcome: 'buyer' }),
 
-  'enquiries.create': sending({
-    name: 'Dara',
-    organisation: 'Mekong Growers',
-    country: 'Laos',
-    commodities: 'Coffee',
-    message: 'How do we start?',
-  }),
+  'enquiries.create': sending(enquiry),
+  'enquiries.remove': on(({ market }) =>
+    market.visitor().call(enquiryRoutes.create, { body: enquiry }),
+  ),
 
   'holidays.add': stage => ({
     body: { day: stage.freeDay(), name: 'Songkran' },
@@ -138,6 +143,7 @@ const MAKERS: Record<string, Maker> = {
   'offers.edit': async stage => editOf(await stage.comingAuction()),
   'offers.cancel': onLiveAuction({ reason }),
   'offers.skip': on(async stage => (await stage.schedule()).runs[0]),
+  'offers.restore': on(async stage => (await stage.schedule()).runs[0]),
   'offers.reoffer': on(
     async stage => ({ id: (await stage.order('awaiting_delivery')).auctionId }),
     { commitsToDelivery: true },
