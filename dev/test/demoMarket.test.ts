@@ -16,7 +16,7 @@ import { LOT_CODES } from '../src/market/lots';
 import { rivalBids, RIVALS } from '../src/market/rivals';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'kwian-demo-'));
-const present = new MovableClock('2027-02-07T03:10:00+07:00', true);
+const present = new MovableClock('2027-02-07T06:10:00+07:00', true);
 let market: DemoMarket;
 let floor: Floor;
 
@@ -67,7 +67,7 @@ function itLooksLikeAWorkingMarket() {
   );
 }
 
-describe('a first start, at three on a Sunday morning', () => {
+describe('a first start, at six on a Sunday morning', () => {
   beforeAll(open);
   itLooksLikeAWorkingMarket();
 
@@ -115,7 +115,7 @@ describe('a start four days later, with a rival suspended and a seller removed',
       params: { id, userId },
     });
     await market.stop();
-    present.advance(4 * DAY_MS + 7 * HOUR_MS);
+    present.advance(4 * DAY_MS + 4 * HOUR_MS);
     await open();
   });
   itLooksLikeAWorkingMarket();

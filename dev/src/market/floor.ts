@@ -16,11 +16,14 @@ import {
 } from './cast';
 
 /** Whoever is trying the app may suspend a rival or retire a symbol, and the rest trade on. */
-export async function unlessRefused(attempt: Promise<unknown>): Promise<void> {
+export async function unlessRefused<Result>(
+  attempt: Promise<Result>,
+): Promise<Result | undefined> {
   try {
-    await attempt;
+    return await attempt;
   } catch (error) {
-    if (!(error instanceof RefusedError)) throw error;
+    if (error instanceof RefusedError) return undefined;
+    throw error;
   }
 }
 

@@ -76,10 +76,18 @@ export async function restock(floor: Floor): Promise<void> {
   const live = await floor.auctions(floor.trader('exporter'), 'live');
   const upcoming = await upcomingLots(floor);
   const taken = [...live, ...upcoming].map(auction => auction.symbol.code);
-  const free = LOT_CODES.filter(code => !taken.includes(code));
+  // Symbols that are not on the board come first, in any order.
+  const choices = LOT_CODES.map(code => ({
+    code,
+    rank: Number(taken.includes(code)) + Math.random(),
+  }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ code }) => code);
 
-  for (const timing of gapsOnBoard(live, upcoming, floor.clock.now())) {
-    const [code = 'RICE-WH-B'] = free.splice(Math.random() * free.length, 1);
-    await unlessRefused(offerLot(floor, code, timing));
+  const gaps = gapsOnBoard(live, upcoming, floor.clock.now());
+  for (const code of choices) {
+    const [timing] = gaps;
+    if (!timing) return;
+    if (await unlessRefused(offerLot(floor, code, timing))) gaps.shift();
   }
 }

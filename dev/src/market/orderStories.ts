@@ -10,7 +10,8 @@ import { LOTS, type LotCode } from './lots';
 import { offerLot } from './offers';
 import { pauseAt, type Story } from './step';
 
-const AUCTION_MIN = 30;
+// The last minutes of an hour, when no rival takes a turn that could spoil the plot.
+const AUCTION_MIN = 10;
 const HOURS_BETWEEN_EVENTS = 14;
 
 interface Deal {
@@ -102,7 +103,8 @@ async function befall(
 
 export const orderStories = (floor: Floor, nowMs: number): Story[] =>
   PLOTS.map(({ code, hoursAgo, events }) => {
-    const opensAtMs = (Math.floor(nowMs / HOUR_MS) - hoursAgo) * HOUR_MS;
+    const closesAtMs = (Math.floor(nowMs / HOUR_MS) - hoursAgo) * HOUR_MS;
+    const opensAtMs = closesAtMs - AUCTION_MIN * MINUTE_MS;
     let lot: Auction | undefined;
     return [
       {
