@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 // The last of these brings even pure noise under the byte limit.
 const JPEG_QUALITIES = [82, 60, 40, 20, 5];
-const MAX_WAITING_BYTES = 200_000_000;
+export const MAX_WAITING_BYTES = 200_000_000;
 // JPEG, PNG and WebP, in hex. No other decoder (SVG, TIFF, HEIF) ever sees an upload.
 const SIGNATURES = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
@@ -19,9 +19,10 @@ let waitingBytes = 0;
  * An upright JPEG within the photo limits, free of all metadata. Photos take
  * turns on one thread, so that a burst of them leaves the other cores to bids.
  */
-export function reencode(file: Buffer): Promise<Buffer> {
+export async function reencode(file: Buffer): Promise<Buffer> {
   if (!SIGNATURES.test(file.toString('hex', 0, 12))) refuseUnreadable();
-  if (waitingBytes > MAX_WAITING_BYTES) throw uploadRefusals.uploads_busy();
+  if (waitingBytes + file.length > MAX_WAITING_BYTES)
+    throw uploadRefusals.uploads_busy();
   waitingBytes += file.length;
   const jpeg = lastInLine
     .then(() => toJpeg(file))

@@ -3,14 +3,15 @@ import { DAY_MS, MAX_PHOTO_BYTES } from '@kwian/core/limits';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
-import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import sharp, { type Sharp } from 'sharp';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { photoPath } from '../../src/paths';
 import { attachPhotos } from '../../src/uploads/attach';
 import { eraseUploads } from '../../src/uploads/erase';
+import { MAX_WAITING_BYTES, reencode } from '../../src/uploads/reencode';
 import { idOfUpload } from '../../src/uploads/urls';
 import type { Client } from '../support/client';
-import { photoForm } from '../support/samples';
+import { photoForm, samplePhoto } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';
 import { Desk, edit, plainPicture, statusOfPhoto } from './desk';
 
@@ -264,4 +265,30 @@ describe('erasure', () => {
     await market.restart();
     expect(isOnDisk(url)).toBe(false);
   });
+});
+
+test('an upload gets a 503 while the line of photos is full, and is taken once it clears', async () => {
+  const photo = await samplePhoto();
+  const largest = Buffer.concat([photo], MAX_UPLOAD_BYTES);
+  const metadata = await sharp(photo).metadata();
+  let releaseDecoder = () => {};
+  const slowDecoder = vi
+    .spyOn(sharp.prototype as Sharp, 'metadata')
+    .mockReturnValueOnce(
+      new Promise(resolve => (releaseDecoder = () => resolve(metadata))),
+    );
+  const line = Array.from(
+    { length: MAX_WAITING_BYTES / MAX_UPLOAD_BYTES },
+    () => reencode(largest),
+  );
+
+  expect(await refusalOf(photo)).toMatchObject({
+    status: 503,
+    code: 'uploads_busy',
+  });
+
+  releaseDecoder();
+  await Promise.all(line);
+  slowDecoder.mockRestore();
+  expect(isOnDisk(await market.photo(market.admin, largest))).toBe(true);
 });
