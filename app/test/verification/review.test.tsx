@@ -1,10 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
 import { buyerRefusals } from '@kwian/core/contract/refusals/buyers';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { BuyerScreen } from '../../src/presentation/screens/admin/buyers/BuyerScreen';
-import { sampleProfile } from '../support/fixtures';
-import { TestApp } from '../support/TestApp';
+import { page, sampleProfile } from '../support/fixtures';
+import { settle, TestApp } from '../support/TestApp';
 import { tap } from './hands';
 
 const sampleFile = (changes: Partial<BuyerFile> = {}): BuyerFile => ({
@@ -98,4 +99,39 @@ test('reinstating says when the buyer will still be unverified', async () => {
   await reviewing({ status: 'suspended', suspendReason: 'Unpaid' });
   await tap('Reinstate');
   expect(screen.getByText(/returns to “Pending”/)).toBeOnTheScreen();
+});
+
+test("a colleague's decision closes the sheet, and leads on to the next in the queue", async () => {
+  const app = await reviewing();
+  await tap('Approve');
+  app.api.answer(buyerRoutes.list, page([sampleFile({ userId: 'buyer-2' })]));
+  app.api.answer(
+    buyerRoutes.get,
+    sampleFile({ status: 'rejected', review: 'rejected' }),
+  );
+  await app.emit('data:changed', { areas: ['buyers'] });
+
+  expect(screen.queryByText('Approve buyer')).toBeNull();
+  expect(screen.queryByText('Suspend')).toBeNull();
+  await tap('Next in the queue');
+  expect(app.visits).toMatchObject([
+    { name: 'AdminBuyer', params: { userId: 'buyer-2' } },
+  ]);
+});
+
+test('a profile that changed since it was last open can be decided at once', async () => {
+  const app = new TestApp({ role: 'admin' });
+  const { companyName } = sampleFile();
+  app.api.answer(buyerRoutes.list, page([sampleFile()]));
+  app.api.answer(buyerRoutes.get, sampleFile());
+  await app.launch(BuyerApp);
+  await tap('Verification queue');
+  await tap(companyName);
+  await settle(() => fireEvent.press(screen.getByLabelText('Back')));
+
+  app.api.answer(buyerRoutes.get, sampleFile({ revision: 2 }));
+  await tap(companyName);
+  await tap('Approve');
+  await tap('Approve');
+  expect(approvalsBy(app)).toMatchObject([{ revision: 2 }]);
 });

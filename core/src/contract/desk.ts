@@ -22,6 +22,7 @@ const adminAction = z.enum([
   'auction_cancelled',
   'dispute_resolved',
   'deletion_completed',
+  'enquiry_removed',
   'rate_set',
 ]);
 export type AdminAction = z.output<typeof adminAction>;
@@ -31,6 +32,8 @@ const actionFactsSchema = z.object({
   revision: z.number().optional(),
   commodities: z.array(commodity).optional(),
   paper: paperKind.optional(),
+  /** Of a holiday. */
+  day: z.iso.date().optional(),
 });
 export type ActionFacts = z.output<typeof actionFactsSchema>;
 
@@ -58,6 +61,7 @@ const deskCountsSchema = z.object({
   openDeletions: z.number(),
   enquiries: z.number(),
   liveAuctions: z.number(),
+  cooperatives: z.number(),
 });
 export type DeskCounts = z.output<typeof deskCountsSchema>;
 

@@ -39,4 +39,10 @@ export const enquiryRoutes = defineRoutes('enquiries', {
     query: pageQuery,
     response: pageOf(enquirySchema),
   },
+  remove: {
+    method: 'DELETE',
+    path: '/admin/enquiries/:id',
+    summary: 'Remove an enquiry that has been dealt with',
+    access: ['admin'],
+  },
 });

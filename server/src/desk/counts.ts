@@ -19,5 +19,6 @@ export function deskCounts(market: Market): DeskCounts {
     openDeletions: count(`deletion_requests WHERE state = 'open'`),
     enquiries: count('enquiries'),
     liveAuctions: count(`auctions WHERE status = 'live'`),
+    cooperatives: count('cooperatives'),
   };
 }

@@ -1,6 +1,8 @@
 import type { Enquiry, EnquiryInput } from '@kwian/core/contract/enquiries';
 import type { Page, PageQuery } from '@kwian/core/contract/paging';
 import { toIso } from '@kwian/core/format/time';
+import type { Admin } from '../actor';
+import { recordAdminAction } from '../desk/record';
 import type { Market } from '../market';
 import { newId } from '../store/ids';
 import { readCursor, toPage } from '../store/paging';
@@ -42,4 +44,14 @@ export function listEnquiries(
     limit + 1,
   );
   return toPage(rows, limit, row => [row.created_at, row.id], toEnquiry);
+}
+
+/** Removing one that is already gone succeeds, and is not recorded again. */
+export function removeEnquiry(market: Market, admin: Admin, id: string): void {
+  market.store.transaction(() => {
+    if (market.store.run('DELETE FROM enquiries WHERE id = ?', id) === 0)
+      return;
+    recordAdminAction(market, admin, { action: 'enquiry_removed', refId: id });
+    market.publisher.changed('admins', 'enquiries');
+  });
 }

@@ -18,7 +18,12 @@ function takeEffect(
   { day, name }: Holiday,
 ): void {
   observeHolidays(market);
-  recordAdminAction(market, admin, { action, refId: day, note: name });
+  recordAdminAction(market, admin, {
+    action,
+    refId: day,
+    note: name,
+    facts: { day },
+  });
   market.publisher.changed('everyone', 'holidays');
 }
 

@@ -1,3 +1,4 @@
+import { deskRoutes } from '@kwian/core/contract/desk';
 import { enquiryRoutes } from '@kwian/core/contract/enquiries';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import {
@@ -61,4 +62,19 @@ it('names each faulty field and saves nothing', async () => {
     message: 'At most 2,000 characters',
   });
   expect((await market.admin.call(enquiryRoutes.list)).items).toEqual([]);
+});
+
+it('leaves the list and the count once removed, however often that is sent', async () => {
+  const { admin } = market;
+  const params = await market
+    .visitor()
+    .call(enquiryRoutes.create, { body: enquiry });
+  await admin.call(enquiryRoutes.remove, { params });
+  await admin.call(enquiryRoutes.remove, { params });
+
+  expect((await admin.call(enquiryRoutes.list)).items).toEqual([]);
+  expect((await admin.call(deskRoutes.counts)).enquiries).toBe(0);
+  expect((await admin.call(deskRoutes.record)).items).toMatchObject([
+    { action: 'enquiry_removed', refId: params.id, note: null },
+  ]);
 });

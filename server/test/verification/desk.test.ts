@@ -249,3 +249,17 @@ describe('the admin record', () => {
     ]);
   });
 });
+
+test('admins are told when the count of live auctions changes', async () => {
+  const lot = await market.offer((await market.cooperative()).seller);
+  expect(await market.admin.call(deskRoutes.counts)).toMatchObject({
+    cooperatives: 1,
+    liveAuctions: 1,
+  });
+  const listener = await market.listen(market.admin);
+
+  await market.close(lot);
+
+  expect((await listener.waitFor('data:changed')).areas).toContain('desk');
+  expect((await market.admin.call(deskRoutes.counts)).liveAuctions).toBe(0);
+});

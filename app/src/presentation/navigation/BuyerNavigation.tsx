@@ -4,9 +4,8 @@ import {
   type StaticParamList,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { accountScreens } from '../screens/account';
 import { AccountScreen } from '../screens/account/AccountScreen';
-import { AdminHomeScreen } from '../screens/admin/AdminHomeScreen';
+import { AdminHomeScreen } from '../screens/admin/home/AdminHomeScreen';
 import { adminBuyerScreens } from '../screens/admin/buyers';
 import { adminDisputeScreens } from '../screens/admin/disputes';
 import { adminMarketScreens } from '../screens/admin/market';
@@ -53,7 +52,6 @@ const Stack = createNativeStackNavigator({
         ...symbolScreens,
         ...orderScreens,
         ...profileScreens,
-        ...accountScreens,
       },
     },
     Admin: {
@@ -71,7 +69,7 @@ const Stack = createNativeStackNavigator({
     },
     NewBuyer: {
       if: atStage('newBuyer'),
-      screens: { ProfileSetup: ProfileSetupScreen },
+      screens: { ProfileSetup: ProfileSetupScreen, NewAccount: AccountScreen },
     },
     ...sharedGroups,
   },

@@ -4,7 +4,6 @@ import {
   type StaticParamList,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { accountScreens } from '../screens/account';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { deliveryScreens } from '../screens/coop/deliveries';
 import { CoopHomeScreen } from '../screens/coop/home/CoopHomeScreen';
@@ -40,7 +39,6 @@ const Stack = createNativeStackNavigator({
         ...scheduleScreens,
         ...orderScreens,
         ...deliveryScreens,
-        ...accountScreens,
       },
     },
     Offer: {

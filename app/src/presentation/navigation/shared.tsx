@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
+import { accountScreens } from '../screens/account';
 import { visitorScreens } from '../screens/auth';
 import { WrongAppScreen } from '../screens/auth/WrongAppScreen';
 import { TermsScreen } from '../screens/profile/TermsScreen';
@@ -27,5 +28,6 @@ export const stackDefaults = {
 export const sharedGroups = {
   Visitor: { if: atStage('visitor'), screens: visitorScreens },
   Misplaced: { if: atStage('wrongApp'), screens: { WrongApp: WrongAppScreen } },
+  Settings: { if: atStage('newBuyer', 'member'), screens: accountScreens },
   Anyone: { screens: { Terms: TermsScreen } },
 };

@@ -16,9 +16,9 @@ function useStage(): Stage {
 }
 
 /** The `if` of a screen or a group. */
-export const atStage = (stage: Stage): (() => boolean) =>
+export const atStage = (...stages: Stage[]): (() => boolean) =>
   function useIsAtStage(): boolean {
-    return useStage() === stage;
+    return stages.includes(useStage());
   };
 
 export const useIsAdmin = (): boolean => useOptionalUser()?.role === 'admin';

@@ -2,14 +2,6 @@ export const admin = {
   home: {
     title: { en: 'Market desk', th: 'งานดูแลตลาด' },
     market: { en: 'Run the market', th: 'จัดการตลาด' },
-    disputes: { en: 'Disputes', th: 'ข้อพิพาท' },
-    deletions: { en: 'Deletion requests', th: 'คำขอลบข้อมูล' },
-    enquiries: { en: 'Enquiries', th: 'ผู้สนใจเปิดตลาด' },
-    auctions: { en: 'Manage auctions', th: 'จัดการการประมูล' },
-    cooperatives: { en: 'Cooperatives', th: 'สหกรณ์' },
-    symbols: { en: 'Manage symbols', th: 'จัดการรหัสสินค้า' },
-    holidays: { en: 'Holidays', th: 'วันหยุดตลาด' },
-    rate: { en: 'Exchange rate', th: 'อัตราแลกเปลี่ยน' },
     verifiedBuyers: { en: '{{total}} verified', th: 'ยืนยันแล้ว {{total}}' },
     liveAuctions: { en: '{{total}} live', th: 'เปิดอยู่ {{total}}' },
     licences_one: {
@@ -22,7 +14,24 @@ export const admin = {
     },
     seeWho: { en: 'See who', th: 'ดูรายชื่อ' },
   },
+  opening: {
+    title: { en: 'Open the market', th: 'เตรียมเปิดตลาด' },
+    symbols: { en: '1. Check the starter symbols', th: '1. ตรวจรหัสสินค้าตั้งต้น' },
+    symbolsHint: {
+      en: 'Compare their limits with the official standards',
+      th: 'เทียบเกณฑ์คุณภาพกับมาตรฐานของทางราชการ',
+    },
+    cooperative: {
+      en: '2. Register the first cooperative',
+      th: '2. ลงทะเบียนสหกรณ์แห่งแรก',
+    },
+    cooperativeHint: {
+      en: 'Then invite its staff to offer a lot',
+      th: 'แล้วออกรหัสเชิญให้เจ้าหน้าที่มาประกาศขาย',
+    },
+  },
   queue: {
+    next: { en: 'Next in the queue', th: 'ตรวจรายถัดไป' },
     title: { en: 'Verification queue', th: 'คิวยืนยันตัวตน' },
     order: { en: 'Longest waiting first', th: 'เรียงจากผู้ที่รอนานที่สุด' },
     emptyTitle: { en: 'Nobody is waiting', th: 'ไม่มีผู้รอตรวจสอบ' },
@@ -38,10 +47,19 @@ export const admin = {
       en: 'Name, tax ID, phone or e-mail',
       th: 'ชื่อ เลขผู้เสียภาษี เบอร์โทร อีเมล',
     },
-    emptyTitle: { en: 'No buyers found', th: 'ไม่พบผู้ซื้อ' },
-    empty: {
-      en: 'Try fewer letters or another filter.',
-      th: 'ลองพิมพ์ให้สั้นลง หรือเปลี่ยนตัวกรอง',
+    none: {
+      title: { en: 'No buyers yet', th: 'ยังไม่มีผู้ซื้อ' },
+      message: {
+        en: 'Traders appear here once they sign up and submit a profile.',
+        th: 'เมื่อผู้ค้าสมัครและส่งข้อมูลแล้ว จะแสดงที่นี่',
+      },
+    },
+    noMatch: {
+      title: { en: 'No buyers found', th: 'ไม่พบผู้ซื้อ' },
+      message: {
+        en: 'Try fewer letters or another filter.',
+        th: 'ลองพิมพ์ให้สั้นลง หรือเปลี่ยนตัวกรอง',
+      },
     },
     submitted: { en: 'Submitted: {{time}}', th: 'ส่งเมื่อ {{time}}' },
     licenceDue: { en: 'Licence to renew', th: 'ต้องต่อใบอนุญาต' },
@@ -105,8 +123,8 @@ export const admin = {
     again: { en: 'Withdraw approval', th: 'เพิกถอนการอนุมัติ' },
     title: { en: 'Reject profile', th: 'ไม่อนุมัติผู้ซื้อ' },
     message: {
-      en: '{{name}} sees the reason and can resubmit.',
-      th: '{{name}} จะเห็นเหตุผลนี้ และส่งข้อมูลใหม่ได้',
+      en: '{{name}} sees the reason and can resubmit. Any bids already placed still stand.',
+      th: '{{name}} จะเห็นเหตุผลนี้และส่งข้อมูลใหม่ได้ หากเสนอราคาไว้แล้ว ข้อเสนอนั้นยังมีผล',
     },
   },
   suspend: {
@@ -149,9 +167,9 @@ export const admin = {
       },
       cooperative_edited: { en: 'Cooperative edited', th: 'แก้ไขข้อมูลสหกรณ์' },
       invitation_issued: { en: 'Invitation issued', th: 'ออกรหัสเชิญ' },
-      invitation_revoked: { en: 'Invitation revoked', th: 'ยกเลิกรหัสเชิญ' },
+      invitation_revoked: { en: 'Invitation revoked', th: 'เพิกถอนรหัสเชิญ' },
       staff_removed: { en: 'Staff member removed', th: 'นำเจ้าหน้าที่ออก' },
-      symbol_revised: { en: 'Symbol revised', th: 'แก้ไขรหัสสินค้า' },
+      symbol_revised: { en: 'Symbol revised', th: 'แก้ข้อกำหนดสินค้า' },
       symbol_retired: { en: 'Symbol retired', th: 'เลิกใช้รหัสสินค้า' },
       holiday_added: { en: 'Holiday added', th: 'เพิ่มวันหยุด' },
       holiday_removed: { en: 'Holiday removed', th: 'นำวันหยุดออก' },
@@ -161,6 +179,7 @@ export const admin = {
         en: 'Data deleted on request',
         th: 'ลบข้อมูลตามคำขอ',
       },
+      enquiry_removed: { en: 'Enquiry removed', th: 'นำข้อความของผู้สนใจออก' },
       rate_set: { en: 'Exchange rate set', th: 'ตั้งอัตราแลกเปลี่ยน' },
     },
   },

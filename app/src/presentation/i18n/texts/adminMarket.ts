@@ -51,7 +51,7 @@ export const adminMarket = {
     expires: { en: 'Expires {{when}}', th: 'หมดอายุ {{when}}' },
     shownOnce: {
       en: 'Read it out or send it now, as it is not shown again. One person can use it to sign up in Kwian Co-op, until {{when}}.',
-      th: 'กรุณาแจ้งหรือส่งรหัสตอนนี้ เพราะจะไม่แสดงอีก ใช้สมัครแอป Kwian Co-op ได้หนึ่งคน ภายใน {{when}}',
+      th: 'กรุณาแจ้งหรือส่งรหัสตอนนี้ เพราะจะไม่แสดงอีก ใช้สมัครแอป “เกวียน สหกรณ์” ได้หนึ่งคน ภายใน {{when}}',
     },
     share: { en: 'Send the code', th: 'ส่งรหัส' },
     shareFailed: {
@@ -60,7 +60,7 @@ export const adminMarket = {
     },
     message: {
       en: 'Join {{cooperative}} in the Kwian Co-op app with the invitation code {{code}}. It works once, until {{when}}.',
-      th: 'สมัครใช้แอป Kwian Co-op ในนาม {{cooperative}} ด้วยรหัสเชิญ {{code}} ใช้ได้ครั้งเดียว ภายใน {{when}}',
+      th: 'สมัครใช้แอป “เกวียน สหกรณ์” (Kwian Co-op) ในนาม {{cooperative}} ด้วยรหัสเชิญ {{code}} ใช้ได้ครั้งเดียว ภายใน {{when}}',
     },
     revoke: { en: 'Revoke', th: 'เพิกถอน' },
     revokeTitle: { en: 'Revoke this invitation?', th: 'เพิกถอนรหัสเชิญนี้หรือไม่' },

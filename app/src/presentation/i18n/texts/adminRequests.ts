@@ -1,13 +1,17 @@
 export const adminRequests = {
   enquiries: {
-    title: { en: 'Market enquiries', th: 'ผู้สนใจเปิดตลาด' },
+    title: { en: 'Enquiries', th: 'ผู้สนใจเปิดตลาด' },
     empty: { en: 'No enquiries yet', th: 'ยังไม่มีผู้ติดต่อเข้ามา' },
     emptyMessage: {
       en: 'Visitors send them from the welcome screen.',
       th: 'ผู้สนใจส่งข้อมูลได้จากหน้าแรกของแอป',
     },
     replyTo: { en: 'Reply to', th: 'ติดต่อกลับ' },
-    sent: { en: 'Sent', th: 'ส่งเมื่อ' },
+    removeTitle: { en: 'Remove this enquiry?', th: 'นำข้อความนี้ออกหรือไม่' },
+    removeMessage: {
+      en: 'The message and contact details of {{name}} are deleted for good. Reply first, if you mean to.',
+      th: 'ข้อความและช่องทางติดต่อของ {{name}} จะถูกลบถาวร หากต้องการติดต่อกลับ กรุณาติดต่อก่อนนำออก',
+    },
   },
   rate: {
     title: { en: 'Exchange rate', th: 'อัตราแลกเปลี่ยน' },
@@ -16,7 +20,7 @@ export const adminRequests = {
       th: 'ผู้ซื้อจะเห็นมูลค่าโดยประมาณเป็นดอลลาร์สหรัฐข้างยอดรวม เป็นเวลา 24 ชั่วโมงหลังตั้งอัตรา',
     },
     perDollar: { en: '฿{{rate}} = US$1', th: '฿{{rate}} = US$1' },
-    setAt: { en: 'Set', th: 'ตั้งเมื่อ' },
+    setAt: { en: 'Last set', th: 'ตั้งเมื่อ' },
     shown: { en: 'Shown to buyers', th: 'แสดงให้ผู้ซื้อเห็น' },
     tooOld: { en: 'Too old, so USD is hidden', th: 'หมดอายุ จึงไม่แสดงดอลลาร์' },
     none: {

@@ -22,6 +22,7 @@ import { MainActions, MoreActions } from './components/BuyerActions';
 import { Changes } from './components/Changes';
 import { DecisionDialog, type Decision } from './components/DecisionDialog';
 import { Duplicates } from './components/Duplicates';
+import { NextInQueue } from './components/NextInQueue';
 import { OtherDetails } from './components/OtherDetails';
 import { Papers } from './components/Papers';
 
@@ -52,13 +53,31 @@ function Heading({ buyer }: { buyer: BuyerFile }): ReactElement {
 function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
   const { t } = useTranslation();
   const body = useRef<ScrollView>(null);
-  const [decision, setDecision] = useState<Decision | null>(null);
   // The screen follows the buyer's edits live, but a decision must not: it names what was read.
-  const [readRevision, setReadRevision] = useState(buyer.revision);
+  const [read, setRead] = useState(buyer);
+  const [asking, setAsking] = useState<{ decision: Decision; on: BuyerFile }>();
+  const ask = (decision: Decision): void => setAsking({ decision, on: buyer });
+
+  const isDecidedSince = (earlier: BuyerFile): boolean =>
+    earlier.status === 'pending' && buyer.status !== 'pending';
+  // A sheet left open would overrule a colleague's decision unseen.
+  if (asking && isDecidedSince(asking.on)) setAsking(undefined);
 
   function readAgain(): void {
-    setReadRevision(buyer.revision);
+    setRead(buyer);
     body.current?.scrollTo({ y: 0 });
+  }
+
+  function footer(): ReactElement {
+    if (buyer.revision !== read.revision)
+      return (
+        <>
+          <Callout tone="warning" message={t('admin.review.outdated')} />
+          <Button label={t('admin.review.readAgain')} onPress={readAgain} />
+        </>
+      );
+    if (isDecidedSince(read)) return <NextInQueue decided={buyer} />;
+    return <MainActions buyer={buyer} onChoose={ask} />;
   }
 
   return (
@@ -72,24 +91,15 @@ function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
         <Changes buyer={buyer} />
         <Papers buyer={buyer} />
         <OtherDetails buyer={buyer} />
-        <MoreActions buyer={buyer} onChoose={setDecision} />
+        <MoreActions buyer={buyer} onChoose={ask} />
       </ScreenBody>
-      <ScreenFooter>
-        {buyer.revision === readRevision ? (
-          <MainActions buyer={buyer} onChoose={setDecision} />
-        ) : (
-          <>
-            <Callout tone="warning" message={t('admin.review.outdated')} />
-            <Button label={t('admin.review.readAgain')} onPress={readAgain} />
-          </>
-        )}
-      </ScreenFooter>
-      {decision && (
+      <ScreenFooter>{footer()}</ScreenFooter>
+      {asking && (
         <DecisionDialog
-          decision={decision}
+          decision={asking.decision}
           buyer={buyer}
-          revision={readRevision}
-          onClose={() => setDecision(null)}
+          revision={read.revision}
+          onClose={() => setAsking(undefined)}
         />
       )}
     </>
@@ -101,9 +111,11 @@ export function BuyerScreen({
 }: StaticScreenProps<{ userId: string }>): ReactElement {
   const { t } = useTranslation();
   const query = useApiQuery(buyerRoutes.get, { params });
+  // A review starts from the saved copy only if no newer one can be had.
+  const isOpening = query.isFetching && !query.isFetchedAfterMount;
   return (
     <Screen title={t('admin.review.title')} scroll={false}>
-      <QueryView query={query}>
+      <QueryView query={isOpening ? { ...query, data: undefined } : query}>
         {buyer => <Review key={buyer.userId} buyer={buyer} />}
       </QueryView>
     </Screen>

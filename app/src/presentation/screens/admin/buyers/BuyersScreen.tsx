@@ -1,17 +1,16 @@
 import { buyerRoutes, MAX_SEARCH_LENGTH } from '@kwian/core/contract/buyers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../components/common/Chip';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { SearchField } from '../../../components/common/SearchField';
 import { PagedList } from '../../../components/data/PagedList';
 import { useApiList } from '../../../hooks/useApiList';
 import { useDebounced } from '../../../hooks/useDebounced';
-import { makeStyles } from '../../../theme/theme';
+import { SearchBar } from '../SearchBar';
 import { BuyerCard } from './components/BuyerCard';
 
 const FILTERS = [
@@ -37,28 +36,27 @@ export function BuyersScreen({
   route,
 }: StaticScreenProps<{ filter: FilterName } | undefined>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState(route.params?.filter ?? 'all');
   const filter = FILTERS.find(({ name }) => name === chosen) ?? FILTERS[0];
+  const search = useDebounced(typed.trim());
   const list = useApiList(buyerRoutes.list, {
-    query: { ...filter.query, search: useDebounced(typed) },
+    query: { ...filter.query, search },
   });
+  const lack = search === '' && chosen === 'all' ? 'none' : 'noMatch';
   return (
     <Screen
       title={t('admin.buyers.title')}
       subtitle={chosen === 'all' ? undefined : t(filter.label)}
       scroll={false}
     >
-      <View style={styles.search}>
-        <SearchField
-          label={t('admin.buyers.search')}
-          placeholder={t('admin.buyers.searchHint')}
-          maxLength={MAX_SEARCH_LENGTH}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      </View>
+      <SearchBar
+        label={t('admin.buyers.search')}
+        placeholder={t('admin.buyers.searchHint')}
+        maxLength={MAX_SEARCH_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
       <ChipRow>
         {FILTERS.map(({ name, label }) => (
           <Chip
@@ -75,16 +73,12 @@ export function BuyersScreen({
         renderItem={buyer => <BuyerCard buyer={buyer} />}
         empty={
           <EmptyState
-            icon={SearchX}
-            title={t('admin.buyers.emptyTitle')}
-            message={t('admin.buyers.empty')}
+            icon={lack === 'none' ? Users : SearchX}
+            title={t(`admin.buyers.${lack}.title`)}
+            message={t(`admin.buyers.${lack}.message`)}
           />
         }
       />
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  search: { paddingHorizontal: space.gutter },
-}));

@@ -10,6 +10,7 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailBlock } from '../../../components/common/DetailBlock';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { IconButton } from '../../../components/common/IconButton';
 import {
@@ -57,7 +58,7 @@ function Details({ cooperative }: { cooperative: Cooperative }): ReactElement {
         />
       )}
       {address !== null && (
-        <DetailRow
+        <DetailBlock
           label={t('adminMarket.cooperatives.address')}
           value={address}
         />

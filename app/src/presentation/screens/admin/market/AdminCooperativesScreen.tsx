@@ -14,7 +14,7 @@ import { Screen } from '../../../components/common/Screen';
 import { PagedList } from '../../../components/data/PagedList';
 import { useApiList } from '../../../hooks/useApiList';
 import { useDebounced } from '../../../hooks/useDebounced';
-import { SearchBar } from './components/SearchBar';
+import { SearchBar } from '../SearchBar';
 
 export function AdminCooperativesScreen(): ReactElement {
   const { t } = useTranslation();

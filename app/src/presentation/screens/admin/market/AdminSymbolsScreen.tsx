@@ -3,10 +3,12 @@ import {
   symbolRoutes,
   type ListedSymbol,
 } from '@kwian/core/contract/symbols';
+import { formatLimit } from '@kwian/core/format/definition';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -20,7 +22,7 @@ import { useApiList } from '../../../hooks/useApiList';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useFormat } from '../../../i18n/useFormat';
-import { SearchBar } from './components/SearchBar';
+import { SearchBar } from '../SearchBar';
 
 function SymbolActions({
   symbol: { id, code },
@@ -72,6 +74,13 @@ export function AdminSymbolsScreen(): ReactElement {
         renderItem={symbol => (
           <Card>
             <SymbolHeading symbol={symbol} />
+            <AppText variant="caption" color="muted">
+              {format.join(
+                ...symbol.limits.map(limit =>
+                  formatLimit(limit, format.language),
+                ),
+              ) || t('symbols.gradedByEye')}
+            </AppText>
             {symbol.retiredAt === null ? (
               <SymbolActions symbol={symbol} />
             ) : (

@@ -5,44 +5,56 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { DetailRow } from '../../../components/common/DetailRow';
-import { Divider } from '../../../components/common/Divider';
+import { DetailBlock } from '../../../components/common/DetailBlock';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
+import { Row } from '../../../components/common/Stack';
 import { PagedList } from '../../../components/data/PagedList';
+import { ConfirmButton } from '../../../components/form/ConfirmButton';
 import { useApiList } from '../../../hooks/useApiList';
+import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useFormat } from '../../../i18n/useFormat';
 
 function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const remove = useApiMutation(enquiryRoutes.remove, {
+    alsoChanges: ['desk'],
+  });
+  const { id, name, organisation, contact } = enquiry;
   return (
     <Card>
       <View>
-        <AppText variant="title">{enquiry.organisation}</AppText>
+        <AppText variant="title">{organisation}</AppText>
         <AppText variant="caption" color="muted">
-          {format.join(enquiry.name, enquiry.country)}
+          {format.join(name, enquiry.country)}
         </AppText>
       </View>
+      <AppText variant="label" color="label">
+        {enquiry.commodities}
+      </AppText>
       <AppText selectable>{enquiry.message}</AppText>
-      <Divider />
-      <DetailRow label={t('enquiry.commodities')} value={enquiry.commodities} />
-      <DetailRow
-        label={t('adminRequests.enquiries.sent')}
-        value={format.time(enquiry.createdAt, 'dateTime')}
-      />
-      {enquiry.contact !== null && (
+      {contact !== null && (
         <Card variant="filled">
-          <View>
-            <AppText variant="caption" color="muted">
-              {t('adminRequests.enquiries.replyTo')}
-            </AppText>
-            <AppText variant="strong" selectable>
-              {enquiry.contact}
-            </AppText>
-          </View>
+          <DetailBlock
+            label={t('adminRequests.enquiries.replyTo')}
+            value={contact}
+          />
         </Card>
       )}
+      <Row justify="space-between" wrap>
+        <AppText variant="caption" color="muted">
+          {format.time(enquiry.createdAt, 'dateTime')}
+        </AppText>
+        <ConfirmButton
+          small
+          label={t('common.remove')}
+          subject={organisation}
+          question={t('adminRequests.enquiries.removeTitle')}
+          message={t('adminRequests.enquiries.removeMessage', { name })}
+          onConfirm={() => remove.mutateAsync({ params: { id } })}
+        />
+      </Row>
     </Card>
   );
 }

@@ -1,5 +1,11 @@
 import type { AdminAction, RecordEntry } from '@kwian/core/contract/desk';
+import { bangkokDayStartMs } from '@kwian/core/format/time';
 import { decisionReasonIn } from '@kwian/core/rules/decisionReasons';
+import {
+  StackActions,
+  useNavigation,
+  type NavigationAction,
+} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -21,6 +27,20 @@ const LOOKS: Partial<Record<AdminAction, { icon: IconShape; tone: Tone }>> = {
   document_viewed: { icon: Eye, tone: 'neutral' },
 };
 
+/** The screen that shows what an entry is about, if there is one. */
+function screenOf(
+  { action, refId, buyerId, companyName }: RecordEntry,
+  namesBuyer: boolean,
+): NavigationAction | undefined {
+  if (action === 'auction_cancelled')
+    return StackActions.push('AuctionDetail', { auctionId: refId });
+  if (action === 'dispute_resolved')
+    return StackActions.push('AdminDispute', { disputeId: refId });
+  if (namesBuyer && companyName !== null)
+    return StackActions.push('AdminBuyer', { userId: buyerId });
+  return undefined;
+}
+
 interface RecordRowProps {
   entry: RecordEntry;
   namesBuyer: boolean;
@@ -29,10 +49,13 @@ interface RecordRowProps {
 export function RecordRow({ entry, namesBuyer }: RecordRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { paper, commodities = [], revision } = entry.facts;
+  const navigation = useNavigation();
+  const screen = screenOf(entry, namesBuyer);
+  const { paper, commodities = [], revision, day } = entry.facts;
   const subject = format.join(
     namesBuyer ? entry.companyName : null,
     paper && t(`profile.paper.${paper}`),
+    day && format.time(bangkokDayStartMs(day), 'date'),
     commodityNames(commodities, t),
     revision === undefined ? null : t('admin.record.revision', { revision }),
   );
@@ -41,6 +64,7 @@ export function RecordRow({ entry, namesBuyer }: RecordRowProps): ReactElement {
       icon={PenLine}
       {...LOOKS[entry.action]}
       title={t(`admin.record.action.${entry.action}`)}
+      onPress={screen && (() => navigation.dispatch(screen))}
     >
       {subject ? <AppText variant="caption">{subject}</AppText> : null}
       {entry.note ? (

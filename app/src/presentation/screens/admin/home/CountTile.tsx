@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import type { IconShape } from '../../components/common/Icon';
-import { IconDisc } from '../../components/common/IconDisc';
-import { Bone } from '../../components/common/Skeleton';
-import { Row } from '../../components/common/Stack';
-import { useFormat } from '../../i18n/useFormat';
-import { makeStyles } from '../../theme/theme';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import type { IconShape } from '../../../components/common/Icon';
+import { IconDisc } from '../../../components/common/IconDisc';
+import { Bone } from '../../../components/common/Skeleton';
+import { Row } from '../../../components/common/Stack';
+import { useFormat } from '../../../i18n/useFormat';
+import { makeStyles } from '../../../theme/theme';
 
 interface CountTileProps {
   label: string;

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
-import { SearchField } from '../../../../components/common/SearchField';
-import { makeStyles } from '../../../../theme/theme';
+import { SearchField } from '../../components/common/SearchField';
+import { makeStyles } from '../../theme/theme';
 
 /** A search field with the gutter that an edge-to-edge list lacks. */
 export function SearchBar(

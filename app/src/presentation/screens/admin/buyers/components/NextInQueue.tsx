@@ -1,0 +1,36 @@
+import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
+import { Button } from '../../../../components/common/Button';
+import { Callout } from '../../../../components/common/Callout';
+import { useApiList } from '../../../../hooks/useApiList';
+
+/** How a waiting profile was decided, and the way on. */
+export function NextInQueue({ decided }: { decided: BuyerFile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queue = useApiList(buyerRoutes.list, { query: { status: 'pending' } });
+  const next = queue.items.find(({ userId }) => userId !== decided.userId);
+  return (
+    <>
+      <Callout
+        {...STATUS_LOOKS[decided.status]}
+        message={t(`profile.status.${decided.status}`)}
+      />
+      {next ? (
+        <Button
+          label={t('admin.queue.next')}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.replace('AdminBuyer', { userId: next.userId }),
+            )
+          }
+        />
+      ) : (
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      )}
+    </>
+  );
+}

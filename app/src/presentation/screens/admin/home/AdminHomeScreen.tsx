@@ -1,0 +1,86 @@
+import { deskRoutes } from '@kwian/core/contract/desk';
+import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import Scale from 'lucide-react-native/icons/scale';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/common/Callout';
+import { Screen } from '../../../components/common/Screen';
+import { Row } from '../../../components/common/Stack';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { errorMessage } from '../../../i18n/errorMessage';
+import { CountTile } from './CountTile';
+import { FirstSteps } from './FirstSteps';
+import { MarketTools } from './MarketTools';
+
+const QUEUES = [
+  {
+    screen: 'AdminVerificationQueue',
+    label: 'admin.queue.title',
+    icon: UserCheck,
+    count: 'pendingBuyers',
+  },
+  {
+    screen: 'AdminDisputes',
+    label: 'orders.desk.title',
+    icon: Scale,
+    count: 'openDisputes',
+  },
+  {
+    screen: 'AdminDeletions',
+    label: 'adminRequests.deletions.title',
+    icon: UserX,
+    count: 'openDeletions',
+  },
+  {
+    screen: 'AdminEnquiries',
+    label: 'adminRequests.enquiries.title',
+    icon: Globe,
+    count: 'enquiries',
+  },
+] as const;
+
+/** Every link works whether or not the counts have loaded. */
+export function AdminHomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: counts, error, refetch } = useApiQuery(deskRoutes.counts, {});
+
+  return (
+    <Screen title={t('admin.home.title')}>
+      {error && !counts && (
+        <Callout
+          tone="danger"
+          message={errorMessage(error)}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
+      )}
+      {counts?.cooperatives === 0 && <FirstSteps />}
+      <Row wrap gap="md" align="stretch">
+        {QUEUES.map(({ screen, label, icon, count }) => (
+          <CountTile
+            key={screen}
+            label={t(label)}
+            icon={icon}
+            count={counts?.[count]}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </Row>
+      {counts && counts.expiringLicences > 0 && (
+        <Callout
+          tone="warning"
+          message={t('admin.home.licences', { count: counts.expiringLicences })}
+          action={{
+            label: t('admin.home.seeWho'),
+            onPress: () =>
+              navigation.navigate('AdminBuyers', { filter: 'licence' }),
+          }}
+        />
+      )}
+      <MarketTools counts={counts} />
+    </Screen>
+  );
+}
