@@ -24,8 +24,8 @@ export const auth = {
     },
   },
   signedOut: {
-    en: 'You have been signed out. Sign in again to carry on.',
-    th: 'คุณถูกออกจากระบบแล้ว กรุณาเข้าสู่ระบบอีกครั้งเพื่อใช้งานต่อ',
+    en: 'You have been signed out: your session ended, or your account was closed.',
+    th: 'ออกจากระบบแล้ว เพราะการเข้าสู่ระบบหมดอายุหรือบัญชีถูกปิด',
   },
   email: { en: 'E-mail', th: 'อีเมล' },
   password: { en: 'Password', th: 'รหัสผ่าน' },

@@ -7,7 +7,6 @@ export const profile = {
       th: 'สหกรณ์ขายให้เฉพาะผู้ค้าที่ยืนยันตัวตนแล้ว กรอกข้อมูลของคุณ แล้วดูการประมูลได้เลยระหว่างรอตรวจสอบ',
     },
     submit: { en: 'Submit for verification', th: 'ส่งข้อมูลเพื่อยืนยันตัวตน' },
-    signOut: { en: 'Sign out', th: 'ออกจากระบบ' },
   },
   edit: {
     title: { en: 'Edit profile', th: 'แก้ไขข้อมูลผู้ซื้อ' },
@@ -41,7 +40,7 @@ export const profile = {
     },
     branchHint: { en: '00000 is the head office', th: 'สำนักงานใหญ่ใช้ 00000' },
     idHint: {
-      en: "The contact's ID card or passport. Only you and the market's administrators see it.",
+      en: "The contact's ID card or passport. Only you and the market's admins see it.",
       th: 'บัตรประชาชนหรือหนังสือเดินทางของผู้ติดต่อ มีเพียงคุณและผู้ดูแลตลาดที่เห็น',
     },
     idAdviceTitle: {
@@ -120,7 +119,7 @@ export const profile = {
     },
     verified: {
       title: { en: 'You are verified', th: 'ยืนยันตัวตนเรียบร้อย' },
-      message: { en: 'Bidding is open to you now.', th: 'คุณเสนอราคาได้แล้วตอนนี้' },
+      message: { en: 'Bidding is open to you now.', th: 'คุณเริ่มเสนอราคาได้ทันที' },
     },
     rejected: {
       title: { en: 'Verification not approved', th: 'การยืนยันตัวตนไม่ผ่าน' },

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Eraser from 'lucide-react-native/icons/eraser';
-import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LegalRows } from '../../components/account/LegalRows';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { SectionBand } from '../../components/common/SectionBand';
+import { useProfile } from '../../hooks/useProfile';
 import { useUser } from '../../hooks/useUser';
 import { Identity } from './components/Identity';
 import { LanguageRow } from './components/LanguageRow';
@@ -19,10 +19,11 @@ export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useUser();
+  const { data: profile } = useProfile();
   return (
     <Screen title={t('account.title')} padded={false}>
       <Identity />
-      {role === 'buyer' && (
+      {profile && (
         <>
           <ListRow
             icon={Pencil}
@@ -47,16 +48,7 @@ export function AccountScreen(): ReactElement {
       <SignOutRow />
 
       <SectionBand title={t('account.legal')} />
-      <ListRow
-        icon={FileText}
-        title={t('profile.legal.terms')}
-        onPress={() => navigation.navigate('Terms', { document: 'terms' })}
-      />
-      <ListRow
-        icon={Lock}
-        title={t('profile.legal.privacy')}
-        onPress={() => navigation.navigate('Terms', { document: 'privacy' })}
-      />
+      <LegalRows />
       {role !== 'admin' && (
         <ListRow
           icon={Eraser}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { STATUS_LOOKS } from '../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../components/buyer/commodityNames';
 import { StandingNotices } from '../../components/buyer/StandingNotices';
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
@@ -61,10 +62,7 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
           >
             <StandingNotices profile={profile} />
             <Card variant="filled">
-              <DetailRow
-                label={t('profile.field.companyName')}
-                value={profile.companyName}
-              />
+              <AppText variant="title">{profile.companyName}</AppText>
               <DetailRow
                 label={t('profile.field.taxId')}
                 value={maskTaxId(profile.taxId)}

@@ -39,7 +39,7 @@ const terms: Clause[] = [
   {
     heading: { en: 'Disputes', th: 'ข้อพิพาท' },
     body: {
-      en: "If goods are late or not as defined, raise a dispute before you confirm receipt. The market's administrator decides for the buyer or the seller.",
+      en: "If goods are late or not as defined, raise a dispute before you confirm receipt. The market's admin decides for the buyer or the seller.",
       th: 'หากส่งมอบล่าช้าหรือสินค้าไม่ตรงตามที่กำหนด ให้แจ้งข้อพิพาทก่อนยืนยันรับสินค้า ผู้ดูแลตลาดจะเป็นผู้ตัดสิน',
     },
   },
@@ -73,7 +73,7 @@ const privacy: Clause[] = [
   {
     heading: { en: 'Who sees it', th: 'ใครเห็นข้อมูลบ้าง' },
     body: {
-      en: "Only you and the market's administrators can open your ID and documents, and their views are recorded. Other bidders see a code that changes with every auction. A cooperative sees your business, contact and delivery details once you win its lot.",
+      en: "Only you and the market's admins can open your ID and documents, and their views are recorded. Other bidders see a code that changes with every auction. A cooperative sees your business, contact and delivery details once you win its lot.",
       th: 'มีเพียงคุณและผู้ดูแลตลาดที่เปิดดูเอกสารของคุณได้ และการเปิดดูของผู้ดูแลจะถูกบันทึกไว้ ผู้เสนอราคารายอื่นเห็นเพียงรหัสที่เปลี่ยนไปทุกการประมูล สหกรณ์จะเห็นข้อมูลกิจการ ผู้ติดต่อ และที่ส่งมอบเมื่อคุณชนะล็อตของสหกรณ์นั้น',
     },
   },

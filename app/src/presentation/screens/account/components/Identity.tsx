@@ -10,6 +10,7 @@ import { BuyerStatusBadge } from '../../../components/buyer/BuyerStatusBadge';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Card } from '../../../components/common/Card';
+import { DetailBlock } from '../../../components/common/DetailBlock';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { IconDisc } from '../../../components/common/IconDisc';
 import { Row, Stack } from '../../../components/common/Stack';
@@ -24,13 +25,16 @@ function ProfileFacts({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card variant="filled">
-      <DetailRow label={t('account.taxId')} value={maskTaxId(profile.taxId)} />
+      <DetailRow
+        label={t('profile.field.taxId')}
+        value={maskTaxId(profile.taxId)}
+      />
       <DetailRow
         label={t('account.contact')}
         value={profile.contactName}
         hint={formatPhone(profile.phone)}
       />
-      <DetailRow label={t('account.address')} value={profile.address} />
+      <DetailBlock label={t('profile.field.address')} value={profile.address} />
     </Card>
   );
 }
@@ -55,7 +59,13 @@ export function Identity(): ReactElement {
           <AppText variant="section">
             {profile?.companyName ?? cooperative?.name ?? roleName}
           </AppText>
-          <AppText variant="caption" color="muted" style={styles.email}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.email}
+          >
             {email}
           </AppText>
           {profile && <BuyerStatusBadge status={profile.status} />}
