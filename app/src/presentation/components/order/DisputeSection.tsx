@@ -17,7 +17,7 @@ interface StatementProps {
   photoUrls: string[];
 }
 
-function Statement({
+export function Statement({
   title,
   at,
   text,

@@ -2,12 +2,13 @@ import {
   disputeInput,
   MAX_STATEMENT_LENGTH,
   MIN_STATEMENT_LENGTH,
-  type orderRoutes,
+  orderRoutes,
 } from '@kwian/core/contract/orders';
 import { formatNumber } from '@kwian/core/format/numbers';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../hooks/useApiQuery';
 import { useOnline } from '../../hooks/useOnline';
 import { useOrderMove } from '../../hooks/useOrderMove';
 import { Callout } from '../common/Callout';
@@ -26,6 +27,8 @@ interface StatementFormProps {
   intro: string;
   textLabel: string;
   sendLabel: string;
+  /** What the statement answers. */
+  children?: ReactNode;
 }
 
 /** The screen on which either side states its case in a dispute. */
@@ -36,6 +39,7 @@ export function StatementForm({
   intro,
   textLabel,
   sendLabel,
+  children,
 }: StatementFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,6 +54,19 @@ export function StatementForm({
     await statement.mutateAsync({ params: { id: orderId }, body });
     navigation.goBack();
   });
+
+  // The answer may be lost although the statement arrived. The order then shows it.
+  const dispute = useApiQuery(orderRoutes.get, { params: { id: orderId } }).data
+    ?.dispute;
+  const hasArrived =
+    statement.isError &&
+    [dispute?.reason, dispute?.answer].includes(
+      statement.variables?.body.reason,
+    );
+  useEffect(() => {
+    if (hasArrived) navigation.goBack();
+  }, [hasArrived, navigation]);
+
   return (
     <Screen
       title={title}
@@ -58,11 +75,11 @@ export function StatementForm({
           control={control}
           label={sendLabel}
           disabled={!online || uploading}
-
           onPress={send}
         />
       }
     >
+      {children}
       <Callout message={intro} />
       <FormTextField
         control={control}
@@ -80,7 +97,7 @@ export function StatementForm({
         optional
         label={t('orders.dispute.photos')}
       />
-      <DiscardGuard control={control} />
+      {!hasArrived && <DiscardGuard control={control} />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ export const orders = {
   empty: {
     title: { en: 'No orders yet', th: 'ยังไม่มีคำสั่งซื้อ' },
     buyer: {
-      en: 'Lots that you win appear here, until you have received them.',
+      en: 'Lots that you win appear here, with their delivery status.',
       th: 'ล็อตที่คุณประมูลได้จะแสดงที่นี่ พร้อมสถานะการส่งมอบ',
     },
     seller: {
@@ -59,14 +59,14 @@ export const orders = {
         th: 'รอผู้ซื้อยืนยันรับสินค้า',
       },
       disputed: {
-        en: 'The market will hear both sides and tell you its decision.',
-        th: 'ผู้ดูแลตลาดจะพิจารณาข้อมูลของทั้งสองฝ่าย แล้วแจ้งผลให้ทราบ',
+        en: 'The buyer’s complaint is below. You get one answer, and then the market decides.',
+        th: 'อ่านคำร้องของผู้ซื้อด้านล่าง สหกรณ์ชี้แจงได้หนึ่งครั้ง แล้วผู้ดูแลตลาดจะตัดสิน',
       },
     },
   },
   quantity: { en: 'Quantity', th: 'ปริมาณ' },
   askedFor: {
-    en: 'Partial fill of {{tonnes}} bid for',
+    en: 'Partial fill of a {{tonnes}} bid',
     th: 'ได้บางส่วนจากที่เสนอซื้อ {{tonnes}}',
   },
   price: { en: 'Price', th: 'ราคา' },
