@@ -12,7 +12,7 @@ const REASONS = {
   },
   ended: {
     en: 'The cooperative ended its schedule',
-    th: 'สหกรณ์สิ้นสุดตารางประมูลแล้ว',
+    th: 'สหกรณ์เลิกใช้ตารางประมูลแล้ว',
   },
   moved: {
     en: 'The cooperative changed its schedule',
@@ -28,6 +28,9 @@ const inBothLanguages = ({ th, en }: Localized): string => `${th} (${en})`;
 /** An auction keeps one reason for all its readers, so this one holds both languages. */
 export const callOffReason = (cause: CallOffCause): string =>
   inBothLanguages(REASONS[cause]);
+
+export const isSkipReason = (cancelReason: string | null): boolean =>
+  cancelReason === callOffReason('skipped');
 
 /** An auction's `cancelReason` for one reader: a typed reason stays as it was typed. */
 export const cancelReasonIn = (reason: string, language: Language): string =>

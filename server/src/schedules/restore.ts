@@ -1,6 +1,6 @@
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import { bangkokDay } from '@kwian/core/format/time';
-import { callOffReason } from '@kwian/core/rules/callOffReasons';
+import { isSkipReason } from '@kwian/core/rules/callOffReasons';
 import { runsOn } from '@kwian/core/rules/runDays';
 import type { Seller } from '../actor';
 import { visibleAuction, type AuctionRow } from '../auctions/reading';
@@ -13,7 +13,7 @@ import { findSchedule, patternOf } from './rows';
 export function canRestore(market: Market, run: AuctionRow): boolean {
   if (
     run.schedule_id === null ||
-    run.cancel_reason !== callOffReason('skipped') ||
+    !isSkipReason(run.cancel_reason) ||
     run.starts_at <= market.clock.now()
   ) {
     return false;
