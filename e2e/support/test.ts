@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import { profileRoutes } from '@kwian/core/contract/profile';
 import type { Conditions } from '@kwian/dev/browser/handsetState';
 import { apiProxy } from '@kwian/dev/preview/apiProxy';
 import type { AppName } from '@kwian/dev/preview/pages';
@@ -9,6 +8,7 @@ import type { Client } from '../../server/test/support/client';
 import type { MarketOptions } from '../../server/test/support/testMarket';
 import { Phone, type PhoneSetup } from './phone';
 import { PREVIEW_DIR } from './runDir';
+import { signedInAs } from './signedInAs';
 import { WatchedMarket } from './watchedMarket';
 
 export interface PhoneOptions extends PhoneSetup {
@@ -56,16 +56,17 @@ export const test = base.extend<Fixtures>({
   async openPhone({ browser, market, origin }, provide) {
     await provide(async (options = {}) => {
       const { user, app, conditions, ...setup } = options;
-      const session = user && (await market.signInAgain(user)).session;
-      // A buyer's saved language wins over the phone's.
-      if (user?.session.user.role === 'buyer' && setup.language) {
-        const body = { language: setup.language };
-        await user.send(profileRoutes.setLanguage, { body });
-      }
-      const ownApp = session?.user.role === 'seller' ? 'coop' : 'buyer';
+      const own =
+        user &&
+        (await signedInAs(await market.signInAgain(user), setup.language));
       const phone = await Phone.switchOn(browser, setup);
       market.phones.push(phone);
-      await phone.launch({ origin, app: app ?? ownApp, session, conditions });
+      await phone.launch({
+        origin,
+        app: app ?? own?.app ?? 'buyer',
+        session: own?.session,
+        conditions,
+      });
       return phone;
     });
     const complaints = await Promise.all(
