@@ -33,12 +33,15 @@ export function createServices({ apiUrl, device }: Surroundings): Services {
   // Asking for the time also shows whether the server answers at all.
   const askTime = (): void => void clock.sync();
 
+  function followSession(): void {
+    link.close();
+    if (session.state.getState().status === 'signedIn') link.open();
+  }
+
+  // Android may close the app and keep its process, so this can run again.
   function start(): Unsubscribe {
     const stops = [
-      session.state.subscribe(({ status }) => {
-        link.close();
-        if (status === 'signedIn') link.open();
-      }),
+      session.state.subscribe(followSession),
       link.connection.subscribe(askTime),
       online.subscribe(isOnline => isOnline && link.hurry()),
       device.network.onChange(hasNetwork => hasNetwork || link.drop()),
@@ -46,7 +49,9 @@ export function createServices({ apiUrl, device }: Surroundings): Services {
       (): void => link.close(),
     ];
     askTime();
-    void language.restore().then(() => session.restore());
+    if (session.state.getState().status === 'restoring') {
+      void language.restore().then(() => session.restore());
+    } else followSession();
     return () => stops.forEach(stop => stop());
   }
 

@@ -63,13 +63,14 @@ async function connected() {
   device.secret = JSON.stringify(OLD);
   const apiUrl = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
   const services = createServices({ apiUrl, device });
-  stops.push(services.start(), () => io.close());
+  const stop = services.start();
+  stops.push(stop, () => io.close());
   const onJoined = jest.fn();
   const leave = services.realtime.joinAuction('lot', onJoined);
   const joined = (times: number) =>
     waitFor(() => expect(onJoined).toHaveBeenCalledTimes(times));
   await joined(1);
-  return { ...services, device, server, leave, joined };
+  return { ...services, device, server, leave, joined, stop };
 }
 
 it('shares a room between screens, and leaves with the last of them', async () => {
@@ -86,6 +87,13 @@ it('shares a room between screens, and leaves with the last of them', async () =
       ['auction:leave', { auctionId: 'lot' }],
     ]),
   );
+});
+
+it('connects again when Android reopens the app in a process that lived on', async () => {
+  const { start, stop, joined } = await connected();
+  stop();
+  stops.unshift(start());
+  await joined(2);
 });
 
 it('hands a batch on as single events, in order', async () => {

@@ -25,6 +25,8 @@ export function useRunningServices(services: Services): void {
     });
     const stops = [
       (): void => waking.remove(),
+      // Android reports a reopened app as active before this listens again.
+      (): void => focusManager.setFocused(undefined),
       follow(language, chosen => void i18n.changeLanguage(chosen)),
       services.start(),
     ];
