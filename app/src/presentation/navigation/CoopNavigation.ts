@@ -43,10 +43,8 @@ const Stack = createNativeStackNavigator({
     },
     Offer: {
       if: atStage('member'),
-      screenOptions: {
-        presentation: 'fullScreenModal',
-        animation: 'slide_from_bottom',
-      },
+      // Pushed, not presented: iOS cannot present a modal while a sheet is closing.
+      screenOptions: { animation: 'slide_from_bottom', gestureEnabled: false },
       screens: offerScreens,
     },
     ...sharedGroups,

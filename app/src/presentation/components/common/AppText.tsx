@@ -11,6 +11,7 @@ export interface AppTextProps extends TextProps {
   /** Takes the place of `color`. */
   tone?: Tone;
   align?: 'left' | 'center' | 'right';
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export const MAX_FONT_SCALE = 2;
@@ -31,6 +32,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text does not translate this one for Android.
+      accessibilityLiveRegion={text['aria-live']}
       {...text}
       style={[
         styles[variant],

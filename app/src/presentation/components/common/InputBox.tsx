@@ -28,6 +28,8 @@ export function InputBox({
   const [focused, setFocused] = useState(false);
   return (
     <View
+      // In a flattened box the input itself moves, which makes Android select its text mid-typing.
+      collapsable={false}
       style={[styles.box, focused && styles.focused, invalid && styles.invalid]}
     >
       {before}

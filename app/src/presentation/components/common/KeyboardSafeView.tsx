@@ -1,5 +1,29 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+
+function watchKeyboard(onChange: () => void): () => void {
+  const watches = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => watches.forEach(watch => watch.remove());
+}
+
+// Android reports a keyboard that has gone as one the height of the system bars.
+const shouldAvoid = (): boolean =>
+  Platform.OS !== 'android' || Keyboard.isVisible();
 
 /**
  * Shrinks above the keyboard on both platforms, since Android's edge-to-edge
@@ -12,6 +36,7 @@ export function KeyboardSafeView({
 }): ReactElement {
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
+  const enabled = useSyncExternalStore(watchKeyboard, shouldAvoid);
   const measure = (): void =>
     frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) =>
       setTop(pageY),
@@ -19,6 +44,7 @@ export function KeyboardSafeView({
   return (
     <View ref={frame} onLayout={measure} style={styles.fill}>
       <KeyboardAvoidingView
+        enabled={enabled}
         behavior="padding"
         keyboardVerticalOffset={top}
         style={styles.fill}

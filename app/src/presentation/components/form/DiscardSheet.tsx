@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ConfirmSheet, type ConfirmSheetProps } from '../common/ConfirmSheet';
 
 interface DiscardSheetProps {
   onDiscard: () => void;
   onKeep: () => void;
 }
 
-export function DiscardSheet({
+export function useDiscardQuestion({
   onDiscard,
   onKeep,
-}: DiscardSheetProps): ReactElement {
+}: DiscardSheetProps): ConfirmSheetProps {
   const { t } = useTranslation();
-  return (
-    <ConfirmSheet
-      destructive
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.keep')}
-      onConfirm={onDiscard}
-      onClose={onKeep}
-    />
-  );
+  return {
+    destructive: true,
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.keep'),
+    onConfirm: onDiscard,
+    onClose: onKeep,
+  };
+}
+
+export function DiscardSheet(answers: DiscardSheetProps): ReactElement {
+  return <ConfirmSheet {...useDiscardQuestion(answers)} />;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useOnline } from '../../hooks/useOnline';
 import { Chip, ChipRow } from '../common/Chip';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import { DiscardSheet } from './DiscardSheet';
+import { useDiscardQuestion } from './DiscardSheet';
 import { FormTextField } from './fields';
 import { FormError } from './FormError';
 import { useSchemaForm } from './useSchemaForm';
@@ -42,11 +42,13 @@ export function ReasonDialog({
   const form = useSchemaForm(z.object({ reason: schema }), { reason: '' });
   const { isDirty, isSubmitting } = form.formState;
   const [isDiscarding, setDiscarding] = useState(false);
+  const discardQuestion = useDiscardQuestion({
+    onDiscard: onClose,
+    onKeep: () => setDiscarding(false),
+  });
 
-  if (isDiscarding)
-    return (
-      <DiscardSheet onDiscard={onClose} onKeep={() => setDiscarding(false)} />
-    );
+  // One sheet asks both: iOS cannot present a modal while another is closing.
+  if (isDiscarding) return <ConfirmSheet {...discardQuestion} />;
 
   return (
     <ConfirmSheet
