@@ -24,6 +24,8 @@ import { settle, TestApp } from '../support/TestApp';
 const TYPES = noticeSchema.options.map(option => option.shape.type.value);
 const FACTS = {
   symbolCode: 'RICE-HM-A',
+  commodity: 'rice',
+  weightBasis: 'as_weighed',
   reference: 'KW-100-001',
   startsAt: fromNow(0),
   deliverBy: fromNow(DAY_MS),
@@ -56,6 +58,18 @@ describe('wording', () => {
         expect(/[ก-ฮ]/.test(words)).toBe(language === 'th');
       }
     }
+  });
+
+  it('gives rubber in dry tonnes and per kilogram', () => {
+    const latex = {
+      commodity: 'rubber',
+      weightBasis: 'dry',
+      highBidTHB: 58_600,
+    };
+    const outbid = notice('outbid', 'subject', latex);
+    expect(wordNotice(outbid, 'buyer', 'en').body).toBe(
+      'The high bid rose to ฿58,600/dry t (฿58.60/dry kg), leaving you 20 dry t of your 30 dry t.',
+    );
   });
 
   it('says what a partly outbid buyer keeps', () => {

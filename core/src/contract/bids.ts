@@ -62,5 +62,7 @@ export type Position = z.output<typeof positionSchema>;
 export const bidTotalsSchema = positionSchema.extend({
   /** Live auctions in which the buyer is winning something. */
   auctionCount: z.number().int(),
+  /** The part of `winningT` that is dry weight. */
+  winningDryT: z.number(),
 });
 export type BidTotals = z.output<typeof bidTotalsSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, instant } from './fields';
+import { weightBasis, type SymbolSummary } from './definition';
+import { commodity, id, instant } from './fields';
 import { pageOf, pageQuery } from './paging';
 import { defineRoutes, ROLES } from './route';
 
@@ -13,21 +14,35 @@ const notice = <const Type extends string, Facts extends z.ZodRawShape>(
 }> => z.object({ type: z.literal(type), refId: id, facts: z.object(facts) });
 
 const lot = { symbolCode: z.string() };
-const position = { ...lot, keptT: z.number(), qtyT: z.number() };
+/** Goes with every volume or price, to give its unit. */
+const goods = { ...lot, commodity, weightBasis };
+const position = { ...goods, keptT: z.number(), qtyT: z.number() };
 const order = { ...lot, reference: z.string() };
+
+export type GoodsFacts = z.output<z.ZodObject<typeof goods>>;
+
+export const goodsFacts = (symbol: SymbolSummary): GoodsFacts => ({
+  symbolCode: symbol.code,
+  commodity: symbol.commodity,
+  weightBasis: symbol.weightBasis,
+});
 
 /** What a user is told. Facts are worded on the phone, and hold no personal detail. */
 export const noticeSchema = z.discriminatedUnion('type', [
   // refId is an auction.
-  notice('starting', { ...lot, startsAt: instant, volumeT: z.number() }),
+  notice('starting', { ...goods, startsAt: instant, volumeT: z.number() }),
   notice('outbid', { ...position, highBidTHB: z.number() }),
   notice('winning_again', position),
   notice('lost', lot),
   notice('auction_cancelled', lot),
   notice('auction_missed', lot),
-  notice('auction_result', { ...lot, soldT: z.number(), volumeT: z.number() }),
+  notice('auction_result', {
+    ...goods,
+    soldT: z.number(),
+    volumeT: z.number(),
+  }),
   // refId is an order.
-  notice('won', { ...order, qtyT: z.number(), priceTHB: z.number() }),
+  notice('won', { ...order, ...goods, qtyT: z.number(), priceTHB: z.number() }),
   notice('delivery_due', { ...order, deliverBy: instant }),
   notice('delivered', order),
   notice('late', order),

@@ -17,7 +17,6 @@ export interface BidPreview {
   totalTHB: number;
   /** This bid and the buyer's other standing ones, if every rival were withdrawn. */
   mostOwedTHB: number;
-  /** The high bid, or the minimum before there is one. */
   goingPriceTHB: number;
   farAboveGoing: boolean;
 }
@@ -26,6 +25,7 @@ const termsOf = (auction: AuctionDetail): BiddingTerms => ({
   minBidKg: tonnesToKg(auction.minBidT),
   minPriceTHB: auction.minPriceTHB,
   tickTHB: auction.tickTHB,
+  weightBasis: auction.symbol.weightBasis,
 });
 
 function raisedBid(
@@ -36,6 +36,10 @@ function raisedBid(
   const bid = auction.myBids.find(({ id }) => id === replacesBidId);
   return bid && isStanding(bid) ? toRanked(bid) : null;
 }
+
+/** The high bid, or the minimum before there is one. */
+export const goingPrice = (auction: AuctionDetail): number =>
+  auction.highBidTHB ?? auction.minPriceTHB;
 
 export function previewBid(
   auction: AuctionDetail,
@@ -48,7 +52,7 @@ export function previewBid(
   const others = auction.myBids
     .filter(other => isStanding(other) && other.id !== replacesBidId)
     .map(toRanked);
-  const goingPriceTHB = auction.highBidTHB ?? auction.minPriceTHB;
+  const goingPriceTHB = goingPrice(auction);
   return {
     ...(verdict instanceof Refusal
       ? { refusal: verdict, winsT: 0 }

@@ -1,3 +1,4 @@
+import type { WeightBasis } from '../contract/definition';
 import type { Refusal } from '../contract/refusal';
 import { auctionRefusals } from '../contract/refusals/auctions';
 import type { RankedBid } from './allocation';
@@ -8,6 +9,8 @@ export interface BiddingTerms {
   readonly minBidKg: number;
   readonly minPriceTHB: number;
   readonly tickTHB: number;
+  /** Names the unit in refusals. */
+  readonly weightBasis?: WeightBasis;
 }
 
 export interface Proposal {
@@ -39,17 +42,21 @@ export function judgeBid(
     return auctionRefusals.quantity_out_of_range(
       kgToTonnes(terms.minBidKg),
       kgToTonnes(book.volumeKg),
+      terms.weightBasis,
     );
   }
   if (priceTHB < terms.minPriceTHB) {
-    return auctionRefusals.below_minimum(terms.minPriceTHB);
+    return auctionRefusals.below_minimum(terms.minPriceTHB, terms.weightBasis);
   }
   if (raises === null) return auctionRefusals.invalid_raise();
   if (raises && (priceTHB <= raises.priceTHB || qtyKg < book.fillKg(raises))) {
-    return auctionRefusals.invalid_raise({
-      priceTHB: raises.priceTHB,
-      winningT: kgToTonnes(book.fillKg(raises)),
-    });
+    return auctionRefusals.invalid_raise(
+      {
+        priceTHB: raises.priceTHB,
+        winningT: kgToTonnes(book.fillKg(raises)),
+      },
+      terms.weightBasis,
+    );
   }
 
   const availableKg = freeKg(book, raises);
@@ -58,7 +65,7 @@ export function judgeBid(
   const weakest = book.weakestBesides(raises);
   const displaces = weakest !== undefined && priceTHB > weakest.priceTHB;
   return displaces || availableKg === 0
-    ? auctionRefusals.price_too_low(neededTHB)
+    ? auctionRefusals.price_too_low(neededTHB, terms.weightBasis)
     : availableKg;
 }
 

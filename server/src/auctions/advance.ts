@@ -1,3 +1,4 @@
+import { goodsFacts } from '@kwian/core/contract/notifications';
 import { toIso } from '@kwian/core/format/time';
 import { statusDue } from '@kwian/core/rules/auctionTime';
 import { kgToTonnes } from '@kwian/core/rules/money';
@@ -5,14 +6,14 @@ import type { Market } from '../market';
 import { notify, notifyCooperative } from '../notifications/notify';
 import { announceChange } from './announce';
 import { closeAuction } from './closing';
-import { symbolCodeOf, timingOf, type AuctionRow } from './reading';
+import { symbolOf, timingOf, type AuctionRow } from './reading';
 import { moveAuction } from './status';
 
 function openAuction(market: Market, row: AuctionRow): AuctionRow {
   const live = moveAuction(market, row, { status: 'live' });
   announceChange(market, live);
   const facts = {
-    symbolCode: symbolCodeOf(market, row),
+    ...goodsFacts(symbolOf(market, row)),
     startsAt: toIso(row.starts_at),
     volumeT: kgToTonnes(row.volume_kg),
   };
@@ -36,7 +37,7 @@ function cancelMissed(market: Market, row: AuctionRow): AuctionRow {
   notifyCooperative(market, row.cooperative_id, {
     type: 'auction_missed',
     refId: row.id,
-    facts: { symbolCode: symbolCodeOf(market, row) },
+    facts: { symbolCode: symbolOf(market, row).code },
   });
   return missed;
 }

@@ -8,19 +8,14 @@ import type { Market } from '../market';
 import { notify, notifyCooperative } from '../notifications/notify';
 import { announceChange } from './announce';
 import { bidderIds } from './bidders';
-import {
-  findAuction,
-  symbolCodeOf,
-  timingOf,
-  type AuctionRow,
-} from './reading';
+import { findAuction, symbolOf, timingOf, type AuctionRow } from './reading';
 import { moveAuction } from './status';
 import { saveTotals } from './totals';
 
 const cancelledNotice = (market: Market, row: AuctionRow): Notice => ({
   type: 'auction_cancelled',
   refId: row.id,
-  facts: { symbolCode: symbolCodeOf(market, row) },
+  facts: { symbolCode: symbolOf(market, row).code },
 });
 
 function releaseBidders(market: Market, row: AuctionRow): AuctionRow {

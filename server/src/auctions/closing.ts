@@ -1,3 +1,4 @@
+import { goodsFacts } from '@kwian/core/contract/notifications';
 import { clearingPriceSatang, valueSatang } from '@kwian/core/rules/allocation';
 import { kgToTonnes } from '@kwian/core/rules/money';
 import { bidId } from '@kwian/core/rules/ownBids';
@@ -6,7 +7,7 @@ import { notify, notifyCooperative } from '../notifications/notify';
 import { createOrders } from '../orders/createOrders';
 import { bidderIds } from './bidders';
 import { winningFills } from './bidRows';
-import { resultOf, symbolCodeOf, type AuctionRow } from './reading';
+import { resultOf, symbolOf, type AuctionRow } from './reading';
 import { moveAuction } from './status';
 
 function tellResult(
@@ -14,20 +15,20 @@ function tellResult(
   closed: AuctionRow,
   winnerIds: ReadonlySet<string>,
 ): void {
-  const symbolCode = symbolCodeOf(market, closed);
+  const symbol = symbolOf(market, closed);
   for (const userId of bidderIds(market.store, closed.id)) {
     if (winnerIds.has(userId)) continue;
     notify(market, userId, {
       type: 'lost',
       refId: closed.id,
-      facts: { symbolCode },
+      facts: { symbolCode: symbol.code },
     });
   }
   notifyCooperative(market, closed.cooperative_id, {
     type: 'auction_result',
     refId: closed.id,
     facts: {
-      symbolCode,
+      ...goodsFacts(symbol),
       soldT: kgToTonnes(closed.covered_kg),
       volumeT: kgToTonnes(closed.volume_kg),
     },

@@ -12,7 +12,7 @@ import { advanceAuction } from './advance';
 import { earlierVerdict, type BidAttempt } from './attempts';
 import { bidBySeq, type BidRow } from './bidRows';
 import { currentRow, floorOf } from './floor';
-import { termsOf, timingOf } from './reading';
+import { timingOf } from './reading';
 
 function raisedBid(
   { store }: Market,
@@ -39,7 +39,8 @@ export function decideBid(market: Market, attempt: BidAttempt): Bid | Refusal {
   if (settled) return settled;
 
   const raises = raisedBid(market, attempt);
-  const verdict = judgeBid(termsOf(row), floorOf(market, row).book, {
+  const { terms, book } = floorOf(market, row);
+  const verdict = judgeBid(terms, book, {
     priceTHB: attempt.request.priceTHB,
     qtyKg: tonnesToKg(attempt.request.qtyT),
     raises,

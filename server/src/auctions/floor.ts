@@ -1,9 +1,14 @@
+import {
+  goodsFacts,
+  type GoodsFacts,
+} from '@kwian/core/contract/notifications';
+import type { BiddingTerms } from '@kwian/core/rules/bidding';
 import { Book } from '@kwian/core/rules/book';
 import { kgToTonnes } from '@kwian/core/rules/money';
 import type { Market } from '../market';
 import type { Store } from '../store/store';
 import { everyBid, type BidRow } from './bidRows';
-import { auctionById, symbolCodeOf, type AuctionRow } from './reading';
+import { auctionById, symbolOf, termsOf, type AuctionRow } from './reading';
 
 /** A buyer who has bid in an auction, with their standing bids added up. */
 export interface Bidder {
@@ -16,11 +21,12 @@ export interface Bidder {
 
 /** What judging a bid needs of a live auction, so that no bid reads the earlier ones. */
 export class Floor {
+  readonly terms: BiddingTerms;
   readonly book: Book<BidRow>;
   readonly bidders = new Map<string, Bidder>();
   /** No bid is dated before this, even if the clock steps back. */
   notBeforeMs: number;
-  private readonly symbolCode: string;
+  private readonly goods: GoodsFacts;
 
   constructor(
     market: Market,
@@ -29,7 +35,8 @@ export class Floor {
     const bids = everyBid(market.store, row.id);
     const standing = bids.filter(bid => bid.endedAs === null);
     this.notBeforeMs = row.starts_at;
-    this.symbolCode = symbolCodeOf(market, row);
+    this.goods = goodsFacts(symbolOf(market, row));
+    this.terms = { ...termsOf(row), weightBasis: this.goods.weightBasis };
     this.book = new Book(row.volume_kg, standing);
     for (const bid of bids) this.note(bid);
     for (const bid of standing) this.count(bid, 1);
@@ -50,15 +57,11 @@ export class Floor {
   }
 
   /** What a notice says of a buyer's position. */
-  factsOf(bidder: Bidder): {
-    symbolCode: string;
-    keptT: number;
-    qtyT: number;
-  } {
+  factsOf(bidder: Bidder): GoodsFacts & { keptT: number; qtyT: number } {
     return {
-      symbolCode: this.symbolCode,
       keptT: kgToTonnes(bidder.winningKg),
       qtyT: kgToTonnes(bidder.askedKg),
+      ...this.goods,
     };
   }
 

@@ -7,7 +7,7 @@ import {
 import { positionOf } from '@kwian/core/rules/ownBids';
 import type { Market } from '../market';
 import { BIDS_OF_BUYER } from './bidRows';
-import { marginOf, type AuctionRow } from './reading';
+import { marginOf, symbolOf, type AuctionRow } from './reading';
 
 const STANDING_BIDS_OF_BUYER = `${BIDS_OF_BUYER} AND ended_as IS NULL`;
 
@@ -52,11 +52,17 @@ export const countLiveBids = ({ store }: Market, buyerId: string): number =>
   )?.count ?? 0;
 
 export function bidTotals(market: Market, buyerId: string): BidTotals {
-  const auctions = liveAuctionsOf(market, buyerId).map(row =>
-    fillsOfBuyer(market, row, buyerId),
-  );
-  const winning = auctions.filter(fills =>
+  const auctions = liveAuctionsOf(market, buyerId).map(row => ({
+    fills: fillsOfBuyer(market, row, buyerId),
+    isDry: symbolOf(market, row).weightBasis === 'dry',
+  }));
+  const winning = auctions.filter(({ fills }) =>
     fills.some(fill => fill.filledKg > 0),
   );
-  return { ...positionOf(auctions.flat()), auctionCount: winning.length };
+  const dryFills = winning.flatMap(({ fills, isDry }) => (isDry ? fills : []));
+  return {
+    ...positionOf(auctions.flatMap(({ fills }) => fills)),
+    auctionCount: winning.length,
+    winningDryT: positionOf(dryFills).winningT,
+  };
 }

@@ -3,6 +3,7 @@ import type {
   AuctionResult,
   AuctionStatus,
 } from '@kwian/core/contract/auctions';
+import type { SymbolSummary } from '@kwian/core/contract/definition';
 import type { Quote } from '@kwian/core/contract/events';
 import type { Commodity } from '@kwian/core/contract/fields';
 import { commonRefusals } from '@kwian/core/contract/refusal';
@@ -89,8 +90,8 @@ export const marginOf = ({
 }: AuctionRow): Margin | undefined =>
   seq && priceTHB && filledKg ? { seq, priceTHB, filledKg } : undefined;
 
-export const symbolCodeOf = (market: Market, row: AuctionRow): string =>
-  symbolSummary(market, row.symbol_id, row.symbol_version).code;
+export const symbolOf = (market: Market, row: AuctionRow): SymbolSummary =>
+  symbolSummary(market, row.symbol_id, row.symbol_version);
 
 export const resultOf = (row: AuctionRow): AuctionResult => ({
   soldT: kgToTonnes(row.covered_kg),
@@ -122,7 +123,7 @@ export const toAuction = (market: Market, row: AuctionRow): Auction => ({
   scheduleId: row.schedule_id,
   symbolId: row.symbol_id,
   cooperativeId: row.cooperative_id,
-  symbol: symbolSummary(market, row.symbol_id, row.symbol_version),
+  symbol: symbolOf(market, row),
   cooperative: cooperativeSummary(market, row.cooperative_id),
   startsAt: toIso(row.starts_at),
   deliverBy: toIso(deliveryDeadlineMs(row.ends_at)),

@@ -1,3 +1,4 @@
+import { goodsFacts } from '@kwian/core/contract/notifications';
 import { DAY_MS } from '@kwian/core/limits';
 import { kgToTonnes, totalSatang } from '@kwian/core/rules/money';
 import { deliveryDeadlineMs } from '@kwian/core/rules/orderStates';
@@ -32,11 +33,9 @@ export function createOrders(
   if (fills.length === 0) return;
   const { store, publisher } = market;
   const { auctionId, cooperativeId, endsAt } = auction;
-  const symbolCode = symbolSummary(
-    market,
-    auction.symbolId,
-    auction.symbolVersion,
-  ).code;
+  const goods = goodsFacts(
+    symbolSummary(market, auction.symbolId, auction.symbolVersion),
+  );
   const deliverBy = deliveryDeadlineMs(endsAt);
 
   for (const { bidId, buyerId, priceTHB, qtyKg, askedKg } of fills) {
@@ -64,13 +63,13 @@ export function createOrders(
       type: 'won',
       refId: id,
       facts: {
-        symbolCode,
         reference: created.reference,
         qtyT: kgToTonnes(qtyKg),
         priceTHB,
+        ...goods,
       },
     });
-    publisher.changed({ userId: buyerId }, 'orders');
+    publisher.changed({ userId: buyerId }, 'orders', 'auctions');
   }
 
   store.run(

@@ -1,5 +1,7 @@
 import { formatBaht, formatNumber } from '../../format/numbers';
 import { formatBangkok } from '../../format/time';
+import type { Localized } from '../../language';
+import type { WeightBasis } from '../definition';
 import { defineRefusals, type RefusalReason } from '../refusal';
 
 interface RaisedBid {
@@ -7,22 +9,40 @@ interface RaisedBid {
   winningT: number;
 }
 
+const perTonne = (priceTHB: number, basis?: WeightBasis): Localized => {
+  const price = formatBaht(priceTHB);
+  return basis === 'dry'
+    ? { en: `${price} per dry tonne`, th: `ตันแห้งละ ${price}` }
+    : { en: `${price} per tonne`, th: `ตันละ ${price}` };
+};
+
+const inTonnes = (qtyT: number, basis?: WeightBasis): Localized => {
+  const figure = formatNumber(qtyT);
+  return basis === 'dry'
+    ? { en: `${figure} dry t`, th: `${figure} ตันแห้ง` }
+    : { en: `${figure} t`, th: `${figure} ตัน` };
+};
+
 const NOTHING_TO_RAISE: RefusalReason = {
   status: 409,
   en: 'A raise needs a standing bid of yours in this auction. Check your bids and try again.',
   th: 'เพิ่มราคาได้เฉพาะข้อเสนอของคุณที่ยังมีผลในการประมูลนี้ กรุณาตรวจสอบข้อเสนอแล้วลองอีกครั้ง',
 };
 
-function tooSmallARaise({ priceTHB, winningT }: RaisedBid): RefusalReason {
-  const [price, tonnes] = [formatBaht(priceTHB), formatNumber(winningT)];
-  const en = `A raise needs a price above ${price} per tonne`;
-  const th = `การเพิ่มราคาต้องเสนอสูงกว่าตันละ ${price}`;
+function tooSmallARaise(
+  { priceTHB, winningT }: RaisedBid,
+  basis?: WeightBasis,
+): RefusalReason {
+  const price = perTonne(priceTHB, basis);
+  const tonnes = inTonnes(winningT, basis);
+  const en = `A raise needs a price above ${price.en}`;
+  const th = `การเพิ่มราคาต้องเสนอสูงกว่า${price.th}`;
   return winningT === 0
     ? { status: 409, en, th }
     : {
         status: 409,
-        en: `${en} and at least the ${tonnes} t that you are winning`,
-        th: `${th} และไม่น้อยกว่า ${tonnes} ตันที่คุณนำอยู่`,
+        en: `${en} and at least the ${tonnes.en} that you are winning`,
+        th: `${th} และไม่น้อยกว่า ${tonnes.th}ที่คุณนำอยู่`,
       };
 }
 
@@ -42,28 +62,28 @@ export const auctionRefusals = defineRefusals({
     en: 'The terms cannot change once the auction has opened',
     th: 'เปิดประมูลแล้ว จึงแก้ไขเงื่อนไขไม่ได้',
   }),
-  quantity_out_of_range: (minT: number, maxT: number) => ({
+  quantity_out_of_range: (minT: number, maxT: number, basis?: WeightBasis) => ({
     status: 422,
     field: 'qtyT',
     details: { minT, maxT },
-    en: `The quantity must be from ${formatNumber(minT)} to ${formatNumber(maxT)} t`,
-    th: `ปริมาณต้องอยู่ระหว่าง ${formatNumber(minT)} ถึง ${formatNumber(maxT)} ตัน`,
+    en: `The quantity must be from ${formatNumber(minT)} to ${inTonnes(maxT, basis).en}`,
+    th: `ปริมาณต้องอยู่ระหว่าง ${formatNumber(minT)} ถึง ${inTonnes(maxT, basis).th}`,
   }),
-  below_minimum: (minPriceTHB: number) => ({
+  below_minimum: (minPriceTHB: number, basis?: WeightBasis) => ({
     status: 422,
     field: 'priceTHB',
     details: { minPriceTHB },
-    en: `The minimum price is ${formatBaht(minPriceTHB)} per tonne`,
-    th: `ราคาขั้นต่ำคือตันละ ${formatBaht(minPriceTHB)}`,
+    en: `The minimum price is ${perTonne(minPriceTHB, basis).en}`,
+    th: `ราคาขั้นต่ำคือ${perTonne(minPriceTHB, basis).th}`,
   }),
-  invalid_raise: (raised?: RaisedBid) =>
-    raised ? tooSmallARaise(raised) : NOTHING_TO_RAISE,
-  price_too_low: (neededTHB: number) => ({
+  invalid_raise: (raised?: RaisedBid, basis?: WeightBasis) =>
+    raised ? tooSmallARaise(raised, basis) : NOTHING_TO_RAISE,
+  price_too_low: (neededTHB: number, basis?: WeightBasis) => ({
     status: 409,
     field: 'priceTHB',
     details: { neededTHB },
-    en: `Bid at least ${formatBaht(neededTHB)} per tonne to win this quantity`,
-    th: `ต้องเสนออย่างน้อยตันละ ${formatBaht(neededTHB)} จึงจะได้ปริมาณนี้`,
+    en: `Bid at least ${perTonne(neededTHB, basis).en} to win this quantity`,
+    th: `ต้องเสนออย่างน้อย${perTonne(neededTHB, basis).th} จึงจะได้ปริมาณนี้`,
   }),
   bid_abandoned: () => ({
     status: 409,

@@ -1,9 +1,12 @@
 import type { BidRequest } from '@kwian/core/contract/bids';
 import type { SymbolSummary } from '@kwian/core/contract/definition';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../i18n/useFormat';
+import { i18n } from '../../i18n/i18n';
+import { useFormat, type Format } from '../../i18n/useFormat';
 
+type Goods = Pick<SymbolSummary, 'commodity' | 'weightBasis'>;
+
+/** Figures in the units of one symbol, so that no volume or price leaves out a dry basis. */
 export interface LotFormat {
   /** "t" or "dry t" */
   unit: string;
@@ -11,34 +14,45 @@ export interface LotFormat {
   price: (priceTHB: number) => string;
   /** Only for rubber, whose traders think in baht per kilogram. */
   perKg: (priceTHB: number) => string | undefined;
+  /** "฿61,250/t (฿61.25/kg)", for running text. */
+  priceInFull: (priceTHB: number) => string;
   /** "30 t at ฿15,100/t" */
   terms: (bid: Pick<BidRequest, 'priceTHB' | 'qtyT'>) => string;
 }
 
-/** Figures in the units of one symbol, so that no volume or price leaves out a dry basis. */
-export function useLotFormat({
-  commodity,
-  weightBasis,
-}: Pick<SymbolSummary, 'commodity' | 'weightBasis'>): LotFormat {
-  const { t } = useTranslation();
+export function lotFormatFor(
+  { commodity, weightBasis }: Goods,
+  format: Format,
+): LotFormat {
+  const tonnes = (qtyT: number): string => format.tonnes(qtyT, weightBasis);
+  const price = (priceTHB: number): string =>
+    format.pricePerTonne(priceTHB, weightBasis);
+  const perKg = (priceTHB: number): string | undefined =>
+    commodity === 'rubber'
+      ? format.pricePerKg(priceTHB, weightBasis)
+      : undefined;
+  return {
+    unit: format.tonneUnit(weightBasis),
+    tonnes,
+    price,
+    perKg,
+    priceInFull(priceTHB) {
+      const aside = perKg(priceTHB);
+      return aside ? `${price(priceTHB)} (${aside})` : price(priceTHB);
+    },
+    terms: ({ priceTHB, qtyT }) =>
+      i18n.t('auctions.myBids.terms', {
+        lng: format.language,
+        tonnes: tonnes(qtyT),
+        price: price(priceTHB),
+      }),
+  };
+}
+
+export function useLotFormat({ commodity, weightBasis }: Goods): LotFormat {
   const format = useFormat();
-  return useMemo(() => {
-    const tonnes = (qtyT: number): string => format.tonnes(qtyT, weightBasis);
-    const price = (priceTHB: number): string =>
-      format.pricePerTonne(priceTHB, weightBasis);
-    return {
-      unit: format.tonneUnit(weightBasis),
-      tonnes,
-      price,
-      perKg: priceTHB =>
-        commodity === 'rubber'
-          ? format.pricePerKg(priceTHB, weightBasis)
-          : undefined,
-      terms: ({ priceTHB, qtyT }) =>
-        t('auctions.myBids.terms', {
-          tonnes: tonnes(qtyT),
-          price: price(priceTHB),
-        }),
-    };
-  }, [t, format, commodity, weightBasis]);
+  return useMemo(
+    () => lotFormatFor({ commodity, weightBasis }, format),
+    [format, commodity, weightBasis],
+  );
 }

@@ -5,7 +5,7 @@ export const notices = {
       en: '{{symbolCode}} is open for bids',
       th: '{{symbolCode}} เปิดประมูลแล้ว',
     },
-    body: { en: '{{volume}} on offer.', th: 'ปริมาณที่ขาย {{volume}}' },
+    body: { en: '{{volumeT}} on offer.', th: 'ปริมาณที่ขาย {{volumeT}}' },
   },
   reminder: {
     title: {
@@ -13,15 +13,15 @@ export const notices = {
       th: '{{symbolCode}} มีกำหนดเปิดประมูล {{time}}',
     },
     body: {
-      en: '{{volume}} from {{cooperative}}.',
-      th: '{{volume}} จาก {{cooperative}}',
+      en: '{{volumeT}} from {{cooperative}}.',
+      th: '{{volumeT}} จาก {{cooperative}}',
     },
   },
   outbid: {
     title: { en: 'Outbid on {{symbolCode}}', th: 'ถูกแซงราคา {{symbolCode}}' },
     body: {
-      en: 'The high bid rose to {{price}}.',
-      th: 'ราคาสูงสุดขึ้นไปที่ {{price}}',
+      en: 'The high bid rose to {{highBidTHB}}.',
+      th: 'ราคาสูงสุดขึ้นไปที่ {{highBidTHB}}',
     },
   },
   partlyOutbid: {
@@ -30,8 +30,8 @@ export const notices = {
       th: 'ถูกแซงราคาบางส่วน {{symbolCode}}',
     },
     body: {
-      en: 'The high bid rose to {{price}}, leaving you {{kept}} of your {{asked}}.',
-      th: 'ราคาสูงสุดขึ้นไปที่ {{price}} คุณเหลือ {{kept}} จาก {{asked}} ที่เสนอ',
+      en: 'The high bid rose to {{highBidTHB}}, leaving you {{keptT}} of your {{qtyT}}.',
+      th: 'ราคาสูงสุดขึ้นไปที่ {{highBidTHB}} คุณเหลือ {{keptT}} จาก {{qtyT}} ที่เสนอ',
     },
   },
   winning_again: {
@@ -40,18 +40,18 @@ export const notices = {
       th: 'กลับมานำอีกครั้ง {{symbolCode}}',
     },
     body: {
-      en: 'A higher bid was withdrawn, giving you {{kept}} of your {{asked}}.',
-      th: 'ข้อเสนอที่สูงกว่าถูกถอน คุณจึงได้ {{kept}} จาก {{asked}} ที่เสนอ',
+      en: 'A higher bid was withdrawn, giving you {{keptT}} of your {{qtyT}}.',
+      th: 'ข้อเสนอที่สูงกว่าถูกถอน คุณจึงได้ {{keptT}} จาก {{qtyT}} ที่เสนอ',
     },
   },
   lost: {
     title: {
       en: '{{symbolCode}} went to others',
-      th: 'ไม่ชนะการประมูล {{symbolCode}}',
+      th: 'คุณประมูล {{symbolCode}} ไม่ได้',
     },
     body: {
       en: 'The auction closed and your bid won nothing.',
-      th: 'ปิดประมูลแล้ว ราคาที่คุณเสนอไม่ได้รับจัดสรร',
+      th: 'ปิดประมูลแล้ว ผู้เสนอรายอื่นได้ไปทั้งล็อต',
     },
   },
   auction_cancelled: {
@@ -77,8 +77,8 @@ export const notices = {
   auction_result: {
     title: { en: '{{symbolCode}} sold', th: 'ขาย {{symbolCode}} ได้แล้ว' },
     body: {
-      en: '{{sold}} of {{volume}} sold. See who to deliver to.',
-      th: 'ขายได้ {{sold}} จาก {{volume}} เปิดดูผู้ซื้อเพื่อเตรียมส่งมอบ',
+      en: '{{soldT}} of {{volumeT}} sold. See who to deliver to.',
+      th: 'ขายได้ {{soldT}} จาก {{volumeT}} เปิดดูผู้ซื้อเพื่อเตรียมส่งมอบ',
     },
   },
   unsold: {
@@ -87,18 +87,18 @@ export const notices = {
       th: '{{symbolCode}} ปิดประมูลโดยไม่มีผู้ซื้อ',
     },
     body: {
-      en: 'You can offer the {{volume}} again.',
-      th: 'คุณประกาศขาย {{volume}} นี้ใหม่ได้',
+      en: 'You can offer the {{volumeT}} again.',
+      th: 'คุณประกาศขาย {{volumeT}} นี้ใหม่ได้',
     },
   },
   won: {
     title: {
-      en: 'You won {{quantity}} of {{symbolCode}}',
-      th: 'คุณชนะประมูล {{symbolCode}} {{quantity}}',
+      en: 'You won {{qtyT}} of {{symbolCode}}',
+      th: 'คุณประมูล {{symbolCode}} ได้ {{qtyT}}',
     },
     body: {
-      en: 'Order {{reference}}, at {{price}}.',
-      th: 'คำสั่งซื้อ {{reference}} ราคา {{price}}',
+      en: 'Order {{reference}}, at {{priceTHB}}.',
+      th: 'คำสั่งซื้อ {{reference}} ราคา {{priceTHB}}',
     },
   },
   delivery_due: {
@@ -229,7 +229,7 @@ export const notices = {
   schedule_ended: {
     title: {
       en: '{{symbolCode}} schedule ended',
-      th: 'ตารางประมูล {{symbolCode}} สิ้นสุดแล้ว',
+      th: 'ตารางประมูล {{symbolCode}} เลิกใช้แล้ว',
     },
     body: {
       en: 'The market retired this symbol. Choose another to keep selling.',

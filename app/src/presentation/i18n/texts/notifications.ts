@@ -1,6 +1,6 @@
 export const notifications = {
   title: { en: 'Notifications', th: 'การแจ้งเตือน' },
-  markAllRead: { en: 'Mark all read', th: 'อ่านทั้งหมด' },
+  markAllRead: { en: 'Mark all read', th: 'อ่านแล้วทั้งหมด' },
   unread: { en: 'New', th: 'ใหม่' },
   channel: { en: 'Auctions and orders', th: 'การประมูลและคำสั่งซื้อ' },
   empty: {

@@ -1,6 +1,7 @@
-import type { Notice } from '@kwian/core/contract/notifications';
+import type { GoodsFacts, Notice } from '@kwian/core/contract/notifications';
 import type { Role } from '@kwian/core/contract/route';
 import type { Language } from '@kwian/core/language';
+import { lotFormatFor } from '../../components/auction/useLotFormat';
 import { i18n } from '../../i18n/i18n';
 import type { notices } from '../../i18n/texts/notices';
 import { formatFor, type Format } from '../../i18n/useFormat';
@@ -41,35 +42,31 @@ function phraseOf({ type, facts }: Notice, reader: Role): Phrase {
   }
 }
 
+/** Facts name their unit: `keptT` is in tonnes and `priceTHB` in baht per tonne. */
+function amountsOf(facts: GoodsFacts, format: Format): Values {
+  const lot = lotFormatFor(facts, format);
+  const amounts: Values = {};
+  for (const [name, value] of Object.entries<unknown>(facts)) {
+    if (typeof value !== 'number') continue;
+    amounts[name] = name.endsWith('THB')
+      ? lot.priceInFull(value)
+      : lot.tonnes(value);
+  }
+  return amounts;
+}
+
 function figuresOf({ type, facts }: Notice, format: Format): Values {
   switch (type) {
-    case 'starting':
-      return { volume: format.tonnes(facts.volumeT) };
-    case 'outbid':
-      return {
-        kept: format.tonnes(facts.keptT),
-        asked: format.tonnes(facts.qtyT),
-        price: format.pricePerTonne(facts.highBidTHB),
-      };
-    case 'winning_again':
-      return {
-        kept: format.tonnes(facts.keptT),
-        asked: format.tonnes(facts.qtyT),
-      };
-    case 'auction_result':
-      return {
-        sold: format.tonnes(facts.soldT),
-        volume: format.tonnes(facts.volumeT),
-      };
-    case 'won':
-      return {
-        quantity: format.tonnes(facts.qtyT),
-        price: format.pricePerTonne(facts.priceTHB),
-      };
     case 'delivery_due':
       return { deadline: format.time(facts.deliverBy, 'dayTime') };
     case 'licence_expiring':
       return { date: format.time(facts.expiresOn, 'date') };
+    case 'starting':
+    case 'outbid':
+    case 'winning_again':
+    case 'auction_result':
+    case 'won':
+      return amountsOf(facts, format);
     default:
       return {};
   }

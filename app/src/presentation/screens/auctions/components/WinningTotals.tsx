@@ -15,6 +15,10 @@ export function WinningTotals(): ReactElement | null {
   const styles = useStyles();
   const { data: totals } = useApiQuery(auctionRoutes.totals, {});
   if (!totals) return null;
+  const { winningT, winningDryT } = totals;
+  const weighed = format.tonnes(winningT - winningDryT);
+  const dry = format.tonnes(winningDryT, 'dry');
+  const withDry = winningDryT < winningT ? `${weighed} + ${dry}` : dry;
   return (
     <Gradient accessible role="status" style={styles.totals}>
       <AppText variant="label" color="onGradientMuted">
@@ -24,7 +28,7 @@ export function WinningTotals(): ReactElement | null {
       </AppText>
       <Row justify="space-between" wrap>
         <AppText variant="header" color="onGradient">
-          {format.tonnes(totals.winningT)}
+          {winningDryT > 0 ? withDry : weighed}
         </AppText>
         <AppText variant="header" color="onGradient">
           {format.baht(totals.winningTHB)}
