@@ -146,3 +146,25 @@ test('a buyer filters orders, calls the cooperative and keeps the books', async 
     .poll(async () => JSON.stringify(await phone.read('sharedTexts')))
     .toMatch(/KW-100-001.*โรงสีทองดี.*Total: ฿756,192.98/);
 });
+
+test('a dispute whose answer is lost is found to have arrived', async ({
+  market,
+  openPhone,
+}) => {
+  const scene = await OrderScene.in(market);
+  await scene.orderIn('delivered');
+  const buyer = new OrdersDriver(await openPhone({ user: scene.buyer }));
+  await buyer.page.route('**/dispute', async route => {
+    await route.fetch();
+    await route.abort('timedout');
+  });
+  await buyer.open();
+  await buyer.button('Raise dispute').click();
+  await buyer.page
+    .getByRole('textbox', { name: 'What is wrong?' })
+    .fill(' Wet, and 600 kg short\n');
+
+  await buyer.button('Send dispute').click();
+
+  await expect(buyer.status).toContainText('Disputed');
+});

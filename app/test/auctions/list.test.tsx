@@ -60,7 +60,13 @@ test('rows follow newer quotes only, and change group at the close', async () =>
 test('filters combine, and "My bids" totals what I am winning', async () => {
   const myPosition = { askedT: 30, winningT: 20, winningTHB: 310_000 };
   const app = await showList([{ ...live, myPosition }]);
-  app.api.answer(auctionRoutes.totals, { ...myPosition, auctionCount: 1 });
+  app.api.answer(auctionRoutes.totals, {
+    askedT: 42.5,
+    winningT: 32.5,
+    winningDryT: 12.5,
+    winningTHB: 1_060_000,
+    auctionCount: 2,
+  });
 
   for (const chip of ['My bids', 'Following', 'Rice', 'Rubber'])
     await tap(screen.getByText(chip));
@@ -72,9 +78,18 @@ test('filters combine, and "My bids" totals what I am winning', async () => {
     commodity: 'rubber',
   });
   expect(screen.getByRole('status')).toHaveTextContent(
-    'Winning in 1 live auction20 t฿310,000',
+    'Winning in 2 live auctions20 t + 12.5 dry t฿1,060,000',
   );
   expect(screen.getByText('Winning 20 of 30 t')).toBeOnTheScreen();
+});
+
+test('without a link, a row no longer vouches for my position', async () => {
+  const myPosition = { askedT: 30, winningT: 30, winningTHB: 456_000 };
+  const app = await showList([{ ...live, myPosition }]);
+
+  await app.setOnline(false);
+
+  expect(screen.getByText('Last known: Winning 30 t')).toBeOnTheScreen();
 });
 
 test('an empty market says what to do', async () => {

@@ -6,7 +6,12 @@ const LEAST_LIKELY_THB = 1000;
 /** A zero too many or too few is well beyond this factor; a market's move is well within it. */
 const FAR_FROM_MARKET = 2;
 
-const anyFigure = typedNumber({ ...PRICE_RULES, decimals: 3, min: 0.001 });
+/** A price as typed, per tonne or per kilogram. */
+export const priceFigure = typedNumber({
+  ...PRICE_RULES,
+  decimals: 3,
+  min: 0.001,
+});
 
 export type PriceDoubt =
   | { kind: 'per_kg'; perTonneTHB: number }
@@ -17,7 +22,7 @@ export function priceDoubt(
   typed: unknown,
   lastPriceTHB: number | null,
 ): PriceDoubt | undefined {
-  const figure = anyFigure.safeParse(typed).data;
+  const figure = priceFigure.safeParse(typed).data;
   if (figure === undefined) return undefined;
   const isFarBelow = figure * FAR_FROM_MARKET < (lastPriceTHB ?? Infinity);
   if (isFarBelow && figure < LEAST_LIKELY_THB)
@@ -28,4 +33,16 @@ export function priceDoubt(
   if (figure > lastPriceTHB * FAR_FROM_MARKET)
     return { kind: 'far_above', lastPriceTHB };
   return undefined;
+}
+
+/** The price per tonne that a bidder means, if their figure is near the going price only when read per kilogram. */
+export function readAsPerKg(
+  typed: unknown,
+  goingPriceTHB: number,
+): number | undefined {
+  const doubt = priceDoubt(typed, goingPriceTHB);
+  return doubt?.kind === 'per_kg' &&
+    !priceDoubt(doubt.perTonneTHB, goingPriceTHB)
+    ? doubt.perTonneTHB
+    : undefined;
 }

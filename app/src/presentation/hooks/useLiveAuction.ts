@@ -1,12 +1,11 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { Bid } from '@kwian/core/contract/bids';
 import { SECOND_MS } from '@kwian/core/limits';
 import {
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { isPassing } from '../../domain/api';
 import { AuctionFeed, type Freshness } from '../store/AuctionFeed';
 import { useIsInFront } from './useIsInFront';
@@ -16,11 +15,10 @@ import { useServices } from './useServices';
 
 const POLL_WHILE_BEHIND_MS = 5 * SECOND_MS;
 
-export interface LiveAuction {
+interface LiveAuction {
   query: UseQueryResult<AuctionDetail>;
   /** Prices may be shown as current only while this is "live". */
   freshness: Freshness;
-  takeMyBid: (bid: Bid) => void;
 }
 
 /** An auction that follows its room for as long as the screen is in front. */
@@ -50,9 +48,5 @@ export function useLiveAuction(auctionId: string): LiveAuction {
     if (isInFront) return feed.follow(() => refetch({ cancelRefetch: false }));
   }, [feed, isInFront, refetch]);
 
-  return {
-    query,
-    freshness: online ? freshness : 'saved',
-    takeMyBid: useCallback(bid => feed.takeMyBid(bid), [feed]),
-  };
+  return { query, freshness: online ? freshness : 'saved' };
 }

@@ -1,6 +1,7 @@
 import { LANGUAGES, type Language, type Localized } from '@kwian/core/language';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { texts } from './texts';
 
 export interface TextTree {
@@ -46,8 +47,11 @@ void i18n.use(initReactI18next).init({
 export const currentLanguage = (): Language =>
   i18n.language === 'en' ? 'en' : 'th';
 
-/** The current language; the caller redraws when it changes. */
-export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
 }
+
+/** The current language, without the cost of `useTranslation`. The caller redraws when it changes. */
+export const useLanguage = (): Language =>
+  useSyncExternalStore(onLanguageChange, currentLanguage);

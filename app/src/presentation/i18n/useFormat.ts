@@ -1,3 +1,4 @@
+import type { WeightBasis } from '@kwian/core/contract/definition';
 import {
   formatBaht,
   formatBahtPerKg,
@@ -14,8 +15,6 @@ import type { Language, Localized } from '@kwian/core/language';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import { i18n, useLanguage } from './i18n';
 
-type WeightBasis = 'dry' | 'as_weighed';
-
 export interface Format {
   language: Language;
   localized(text: Localized): string;
@@ -29,6 +28,8 @@ export interface Format {
   approxUsd(amountTHB: number, thbPerUsd: number): string;
   /** "t" or "dry t" */
   tonneUnit(basis?: WeightBasis): string;
+  /** "kg" or "dry kg" */
+  kgUnit(basis?: WeightBasis): string;
   /** "12.5 t" or "12.5 dry t" */
   tonnes(qtyT: number, basis?: WeightBasis): string;
   /** "฿15,100/t" or "฿61,250/dry t" */
@@ -98,6 +99,7 @@ function createFormat(language: Language): Format {
     approxUsd: (amountTHB, thbPerUsd) =>
       t('common.approxUsd', { amount: formatNumber(amountTHB / thbPerUsd, 0) }),
     tonneUnit: tonne,
+    kgUnit: kg,
     tonnes: (qtyT, basis) => `${formatNumber(qtyT)} ${tonne(basis)}`,
     pricePerTonne: (priceTHB, basis) =>
       `${formatBaht(priceTHB)}/${tonne(basis)}`,

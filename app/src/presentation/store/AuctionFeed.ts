@@ -2,12 +2,11 @@ import {
   auctionRoutes,
   type AuctionDetail,
 } from '@kwian/core/contract/auctions';
-import type { Bid } from '@kwian/core/contract/bids';
 import type {
   AuctionEvent,
   AuctionEventName,
 } from '@kwian/core/contract/events';
-import { applyAuctionEvents, withMyBid } from '@kwian/core/rules/liveAuction';
+import { applyAuctionEvents } from '@kwian/core/rules/liveAuction';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { Unsubscribe } from '../../domain/device';
@@ -100,13 +99,6 @@ export class AuctionFeed {
       this.refetch = undefined;
       this.freshness.setState('saved');
     };
-  }
-
-  takeMyBid(bid: Bid): void {
-    this.client.setQueryData<AuctionDetail>(
-      this.queryKey,
-      auction => auction && withMyBid(auction, bid),
-    );
   }
 
   private hear(event: AuctionEvent): void {

@@ -6,12 +6,14 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { Unsubscribe } from '../../domain/device';
 import type { Realtime } from '../../domain/realtime';
 import type { UserStorage } from '../../domain/session';
+import { SentBidsContext } from '../hooks/useSentBids';
 import { useServices } from '../hooks/useServices';
 import { UserContext } from '../hooks/useUser';
 import { createDraftStore, DraftContext } from './draftStore';
 import { createQueryClient } from './queryClient';
 import { refreshAreas } from './refreshAreas';
 import { savedCacheOptions } from './savedCache';
+import { SentBids } from './SentBids';
 
 function followChanges(realtime: Realtime, client: QueryClient): Unsubscribe {
   const stops = [
@@ -38,16 +40,18 @@ interface UserScopeProps {
   children: ReactNode;
 }
 
-/** One user's cache and drafts. Key it by the user, and nothing in memory outlives their sign-in. */
+/** One user's cache, drafts and sent bids. Key it by the user, and nothing in memory outlives their sign-in. */
 export function UserScope({
   user,
   storage,
   whileRestoring,
   children,
 }: UserScopeProps): ReactElement {
-  const { realtime } = useServices();
+  const services = useServices();
+  const { realtime } = services;
   const [client] = useState(createQueryClient);
   const [drafts] = useState(() => createDraftStore(storage));
+  const [sentBids] = useState(() => new SentBids(services, client, storage));
   const [isRestored, setRestored] = useState(false);
 
   useEffect(() => {
@@ -58,20 +62,26 @@ export function UserScope({
     void Promise.allSettled([
       cacheRestored,
       Promise.resolve(drafts.persist.rehydrate()),
+      Promise.resolve(sentBids.state.persist.rehydrate()),
     ]).then(() => setRestored(true));
     return () => {
       stopSaving();
       client.clear();
     };
-  }, [client, drafts, storage]);
+  }, [client, drafts, sentBids, storage]);
 
   useEffect(() => followChanges(realtime, client), [realtime, client]);
+  useEffect(() => {
+    if (isRestored) return sentBids.keepAsking();
+  }, [isRestored, sentBids]);
 
   if (!isRestored) return whileRestoring;
   return (
     <QueryClientProvider client={client}>
       <UserContext value={user}>
-        <DraftContext value={drafts}>{children}</DraftContext>
+        <DraftContext value={drafts}>
+          <SentBidsContext value={sentBids}>{children}</SentBidsContext>
+        </DraftContext>
       </UserContext>
     </QueryClientProvider>
   );

@@ -3,8 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { useConnection } from '../../hooks/useConnection';
-import { useOnline } from '../../hooks/useOnline';
+import { useIsLinked } from '../../hooks/useIsLinked';
 import { useFormat } from '../../i18n/useFormat';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -13,7 +12,7 @@ import { CommodityIcon } from '../common/CommodityIcon';
 import { Divider } from '../common/Divider';
 import { PricePill } from '../common/PricePill';
 import { Row, Stack } from '../common/Stack';
-import { describePosition } from './describePosition';
+import { asLastKnown, describePosition } from './describePosition';
 import { PhaseBadge } from './PhaseBadge';
 import { useHours } from './useHours';
 import { useLotFormat } from './useLotFormat';
@@ -52,10 +51,14 @@ function PerKg({
   ) : null;
 }
 
-function HighBid({ auction }: { auction: Auction }): ReactElement | null {
+function HighBid({
+  auction,
+  mayBeOld,
+}: {
+  auction: Auction;
+  mayBeOld: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const online = useOnline();
-  const isLinked = useConnection() === 'live' && online;
   const { status, highBidTHB } = auction;
   if (status === 'scheduled' || status === 'cancelled') return null;
   return (
@@ -69,10 +72,7 @@ function HighBid({ auction }: { auction: Auction }): ReactElement | null {
         </AppText>
       ) : (
         <>
-          <PricePill
-            amountTHB={highBidTHB}
-            faded={status === 'live' && !isLinked}
-          />
+          <PricePill amountTHB={highBidTHB} faded={mayBeOld} />
           <PerKg auction={auction} priceTHB={highBidTHB} />
         </>
       )}
@@ -92,6 +92,9 @@ function AuctionSummary({ auction, onOpen }: AuctionCardProps): ReactElement {
   const { symbol, cooperative, myPosition } = auction;
   const lot = useLotFormat(symbol);
   const hours = useHours(auction);
+  const mayBeOld = !useIsLinked() && auction.status === 'live';
+  const position =
+    myPosition && describePosition(myPosition, auction.status, lot);
   return (
     <Card onPress={onOpen && (() => onOpen(auction.id))}>
       <Row gap="md" align="flex-start">
@@ -125,11 +128,9 @@ function AuctionSummary({ auction, onOpen }: AuctionCardProps): ReactElement {
           />
           <PerKg auction={auction} priceTHB={auction.minPriceTHB} />
         </Stack>
-        <HighBid auction={auction} />
+        <HighBid auction={auction} mayBeOld={mayBeOld} />
       </Row>
-      {myPosition && (
-        <Badge {...describePosition(myPosition, auction.status, lot)} />
-      )}
+      {position && <Badge {...(mayBeOld ? asLastKnown(position) : position)} />}
     </Card>
   );
 }

@@ -3,7 +3,11 @@ import { formatBaht } from '@kwian/core/format/numbers';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describePosition, type PositionLook } from './describePosition';
+import {
+  asLastKnown,
+  describePosition,
+  type PositionLook,
+} from './describePosition';
 import { useLotFormat } from './useLotFormat';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -30,9 +34,7 @@ export function MyPosition({ auction, isLive }: MyPositionProps): ReactElement {
         icon: CircleDashed,
       };
     const known = describePosition(myPosition, auction.status, lot);
-    if (isLive) return known;
-    const label = t('auctions.position.lastKnown', { position: known.label });
-    return { label, tone: 'neutral', icon: CircleDashed };
+    return isLive ? known : asLastKnown(known);
   }
 
   const { label, tone, icon } = look();

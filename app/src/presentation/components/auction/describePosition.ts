@@ -2,6 +2,7 @@ import type { AuctionStatus } from '@kwian/core/contract/auctions';
 import type { Position } from '@kwian/core/contract/bids';
 import { formatNumber } from '@kwian/core/format/numbers';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Contrast from 'lucide-react-native/icons/contrast';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -54,3 +55,10 @@ export function describePosition(
     }),
   };
 }
+
+/** Without a link, a position loses the colour that would vouch for it. */
+export const asLastKnown = ({ label }: PositionLook): PositionLook => ({
+  label: i18n.t('auctions.position.lastKnown', { position: label }),
+  tone: 'neutral',
+  icon: CircleDashed,
+});

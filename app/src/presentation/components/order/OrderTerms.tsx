@@ -2,6 +2,7 @@ import type { Order } from '@kwian/core/contract/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { PriceRow } from '../auction/PriceRow';
 import { useLotFormat } from '../auction/useLotFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -27,10 +28,10 @@ export function OrderTerms({ order }: { order: Order }): ReactElement {
             : undefined
         }
       />
-      <DetailRow
+      <PriceRow
         label={t('orders.price')}
-        value={lot.price(order.priceTHB)}
-        hint={lot.perKg(order.priceTHB)}
+        symbol={order.symbol}
+        priceTHB={order.priceTHB}
       />
       <DetailRow
         label={t('orders.deadline')}

@@ -6,7 +6,7 @@ import {
 } from '@kwian/core/contract/orders';
 import { formatNumber } from '@kwian/core/format/numbers';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useOnline } from '../../hooks/useOnline';

@@ -35,6 +35,7 @@ export const auctions = {
       en: 'Auctions that you bid in today appear here.',
       th: 'การประมูลที่คุณเสนอราคาวันนี้จะแสดงที่นี่',
     },
+    admin: { en: 'No auctions scheduled.', th: 'ยังไม่มีกำหนดการประมูล' },
     browse: { en: 'Browse symbols', th: 'ดูรายการสินค้า' },
   },
   totals: {
@@ -56,6 +57,7 @@ export const auctions = {
     closed: { en: 'Closed', th: 'ปิดแล้ว' },
     cancelled: { en: 'Cancelled', th: 'ยกเลิกแล้ว' },
   },
+  otherLots: { en: 'My other lots', th: 'ล็อตอื่นที่ฉันเสนอราคา' },
   notLive: { en: 'Prices may be old', th: 'ราคาอาจไม่เป็นปัจจุบัน' },
   opensIn: { en: 'Opens in', th: 'เปิดในอีก' },
   closesIn: { en: 'Closes in', th: 'ปิดในอีก' },

@@ -60,22 +60,18 @@ export const bidding = {
     },
     submit: { en: 'Confirm {{price}}', th: 'ยืนยัน {{price}}' },
   },
-  outcome: {
-    checking: {
+  receipt: { en: 'Bid placed: {{terms}}', th: 'เสนอแล้ว {{terms}}' },
+  fate: {
+    sending: { en: 'Sending your bid', th: 'กำลังส่งข้อเสนอ' },
+    unknown: {
       en: 'Checking whether your bid arrived',
-      th: 'กำลังตรวจสอบว่าข้อเสนอถึงตลาดหรือไม่',
+      th: 'กำลังตรวจว่าข้อเสนอถึงตลาดหรือไม่',
     },
-    checkingMessage: {
-      en: 'No answer came for {{terms}}. It will not be sent again.',
-      th: 'ยังไม่ได้รับคำตอบสำหรับ {{terms}} ระบบจะไม่ส่งซ้ำ',
-    },
-    placed: {
-      en: 'Your bid was placed: {{terms}}',
-      th: 'เสนอราคาสำเร็จ: {{terms}}',
-    },
-    notPlaced: {
-      en: 'Your bid was not placed: {{terms}}',
-      th: 'เสนอราคาไม่สำเร็จ: {{terms}}',
-    },
+    placed: { en: 'Your bid was placed', th: 'เสนอราคาสำเร็จ' },
+    not_placed: { en: 'Your bid was not placed', th: 'เสนอราคาไม่สำเร็จ' },
+  },
+  neverResent: {
+    en: '{{bid}}. It will not be sent again.',
+    th: '{{bid}} ระบบจะไม่ส่งซ้ำ',
   },
 } as const;

@@ -8,6 +8,7 @@ import { useLiveAuction } from '../../hooks/useLiveAuction';
 import { useFormat } from '../../i18n/useFormat';
 import { BidBar } from './bidding/BidBar';
 import { AuctionBody } from './components/AuctionBody';
+import { OtherLots } from './components/OtherLots';
 
 type AuctionDetailProps = StaticScreenProps<{ auctionId: string }>;
 
@@ -17,27 +18,26 @@ export function AuctionDetailScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const { auctionId } = route.params;
-  const { query, freshness, takeMyBid } = useLiveAuction(auctionId);
-  const symbol = query.data?.symbol;
+  const { query, freshness } = useLiveAuction(auctionId);
+  const { symbol, cooperative } = query.data ?? {};
   return (
-    // An alert can point this screen at another auction, which must not inherit a typed bid.
     <Screen
-      key={auctionId}
       brand
       scroll={false}
       title={symbol?.code ?? t('auctions.auction')}
-      subtitle={symbol && format.localized(symbol.name)}
+      subtitle={
+        symbol &&
+        format.join(cooperative?.province, format.localized(symbol.name))
+      }
       actions={query.data && <HeaderClock auction={query.data} />}
     >
-      <QueryView query={query}>
+      <OtherLots besidesId={auctionId} />
+      {/* Keyed, so that no auction inherits a bid typed for another. */}
+      <QueryView key={auctionId} query={query}>
         {auction => (
           <>
             <AuctionBody auction={auction} isLive={freshness === 'live'} />
-            <BidBar
-              auction={auction}
-              freshness={freshness}
-              onPlaced={takeMyBid}
-            />
+            <BidBar auction={auction} freshness={freshness} />
           </>
         )}
       </QueryView>

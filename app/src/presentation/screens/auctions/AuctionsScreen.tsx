@@ -7,6 +7,8 @@ import { Screen } from '../../components/common/Screen';
 import { PagedList } from '../../components/data/PagedList';
 import { useApiList } from '../../hooks/useApiList';
 import { useQuotedAuctions } from '../../hooks/useQuotedAuctions';
+import { makeStyles } from '../../theme/theme';
+import { BidNews } from './bidding/BidNews';
 import { AuctionFilters, NO_FILTER } from './components/AuctionFilters';
 import { NoAuctions } from './components/NoAuctions';
 import { WinningTotals } from './components/WinningTotals';
@@ -20,6 +22,7 @@ const GROUPS = {
 
 export function AuctionsScreen(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
   const list = useApiList(auctionRoutes.list, {
@@ -33,6 +36,7 @@ export function AuctionsScreen(): ReactElement {
   return (
     <Screen title={t('auctions.title')} scroll={false}>
       <AuctionFilters filter={filter} onChange={setFilter} />
+      <BidNews style={styles.news} />
       {filter.mine && <WinningTotals />}
       <PagedList
         list={{ ...list, items }}
@@ -46,3 +50,7 @@ export function AuctionsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  news: { paddingHorizontal: space.gutter, paddingBottom: space.md },
+}));

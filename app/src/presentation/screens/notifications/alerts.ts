@@ -5,6 +5,8 @@ import type { Language } from '@kwian/core/language';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { Alert, Reminder } from '../../../domain/device';
 import { formatFor } from '../../i18n/useFormat';
+import type { SentBid } from '../../store/SentBids';
+import { wordSentBid } from '../auctions/bidding/wordSentBid';
 import { NOTICE_KINDS } from './noticeKinds';
 import { wordNotice, wordPhrase } from './wordNotice';
 
@@ -28,6 +30,13 @@ export const alertFor = (
   ...wordNotice(notice, reader, language),
 });
 
+/** It has an id of its own, so that it cannot replace the news of being outbid since. */
+export const alertForBid = (bid: SentBid, language: Language): Alert => ({
+  ...addressed({ type: 'starting', refId: bid.auctionId }),
+  ...wordSentBid(bid, formatFor(language)),
+  id: `bid:${bid.auctionId}`,
+});
+
 /** A reminder shortly before each start, or at the start where that moment has passed. */
 export function remindersFor(
   auctions: Auction[],
@@ -41,7 +50,7 @@ export function remindersFor(
     const values = {
       symbolCode: auction.symbol.code,
       time: format.time(auction.startsAt),
-      volume: format.tonnes(auction.volumeT, auction.symbol.weightBasis),
+      volumeT: format.tonnes(auction.volumeT, auction.symbol.weightBasis),
       cooperative: auction.cooperative.name,
     };
     return {

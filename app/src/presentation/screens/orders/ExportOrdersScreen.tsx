@@ -39,7 +39,6 @@ export function ExportOrdersScreen(): ReactElement {
           control={control}
           label={t('orders.export.send')}
           disabled={!online}
-
           onPress={send}
         />
       }

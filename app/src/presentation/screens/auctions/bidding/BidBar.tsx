@@ -6,14 +6,18 @@ import { isStanding } from '@kwian/core/rules/ownBids';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useLotFormat } from '../../../components/auction/useLotFormat';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { ScreenFooter } from '../../../components/common/Screen';
+import { useObservable } from '../../../hooks/useObservable';
+import { useSentBids } from '../../../hooks/useSentBids';
 import { useUsdRate } from '../../../hooks/useUsdRate';
 import type { Freshness } from '../../../store/AuctionFeed';
+import { isUnsettled } from '../../../store/SentBids';
 import { BidBox } from './BidBox';
 import { BidModeChips } from './BidModeChips';
-import { BidOutcome, wasInDoubt } from './BidOutcome';
+import { BidNews } from './BidNews';
 import { ConfirmBidSheet } from './ConfirmBidSheet';
 import { useBidBarrier } from './useBidBarrier';
 import { usePlaceBid } from './usePlaceBid';
@@ -51,29 +55,26 @@ const hasReached = ({ seq, myBids }: AuctionDetail, bid: Bid): boolean =>
 interface BidBarProps {
   auction: AuctionDetail;
   freshness: Freshness;
-  onPlaced: (bid: Bid) => void;
 }
 
 /** The sticky bar under an auction, and the sheet that confirms its bids. */
-export function BidBar({
-  auction,
-  freshness,
-  onPlaced,
-}: BidBarProps): ReactElement {
+export function BidBar({ auction, freshness }: BidBarProps): ReactElement {
   const { t } = useTranslation();
+  const lot = useLotFormat(auction.symbol);
   const barrier = useBidBarrier(auction, freshness);
-  const { progress, review, confirm, dismiss } = usePlaceBid(
-    auction.id,
-    onPlaced,
-  );
+  const { progress, review, confirm, dismiss } = usePlaceBid(auction);
+  const { untold, lastPlaced } = useObservable(useSentBids().state);
   // Asked for here, so that the sheet opens complete.
   const thbPerUsd = useUsdRate();
 
   const isRunning = !isFinished(auction.status);
-  const isChecking = progress.step === 'checking';
+  const confirmation = 'attempt' in progress ? progress : undefined;
+  const isInDoubt = untold.some(
+    bid => bid.auctionId === auction.id && isUnsettled(bid),
+  );
+  const placed = lastPlaced[auction.id];
   // Until the auction shows the new bid, a further one would not know to replace it.
-  const isCatchingUp =
-    progress.step === 'placed' && !hasReached(auction, progress.bid);
+  const isCatchingUp = placed !== undefined && !hasReached(auction, placed);
 
   const controls =
     barrier && !barrier.isPassing ? (
@@ -83,7 +84,7 @@ export function BidBar({
       <RaiseOrAdd
         key={auction.myBids[0]?.id}
         auction={auction}
-        disabled={barrier !== undefined || isChecking || isCatchingUp}
+        disabled={barrier !== undefined || isInDoubt || isCatchingUp}
         onReview={request => {
           Keyboard.dismiss();
           review(request);
@@ -93,21 +94,23 @@ export function BidBar({
 
   return (
     <>
-      {(isRunning || wasInDoubt(progress)) && (
+      {(isRunning || untold.length > 0) && (
         <ScreenFooter>
-          <BidOutcome
-            symbol={auction.symbol}
-            progress={progress}
-            onDismiss={isCatchingUp ? undefined : dismiss}
-          />
-          {isRunning && barrier && !isChecking && <Callout {...barrier} />}
+          <BidNews exceptKey={confirmation?.attempt.idempotencyKey} />
+          {progress.step === 'placed' && (
+            <Callout
+              tone="success"
+              message={t('bidding.receipt', { terms: lot.terms(progress.bid) })}
+            />
+          )}
+          {isRunning && barrier && !isInDoubt && <Callout {...barrier} />}
           {isRunning && controls}
         </ScreenFooter>
       )}
-      {(progress.step === 'reviewing' || progress.step === 'sending') && (
+      {confirmation && (
         <ConfirmBidSheet
           auction={auction}
-          progress={progress}
+          progress={confirmation}
           barrier={barrier}
           isLive={freshness === 'live'}
           thbPerUsd={thbPerUsd}

@@ -1,7 +1,7 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { Bid, BidRequest } from '@kwian/core/contract/bids';
 import { MAX_PRICE_THB } from '@kwian/core/limits';
-import { totalTHB } from '@kwian/core/rules/money';
+import { tonnesToKg, totalTHB } from '@kwian/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLotFormat } from '../../../components/auction/useLotFormat';
@@ -32,10 +32,23 @@ export function BidBox({
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
-  const { control, claimPrice, request, fault, setPressed, submit, submitAt } =
-    useBidForm(auction, raised, onReview);
+  const {
+    control,
+    claimPrice,
+    request,
+    isPerKg,
+    fault,
+    setPressed,
+    submit,
+    submitAt,
+  } = useBidForm(auction, raised, onReview);
   const shownFault = disabled ? undefined : fault;
   const isLeading = raised !== undefined && raised.filledT === raised.qtyT;
+
+  const priceUnit = isPerKg
+    ? format.kgUnit(auction.symbol.weightBasis)
+    : lot.unit;
+  const unitsPerTonne = isPerKg ? tonnesToKg(1) : 1;
 
   const wording = request && {
     label: t(raised ? 'bidding.raiseTo' : 'bidding.bidAt', {
@@ -61,11 +74,11 @@ export function BidBox({
           control={control}
           name="priceTHB"
           label={t('bidding.price')}
-          unit={`฿/${lot.unit}`}
+          unit={`฿/${priceUnit}`}
           invalid={shownFault?.field === 'priceTHB'}
-          step={auction.tickTHB}
-          least={auction.minPriceTHB}
-          most={MAX_PRICE_THB}
+          step={auction.tickTHB / unitsPerTonne}
+          least={auction.minPriceTHB / unitsPerTonne}
+          most={MAX_PRICE_THB / unitsPerTonne}
           onTouch={claimPrice}
         />
         <BidField

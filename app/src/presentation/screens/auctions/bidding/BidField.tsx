@@ -1,14 +1,17 @@
 import { bidRequestSchema } from '@kwian/core/contract/bids';
 import { formatNumber } from '@kwian/core/format/numbers';
+import { priceFigure } from '@kwian/core/rules/priceDoubt';
 import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Stack } from '../../../components/common/Stack';
 import { StepperField } from '../../../components/common/StepperField';
 import type { BidControl } from './useBidForm';
 
+const FIGURES = { priceTHB: priceFigure, qtyT: bidRequestSchema.shape.qtyT };
+
 interface BidFieldProps {
   control: BidControl;
-  name: 'priceTHB' | 'qtyT';
+  name: keyof typeof FIGURES;
   label: string;
   unit: string;
   invalid: boolean;
@@ -37,7 +40,7 @@ export const BidField = memo(function BidField({
   }
 
   function stepBy(direction: number): void {
-    const from = bidRequestSchema.shape[name].safeParse(value).data;
+    const from = FIGURES[name].safeParse(value).data;
     const next = from === undefined ? least : from + direction * step;
     change(formatNumber(Math.min(most, Math.max(least, next))));
   }

@@ -13,7 +13,7 @@ import { useLanguage } from '../../../i18n/i18n';
 import { BidRefusal } from './BidRefusal';
 import { BidSummary } from './BidSummary';
 import type { BidBarrier } from './useBidBarrier';
-import type { BidProgress } from './usePlaceBid';
+import type { Confirmation } from './usePlaceBid';
 
 interface CommitProps {
   price: string;
@@ -78,7 +78,7 @@ function kindOf(
 
 interface ConfirmBidSheetProps {
   auction: AuctionDetail;
-  progress: Extract<BidProgress, { step: 'reviewing' | 'sending' }>;
+  progress: Confirmation;
   barrier: BidBarrier | undefined;
   isLive: boolean;
   thbPerUsd: number | null;

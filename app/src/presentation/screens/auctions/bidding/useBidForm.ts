@@ -7,21 +7,20 @@ import {
 } from '@kwian/core/contract/bids';
 import { formatNumber } from '@kwian/core/format/numbers';
 import {
+  goingPrice,
   lowestWinningPrice,
   previewBid,
   suggestBid,
 } from '@kwian/core/rules/bidPreview';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { readAsPerKg } from '@kwian/core/rules/priceDoubt';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useLanguage } from '../../../i18n/i18n';
 
-export type BidControl = Control<
-  z.input<typeof bidRequestSchema>,
-  unknown,
-  BidRequest
->;
+type TypedBid = z.input<typeof bidRequestSchema>;
+export type BidControl = Control<TypedBid, unknown, BidRequest>;
 
 interface Fault {
   message: string;
@@ -34,6 +33,8 @@ interface BidForm {
   control: BidControl;
   /** What is typed, if it reads as a bid. */
   request: BidRequest | undefined;
+  /** The price is typed per kilogram. `request` has it per tonne. */
+  isPerKg: boolean;
   fault: Fault | undefined;
   /** The buyer has touched the price, so it stops following the market. */
   claimPrice: () => void;
@@ -56,6 +57,17 @@ function openingBid(
   return { qtyT, priceTHB: lowestWinningPrice(auction, qtyT) };
 }
 
+/** Rubber traders quote per kilogram, so for rubber 61.25 reads as 61,250 a tonne. */
+const rubberBidSchema = (
+  goingPriceTHB: number,
+): z.ZodType<BidRequest, TypedBid> =>
+  z
+    .transform((typed: TypedBid): TypedBid => ({
+      ...typed,
+      priceTHB: readAsPerKg(typed.priceTHB, goingPriceTHB) ?? typed.priceTHB,
+    }))
+    .pipe(bidRequestSchema);
+
 /** The bid box's form. The price follows the lowest one that wins, until the buyer touches it. */
 export function useBidForm(
   auction: AuctionDetail,
@@ -64,14 +76,17 @@ export function useBidForm(
 ): BidForm {
   const language = useLanguage();
   const [opening] = useState(() => openingBid(auction, raised));
-  const { control, setValue, formState, submit } = useSchemaForm(
-    bidRequestSchema,
-    {
-      ...opening,
-      priceTHB: formatNumber(opening.priceTHB),
-      qtyT: formatNumber(opening.qtyT),
-    },
+  const isRubber = auction.symbol.commodity === 'rubber';
+  const goingTHB = goingPrice(auction);
+  const schema = useMemo(
+    () => (isRubber ? rubberBidSchema(goingTHB) : bidRequestSchema),
+    [isRubber, goingTHB],
   );
+  const { control, setValue, formState, submit } = useSchemaForm(schema, {
+    ...opening,
+    priceTHB: formatNumber(opening.priceTHB),
+    qtyT: formatNumber(opening.qtyT),
+  });
   const { errors, isSubmitted } = formState;
   const typed = useWatch({ control });
   const [isPriceOwn, setPriceOwn] = useState(false);
@@ -84,7 +99,7 @@ export function useBidForm(
       setValue('priceTHB', formatNumber(lowestTHB));
   }, [isPriceOwn, isPressed, lowestTHB, setValue]);
 
-  const request = bidRequestSchema.safeParse(typed).data;
+  const request = schema.safeParse(typed).data;
 
   function fault(): Fault | undefined {
     for (const field of ['priceTHB', 'qtyT'] as const) {
@@ -105,6 +120,7 @@ export function useBidForm(
   return {
     control,
     request,
+    isPerKg: isRubber && readAsPerKg(typed.priceTHB, goingTHB) !== undefined,
     fault: fault(),
     claimPrice: useCallback(() => setPriceOwn(true), []),
     setPressed,

@@ -1,110 +1,76 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions';
 import type { Bid, BidRequest } from '@kwian/core/contract/bids';
 import { SECOND_MS } from '@kwian/core/limits';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Refused } from '../../../../domain/api';
 import { newIdempotencyKey } from '../../../hooks/newIdempotencyKey';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useDraft } from '../../../hooks/useDraft';
-import { useOnline } from '../../../hooks/useOnline';
+import { useSentBids } from '../../../hooks/useSentBids';
+import type { Attempt } from '../../../store/SentBids';
 
-const ASK_AGAIN_MS = 2 * SECOND_MS;
+const RECEIPT_SHOWN_MS = 4 * SECOND_MS;
 
-/** What the buyer is asked to confirm. Its key makes any number of sends one bid. */
-export interface Attempt {
-  request: BidRequest;
-  idempotencyKey: string;
-}
-
-export type BidProgress =
-  | { step: 'idle' }
+export type Confirmation =
   | { step: 'reviewing'; attempt: Attempt; refusal?: Refused }
-  | { step: 'sending'; attempt: Attempt }
-  /** No answer came, so the bid may or may not stand. */
-  | { step: 'checking'; attempt: Attempt }
-  | { step: 'placed'; bid: Bid; wasInDoubt: boolean }
-  | { step: 'not_placed'; attempt: Attempt };
+  | { step: 'sending'; attempt: Attempt };
 
-export interface PlaceBid {
-  progress: BidProgress;
+type Progress = { step: 'idle' } | Confirmation | { step: 'placed'; bid: Bid };
+
+const IDLE: Progress = { step: 'idle' };
+
+interface PlaceBid {
+  progress: Progress;
   review: (request: BidRequest) => void;
   confirm: () => void;
   dismiss: () => void;
 }
 
-/** A server error leaves the same doubt as silence: it may have come after the commit. */
-const isDefiniteNo = (error: unknown): error is Refused =>
-  error instanceof Refused && error.status < 500;
+/** Takes a bid from review to its answer. If none comes, or the buyer leaves first, `BidNews` takes over. */
+export function usePlaceBid({ id: auctionId, symbol }: Auction): PlaceBid {
+  const sentBids = useSentBids();
+  const [progress, setProgress] = useState<Progress>(IDLE);
 
-/** Takes a bid from review to a known outcome. It is sent once, and never again or later. */
-export function usePlaceBid(
-  auctionId: string,
-  onPlaced: (bid: Bid) => void,
-): PlaceBid {
-  const online = useOnline();
-  const params = { id: auctionId };
-  const send = useApiMutation(auctionRoutes.bid);
-  const resolve = useApiMutation(auctionRoutes.resolveBid);
-  // Kept on the phone until answered, so that the doubt is settled even after a restart.
-  const unanswered = useDraft<Attempt>(`unanswered-bid:${auctionId}`);
-  const [progress, setProgress] = useState<BidProgress>(
-    unanswered.draft
-      ? { step: 'checking', attempt: unanswered.draft }
-      : { step: 'idle' },
+  const isOnScreen = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isOnScreen.current = true;
+      return (): void => {
+        isOnScreen.current = false;
+        // A sheet would stay on top of the screen that an alert opens.
+        setProgress(IDLE);
+      };
+    }, []),
   );
 
-  function settle(outcome: BidProgress): void {
-    unanswered.discardDraft();
-    if (outcome.step === 'placed') onPlaced(outcome.bid);
-    setProgress(outcome);
-  }
+  useEffect(() => {
+    if (progress.step !== 'placed') return;
+    const timer = setTimeout(() => setProgress(IDLE), RECEIPT_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [progress]);
 
   async function place(attempt: Attempt): Promise<void> {
-    const { request: body, idempotencyKey } = attempt;
-    unanswered.saveDraft(attempt);
     setProgress({ step: 'sending', attempt });
-    try {
-      const bid = await send.mutateAsync({ params, body, idempotencyKey });
-      settle({ step: 'placed', bid, wasInDoubt: false });
-    } catch (error) {
-      if (isDefiniteNo(error))
-        settle({ step: 'reviewing', attempt, refusal: error });
-      else setProgress({ step: 'checking', attempt });
-    }
-  }
-
-  const askWhetherItLanded = useEffectEvent(async (attempt: Attempt) => {
-    if (resolve.isPending) return;
-    const body = { idempotencyKey: attempt.idempotencyKey };
-    const answer = await resolve
-      .mutateAsync({ params, body })
-      .catch(() => null);
-    if (!answer) return;
-    settle(
-      answer.bid
-        ? { step: 'placed', bid: answer.bid, wasInDoubt: true }
-        : { step: 'not_placed', attempt },
+    const answer = await sentBids.send(attempt);
+    if (answer === null || !isOnScreen.current) return setProgress(IDLE);
+    sentBids.dismiss(attempt);
+    setProgress(
+      answer instanceof Refused
+        ? { step: 'reviewing', attempt, refusal: answer }
+        : { step: 'placed', bid: answer },
     );
-  });
-
-  useEffect(() => {
-    if (progress.step !== 'checking' || !online) return;
-    const ask = (): void => void askWhetherItLanded(progress.attempt);
-    ask();
-    const timer = setInterval(ask, ASK_AGAIN_MS);
-    return () => clearInterval(timer);
-  }, [progress, online]);
+  }
 
   return {
     progress,
-    review: request =>
-      setProgress({
-        step: 'reviewing',
-        attempt: { request, idempotencyKey: newIdempotencyKey() },
-      }),
-    confirm: () => {
-      if (progress.step === 'reviewing') void place(progress.attempt);
+    review(request) {
+      const idempotencyKey = newIdempotencyKey();
+      const attempt = { auctionId, symbol, request, idempotencyKey };
+      setProgress({ step: 'reviewing', attempt });
     },
-    dismiss: useCallback(() => setProgress({ step: 'idle' }), []),
+    confirm() {
+      if (progress.step === 'reviewing' && !sentBids.isSending(auctionId))
+        void place(progress.attempt);
+    },
+    dismiss: () => setProgress(IDLE),
   };
 }

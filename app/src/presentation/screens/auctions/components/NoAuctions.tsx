@@ -3,6 +3,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { useUser } from '../../../hooks/useUser';
 import type { AuctionFilter } from './AuctionFilters';
 
 interface NoAuctionsProps {
@@ -13,6 +14,7 @@ interface NoAuctionsProps {
 export function NoAuctions({ filter, onClear }: NoAuctionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unfiltered = useUser().role === 'admin' ? 'admin' : 'all';
   const showAll = { label: t('auctions.filter.clear'), onPress: onClear };
   const browse = {
     label: t('auctions.empty.browse'),
@@ -21,7 +23,7 @@ export function NoAuctions({ filter, onClear }: NoAuctionsProps): ReactElement {
   return (
     <EmptyState
       icon={Gavel}
-      message={t(filter.mine ? 'auctions.empty.mine' : 'auctions.empty.all')}
+      message={t(`auctions.empty.${filter.mine ? 'mine' : unfiltered}`)}
       action={filter.mine || filter.commodity ? showAll : browse}
     />
   );

@@ -109,7 +109,7 @@ function Figures({ auction }: ResultProps): ReactElement {
           hint={lot.perKg(clearingPriceTHB)}
         />
       )}
-      {lowTHB !== null && highTHB !== null && (
+      {lowTHB !== null && highTHB !== null && lowTHB < highTHB && (
         <DetailRow
           label={t('auctions.result.range')}
           value={`${format.baht(lowTHB)} – ${format.baht(highTHB)}`}

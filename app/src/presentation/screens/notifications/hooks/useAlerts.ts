@@ -8,16 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { AlertSubject } from '../../../../domain/device';
 import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useSentBids } from '../../../hooks/useSentBids';
 import { useServices } from '../../../hooks/useServices';
 import { useUser } from '../../../hooks/useUser';
 import { currentLanguage } from '../../../i18n/i18n';
-import { alertFor } from '../alerts';
+import type { SentBid } from '../../../store/SentBids';
+import { alertFor, alertForBid } from '../alerts';
 import { isKnownType } from '../noticeKinds';
 import { useOpenSubject } from './useOpenSubject';
 
 /**
- * Raises the socket's notifications as the phone's own alerts, and answers a tap on one.
- * Failures pass in silence: the same news is in the Notifications tab.
+ * Raises notifications and the late outcomes of bids as the phone's own alerts, and answers
+ * a tap on one. Failures pass in silence: the same news is in the app.
  */
 export function useAlerts(): void {
   const { t } = useTranslation();
@@ -28,6 +30,7 @@ export function useAlerts(): void {
     device: { alerts },
   } = useServices();
   const { role } = useUser();
+  const sentBids = useSentBids();
   const openSubject = useOpenSubject();
   const markRead = useApiMutation(notificationRoutes.markRead);
 
@@ -52,6 +55,10 @@ export function useAlerts(): void {
     if (!isKnownType(notice.type) || isWatching(notice.refId)) return;
     alerts.show(alertFor(notice, role, currentLanguage())).catch(() => null);
   });
+  const report = useEffectEvent((bid: SentBid) => {
+    if (isWatching(bid.auctionId)) return;
+    alerts.show(alertForBid(bid, currentLanguage())).catch(() => null);
+  });
   const open = useEffectEvent((subject: AlertSubject) => {
     openSubject(subject);
     markSubjectRead(subject).catch(() => null);
@@ -65,5 +72,6 @@ export function useAlerts(): void {
     () => realtime.on('notification:new', notice => raise(notice)),
     [realtime],
   );
+  useEffect(() => sentBids.onSettled(bid => report(bid)), [sentBids]);
   useEffect(() => alerts.onOpen(subject => open(subject)), [alerts]);
 }

@@ -9,18 +9,21 @@ type Screens = ReactNavigation.RootParamList;
 /** Opens what a notification or an alert is about, on the screen that this app has for it. */
 export function useOpenSubject(): (subject: AlertSubject) => void {
   const navigation = useNavigation();
-  const lotScreen = useEdition() === 'coop' ? 'Lot' : 'AuctionDetail';
+  const edition = useEdition();
   return useCallback(
     ({ type, refId }) => {
       if (!isKnownType(type)) return;
-      // Pushed, since navigating would hand another auction to a screen with a bid half typed.
+      // Pushed, since navigating would hand another subject to a screen with a sheet open.
       const push = <Name extends keyof Screens>(
         name: Name,
         params: Screens[Name],
       ): void => navigation.dispatch(StackActions.push(name, params));
       switch (NOTICE_KINDS[type].about) {
         case 'auction':
-          return push(lotScreen, { auctionId: refId });
+          // A bidder hops between lots on one screen, so that Back still leads to the list.
+          return edition === 'coop'
+            ? push('Lot', { auctionId: refId })
+            : navigation.navigate('AuctionDetail', { auctionId: refId });
         case 'order':
           return push('OrderDetail', { orderId: refId });
         case 'profile':
@@ -29,6 +32,6 @@ export function useOpenSubject(): (subject: AlertSubject) => void {
           return push('Schedule', { scheduleId: refId });
       }
     },
-    [navigation, lotScreen],
+    [navigation, edition],
   );
 }

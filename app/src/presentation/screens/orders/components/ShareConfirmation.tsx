@@ -43,10 +43,7 @@ export function ShareConfirmation({
         formatSpecs(definition, format.language),
       ],
       [t('orders.quantity'), lot.tonnes(order.qtyT)],
-      [
-        t('orders.price'),
-        format.join(lot.price(order.priceTHB), lot.perKg(order.priceTHB)),
-      ],
+      [t('orders.price'), lot.priceInFull(order.priceTHB)],
       [t('orders.total'), format.baht(order.totalTHB)],
       [
         t('orders.timeline.awaiting_delivery'),

@@ -1,0 +1,130 @@
+import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
+import { MINUTE_MS } from '@kwian/core/limits';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import {
+  asLastKnown,
+  describePosition,
+} from '../../../components/auction/describePosition';
+import { useLotFormat } from '../../../components/auction/useLotFormat';
+import {
+  AppText,
+  MAX_FIXED_FONT_SCALE,
+} from '../../../components/common/AppText';
+import { Gradient } from '../../../components/common/Gradient';
+import { Icon } from '../../../components/common/Icon';
+import { Row } from '../../../components/common/Stack';
+import { Touchable } from '../../../components/common/Touchable';
+import { Countdown } from '../../../components/data/Countdown';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useIsLinked } from '../../../hooks/useIsLinked';
+import { useQuotedAuctions } from '../../../hooks/useQuotedAuctions';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { useUser } from '../../../hooks/useUser';
+import { makeStyles, useTheme } from '../../../theme/theme';
+
+const MY_LOTS = { mine: true, closedToday: true, limit: 10 } as const;
+const RESULT_KEPT_MS = 10 * MINUTE_MS;
+
+function LotSummary({ auction }: { auction: Auction }): ReactElement | null {
+  const navigation = useNavigation();
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const lot = useLotFormat(auction.symbol);
+  const isLinked = useIsLinked();
+  const { id, status, myPosition } = auction;
+  if (!myPosition) return null;
+
+  const known = describePosition(myPosition, status, lot);
+  const isRunning = status === 'live';
+  const { label, tone, icon } =
+    isRunning && !isLinked ? asLastKnown(known) : known;
+  const text = {
+    variant: 'label',
+    maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+  } as const;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('AuctionDetail', { auctionId: id })}
+      style={[styles.lot, { backgroundColor: tones[tone].fill }]}
+    >
+      <Row justify="space-between">
+        <AppText {...text} weight="heavy">
+          {auction.symbol.code}
+        </AppText>
+        {isRunning && <Countdown {...text} to={auction.endsAt} />}
+      </Row>
+      <Row gap="xs">
+        <Icon icon={icon} size={14} tone={tone} />
+        <AppText {...text} tone={tone} aria-live="polite">
+          {label}
+        </AppText>
+      </Row>
+    </Touchable>
+  );
+}
+
+const LotButton = memo(LotSummary, (before, after) =>
+  shallow(before.auction, after.auction),
+);
+
+function LotRow({ auctions }: { auctions: Auction[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const quoted = useQuotedAuctions(auctions);
+  return (
+    <Gradient role="navigation" aria-label={t('auctions.otherLots')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+      >
+        {quoted.map(auction => (
+          <LotButton key={auction.id} auction={auction} />
+        ))}
+      </ScrollView>
+    </Gradient>
+  );
+}
+
+/** Where the buyer stands in their other auctions, each one tap away. */
+export const OtherLots = memo(function OtherLots({
+  besidesId,
+}: {
+  besidesId: string;
+}): ReactElement | null {
+  const enabled = useUser().role === 'buyer';
+  const { data } = useApiQuery(
+    auctionRoutes.list,
+    { query: MY_LOTS },
+    { enabled },
+  );
+  const endedAfterMs = useServerNow(MINUTE_MS) - RESULT_KEPT_MS;
+  const others = useMemo(
+    () =>
+      data?.items.filter(
+        ({ id, myPosition, endsAt }) =>
+          id !== besidesId && myPosition && Date.parse(endsAt) > endedAfterMs,
+      ),
+    [data, besidesId, endedAfterMs],
+  );
+  return others?.length ? <LotRow auctions={others} /> : null;
+});
+
+const useStyles = makeStyles(({ space, radius }) => ({
+  row: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.sm,
+  },
+  lot: {
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+  },
+}));

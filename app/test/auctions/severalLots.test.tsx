@@ -1,0 +1,106 @@
+import { expect, test } from '@jest/globals';
+import {
+  auctionRoutes,
+  auctionSchema,
+  type AuctionDetail,
+} from '@kwian/core/contract/auctions';
+import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
+import { screen, within } from '@testing-library/react-native';
+import { BuyerApp } from '../../src/presentation/BuyerApp';
+import { deferred } from '../support/deferred';
+import { page } from '../support/fixtures';
+import { settle, TestApp } from '../support/TestApp';
+import { bidButton, confirmButton, sentBids, tap, type } from './detailDriver';
+import { acceptedBid, bidEvent, lotAfter, ME, openLot, RIVAL } from './lot';
+
+const mine = bidEvent(2, ME, 30, 15_000);
+
+const asPaddy = (lot: AuctionDetail): AuctionDetail => ({
+  ...lot,
+  id: 'auction-2',
+  symbol: { ...lot.symbol, code: 'PADDY' },
+});
+
+/** The whole app on the open lot's screen, with a bid standing on a lot of paddy. */
+async function startTrading() {
+  const app = new TestApp();
+  const lots = { paddy: asPaddy(lotAfter(mine)) };
+  app.api.respond(auctionRoutes.get, ({ params }) =>
+    params.id === openLot.id ? openLot : lots.paddy,
+  );
+  app.api.respond(auctionRoutes.list, ({ query }) =>
+    page(query?.mine ? [auctionSchema.parse(lots.paddy)] : []),
+  );
+  const tapAlertOf = ({ id }: AuctionDetail) =>
+    settle(() => app.device.tapAlert({ type: 'outbid', refId: id }));
+  await app.launch(BuyerApp);
+  await tapAlertOf(openLot);
+  return { app, lots, tapAlertOf };
+}
+
+const otherLots = () => screen.getByLabelText('My other lots');
+
+test('being outbid on another lot shows at once, and one tap goes there without the typed price', async () => {
+  const { app, lots } = await startTrading();
+  expect(otherLots()).toHaveTextContent('PADDY30:00Winning 30 t');
+  await type('Price', '17,000');
+
+  lots.paddy = asPaddy(lotAfter(mine, bidEvent(3, RIVAL, 50, 15_100)));
+  await app.emit('data:changed', { areas: ['auctions'] });
+  await tap(within(otherLots()).getByText('Outbid'));
+
+  expect(screen.getByText('Raise to ฿15,200/t')).toBeEnabled();
+});
+
+test('an unanswered bid is settled and reported after the buyer has left its auction', async () => {
+  const { app, lots, tapAlertOf } = await startTrading();
+  app.api.timeOut(auctionRoutes.bid);
+  app.api.timeOut(auctionRoutes.resolveBid);
+  await tap(bidButton());
+  await tap(confirmButton());
+  await tapAlertOf(lots.paddy);
+  await app.setOnline(false);
+
+  app.api.answer(auctionRoutes.resolveBid, {
+    bid: acceptedBid(bidEvent(2, ME, 50, 15_000)),
+  });
+  await app.setOnline(true);
+
+  const news = {
+    title: 'Your bid was placed',
+    body: 'RICE-HM-A · 50 t at ฿15,000/t',
+  };
+  expect(app.device.alerts.show.mock.calls).toMatchObject([[news]]);
+  expect(screen.getByText(news.title)).toBeOnTheScreen();
+  expect(screen.getByText(news.body)).toBeOnTheScreen();
+  expect(sentBids(app)).toHaveLength(1);
+});
+
+test('a refusal that comes after an alert took the buyer elsewhere is not lost', async () => {
+  const { app, lots, tapAlertOf } = await startTrading();
+  const slowLink = deferred<void>();
+  app.api.respond(auctionRoutes.bid, async () => {
+    await slowLink.promise;
+    throw auctionRefusals.price_too_low(15_400);
+  });
+  await tap(bidButton());
+  await tap(confirmButton());
+  await tapAlertOf(lots.paddy);
+
+  await settle(() => slowLink.resolve());
+
+  expect(screen.getByText('Your bid was not placed')).toBeOnTheScreen();
+  await tap(screen.getByLabelText('Close'));
+  expect(screen.queryByText('Your bid was not placed')).toBeNull();
+});
+
+test('a confirm sheet does not stay over the order that an alert opens', async () => {
+  const { app } = await startTrading();
+  await tap(bidButton());
+
+  await settle(() => app.device.tapAlert({ type: 'won', refId: 'order-1' }));
+
+  expect(
+    screen.queryByText('Confirm your bid', { includeHiddenElements: true }),
+  ).toBeNull();
+});
