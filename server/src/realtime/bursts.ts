@@ -1,4 +1,5 @@
-const TURN_MS = 2;
+// Several times as long as a commit, or a stream of lone bids would halve the sending.
+const TURN_MS = 4;
 
 /**
  * Sends what one turn adds under a key at once, and whatever follows within `restMs` of
