@@ -2,6 +2,7 @@ import type {
   Cooperative,
   CooperativeInput,
 } from '@kwian/core/contract/cooperatives';
+import { cooperativeRefusals } from '@kwian/core/contract/refusals/cooperatives';
 import { searchKey } from '@kwian/core/rules/typedInput';
 import type { Admin } from '../actor';
 import { recordAdminAction } from '../desk/record';
@@ -14,6 +15,13 @@ function saveCooperative(
   id: string,
   input: CooperativeInput,
 ): Cooperative {
+  const key = searchKey(input.name + input.province);
+  const namesake = market.store.get(
+    'SELECT 1 FROM cooperatives WHERE search_key = ? AND id <> ?',
+    key,
+    id,
+  );
+  if (namesake) throw cooperativeRefusals.cooperative_exists();
   market.store.run(
     `INSERT INTO cooperatives
        (id, name, province, lat, lng, contact_name, phone, address, search_key, created_at)
@@ -27,7 +35,7 @@ function saveCooperative(
       address: null,
       ...input,
       id,
-      searchKey: searchKey(input.name + input.province),
+      searchKey: key,
       now: market.clock.now(),
     },
   );

@@ -78,3 +78,23 @@ it('keeps the coming holidays to one page, and forgets those that have passed', 
   });
   expect([items.length, nextCursor]).toEqual([MAX_COMING_HOLIDAYS, null]);
 });
+
+it('registers a cooperative once, though its name may recur in another province', async () => {
+  const { admin } = market;
+  const body = { name: 'Phon Sai', province: 'Roi Et', lat: 15.5, lng: 104 };
+  const refusal = { status: 409, code: 'cooperative_exists' };
+  const first = await admin.call(cooperativeRoutes.register, { body });
+  await admin.call(cooperativeRoutes.update, { ...at(first), body });
+  expect(
+    await admin.refusal(cooperativeRoutes.register, {
+      body: { ...body, name: ' phon  sai' },
+    }),
+  ).toMatchObject(refusal);
+
+  const second = await admin.call(cooperativeRoutes.register, {
+    body: { ...body, province: 'Surin' },
+  });
+  expect(
+    await admin.refusal(cooperativeRoutes.update, { ...at(second), body }),
+  ).toMatchObject(refusal);
+});

@@ -1,6 +1,12 @@
 import { defineRefusals } from '../refusal';
 
 export const cooperativeRefusals = defineRefusals({
+  cooperative_exists: () => ({
+    status: 409,
+    field: 'name',
+    en: 'A cooperative of this name is already registered in this province',
+    th: 'มีสหกรณ์ชื่อนี้ในจังหวัดนี้ลงทะเบียนไว้แล้ว',
+  }),
   invitation_unknown: () => ({
     status: 422,
     field: 'invitationCode',

@@ -20,12 +20,12 @@ export type Example = RouteInput<Route>;
 type Maker = (stage: Stage) => Example | Promise<Example>;
 
 const reason = 'Too wet to mill';
-const cooperative = {
-  name: 'Phon Sai',
+const newCooperative = (stage: Stage) => ({
+  name: `Phon Sai ${stage.next()}`,
   province: 'Roi Et',
   lat: 15.5,
   lng: 104,
-};
+});
 const enquiry = {
   name: 'Dara',
   organisation: 'Mekong Growers',
@@ -101,9 +101,12 @@ const MAKERS: Record<string, Maker> = {
     return example;
   },
 
-  'cooperatives.register': sending(cooperative),
+  'cooperatives.register': stage => ({ body: newCooperative(stage) }),
   'cooperatives.get': on(stage => stage.cooperative),
-  'cooperatives.update': on(stage => stage.cooperative, cooperative),
+  'cooperatives.update': stage => ({
+    ...at(stage.cooperative),
+    body: newCooperative(stage),
+  }),
   'cooperatives.invite': on(stage => stage.cooperative),
   'cooperatives.revokeInvitation': async ({ market, cooperative: params }) => {
     const { id } = await market.admin.call(cooperativeRoutes.invite, {
