@@ -1,4 +1,5 @@
 import type { Language, Localized } from '../language';
+import { decisionReasonIn } from './decisionReasons';
 
 /** Why a schedule's run is cancelled when nobody types a reason. */
 const REASONS = {
@@ -36,4 +37,4 @@ export const isSkipReason = (cancelReason: string | null): boolean =>
 export const cancelReasonIn = (reason: string, language: Language): string =>
   Object.values(REASONS).find(text => inBothLanguages(text) === reason)?.[
     language
-  ] ?? reason;
+  ] ?? decisionReasonIn(reason, language);

@@ -1,6 +1,6 @@
 import type { Language, Localized } from '../language';
 
-/** The reasons that an admin can give with one tap. */
+/** The reasons that an admin or a clerk can give with one tap. */
 export const READY_REASONS = {
   reject: [
     { en: 'ID photo unclear', th: 'รูปบัตรไม่ชัดหรือไม่ครบทั้งใบ' },
@@ -24,6 +24,14 @@ export const READY_REASONS = {
   reinstate: [
     { en: 'The matter is settled', th: 'แก้ไขปัญหาเรียบร้อยแล้ว' },
     { en: 'Suspended by mistake', th: 'ระงับโดยผิดพลาด' },
+  ],
+  cancelAuction: [
+    { en: 'The cooperative asked for it', th: 'สหกรณ์ขอยกเลิก' },
+    { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
+  ],
+  withdraw: [
+    { en: 'The goods are not ready', th: 'สินค้ายังไม่พร้อม' },
+    { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
   ],
 } satisfies Record<string, Localized[]>;
 

@@ -19,7 +19,7 @@ export function announceChange(market: Market, row: AuctionRow): void {
  */
 export function announceStatus(market: Market, row: AuctionRow): void {
   announceQuote(market, row);
-  market.publisher.changed('admins', 'auctions', 'desk');
+  market.publisher.changed('admins', 'auctions', 'desk', 'account');
   market.publisher.changed(
     { cooperativeId: row.cooperative_id },
     'auctions',

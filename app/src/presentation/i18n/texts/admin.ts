@@ -95,7 +95,6 @@ export const admin = {
     newPhoto: { en: 'New photo', th: 'เปลี่ยนรูปใหม่' },
     earlierPhoto: { en: 'Earlier photo', th: 'รูปเดิม' },
     details: { en: 'Other details', th: 'ข้อมูลอื่น' },
-    email: { en: 'E-mail', th: 'อีเมล' },
     termsAccepted: { en: 'Terms accepted', th: 'ยอมรับข้อกำหนด' },
     more: { en: 'More', th: 'เพิ่มเติม' },
     call: { en: 'Call {{phone}}', th: 'โทร {{phone}}' },
@@ -142,6 +141,10 @@ export const admin = {
       en: '{{name}} returns to “{{status}}”. Withdrawn bids are not restored.',
       th: '{{name}} จะกลับสู่สถานะ “{{status}}” ข้อเสนอที่ถูกถอนไปแล้วจะไม่กลับคืน',
     },
+  },
+  disputeDecided: {
+    en: 'This dispute has been decided, and both sides have been told.',
+    th: 'ข้อพิพาทนี้ตัดสินแล้ว และแจ้งทั้งสองฝ่ายแล้ว',
   },
   record: {
     title: { en: 'Admin record', th: 'บันทึกงานผู้ดูแล' },

@@ -115,7 +115,5 @@ export const adminMarket = {
       en: 'Every bid becomes void. The bidders and the cooperative are told, and see your reason.',
       th: 'ทุกข้อเสนอจะเป็นโมฆะ ผู้เสนอราคาและสหกรณ์จะได้รับแจ้งและเห็นเหตุผลที่ระบุ',
     },
-    asked: { en: 'The cooperative asked for it', th: 'สหกรณ์ขอยกเลิก' },
-    mistake: { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
   },
 } as const;

@@ -31,7 +31,7 @@ function Heading({ buyer }: { buyer: BuyerFile }): ReactElement {
   const format = useFormat();
   return (
     <Stack gap="xs">
-      <AppText variant="header" role="heading">
+      <AppText variant="section" role="heading">
         {buyer.companyName}
       </AppText>
       <Row wrap role="status">

@@ -3,9 +3,12 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
+import { Outcome } from '../../../components/common/Outcome';
 import { Screen } from '../../../components/common/Screen';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import {
@@ -34,6 +37,23 @@ export function DecideDisputeScreen({
     await decide.mutateAsync({ params, body });
     navigation.goBack();
   });
+  // By a colleague, or by a send whose answer was lost.
+  if (dispute && dispute.outcome !== 'open')
+    return (
+      <Screen>
+        <Outcome
+          icon={Scale}
+          title={t(`orders.dispute.decided.${dispute.outcome}`)}
+          message={t('admin.disputeDecided')}
+        >
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+          />
+        </Outcome>
+      </Screen>
+    );
+
   return (
     <Screen
       title={t('orders.dispute.decision')}

@@ -3,6 +3,7 @@ import {
   cancellationSchema,
   type Auction,
 } from '@kwian/core/contract/auctions';
+import { READY_REASONS } from '@kwian/core/rules/decisionReasons';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,10 +43,9 @@ function CancelDialog({ auction, onClose }: CancelDialogProps): ReactElement {
       title={t('adminMarket.auctions.cancelTitle')}
       message={t('adminMarket.auctions.cancelMessage')}
       schema={cancellationSchema.shape.reason}
-      suggestions={[
-        t('adminMarket.auctions.asked'),
-        t('adminMarket.auctions.mistake'),
-      ]}
+      suggestions={READY_REASONS.cancelAuction.map(reason =>
+        format.localized(reason),
+      )}
       confirmLabel={t('adminMarket.auctions.cancel')}
       cancelLabel={t('common.back')}
       onSubmit={reason =>

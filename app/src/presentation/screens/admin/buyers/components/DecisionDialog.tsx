@@ -18,7 +18,7 @@ import { useOnline } from '../../../../hooks/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
 import { duplicateFlag } from '../flags';
 
-type ReasonedDecision = keyof typeof READY_REASONS;
+type ReasonedDecision = 'reject' | 'suspend' | 'reinstate';
 export type Decision = 'approve' | ReasonedDecision;
 
 interface DialogProps {

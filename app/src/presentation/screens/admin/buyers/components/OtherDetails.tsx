@@ -28,7 +28,7 @@ export function OtherDetails({ buyer }: { buyer: BuyerFile }): ReactElement {
           value={typed[field] ?? t('admin.review.none')}
         />
       ))}
-      <DetailRow label={t('admin.review.email')} value={buyer.email} />
+      <DetailRow label={t('auth.email')} value={buyer.email} />
       <DetailRow
         label={t('admin.review.termsAccepted')}
         value={t('profile.legal.version', { version: buyer.termsVersion })}

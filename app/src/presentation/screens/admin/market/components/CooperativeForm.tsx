@@ -4,7 +4,7 @@ import {
   type CooperativeInput,
 } from '@kwian/core/contract/cooperatives';
 import { formatPhone } from '@kwian/core/format/identity';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '../../../../../domain/device';
@@ -21,6 +21,8 @@ import { useOnline } from '../../../../hooks/useOnline';
 const pinInput = cooperativeInput.pick({ lat: true, lng: true });
 const AXES = ['lat', 'lng'] as const;
 const METRE_DECIMALS = 5;
+/** As map apps copy a place: "16.05382, 103.65200". */
+const PASTED_PAIR = /^\s*(-?\d+\.\d{4,})[,\s]+(-?\d+\.\d{4,})\s*$/;
 
 interface CooperativeFormProps {
   cooperative?: Cooperative;
@@ -42,8 +44,16 @@ export function CooperativeForm({
     phone: cooperative?.phone ? formatPhone(cooperative.phone) : '',
     address: cooperative?.address ?? '',
   });
-  const { control } = form;
-  const pin = pinInput.safeParse(useWatch({ control })).data ?? null;
+  const { control, setValue } = form;
+  const typed = useWatch({ control });
+  const pin = pinInput.safeParse(typed).data ?? null;
+
+  useEffect(() => {
+    const [, lat, lng] = PASTED_PAIR.exec(String(typed.lat)) ?? [];
+    if (!lat || !lng) return;
+    setValue('lat', lat, { shouldValidate: true });
+    setValue('lng', lng, { shouldValidate: true });
+  }, [typed.lat, setValue]);
 
   function movePin(at: Coordinates | null): void {
     for (const axis of AXES) {
