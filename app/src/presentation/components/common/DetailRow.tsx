@@ -36,6 +36,7 @@ export function DetailRow({
             variant={strong ? 'title' : 'strong'}
             tone={tone}
             align="right"
+            style={styles.words}
           >
             {value}
           </AppText>
@@ -56,4 +57,5 @@ const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   label: { maxWidth: '55%' },
   value: { flex: 1, alignItems: 'flex-end' },
+  words: { maxWidth: '100%' },
 }));

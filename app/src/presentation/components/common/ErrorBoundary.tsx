@@ -1,14 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { makeStyles } from '../../theme/theme';
 import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
 function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={useStyles().page}>
+    <Screen>
       <EmptyState
         icon={TriangleAlert}
         tone="danger"
@@ -16,7 +15,7 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
         message={t('common.error.crashMessage')}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
-    </View>
+    </Screen>
   );
 }
 
@@ -42,7 +41,3 @@ export class ErrorBoundary extends Component<
     );
   }
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  page: { flex: 1, backgroundColor: colors.page },
-}));

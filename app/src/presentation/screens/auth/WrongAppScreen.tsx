@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { DetailRow } from '../../components/common/DetailRow';
+import { DetailBlock } from '../../components/common/DetailBlock';
 import { Outcome } from '../../components/common/Outcome';
 import { Screen } from '../../components/common/Screen';
 import { editionFor } from '../../hooks/useEdition';
@@ -23,7 +23,7 @@ export function WrongAppScreen(): ReactElement {
         message={t(`auth.wrongApp.${rightApp}`)}
       >
         <Card variant="filled">
-          <DetailRow label={t('auth.email')} value={email} />
+          <DetailBlock label={t('auth.email')} value={email} />
         </Card>
         <Button
           variant="secondary"

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { DetailRow } from '../../components/common/DetailRow';
+import { DetailBlock } from '../../components/common/DetailBlock';
 import { Outcome } from '../../components/common/Outcome';
 import { Screen } from '../../components/common/Screen';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
@@ -19,9 +19,11 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useOnline } from '../../hooks/useOnline';
+import { useFormat } from '../../i18n/useFormat';
 
 function ThankYou({ enquiry }: { enquiry: Enquiry }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   return (
     <Screen>
@@ -32,13 +34,12 @@ function ThankYou({ enquiry }: { enquiry: Enquiry }): ReactElement {
         message={t('enquiry.received')}
       >
         <Card variant="filled">
-          <DetailRow
+          <DetailBlock
             label={t('enquiry.organisation')}
-            value={enquiry.organisation}
+            value={format.join(enquiry.organisation, enquiry.country)}
           />
-          <DetailRow label={t('enquiry.country')} value={enquiry.country} />
           {enquiry.contact !== null && (
-            <DetailRow label={t('enquiry.contact')} value={enquiry.contact} />
+            <DetailBlock label={t('enquiry.contact')} value={enquiry.contact} />
           )}
         </Card>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
