@@ -70,6 +70,18 @@ describe('the way in', () => {
     expect(screen.queryByText('Send code')).toBeNull();
   });
 
+  it('lets a trader without a profile ask for deletion', async () => {
+    const app = new TestApp();
+    app.api.refuse(profileRoutes.get, commonRefusals.not_found());
+    app.api.answer(accountRoutes.openDeletion, { request: null });
+    await app.launch(BuyerApp);
+    await press('Account');
+    expect(screen.queryByText('Edit profile')).toBeNull();
+
+    await press('Request data deletion');
+    expect(screen.queryByText('What is deleted')).not.toBeNull();
+  });
+
   it('does not take a profile that timed out for a missing one', async () => {
     const app = new TestApp();
     app.api.timeOut(profileRoutes.get);

@@ -1,8 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { Unreachable } from '../../src/domain/api';
-import { PhotoField } from '../../src/presentation/components/photo/PhotoField';
+import { FormPhotoField } from '../../src/presentation/components/photo/PhotoField';
 import {
   MAX_SCALE,
   moveZoom,
@@ -13,13 +13,16 @@ import { settle, TestApp } from '../support/TestApp';
 import { tap } from './hands';
 
 function Evidence() {
-  const [urls, setUrls] = useState<string[]>([]);
+  const { control } = useForm<{ urls: string[] }>({
+    defaultValues: { urls: [] },
+  });
+  const urls = useWatch({ control, name: 'urls' });
   return (
-    <PhotoField
+    <FormPhotoField
       label="Evidence"
       hint={`Holds: ${urls.join(' ')}`}
-      value={urls}
-      onChange={setUrls}
+      control={control}
+      name="urls"
     />
   );
 }

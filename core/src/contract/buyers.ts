@@ -29,7 +29,7 @@ const duplicateSchema = z.object({
 export type Duplicate = z.output<typeof duplicateSchema>;
 
 /** A profile as an admin sees it. */
-export const buyerFileSchema = profileSchema.extend({
+const buyerFileSchema = profileSchema.extend({
   email: z.string(),
   review,
   /** The details that the last decision was made on. */

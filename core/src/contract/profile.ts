@@ -43,7 +43,6 @@ export const DOCUMENT_KINDS = [
   'rubber_licence',
 ] as const;
 const documentKind = z.enum(DOCUMENT_KINDS);
-export type DocumentKind = z.output<typeof documentKind>;
 
 /** The ID, or one of the supporting documents. */
 export const paperKind = z.enum(['id', ...DOCUMENT_KINDS]);

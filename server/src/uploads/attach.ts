@@ -5,7 +5,7 @@ import type { Market } from '../market';
 import { idOfUpload } from './urls';
 
 /** Who may read a photo, besides its uploader and the admins. */
-export type Readers = 'signed_in' | { userId?: string; cooperativeId?: string };
+type Readers = 'signed_in' | { userId?: string; cooperativeId?: string };
 
 /**
  * Keeps photos from expiring until each attachment has been released. They must

@@ -9,47 +9,29 @@ import { PhotoSources } from './PhotoSources';
 import { PhotoTroubleNotice } from './PhotoTroubleNotice';
 import { usePhotoPicker } from './usePhotoPicker';
 
-interface PhotoFieldProps extends FieldProps {
-  /** Paths on the server: a photo is uploaded as soon as it is picked. */
-  value: readonly string[];
-  onChange: (urls: string[]) => void;
-}
-
-/** Up to MAX_PHOTOS photos, from the camera or the gallery. */
-export function PhotoField({
-  value: urls,
-  onChange,
-  ...field
-}: PhotoFieldProps): ReactElement {
+/** Up to MAX_PHOTOS photos. Each is uploaded as it is picked, and the form holds its path. */
+export function FormPhotoField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<FieldProps, Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const urls: readonly string[] = field.value ?? [];
   const picker = usePhotoPicker(MAX_PHOTOS - urls.length, added =>
-    onChange([...urls, ...added]),
+    field.onChange([...urls, ...added]),
   );
   return (
-    <Field {...field}>
-      <Stack gap="sm" role="group" aria-label={field.label}>
+    <Field {...props} error={fieldState.error?.message}>
+      <Stack gap="sm" role="group" aria-label={props.label}>
         <PhotoGrid
           urls={urls}
-          onRemove={removed => onChange(urls.filter(url => url !== removed))}
+          onRemove={removed =>
+            field.onChange(urls.filter(url => url !== removed))
+          }
         />
         <PhotoTroubleNotice picker={picker} />
         <PhotoSources picker={picker} />
       </Stack>
     </Field>
-  );
-}
-
-export function FormPhotoField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<PhotoFieldProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <PhotoField
-      {...props}
-      value={field.value ?? []}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
-    />
   );
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 
 const mutationKey = ['photo-upload'];
 
-export type PhotoTrouble =
+type PhotoTrouble =
   | { kind: 'denied' | 'unavailable'; source: PhotoSource }
   | { kind: 'too_many' | 'unreadable' }
   | { kind: 'unsent'; error: unknown; photos: LocalPhoto[] };

@@ -4,7 +4,6 @@ export const common = {
   back: { en: 'Back', th: 'ย้อนกลับ' },
   cancel: { en: 'Cancel', th: 'ยกเลิก' },
   close: { en: 'Close', th: 'ปิด' },
-  confirm: { en: 'Confirm', th: 'ยืนยัน' },
   done: { en: 'Done', th: 'เสร็จสิ้น' },
   edit: { en: 'Edit', th: 'แก้ไข' },
   next: { en: 'Next', th: 'ถัดไป' },
