@@ -1,4 +1,6 @@
-import type { OrderDetail } from '../contract/orders';
+import type { Order, OrderDetail } from '../contract/orders';
+import type { Refusal } from '../contract/refusal';
+import { orderRefusals } from '../contract/refusals/orders';
 
 interface Place {
   address: string | undefined;
@@ -20,3 +22,12 @@ export function handoverPlace({
     pin: lat === null || lng === null ? null : { lat, lng },
   };
 }
+
+/** Weighbridge tickets are in kilograms, and a recorded weight cannot be corrected. */
+export const weightRefusal = (
+  { qtyT, symbol }: Pick<Order, 'qtyT' | 'symbol'>,
+  weighedT = qtyT,
+): Refusal | undefined =>
+  weighedT > 2 * qtyT
+    ? orderRefusals.weight_unlikely(symbol.weightBasis === 'dry')
+    : undefined;

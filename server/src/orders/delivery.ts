@@ -1,4 +1,5 @@
 import type { DeliveryInput, OrderDetail } from '@kwian/core/contract/orders';
+import { weightRefusal } from '@kwian/core/rules/handover';
 import { tonnesToKg } from '@kwian/core/rules/money';
 import type { Buyer, Seller } from '../actor';
 import type { Market } from '../market';
@@ -17,6 +18,8 @@ export function markDelivered(
 ): OrderDetail {
   return market.store.transaction(() => {
     const order = findOwnOrder(market, seller, orderId);
+    const refusal = weightRefusal(orderDetail(market, orderId), weighedT);
+    if (refusal) throw refusal;
     moveOrder(market, seller, order, 'delivered');
     market.store.run(
       'UPDATE orders SET delivery_photos = ?, weighed_kg = ?, transport_reference = ? WHERE id = ?',

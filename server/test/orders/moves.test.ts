@@ -35,6 +35,18 @@ describe('each move from each state', () => {
   });
 });
 
+it('refuses kilograms typed as tonnes, and leaves the order to be delivered', async () => {
+  const order = await scene.won(30);
+  const params = { id: order.id };
+  expect(
+    await scene.seller.refusal(orderRoutes.deliver, {
+      params,
+      body: { weighedT: '29,980' },
+    }),
+  ).toMatchObject({ status: 422, code: 'weight_unlikely' });
+  expect(await scene.read(order)).toEqual(order);
+});
+
 describe('lateness', () => {
   it('starts at the deadline, and both sides are told once', async () => {
     const order = await scene.won();

@@ -36,6 +36,12 @@ export const orderRefusals = defineRefusals({
     ...STANDING[state],
     details: { state },
   }),
+  weight_unlikely: (isDry: boolean) => ({
+    status: 422,
+    field: 'weighedT',
+    en: `This is over twice the contract. Enter ${isDry ? 'dry tonnes, not kilograms or the wet weight' : 'tonnes, not kilograms'}.`,
+    th: `น้ำหนักนี้เกินสองเท่าของสัญญา กรุณากรอกเป็น${isDry ? 'ตันแห้ง ไม่ใช่กิโลกรัมหรือน้ำหนักสด' : 'ตัน ไม่ใช่กิโลกรัม'}`,
+  }),
   dispute_not_open: () => ({
     status: 409,
     en: 'This order has no open dispute',

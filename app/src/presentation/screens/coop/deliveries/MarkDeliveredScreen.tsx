@@ -1,15 +1,18 @@
+import { saying } from '@kwian/core/contract/issues';
 import {
   deliveryInput,
   orderRoutes,
   type DeliveryInput,
   type Order,
 } from '@kwian/core/contract/orders';
+import { weightRefusal } from '@kwian/core/rules/handover';
 import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Unreachable } from '../../../../domain/api';
 import { useLotFormat } from '../../../components/auction/useLotFormat';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
@@ -32,6 +35,13 @@ import { useIsUploadingPhoto } from '../../../components/photo/usePhotoPicker';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useOnline } from '../../../hooks/useOnline';
 import { useOrderMove } from '../../../hooks/useOrderMove';
+import { useLanguage } from '../../../i18n/i18n';
+
+const deliveryOf = (order: Order): typeof deliveryInput =>
+  deliveryInput.superRefine(({ weighedT }, context) => {
+    const refusal = weightRefusal(order, weighedT);
+    if (refusal) context.addIssue(saying(refusal.reason, ['weighedT']));
+  });
 
 interface DeliverySheetProps {
   order: Order;
@@ -39,7 +49,7 @@ interface DeliverySheetProps {
   onClose: () => void;
 }
 
-/** A second look, which shows up kilograms typed as tonnes before the buyer sees them. */
+/** A second look, since a delivery cannot be changed once the buyer is told. */
 function DeliverySheet({
   order,
   delivery,
@@ -49,6 +59,14 @@ function DeliverySheet({
   const navigation = useNavigation();
   const online = useOnline();
   const deliver = useOrderMove(orderRoutes.deliver);
+
+  // The answer may be lost although the delivery was recorded. The order then shows it.
+  const hasArrived =
+    deliver.error instanceof Unreachable && order.deliveredAt !== null;
+  useEffect(() => {
+    if (hasArrived) navigation.goBack();
+  }, [hasArrived, navigation]);
+
   return (
     <ConfirmSheet
       title={t('orders.delivery.sureTitle')}
@@ -82,9 +100,10 @@ function DeliverySheet({
 function DeliveryForm({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const lot = useLotFormat(order.symbol);
+  const language = useLanguage();
   const uploading = useIsUploadingPhoto();
   const [checked, setChecked] = useState<DeliveryInput | null>(null);
-  const { control, submit, reset } = useSchemaForm(deliveryInput, {
+  const { control, submit, reset } = useSchemaForm(deliveryOf(order), {
     photoUrls: [],
     weighedT: '',
     transportReference: '',
@@ -107,15 +126,9 @@ function DeliveryForm({ order }: { order: Order }): ReactElement {
           <DetailRow
             label={t('orders.delivery.contracted')}
             value={lot.tonnes(order.qtyT)}
-            hint={order.symbol.code}
+            hint={order.symbol.name[language]}
           />
         </Card>
-        <FormPhotoField
-          control={control}
-          name="photoUrls"
-          label={t('orders.delivery.photos')}
-          hint={t('orders.delivery.photosHint')}
-        />
         <FormTextField
           control={control}
           name="weighedT"
@@ -134,6 +147,12 @@ function DeliveryForm({ order }: { order: Order }): ReactElement {
           name="transportReference"
           optional
           label={t('orders.delivery.transport')}
+        />
+        <FormPhotoField
+          control={control}
+          name="photoUrls"
+          label={t('orders.delivery.photos')}
+          hint={t('orders.delivery.photosHint')}
         />
       </ScreenBody>
       <ScreenFooter>
