@@ -41,6 +41,15 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/เหนียว|glutinous|sticky/gi, ' GL '],
   [/ปทุม|pathum(?:\s*thani)?/gi, ' PT '],
   [/ขาว|เจ้า|white/gi, ' WH '],
+  [/ไรซ์เบอร์รี่|riceberry/gi, ' RB '],
+  [/สังข์หยด|sang\s*yod/gi, ' SY '],
+  [/อินทรีย์|organic/gi, ' ORG '],
+  [/สำปะหลัง|มันเส้น/g, ' CASSAVA '],
+  [/ข้าวโพด/g, ' MAIZE '],
+  [/ปาล์ม/g, ' PALM '],
+  [/อ้อย/g, ' CANE '],
+  [/ถั่วเหลือง/g, ' SOY '],
+  [/กาแฟ/g, ' COFFEE '],
   [/กข\.?\s*/g, ' RD'],
   [/100\s*%|grade/gi, ' '],
 ];
@@ -53,15 +62,21 @@ function codeWords(typed: string): string[] {
   return abbreviated.toUpperCase().match(/[A-Z\d]+/g) ?? [];
 }
 
+const wholeWordsWithin = (code: string, length: number): string =>
+  code.slice(0, `${code}-`.lastIndexOf('-', length));
+
 /** The first code for this definition that `isTaken` lets through. */
 export function suggestCode(
   { commodity, form, grade, name, deliveryTerms }: Definition,
   isTaken: (code: string) => boolean,
 ): string {
+  const gradeWords = codeWords(grade);
+  // A grade such as "1" does not say what the goods are, and another crop's grade never does.
+  const nameWordCount = gradeWords.some(word => /[A-Z]/.test(word)) ? 0 : 2;
   const words = new Set([
     ...GOODS_FORMS[form].codeStem.split('-'),
-    ...(commodity === 'other' ? codeWords(name.en).slice(0, 1) : []),
-    ...codeWords(grade),
+    ...codeWords(name.en).slice(0, commodity === 'other' ? 1 : nameWordCount),
+    ...gradeWords,
     ...(deliveryTerms === 'collected' ? ['EXW'] : []),
   ]);
   const base = [...words].join('-');
@@ -69,7 +84,7 @@ export function suggestCode(
     // A bare number would read as a grade: RUB-RSS-4.
     const suffix = attempt === 1 ? '' : `-X${attempt}`;
     const code =
-      base.slice(0, MAX_CODE_LENGTH - suffix.length).replace(/-$/, '') + suffix;
+      wholeWordsWithin(base, MAX_CODE_LENGTH - suffix.length) + suffix;
     if (!isTaken(code)) return code;
   }
 }

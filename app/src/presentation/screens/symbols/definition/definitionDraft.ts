@@ -41,6 +41,7 @@ export const blankDefinition = (commodity: Commodity): DefinitionDraft => ({
     name: { th: '' },
     limits: [],
     packaging: [],
+    weightBasis: commodity === 'rice' ? 'as_weighed' : undefined,
   },
 });
 
