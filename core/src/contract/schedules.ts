@@ -87,13 +87,16 @@ const scheduleDetailSchema = scheduleSchema.extend({
 });
 export type ScheduleDetail = z.output<typeof scheduleDetailSchema>;
 
+const schedulesQuery = pageQuery.extend({ state: optional(scheduleState) });
+export type SchedulesQuery = z.output<typeof schedulesQuery>;
+
 export const scheduleRoutes = defineRoutes('schedules', {
   list: {
     method: 'GET',
     path: '/coop/schedules',
     summary: "My cooperative's schedules, newest first and ended ones last",
     access: ['seller'],
-    query: pageQuery,
+    query: schedulesQuery,
     response: pageOf(scheduleSchema),
   },
   publish: {

@@ -1,5 +1,9 @@
-import type { Page, PageQuery } from '@kwian/core/contract/paging';
-import type { Schedule, ScheduleDetail } from '@kwian/core/contract/schedules';
+import type { Page } from '@kwian/core/contract/paging';
+import type {
+  Schedule,
+  ScheduleDetail,
+  SchedulesQuery,
+} from '@kwian/core/contract/schedules';
 import { toIsoOrNull } from '@kwian/core/format/time';
 import { kgToTonnes } from '@kwian/core/rules/money';
 import type { Seller } from '../actor';
@@ -45,14 +49,16 @@ export const toScheduleDetail = (
 export function listSchedules(
   market: Market,
   seller: Seller,
-  { cursor, limit }: PageQuery,
+  { state, cursor, limit }: SchedulesQuery,
 ): Page<Schedule> {
   const before = readCursor(cursor, [1, Number.MAX_SAFE_INTEGER, '']);
   const rows = market.store.all<ScheduleRow>(
     `SELECT * FROM schedules
-     WHERE cooperative_id = ? AND (in_use, created_at, id) < (?, ?, ?)
+     WHERE cooperative_id = ? AND state = coalesce(?, state)
+       AND (in_use, created_at, id) < (?, ?, ?)
      ORDER BY in_use DESC, created_at DESC, id DESC LIMIT ?`,
     seller.cooperativeId,
+    state,
     ...before,
     limit + 1,
   );

@@ -34,6 +34,16 @@ describe('pausing and ending', () => {
     await expect(edit({})).rejects.toThrow('schedule_ended');
   });
 
+  it('lists the paused ones by themselves', async () => {
+    const { seller, schedule } = await scheduleScene(WEDNESDAYS);
+    const paused = async () =>
+      (await seller.call(scheduleRoutes.list, { query: { state: 'paused' } }))
+        .items;
+    expect(await paused()).toEqual([]);
+    await seller.call(scheduleRoutes.pause, at(schedule));
+    expect(await paused()).toMatchObject([{ id: schedule.id }]);
+  });
+
   it('lists ended schedules last, page by page', async () => {
     const { market, seller, symbol, schedule } =
       await scheduleScene(WEDNESDAYS);
