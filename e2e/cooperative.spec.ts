@@ -145,7 +145,7 @@ test('A clerk offers unsold tonnes again, cancels, and skips, pauses and ends a 
     page.getByText('The cooperative skipped this run', { exact: true }),
   ).toBeVisible();
   await clerk.button('Part of a schedule').click();
-  await expect(clerk.button('Wed 3 Feb')).toContainText('Cancelled');
+  await expect(clerk.button('Wed 3 Feb')).toContainText('Skipped');
 
   await clerk.confirm('Pause');
   await expect(clerk.button('10 Feb')).toBeHidden();

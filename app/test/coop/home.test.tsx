@@ -1,9 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
 import { orderRoutes } from '@kwian/core/contract/orders';
+import { scheduleRoutes } from '@kwian/core/contract/schedules';
 import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { CoopHomeScreen } from '../../src/presentation/screens/coop/home/CoopHomeScreen';
 import { openWizard, reachPrice } from '../offer/clerk';
-import { sellerApp } from '../offer/fixtures';
+import { sellerApp, sundaySchedule } from '../offer/fixtures';
 import { page } from '../support/fixtures';
 import { settle } from '../support/TestApp';
 import { firstBid, liveLot, sellerOf } from './lots';
@@ -12,7 +13,6 @@ describe("the cooperative's Home", () => {
   it('follows the bids, and stops calling the proceeds current when offline', async () => {
     const app = sellerOf(liveLot);
     await app.show(<CoopHomeScreen />);
-    await settle();
     await screen.findByText('Proceeds so far');
     await app.emit('bid:new', firstBid);
     expect(await screen.findByText('฿480,000')).toBeTruthy();
@@ -31,6 +31,18 @@ describe("the cooperative's Home", () => {
     app.api.answer(orderRoutes.list, page([]));
     await settle(() => fireEvent.press(retry));
     expect(await screen.findByText('Nothing on offer')).toBeTruthy();
+  });
+
+  it('keeps a paused schedule in sight', async () => {
+    const app = sellerApp();
+    app.api.answer(orderRoutes.list, page([]));
+    app.api.answer(
+      scheduleRoutes.list,
+      page([{ ...sundaySchedule(), state: 'paused' }]),
+    );
+    await app.show(<CoopHomeScreen />);
+    expect(await screen.findByText('Every Sunday at 10:00')).toBeTruthy();
+    expect(screen.queryByText('Nothing on offer')).toBeNull();
   });
 
   it('offers to continue a draft after a restart', async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { offerRoutes } from '@kwian/core/contract/offers';
+import { callOffReason } from '@kwian/core/rules/callOffReasons';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LotScreen } from '../../src/presentation/screens/coop/lots/LotScreen';
 import { announcedLot } from '../offer/fixtures';
@@ -12,8 +13,9 @@ const openLot = (app: TestApp) =>
 const button = (name: string) => screen.queryByRole('button', { name });
 
 async function tap(name: string) {
-  const target = await screen.findByRole('button', { name });
-  await settle(() => fireEvent.press(target));
+  // A sheet repeats the name of the button that opened it.
+  const [topmost] = (await screen.findAllByRole('button', { name })).reverse();
+  await settle(() => fireEvent.press(topmost));
 }
 
 describe('a lot', () => {
@@ -25,6 +27,22 @@ describe('a lot', () => {
     app.nowMs = Date.parse(lot.startsAt);
     await screen.findByText('Opening');
     expect(button('Edit')).toBeNull();
+  });
+
+  it('is restored after a skip, once the clerk has seen on what terms', async () => {
+    const skipped = announcedLot({
+      status: 'cancelled',
+      cancelReason: callOffReason('skipped'),
+    });
+    const app = sellerOf(skipped, { canRestore: true });
+    app.api.answer(offerRoutes.restore, announcedLot());
+    await openLot(app);
+    await tap('Restore this run');
+    expect(screen.getByText(/when skipped: 50 t from ฿15,000/)).toBeTruthy();
+    await tap('Restore this run');
+    expect(app.api.callsTo(offerRoutes.restore)).toEqual([
+      { params: { id: skipped.id } },
+    ]);
   });
 
   it('cannot be cancelled from the first bid, and says why', async () => {

@@ -56,6 +56,37 @@ describe('editing', () => {
     ]);
   });
 
+  it('says that it is too late once bidding has opened', async () => {
+    const app = sellerApp();
+    await openWizard(app, { editAuctionId: id });
+    await screen.findByText('Save changes');
+    app.api.answer(auctionRoutes.get, announcedLot({ status: 'live' }));
+    await app.emit('data:changed', { areas: ['auctions'] });
+    expect(
+      await screen.findByText('This can no longer be edited'),
+    ).toBeTruthy();
+    expect(screen.queryByText('Save changes')).toBeNull();
+  });
+
+  it("leaves a skipped day out of a schedule's next runs", async () => {
+    const app = sellerApp();
+    const skipped = announcedLot({
+      status: 'cancelled',
+      startsAt: '2027-02-07T03:00:00.000Z',
+    });
+    app.api.answer(scheduleRoutes.get, {
+      ...sundaySchedule(),
+      runs: [skipped],
+    });
+    await openWizard(app, { editScheduleId: 'schedule-1' });
+    await screen.findByText('Save changes');
+    await tapLabelled('Edit: Timing');
+    await tap('1 h', 'Next');
+    expect(screen.getAllByText(/^Sun \d+ \w+$/)[0]).toHaveTextContent(
+      'Sun 14 Feb',
+    );
+  });
+
   it('changes all future runs without evidence, and leaves the draft alone', async () => {
     const device = await phoneWithDraft();
     const app = sellerApp({ device });
@@ -110,9 +141,9 @@ describe('repeating', () => {
       7.5,
       { ...lot, volumeT: 7.5, minBidT: 7.5, reoffersAuctionId: id },
     ],
-  ])('%s', async (_, volumeT, body) => {
+  ])('%s', async (_, unsoldT, body) => {
     const app = sellerApp();
-    await openWizard(app, { repeatAuctionId: id, volumeT });
+    await openWizard(app, { repeatAuctionId: id, unsoldT });
     await tap('Next', 'Next', 'Now', 'Next');
     await publish();
     expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([{ body }]);

@@ -3,7 +3,10 @@ import {
   type AuctionDetail,
 } from '@kwian/core/contract/auctions';
 import { offerRoutes } from '@kwian/core/contract/offers';
-import type { ScheduleDetail } from '@kwian/core/contract/schedules';
+import {
+  scheduleRoutes,
+  type ScheduleDetail,
+} from '@kwian/core/contract/schedules';
 import { symbolRoutes, type SymbolDetail } from '@kwian/core/contract/symbols';
 import { DAY_MS, HOUR_MS } from '@kwian/core/limits';
 import { fromNow, page, sampleAuction } from '../support/fixtures';
@@ -98,5 +101,6 @@ export function sellerApp(
   app.api.answer(symbolRoutes.get, homMali());
   app.api.answer(auctionRoutes.get, announcedLot());
   app.api.answer(offerRoutes.publish, sampleAuction());
+  app.api.answer(scheduleRoutes.list, page([]));
   return app;
 }

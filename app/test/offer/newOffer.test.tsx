@@ -89,7 +89,7 @@ it('lets a Thai-only clerk define another crop with a measure of their own', asy
       },
     },
   ]);
-  expect(await screen.findByText('จะขายเท่าไร')).toBeOnTheScreen();
+  expect(await screen.findByText('จะขายกี่ตัน')).toBeOnTheScreen();
 });
 
 describe('publishing', () => {

@@ -1,4 +1,5 @@
 import type { Auction, AuctionStatus } from '../contract/auctions';
+import type { Lot } from '../contract/lot';
 import { MAX_DAYS_AHEAD } from '../contract/offers';
 import { SMALLEST_LOT_T } from '../contract/offerTerms';
 import type { Refusal } from '../contract/refusal';
@@ -41,6 +42,9 @@ export const reofferableT = ({
   result,
 }: Pick<Auction, 'result'>): number | undefined =>
   result && result.unsoldT >= SMALLEST_LOT_T ? result.unsoldT : undefined;
+
+export const hasEvidence = ({ photoUrls, measurements }: Lot): boolean =>
+  photoUrls.length + measurements.length > 0;
 
 export const durationMinOf = (
   auction: Pick<Auction, 'startsAt' | 'endsAt' | 'extensions'>,

@@ -47,7 +47,7 @@ export function ConfirmButton({
       />
       {isAsking && (
         <ConfirmSheet
-          destructive
+          destructive={button.variant !== 'primary'}
           title={question}
           message={message}
           confirmLabel={button.label}

@@ -9,7 +9,7 @@ import { useLotFormat } from '../auction/useLotFormat';
 import { AppText } from '../common/AppText';
 import { Row, Stack } from '../common/Stack';
 
-function PriceRow({
+function Sale({
   symbol,
   price,
 }: {
@@ -64,7 +64,7 @@ export function ClearingPriceList({
   return (
     <View role="list" aria-label={t('symbols.prices.title')}>
       {symbol.clearingPrices.slice(0, count).map(price => (
-        <PriceRow key={price.auctionId} symbol={symbol} price={price} />
+        <Sale key={price.auctionId} symbol={symbol} price={price} />
       ))}
     </View>
   );

@@ -64,6 +64,8 @@ function LastPrice({ symbol }: { symbol: ListedSymbol }): ReactElement {
 
 interface SymbolRowProps {
   symbol: ListedSymbol;
+  /** For a clerk, who knows the goods' name better than their code. */
+  nameFirst?: boolean;
   onPress: () => void;
   /** Sits opposite the last price. */
   trailing?: ReactNode;
@@ -71,19 +73,23 @@ interface SymbolRowProps {
 
 export function SymbolRow({
   symbol,
+  nameFirst,
   onPress,
   trailing,
 }: SymbolRowProps): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   const termsLine = useTermsLine(symbol);
+  const name = format.localized(symbol.name);
   return (
     <View role="group" aria-label={symbol.code} style={styles.row}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
         <CommodityIcon commodity={symbol.commodity} size={DISC_SIZE} />
         <Stack gap="none" fill>
-          <AppText variant="title">{symbol.code}</AppText>
-          <AppText variant="strong">{format.localized(symbol.name)}</AppText>
+          <AppText variant="title">{nameFirst ? name : symbol.code}</AppText>
+          <AppText variant={nameFirst ? 'label' : 'strong'}>
+            {nameFirst ? symbol.code : name}
+          </AppText>
           <AppText variant="caption" color="muted">
             {termsLine}
           </AppText>

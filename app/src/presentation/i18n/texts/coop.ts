@@ -6,7 +6,8 @@ export const coop = {
   lotFrom: { en: '{{tonnes}} from {{price}}', th: '{{tonnes}} ขั้นต่ำ {{price}}' },
   home: {
     title: { en: 'Today', th: 'งานวันนี้' },
-    deliveries: { en: 'Deliveries due', th: 'การส่งมอบที่ต้องทำ' },
+    deliveries: { en: 'Orders to act on', th: 'คำสั่งซื้อที่รอดำเนินการ' },
+    paused: { en: 'Paused schedules', th: 'ตารางที่หยุดไว้' },
     next: { en: 'Coming up', th: 'รอบถัดไป' },
     emptyTitle: { en: 'Nothing on offer', th: 'ยังไม่มีประกาศขาย' },
     emptyMessage: {
@@ -37,7 +38,7 @@ export const coop = {
       },
       cancelled: {
         en: 'Nothing has been cancelled or skipped.',
-        th: 'ไม่มีการประมูลที่ยกเลิกหรือข้ามไป',
+        th: 'ไม่มีการประมูลที่ยกเลิกหรืองด',
       },
     },
   },
@@ -74,7 +75,7 @@ export const coop = {
   commitment: {
     title: {
       en: 'Committed to deliver within {{days}} days',
-      th: 'ยืนยันส่งมอบภายใน {{days}} วันแล้ว',
+      th: 'รับรองว่าจะส่งมอบภายใน {{days}} วัน',
     },
     by: { en: 'By {{who}} on {{when}}', th: 'โดย {{who}} เมื่อ {{when}}' },
     formerStaff: { en: 'a former colleague', th: 'อดีตเจ้าหน้าที่' },
@@ -84,27 +85,40 @@ export const coop = {
     title: { en: 'Cancel this auction?', th: 'ยกเลิกการประมูลนี้หรือไม่' },
     message: {
       en: 'Buyers will see your reason. This cannot be undone.',
-      th: 'ผู้ซื้อจะเห็นเหตุผลที่ระบุ และเมื่อยกเลิกแล้วจะเรียกคืนไม่ได้',
+      th: 'ผู้ซื้อจะเห็นเหตุผลนี้ ยกเลิกแล้วเรียกคืนไม่ได้',
     },
-    notReady: { en: 'The goods are not ready', th: 'สินค้ายังไม่พร้อม' },
-    mistake: { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
   },
   skip: {
-    action: { en: 'Skip this run', th: 'ข้ามรอบนี้' },
-    title: { en: 'Skip this run?', th: 'ข้ามรอบนี้หรือไม่' },
+    action: { en: 'Skip this run', th: 'งดรอบนี้' },
+    done: { en: 'Skipped', th: 'งดประมูล' },
+    title: { en: 'Skip this run?', th: 'งดรอบนี้หรือไม่' },
     message: {
-      en: 'There will be no auction on {{when}}. The other runs go ahead. This cannot be undone.',
-      th: 'จะไม่มีการประมูลในวันที่ {{when}} รอบอื่นยังเปิดตามปกติ เมื่อข้ามแล้วจะเรียกคืนไม่ได้',
+      en: 'There will be no auction on {{when}}. The other runs go ahead. You can restore this one until its start.',
+      th: 'จะไม่มีการประมูลในวันที่ {{when}} รอบอื่นยังเปิดตามปกติ และนำรอบนี้กลับมาได้ก่อนถึงเวลาเปิด',
+    },
+  },
+  restore: {
+    action: { en: 'Restore this run', th: 'นำรอบนี้กลับมา' },
+    title: { en: 'Restore this run?', th: 'นำรอบนี้กลับมาหรือไม่' },
+    message: {
+      en: 'It will open on {{when}}, on the terms that it had when skipped: {{tonnes}} from {{price}}.',
+      th: 'จะเปิดประมูลวันที่ {{when}} ตามเงื่อนไขเดิมก่อนงด คือ {{tonnes}} ขั้นต่ำ {{price}}',
     },
   },
   result: {
     title: { en: 'Result', th: 'ผลประมูล' },
     proceeds: { en: 'Proceeds', th: 'ยอดขาย' },
     averagePrice: { en: 'Average price', th: 'ราคาเฉลี่ย' },
-    gain: { en: 'Gain over minimum', th: 'ได้เพิ่มจากราคาขั้นต่ำ' },
+    gain: { en: 'Gain over minimum', th: 'ได้เกินขั้นต่ำ' },
     winners: { en: 'Winners', th: 'ผู้ชนะประมูล' },
     contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
-    address: { en: 'Delivery address', th: 'ที่อยู่ส่งมอบ' },
+    address: {
+      delivered: { en: 'Delivery address', th: 'ที่อยู่ส่งมอบ' },
+      collected: {
+        en: 'Address (collects at the cooperative)',
+        th: 'ที่อยู่ (ผู้ซื้อมารับเองที่สหกรณ์)',
+      },
+    },
     moreWinners: { en: 'Show more winners', th: 'ดูผู้ชนะเพิ่มเติม' },
     openOrder: { en: 'Open order', th: 'ดูคำสั่งซื้อ' },
   },
@@ -116,14 +130,10 @@ export const coop = {
     view: { en: 'See that auction', th: 'ดูการประมูลนั้น' },
     action: {
       en: 'Offer the unsold {{tonnes}} again',
-      th: 'ขายส่วนที่เหลือ {{tonnes}} อีกครั้ง',
+      th: 'ขายส่วนที่เหลือ {{tonnes}}',
     },
     sheetTitle: { en: 'Offer again', th: 'ประกาศขายอีกครั้ง' },
     opensNow: { en: 'Now, for {{duration}}', th: 'ทันที นาน {{duration}}' },
-    commit: {
-      en: 'We commit to deliver within {{days}} days of the close',
-      th: 'สหกรณ์ยืนยันว่าจะส่งมอบภายใน {{days}} วันหลังปิดประมูล',
-    },
     confirm: { en: 'Open the auction now', th: 'เปิดประมูลทันที' },
     change: { en: 'Change the price or time', th: 'เปลี่ยนราคาหรือเวลา' },
   },
@@ -132,20 +142,18 @@ export const coop = {
     state: {
       active: { en: 'Running', th: 'ใช้งานอยู่' },
       paused: { en: 'Paused', th: 'หยุดชั่วคราว' },
-      ended: { en: 'Ended', th: 'สิ้นสุดแล้ว' },
+      ended: { en: 'Ended', th: 'เลิกใช้แล้ว' },
     },
     nextRun: { en: 'Next: {{when}}', th: 'รอบถัดไป {{when}}' },
     eachRun: { en: 'Each run', th: 'ปริมาณต่อรอบ' },
-    duration: { en: 'Open for', th: 'เปิดประมูลนาน' },
     holidays: { en: 'Market holidays', th: 'วันหยุดตลาด' },
     skipsHolidays: { en: 'Skipped', th: 'งดประมูล' },
     runsOnHolidays: { en: 'Runs as usual', th: 'ประมูลตามปกติ' },
     runs: { en: 'Runs', th: 'รอบประมูล' },
     runsHint: {
       en: 'Open a run to change or skip it alone.',
-      th: 'แตะรอบที่ต้องการ เพื่อแก้ไขหรือข้ามเฉพาะรอบนั้น',
+      th: 'แตะรอบที่ต้องการ เพื่อแก้ไขหรืองดเฉพาะรอบนั้น',
     },
-    edit: { en: 'Edit all future runs', th: 'แก้ไขทุกรอบถัดไป' },
     resume: { en: 'Resume', th: 'เปิดใช้ต่อ' },
     pausedNote: {
       en: 'No new run opens until you resume.',
@@ -168,11 +176,11 @@ export const coop = {
       },
     },
     end: {
-      action: { en: 'End schedule', th: 'สิ้นสุดตาราง' },
-      title: { en: 'End this schedule for good?', th: 'สิ้นสุดตารางนี้ถาวรหรือไม่' },
+      action: { en: 'End schedule', th: 'เลิกใช้ตารางนี้' },
+      title: { en: 'End this schedule for good?', th: 'เลิกใช้ตารางนี้ถาวรหรือไม่' },
       message: {
         en: 'Runs that have not opened are cancelled. A live run goes on, and its orders must still be delivered. This cannot be undone.',
-        th: 'รอบที่ยังไม่เปิดจะถูกยกเลิก รอบที่กำลังประมูลจะดำเนินต่อและยังต้องส่งมอบตามปกติ เมื่อสิ้นสุดแล้วจะเปิดใช้อีกไม่ได้',
+        th: 'รอบที่ยังไม่เปิดจะถูกยกเลิก รอบที่กำลังประมูลจะดำเนินต่อและยังต้องส่งมอบตามปกติ เมื่อเลิกใช้แล้วจะเปิดใช้อีกไม่ได้',
       },
     },
   },

@@ -12,6 +12,8 @@ export const offer = {
     en: 'Step {{position}} of {{total}}',
     th: 'ขั้นตอนที่ {{position}} จาก {{total}}',
   },
+  tooLate: { en: 'This can no longer be edited', th: 'แก้ไขไม่ได้แล้ว' },
+  seeTerms: { en: 'See the terms that stand', th: 'ดูเงื่อนไขปัจจุบัน' },
   checkFields: {
     en: 'Correct what is marked above to go on.',
     th: 'กรุณาแก้ไขช่องที่มีข้อความเตือนด้านบน',
@@ -50,7 +52,7 @@ export const offer = {
     use: { en: 'Sell under this symbol', th: 'ขายด้วยรหัสนี้' },
     define: {
       en: 'Not listed? Define a new symbol',
-      th: 'ไม่มีในรายการ สร้างรหัสสินค้าใหม่',
+      th: 'สร้างรหัสสินค้าใหม่',
     },
     none: {
       en: 'Try another word, or define a new symbol for your goods.',
@@ -62,7 +64,7 @@ export const offer = {
     },
   },
   lot: {
-    question: { en: 'How much are you selling?', th: 'จะขายเท่าไร' },
+    question: { en: 'How much are you selling?', th: 'จะขายกี่ตัน' },
     volume: { en: 'Volume', th: 'ปริมาณ' },
     volumeInKg: { en: 'That is {{kg}} {{unit}}', th: 'เท่ากับ {{kg}} {{unit}}' },
     dry: {
@@ -74,7 +76,7 @@ export const offer = {
       en: 'The least one buyer may ask for; {{tonnes}} if blank',
       th: 'ผู้ซื้อหนึ่งรายต้องขอซื้ออย่างน้อยเท่านี้ เว้นว่างคือ {{tonnes}}',
     },
-    evidence: { en: 'Show buyers this lot', th: 'ให้ผู้ซื้อเห็นล็อตนี้' },
+    evidence: { en: 'Show buyers this lot', th: 'รูปและผลตรวจคุณภาพ' },
     evidenceHint: {
       en: 'All optional, but buyers bid on what they can see.',
       th: 'ไม่บังคับ แต่ช่วยให้ผู้ซื้อเสนอราคาได้มั่นใจขึ้น',
@@ -82,9 +84,13 @@ export const offer = {
     photos: { en: 'Photos', th: 'รูปสินค้า' },
     measured: { en: '{{name}}, as measured', th: '{{name}} ที่วัดได้' },
     limit: { en: "The symbol's limit: {{bounds}}", th: 'เกณฑ์: {{bounds}}' },
+    noLimit: {
+      en: 'The symbol sets no limit, so buyers go by this figure',
+      th: 'รหัสนี้ไม่กำหนดเกณฑ์ ผู้ซื้อจึงดูจากค่าที่กรอกนี้',
+    },
     perRun: {
       en: 'Photos and measured quality belong to one run. Add them by editing that run.',
-      th: 'รูปและค่าคุณภาพที่วัดได้เป็นของแต่ละรอบ เพิ่มได้โดยแก้ไขรอบนั้น',
+      th: 'รูปและผลตรวจคุณภาพเป็นของแต่ละรอบ เพิ่มได้โดยแก้ไขรอบนั้น',
     },
     cropYear: { en: 'Crop year', th: 'ปีการผลิต' },
     cropYearHint: { en: 'Such as 2569/70', th: 'เช่น 2569/70' },
@@ -95,6 +101,10 @@ export const offer = {
     minimum: { en: 'Minimum price', th: 'ราคาขั้นต่ำ' },
     unit: { en: '฿/{{unit}}', th: 'บาท/{{unit}}' },
     equals: { en: 'That is {{price}}', th: 'เท่ากับ {{price}}' },
+    byTheTonne: {
+      en: 'By the tonne: for ฿60/kg, enter 60,000',
+      th: 'กรอกราคาต่อตัน เช่น กก.ละ 60 บาท กรอก 60,000',
+    },
     tick: { en: 'Tick', th: 'ช่วงราคา' },
     tickHint: {
       en: 'The least that a buyer must add to overtake the high bid',
@@ -138,15 +148,15 @@ export const offer = {
     weekday: { en: 'Day of the week', th: 'วันในสัปดาห์' },
     startTime: { en: 'Opening time', th: 'เวลาเปิด' },
     bangkok: { en: 'Bangkok time', th: 'เวลาประเทศไทย' },
-    duration: { en: 'Bidding lasts', th: 'เปิดรับราคานาน' },
+    duration: { en: 'Bidding lasts', th: 'ระยะเวลาประมูล' },
     durationHint: {
       en: 'A bid in the last minute adds a minute, up to {{most}} times',
-      th: 'เสนอราคานาทีสุดท้าย ต่อเวลา 1 นาที ไม่เกิน {{most}} ครั้ง',
+      th: 'หากมีผู้เสนอราคาในนาทีสุดท้าย จะต่อเวลาครั้งละ 1 นาที ไม่เกิน {{most}} ครั้ง',
     },
-    skipsHolidays: { en: 'Skip market holidays', th: 'เว้นวันหยุดตลาด' },
+    skipsHolidays: { en: 'Skip market holidays', th: 'งดประมูลในวันหยุดตลาด' },
     holidaysUnknown: {
       en: 'The holidays have not loaded, so one of these runs may be skipped.',
-      th: 'ยังโหลดวันหยุดไม่ได้ บางรอบอาจถูกเว้น',
+      th: 'ยังโหลดวันหยุดไม่ได้ บางรอบอาจงดประมูล',
     },
     hours: { en: 'Bidding', th: 'ช่วงเวลาประมูล' },
     nextRuns: { en: 'Next runs', th: 'รอบถัดไป' },

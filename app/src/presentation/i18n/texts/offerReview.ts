@@ -19,14 +19,13 @@ export const offerReview = {
     eachRun: { en: '{{tonnes}} in each run', th: 'รอบละ {{tonnes}}' },
     firstRunOnly: {
       en: 'The photos and measured quality go with the first run only.',
-      th: 'รูปและค่าคุณภาพที่วัดได้จะแสดงเฉพาะรอบแรก',
+      th: 'รูปและผลตรวจคุณภาพจะแสดงเฉพาะรอบแรก',
     },
     publish: { en: 'Publish', th: 'ประกาศขาย' },
     save: { en: 'Save changes', th: 'บันทึกการแก้ไข' },
   },
   commit: {
-    title: { en: 'Commit to deliver', th: 'ยืนยันการส่งมอบ' },
-    lot: { en: '{{tonnes}}, from {{price}}', th: '{{tonnes}} เริ่มที่ {{price}}' },
+    title: { en: 'Commit to deliver', th: 'รับรองว่าจะส่งมอบ' },
     collected: {
       en: 'We will have the goods ready for collection, as defined, within {{days}} days of the close',
       th: 'สหกรณ์จะเตรียมสินค้าตามข้อกำหนดให้ผู้ซื้อมารับ ภายใน {{days}} วันหลังปิดประมูล',
@@ -60,7 +59,7 @@ export const offerReview = {
     schedule: { en: 'Your schedule is published', th: 'ประกาศตารางประมูลแล้ว' },
     scheduleHint: {
       en: 'Runs open by themselves until you pause or end it.',
-      th: 'แต่ละรอบจะเปิดเองจนกว่าคุณจะพักหรือสิ้นสุดตาราง',
+      th: 'แต่ละรอบจะเปิดเองจนกว่าคุณจะหยุดหรือเลิกใช้ตาราง',
     },
     earlier: {
       en: 'This offer was already published',

@@ -57,7 +57,7 @@ function LotView({ auction, isLive }: LotViewProps): ReactElement {
             <SalesCard auction={auction} stale={!isLive} />
             <LotAdvice auction={auction} record={record} />
           </Stack>
-          {isSold && <Winners auctionId={id} />}
+          {isSold && <Winners auction={auction} />}
           {status === 'live' && (
             <Section title={t('auctions.coverage.title')}>
               <CoverageBar auction={auction} />

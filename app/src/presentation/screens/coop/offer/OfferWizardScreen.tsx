@@ -1,8 +1,7 @@
-import {
-  auctionRoutes,
-  type AuctionDetail,
-} from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { editRefusal } from '@kwian/core/rules/offers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,30 +12,52 @@ import { NewOffer } from './components/NewOffer';
 import { RepeatedOffer } from './components/RepeatedOffer';
 import { editOfAuction, editOfSchedule, repeatOf } from './offerDraft';
 
-/** None makes a new offer or resumes the draft. `volumeT` marks a repeat as of the unsold tonnes. */
+/** None makes a new offer or resumes the draft. A repeat without `unsoldT` is a fresh lot. */
 type Params =
   | undefined
   | { editAuctionId: string }
   | { editScheduleId: string }
-  | { repeatAuctionId: string; volumeT?: number };
+  | { repeatAuctionId: string; unsoldT?: number };
 
-interface WithAuctionProps {
-  id: string;
-  title: string;
-  children: (auction: AuctionDetail) => ReactElement;
-}
-
-function WithAuction({ id, ...loader }: WithAuctionProps): ReactElement {
+function EditedAuction({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useApiQuery(auctionRoutes.get, { params: { id } });
-  return <WizardLoader {...loader} query={query} />;
+  const refusal = query.data && editRefusal(query.data.status);
+  return (
+    <WizardLoader title={t('offer.title.auction')} query={query}>
+      {auction => (
+        <EditedOffer start={editOfAuction(auction)} refusal={refusal} />
+      )}
+    </WizardLoader>
+  );
 }
 
 function EditedSchedule({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const query = useApiQuery(scheduleRoutes.get, { params: { id } });
+  const refusal =
+    query.data?.state === 'ended' ? offerRefusals.schedule_ended() : undefined;
   return (
     <WizardLoader title={t('offer.title.schedule')} query={query}>
-      {schedule => <EditedOffer start={editOfSchedule(schedule)} />}
+      {schedule => (
+        <EditedOffer start={editOfSchedule(schedule)} refusal={refusal} />
+      )}
+    </WizardLoader>
+  );
+}
+
+function RepeatedAuction({
+  id,
+  unsoldT,
+}: {
+  id: string;
+  unsoldT?: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const query = useApiQuery(auctionRoutes.get, { params: { id } });
+  return (
+    <WizardLoader title={t('offer.title.new')} query={query}>
+      {auction => <RepeatedOffer repeat={repeatOf(auction, unsoldT)} />}
     </WizardLoader>
   );
 }
@@ -44,19 +65,12 @@ function EditedSchedule({ id }: { id: string }): ReactElement {
 export function OfferWizardScreen({
   route: { params },
 }: StaticScreenProps<Params>): ReactElement {
-  const { t } = useTranslation();
   if (!params) return <NewOffer />;
   if ('editScheduleId' in params)
     return <EditedSchedule id={params.editScheduleId} />;
   if ('editAuctionId' in params)
-    return (
-      <WithAuction id={params.editAuctionId} title={t('offer.title.auction')}>
-        {auction => <EditedOffer start={editOfAuction(auction)} />}
-      </WithAuction>
-    );
+    return <EditedAuction id={params.editAuctionId} />;
   return (
-    <WithAuction id={params.repeatAuctionId} title={t('offer.title.new')}>
-      {auction => <RepeatedOffer repeat={repeatOf(auction, params.volumeT)} />}
-    </WithAuction>
+    <RepeatedAuction id={params.repeatAuctionId} unsoldT={params.unsoldT} />
   );
 }

@@ -76,6 +76,8 @@ const timingFields = termsFields.pick({ durationMin: true }).extend({
   weekday: z.number().nullable(),
   startTime: z.string(),
   skipsHolidays: z.boolean(),
+  /** Days whose run the edited schedule has held or skipped. They get no other. */
+  spentDays: z.array(z.string()).default([]),
 });
 export type TimingAnswers = z.input<typeof timingFields>;
 export type Timing = z.output<typeof timingFields>;

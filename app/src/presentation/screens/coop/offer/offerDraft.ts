@@ -146,6 +146,9 @@ export function editOfSchedule(schedule: Schedule): OfferDraft {
       startTime,
       durationMin,
       skipsHolidays,
+      spentDays: schedule.runs
+        .filter(run => run.status !== 'scheduled')
+        .map(run => bangkokDay(run.startsAt)),
     },
   };
 }

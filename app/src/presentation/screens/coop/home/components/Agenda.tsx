@@ -1,6 +1,10 @@
 import { auctionRoutes } from '@kwian/core/contract/auctions';
 import { orderRoutes } from '@kwian/core/contract/orders';
 import type { Page } from '@kwian/core/contract/paging';
+import {
+  MAX_SCHEDULES_PER_COOPERATIVE,
+  scheduleRoutes,
+} from '@kwian/core/contract/schedules';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -16,6 +20,7 @@ import { useApiQuery } from '../../../../hooks/useApiQuery';
 import { useFormat } from '../../../../i18n/useFormat';
 import { LotCard } from '../../lots/components/LotCard';
 import { RunRow } from '../../schedules/components/RunRow';
+import { ScheduleCard } from '../../schedules/components/ScheduleCard';
 
 const ITEMS_PER_TOPIC = 3;
 
@@ -71,6 +76,9 @@ export function Agenda(): ReactElement {
   const next = useApiQuery(auctionRoutes.list, {
     query: { status: 'scheduled', limit },
   });
+  const paused = useApiQuery(scheduleRoutes.list, {
+    query: { state: 'paused', limit: MAX_SCHEDULES_PER_COOPERATIVE },
+  });
 
   // A topic that failed to load must not pass for one with nothing to do.
   const topics: UseQueryResult<Page<unknown>>[] = [
@@ -78,6 +86,7 @@ export function Agenda(): ReactElement {
     deliveries,
     closed,
     next,
+    paused,
   ];
   const slowest = topics.find(topic => !topic.data) ?? live;
   const isIdle = topics.every(topic => topic.data?.items.length === 0);
@@ -123,6 +132,9 @@ export function Agenda(): ReactElement {
                 goods={format.localized(run.symbol.name)}
               />
             )}
+          </Topic>
+          <Topic title={t('coop.home.paused')} page={paused.data} tab="Lots">
+            {schedule => <ScheduleCard key={schedule.id} schedule={schedule} />}
           </Topic>
         </ScreenBody>
       )}

@@ -1,13 +1,16 @@
 import {
   cancellationSchema,
   type Auction,
+  type AuctionDetail,
 } from '@kwian/core/contract/auctions';
 import { offerRoutes, type OfferRecord } from '@kwian/core/contract/offers';
+import { READY_REASONS } from '@kwian/core/rules/decisionReasons';
 import { cancelRefusal, reofferableT } from '@kwian/core/rules/offers';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLotFormat } from '../../../../components/auction/useLotFormat';
 import { usePhase } from '../../../../components/auction/usePhase';
 import { Button } from '../../../../components/common/Button';
 import { ScreenFooter } from '../../../../components/common/Screen';
@@ -23,6 +26,7 @@ const OUTDATES = { alsoChanges: ['auctions', 'schedules'] } as const;
 
 function CancelButton({ auction }: { auction: Auction }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const online = useOnline();
   const cancel = useApiMutation(offerRoutes.cancel, OUTDATES);
   const [isAsking, setAsking] = useState(false);
@@ -41,7 +45,9 @@ function CancelButton({ auction }: { auction: Auction }): ReactElement {
           title={t('coop.cancel.title')}
           message={t('coop.cancel.message')}
           schema={cancellationSchema.shape.reason}
-          suggestions={[t('coop.cancel.notReady'), t('coop.cancel.mistake')]}
+          suggestions={READY_REASONS.withdraw.map(reason =>
+            format.localized(reason),
+          )}
           confirmLabel={t('coop.cancel.action')}
           cancelLabel={t('common.back')}
           onSubmit={reason =>
@@ -71,8 +77,28 @@ function SkipButton({ auction }: { auction: Auction }): ReactElement {
   );
 }
 
+function RestoreButton({ auction }: { auction: Auction }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lot = useLotFormat(auction.symbol);
+  const restore = useApiMutation(offerRoutes.restore, OUTDATES);
+  return (
+    <ConfirmButton
+      variant="primary"
+      label={t('coop.restore.action')}
+      question={t('coop.restore.title')}
+      message={t('coop.restore.message', {
+        when: format.time(auction.startsAt, 'dateTime'),
+        tonnes: lot.tonnes(auction.volumeT),
+        price: lot.price(auction.minPriceTHB),
+      })}
+      onConfirm={() => restore.mutateAsync({ params: { id: auction.id } })}
+    />
+  );
+}
+
 interface LotActionsProps {
-  auction: Auction;
+  auction: AuctionDetail;
   record: OfferRecord | undefined;
 }
 
@@ -90,6 +116,13 @@ export function LotActions({
     return (
       <ScreenFooter>
         <ReofferButton auction={auction} unsoldT={unsoldT} />
+      </ScreenFooter>
+    );
+  }
+  if (record?.canRestore && auction.status === 'cancelled') {
+    return (
+      <ScreenFooter>
+        <RestoreButton auction={auction} />
       </ScreenFooter>
     );
   }

@@ -1,5 +1,6 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { OfferRecord } from '@kwian/core/contract/offers';
+import { hasEvidence } from '@kwian/core/rules/offers';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
@@ -45,8 +46,7 @@ export function LotAdvice({
       />
     );
   }
-  const hasEvidence = lot.photoUrls.length + lot.measurements.length > 0;
-  return status === 'scheduled' && !hasEvidence ? (
+  return status === 'scheduled' && !hasEvidence(lot) ? (
     <Callout icon={Camera} message={t('coop.lot.noEvidence')} />
   ) : null;
 }

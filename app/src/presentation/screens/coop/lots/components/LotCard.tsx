@@ -68,7 +68,7 @@ export function LotCard({ auction }: LotCardProps): ReactElement {
   const priceTHB = averageTHB ?? auction.minPriceTHB;
   return (
     <Frame auction={auction}>
-      <Row gap="xl" align="flex-start" wrap>
+      <Row align="flex-start" justify="space-between" wrap>
         <Figure
           label={t(result ? 'auctions.result.sold' : 'auctions.volume')}
           value={

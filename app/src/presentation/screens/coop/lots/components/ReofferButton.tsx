@@ -1,10 +1,11 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import { offerRoutes } from '@kwian/core/contract/offers';
 import { DELIVERY_DAYS, MINUTE_MS } from '@kwian/core/limits';
 import { durationMinOf } from '@kwian/core/rules/offers';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PriceRow } from '../../../../components/auction/PriceRow';
 import { useLotFormat } from '../../../../components/auction/useLotFormat';
 import { Button } from '../../../../components/common/Button';
 import { Card } from '../../../../components/common/Card';
@@ -19,7 +20,7 @@ import { useOnline } from '../../../../hooks/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
 
 interface ReofferProps {
-  auction: Auction;
+  auction: AuctionDetail;
   unsoldT: number;
 }
 
@@ -55,7 +56,7 @@ function ReofferSheet({
     onClose();
     navigation.navigate('OfferWizard', {
       repeatAuctionId: auction.id,
-      volumeT: unsoldT,
+      unsoldT,
     });
   }
 
@@ -84,10 +85,10 @@ function ReofferSheet({
     >
       <Card variant="filled">
         <DetailRow label={t('auctions.volume')} value={lot.tonnes(unsoldT)} />
-        <DetailRow
+        <PriceRow
           label={t('auctions.minimum')}
-          value={lot.price(auction.minPriceTHB)}
-          hint={lot.perKg(auction.minPriceTHB)}
+          symbol={auction.symbol}
+          priceTHB={auction.minPriceTHB}
         />
         <DetailRow
           label={t('auctions.terms.opens')}
@@ -99,7 +100,9 @@ function ReofferSheet({
       <FormCheckbox
         control={form.control}
         name="commitsToDelivery"
-        label={t('coop.unsold.commit', { days: DELIVERY_DAYS })}
+        label={t(`offer.commit.${auction.definition.deliveryTerms}`, {
+          days: DELIVERY_DAYS,
+        })}
       />
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { gainOverMinimumTHB } from '@kwian/core/rules/offers';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PriceRow } from '../../../../components/auction/PriceRow';
 import { useLotFormat } from '../../../../components/auction/useLotFormat';
 import { Callout } from '../../../../components/common/Callout';
 import { Card } from '../../../../components/common/Card';
@@ -21,20 +22,9 @@ export function SalesCard({ auction, stale }: SalesCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
-  const { status, result, cancelReason } = auction;
+  const { symbol, status, result, cancelReason } = auction;
   const volume = lot.tonnes(auction.volumeT);
   const gainTHB = gainOverMinimumTHB(auction);
-  const priceRow = (
-    label: string,
-    priceTHB: number | null,
-  ): ReactElement | null =>
-    priceTHB === null ? null : (
-      <DetailRow
-        label={label}
-        value={lot.price(priceTHB)}
-        hint={lot.perKg(priceTHB)}
-      />
-    );
 
   return (
     <Card
@@ -66,15 +56,27 @@ export function SalesCard({ auction, stale }: SalesCardProps): ReactElement {
               tonnes: volume,
             })}
           />
-          {priceRow(t('coop.result.averagePrice'), result.clearingPriceTHB)}
+          <PriceRow
+            label={t('coop.result.averagePrice')}
+            symbol={symbol}
+            priceTHB={result.clearingPriceTHB}
+          />
         </>
       ) : (
         <>
           <DetailRow label={t('auctions.volume')} value={volume} />
-          {priceRow(t('auctions.highBid'), auction.highBidTHB)}
+          <PriceRow
+            label={t('auctions.highBid')}
+            symbol={symbol}
+            priceTHB={auction.highBidTHB}
+          />
         </>
       )}
-      {priceRow(t('auctions.minimum'), auction.minPriceTHB)}
+      <PriceRow
+        label={t('auctions.minimum')}
+        symbol={symbol}
+        priceTHB={auction.minPriceTHB}
+      />
       {auction.coveredT > 0 && (
         <DetailRow
           label={t('coop.result.gain')}

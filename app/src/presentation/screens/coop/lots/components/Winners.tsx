@@ -1,3 +1,4 @@
+import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import { orderRoutes, type Order } from '@kwian/core/contract/orders';
 import { formatPhone } from '@kwian/core/format/identity';
 import { useNavigation } from '@react-navigation/native';
@@ -17,13 +18,17 @@ import { OrderStateBadge } from '../../../../components/order/OrderStateBadge';
 import { useApiList } from '../../../../hooks/useApiList';
 import { useFormat } from '../../../../i18n/useFormat';
 
-function WinnerCard({ order }: { order: Order }): ReactElement {
+interface WinnerCardProps {
+  order: Order;
+  addressLabel: string;
+}
+
+function WinnerCard({ order, addressLabel }: WinnerCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const lot = useLotFormat(order.symbol);
   const { contactName, phone, address } = order.buyer ?? {};
-  const contact = format.join(contactName, phone && formatPhone(phone));
   return (
     <Card
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
@@ -36,12 +41,13 @@ function WinnerCard({ order }: { order: Order }): ReactElement {
         </Row>
       </Stack>
       <Divider />
-      {contact ? (
-        <Figure label={t('coop.result.contact')} value={contact} />
+      {contactName && phone ? (
+        <Figure
+          label={t('coop.result.contact')}
+          value={`${contactName}\n${formatPhone(phone)}`}
+        />
       ) : null}
-      {address ? (
-        <Figure label={t('coop.result.address')} value={address} />
-      ) : null}
+      {address ? <Figure label={addressLabel} value={address} /> : null}
       <Row justify="space-between" wrap>
         <OrderStateBadge state={order.state} />
         <AppText variant="label" color="primary">
@@ -52,14 +58,25 @@ function WinnerCard({ order }: { order: Order }): ReactElement {
   );
 }
 
-export function Winners({ auctionId }: { auctionId: string }): ReactElement {
+export function Winners({ auction }: { auction: AuctionDetail }): ReactElement {
   const { t } = useTranslation();
-  const orders = useApiList(orderRoutes.list, { query: { auctionId } });
+  const orders = useApiList(orderRoutes.list, {
+    query: { auctionId: auction.id },
+  });
+  const addressLabel = t(
+    `coop.result.address.${auction.definition.deliveryTerms}`,
+  );
   return (
     <Section title={t('coop.result.winners')}>
       <QueryView query={orders}>
         {() =>
-          orders.items.map(order => <WinnerCard key={order.id} order={order} />)
+          orders.items.map(order => (
+            <WinnerCard
+              key={order.id}
+              order={order}
+              addressLabel={addressLabel}
+            />
+          ))
         }
       </QueryView>
       {orders.hasNextPage && (

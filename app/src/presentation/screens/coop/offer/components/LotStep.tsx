@@ -55,7 +55,11 @@ function EvidenceFields({
           label={t('offer.lot.measured', {
             name: parameterName(limit.parameter)[language],
           })}
-          hint={t('offer.lot.limit', { bounds: formatBounds(limit, language) })}
+          hint={
+            limit.perLot
+              ? t('offer.lot.noLimit')
+              : t('offer.lot.limit', { bounds: formatBounds(limit, language) })
+          }
           unit={formatUnit(limit.unit, language)}
           inputMode="decimal"
         />

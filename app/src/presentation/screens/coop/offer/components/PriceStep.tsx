@@ -42,6 +42,9 @@ export function PriceStep({
     return words && t('offer.price.equals', { price: words });
   };
 
+  const byTheTonne =
+    symbol.commodity === 'rubber' ? t('offer.price.byTheTonne') : undefined;
+
   return (
     <FormStep
       frame={frame}
@@ -50,7 +53,10 @@ export function PriceStep({
         lastPriceTHB === null
           ? t('offer.price.noRecent', { code: symbol.code })
           : t('offer.price.last', {
-              price: units.price(lastPriceTHB),
+              price: format.join(
+                units.price(lastPriceTHB),
+                units.perKg(lastPriceTHB),
+              ),
             })
       }
       form={form}
@@ -60,7 +66,7 @@ export function PriceStep({
         control={form.control}
         name="minPriceTHB"
         label={t('offer.price.minimum')}
-        hint={perKg(minimumTHB)}
+        hint={perKg(minimumTHB) ?? byTheTonne}
         unit={t('offer.price.unit', { unit: units.unit })}
         inputMode="decimal"
       />

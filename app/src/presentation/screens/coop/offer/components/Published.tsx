@@ -8,6 +8,7 @@ import { Outcome } from '../../../../components/common/Outcome';
 import { Screen } from '../../../../components/common/Screen';
 import { Stack } from '../../../../components/common/Stack';
 import type { Sent } from '../hooks/useSendOffer';
+import { OfferGist } from './OfferGist';
 
 export function Published({ sent }: { sent: Sent }): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +48,9 @@ export function Published({ sent }: { sent: Sent }): ReactElement {
           tone={'id' in sent ? 'success' : 'warning'}
           title={t(`offer.published.${sent.outcome}`)}
           message={t(`offer.published.${sent.outcome}Hint`)}
-        />
+        >
+          {'offer' in sent && <OfferGist offer={sent.offer} />}
+        </Outcome>
       </Stack>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@kwian/core/limits';
+import { hasEvidence } from '@kwian/core/rules/offers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPassing } from '../../../../../domain/api';
@@ -64,7 +65,6 @@ function SoundReview({
   const [isCommitting, setCommitting] = useState(false);
   const { symbol, lot, timing } = offer;
   const isSchedule = repeats(timing.when);
-  const hasEvidence = lot.photoUrls.length + lot.measurements.length > 0;
 
   async function commit(): Promise<void> {
     // Noted before sending, since the app may be closed before any answer comes.
@@ -112,7 +112,7 @@ function SoundReview({
         onEdit={part => onChange(detourTo(part))}
       />
       {isSchedule && <NextRuns timing={timing} />}
-      {isSchedule && hasEvidence && (
+      {isSchedule && hasEvidence(lot) && (
         <Callout message={t('offer.review.firstRunOnly')} />
       )}
       <LotDetails definition={symbol} lot={lot} />

@@ -86,6 +86,7 @@ export function SymbolStep({
         keyOf={symbol => symbol.id}
         renderItem={symbol => (
           <SymbolRow
+            nameFirst
             symbol={symbol}
             onPress={() => read(symbol)}
             trailing={

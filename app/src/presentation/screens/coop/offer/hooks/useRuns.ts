@@ -4,11 +4,7 @@ import {
 } from '@kwian/core/contract/holidays';
 import { toIso } from '@kwian/core/format/time';
 import { MINUTE_MS } from '@kwian/core/limits';
-import {
-  bangkokInstantMs,
-  nextRunStarts,
-  type Holidays,
-} from '@kwian/core/rules/runDays';
+import { bangkokInstantMs, nextRunStarts } from '@kwian/core/rules/runDays';
 import { useApiQuery } from '../../../../hooks/useApiQuery';
 import { useServerNow } from '../../../../hooks/useServerNow';
 import { repeats, type Timing } from '../answers';
@@ -20,13 +16,13 @@ export interface Run {
   endsAt: string;
 }
 
-function startsOf(timing: Timing, nowMs: number, holidays: Holidays): number[] {
+function startsOf(timing: Timing, nowMs: number, holidays: string[]): number[] {
   const { when } = timing;
   if (repeats(when))
     return nextRunStarts(
-      { ...timing, recurrence: when },
+      { ...timing, recurrence: when, skipsHolidays: true },
       nowMs,
-      holidays,
+      new Set([...timing.spentDays, ...holidays]),
       RUNS_SHOWN,
     );
   return [
@@ -46,7 +42,8 @@ export function useRuns(timing: Timing): {
     { query: { limit: MAX_COMING_HOLIDAYS } },
     { enabled: heedsHolidays },
   );
-  const holidays = new Set(data?.items.map(holiday => holiday.day));
+  const holidays =
+    heedsHolidays && data ? data.items.map(holiday => holiday.day) : [];
   return {
     runs: startsOf(timing, nowMs, holidays).map(startMs => ({
       startsAt: toIso(startMs),

@@ -11,7 +11,7 @@ import type { Offer } from '../readOffer';
 
 /** "earlier" means that an unanswered try had gone through, before the draft was changed. */
 export type Sent =
-  | { outcome: 'live' | 'announced' | 'schedule'; id: string }
+  | { outcome: 'live' | 'announced' | 'schedule'; id: string; offer: Offer }
   | { outcome: 'earlier' };
 
 const alsoChanges: Area[] = ['auctions', 'offers', 'schedules', 'symbols'];
@@ -34,7 +34,8 @@ export function useSendOffer({
   });
   const editSchedule = useApiMutation(scheduleRoutes.edit, { alsoChanges });
 
-  async function send({ symbol, terms, lot, timing }: Offer): Promise<Sent> {
+  async function send(offer: Offer): Promise<Sent> {
+    const { symbol, terms, lot, timing } = offer;
     const { when, day, weekday, startTime, skipsHolidays, durationMin } =
       timing;
     const offered = {
@@ -57,7 +58,7 @@ export function useSendOffer({
       const { id } = await (purpose.kind === 'schedule'
         ? editSchedule.mutateAsync({ params: { id: purpose.id }, body })
         : publishSchedule.mutateAsync({ body, idempotencyKey }));
-      return { outcome: 'schedule', id };
+      return { outcome: 'schedule', id, offer };
     }
 
     const body = {
@@ -70,7 +71,7 @@ export function useSendOffer({
     purpose.kind === 'run'
       ? editAuction.mutateAsync({ params: { id: purpose.id }, body })
       : publishAuction.mutateAsync({ body, idempotencyKey }));
-    return { outcome: status === 'live' ? 'live' : 'announced', id };
+    return { outcome: status === 'live' ? 'live' : 'announced', id, offer };
   }
 
   return offer => send(offer).catch(recogniseEarlierTry);

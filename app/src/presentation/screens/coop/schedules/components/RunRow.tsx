@@ -1,4 +1,5 @@
 import type { Auction } from '@kwian/core/contract/auctions';
+import { isSkipReason } from '@kwian/core/rules/callOffReasons';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -40,7 +41,11 @@ export function RunRow({ run, goods }: RunRowProps): ReactElement {
       {run.status !== 'scheduled' && (
         <Badge
           tone={run.status === 'live' ? 'info' : 'neutral'}
-          label={t(`auctions.phase.${run.status}`)}
+          label={t(
+            isSkipReason(run.cancelReason)
+              ? 'coop.skip.done'
+              : `auctions.phase.${run.status}`,
+          )}
         />
       )}
     </ListRow>

@@ -29,6 +29,7 @@ export function StopButton({ schedule, how }: StopButtonProps): ReactElement {
       question={t(`coop.schedule.${how}.title`)}
       message={t(`coop.schedule.${how}.message`)}
       onConfirm={() => stop.mutateAsync({ params: { id: schedule.id } })}
+      style={how === 'pause' && styles.wide}
     />
   );
 }
@@ -55,13 +56,14 @@ export function ScheduleActions({
             loading={resume.isPending}
             disabled={!online}
             onPress={() => resume.mutate({ params: { id: schedule.id } })}
+            style={styles.wide}
           />
         ) : (
           <StopButton schedule={schedule} how="pause" />
         )}
         <Button
           variant={isPaused ? 'secondary' : 'primary'}
-          label={t('coop.schedule.edit')}
+          label={t('offer.title.schedule')}
           onPress={() =>
             navigation.navigate('OfferWizard', { editScheduleId: schedule.id })
           }

@@ -2,6 +2,7 @@ import type { Schedule } from '@kwian/core/contract/schedules';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PriceRow } from '../../../../components/auction/PriceRow';
 import { useLotFormat } from '../../../../components/auction/useLotFormat';
 import { Card } from '../../../../components/common/Card';
 import { DetailRow } from '../../../../components/common/DetailRow';
@@ -25,13 +26,13 @@ export function ScheduleTerms({
         label={t('coop.schedule.eachRun')}
         value={lot.tonnes(schedule.volumeT)}
       />
-      <DetailRow
+      <PriceRow
         label={t('auctions.minimum')}
-        value={lot.price(schedule.minPriceTHB)}
-        hint={lot.perKg(schedule.minPriceTHB)}
+        symbol={schedule.symbol}
+        priceTHB={schedule.minPriceTHB}
       />
       <DetailRow
-        label={t('coop.schedule.duration')}
+        label={t('offer.timing.duration')}
         value={format.duration(schedule.durationMin * MINUTE_MS)}
       />
       <DetailRow

@@ -1,0 +1,28 @@
+import type { SymbolSummary } from '@kwian/core/contract/definition';
+import type { ReactElement } from 'react';
+import { DetailRow } from '../common/DetailRow';
+import { useLotFormat } from './useLotFormat';
+
+interface PriceRowProps {
+  label: string;
+  symbol: SymbolSummary;
+  /** Null leaves the row out. */
+  priceTHB: number | null;
+}
+
+/** A price per tonne, over its price per kilogram for rubber. */
+export function PriceRow({
+  label,
+  symbol,
+  priceTHB,
+}: PriceRowProps): ReactElement | null {
+  const lot = useLotFormat(symbol);
+  if (priceTHB === null) return null;
+  return (
+    <DetailRow
+      label={label}
+      value={lot.price(priceTHB)}
+      hint={lot.perKg(priceTHB)}
+    />
+  );
+}
