@@ -22,6 +22,8 @@ export function Stack({
   const { space } = useTheme();
   return (
     <View
+      // A phone drops a view that only lays out its children, live region or not.
+      collapsable={!view['aria-live']}
       {...view}
       style={[
         { gap: space[gap], alignItems: align, justifyContent: justify },

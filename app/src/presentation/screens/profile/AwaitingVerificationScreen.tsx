@@ -54,7 +54,7 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
   return (
     <>
       <ScreenBody>
-        <View aria-live="polite">
+        <View aria-live="polite" collapsable={false}>
           <Outcome
             {...STATUS_LOOKS[status]}
             title={t(`profile.standing.${status}.title`)}

@@ -135,7 +135,7 @@ export function ResultCard({ auction }: ResultProps): ReactElement {
   const { language } = useFormat();
   const headline = useHeadline(auction);
   return (
-    <Card variant="raised" aria-live="polite">
+    <Card variant="raised" aria-live="polite" collapsable={false}>
       <Outcome {...headline}>
         {auction.status === 'cancelled' && (
           <Callout
