@@ -1,7 +1,7 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { SymbolSummary } from '@kwian/core/contract/definition';
 import type { Commodity } from '@kwian/core/contract/fields';
-import type { Schedule } from '@kwian/core/contract/schedules';
+import type { Schedule, ScheduleDetail } from '@kwian/core/contract/schedules';
 import { bangkokDay, formatBangkok } from '@kwian/core/format/time';
 import { durationMinOf } from '@kwian/core/rules/offers';
 import { newIdempotencyKey } from '../../../hooks/newIdempotencyKey';
@@ -132,7 +132,7 @@ export function editOfAuction(auction: AuctionDetail): OfferDraft {
   };
 }
 
-export function editOfSchedule(schedule: Schedule): OfferDraft {
+export function editOfSchedule(schedule: ScheduleDetail): OfferDraft {
   const { id, recurrence, weekday, startTime, durationMin, skipsHolidays } =
     schedule;
   return {
