@@ -1,8 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import manifest from '../package.json';
 import { APP_DIR, PLATFORMS, type Platform } from './apps.mts';
-import { reactNative } from './reactNativeCli.mts';
 
 type PerPlatform = Partial<Record<Platform, object | null>>;
 
@@ -24,8 +24,13 @@ export const nativeModules = (bundled: string[]): string[] =>
     name => name !== 'react-native' && hasNativeCode(name),
   );
 
-export async function autolinkingFaults(modules: string[]): Promise<string[]> {
-  const config = JSON.parse(await reactNative('config')) as CliConfig;
+export function autolinkingFaults(modules: string[]): string[] {
+  const config = JSON.parse(
+    execFileSync('react-native', ['config'], {
+      cwd: APP_DIR,
+      encoding: 'utf8',
+    }),
+  ) as CliConfig;
   return PLATFORMS.flatMap(platform =>
     config.project[platform]
       ? modules

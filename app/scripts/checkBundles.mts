@@ -3,6 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { APP_DIR, APPS, PLATFORMS } from './apps.mts';
 import { autolinkingFaults, nativeModules } from './autolinking.mts';
+import { compileToBytecode } from './hermesc.mts';
 import { makeReleaseBundle, type Bundle } from './releaseBundle.mts';
 
 const OUT_DIR = join(APP_DIR, 'build/bundles');
@@ -32,16 +33,15 @@ function faultsOf({ app, name, sources, minifiedBytes }: Bundle): string[] {
 
 await mkdir(OUT_DIR, { recursive: true });
 const bundles: Bundle[] = [];
-// Metro caches by platform, so the second app reuses nearly all of the first's work.
 for (const app of APPS) {
-  const making = PLATFORMS.map(os => makeReleaseBundle(app, os, OUT_DIR));
-  bundles.push(...(await Promise.all(making)));
-}
-
-for (const { name, minifiedBytes, bytecodeBytes } of bundles) {
-  console.log(
-    `${name.padEnd(14)} ${megabytes(minifiedBytes)} minified, ${megabytes(bytecodeBytes)} of bytecode`,
-  );
+  for (const platform of PLATFORMS) {
+    const bundle = await makeReleaseBundle(app, platform, OUT_DIR);
+    compileToBytecode(bundle.script);
+    console.log(
+      `${bundle.name.padEnd(14)} compiles, ${megabytes(bundle.minifiedBytes)} minified`,
+    );
+    bundles.push(bundle);
+  }
 }
 
 const modules = nativeModules(
@@ -49,10 +49,7 @@ const modules = nativeModules(
     .flatMap(bundle => bundle.sources)
     .flatMap(path => PACKAGE_NAME.exec(path)?.[1] ?? []),
 );
-const faults = [
-  ...bundles.flatMap(faultsOf),
-  ...(await autolinkingFaults(modules)),
-];
+const faults = [...bundles.flatMap(faultsOf), ...autolinkingFaults(modules)];
 if (faults.length > 0) {
   console.error(faults.join('\n'));
   process.exitCode = 1;

@@ -1,28 +1,28 @@
-import { readFile, stat } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import { APP_DIR, type App, type Platform } from './apps.mts';
-import { reactNative, run } from './reactNativeCli.mts';
-
-const REPOSITORY = join(APP_DIR, '..');
-
-// The compiler that android/app/build.gradle names.
-const HERMESC =
-  process.env.HERMESC ??
-  join(
-    REPOSITORY,
-    'node_modules/hermes-compiler/hermesc',
-    process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
-    'hermesc',
-  );
+import { transform } from 'esbuild';
+import Metro from 'metro';
+import { APP_DIR, REPOSITORY, type App, type Platform } from './apps.mts';
 
 export interface Bundle {
   app: App;
   name: string;
+  script: string;
   minifiedBytes: number;
-  bytecodeBytes: number;
   /** Every file that went in, as a path from the root of the repository. */
   sources: string[];
 }
+
+// Babel reads it, and `react-native bundle` sets it likewise.
+process.env.NODE_ENV = 'production';
+
+const config = {
+  ...(await Metro.loadConfig({ cwd: APP_DIR })),
+  transformerPath: join(APP_DIR, 'scripts/sharedTransforms.cjs'),
+  // Keeps the transformer, and what it remembers, in this process.
+  maxWorkers: 1,
+  reporter: { update: (): void => undefined },
+};
 
 export async function makeReleaseBundle(
   app: App,
@@ -31,30 +31,22 @@ export async function makeReleaseBundle(
 ): Promise<Bundle> {
   const name = `${app.flavour}.${platform}`;
   const script = join(outDir, `${name}.js`);
-  const sourceMap = `${script}.map`;
-  const bytecode = join(outDir, `${name}.hbc`);
+  const { code, map } = await Metro.runBuild(config, {
+    entry: app.entry,
+    platform,
+    dev: false,
+    // As in both native builds, which leave the shrinking to hermesc.
+    minify: false,
+  });
+  await writeFile(script, code);
 
-  await reactNative(
-    'bundle',
-    `--platform=${platform}`,
-    `--entry-file=${app.entry}`,
-    '--dev=false',
-    '--minify=true',
-    // The two platforms run side by side, and each further worker warms up Babel afresh.
-    '--max-workers=1',
-    `--bundle-output=${script}`,
-    `--sourcemap-output=${sourceMap}`,
-  );
-  await run(HERMESC, ['-w', '-O', '-emit-binary', '-out', bytecode, script]);
-
-  const { sources } = JSON.parse(await readFile(sourceMap, 'utf8')) as {
-    sources: string[];
-  };
+  const minified = await transform(code, { minify: true });
+  const { sources } = JSON.parse(map) as { sources: string[] };
   return {
     app,
     name,
-    minifiedBytes: (await stat(script)).size,
-    bytecodeBytes: (await stat(bytecode)).size,
+    script,
+    minifiedBytes: Buffer.byteLength(minified.code),
     sources: sources.map(source => relative(REPOSITORY, source)),
   };
 }
