@@ -64,7 +64,7 @@ const Rung = memo(function Rung({
 });
 
 /** The latest bids, newest first, each with the tonnes that it gets as things stand. */
-export function BidLadder({
+export const BidLadder = memo(function BidLadder({
   auction,
 }: {
   auction: AuctionDetail;
@@ -102,7 +102,7 @@ export function BidLadder({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space }) => ({
   row: {

@@ -1,7 +1,7 @@
 import type { Auction } from '@kwian/core/contract/auctions';
 import { formatBaht } from '@kwian/core/format/numbers';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   asLastKnown,
@@ -14,17 +14,20 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { makeStyles, useTheme } from '../../theme/theme';
 
-interface MyPositionProps {
-  auction: Auction;
+interface MyPositionProps extends Pick<Auction, 'symbol' | 'myPosition'> {
   isLive: boolean;
 }
 
-export function MyPosition({ auction, isLive }: MyPositionProps): ReactElement {
+/** Where the buyer stands in a running auction. */
+export const MyPosition = memo(function MyPosition({
+  symbol,
+  myPosition,
+  isLive,
+}: MyPositionProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
-  const lot = useLotFormat(auction.symbol);
-  const { myPosition } = auction;
+  const lot = useLotFormat(symbol);
 
   function look(): PositionLook {
     if (!myPosition)
@@ -33,7 +36,7 @@ export function MyPosition({ auction, isLive }: MyPositionProps): ReactElement {
         tone: 'neutral',
         icon: CircleDashed,
       };
-    const known = describePosition(myPosition, auction.status, lot);
+    const known = describePosition(myPosition, 'live', lot);
     return isLive ? known : asLastKnown(known);
   }
 
@@ -60,7 +63,7 @@ export function MyPosition({ auction, isLive }: MyPositionProps): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({ space, radius }) => ({
   position: {

@@ -1,6 +1,6 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import { formatBaht } from '@kwian/core/format/numbers';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from './Figure';
 import { useLotFormat } from './useLotFormat';
@@ -41,31 +41,50 @@ function HighBid({ auction, isLive }: PriceCardProps): ReactElement {
   );
 }
 
+const LotFigures = memo(function LotFigures({
+  symbol,
+  volumeT,
+  minPriceTHB,
+  tickTHB,
+}: Pick<
+  AuctionDetail,
+  'symbol' | 'volumeT' | 'minPriceTHB' | 'tickTHB'
+>): ReactElement {
+  const { t } = useTranslation();
+  const lot = useLotFormat(symbol);
+  return (
+    <Row justify="space-between" align="flex-start" wrap>
+      <Figure label={t('auctions.volume')} value={lot.tonnes(volumeT)} />
+      <Figure
+        label={t('auctions.minimum')}
+        value={lot.price(minPriceTHB)}
+        hint={lot.perKg(minPriceTHB)}
+      />
+      <Figure label={t('auctions.tick')} value={formatBaht(tickTHB)} />
+    </Row>
+  );
+});
+
 /** What a bidder needs without scrolling: the price to beat, where they stand, and the lot. */
 export function PriceCard({ auction, isLive }: PriceCardProps): ReactElement {
-  const { t } = useTranslation();
-  const lot = useLotFormat(auction.symbol);
   const isBuyer = useUser().role === 'buyer';
   const hasOpened = auction.status === 'live';
   return (
     <Card variant="raised">
       {hasOpened && <HighBid auction={auction} isLive={isLive} />}
-      {hasOpened && isBuyer && <MyPosition auction={auction} isLive={isLive} />}
-      <Row justify="space-between" align="flex-start" wrap>
-        <Figure
-          label={t('auctions.volume')}
-          value={lot.tonnes(auction.volumeT)}
+      {hasOpened && isBuyer && (
+        <MyPosition
+          symbol={auction.symbol}
+          myPosition={auction.myPosition}
+          isLive={isLive}
         />
-        <Figure
-          label={t('auctions.minimum')}
-          value={lot.price(auction.minPriceTHB)}
-          hint={lot.perKg(auction.minPriceTHB)}
-        />
-        <Figure
-          label={t('auctions.tick')}
-          value={formatBaht(auction.tickTHB)}
-        />
-      </Row>
+      )}
+      <LotFigures
+        symbol={auction.symbol}
+        volumeT={auction.volumeT}
+        minPriceTHB={auction.minPriceTHB}
+        tickTHB={auction.tickTHB}
+      />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
@@ -14,8 +14,29 @@ interface StepperFieldProps extends InputProps {
   unit: string;
   /** The field is too narrow for a message, so its parent shows that. */
   invalid?: boolean;
+  /** Keep it stable, and typing does not redraw the buttons. */
   onStep: (direction: 1 | -1) => void;
 }
+
+const StepButton = memo(function StepButton({
+  direction,
+  label,
+  onStep,
+}: Pick<StepperFieldProps, 'label' | 'onStep'> & {
+  direction: 1 | -1;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={direction > 0 ? Plus : Minus}
+      label={t(direction > 0 ? 'common.increase' : 'common.decrease', {
+        label,
+      })}
+      color="primary"
+      onPress={() => onStep(direction)}
+    />
+  );
+});
 
 /** A figure that is typed or stepped, narrow enough for two to share a row. */
 export function StepperField({
@@ -24,7 +45,6 @@ export function StepperField({
   onStep,
   ...input
 }: StepperFieldProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View>
@@ -52,22 +72,8 @@ export function StepperField({
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         {...input}
         style={styles.figure}
-        before={
-          <IconButton
-            icon={Minus}
-            label={t('common.decrease', { label })}
-            color="primary"
-            onPress={() => onStep(-1)}
-          />
-        }
-        after={
-          <IconButton
-            icon={Plus}
-            label={t('common.increase', { label })}
-            color="primary"
-            onPress={() => onStep(1)}
-          />
-        }
+        before={<StepButton direction={-1} label={label} onStep={onStep} />}
+        after={<StepButton direction={1} label={label} onStep={onStep} />}
       />
     </View>
   );

@@ -34,7 +34,7 @@ export const bidding = {
     bid: { en: 'Confirm your bid', th: 'ยืนยันการเสนอราคา' },
     raise: { en: 'Confirm your raise', th: 'ยืนยันการเพิ่มราคา' },
     additional: { en: 'Confirm an extra bid', th: 'ยืนยันการเสนอซื้อเพิ่ม' },
-    total: { en: 'Total', th: 'มูลค่ารวม' },
+    total: { en: 'Total', th: 'ยอดรวม' },
     wins: { en: 'Would win now', th: 'หากปิดตอนนี้จะได้' },
     winsAll: { en: 'All {{tonnes}}', th: 'ครบ {{tonnes}}' },
     winsPart: {
@@ -42,7 +42,7 @@ export const bidding = {
       th: 'เพียง {{part}} จาก {{tonnes}}',
     },
     winsNothing: { en: 'Nothing', th: 'ไม่ได้เลย' },
-    mostOwed: { en: 'Most you can owe', th: 'ยอดสูงสุดที่อาจต้องจ่าย' },
+    mostOwed: { en: 'Most you can owe', th: 'อาจต้องจ่ายสูงสุด' },
     withOthers: { en: 'with your other bids here', th: 'รวมข้อเสนออื่นในล็อตนี้' },
     replaces: { en: 'replaces your {{price}}', th: 'แทนราคาเดิม {{price}}' },
     binding: {
@@ -65,7 +65,7 @@ export const bidding = {
     sending: { en: 'Sending your bid', th: 'กำลังส่งข้อเสนอ' },
     unknown: {
       en: 'Checking whether your bid arrived',
-      th: 'กำลังตรวจว่าข้อเสนอถึงตลาดหรือไม่',
+      th: 'กำลังตรวจสอบผลการส่งข้อเสนอ',
     },
     placed: { en: 'Your bid was placed', th: 'เสนอราคาสำเร็จ' },
     not_placed: { en: 'Your bid was not placed', th: 'เสนอราคาไม่สำเร็จ' },

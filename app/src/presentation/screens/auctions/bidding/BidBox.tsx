@@ -33,7 +33,7 @@ export function BidBox({
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
   const {
-    control,
+    fields,
     claimPrice,
     request,
     isPerKg,
@@ -71,7 +71,7 @@ export function BidBox({
       {children}
       <Row align="flex-end">
         <BidField
-          control={control}
+          {...fields}
           name="priceTHB"
           label={t('bidding.price')}
           unit={`฿/${priceUnit}`}
@@ -82,7 +82,7 @@ export function BidBox({
           onTouch={claimPrice}
         />
         <BidField
-          control={control}
+          {...fields}
           name="qtyT"
           label={t('bidding.quantity')}
           unit={lot.unit}

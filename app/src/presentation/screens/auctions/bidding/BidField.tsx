@@ -1,16 +1,15 @@
 import { bidRequestSchema } from '@kwian/core/contract/bids';
 import { formatNumber } from '@kwian/core/format/numbers';
 import { priceFigure } from '@kwian/core/rules/priceDoubt';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Stack } from '../../../components/common/Stack';
 import { StepperField } from '../../../components/common/StepperField';
-import type { BidControl } from './useBidForm';
+import type { BidFields } from './useBidForm';
 
 const FIGURES = { priceTHB: priceFigure, qtyT: bidRequestSchema.shape.qtyT };
 
-interface BidFieldProps {
-  control: BidControl;
+interface BidFieldProps extends BidFields {
   name: keyof typeof FIGURES;
   label: string;
   unit: string;
@@ -25,6 +24,7 @@ interface BidFieldProps {
 /** Takes no auction, so that other people's bids do not redraw it. */
 export const BidField = memo(function BidField({
   control,
+  getValues,
   name,
   step,
   least,
@@ -34,16 +34,22 @@ export const BidField = memo(function BidField({
 }: BidFieldProps): ReactElement {
   const { value, onChange } = useController({ control, name }).field;
 
-  function change(text: string): void {
-    onTouch?.();
-    onChange(text);
-  }
+  const change = useCallback(
+    (text: string) => {
+      onTouch?.();
+      onChange(text);
+    },
+    [onTouch, onChange],
+  );
 
-  function stepBy(direction: number): void {
-    const from = FIGURES[name].safeParse(value).data;
-    const next = from === undefined ? least : from + direction * step;
-    change(formatNumber(Math.min(most, Math.max(least, next))));
-  }
+  const stepBy = useCallback(
+    (direction: number) => {
+      const from = FIGURES[name].safeParse(getValues(name)).data;
+      const next = from === undefined ? least : from + direction * step;
+      change(formatNumber(Math.min(most, Math.max(least, next))));
+    },
+    [change, getValues, name, step, least, most],
+  );
 
   return (
     <Stack fill>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Callout } from '../../../components/common/Callout';
@@ -32,7 +33,9 @@ export const BidNews = memo(function BidNews({
   const bids = useObservable(sentBids.state).untold.filter(
     bid => bid.idempotencyKey !== exceptKey,
   );
-  if (bids.length === 0) return null;
+  // A covered screen would have a screen reader say it twice.
+  const isFocused = useIsFocused();
+  if (!isFocused || bids.length === 0) return null;
   return (
     <Stack gap="sm" aria-live="polite" style={style}>
       {bids.map(bid => {

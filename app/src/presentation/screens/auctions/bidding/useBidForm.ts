@@ -14,13 +14,19 @@ import {
 } from '@kwian/core/rules/bidPreview';
 import { readAsPerKg } from '@kwian/core/rules/priceDoubt';
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import {
+  useSchemaForm,
+  type SchemaForm,
+} from '../../../components/form/useSchemaForm';
 import { useLanguage } from '../../../i18n/i18n';
 
 type TypedBid = z.input<typeof bidRequestSchema>;
-export type BidControl = Control<TypedBid, unknown, BidRequest>;
+export type BidFields = Pick<
+  SchemaForm<TypedBid, BidRequest>,
+  'control' | 'getValues'
+>;
 
 interface Fault {
   message: string;
@@ -30,7 +36,7 @@ interface Fault {
 }
 
 interface BidForm {
-  control: BidControl;
+  fields: BidFields;
   /** What is typed, if it reads as a bid. */
   request: BidRequest | undefined;
   /** The price is typed per kilogram. `request` has it per tonne. */
@@ -82,11 +88,14 @@ export function useBidForm(
     () => (isRubber ? rubberBidSchema(goingTHB) : bidRequestSchema),
     [isRubber, goingTHB],
   );
-  const { control, setValue, formState, submit } = useSchemaForm(schema, {
-    ...opening,
-    priceTHB: formatNumber(opening.priceTHB),
-    qtyT: formatNumber(opening.qtyT),
-  });
+  const { control, getValues, setValue, formState, submit } = useSchemaForm(
+    schema,
+    {
+      ...opening,
+      priceTHB: formatNumber(opening.priceTHB),
+      qtyT: formatNumber(opening.qtyT),
+    },
+  );
   const { errors, isSubmitted } = formState;
   const typed = useWatch({ control });
   const [isPriceOwn, setPriceOwn] = useState(false);
@@ -118,7 +127,7 @@ export function useBidForm(
   }
 
   return {
-    control,
+    fields: { control, getValues },
     request,
     isPerKg: isRubber && readAsPerKg(typed.priceTHB, goingTHB) !== undefined,
     fault: fault(),

@@ -1,6 +1,6 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import { isFinished } from '@kwian/core/rules/auctionTime';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { LotDetails } from '../../../components/auction/LotDetails';
 import { PriceCard } from '../../../components/auction/PriceCard';
@@ -27,8 +27,6 @@ export function AuctionBody({
 }: AuctionBodyProps): ReactElement {
   const styles = useStyles();
   const isOver = isFinished(auction.status);
-  // The ladder is the costly part of a redraw, so it gives way to typing and taps.
-  const unhurried = useDeferredValue(auction);
 
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
@@ -51,7 +49,7 @@ export function AuctionBody({
         ) : (
           <PriceCard auction={auction} isLive={isLive} />
         )}
-        <BidActivity auction={unhurried} />
+        <BidActivity auction={auction} />
         <TermsSection
           symbol={symbol}
           startsAt={startsAt}

@@ -1,5 +1,5 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import { memo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BidLadder } from '../../../components/auction/BidLadder';
 import { CoverageBar } from '../../../components/auction/CoverageBar';
@@ -44,10 +44,12 @@ function MyBids({ auction }: BidActivityProps): ReactElement | null {
 }
 
 /** The sections that every bid changes. */
-export const BidActivity = memo(function BidActivity({
+export function BidActivity({
   auction,
 }: BidActivityProps): ReactElement | null {
   const { t } = useTranslation();
+  // The ladder is the costly part of a redraw, so it gives way to typing and taps.
+  const unhurried = useDeferredValue(auction);
   if (auction.status === 'scheduled') return null;
   if (auction.status === 'cancelled') return <MyBids auction={auction} />;
   return (
@@ -64,8 +66,8 @@ export const BidActivity = memo(function BidActivity({
           </AppText>
         }
       >
-        <BidLadder auction={auction} />
+        <BidLadder auction={unhurried} />
       </Section>
     </>
   );
-});
+}

@@ -71,10 +71,18 @@ const LotButton = memo(LotSummary, (before, after) =>
   shallow(before.auction, after.auction),
 );
 
+const isLosing = ({ status, myPosition }: Auction): boolean =>
+  status === 'live' &&
+  myPosition !== null &&
+  myPosition.winningT < myPosition.askedT;
+
 function LotRow({ auctions }: { auctions: Auction[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const quoted = useQuotedAuctions(auctions);
+  // Only two fit on a small phone, so those that need a bid come first.
+  const quoted = [...useQuotedAuctions(auctions)].sort(
+    (a, b) => Number(isLosing(b)) - Number(isLosing(a)),
+  );
   return (
     <Gradient role="navigation" aria-label={t('auctions.otherLots')}>
       <ScrollView

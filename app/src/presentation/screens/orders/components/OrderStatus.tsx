@@ -15,7 +15,7 @@ export function OrderStatus({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const side = useSide();
-  const { state, timeline } = order;
+  const { state, timeline, dispute } = order;
   const since =
     timeline.find(step => step.state === state)?.at ?? order.createdAt;
   return (
@@ -38,6 +38,11 @@ export function OrderStatus({ order }: { order: OrderDetail }): ReactElement {
       </Row>
       {state !== 'received' && state !== 'resolved' && (
         <AppText>{t(`orders.next.${side}.${state}`)}</AppText>
+      )}
+      {dispute && dispute.outcome !== 'open' && (
+        <AppText variant="strong">
+          {t(`orders.dispute.decided.${dispute.outcome}`)}
+        </AppText>
       )}
     </Card>
   );
