@@ -5,7 +5,8 @@ CREATE TABLE auctions (
   symbol_id TEXT NOT NULL,
   symbol_version INTEGER NOT NULL,
   commodity TEXT NOT NULL CHECK (commodity IN ('rice', 'rubber', 'other')),
-  status TEXT NOT NULL CHECK (status IN ('scheduled', 'live', 'closed', 'cancelled')),
+  -- In pairs, as SQLite would build a table for a longer list at each close.
+  status TEXT NOT NULL CHECK (status IN ('scheduled', 'live') OR status IN ('closed', 'cancelled')),
   starts_at INTEGER NOT NULL,
   ends_at INTEGER NOT NULL CHECK (ends_at > starts_at),
   volume_kg INTEGER NOT NULL,

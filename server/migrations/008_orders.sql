@@ -1,6 +1,5 @@
 CREATE TABLE orders (
   number INTEGER PRIMARY KEY,
-  reference TEXT GENERATED ALWAYS AS ('KW-' || replace(format('%,d', 100000 + number), ',', '-')),
   id TEXT NOT NULL UNIQUE,
   bid_id TEXT NOT NULL UNIQUE,
   auction_id TEXT NOT NULL REFERENCES auctions (id),
@@ -10,8 +9,9 @@ CREATE TABLE orders (
   asked_kg INTEGER NOT NULL CHECK (asked_kg >= qty_kg),
   price_thb INTEGER NOT NULL CHECK (price_thb > 0),
   total_satang INTEGER NOT NULL CHECK (total_satang >= 0),
+  -- SQLite builds a table for each IN list that it tests, which the OR spares a new order.
   state TEXT NOT NULL DEFAULT 'awaiting_delivery'
-    CHECK (state IN ('awaiting_delivery', 'late', 'delivered', 'disputed', 'received', 'resolved')),
+    CHECK (state = 'awaiting_delivery' OR state IN ('late', 'delivered', 'disputed', 'received', 'resolved')),
   created_at INTEGER NOT NULL,
   deliver_by INTEGER NOT NULL,
   -- The buyer as at the close. Deletion clears these and sets the anonymous code.

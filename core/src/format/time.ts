@@ -36,6 +36,12 @@ export const formatBangkok = (
 ): string =>
   inBangkok(instant).locale(language).format(PATTERNS[style][language]);
 
+/** "2027-02-01 09:30" in Bangkok: the one form that sorts, and that spreadsheets read in every locale. */
+export const bangkokStamp = (instant: Instant): string =>
+  toIso(new Date(instant).getTime() + BANGKOK_OFFSET_MS)
+    .slice(0, 16)
+    .replace('T', ' ');
+
 /** The Bangkok calendar day of an instant, as YYYY-MM-DD. */
 export const bangkokDay = (instant: Instant): string =>
   inBangkok(instant).format('YYYY-MM-DD');

@@ -3,6 +3,7 @@ import type { Market } from '../market';
 import { notify, notifyCooperative } from '../notifications/notify';
 import { symbolSummary } from '../symbols/versions';
 import type { OrderRow } from './orderRows';
+import { orderReference } from './reference';
 
 /** The part of a notice that names its order. */
 export const aboutOrder = (
@@ -13,7 +14,7 @@ export const aboutOrder = (
   facts: {
     symbolCode: symbolSummary(market, order.symbol_id, order.symbol_version)
       .code,
-    reference: order.reference,
+    reference: orderReference(order.number),
   },
 });
 

@@ -6,7 +6,9 @@ import assert from 'node:assert';
 import type { Market } from '../market';
 import { notify } from '../notifications/notify';
 import { newId } from '../store/ids';
+import type { Store } from '../store/store';
 import { symbolSummary } from '../symbols/versions';
+import { orderReference } from './reference';
 
 interface ClosedAuction {
   auctionId: string;
@@ -24,6 +26,45 @@ interface Fill {
   askedKg: number;
 }
 
+/** Returns the order's number. */
+function insertOrder(
+  store: Store,
+  id: string,
+  auction: ClosedAuction,
+  fill: Fill,
+): number {
+  const buyer = store.get<{
+    company_name: string;
+    address: string;
+    lat: number | null;
+    lng: number | null;
+  }>(
+    'SELECT company_name, address, lat, lng FROM buyer_profiles WHERE user_id = ?',
+    fill.buyerId,
+  );
+  assert(buyer, 'A winning bidder has a profile');
+  return store.insert(
+    `INSERT INTO orders (id, bid_id, auction_id, cooperative_id, qty_kg, asked_kg, price_thb,
+       total_satang, created_at, deliver_by, buyer_id, buyer_company, buyer_address, buyer_lat, buyer_lng)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    id,
+    fill.bidId,
+    auction.auctionId,
+    auction.cooperativeId,
+    fill.qtyKg,
+    fill.askedKg,
+    fill.priceTHB,
+    totalSatang(fill.qtyKg, fill.priceTHB),
+    auction.endsAt,
+    deliveryDeadlineMs(auction.endsAt),
+    fill.buyerId,
+    buyer.company_name,
+    buyer.address,
+    buyer.lat,
+    buyer.lng,
+  );
+}
+
 /** Turns each fill into an order, inside the transaction that closes the auction. */
 export function createOrders(
   market: Market,
@@ -36,34 +77,16 @@ export function createOrders(
   const goods = goodsFacts(
     symbolSummary(market, auction.symbolId, auction.symbolVersion),
   );
-  const deliverBy = deliveryDeadlineMs(endsAt);
 
-  for (const { bidId, buyerId, priceTHB, qtyKg, askedKg } of fills) {
+  for (const fill of fills) {
+    const { buyerId, priceTHB, qtyKg } = fill;
     const id = newId();
-    const created = store.get<{ reference: string }>(
-      `INSERT INTO orders (id, bid_id, auction_id, cooperative_id, qty_kg, asked_kg, price_thb,
-         total_satang, created_at, deliver_by, buyer_id, buyer_company, buyer_address, buyer_lat, buyer_lng)
-       SELECT ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, user_id, company_name, address, lat, lng
-       FROM buyer_profiles WHERE user_id = ?
-       RETURNING reference`,
-      id,
-      bidId,
-      auctionId,
-      cooperativeId,
-      qtyKg,
-      askedKg,
-      priceTHB,
-      totalSatang(qtyKg, priceTHB),
-      endsAt,
-      deliverBy,
-      buyerId,
-    );
-    assert(created, 'A winning bidder has a profile');
+    const number = insertOrder(store, id, auction, fill);
     notify(market, buyerId, {
       type: 'won',
       refId: id,
       facts: {
-        reference: created.reference,
+        reference: orderReference(number),
         qtyT: kgToTonnes(qtyKg),
         priceTHB,
         ...goods,
@@ -74,7 +97,7 @@ export function createOrders(
 
   store.run(
     'INSERT INTO delivery_reminders (remind_at, auction_id) VALUES (?, ?)',
-    deliverBy - DAY_MS,
+    deliveryDeadlineMs(endsAt) - DAY_MS,
     auctionId,
   );
   publisher.changed({ cooperativeId }, 'orders');

@@ -2,11 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Order } from '@kwian/core/contract/orders';
 import { orderRefusals } from '@kwian/core/contract/refusals/orders';
 import { ORDER_STATE_NAMES } from '@kwian/core/format/orderStates';
-import {
-  bangkokDay,
-  bangkokDayStartMs,
-  formatBangkok,
-} from '@kwian/core/format/time';
+import { bangkokDayStartMs, bangkokStamp } from '@kwian/core/format/time';
 import type { Language, Localized } from '@kwian/core/language';
 import { DAY_MS } from '@kwian/core/limits';
 import { stringify } from 'csv-stringify/sync';
@@ -26,9 +22,8 @@ const ORDERS_PER_TURN = 100;
 const DRY: Localized = { en: 'Dry', th: 'น้ำหนักแห้ง' };
 const AS_WEIGHED: Localized = { en: 'As weighed', th: 'น้ำหนักชั่งจริง' };
 
-/** The one form that spreadsheets read as a date in every locale. */
 const sheetTime = (instant: string | null): string | null =>
-  instant && `${bangkokDay(instant)} ${formatBangkok(instant, 'time', 'en')}`;
+  instant && bangkokStamp(instant);
 
 type Cell = string | number | null | undefined;
 

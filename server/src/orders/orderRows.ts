@@ -4,14 +4,13 @@ import { toIso, toIsoOrNull } from '@kwian/core/format/time';
 import { kgToTonnes, satangToBaht } from '@kwian/core/rules/money';
 import { sidesAwaited, type OrderState } from '@kwian/core/rules/orderStates';
 import type { Buyer, Seller } from '../actor';
-import { cooperativeSummary } from '../cooperatives/reading';
 import type { Market } from '../market';
 import { symbolSummary } from '../symbols/versions';
+import { orderReference } from './reference';
 
 export interface OrderRow {
   number: number;
   id: string;
-  reference: string;
   auction_id: string;
   buyer_id: string;
   cooperative_id: string;
@@ -34,6 +33,10 @@ export interface OrderRow {
   buyer_lat: number | null;
   buyer_lng: number | null;
   buyer_code: string | null;
+  cooperative_name: string;
+  cooperative_province: string;
+  cooperative_lat: number;
+  cooperative_lng: number;
   cooperative_contact: string | null;
   cooperative_phone: string | null;
   cooperative_address: string | null;
@@ -49,6 +52,7 @@ export const SELECT_ORDERS = `
   SELECT o.*, a.symbol_id, a.symbol_version, d.answered_at,
     ${movedAt('delivered')} AS delivered_at, ${movedAt('received')} AS received_at,
     p.contact_name AS buyer_contact, p.phone AS buyer_phone,
+    c.name AS cooperative_name, c.province AS cooperative_province, c.lat AS cooperative_lat, c.lng AS cooperative_lng,
     c.contact_name AS cooperative_contact, c.phone AS cooperative_phone, c.address AS cooperative_address
   FROM orders o
   JOIN auctions a ON a.id = o.auction_id
@@ -89,13 +93,17 @@ export function findOwnOrder(
 
 export const toOrder = (market: Market, row: OrderRow): Order => ({
   id: row.id,
-  reference: row.reference,
+  reference: orderReference(row.number),
   auctionId: row.auction_id,
   buyerId: row.buyer_code ?? row.buyer_id,
   cooperativeId: row.cooperative_id,
   symbol: symbolSummary(market, row.symbol_id, row.symbol_version),
   cooperative: {
-    ...cooperativeSummary(market, row.cooperative_id),
+    id: row.cooperative_id,
+    name: row.cooperative_name,
+    province: row.cooperative_province,
+    lat: row.cooperative_lat,
+    lng: row.cooperative_lng,
     contactName: row.cooperative_contact,
     phone: row.cooperative_phone,
     address: row.cooperative_address,

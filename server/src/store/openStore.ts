@@ -18,6 +18,8 @@ export function openStore(dataDir: string, lockWaitMs = 1000): Store {
   const db = new Database(databasePath(dataDir));
   try {
     refuseNewerDatabase(db);
+    // Each bid rewrites a page or two, so a new database takes half the usual size.
+    db.pragma('page_size = 2048');
     db.pragma('journal_mode = WAL');
     // WAL lowers this to NORMAL, which can lose acknowledged bids in a power cut.
     db.pragma('synchronous = FULL');
