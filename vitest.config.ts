@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{core,server,dev}/{src,test}/**/*.test.ts'],
+    // Each test makes its own server, so files can share one import of the code.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
-import type { Tokens } from './auth/tokens';
+import type { Tokens } from './access/tokens';
 import type { Clock } from './clock';
-import type { RateLimiter } from './http/rateLimiter';
+import type { RateLimiter } from './access/rateLimiter';
 import type { Mailer } from './mail/mailer';
 import type { Publisher } from './realtime/publisher';
 import type { Settings } from './settings';

@@ -1,7 +1,7 @@
 import { isHeld, type DeletionRequest } from '@kwian/core/contract/account';
 import { accountRefusals } from '@kwian/core/contract/refusals/account';
 import type { Admin } from '../actor';
-import { closeAccount } from '../auth/closeAccount';
+import { closeAccount } from '../users/closeAccount';
 import { recordAdminAction } from '../desk/record';
 import type { Market } from '../market';
 import { anonymiseOrders } from '../orders/anonymise';

@@ -5,7 +5,7 @@ import { judgeBid } from '@kwian/core/rules/bidding';
 import { tonnesToKg } from '@kwian/core/rules/money';
 import { bidSeq } from '@kwian/core/rules/ownBids';
 import { biddingRefusal } from '@kwian/core/rules/verification';
-import { buyerStanding } from '../buyers/standing';
+import { buyerStanding } from '../profile/standing';
 import type { Market } from '../market';
 import { acceptBid } from './acceptBid';
 import { advanceAuction } from './advance';

@@ -2,8 +2,8 @@ import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import { toIso } from '@kwian/core/format/time';
 import type { Actor } from '../actor';
 import type { Market } from '../market';
-import { lotOf } from '../offers/lots';
-import { deliveryRecord } from '../orders/deliveryRecord';
+import { lotOf } from './lots';
+import { deliveryRecord } from '../cooperatives/deliveryRecord';
 import { symbolVersion } from '../symbols/versions';
 import {
   bidsOfBuyer,
@@ -13,7 +13,7 @@ import {
   toFilledBid,
   winningFills,
 } from './bidRows';
-import { clearingPrices } from './clearingPrices';
+import { clearingPrices } from '../symbols/clearingPrices';
 import { floorOf } from './floor';
 import { positionIn } from './positions';
 import { toAuction, visibleAuction } from './reading';

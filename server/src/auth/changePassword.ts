@@ -9,8 +9,8 @@ import {
   endSessionsOf,
   insertSession,
   type Grant,
-} from './sessions';
-import { accountById, isUnchanged } from './users';
+} from '../users/sessions';
+import { accountById, isUnchanged } from '../users/users';
 
 /** Ends everything that the old password opened, and grants one new session. */
 export function replacePassword(

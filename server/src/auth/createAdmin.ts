@@ -2,7 +2,7 @@ import { signupSchema, type Login, type User } from '@kwian/core/contract/auth';
 import { parseOrRefuse } from '@kwian/core/contract/issues';
 import type { Records } from '../market';
 import { hashSecret } from './passwords';
-import { insertAccount } from './users';
+import { insertAccount } from '../users/users';
 
 /** No route leads here: an admin is made only by whoever holds the server's data folder. */
 export async function createAdmin(

@@ -2,7 +2,7 @@ import { authRoutes } from '@kwian/core/contract/auth';
 import { handle, type Handler } from '../http/handler';
 import { changePassword } from './changePassword';
 import { mailResetCode, resetPassword } from './resetPassword';
-import { endSession, refreshSession } from './sessions';
+import { endSession, refreshSession } from '../users/sessions';
 import { signIn, signUp, welcome } from './signIn';
 
 export const authHandlers: Handler[] = [

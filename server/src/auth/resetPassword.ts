@@ -12,8 +12,8 @@ import type { Market, Records } from '../market';
 import { replacePassword } from './changePassword';
 import { hashSecret, matchesHash } from './passwords';
 import { resetMail } from './resetMail';
-import { commitSession } from './sessions';
-import { accountByEmail } from './users';
+import { commitSession } from '../users/sessions';
+import { accountByEmail } from '../users/users';
 
 export const RESET_CODE_ATTEMPTS = 5;
 

@@ -4,8 +4,8 @@ import { redeemInvitation } from '../cooperatives/invitations';
 import type { Visitor } from '../http/visitor';
 import type { Market } from '../market';
 import { hashSecret, matchesHash } from './passwords';
-import { commitSession, insertSession } from './sessions';
-import { accountByEmail, insertAccount, isUnchanged } from './users';
+import { commitSession, insertSession } from '../users/sessions';
+import { accountByEmail, insertAccount, isUnchanged } from '../users/users';
 
 export async function signUp(
   market: Market,

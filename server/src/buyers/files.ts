@@ -9,8 +9,8 @@ import {
   type ProfileRow,
 } from '../profile/reading';
 import { readCursor, toPage } from '../store/paging';
-import { duplicatesOf } from './duplicates';
-import { soughtKeys } from './searchKeys';
+import { duplicatesOf } from '../profile/duplicates';
+import { soughtKeys } from '../profile/searchKeys';
 
 interface FileRow extends ProfileRow {
   email: string;

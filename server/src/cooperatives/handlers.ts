@@ -1,6 +1,6 @@
 import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
 import { handle, type Handler } from '../http/handler';
-import { deliveryRecord } from '../orders/deliveryRecord';
+import { deliveryRecord } from './deliveryRecord';
 import {
   issueInvitation,
   openInvitations,

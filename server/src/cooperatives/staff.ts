@@ -2,7 +2,7 @@ import type { StaffMember } from '@kwian/core/contract/cooperatives';
 import { commonRefusals } from '@kwian/core/contract/refusal';
 import { toIso } from '@kwian/core/format/time';
 import type { Admin } from '../actor';
-import { closeAccount } from '../auth/closeAccount';
+import { closeAccount } from '../users/closeAccount';
 import { recordAdminAction } from '../desk/record';
 import type { Market } from '../market';
 

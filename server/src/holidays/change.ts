@@ -9,7 +9,7 @@ import type { Admin } from '../actor';
 import { recordAdminAction } from '../desk/record';
 import type { Market } from '../market';
 import { observeHolidays } from '../schedules/observeHolidays';
-import { comingHolidays } from './reading';
+import { comingHolidays } from '../schedules/holidayCalendar';
 
 function takeEffect(
   market: Market,

@@ -1,7 +1,7 @@
 import { holidayRoutes } from '@kwian/core/contract/holidays';
 import { handle, type Handler } from '../http/handler';
 import { addHoliday, removeHoliday } from './change';
-import { listHolidays } from './reading';
+import { listHolidays } from '../schedules/holidayCalendar';
 
 export const holidayHandlers: Handler[] = [
   handle(holidayRoutes.list, (market, { query }) =>

@@ -11,7 +11,7 @@ import express, {
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { Actor } from '../actor';
 import type { Market } from '../market';
-import type { Metrics } from '../system/metrics';
+import type { Metrics } from './metrics';
 import { asRefusal } from './asRefusal';
 import type { Handler } from './handler';
 import { preferredLanguage } from './language';

@@ -1,7 +1,7 @@
 import type { Express } from 'express';
 import type { Market } from '../market';
 import type { Sockets } from '../realtime/sockets';
-import { Metrics } from '../system/metrics';
+import { Metrics } from './metrics';
 import { createListener, drain, listen } from './listener';
 
 export interface Endpoint {

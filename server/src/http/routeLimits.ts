@@ -2,7 +2,7 @@ import { auctionRoutes } from '@kwian/core/contract/auctions';
 import { authRoutes } from '@kwian/core/contract/auth';
 import { enquiryRoutes } from '@kwian/core/contract/enquiries';
 import type { Route } from '@kwian/core/contract/route';
-import type { RateLimit } from './rateLimiter';
+import type { RateLimit } from '../access/rateLimiter';
 
 /** The limit that a route counts against: by account if signed in, else by address. */
 export function rateLimitOf(route: Route): RateLimit | undefined {

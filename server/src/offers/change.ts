@@ -16,9 +16,13 @@ import {
 import { reviseAuction } from '../auctions/terms';
 import type { Market } from '../market';
 import { planRuns } from '../schedules/plan';
-import { recordCommitment } from './commitments';
-import { saveEvidence, saveLot } from './lots';
-import { reviewedSymbol, toAuctionTerms, toLotTerms } from './lotTerms';
+import { recordCommitment } from '../publishing/commitments';
+import { saveEvidence, saveLot } from '../auctions/lots';
+import {
+  reviewedSymbol,
+  toAuctionTerms,
+  toLotTerms,
+} from '../publishing/lotTerms';
 import { openingTime } from './publish';
 
 const statusNow = (market: Market, row: AuctionRow): AuctionStatus =>

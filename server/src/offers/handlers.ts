@@ -5,7 +5,7 @@ import { restoreRun } from '../schedules/restore';
 import { cancelOffer, editOffer, skipRun } from './change';
 import { offerRecord } from './offerRecord';
 import { publishOffer, reofferUnsold } from './publish';
-import { publishOnce } from './publishOnce';
+import { publishOnce } from '../publishing/publishOnce';
 
 export const offerHandlers: Handler[] = [
   handle(offerRoutes.publish, (market, call) => {

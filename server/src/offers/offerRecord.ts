@@ -4,7 +4,7 @@ import type { Seller } from '../actor';
 import { visibleAuction } from '../auctions/reading';
 import type { Market } from '../market';
 import { canRestore } from '../schedules/restore';
-import { findCommitment } from './commitments';
+import { findCommitment } from '../publishing/commitments';
 
 export function offerRecord(
   market: Market,

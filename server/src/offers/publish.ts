@@ -13,9 +13,13 @@ import { toAuction, visibleAuction } from '../auctions/reading';
 import { insertAuction } from '../auctions/terms';
 import type { Market } from '../market';
 import { offerableSymbol, symbolVersion } from '../symbols/versions';
-import { recordCommitment } from './commitments';
-import { lotOf, saveEvidence, saveLot } from './lots';
-import { reviewedSymbol, toAuctionTerms, toLotTerms } from './lotTerms';
+import { recordCommitment } from '../publishing/commitments';
+import { lotOf, saveEvidence, saveLot } from '../auctions/lots';
+import {
+  reviewedSymbol,
+  toAuctionTerms,
+  toLotTerms,
+} from '../publishing/lotTerms';
 import { offerRecord } from './offerRecord';
 
 export function openingTime(market: Market, { startsAt }: OfferInput): number {

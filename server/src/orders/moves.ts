@@ -3,7 +3,7 @@ import { canMove, type OrderState } from '@kwian/core/rules/orderStates';
 import type { Actor } from '../actor';
 import type { Market } from '../market';
 import { aboutOrder, announceOrderChange, notifyBothSides } from './announce';
-import { countDelivery } from './deliveryRecord';
+import { countDelivery } from '../cooperatives/deliveryRecord';
 import type { OrderRow } from './orderRows';
 
 function recordMove(

@@ -10,8 +10,8 @@ import {
   needsReview,
   toDetails,
 } from '@kwian/core/rules/profileDetails';
-import { rememberIdentifiers } from '../buyers/duplicates';
-import { searchableText } from '../buyers/searchKeys';
+import { rememberIdentifiers } from './duplicates';
+import { searchableText } from './searchKeys';
 import type { Market } from '../market';
 import { announceProfileChange } from './announce';
 import { trackLicences } from './licences';

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { asRefusal } from '../http/asRefusal';
-import type { Admission } from '../realtime/admission';
+import type { Admission } from '../watchers/admission';
 import type { Outlet, Sockets } from '../realtime/sockets';
 import { newId } from '../store/ids';
 import { QUESTIONS_CHANNEL } from './questions';

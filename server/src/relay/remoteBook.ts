@@ -2,7 +2,7 @@ import { Refusal } from '@kwian/core/contract/refusal';
 import { systemRefusals } from '@kwian/core/contract/refusals/system';
 import { SECOND_MS } from '@kwian/core/limits';
 import type { Actor } from '../actor';
-import type { Admission } from '../realtime/admission';
+import type { Admission } from '../watchers/admission';
 import { newId } from '../store/ids';
 import { QUESTIONS_CHANNEL } from './questions';
 import type { Asking, Question, Reply } from './questions';

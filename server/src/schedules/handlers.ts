@@ -1,6 +1,6 @@
 import { scheduleRoutes } from '@kwian/core/contract/schedules';
 import { handle, type Handler } from '../http/handler';
-import { publishOnce } from '../offers/publishOnce';
+import { publishOnce } from '../publishing/publishOnce';
 import { listSchedules, toScheduleDetail } from './reading';
 import { ownSchedule } from './rows';
 import { editSchedule, publishSchedule } from './save';

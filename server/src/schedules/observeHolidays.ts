@@ -1,4 +1,4 @@
-import { comingHolidays } from '../holidays/reading';
+import { comingHolidays } from './holidayCalendar';
 import type { Market } from '../market';
 import { planRuns } from './plan';
 import { callOffRun, unopenedRuns } from './runs';

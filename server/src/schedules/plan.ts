@@ -1,7 +1,7 @@
 import { bangkokDay } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
 import { dayAfter, firstRunDay } from '@kwian/core/rules/runDays';
-import { comingHolidays } from '../holidays/reading';
+import { comingHolidays } from './holidayCalendar';
 import type { Market } from '../market';
 import { notifyCooperative } from '../notifications/notify';
 import { currentRow } from '../symbols/versions';

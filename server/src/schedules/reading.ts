@@ -9,7 +9,7 @@ import { kgToTonnes } from '@kwian/core/rules/money';
 import type { Seller } from '../actor';
 import { toAuction } from '../auctions/reading';
 import type { Market } from '../market';
-import { findCommitment } from '../offers/commitments';
+import { findCommitment } from '../publishing/commitments';
 import { readCursor, toPage } from '../store/paging';
 import { currentRow, symbolSummary } from '../symbols/versions';
 import type { ScheduleRow } from './rows';

@@ -5,7 +5,7 @@ import { runsOn } from '@kwian/core/rules/runDays';
 import type { Seller } from '../actor';
 import { visibleAuction, type AuctionRow } from '../auctions/reading';
 import { reinstateAuction } from '../auctions/terms';
-import { comingHolidays } from '../holidays/reading';
+import { comingHolidays } from './holidayCalendar';
 import type { Market } from '../market';
 import { findSchedule, patternOf } from './rows';
 

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@kwian/core/limits';
 import { runsOn } from '@kwian/core/rules/runDays';
 import { reviseAuction } from '../auctions/terms';
-import { comingHolidays } from '../holidays/reading';
+import { comingHolidays } from './holidayCalendar';
 import type { Market } from '../market';
-import { lotOf, refitEvidence, saveLot } from '../offers/lots';
-import { toAuctionTerms, type LotTerms } from '../offers/lotTerms';
+import { lotOf, refitEvidence, saveLot } from '../auctions/lots';
+import { toAuctionTerms, type LotTerms } from '../publishing/lotTerms';
 import { patternOf, termsOf, type ScheduleRow } from './rows';
 import { callOffRun, runStartMs, unopenedRuns, type RunRow } from './runs';
 

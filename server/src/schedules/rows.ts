@@ -3,7 +3,7 @@ import type { Recurrence, ScheduleState } from '@kwian/core/contract/schedules';
 import type { RunPattern } from '@kwian/core/rules/runDays';
 import type { Seller } from '../actor';
 import type { Market } from '../market';
-import type { LotTerms } from '../offers/lotTerms';
+import type { LotTerms } from '../publishing/lotTerms';
 import { symbolVersion } from '../symbols/versions';
 
 export interface ScheduleRow {

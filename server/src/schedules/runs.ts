@@ -10,8 +10,8 @@ import { cancelAuction } from '../auctions/cancel';
 import type { AuctionRow } from '../auctions/reading';
 import { insertAuction } from '../auctions/terms';
 import type { Market } from '../market';
-import { saveLot } from '../offers/lots';
-import { toAuctionTerms } from '../offers/lotTerms';
+import { saveLot } from '../auctions/lots';
+import { toAuctionTerms } from '../publishing/lotTerms';
 import { termsOf, type ScheduleRow } from './rows';
 
 dayjs.extend(utc);

@@ -6,9 +6,9 @@ import {
 } from '@kwian/core/contract/schedules';
 import type { Seller } from '../actor';
 import type { Market } from '../market';
-import { recordCommitment } from '../offers/commitments';
-import { saveEvidence } from '../offers/lots';
-import { reviewedSymbol, toLotTerms } from '../offers/lotTerms';
+import { recordCommitment } from '../publishing/commitments';
+import { saveEvidence } from '../auctions/lots';
+import { reviewedSymbol, toLotTerms } from '../publishing/lotTerms';
 import { newId } from '../store/ids';
 import { planRuns } from './plan';
 import { reviseRuns } from './reviseRuns';

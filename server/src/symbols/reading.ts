@@ -12,7 +12,7 @@ import type { Language } from '@kwian/core/language';
 import { bahtToSatang, satangToBaht } from '@kwian/core/rules/money';
 import { searchKey } from '@kwian/core/rules/typedInput';
 import type { Actor } from '../actor';
-import { clearingPrices } from '../auctions/clearingPrices';
+import { clearingPrices } from './clearingPrices';
 import type { Market } from '../market';
 import { readCursor, toPage } from '../store/paging';
 import { isFollowing } from './follows';

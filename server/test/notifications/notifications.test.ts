@@ -1,6 +1,6 @@
 import { notificationRoutes } from '@kwian/core/contract/notifications';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { closeAccount } from '../../src/auth/closeAccount';
+import { closeAccount } from '../../src/users/closeAccount';
 import { notify, notifyCooperative } from '../../src/notifications/notify';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';

@@ -1,7 +1,7 @@
 import type { Auction } from '@kwian/core/contract/auctions';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { ACCESS_TOKEN_MS } from '../../src/auth/tokens';
-import { MAX_AUCTIONS_PER_SOCKET } from '../../src/realtime/watchers';
+import { ACCESS_TOKEN_MS } from '../../src/access/tokens';
+import { MAX_AUCTIONS_PER_SOCKET } from '../../src/watchers/serveWatchers';
 import type { Client } from '../support/client';
 import { Listener } from '../support/listener';
 import { startMarket, type TestMarket } from '../support/testMarket';

@@ -8,7 +8,7 @@ import type {
   RouteOutput,
 } from '@kwian/core/contract/route';
 import type { Language } from '@kwian/core/language';
-import { SESSION_IDLE_MS } from '../../src/auth/sessions';
+import { SESSION_IDLE_MS } from '../../src/users/sessions';
 import { systemClock, type Clock } from '../../src/clock';
 
 export interface Reply {

@@ -10,7 +10,7 @@ import { systemRefusals } from '@kwian/core/contract/refusals/system';
 import type { Logger } from 'pino';
 import { asRefusal } from '../http/asRefusal';
 import { preferredLanguage } from '../http/language';
-import type { RateLimiter } from '../http/rateLimiter';
+import type { RateLimiter } from '../access/rateLimiter';
 import type { Admission } from './admission';
 import {
   auctionRoom,
@@ -20,8 +20,8 @@ import {
   ownRooms,
   sectionRoom,
   SECTIONS,
-} from './rooms';
-import type { Sockets, Watcher } from './sockets';
+} from '../realtime/rooms';
+import type { Sockets, Watcher } from '../realtime/sockets';
 
 export const MAX_AUCTIONS_PER_SOCKET = 64;
 export const MAX_SOCKETS_PER_ACCOUNT = 50;

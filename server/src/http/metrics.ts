@@ -1,7 +1,7 @@
 import { createServer, type Server } from 'node:http';
 import { SECOND_MS } from '@kwian/core/limits';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import { drain, listen } from '../http/listener';
+import { drain, listen } from './listener';
 import type { Sockets } from '../realtime/sockets';
 
 /** Prometheus metrics, on a loopback port of their own so that no proxy exposes them. */
