@@ -1,6 +1,6 @@
 import { formatBaht } from '@kwian/core/format/numbers';
 import { SECOND_MS } from '@kwian/core/limits';
-import { ACCESS_TOKEN_MS } from '@kwian/server/auth/tokens';
+import { ACCESS_TOKEN_MS } from '@kwian/server/access/tokens';
 import {
   PING_INTERVAL_MS,
   PING_TIMEOUT_MS,
@@ -105,6 +105,7 @@ test('a link that goes silent, or is cut, is noticed, shows no old price as live
   await patiently(app.troubleBanner).toBeVisible();
   await expect(screen.highBid).toBeHidden();
   await expect(screen.position).toContainText('Last known');
+  await expect(screen.myBids).toContainText(['Last known']);
   link.mend();
   await expectEqualToServer(screen, market, auction);
   await expect(screen.position).toContainText('Outbid');

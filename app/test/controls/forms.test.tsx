@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { text } from '@kwian/core/contract/fields';
+import { REQUIRED } from '@kwian/core/contract/issues';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Refused, Unreachable } from '../../src/domain/api';
 import { AppText } from '../../src/presentation/components/common/AppText';
@@ -17,7 +18,8 @@ async function ask(language: 'en' | 'th' = 'en') {
     onSubmit: jest.fn<(reason: string) => Promise<unknown>>(),
     onClose: jest.fn(),
   };
-  await new TestApp({ language }).show(
+  const app = new TestApp({ language });
+  await app.show(
     <ReasonDialog
       title="Cancel the lot?"
       schema={text(5, 50)}
@@ -25,15 +27,17 @@ async function ask(language: 'en' | 'th' = 'en') {
       {...calls}
     />,
   );
-  return calls;
+  return { ...calls, app };
 }
 
 test('a fault is worded in the current language, and nothing is sent', async () => {
-  const { onSubmit } = await ask('th');
+  const { onSubmit, app } = await ask('th');
 
   await tap('Send');
 
   expect(screen.getByRole('alert')).toHaveTextContent('กรุณากรอกข้อมูลนี้');
+  await settle(() => app.services.language.choose('en'));
+  expect(await screen.findByText(REQUIRED.en)).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
 });
 

@@ -63,7 +63,6 @@ export function HandoverSection({
   order: OrderDetail;
 }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { role } = useUser();
   const terms =
     `symbols.deliveryTerms.${order.definition.deliveryTerms}` as const;

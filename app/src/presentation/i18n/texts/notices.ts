@@ -98,7 +98,7 @@ export const notices = {
     },
     body: {
       en: 'Order {{reference}}, at {{priceTHB}}.',
-      th: 'คำสั่งซื้อ {{reference}} ราคา {{priceTHB}}',
+      th: 'ราคา {{priceTHB}}\nคำสั่งซื้อ {{reference}}',
     },
   },
   delivery_due: {
@@ -118,7 +118,7 @@ export const notices = {
     },
     body: {
       en: 'Check order {{reference}}, then confirm receipt.',
-      th: 'ตรวจสินค้าตามคำสั่งซื้อ {{reference}} แล้วยืนยันการรับ',
+      th: 'ตรวจและยืนยันรับสินค้า คำสั่งซื้อ {{reference}}',
     },
   },
   late: {

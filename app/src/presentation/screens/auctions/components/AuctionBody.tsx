@@ -49,7 +49,7 @@ export function AuctionBody({
         ) : (
           <PriceCard auction={auction} isLive={isLive} />
         )}
-        <BidActivity auction={auction} />
+        <BidActivity auction={auction} isLive={isLive} />
         <TermsSection
           symbol={symbol}
           startsAt={startsAt}
