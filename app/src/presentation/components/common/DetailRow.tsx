@@ -55,7 +55,8 @@ export function DetailRow({
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, alignItems: 'flex-end' },
+  label: { flexShrink: 1 },
+  // Half a card holds a nine-digit amount in large text.
+  value: { flex: 1, minWidth: '50%', alignItems: 'flex-end' },
   words: { maxWidth: '100%' },
 }));
