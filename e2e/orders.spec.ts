@@ -168,3 +168,23 @@ test('a dispute whose answer is lost is found to have arrived', async ({
 
   await expect(buyer.status).toContainText('Disputed');
 });
+
+test("an admin's form gives way to a colleague's decision", async ({
+  market,
+  openPhone,
+}) => {
+  const scene = await OrderScene.in(market);
+  const order = await scene.orderIn('disputed');
+  const admin = new OrdersDriver(await openPhone({ user: market.admin }));
+  await admin.page.getByRole('button', { name: 'Disputes' }).click();
+  await admin.cards.click();
+  await admin.button('Decide').click();
+  await expect(admin.button('Send decision')).toBeVisible();
+
+  await scene.attempt(order, 'resolved');
+
+  await expect(admin.button('Send decision')).toBeHidden();
+  await expect(
+    admin.page.getByText('Decided for the buyer').filter({ visible: true }),
+  ).toBeVisible();
+});
