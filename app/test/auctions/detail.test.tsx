@@ -29,7 +29,10 @@ test('offline, nothing passes for live, bidding is off, and what was typed stays
 
   await app.setOnline(false);
   expect(screen.getByText('Last known high bid')).toBeOnTheScreen();
-  expect(screen.getByText('Last known: Winning 30 t')).toBeOnTheScreen();
+  for (const part of ['My position', 'My bids'])
+    expect(screen.getByLabelText(part)).toHaveTextContent(
+      /Last known: Winning 30 t$/,
+    );
   expect(screen.queryByText('Live')).toBeNull();
   expect(bidButton()).toBeDisabled();
 

@@ -42,14 +42,14 @@ const Rung = memo(function Rung({
       role="row"
       style={[styles.row, ownName !== undefined && styles.own]}
     >
-      <AppText {...CELL} color="muted" style={styles.narrow}>
+      <AppText {...CELL} color="muted" style={styles.time}>
         {format.time(bid.createdAt, 'timeWithSeconds')}
       </AppText>
       <AppText
         {...CELL}
         variant="label"
         color={ownName ? 'primary' : color}
-        style={styles.narrow}
+        style={styles.bidder}
       >
         {ownName ?? bid.bidderCode}
       </AppText>
@@ -80,10 +80,10 @@ export const BidLadder = memo(function BidLadder({
   return (
     <View role="table" aria-label={t('auctions.ladder.title')}>
       <View role="row" style={styles.row}>
-        <AppText {...HEADING} style={styles.narrow}>
+        <AppText {...HEADING} style={styles.time}>
           {t('auctions.ladder.time')}
         </AppText>
-        <AppText {...HEADING} style={styles.narrow}>
+        <AppText {...HEADING} style={styles.bidder}>
           {t('auctions.ladder.bidder')}
         </AppText>
         <AppText {...HEADING} style={styles.fill}>
@@ -114,7 +114,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderBottomColor: colors.border,
   },
   own: { backgroundColor: colors.surface },
-  narrow: { flex: 4 },
+  time: { flex: 4.7 },
+  bidder: { flex: 4 },
   fill: { flex: 7, textAlign: 'right' },
   price: { flex: 4.5, textAlign: 'right' },
 }));
