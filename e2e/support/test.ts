@@ -11,7 +11,7 @@ import { PREVIEW_DIR } from './runDir';
 import { signedInAs } from './signedInAs';
 import { WatchedMarket } from './watchedMarket';
 
-export interface PhoneOptions extends PhoneSetup {
+interface PhoneOptions extends PhoneSetup {
   /** Starts signed in as this user, in a session of the phone's own. */
   user?: Client;
   /** By default the app that `user` belongs in. */
@@ -19,7 +19,7 @@ export interface PhoneOptions extends PhoneSetup {
   conditions?: Partial<Conditions>;
 }
 
-export type OpenPhone = (options?: PhoneOptions) => Promise<Phone>;
+type OpenPhone = (options?: PhoneOptions) => Promise<Phone>;
 
 interface Fixtures {
   marketOptions: MarketOptions;

@@ -14,7 +14,7 @@ import { Relay } from './relay/relay';
 import { stockStarterCatalogue } from './symbols/starterCatalogue';
 import { allJobs } from './timetable';
 
-export type ServerParts = Pick<
+type ServerParts = Pick<
   Market,
   'store' | 'clock' | 'mailer' | 'settings' | 'log'
 >;

@@ -13,7 +13,7 @@ import { useRunningServices } from './hooks/useRunningServices';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { Splash } from './screens/auth/components/Splash';
 import { createQueryClient } from './store/queryClient';
-import { UserScope } from './store/UserScope';
+import { UserScope } from './UserScope';
 import { useTheme } from './theme/theme';
 
 function SessionScope({ children }: { children: ReactNode }): ReactElement {

@@ -68,7 +68,7 @@ test('filters combine, and "My bids" totals what I am winning', async () => {
     auctionCount: 2,
   });
 
-  for (const chip of ['My bids', 'Following', 'Rice', 'Rubber'])
+  for (const chip of ['My bids', 'Followed', 'Rice', 'Rubber'])
     await tap(screen.getByText(chip));
 
   expect(app.api.callsTo(auctionRoutes.list).pop()?.query).toEqual({

@@ -17,13 +17,8 @@ import { MAX_IDEMPOTENCY_KEY_LENGTH } from './system';
 
 const MAX_CANCEL_REASON_LENGTH = 500;
 
-export const AUCTION_STATUSES = [
-  'scheduled',
-  'live',
-  'closed',
-  'cancelled',
-] as const;
-export const auctionStatus = z.enum(AUCTION_STATUSES);
+const AUCTION_STATUSES = ['scheduled', 'live', 'closed', 'cancelled'] as const;
+const auctionStatus = z.enum(AUCTION_STATUSES);
 export type AuctionStatus = z.output<typeof auctionStatus>;
 
 /** The three prices are null when nothing was sold. */
@@ -69,7 +64,7 @@ export const auctionSchema = z.object({
 });
 export type Auction = z.output<typeof auctionSchema>;
 
-export const auctionDetailSchema = auctionSchema.extend({
+const auctionDetailSchema = auctionSchema.extend({
   definition: symbolVersionSchema,
   lot: lotSchema,
   deliveryRecord: deliveryRecordSchema,

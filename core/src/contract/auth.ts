@@ -5,7 +5,7 @@ import { REQUIRED, saying } from './issues';
 import { defineRoutes, ROLES } from './route';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 15;
 
@@ -65,7 +65,7 @@ export type PasswordReset = z.output<typeof passwordResetSchema>;
 
 const refreshSchema = z.object({ refreshToken: text(1, 200) });
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id,
   role: z.enum(ROLES),
   email: z.string(),

@@ -30,7 +30,7 @@ export const filledBidSchema = publicBidSchema.extend({
 });
 export type FilledBid = z.output<typeof filledBidSchema>;
 
-export const BID_STATES = [
+const BID_STATES = [
   'active',
   'outbid',
   'won',

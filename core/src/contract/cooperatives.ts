@@ -24,9 +24,8 @@ export const deliveryRecordSchema = z.object({
   onTime: z.number().int(),
   total: z.number().int(),
 });
-export type DeliveryRecord = z.output<typeof deliveryRecordSchema>;
 
-export const cooperativeSchema = cooperativeSummarySchema.extend({
+const cooperativeSchema = cooperativeSummarySchema.extend({
   contactName: z.string().nullable(),
   phone: z.string().nullable(),
   address: z.string().nullable(),

@@ -40,7 +40,6 @@ export const weightBasis = z.enum(['as_weighed', 'dry']);
 export type WeightBasis = z.output<typeof weightBasis>;
 
 export const deliveryTerms = z.enum(['collected', 'delivered']);
-export type DeliveryTerms = z.output<typeof deliveryTerms>;
 
 const qualityLimitSchema = z.object({
   /** A key of PARAMETERS or, for other commodities, the cooperative's own name for it. */

@@ -14,7 +14,7 @@ export const enquiryInputSchema = z.object({
 });
 export type EnquiryInput = z.output<typeof enquiryInputSchema>;
 
-export const enquirySchema = enquiryInputSchema.extend({
+const enquirySchema = enquiryInputSchema.extend({
   id,
   contact: z.string().nullable(),
   createdAt: instant,

@@ -8,9 +8,9 @@ import { REQUIRED, saying } from './issues';
 
 export const SMALLEST_LOT_T = 1;
 export const MINUTES_PER_DAY = 24 * 60;
-export const MAX_DURATION_MIN = 7 * MINUTES_PER_DAY;
-export const MAX_CROP_YEAR_LENGTH = 20;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_DURATION_MIN = 7 * MINUTES_PER_DAY;
+const MAX_CROP_YEAR_LENGTH = 20;
+const MAX_NOTE_LENGTH = 500;
 
 const TYPED_TIME = /^([01]?\d|2[0-3])[:.]?([0-5]\d)\s*(?:น\.?)?$/;
 

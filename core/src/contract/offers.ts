@@ -12,7 +12,7 @@ import { defineRoutes } from './route';
 
 export const MAX_DAYS_AHEAD = 90;
 
-export const offerInput = termsFields
+const offerInput = termsFields
   .extend({
     ...evidenceFields.shape,
     /** Absent means now. */

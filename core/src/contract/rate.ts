@@ -3,7 +3,7 @@ import { typedNumber } from './amounts';
 import { instant } from './fields';
 import { defineRoutes } from './route';
 
-export const rateSchema = z.object({
+const rateSchema = z.object({
   base: z.literal('USD'),
   thbPerUsd: z.number(),
   /** When the operator set it. */

@@ -23,7 +23,7 @@ const scheduleState = z.enum(['active', 'paused', 'ended']);
 export type ScheduleState = z.output<typeof scheduleState>;
 
 /** The terms of every run. Editing a schedule takes these alone. */
-export const scheduleTermsInput = termsFields
+const scheduleTermsInput = termsFields
   .extend({
     recurrence,
     /** 0 is Sunday. A daily schedule ignores it. */

@@ -13,7 +13,7 @@ export interface BiddingTerms {
   readonly weightBasis?: WeightBasis;
 }
 
-export interface Proposal {
+interface Proposal {
   readonly priceTHB: number;
   readonly qtyKg: number;
   /** The bid to raise; null when the buyer named one that is not a standing bid of theirs. */

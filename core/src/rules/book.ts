@@ -8,7 +8,7 @@ import {
 } from './allocation';
 import { totalSatang } from './money';
 
-export interface Loss<B extends RankedBid> {
+interface Loss<B extends RankedBid> {
   readonly bid: B;
   readonly lostKg: number;
 }

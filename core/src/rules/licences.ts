@@ -2,9 +2,9 @@ import { bangkokDay } from '../format/time';
 import { DAY_MS } from '../limits';
 import type { Paper } from './profileDetails';
 
-export const LICENCE_WARNING_DAYS = 30;
+const LICENCE_WARNING_DAYS = 30;
 
-export type LicenceState = 'expiring' | 'expired';
+type LicenceState = 'expiring' | 'expired';
 
 const licenceExpiry = ({ kind, expiresOn }: Paper): string | null =>
   kind === 'rice_licence' || kind === 'rubber_licence' ? expiresOn : null;

@@ -109,7 +109,7 @@ function withEvent(auction: AuctionDetail, event: AuctionEvent): AuctionDetail {
   }
 }
 
-export interface FollowedAuction {
+interface FollowedAuction {
   auction: AuctionDetail;
   /** Fetch the auction again: an event was missed or held too little, or the reader has new orders. */
   stale: boolean;

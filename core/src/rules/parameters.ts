@@ -1,6 +1,6 @@
 import type { Localized } from '../language';
 
-export interface Parameter {
+interface Parameter {
   readonly name: Localized;
   /** One plain line for a reader who is new to the term. */
   readonly meaning: Localized;
@@ -10,7 +10,7 @@ export interface Parameter {
 }
 
 /** The quality parameters that the market knows by name. */
-export const PARAMETERS = {
+const PARAMETERS = {
   moisture: {
     name: { en: 'Moisture', th: 'ความชื้น' },
     meaning: {

@@ -13,7 +13,7 @@ export const priceFigure = typedNumber({
   min: 0.001,
 });
 
-export type PriceDoubt =
+type PriceDoubt =
   | { kind: 'per_kg'; perTonneTHB: number }
   | { kind: 'far_below' | 'far_above'; lastPriceTHB: number };
 

@@ -31,7 +31,7 @@ export const vaultKey = (app: string): string => `${app}/vault`;
 export const storagePrefix = (app: string): string => `${app}/storage/`;
 
 /** What browser tests reach through `window.handset`. */
-export interface HandsetControls {
+interface HandsetControls {
   read(): HandsetState;
   setConditions(conditions: Partial<Conditions>): void;
   tapAlert(id: string): void;

@@ -6,7 +6,7 @@ import { viteConfig } from './viteConfig';
 const HOST = '127.0.0.1';
 const HANG_UP = /ws proxy.*(ECONNRESET|EPIPE|ended by the other party)/s;
 
-export interface Preview {
+interface Preview {
   readonly origin: string;
   stop(): Promise<void>;
 }

@@ -11,7 +11,7 @@ import { everyBid, type BidRow } from './bidRows';
 import { auctionById, symbolOf, termsOf, type AuctionRow } from './reading';
 
 /** A buyer who has bid in an auction, with their standing bids added up. */
-export interface Bidder {
+interface Bidder {
   readonly buyerId: string;
   readonly bidderCode: string;
   readonly idempotencyKeys: Set<string | null>;

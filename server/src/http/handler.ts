@@ -10,7 +10,7 @@ import type { Market } from '../market';
 import type { Visitor } from './visitor';
 
 /** A request that has passed its route's access rule, limits and schemas. */
-export interface Call<R extends Route> {
+interface Call<R extends Route> {
   readonly actor: R['access'] extends readonly (infer Allowed)[]
     ? Extract<Actor, { role: Allowed }>
     : undefined;

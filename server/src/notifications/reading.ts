@@ -5,7 +5,7 @@ import type { Market } from '../market';
 import { readCursor, toPage } from '../store/paging';
 
 /** A badge shows no more than this, so counting stops here. */
-export const MAX_UNREAD_COUNT = 999;
+const MAX_UNREAD_COUNT = 999;
 
 interface NotificationRow {
   id: number;

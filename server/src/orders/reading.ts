@@ -31,9 +31,9 @@ export function listOrders(
   query: OrdersQuery,
 ): Page<Order> {
   const { column, owner } = ownership(party);
-  const toDo = query.filter === 'to_do';
+  const onlyTasks = query.filter === 'to_do';
   const states = [
-    ...new Set([...WAITS_FOR[party.role], ...(toDo ? [] : ORDER_STATES)]),
+    ...new Set([...WAITS_FOR[party.role], ...(onlyTasks ? [] : ORDER_STATES)]),
   ].filter(state => state === (query.state ?? state));
   // The unary plus makes SQLite take the auction's index, which is the narrower one.
   const scope = query.auctionId
@@ -43,7 +43,7 @@ export function listOrders(
     market.store,
     {
       sql: `${SELECT_ORDERS} WHERE ${scope} AND o.state = @state
-            ${toDo ? 'AND d.answered_at IS NULL' : ''}`,
+            ${onlyTasks ? 'AND d.answered_at IS NULL' : ''}`,
       values: { owner, auctionId: query.auctionId },
       open: states.filter(state => !isFinished(state)),
       finished: states.filter(isFinished),

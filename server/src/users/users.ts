@@ -3,7 +3,7 @@ import { authRefusals } from '@kwian/core/contract/refusals/auth';
 import type { Records } from '../market';
 import { newId } from '../store/ids';
 
-export interface Account extends User {
+interface Account extends User {
   readonly passwordHash: string;
 }
 

@@ -24,7 +24,7 @@ import {
 import type { Sockets, Watcher } from '../realtime/sockets';
 
 export const MAX_AUCTIONS_PER_SOCKET = 64;
-export const MAX_SOCKETS_PER_ACCOUNT = 50;
+const MAX_SOCKETS_PER_ACCOUNT = 50;
 
 interface Door {
   readonly admission: Admission;

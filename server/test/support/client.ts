@@ -24,7 +24,7 @@ export interface Sending {
   readonly headers?: Record<string, string>;
 }
 
-export type Refused = RefusalBody & { status: number };
+type Refused = RefusalBody & { status: number };
 
 export class RefusedError extends Error {
   constructor(

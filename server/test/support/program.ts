@@ -9,7 +9,7 @@ const SERVER_DIR = fileURLToPath(new URL('../..', import.meta.url));
 
 let building: Promise<unknown> | undefined;
 
-export interface Ending {
+interface Ending {
   /** Null if a signal killed it. */
   readonly code: number | null;
   readonly output: string;

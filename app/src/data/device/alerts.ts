@@ -14,7 +14,7 @@ import { watchAlertTaps } from './alertTaps';
 const CHANNEL_ID = 'market';
 
 // Android keeps 50 triggers and iOS 64.
-export const MAX_REMINDERS = 50;
+const MAX_REMINDERS = 50;
 
 const EXACT_ALARM = { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE };
 

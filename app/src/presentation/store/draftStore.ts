@@ -4,10 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { UserStorage } from '../../domain/session';
 
 type Drafts = Record<string, unknown>;
-export type DraftStore = Mutate<
-  StoreApi<Drafts>,
-  [['zustand/persist', unknown]]
->;
+type DraftStore = Mutate<StoreApi<Drafts>, [['zustand/persist', unknown]]>;
 
 export const createDraftStore = (storage: UserStorage): DraftStore =>
   createStore<Drafts>()(

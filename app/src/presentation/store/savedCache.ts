@@ -10,7 +10,7 @@ import type { UserStorage } from '../../domain/session';
 /** Raise this when an answer's shape changes, so that older copies are dropped. */
 const CACHE_VERSION = '1';
 /** Thai takes three bytes a character, and Android may fail to read a value over 2 MB. */
-export const MAX_SAVED_CHARACTERS = 400_000;
+const MAX_SAVED_CHARACTERS = 400_000;
 
 type SavedQuery = DehydratedState['queries'][number];
 

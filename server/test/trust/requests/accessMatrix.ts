@@ -96,7 +96,7 @@ ok      ok     ok          ok      ok           ok     POST /auth/reset
 401     403    403         403     403          ok     PUT /admin/rate
 `;
 
-export type Outcomes = Record<string, string>;
+type Outcomes = Record<string, string>;
 
 const [heading, ...rows] = TABLE.trim()
   .split(/\n+/)

@@ -15,7 +15,7 @@ import { Row, Stack } from '../common/Stack';
 import { asLastKnown, describePosition } from './describePosition';
 import { PhaseBadge } from './PhaseBadge';
 import { useHours } from './useHours';
-import { useLotFormat } from './useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 
 function Term({
   label,

@@ -7,7 +7,7 @@ import { useFormat, type Format } from '../../i18n/useFormat';
 import type { ColorName } from '../../theme/colors';
 import { makeStyles } from '../../theme/theme';
 import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
-import { useLotFormat } from './useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 
 const CELL = {
   role: 'cell',

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Row, Stack } from '../common/Stack';
-import { useLotFormat } from './useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 
 interface Stretch {
   holder: 'mine' | 'others' | 'bidFor' | 'open';

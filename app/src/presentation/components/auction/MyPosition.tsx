@@ -8,7 +8,7 @@ import {
   describePosition,
   type PositionLook,
 } from './describePosition';
-import { useLotFormat } from './useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';

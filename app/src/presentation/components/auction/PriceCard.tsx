@@ -3,7 +3,7 @@ import { formatBaht } from '@kwian/core/format/numbers';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from './Figure';
-import { useLotFormat } from './useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { PricePill } from '../common/PricePill';

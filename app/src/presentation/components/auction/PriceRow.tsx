@@ -1,7 +1,7 @@
 import type { SymbolSummary } from '@kwian/core/contract/definition';
 import type { ReactElement } from 'react';
 import { DetailRow } from '../common/DetailRow';
-import { useLotFormat } from './useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 
 interface PriceRowProps {
   label: string;

@@ -9,7 +9,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { i18n } from '../../i18n/i18n';
 import type { Tone } from '../../theme/colors';
 import type { IconShape } from '../common/Icon';
-import type { LotFormat } from './useLotFormat';
+import type { LotFormat } from '../../i18n/useLotFormat';
 
 const LOOKS = {
   winning: { tone: 'success', icon: CircleCheck },

@@ -2,7 +2,7 @@ import type { Auction } from '@kwian/core/contract/auctions';
 import { useServerTime } from '../../hooks/useServerNow';
 
 /** "opening" and "closing" last from the due time until the server's word arrives. */
-export type Phase =
+type Phase =
   'upcoming' | 'opening' | 'live' | 'closing' | 'closed' | 'cancelled';
 
 type Timing = Pick<Auction, 'status' | 'startsAt' | 'endsAt'>;

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSide } from '../../hooks/useSide';
 import { useFormat } from '../../i18n/useFormat';
-import { useLotFormat } from '../auction/useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CommodityIcon } from '../common/CommodityIcon';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { PriceRow } from '../auction/PriceRow';
-import { useLotFormat } from '../auction/useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';

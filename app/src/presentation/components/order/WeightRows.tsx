@@ -2,7 +2,7 @@ import type { Order } from '@kwian/core/contract/orders';
 import { kgToTonnes, tonnesToKg } from '@kwian/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../auction/useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 import { DetailRow } from '../common/DetailRow';
 
 interface WeightRowsProps {

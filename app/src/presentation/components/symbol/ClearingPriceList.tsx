@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { makeStyles } from '../../theme/theme';
-import { useLotFormat } from '../auction/useLotFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 import { AppText } from '../common/AppText';
 import { Row, Stack } from '../common/Stack';
 

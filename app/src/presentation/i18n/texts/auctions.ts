@@ -18,7 +18,7 @@ export const auctions = {
   },
   filter: {
     mine: { en: 'My bids', th: 'ที่ฉันเสนอ' },
-    followed: { en: 'Following', th: 'ที่ติดตาม' },
+    followed: { en: 'Followed', th: 'ที่ติดตาม' },
     clear: { en: 'Show all auctions', th: 'ดูการประมูลทั้งหมด' },
   },
   group: {

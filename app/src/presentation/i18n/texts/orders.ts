@@ -2,7 +2,7 @@ export const orders = {
   title: { en: 'Orders', th: 'คำสั่งซื้อ' },
   one: { en: 'Order', th: 'คำสั่งซื้อ' },
   named: { en: 'Order {{reference}}', th: 'คำสั่งซื้อ {{reference}}' },
-  toDo: { en: 'Needs my action', th: 'รอคุณดำเนินการ' },
+  needsAction: { en: 'Needs my action', th: 'รอคุณดำเนินการ' },
   inProgress: { en: 'In progress', th: 'กำลังดำเนินการ' },
   finished: { en: 'Finished', th: 'เสร็จสิ้นแล้ว' },
   empty: {

@@ -1,7 +1,7 @@
 import type { GoodsFacts, Notice } from '@kwian/core/contract/notifications';
 import type { Role } from '@kwian/core/contract/route';
 import type { Language } from '@kwian/core/language';
-import { lotFormatFor } from '../../components/auction/useLotFormat';
+import { lotFormatFor } from '../../i18n/useLotFormat';
 import { i18n } from '../../i18n/i18n';
 import type { notices } from '../../i18n/texts/notices';
 import { formatFor, type Format } from '../../i18n/useFormat';
@@ -9,7 +9,7 @@ import { formatFor, type Format } from '../../i18n/useFormat';
 type Phrase = keyof typeof notices;
 type Values = Record<string, string | number>;
 
-export interface Wording {
+interface Wording {
   title: string;
   body: string;
 }

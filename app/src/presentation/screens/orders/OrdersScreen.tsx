@@ -36,7 +36,7 @@ export function OrdersScreen(): ReactElement {
 
   const filters: { value: Filter; label: string }[] = [
     { value: 'all', label: t('common.all') },
-    { value: 'to_do', label: t('orders.toDo') },
+    { value: 'to_do', label: t('orders.needsAction') },
     ...ORDER_STATES.map(value => ({
       value,
       label: ORDER_STATE_NAMES[value][language],
@@ -44,7 +44,7 @@ export function OrdersScreen(): ReactElement {
   ];
 
   function bandOf(order: Order): string {
-    if (order.waitsFor.includes(side)) return t('orders.toDo');
+    if (order.waitsFor.includes(side)) return t('orders.needsAction');
     return t(isFinished(order.state) ? 'orders.finished' : 'orders.inProgress');
   }
 

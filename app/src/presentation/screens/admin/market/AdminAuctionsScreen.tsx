@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuctionCard } from '../../../components/auction/AuctionCard';
 import { useHours } from '../../../components/auction/useHours';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { Callout } from '../../../components/common/Callout';
 import { Chip, ChipRow } from '../../../components/common/Chip';
 import { EmptyState } from '../../../components/common/EmptyState';

@@ -6,7 +6,7 @@ import { isStanding } from '@kwian/core/rules/ownBids';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { ScreenFooter } from '../../../components/common/Screen';

@@ -4,7 +4,7 @@ import { MAX_PRICE_THB } from '@kwian/core/limits';
 import { tonnesToKg, totalTHB } from '@kwian/core/rules/money';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Stack';
 import { useFormat } from '../../../i18n/useFormat';

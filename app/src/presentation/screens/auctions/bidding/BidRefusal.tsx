@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LotFormat } from '../../../components/auction/useLotFormat';
+import type { LotFormat } from '../../../i18n/useLotFormat';
 import { Callout } from '../../../components/common/Callout';
 
 interface BidRefusalProps {

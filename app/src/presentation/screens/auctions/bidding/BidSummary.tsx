@@ -3,7 +3,7 @@ import type { BidRequest } from '@kwian/core/contract/bids';
 import type { BidPreview } from '@kwian/core/rules/bidPreview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';

@@ -4,7 +4,7 @@ import { previewBid, SECOND_LOOK_PERCENT } from '@kwian/core/rules/bidPreview';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhaseBadge } from '../../../components/auction/PhaseBadge';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { Checkbox } from '../../../components/common/Checkbox';

@@ -1,4 +1,4 @@
-import { lotFormatFor } from '../../../components/auction/useLotFormat';
+import { lotFormatFor } from '../../../i18n/useLotFormat';
 import { i18n } from '../../../i18n/i18n';
 import type { Format } from '../../../i18n/useFormat';
 import type { SentBid } from '../../../store/SentBids';

@@ -8,7 +8,7 @@ import {
   asLastKnown,
   describePosition,
 } from '../../../components/auction/describePosition';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Section } from '../../../components/common/Section';

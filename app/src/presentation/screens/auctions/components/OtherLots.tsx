@@ -9,7 +9,7 @@ import {
   asLastKnown,
   describePosition,
 } from '../../../components/auction/describePosition';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import {
   AppText,
   MAX_FIXED_FONT_SCALE,

@@ -4,7 +4,7 @@ import { MAX_EXTENSIONS } from '@kwian/core/rules/auctionTime';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { DetailRow } from '../../../components/common/DetailRow';

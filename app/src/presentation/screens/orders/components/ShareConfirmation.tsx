@@ -4,7 +4,7 @@ import { handoverPlace } from '@kwian/core/rules/handover';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { IconButton } from '../../../components/common/IconButton';
 import { buyerName } from '../../../components/order/buyerName';
 import { useServices } from '../../../hooks/useServices';

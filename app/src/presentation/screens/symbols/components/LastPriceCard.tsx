@@ -1,7 +1,7 @@
 import type { ListedSymbol } from '@kwian/core/contract/symbols';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Row, Stack } from '../../../components/common/Stack';

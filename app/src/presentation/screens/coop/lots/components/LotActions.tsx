@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { usePhase } from '../../../../components/auction/usePhase';
 import { Button } from '../../../../components/common/Button';
 import { ScreenFooter } from '../../../../components/common/Screen';

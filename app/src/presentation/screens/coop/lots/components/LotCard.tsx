@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BidLadder } from '../../../../components/auction/BidLadder';
 import { CoverageBar } from '../../../../components/auction/CoverageBar';
 import { Figure } from '../../../../components/auction/Figure';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Card } from '../../../../components/common/Card';
 import { Divider } from '../../../../components/common/Divider';
 import { Row } from '../../../../components/common/Stack';

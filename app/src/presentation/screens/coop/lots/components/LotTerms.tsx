@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { DetailRow } from '../../../../components/common/DetailRow';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Section } from '../../../../components/common/Section';

@@ -7,7 +7,7 @@ import { parameterName } from '@kwian/core/rules/parameters';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Callout } from '../../../../components/common/Callout';
 import { Section } from '../../../../components/common/Section';
 import { FormTextField } from '../../../../components/form/fields';

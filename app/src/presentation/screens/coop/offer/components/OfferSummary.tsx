@@ -2,7 +2,7 @@ import { totalTHB } from '@kwian/core/rules/money';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '../../../../components/auction/Figure';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Button } from '../../../../components/common/Button';
 import { Card } from '../../../../components/common/Card';
 import { Divider } from '../../../../components/common/Divider';

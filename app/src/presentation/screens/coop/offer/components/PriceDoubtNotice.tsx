@@ -5,7 +5,7 @@ import { priceDoubt } from '@kwian/core/rules/priceDoubt';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Button } from '../../../../components/common/Button';
 import { Callout } from '../../../../components/common/Callout';
 import { Checkbox } from '../../../../components/common/Checkbox';

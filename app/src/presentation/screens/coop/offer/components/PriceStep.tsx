@@ -2,7 +2,7 @@ import { price, tonnes } from '@kwian/core/contract/amounts';
 import { totalTHB } from '@kwian/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Card } from '../../../../components/common/Card';
 import { DetailRow } from '../../../../components/common/DetailRow';
 import { Section } from '../../../../components/common/Section';

@@ -6,7 +6,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHours } from '../../../../components/auction/useHours';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
 import { ListRow } from '../../../../components/common/ListRow';

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceRow } from '../../../../components/auction/PriceRow';
-import { useLotFormat } from '../../../../components/auction/useLotFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Card } from '../../../../components/common/Card';
 import { DetailRow } from '../../../../components/common/DetailRow';
 import { Divider } from '../../../../components/common/Divider';

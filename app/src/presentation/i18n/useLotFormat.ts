@@ -1,8 +1,8 @@
 import type { BidRequest } from '@kwian/core/contract/bids';
 import type { SymbolSummary } from '@kwian/core/contract/definition';
 import { useMemo } from 'react';
-import { i18n } from '../../i18n/i18n';
-import { useFormat, type Format } from '../../i18n/useFormat';
+import { i18n } from './i18n';
+import { useFormat, type Format } from './useFormat';
 
 type Goods = Pick<SymbolSummary, 'commodity' | 'weightBasis'>;
 

@@ -3,17 +3,17 @@ import { AREAS } from '@kwian/core/contract/route';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import type { Unsubscribe } from '../../domain/device';
-import type { Realtime } from '../../domain/realtime';
-import type { UserStorage } from '../../domain/session';
-import { SentBidsContext } from '../hooks/useSentBids';
-import { useServices } from '../hooks/useServices';
-import { UserContext } from '../hooks/useUser';
-import { createDraftStore, DraftContext } from './draftStore';
-import { createQueryClient } from './queryClient';
-import { refreshAreas } from './refreshAreas';
-import { savedCacheOptions } from './savedCache';
-import { SentBids } from './SentBids';
+import type { Unsubscribe } from '../domain/device';
+import type { Realtime } from '../domain/realtime';
+import type { UserStorage } from '../domain/session';
+import { SentBidsContext } from './hooks/useSentBids';
+import { useServices } from './hooks/useServices';
+import { UserContext } from './hooks/useUser';
+import { createDraftStore, DraftContext } from './store/draftStore';
+import { createQueryClient } from './store/queryClient';
+import { refreshAreas } from './store/refreshAreas';
+import { savedCacheOptions } from './store/savedCache';
+import { SentBids } from './store/SentBids';
 
 function followChanges(realtime: Realtime, client: QueryClient): Unsubscribe {
   const stops = [
