@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { phone } from '@kwian/core/contract/identity';
 import { z } from 'zod';
 
 const port = z.coerce.number().int().min(0).max(65_535);
@@ -29,6 +30,7 @@ const settingsSchema = z
     RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().optional(),
+    MARKET_PHONE: phone.optional(),
     REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
     METRICS_PORT: port.optional(),
     LOG_LEVEL: z

@@ -1,3 +1,4 @@
+import { systemRoutes } from '@kwian/core/contract/system';
 import { describe, expect, it } from '@jest/globals';
 import {
   accountRoutes,
@@ -62,12 +63,15 @@ describe('the way in', () => {
   it('says to contact the market where it sends no e-mail', async () => {
     const app = new TestApp({ role: 'visitor' });
     app.api.answer(authRoutes.resetOptions, { mailAvailable: false });
+    app.api.answer(systemRoutes.contact, { phone: '+6621234567' });
     await app.launch(BuyerApp);
     await press('Sign in');
     await press('Forgot your password?');
     await screen.findByText(/^Contact the market/);
     expect(screen.queryByLabelText('Reset code')).not.toBeNull();
     expect(screen.queryByText('Send code')).toBeNull();
+    fireEvent.press(await screen.findByText('02 123 4567'));
+    expect(app.device.system.dial).toHaveBeenCalledWith('+6621234567');
   });
 
   it('lets a trader without a profile ask for deletion', async () => {

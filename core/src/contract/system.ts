@@ -19,6 +19,13 @@ export const systemRoutes = defineRoutes('system', {
     summary: "An empty answer for a phone's reachability check; takes HEAD too",
     access: 'public',
   },
+  contact: {
+    method: 'GET',
+    path: '/contact',
+    summary: "The market's phone number, if one is set",
+    access: 'public',
+    response: z.object({ phone: z.string().nullable() }),
+  },
   time: {
     method: 'GET',
     path: '/time',

@@ -8,6 +8,9 @@ export const systemHandlers: Handler[] = [
     return { status: 'ok' as const };
   }),
   handle(systemRoutes.ping, () => undefined),
+  handle(systemRoutes.contact, ({ settings }) => ({
+    phone: settings.MARKET_PHONE ?? null,
+  })),
   handle(systemRoutes.time, ({ clock }) => ({
     serverTime: toIso(clock.now()),
   })),

@@ -7,6 +7,7 @@ nobody  buyer  otherBuyer  seller  otherSeller  admin  route
 ok      ok     ok          ok      ok           ok     GET /health
 ok      ok     ok          ok      ok           ok     GET /ping
 ok      ok     ok          ok      ok           ok     GET /time
+ok      ok     ok          ok      ok           ok     GET /contact
 ok      ok     ok          ok      ok           ok     GET /rate
 ok      ok     ok          ok      ok           ok     POST /enquiries
 ok      ok     ok          ok      ok           ok     POST /auth/signup

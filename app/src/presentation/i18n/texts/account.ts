@@ -7,6 +7,7 @@ export const account = {
   },
   contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
   verification: { en: 'Verification', th: 'การยืนยันตัวตน' },
+  callMarket: { en: 'Call the market', th: 'โทรหาผู้ดูแลตลาด' },
   settings: { en: 'Settings', th: 'การตั้งค่า' },
   legal: { en: 'Terms and your data', th: 'ข้อกำหนดและข้อมูลส่วนบุคคล' },
   language: {

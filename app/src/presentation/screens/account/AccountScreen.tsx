@@ -5,6 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallMarket } from '../../components/account/CallMarket';
 import { LegalRows } from '../../components/account/LegalRows';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
@@ -37,6 +38,7 @@ export function AccountScreen(): ReactElement {
           />
         </>
       )}
+      {role !== 'admin' && <CallMarket />}
 
       <SectionBand title={t('account.settings')} />
       <LanguageRow />

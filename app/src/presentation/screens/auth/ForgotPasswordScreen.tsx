@@ -2,6 +2,7 @@ import { authRoutes } from '@kwian/core/contract/auth';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallMarket } from '../../components/account/CallMarket';
 import { Callout } from '../../components/common/Callout';
 import { Bone } from '../../components/common/Skeleton';
 import { QueryView } from '../../components/data/QueryView';
@@ -50,6 +51,7 @@ export function ForgotPasswordScreen({
           ) : (
             <>
               <Callout message={t('auth.reset.noMail')} />
+              <CallMarket flush />
               <ResetPasswordForm email={email} />
             </>
           )

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { STATUS_LOOKS } from '../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../components/buyer/commodityNames';
 import { StandingNotices } from '../../components/buyer/StandingNotices';
+import { CallMarket } from '../../components/account/CallMarket';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -79,6 +80,7 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
                 />
               )}
             </Card>
+            {status !== 'verified' && <CallMarket flush />}
           </Outcome>
         </View>
       </ScreenBody>
