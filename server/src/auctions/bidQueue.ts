@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Bid } from '@kwian/core/contract/bids';
 import { Refusal } from '@kwian/core/contract/refusal';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
@@ -7,21 +8,42 @@ import type { BidAttempt } from './attempts';
 import { decideBid } from './decideBid';
 import { commitTogether, type AuctionWrite } from './groupCommit';
 
-const waiting = new WeakMap<Market, AuctionWrite[]>();
+const MAX_BATCH_DELAY_MS = 8;
 
-function commitAfterThisTurn(market: Market, write: AuctionWrite): void {
-  const queue = waiting.get(market) ?? [];
-  if (queue.push(write) > 1) return;
-  waiting.set(market, queue);
-  setImmediate(() => {
-    waiting.delete(market);
-    commitTogether(market, queue);
-  });
+const openBatches = new WeakMap<Market, AuctionWrite[]>();
+
+/**
+ * Requests that arrive while others are being parsed are read in the next event-loop
+ * iteration, so a batch stays open while it grows. A single bid is not delayed.
+ */
+async function commitBatch(
+  market: Market,
+  batch: AuctionWrite[],
+): Promise<void> {
+  const deadlineMs = performance.now() + MAX_BATCH_DELAY_MS;
+  let previousSize: number;
+  do {
+    previousSize = batch.length;
+    await setImmediate();
+  } while (batch.length > previousSize && performance.now() < deadlineMs);
+  openBatches.delete(market);
+  commitTogether(market, batch);
+}
+
+function enqueueWrite(market: Market, write: AuctionWrite): void {
+  const openBatch = openBatches.get(market);
+  if (openBatch) {
+    openBatch.push(write);
+  } else {
+    const batch = [write];
+    openBatches.set(market, batch);
+    void commitBatch(market, batch);
+  }
 }
 
 /**
- * The bids of one turn of the event loop are judged in order of arrival and share a
- * commit. Even a refusal waits for it, since it may rest on a bid that is not yet saved.
+ * The bids of a batch are validated in order of arrival and share one commit. A refusal
+ * also waits for the commit, because it may depend on an uncommitted bid.
  */
 export async function placeBid(
   market: Market,
@@ -30,7 +52,7 @@ export async function placeBid(
   try {
     return await new Promise<Bid>((resolve, reject) => {
       let verdict: Bid | Refusal;
-      commitAfterThisTurn(market, {
+      enqueueWrite(market, {
         auctionId: attempt.auctionId,
         write() {
           verdict = decideBid(market, attempt);
