@@ -44,11 +44,20 @@ export function typedNumber({
     en: `Enter a number from ${least} to ${most}`,
     th: `กรุณากรอกตัวเลขตั้งแต่ ${least} ถึง ${most}`,
   };
+
+  function parseInput(input: number | string): number | NumberFault {
+    // Only strings and fractions can be malformed or exceed `decimals`.
+    if (typeof input === 'number' && Number.isSafeInteger(input) && input > 0) {
+      return input;
+    }
+    const text = unit ? String(input).replace(unit, '') : String(input);
+    return readNumber(text, decimals);
+  }
+
   return z
     .union([z.number(), z.string().max(MAX_TYPED_LENGTH)])
-    .transform((typed, context) => {
-      const figure = unit ? String(typed).replace(unit, '') : String(typed);
-      const value = readNumber(figure, decimals);
+    .transform((input, context) => {
+      const value = parseInput(input);
       if (typeof value === 'number' && value >= min && value <= max)
         return value;
       context.addIssue(

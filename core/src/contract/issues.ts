@@ -54,17 +54,27 @@ export const issueMessages =
   issue =>
     describeIssue(issue)[language];
 
-/** Parses input, or throws an `invalid_input` refusal with each field's first fault. */
+/** The message of each invalid field's first issue, by field path. */
+function getFieldErrors(
+  schema: z.ZodType,
+  input: unknown,
+): Record<string, Localized> {
+  const { error } = schema.safeParse(input, { reportInput: true });
+  const fieldErrors = new Map<string, Localized>();
+  for (const issue of error?.issues ?? []) {
+    const path = issue.path.join('.');
+    if (!fieldErrors.has(path)) fieldErrors.set(path, describeIssue(issue));
+  }
+  return Object.fromEntries(fieldErrors);
+}
+
+/** Parses `input`, or throws an `invalid_input` refusal with the field errors. */
 export function parseOrRefuse<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, { reportInput: true });
+  // Passing options slows zod down, so only invalid input is parsed with `reportInput`.
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const fields = new Map<string, Localized>();
-  for (const issue of result.error.issues) {
-    const path = issue.path.join('.');
-    if (!fields.has(path)) fields.set(path, describeIssue(issue));
-  }
-  throw commonRefusals.invalid_input(Object.fromEntries(fields));
+  throw commonRefusals.invalid_input(getFieldErrors(schema, input));
 }

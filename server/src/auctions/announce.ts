@@ -2,7 +2,10 @@ import type { Market } from '../market';
 import { quotedFields, type AuctionRow } from './reading';
 
 export function announceQuote(market: Market, row: AuctionRow): void {
-  market.publisher.quote({ auctionId: row.id, ...quotedFields(row) });
+  market.publisher.publishQuote(row.id, () => ({
+    auctionId: row.id,
+    ...quotedFields(row),
+  }));
 }
 
 /** Has those who watch the auction fetch it again. */

@@ -22,6 +22,8 @@ import { emitThrough, type Outlet } from './sockets';
 const CHANGES_REST_MS = 250;
 const QUOTES_REST_MS = 500;
 
+type PendingQuote = [auctionId: string, getQuote: () => Quote];
+
 /** Tells sockets what happened. Every method waits for the open transaction to commit. */
 export class Publisher {
   private readonly batchers: readonly Batcher[];
@@ -32,10 +34,14 @@ export class Publisher {
       this.emit(room, 'data:changed', { areas: [...new Set(areas.flat())] }),
   );
 
-  private readonly quotes = new Bursts<Quote>(QUOTES_REST_MS, (room, all) => {
-    const latest = new Map(all.map(quote => [quote.auctionId, quote]));
-    this.emit(room, 'market:quotes', [...latest.values()]);
-  });
+  private readonly quotes = new Bursts<PendingQuote>(
+    QUOTES_REST_MS,
+    (room, pendingQuotes) => {
+      const latestByAuction = new Map(pendingQuotes);
+      const quotes = [...latestByAuction.values()].map(getQuote => getQuote());
+      this.emit(room, 'market:quotes', quotes);
+    },
+  );
 
   constructor(
     private readonly store: Store,
@@ -74,9 +80,11 @@ export class Publisher {
     });
   }
 
-  quote(quote: Quote): void {
+  /** Calls `getQuote` only if no later quote of the auction supersedes it. */
+  publishQuote(auctionId: string, getQuote: () => Quote): void {
     this.store.afterCommit(() => {
-      if (this.isHeard(MARKET_ROOM)) this.quotes.add(MARKET_ROOM, quote);
+      if (!this.isHeard(MARKET_ROOM)) return;
+      this.quotes.add(MARKET_ROOM, [auctionId, getQuote]);
     });
   }
 

@@ -92,8 +92,8 @@ it('sends the market room only the latest quote of each auction', async () => {
   expect.assert(quote);
   expect(quote).toMatchObject({ auctionId: auction.id, coveredT: 10 });
 
-  publisher.quote({ ...quote, seq: 8 });
-  publisher.quote({ ...quote, seq: 9 });
+  publisher.publishQuote(auction.id, () => ({ ...quote, seq: 8 }));
+  publisher.publishQuote(auction.id, () => ({ ...quote, seq: 9 }));
   const later = await listener.waitFor(
     'market:quotes',
     ([first]) => first?.seq !== quote.seq,
