@@ -55,12 +55,13 @@ CREATE TABLE schedules (
 CREATE INDEX schedules_by_cooperative ON schedules (cooperative_id, in_use, created_at, id);
 CREATE INDEX schedules_by_state ON schedules (state, symbol_id);
 
--- One run a Bangkok day is what makes generating them repeatable. A skipped run keeps
--- its row, so it stays skipped; one called off by a pause or a holiday gives its day back.
+-- One run per Bangkok day makes run generation idempotent. A cancelled run keeps its row.
 CREATE TABLE schedule_runs (
   schedule_id TEXT NOT NULL REFERENCES schedules (id),
   day TEXT NOT NULL,
   auction_id TEXT NOT NULL UNIQUE REFERENCES auctions (id),
+  -- 1 if cancelled only because the schedule does not currently run on this day.
+  is_suspended INTEGER NOT NULL DEFAULT 0 CHECK (is_suspended IN (0, 1)),
   PRIMARY KEY (schedule_id, day)
 ) STRICT, WITHOUT ROWID;
 

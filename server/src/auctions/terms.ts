@@ -55,24 +55,35 @@ export function reinstateAuction(market: Market, row: AuctionRow): AuctionRow {
   });
 }
 
+type RevisedTerms = Omit<AuctionTerms, 'scheduleId' | 'cooperativeId'>;
+
+/** Writes `terms` without checking the auction's status or publishing the change. */
+export function updateAuctionTerms(
+  market: Market,
+  auctionId: string,
+  terms: RevisedTerms,
+): void {
+  market.store.run(
+    `UPDATE auctions SET symbol_id = @symbolId, symbol_version = @symbolVersion,
+       commodity = @commodity, starts_at = @startsAt, ends_at = @endsAt, volume_kg = @volumeKg,
+       min_bid_kg = @minBidKg, min_price_thb = @minPriceTHB, tick_thb = @tickTHB, seq = seq + 1
+     WHERE id = @auctionId`,
+    { ...terms, auctionId },
+  );
+}
+
 /** Changes the terms of an auction whose start has not come. */
 export function reviseAuction(
   market: Market,
   auctionId: string,
-  terms: Omit<AuctionTerms, 'scheduleId' | 'cooperativeId'>,
+  terms: RevisedTerms,
 ): void {
   market.store.transaction(() => {
     const timing = timingOf(findAuction(market, auctionId));
     if (statusDue(timing, market.clock.now()) !== 'scheduled') {
       throw auctionRefusals.auction_locked();
     }
-    market.store.run(
-      `UPDATE auctions SET symbol_id = @symbolId, symbol_version = @symbolVersion,
-         commodity = @commodity, starts_at = @startsAt, ends_at = @endsAt, volume_kg = @volumeKg,
-         min_bid_kg = @minBidKg, min_price_thb = @minPriceTHB, tick_thb = @tickTHB, seq = seq + 1
-       WHERE id = @auctionId`,
-      { ...terms, auctionId },
-    );
+    updateAuctionTerms(market, auctionId, terms);
     putOnMarket(market, auctionId);
   });
 }

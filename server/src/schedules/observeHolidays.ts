@@ -1,7 +1,7 @@
 import { comingHolidays } from './holidayCalendar';
 import type { Market } from '../market';
 import { planRuns } from './plan';
-import { callOffRun, unopenedRuns } from './runs';
+import { suspendRun, unopenedRuns } from './runs';
 
 /** Applies a changed list of holidays to the runs that are already announced. */
 export function observeHolidays(market: Market): void {
@@ -11,7 +11,7 @@ export function observeHolidays(market: Market): void {
   );
   for (const { id } of schedules) {
     for (const run of unopenedRuns(market, id)) {
-      if (holidays.has(run.day)) callOffRun(market, run, 'holiday');
+      if (holidays.has(run.day)) suspendRun(market, run, 'holiday');
     }
     planRuns(market, id);
   }

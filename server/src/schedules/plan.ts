@@ -6,7 +6,7 @@ import type { Market } from '../market';
 import { notifyCooperative } from '../notifications/notify';
 import { currentRow } from '../symbols/versions';
 import { findSchedule, patternOf, type ScheduleRow } from './rows';
-import { insertRun, runsFromToday, runStartMs } from './runs';
+import { insertRun, resumeRun, runsFromToday, runStartMs } from './runs';
 
 const HORIZON_MS = 7 * DAY_MS;
 
@@ -32,8 +32,10 @@ function addMissingRuns(
     if (nextRunAt !== undefined && startsAt > now + HORIZON_MS) {
       return Math.min(nextRunAt, startsAt - HORIZON_MS);
     }
-    if (startsAt <= now || (run && run.status !== 'scheduled')) continue;
+    if (startsAt <= now) continue;
     if (!run) insertRun(market, schedule, startsAt);
+    else if (run.is_suspended) resumeRun(market, run);
+    else if (run.status !== 'scheduled') continue;
     nextRunAt ??= startsAt;
   }
 }

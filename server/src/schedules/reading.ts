@@ -43,7 +43,9 @@ export const toScheduleDetail = (
 ): ScheduleDetail => ({
   ...toSchedule(market, row),
   commitment: findCommitment(market, row.commitment_id),
-  runs: runsFromToday(market, row.id).map(run => toAuction(market, run)),
+  runs: runsFromToday(market, row.id)
+    .filter(run => !run.is_suspended)
+    .map(run => toAuction(market, run)),
 });
 
 export function listSchedules(

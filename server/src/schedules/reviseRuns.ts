@@ -1,12 +1,21 @@
+import type { SymbolVersion } from '@kwian/core/contract/definition';
 import { MINUTE_MS } from '@kwian/core/limits';
+import { measurementRefusal } from '@kwian/core/rules/quality';
 import { runsOn } from '@kwian/core/rules/runDays';
-import { reviseAuction } from '../auctions/terms';
+import { reviseAuction, updateAuctionTerms } from '../auctions/terms';
 import { comingHolidays } from './holidayCalendar';
 import type { Market } from '../market';
 import { lotOf, refitEvidence, saveLot } from '../auctions/lots';
 import { toAuctionTerms, type LotTerms } from '../publishing/lotTerms';
 import { patternOf, termsOf, type ScheduleRow } from './rows';
-import { callOffRun, runStartMs, unopenedRuns, type RunRow } from './runs';
+import {
+  detachRun,
+  findSuspendedRuns,
+  runStartMs,
+  suspendRun,
+  unopenedRuns,
+  type RunRow,
+} from './runs';
 
 /**
  * A run takes each term that the edit changed and keeps the rest, so that raising the
@@ -39,32 +48,50 @@ function revisedTerms(
   };
 }
 
-/** Carries an edit of a schedule into the runs that have not opened. */
+function meetsQualityLimits(
+  market: Market,
+  run: RunRow,
+  symbol: SymbolVersion,
+): boolean {
+  const { measurements } = lotOf(market, run.id);
+  return !measurementRefusal(symbol.limits, measurements);
+}
+
+/** Applies a schedule edit to its unopened and suspended runs. */
 export function reviseRuns(
   market: Market,
   before: ScheduleRow,
   after: ScheduleRow,
 ): void {
   const holidays = comingHolidays(market);
-  const [oldTerms, newTerms] = [
-    termsOf(market, before),
-    termsOf(market, after),
-  ];
+  const oldTerms = termsOf(market, before);
+  const newTerms = termsOf(market, after);
+
+  const getStartMs = (run: RunRow): number =>
+    before.start_time === after.start_time
+      ? run.starts_at
+      : runStartMs(run.day, after.start_time);
+
+  function reviseRun(run: RunRow): void {
+    const lotTerms = revisedTerms(market, run, oldTerms, newTerms);
+    const auctionTerms = toAuctionTerms(lotTerms, getStartMs(run));
+    saveLot(market, run.id, after.commitment_id, lotTerms);
+    refitEvidence(market, run, lotTerms.symbol);
+    if (run.is_suspended) updateAuctionTerms(market, run.id, auctionTerms);
+    else reviseAuction(market, run.id, auctionTerms);
+  }
+
   for (const run of unopenedRuns(market, after.id)) {
-    const startsAt =
-      before.start_time === after.start_time
-        ? run.starts_at
-        : runStartMs(run.day, after.start_time);
-    if (
-      startsAt <= market.clock.now() ||
-      !runsOn(patternOf(after), run.day, holidays)
-    ) {
-      callOffRun(market, run, 'moved');
-      continue;
-    }
-    const terms = revisedTerms(market, run, oldTerms, newTerms);
-    saveLot(market, run.id, after.commitment_id, terms);
-    refitEvidence(market, run, terms.symbol);
-    reviseAuction(market, run.id, toAuctionTerms(terms, startsAt));
+    const isStillScheduled =
+      getStartMs(run) > market.clock.now() &&
+      runsOn(patternOf(after), run.day, holidays);
+    if (isStillScheduled) reviseRun(run);
+    else suspendRun(market, run, 'moved');
+  }
+
+  for (const run of findSuspendedRuns(market, after.id)) {
+    // The seller cannot edit a suspended run, so its measurements must not block the edit.
+    if (meetsQualityLimits(market, run, newTerms.symbol)) reviseRun(run);
+    else detachRun(market, run);
   }
 }

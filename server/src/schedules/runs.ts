@@ -8,7 +8,7 @@ import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import { cancelAuction } from '../auctions/cancel';
 import type { AuctionRow } from '../auctions/reading';
-import { insertAuction } from '../auctions/terms';
+import { insertAuction, reinstateAuction } from '../auctions/terms';
 import type { Market } from '../market';
 import { saveLot } from '../auctions/lots';
 import { toAuctionTerms } from '../publishing/lotTerms';
@@ -19,6 +19,7 @@ dayjs.extend(timezone);
 
 export interface RunRow extends AuctionRow {
   day: string;
+  is_suspended: 0 | 1;
 }
 
 export const runStartMs = (day: string, startTime: string): number =>
@@ -27,7 +28,7 @@ export const runStartMs = (day: string, startTime: string): number =>
 /** A schedule's runs from today on, whatever their status, soonest first. */
 export const runsFromToday = (market: Market, scheduleId: string): RunRow[] =>
   market.store.all(
-    `SELECT a.*, r.day FROM schedule_runs r JOIN auctions a ON a.id = r.auction_id
+    `SELECT a.*, r.day, r.is_suspended FROM schedule_runs r JOIN auctions a ON a.id = r.auction_id
      WHERE r.schedule_id = ? AND r.day >= ? ORDER BY r.day`,
     scheduleId,
     bangkokDay(market.clock.now()),
@@ -37,6 +38,12 @@ export const unopenedRuns = (market: Market, scheduleId: string): RunRow[] =>
   runsFromToday(market, scheduleId).filter(
     run => run.status === 'scheduled' && run.starts_at > market.clock.now(),
   );
+
+export const findSuspendedRuns = (
+  market: Market,
+  scheduleId: string,
+): RunRow[] =>
+  runsFromToday(market, scheduleId).filter(run => run.is_suspended);
 
 export function insertRun(
   market: Market,
@@ -58,12 +65,31 @@ export function insertRun(
   );
 }
 
-/** Cancels a run and, unlike skipping it, frees its day for another. */
-export function callOffRun(
+function setSuspended(market: Market, run: RunRow, isSuspended: 0 | 1): void {
+  market.store.run(
+    'UPDATE schedule_runs SET is_suspended = ? WHERE auction_id = ?',
+    isSuspended,
+    run.id,
+  );
+}
+
+/** Cancels a run until its schedule runs on that day again. */
+export function suspendRun(
   market: Market,
   run: RunRow,
   cause: CallOffCause,
 ): void {
   cancelAuction(market, run.id, callOffReason(cause));
+  setSuspended(market, run, 1);
+}
+
+/** Reinstates a suspended run with its own terms, photos and measurements. */
+export function resumeRun(market: Market, run: RunRow): void {
+  reinstateAuction(market, run);
+  setSuspended(market, run, 0);
+}
+
+/** Removes a suspended run from its schedule, so that its day can get a new run. */
+export function detachRun(market: Market, run: RunRow): void {
   market.store.run('DELETE FROM schedule_runs WHERE auction_id = ?', run.id);
 }

@@ -4,7 +4,7 @@ import type { Seller } from '../actor';
 import type { Market } from '../market';
 import { planRuns } from './plan';
 import { findSchedule, ownSchedule, type ScheduleRow } from './rows';
-import { callOffRun, unopenedRuns } from './runs';
+import { suspendRun, unopenedRuns } from './runs';
 
 /** Pauses, resumes or ends a schedule. Asking for the state that it has changes nothing. */
 export function moveSchedule(
@@ -22,7 +22,7 @@ export function moveSchedule(
       planRuns(market, id);
     } else {
       for (const run of unopenedRuns(market, id))
-        callOffRun(market, run, state);
+        suspendRun(market, run, state);
     }
     market.publisher.changed(
       { cooperativeId: seller.cooperativeId },

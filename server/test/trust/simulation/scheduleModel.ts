@@ -12,8 +12,9 @@ export const dayOf = (ms: number) =>
 
 export class ModelSchedule {
   state: 'active' | 'paused' | 'ended' = 'active';
-  /** By day. A skipped run keeps its day, and one that is called off gives it back. */
+  /** By day. A skipped run stays here; a suspended run moves to `suspendedRuns`. */
   private readonly runs = new Map<string, ModelAuction>();
+  private readonly suspendedRuns = new Map<string, ModelAuction>();
 
   constructor(
     readonly id: string,
@@ -27,7 +28,7 @@ export class ModelSchedule {
   plan(now: number): ModelAuction[] {
     if (this.terms.symbol.retired) this.state = 'ended';
     if (this.state !== 'active') return [];
-    this.callOff(day => !this.runsOn(day));
+    this.suspendRuns(day => !this.runsOn(day));
 
     return Array.from({ length: 50 }, (_, ahead) => dayOf(now + ahead * DAY))
       .filter(day => this.runsOn(day) && this.startOn(day) > now)
@@ -36,12 +37,7 @@ export class ModelSchedule {
       )
       .filter((day, place) => place === 0 || this.startOn(day) <= now + 7 * DAY)
       .filter(day => !this.runs.has(day))
-      .map(day => {
-        const { sellerId, terms, id } = this;
-        const run = new ModelAuction(sellerId, terms, this.startOn(day), id);
-        this.runs.set(day, run);
-        return run;
-      });
+      .flatMap(day => (this.resumeRun(day) ? [] : [this.createRun(day)]));
   }
 
   /** Runs take the symbol's version and what changed, and keep their other terms. */
@@ -51,23 +47,42 @@ export class ModelSchedule {
     );
     this.terms = terms;
     this.pattern = pattern;
-    this.callOff(day => !this.runsOn(day) || this.startOn(day) <= now);
-    for (const [day, run] of this.unopened()) {
+    this.suspendRuns(day => !this.runsOn(day) || this.startOn(day) <= now);
+    for (const [day, run] of [...this.unopened(), ...this.suspendedRuns]) {
+      if (day < dayOf(now)) continue;
       run.terms = { ...run.terms, ...Object.fromEntries(changes) };
       run.startsAt = this.startOn(day);
     }
   }
 
   moveTo(state: ModelSchedule['state']) {
-    if (state !== this.state) this.callOff(() => true);
+    if (state !== this.state) this.suspendRuns(() => true);
     this.state = state;
   }
 
-  private callOff(applies: (day: string) => boolean) {
+  private suspendRuns(applies: (day: string) => boolean) {
     for (const [day, run] of this.unopened().filter(([day]) => applies(day))) {
       run.status = 'cancelled';
       this.runs.delete(day);
+      this.suspendedRuns.set(day, run);
     }
+  }
+
+  /** Returns false if `day` has no suspended run. */
+  private resumeRun(day: string) {
+    const run = this.suspendedRuns.get(day);
+    if (!run) return false;
+    run.status = 'scheduled';
+    this.suspendedRuns.delete(day);
+    this.runs.set(day, run);
+    return true;
+  }
+
+  private createRun(day: string) {
+    const { sellerId, terms, id } = this;
+    const run = new ModelAuction(sellerId, terms, this.startOn(day), id);
+    this.runs.set(day, run);
+    return run;
   }
 
   private unopened() {

@@ -171,8 +171,8 @@ export const coop = {
       action: { en: 'Pause', th: 'หยุดชั่วคราว' },
       title: { en: 'Pause this schedule?', th: 'หยุดตารางนี้ชั่วคราวหรือไม่' },
       message: {
-        en: 'Runs that have not opened are cancelled, along with their own photos and changes. A live run goes on. You can resume at any time.',
-        th: 'รอบที่ยังไม่เปิดจะถูกยกเลิก รวมถึงรูปและการแก้ไขเฉพาะรอบ รอบที่กำลังประมูลจะดำเนินต่อ และเปิดใช้ตารางอีกครั้งได้ทุกเมื่อ',
+        en: 'Runs that have not opened are cancelled, and a live run goes on. When you resume, those still ahead come back with their photos and changes.',
+        th: 'รอบที่ยังไม่เปิดจะถูกยกเลิก ส่วนรอบที่กำลังประมูลจะดำเนินต่อ เมื่อเปิดใช้ตารางอีกครั้ง รอบที่ยังไม่ถึงเวลาจะกลับมาพร้อมรูปและการแก้ไขเดิม',
       },
     },
     end: {
