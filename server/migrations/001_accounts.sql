@@ -7,11 +7,14 @@ CREATE TABLE users (
   cooperative_id TEXT REFERENCES cooperatives (id),
   created_at INTEGER NOT NULL,
   removed_at INTEGER,
+  -- Identifies a removed admin in the admin record.
+  former_email TEXT CHECK (former_email IS NULL OR role = 'admin'),
   CHECK ((role = 'seller') = (cooperative_id IS NOT NULL)),
   CHECK (removed_at IS NULL OR (email IS NULL AND password_hash IS NULL))
 ) STRICT;
 
 CREATE INDEX users_by_cooperative ON users (cooperative_id) WHERE cooperative_id IS NOT NULL;
+CREATE INDEX users_removed_admins ON users (id) WHERE former_email IS NOT NULL;
 
 CREATE TABLE sessions (
   id TEXT PRIMARY KEY,

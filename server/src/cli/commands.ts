@@ -7,6 +7,7 @@ import {
 import { parseOrRefuse } from '@kwian/core/contract/issues';
 import { rateInputSchema } from '@kwian/core/contract/rate';
 import { createAdmin } from '../auth/createAdmin';
+import { removeAdmin } from '../auth/removeAdmin';
 import { issueResetCode } from '../auth/resetPassword';
 import { systemClock } from '../clock';
 import type { Records } from '../market';
@@ -63,6 +64,20 @@ const COMMANDS: Command[] = [
         const password = await readPassword();
         const admin = await createAdmin(records, { email, password });
         return `Made the admin ${admin.email}.`;
+      }),
+  },
+  {
+    usage: 'remove EMAIL',
+    summary: 'Remove an admin, and sign them out everywhere',
+    run: (dataDir, argument) =>
+      withMarket(dataDir, records => {
+        const { email } = parseOrRefuse(resetRequestSchema, {
+          email: argument,
+        });
+        if (!removeAdmin(records, email)) {
+          throw new SetupError(`No admin has the address ${email}.`);
+        }
+        return `Removed the admin ${email}.`;
       }),
   },
   {

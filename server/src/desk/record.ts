@@ -77,7 +77,7 @@ export function readRecord(
 ): Page<RecordEntry> {
   const [before] = readCursor(cursor, [Number.MAX_SAFE_INTEGER]);
   const rows = market.store.all<EntryRow>(
-    `SELECT a.*, u.email, p.company_name
+    `SELECT a.*, coalesce(u.email, u.former_email) AS email, p.company_name
      FROM admin_actions a
      JOIN users u ON u.id = a.admin_id
      LEFT JOIN buyer_profiles p ON p.user_id = a.buyer_id

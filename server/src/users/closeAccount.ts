@@ -1,18 +1,22 @@
-import type { Market } from '../market';
+import type { Market, Records } from '../market';
 import { endSessionsOf } from './sessions';
 
-/** Removes a login for good, with its tokens, sockets and notifications. */
+/** Deletes a user's credentials and notifications. Call it inside a transaction. */
+export function deleteLogin({ store, clock }: Records, userId: string): void {
+  store.run(
+    `UPDATE users SET email = NULL, password_hash = NULL, removed_at = ?
+     WHERE id = ? AND removed_at IS NULL`,
+    clock.now(),
+    userId,
+  );
+  store.run('DELETE FROM reset_codes WHERE user_id = ?', userId);
+  store.run('DELETE FROM notifications WHERE user_id = ?', userId);
+}
+
+/** Deletes a login, revokes its tokens and disconnects its sockets. */
 export function closeAccount(market: Market, userId: string): void {
-  const { store, clock } = market;
-  store.transaction(() => {
-    store.run(
-      `UPDATE users SET email = NULL, password_hash = NULL, removed_at = ?
-       WHERE id = ? AND removed_at IS NULL`,
-      clock.now(),
-      userId,
-    );
-    store.run('DELETE FROM reset_codes WHERE user_id = ?', userId);
-    store.run('DELETE FROM notifications WHERE user_id = ?', userId);
+  market.store.transaction(() => {
+    deleteLogin(market, userId);
     endSessionsOf(market, userId);
   });
 }

@@ -1,0 +1,56 @@
+import { authRoutes } from '@kwian/core/contract/auth';
+import { deskRoutes } from '@kwian/core/contract/desk';
+import { rateRoutes } from '@kwian/core/contract/rate';
+import { SECOND_MS } from '@kwian/core/limits';
+import { afterAll, expect, it } from 'vitest';
+import { createAdmin } from '../../src/auth/createAdmin';
+import { runCommand } from '../../src/cli/commands';
+import { PASSWORD } from '../support/samples';
+import { startMarket } from '../support/testMarket';
+
+const market = await startMarket();
+afterAll(() => market.stop());
+
+async function signInNewAdmin(email: string) {
+  const login = { email, password: PASSWORD };
+  await createAdmin(market.server.market, login);
+  return market.visitor().signIn(login);
+}
+
+const runRemove = async (email: string) =>
+  runCommand(market.server.market.settings, ['remove', email]);
+
+it('rejects the password of a removed admin', async () => {
+  const { email } = await signInNewAdmin('password@example.com');
+  await runRemove(' Password@Example.com');
+
+  const response = await market
+    .visitor()
+    .send(authRoutes.login, { body: { email, password: PASSWORD } });
+  expect(response.status).toBe(401);
+});
+
+it('revokes an access token that the running server has cached', async () => {
+  const admin = await signInNewAdmin('token@example.com');
+  await admin.call(deskRoutes.counts);
+  await runRemove(admin.email);
+  await market.advance(SECOND_MS);
+
+  expect((await admin.send(deskRoutes.counts)).status).toBe(401);
+});
+
+it("keeps the removed admin's address in the admin record", async () => {
+  const admin = await signInNewAdmin('record@example.com');
+  await admin.call(rateRoutes.set, { body: { thbPerUsd: 35 } });
+  await runRemove(admin.email);
+
+  const { items } = await market.admin.call(deskRoutes.record, {});
+  expect(items[0]).toMatchObject({ adminEmail: 'record@example.com' });
+});
+
+it('refuses to remove a buyer', async () => {
+  const { email } = await market.signUp();
+  await expect(runRemove(email)).rejects.toThrow(
+    `No admin has the address ${email}.`,
+  );
+});
