@@ -4,9 +4,7 @@ import {
   MAX_BODY_BYTES,
   MAX_IDEMPOTENCY_KEY_LENGTH,
 } from '@kwian/core/contract/system';
-import { MAX_UPLOAD_BYTES } from '@kwian/core/contract/uploads';
-import type { Request, Response } from 'express';
-import multer from 'multer';
+import type { Request } from 'express';
 import getRawBody from 'raw-body';
 
 // Drops a byte-order mark, and refuses Thai in another encoding rather than garbling it.
@@ -26,28 +24,6 @@ export const readJson = (request: Request): Promise<unknown> =>
       } catch {
         reject(systemRefusals.malformed_request());
       }
-    });
-  });
-
-const receiveFile = multer({
-  limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5, fieldSize: 1000 },
-}).single('file');
-
-/** The bytes of the multipart field `file`. */
-export const readFile = (
-  request: Request,
-  response: Response,
-): Promise<Buffer> =>
-  new Promise((resolve, reject) => {
-    receiveFile(request, response, (error: unknown) => {
-      if (!error && request.file) return resolve(request.file.buffer);
-      const tooLarge =
-        error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
-      reject(
-        tooLarge
-          ? systemRefusals.file_too_large()
-          : systemRefusals.file_missing(),
-      );
     });
   });
 
