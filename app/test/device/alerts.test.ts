@@ -25,9 +25,7 @@ const headlessTasks = new Map();
 jest
   .spyOn(AppRegistry, 'registerHeadlessTask')
   .mockImplementation((name, task) => headlessTasks.set(name, task));
-const { createAlerts, MAX_REMINDERS } = jest.requireActual(
-  '../../src/data/device/alerts',
-);
+const { createAlerts } = jest.requireActual('../../src/data/device/alerts');
 
 const EVENT = 'app.notifee.notification-event';
 const [DISMISSED, PRESS] = [0, 1];
@@ -90,7 +88,7 @@ describe('reminders', () => {
     await createAlerts().setReminders(
       Array.from({ length: 70 }, (_, n) => dueIn(70 - n)),
     );
-    expect(scheduled()).toHaveLength(MAX_REMINDERS);
+    expect(scheduled()).toHaveLength(50);
     expect(scheduled().at(-1)).toBe('in 50');
   });
 

@@ -7,6 +7,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
 import { createStore } from 'zustand/vanilla';
 import { createLanguageSetting } from '../../src/data/session/languageSetting';
 import { TokenSession } from '../../src/data/session/TokenSession';
@@ -33,16 +34,23 @@ interface Options {
 
 const Stack = createNativeStackNavigator<{ Subject: undefined }>();
 
-/** A start is the longest chain of renders and answers, and each link takes one turn of the event loop at most. */
-const TURNS_TO_SETTLE = 20;
+/** App startup is the longest chain of renders and responses; each step takes at most one iteration. */
+const SETTLE_ITERATION_COUNT = 20;
 
-/** Runs `change`, then lets the answers that it sets off reach the screen. */
+/** React time-slices deferred renders, so a slow CPU needs more event-loop iterations for them. */
+const waitForPendingRenders = () =>
+  new Promise(resolve =>
+    unstable_scheduleCallback(unstable_IdlePriority, resolve),
+  );
+
+/** Runs `change`, then waits for the resulting responses and renders. */
 export async function settle(change?: () => unknown): Promise<void> {
-  let changing: unknown;
-  act(() => void (changing = change?.()));
-  await changing;
-  for (let turn = 0; turn < TURNS_TO_SETTLE; turn++) {
+  let changeResult: unknown;
+  act(() => void (changeResult = change?.()));
+  await changeResult;
+  for (let iteration = 0; iteration < SETTLE_ITERATION_COUNT; iteration++) {
     await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await waitForPendingRenders();
   }
 }
 
