@@ -10,6 +10,7 @@ import type { Role } from '@kwian/core/contract/route';
 import { LANGUAGES } from '@kwian/core/language';
 import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { NotificationsScreen } from '../../src/presentation/screens/notifications/NotificationsScreen';
 import { wordNotice } from '../../src/presentation/screens/notifications/wordNotice';
@@ -138,6 +139,20 @@ describe('alerts', () => {
     expect(app.api.callsTo(orderRoutes.get)).toMatchObject([
       { params: { id: 'order-1' } },
     ]);
+  });
+
+  it('hide the open sheet of the screen that they navigate away from', async () => {
+    const app = new TestApp();
+    const pressText = (text: string) =>
+      settle(() => fireEvent.press(screen.getByText(text)));
+    const isModalVisible = () => screen.UNSAFE_getByType(Modal).props.visible;
+    await app.launch(BuyerApp);
+    await pressText('Account');
+    await pressText('Sign out');
+    expect(isModalVisible()).toBe(true);
+
+    await settle(() => app.device.tapAlert({ type: 'won', refId: 'order-1' }));
+    expect(isModalVisible()).toBe(false);
   });
 
   it('skip the auction on screen, and replace older news of the same auction', async () => {

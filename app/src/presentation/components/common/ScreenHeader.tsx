@@ -98,7 +98,7 @@ const useStyles = makeStyles(({ space }) => ({
     paddingLeft: space.xs,
     paddingRight: space.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: space.xs },
   leading: { paddingLeft: space.md },
   subtitle: { marginTop: -space.xs },
 }));

@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
-  Modal,
   Platform,
   Pressable,
   ScrollView,
@@ -22,6 +21,7 @@ import { makeStyles } from '../../theme/theme';
 import { AppText, MAX_FIXED_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
+import { ScreenModal } from './ScreenModal';
 
 const RISE_MS = 220;
 const RISE_DISTANCE = 160;
@@ -137,16 +137,10 @@ export function Sheet({ onClose, ...panel }: SheetProps): ReactElement {
     if (!panel.busy) onClose();
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panel.title}
-      onRequestClose={close}
-    >
+    <ScreenModal transparent aria-label={panel.title} onRequestClose={close}>
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       {hasDimmed && <Panel {...panel} onClose={close} />}
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,11 +1,11 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Coordinates, MapProps } from '../../../domain/device';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
+import { ScreenModal } from '../common/ScreenModal';
 import { formatCoordinates } from './coordinates';
 
 const BANGKOK: Coordinates = { lat: 13.7563, lng: 100.5018 };
@@ -34,12 +34,7 @@ export function MapPicker({
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label={title} onRequestClose={onClose}>
       <SafeAreaProvider>
         <Screen
           title={title}
@@ -61,6 +56,6 @@ export function MapPicker({
           <Map center={start ?? BANGKOK} pin={pin} onPin={setPin} />
         </Screen>
       </SafeAreaProvider>
-    </Modal>
+    </ScreenModal>
   );
 }

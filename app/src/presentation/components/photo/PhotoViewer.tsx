@@ -3,12 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar } from 'react-native';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
 import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { ScreenModal } from '../common/ScreenModal';
 import { Row, Stack } from '../common/Stack';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -49,12 +50,7 @@ export function PhotoViewer({
     );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={photo.label}
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label={photo.label} onRequestClose={onClose}>
       <StatusBar barStyle="light-content" />
       <GestureHandlerRootView style={styles.ground}>
         <SafeAreaProvider>
@@ -95,7 +91,7 @@ export function PhotoViewer({
           </SafeAreaView>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 
