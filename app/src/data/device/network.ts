@@ -4,24 +4,21 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Network } from '../../domain/device';
 
-/** Online means that the market answers, which netinfo would otherwise ask of Google. */
+/**
+ * Reports whether the phone has a network connection. netinfo's `isInternetReachable` is
+ * ignored: one lost ping clears it, which would abort a bid in flight.
+ */
 export function createNetwork(apiUrl: string): Network {
-  const online = createStore<boolean>(() => true);
+  const isConnected = createStore<boolean>(() => true);
 
+  // By default netinfo pings Google.
   NetInfo.configure({
     reachabilityUrl: apiUrl + systemRoutes.ping.path,
     useNativeReachability: false,
-    // Android's own verdict still reaches the listener, and netinfo
-    // corrects it only if this test's answer changes. So each pass counts here.
-    reachabilityTest({ status }) {
-      const answered = status === 204;
-      if (answered) online.setState(true);
-      return Promise.resolve(answered);
-    },
   });
-  // Each is null until it is known.
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    online.setState(isConnected !== false && isInternetReachable !== false),
+  // `state.isConnected` is null until it is known.
+  NetInfo.addEventListener(state =>
+    isConnected.setState(state.isConnected !== false),
   );
   // iOS misses changes while the app is in the background.
   AppState.addEventListener('change', state => {
@@ -30,8 +27,8 @@ export function createNetwork(apiUrl: string): Network {
 
   return {
     onChange(listener) {
-      listener(online.getState());
-      return online.subscribe(state => listener(state));
+      listener(isConnected.getState());
+      return isConnected.subscribe(state => listener(state));
     },
   };
 }
