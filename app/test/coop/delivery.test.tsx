@@ -1,10 +1,11 @@
-import { expect, it } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { orderRoutes, type OrderDetail } from '@kwian/core/contract/orders';
 import { screen } from '@testing-library/react-native';
 import { AnswerDisputeScreen } from '../../src/presentation/screens/coop/deliveries/AnswerDisputeScreen';
 import { MarkDeliveredScreen } from '../../src/presentation/screens/coop/deliveries/MarkDeliveredScreen';
 import { tap, type } from '../offer/clerk';
 import { sellerApp } from '../offer/fixtures';
+import type { FakeDevice } from '../support/FakeDevice';
 import { fromNow } from '../support/fixtures';
 import { liveLot } from './lots';
 
@@ -42,8 +43,8 @@ const order: OrderDetail = {
 };
 const route = { params: { orderId: order.id } };
 
-async function openDelivery() {
-  const app = sellerApp();
+async function openDelivery(device?: FakeDevice) {
+  const app = sellerApp({ device });
   app.api.answer(orderRoutes.get, order);
   await app.show(<MarkDeliveredScreen route={route} />);
   return app;
@@ -92,4 +93,44 @@ it('shows the complaint to the clerk who answers it', async () => {
   });
   await app.show(<AnswerDisputeScreen route={route} />);
   expect(await screen.findByText('Too wet to mill')).toBeTruthy();
+});
+
+describe('after the app restarts', () => {
+  async function openDisputeAnswer(device?: FakeDevice) {
+    const app = sellerApp({ device });
+    app.api.answer(orderRoutes.get, order);
+    await app.show(<AnswerDisputeScreen route={route} />);
+    return app;
+  }
+
+  it('restores an unsent delivery', async () => {
+    const { device } = await openDelivery();
+    await type('Weighed tonnes', '29.98');
+    screen.unmount();
+
+    await openDelivery(device);
+    expect(screen.getByLabelText('Weighed tonnes')).toHaveDisplayValue('29.98');
+  });
+
+  it('does not restore a delivery that was sent', async () => {
+    const { api, device } = await openDelivery();
+    api.answer(orderRoutes.deliver, order);
+    await type('Weighed tonnes', '29.98');
+    await tap('Confirm delivery', 'Yes, delivered');
+    screen.unmount();
+
+    await openDelivery(device);
+    expect(screen.getByLabelText('Weighed tonnes')).toHaveDisplayValue('');
+  });
+
+  it('restores an unsent answer to a dispute', async () => {
+    const { device } = await openDisputeAnswer();
+    await type('Your answer', 'It left the store at 14%');
+    screen.unmount();
+
+    await openDisputeAnswer(device);
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(
+      'It left the store at 14%',
+    );
+  });
 });

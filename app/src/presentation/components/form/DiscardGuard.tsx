@@ -10,8 +10,10 @@ import { DiscardSheet } from './DiscardSheet';
 /** Asks before a screen with unsaved typing is left. Leaving as part of a submit is let through. */
 export function DiscardGuard<Values extends FieldValues, Output>({
   control,
+  onDiscard,
 }: {
   control: Control<Values, unknown, Output>;
+  onDiscard?: () => void;
 }): ReactElement | null {
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
@@ -27,6 +29,7 @@ export function DiscardGuard<Values extends FieldValues, Output>({
     <DiscardSheet
       onDiscard={() => {
         setLeaving(null);
+        onDiscard?.();
         navigation.dispatch(leaving);
       }}
       onKeep={() => setLeaving(null)}

@@ -6,7 +6,12 @@ import {
 } from '@kwian/core/contract/orders';
 import { formatNumber } from '@kwian/core/format/numbers';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useOnline } from '../../hooks/useOnline';
@@ -16,6 +21,7 @@ import { Screen } from '../common/Screen';
 import { DiscardGuard } from '../form/DiscardGuard';
 import { FormTextField } from '../form/fields';
 import { SubmitButton } from '../form/SubmitButton';
+import { useFormDraft } from '../form/useFormDraft';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { FormPhotoField } from '../photo/PhotoField';
 import { useIsUploadingPhoto } from '../photo/usePhotoPicker';
@@ -46,13 +52,19 @@ export function StatementForm({
   const online = useOnline();
   const uploading = useIsUploadingPhoto();
   const statement = useOrderMove(route);
-  const { control, submit } = useSchemaForm(disputeInput, {
+  const form = useSchemaForm(disputeInput, {
     reason: '',
     photoUrls: [],
   });
+  const { control, submit } = form;
+  const discardDraft = useFormDraft(`dispute:${orderId}`, form);
+  const closeForm = useCallback(() => {
+    discardDraft();
+    navigation.goBack();
+  }, [discardDraft, navigation]);
   const send = submit(async body => {
     await statement.mutateAsync({ params: { id: orderId }, body });
-    navigation.goBack();
+    closeForm();
   });
 
   // The answer may be lost although the statement arrived. The order then shows it.
@@ -64,8 +76,8 @@ export function StatementForm({
       statement.variables?.body.reason,
     );
   useEffect(() => {
-    if (hasArrived) navigation.goBack();
-  }, [hasArrived, navigation]);
+    if (hasArrived) closeForm();
+  }, [hasArrived, closeForm]);
 
   return (
     <Screen
@@ -97,7 +109,9 @@ export function StatementForm({
         optional
         label={t('orders.dispute.photos')}
       />
-      {!hasArrived && <DiscardGuard control={control} />}
+      {!hasArrived && (
+        <DiscardGuard control={control} onDiscard={discardDraft} />
+      )}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { Screen } from '../../components/common/Screen';
 import { QueryView } from '../../components/data/QueryView';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { useFormDraft } from '../../components/form/useFormDraft';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useProfile } from '../../hooks/useProfile';
 import { useLanguage } from '../../i18n/i18n';
@@ -23,10 +24,12 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
     profileInput,
     toFormValues(profile, useLanguage()),
   );
+  const discardDraft = useFormDraft('profile-edit', form);
   const [isWarning, setWarning] = useState(false);
 
   const submit = form.submit(async values => {
     await save(values);
+    discardDraft();
     navigation.goBack();
   });
 
@@ -49,7 +52,7 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
         )}
         onSubmit={() => (losesVerification() ? setWarning(true) : submit())}
       />
-      <DiscardGuard control={form.control} />
+      <DiscardGuard control={form.control} onDiscard={discardDraft} />
       {isWarning && (
         <ConfirmSheet
           title={t('profile.edit.warningTitle')}

@@ -1,15 +1,15 @@
 import { profileInput } from '@kwian/core/contract/profile';
 import { useNavigation } from '@react-navigation/native';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
+import { useFormDraft } from '../../components/form/useFormDraft';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { useDraft } from '../../hooks/useDraft';
 import { ProfileForm } from './components/ProfileForm';
-import { BLANK_PROFILE, type ProfileValues } from './formValues';
+import { BLANK_PROFILE } from './formValues';
 import { useSaveProfile } from './hooks/useSaveProfile';
 
 export function ProfileSetupScreen(): ReactElement {
@@ -17,20 +17,9 @@ export function ProfileSetupScreen(): ReactElement {
   const navigation = useNavigation();
   const save = useSaveProfile();
 
-  // Android may close the app while the camera is open.
-  const { draft, saveDraft, discardDraft } = useDraft<ProfileValues>('profile');
-  const { control, submit, subscribe } = useSchemaForm(profileInput, {
-    ...BLANK_PROFILE,
-    ...draft,
-  });
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => saveDraft(values),
-      }),
-    [subscribe, saveDraft],
-  );
+  const form = useSchemaForm(profileInput, BLANK_PROFILE);
+  const discardDraft = useFormDraft('profile', form);
+  const { control, submit } = form;
 
   return (
     <Screen

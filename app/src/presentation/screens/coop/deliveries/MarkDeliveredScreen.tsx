@@ -10,7 +10,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Unreachable } from '../../../../domain/api';
 import { useLotFormat } from '../../../i18n/useLotFormat';
@@ -27,6 +27,7 @@ import {
 import { QueryView } from '../../../components/data/QueryView';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import { FormTextField } from '../../../components/form/fields';
+import { useFormDraft } from '../../../components/form/useFormDraft';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { buyerName } from '../../../components/order/buyerName';
 import { WeightRows } from '../../../components/order/WeightRows';
@@ -46,6 +47,7 @@ const deliveryOf = (order: Order): typeof deliveryInput =>
 interface DeliverySheetProps {
   order: Order;
   delivery: DeliveryInput;
+  onDelivered: () => void;
   onClose: () => void;
 }
 
@@ -53,10 +55,10 @@ interface DeliverySheetProps {
 function DeliverySheet({
   order,
   delivery,
+  onDelivered,
   onClose,
 }: DeliverySheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const online = useOnline();
   const deliver = useOrderMove(orderRoutes.deliver);
 
@@ -64,8 +66,8 @@ function DeliverySheet({
   const hasArrived =
     deliver.error instanceof Unreachable && order.deliveredAt !== null;
   useEffect(() => {
-    if (hasArrived) navigation.goBack();
-  }, [hasArrived, navigation]);
+    if (hasArrived) onDelivered();
+  }, [hasArrived, onDelivered]);
 
   return (
     <ConfirmSheet
@@ -78,7 +80,7 @@ function DeliverySheet({
       onConfirm={() =>
         deliver.mutate(
           { params: { id: order.id }, body: delivery },
-          { onSuccess: () => navigation.goBack() },
+          { onSuccess: onDelivered },
         )
       }
       onClose={onClose}
@@ -99,15 +101,22 @@ function DeliverySheet({
 
 function DeliveryForm({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const lot = useLotFormat(order.symbol);
   const language = useLanguage();
   const uploading = useIsUploadingPhoto();
   const [checked, setChecked] = useState<DeliveryInput | null>(null);
-  const { control, submit, reset } = useSchemaForm(deliveryOf(order), {
+  const form = useSchemaForm(deliveryOf(order), {
     photoUrls: [],
     weighedT: '',
     transportReference: '',
   });
+  const { control, submit, reset } = form;
+  const discardDraft = useFormDraft(`delivery:${order.id}`, form);
+  const closeForm = useCallback(() => {
+    discardDraft();
+    navigation.goBack();
+  }, [discardDraft, navigation]);
 
   function keepEditing(): void {
     setChecked(null);
@@ -163,9 +172,14 @@ function DeliveryForm({ order }: { order: Order }): ReactElement {
         />
       </ScreenFooter>
       {checked ? (
-        <DeliverySheet order={order} delivery={checked} onClose={keepEditing} />
+        <DeliverySheet
+          order={order}
+          delivery={checked}
+          onDelivered={closeForm}
+          onClose={keepEditing}
+        />
       ) : (
-        <DiscardGuard control={control} />
+        <DiscardGuard control={control} onDiscard={discardDraft} />
       )}
     </>
   );
