@@ -17,6 +17,7 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
   ],
+  maxWorkers: '100%',
   // The first test of a cold run also pays for compiling React Native.
   testTimeout: 60_000,
 };

@@ -8,6 +8,7 @@ import {
   Modal,
   StyleSheet,
   View,
+  type AppStateStatus,
 } from 'react-native';
 import { AppText } from '../../src/presentation/components/common/AppText';
 import { FieldError } from '../../src/presentation/components/common/Field';
@@ -42,14 +43,25 @@ it("gives all the room back once Android's keyboard has gone", async () => {
   }
 });
 
+const Probe = () => <AppText>{useIsInFront() ? 'awake' : 'asleep'}</AppText>;
+
+const emitAppState = (state: AppStateStatus) =>
+  settle(() =>
+    jest
+      .mocked(AppState.addEventListener)
+      .mock.calls.forEach(([, listener]) => listener(state)),
+  );
+
+it('stays in the foreground while iOS reports "inactive"', async () => {
+  await new TestApp().show(<Probe />);
+  await emitAppState('inactive');
+  expect(screen.getByText('awake')).toBeOnTheScreen();
+});
+
 it('is awake when Android reopens the app in a process that lived on', async () => {
-  const Probe = () => <AppText>{useIsInFront() ? 'awake' : 'asleep'}</AppText>;
-  const listen = jest.mocked(AppState.addEventListener);
   const app = new TestApp();
   await app.show(<Probe />);
-  await settle(() =>
-    listen.mock.calls.forEach(([, listener]) => listener('background')),
-  );
+  await emitAppState('background');
   expect(screen.getByText('asleep')).toBeOnTheScreen();
 
   // The new activity reports "active" before React has mounted anything to hear it.

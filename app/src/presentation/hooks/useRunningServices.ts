@@ -19,12 +19,13 @@ export function useRunningServices(services: Services): void {
   useEffect(() => {
     const { online, language, clock } = services;
     onlineManager.setEventListener(setOnline => follow(online, setOnline));
-    const waking = AppState.addEventListener('change', state => {
-      focusManager.setFocused(state === 'active');
+    const appStateListener = AppState.addEventListener('change', state => {
+      // While 'inactive', as under iOS's Control Centre, the app and its socket keep running.
+      focusManager.setFocused(state !== 'background');
       if (state === 'active') void clock.sync();
     });
     const stops = [
-      (): void => waking.remove(),
+      (): void => appStateListener.remove(),
       // Android reports a reopened app as active before this listens again.
       (): void => focusManager.setFocused(undefined),
       follow(language, chosen => void i18n.changeLanguage(chosen)),

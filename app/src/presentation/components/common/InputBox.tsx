@@ -37,6 +37,8 @@ export function InputBox({
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // iOS does not move a scrollable multiline input above the keyboard. This one grows instead.
+        scrollEnabled={input.multiline ? false : undefined}
         {...input}
         onFocus={event => {
           setFocused(true);
