@@ -6,12 +6,12 @@ CREATE TABLE uploads (
   -- Set on a buyer's ID or supporting document, which only its owner and admins may read.
   paper TEXT,
   attachments INTEGER NOT NULL DEFAULT 0 CHECK (attachments >= 0),
-  -- The upload or its latest release. Expiry counts from here while nothing holds it.
-  idle_since_at INTEGER NOT NULL
+  -- Applies only while attachments = 0.
+  expires_at INTEGER NOT NULL
 ) STRICT;
 
 CREATE INDEX uploads_by_owner ON uploads (owner_id);
-CREATE INDEX uploads_unattached ON uploads (idle_since_at) WHERE attachments = 0;
+CREATE INDEX uploads_unattached ON uploads (expires_at) WHERE attachments = 0;
 
 CREATE TABLE upload_readers (
   upload_id TEXT NOT NULL REFERENCES uploads (id) ON DELETE CASCADE,

@@ -10,7 +10,7 @@ export const uploadRoutes = defineRoutes('uploads', {
     method: 'POST',
     path: '/uploads',
     summary:
-      'Upload a JPEG, PNG or WebP photo; unless attached, it lasts a day',
+      'Upload a JPEG, PNG or WebP photo; unless attached, it lasts 30 days',
     access: ROLES,
     accepts: 'multipart/form-data',
     response: z.object({ url: z.string() }),

@@ -2,6 +2,7 @@ import type { PaperKind } from '@kwian/core/contract/profile';
 import { uploadRefusals } from '@kwian/core/contract/refusals/uploads';
 import type { Actor } from '../actor';
 import type { Market } from '../market';
+import { RELEASED_UPLOAD_TTL_MS } from './retention';
 import { idOfUpload } from './urls';
 
 /** Who may read a photo, besides its uploader and the admins. */
@@ -65,9 +66,9 @@ export function attachPaper(
 export function releasePhotos(market: Market, urls: readonly string[]): void {
   for (const url of urls) {
     market.store.run(
-      `UPDATE uploads SET attachments = attachments - 1, idle_since_at = ?
+      `UPDATE uploads SET attachments = attachments - 1, expires_at = ?
        WHERE id = ? AND attachments > 0`,
-      market.clock.now(),
+      market.clock.now() + RELEASED_UPLOAD_TTL_MS,
       idOfUpload(url),
     );
   }

@@ -6,6 +6,7 @@ import type { Market } from '../market';
 import { newId } from '../store/ids';
 import { removePhotoFile, writePhotoFile } from './files';
 import { reencode } from './reencode';
+import { deleteExcessUploads, NEW_UPLOAD_TTL_MS } from './retention';
 import { urlOfUpload } from './urls';
 
 /** Stores a photo and returns its path on this server. */
@@ -32,12 +33,13 @@ export async function saveUpload(
   store.transaction(() => {
     store.run('DELETE FROM stray_files WHERE id = ?', id);
     store.run(
-      'INSERT INTO uploads (id, owner_id, fingerprint, idle_since_at) VALUES (?, ?, ?, ?)',
+      'INSERT INTO uploads (id, owner_id, fingerprint, expires_at) VALUES (?, ?, ?, ?)',
       id,
       actor.userId,
       createHash('sha256').update(jpeg).digest('hex'),
-      clock.now(),
+      clock.now() + NEW_UPLOAD_TTL_MS,
     );
+    deleteExcessUploads(market, actor.userId);
   });
   return urlOfUpload(id);
 }

@@ -204,14 +204,23 @@ describe('entitlement', () => {
 });
 
 describe('expiry', () => {
-  test('an unattached upload lasts a day', async () => {
+  test('an unattached upload lasts 30 days', async () => {
     const url = await market.photo(market.admin);
-    await market.advance(DAY_MS - 1);
+    await market.advance(30 * DAY_MS - 1);
     expect(isOnDisk(url)).toBe(true);
 
     await market.advance(1);
     expect(isOnDisk(url)).toBe(false);
     expect(await statusOfPhoto(market.admin, url)).toBe(404);
+  });
+
+  test("a 51st unattached upload deletes its owner's oldest", async () => {
+    const owner = await market.signUp();
+    const urls = [];
+    while (urls.length < 51) urls.push(await market.photo(owner));
+
+    expect(await statusOfPhoto(owner, urls[0])).toBe(404);
+    expect(await statusOfPhoto(owner, urls[1])).toBe(200);
   });
 
   test('a replaced ID is kept only while the next decision needs it', async () => {
