@@ -2,7 +2,9 @@ import { describe, expect, it } from '@jest/globals';
 import { auctionRoutes } from '@kwian/core/contract/auctions';
 import { offerRoutes } from '@kwian/core/contract/offers';
 import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { symbolRoutes } from '@kwian/core/contract/symbols';
 import { cleanupAsync, screen } from '@testing-library/react-native';
+import { fromNow, page } from '../support/fixtures';
 import {
   openWizard,
   publish,
@@ -12,7 +14,7 @@ import {
   tapLabelled,
   type,
 } from './clerk';
-import { announcedLot, sellerApp, sundaySchedule } from './fixtures';
+import { announcedLot, homMali, sellerApp, sundaySchedule } from './fixtures';
 
 const { id, startsAt, lot } = announcedLot();
 
@@ -147,5 +149,46 @@ describe('repeating', () => {
     await tap('Next', 'Next', 'Now', 'Next');
     await publish();
     expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([{ body }]);
+  });
+});
+
+it("warns that changing a schedule's symbol deletes its runs' photos", async () => {
+  const app = sellerApp();
+  const otherSymbol = homMali(14, { id: 'symbol-2', code: 'RICE-HM-B' });
+  const warning = /saving removes the photos/;
+  app.api.answer(scheduleRoutes.get, sundaySchedule());
+  app.api.answer(symbolRoutes.list, page([otherSymbol]));
+  await openWizard(app, { editScheduleId: 'schedule-1' });
+  await screen.findByText('Save changes');
+  expect(screen.queryByText(warning)).toBeNull();
+
+  app.api.answer(symbolRoutes.get, otherSymbol);
+  await tapLabelled('Edit: Symbol');
+  await tap('RICE-HM-B', 'Sell under this symbol', 'Next', 'Next', 'Next');
+  expect(screen.getByText(warning)).toBeOnTheScreen();
+});
+
+describe('after the symbol is retired', () => {
+  function createApp() {
+    const app = sellerApp();
+    app.api.answer(symbolRoutes.get, homMali(14, { retiredAt: fromNow(0) }));
+    return app;
+  }
+
+  it('still saves an edit of an announced auction', async () => {
+    const app = createApp();
+    app.api.answer(offerRoutes.edit, announcedLot());
+    await openWizard(app, { editAuctionId: id });
+    await saveChanges();
+    expect(app.api.callsTo(offerRoutes.edit)).toHaveLength(1);
+  });
+
+  it('offers the symbol list for unsold tonnes', async () => {
+    const app = createApp();
+    const otherSymbol = homMali(14, { id: 'symbol-2', code: 'RICE-HM-B' });
+    app.api.answer(symbolRoutes.list, page([otherSymbol]));
+    await openWizard(app, { repeatAuctionId: id, unsoldT: 7.5 });
+    await tap('Next', 'Next', 'Now', 'Next', 'Edit: Symbol');
+    expect(await screen.findByText('RICE-HM-B')).toBeOnTheScreen();
   });
 });

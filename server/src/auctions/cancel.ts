@@ -47,6 +47,10 @@ export function cancelAuction(
       cancel_reason: reason,
     });
     announceChange(market, cancelled);
+    // Followers must refetch, so that their phones cancel the local start reminder.
+    if (row.status === 'scheduled') {
+      market.publisher.changed('everyone', 'auctions');
+    }
     return cancelled;
   });
 }

@@ -19,7 +19,7 @@ import { planRuns } from '../schedules/plan';
 import { recordCommitment } from '../publishing/commitments';
 import { saveEvidence, saveLot } from '../auctions/lots';
 import {
-  reviewedSymbol,
+  getReviewedSymbol,
   toAuctionTerms,
   toLotTerms,
 } from '../publishing/lotTerms';
@@ -67,7 +67,7 @@ export function editOffer(
     const row = unopenedAuction(market, seller, auctionId);
     const startsAt = openingTime(market, input);
     if (row.schedule_id) holdRunToItsPlace(row, input.symbolId, startsAt);
-    const symbol = reviewedSymbol(market, input);
+    const symbol = getReviewedSymbol(market, input, row.symbol_id);
     const terms = toLotTerms(input, symbol);
     saveLot(market, auctionId, recordCommitment(market, seller), terms);
     saveEvidence(market, seller, { auctionId, symbol }, input);

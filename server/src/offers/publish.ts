@@ -16,7 +16,7 @@ import { offerableSymbol, symbolVersion } from '../symbols/versions';
 import { recordCommitment } from '../publishing/commitments';
 import { lotOf, saveEvidence, saveLot } from '../auctions/lots';
 import {
-  reviewedSymbol,
+  getReviewedSymbol,
   toAuctionTerms,
   toLotTerms,
 } from '../publishing/lotTerms';
@@ -79,7 +79,7 @@ export function publishOffer(
   if (input.reoffersAuctionId) {
     findLeftover(market, seller, input.reoffersAuctionId);
   }
-  return insertOffer(market, seller, input, reviewedSymbol(market, input));
+  return insertOffer(market, seller, input, getReviewedSymbol(market, input));
 }
 
 /**

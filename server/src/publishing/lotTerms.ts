@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@kwian/core/limits';
 import { tonnesToKg } from '@kwian/core/rules/money';
 import type { AuctionTerms } from '../auctions/terms';
 import type { Market } from '../market';
-import { offerableSymbol } from '../symbols/versions';
+import { currentRow, offerableSymbol, toVersion } from '../symbols/versions';
 
 /** What is offered, in stored units and apart from when. */
 export interface LotTerms {
@@ -22,12 +22,19 @@ export interface LotTerms {
   readonly note: string | null;
 }
 
-/** The symbol's current version, unless the seller reviewed an older one. */
-export function reviewedSymbol(
+/**
+ * Returns the symbol's current version, or refuses if the seller reviewed another.
+ * Only `announcedSymbolId`, the symbol of an auction being edited, may be retired.
+ */
+export function getReviewedSymbol(
   market: Market,
   { symbolId, symbolVersion }: TermsInput,
+  announcedSymbolId?: string,
 ): SymbolVersion {
-  const symbol = offerableSymbol(market, symbolId);
+  const symbol =
+    symbolId === announcedSymbolId
+      ? toVersion(currentRow(market, symbolId))
+      : offerableSymbol(market, symbolId);
   if (symbolVersion !== undefined && symbolVersion !== symbol.version) {
     throw symbolRefusals.symbol_changed();
   }

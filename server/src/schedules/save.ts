@@ -8,7 +8,7 @@ import type { Seller } from '../actor';
 import type { Market } from '../market';
 import { recordCommitment } from '../publishing/commitments';
 import { saveEvidence } from '../auctions/lots';
-import { reviewedSymbol, toLotTerms } from '../publishing/lotTerms';
+import { getReviewedSymbol, toLotTerms } from '../publishing/lotTerms';
 import { newId } from '../store/ids';
 import { planRuns } from './plan';
 import { reviseRuns } from './reviseRuns';
@@ -21,7 +21,10 @@ function saveSchedule(
   id: string,
   input: ScheduleTermsInput,
 ): ScheduleRow {
-  const { symbol, ...terms } = toLotTerms(input, reviewedSymbol(market, input));
+  const { symbol, ...terms } = toLotTerms(
+    input,
+    getReviewedSymbol(market, input),
+  );
   market.store.run(
     `INSERT INTO schedules (id, cooperative_id, commitment_id, symbol_id, symbol_version,
        recurrence, weekday, start_time, duration_min, skips_holidays,

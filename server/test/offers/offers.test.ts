@@ -272,3 +272,23 @@ describe('offering unsold tonnes again', () => {
     expect(await refusalCode()).toBe('nothing_to_reoffer');
   });
 });
+
+it('accepts an edit of an announced auction whose symbol was retired', async () => {
+  const auction = await offer({ startsAt: fromNow(HOUR_MS) });
+  await market.admin.call(symbolRoutes.retire, at({ id: symbolId }));
+
+  expect(
+    await seller.call(offerRoutes.edit, editOf(auction, { volumeT: 20 })),
+  ).toMatchObject({ volumeT: 20 });
+});
+
+it('tells buyers to refetch when a scheduled auction is cancelled', async () => {
+  const auction = await offer({ startsAt: fromNow(HOUR_MS) });
+  market.server.market.publisher.flush();
+  const listener = await market.listen(buyer);
+  await seller.call(offerRoutes.cancel, cancelling(auction));
+
+  expect(await listener.waitFor('data:changed')).toEqual({
+    areas: ['auctions'],
+  });
+});

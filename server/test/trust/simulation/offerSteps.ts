@@ -79,7 +79,7 @@ export async function editOffer(world: World) {
     by: auction.sellerId,
     params: { id: auction.id },
     body: { ...termsBody(terms), startsAt: new Date(auction.startsAt) },
-    refusal: lockOn(auction) || (terms.symbol.retired && 'symbol_retired'),
+    refusal: lockOn(auction),
   });
   if (edited) auction.terms = terms;
 }

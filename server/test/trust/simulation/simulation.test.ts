@@ -12,7 +12,7 @@ import * as orders from './orderSteps';
 import * as schedules from './scheduleSteps';
 import { World, type Step } from './world';
 
-const { SEED, SEEDS = 1 } = process.env;
+const { SEED, SEEDS = 2 } = process.env;
 const seeds = SEED
   ? [Number(SEED)]
   : Array.from({ length: Number(SEEDS) }, (_, index) => index + 1);

@@ -17,6 +17,10 @@ export const offerReview = {
       th: 'ข้อกำหนดของ {{code}} มีการแก้ไข ประกาศนี้จะใช้ฉบับที่ {{version}} ตามที่แสดงด้านล่าง',
     },
     eachRun: { en: '{{tonnes}} in each run', th: 'รอบละ {{tonnes}}' },
+    clearsEvidence: {
+      en: 'These are other goods, so saving removes the photos and measured quality from every run that has not opened.',
+      th: 'เนื่องจากเปลี่ยนรหัสสินค้า เมื่อบันทึกแล้ว รูปและผลตรวจคุณภาพของทุกรอบที่ยังไม่เปิดจะถูกลบ',
+    },
     firstRunOnly: {
       en: 'The photos and measured quality go with the first run only.',
       th: 'รูปและผลตรวจคุณภาพจะแสดงเฉพาะรอบแรก',

@@ -84,3 +84,12 @@ export const detourTo = (step: OfferStep): DraftChange => ({
   step,
   isDetour: true,
 });
+
+/** Unsold tonnes cannot change symbol, so choosing another makes the draft a new offer. */
+export const openInvalidStep = (
+  { purpose }: OfferDraft,
+  step: OfferStep,
+): DraftChange =>
+  purpose.kind === 'unsold' && step === 'symbol'
+    ? { ...detourTo(step), purpose: { kind: 'new' } }
+    : detourTo(step);

@@ -14,7 +14,11 @@ export type OfferStep =
 /** What publishing does. `id` is what it edits, or the auction that left the tonnes unsold. */
 export type Purpose =
   | { kind: 'new' }
-  | { kind: 'unsold' | 'auction' | 'run' | 'schedule'; id: string };
+  | {
+      kind: 'unsold' | 'auction' | 'run' | 'schedule';
+      id: string;
+      originalSymbolId: string;
+    };
 
 /** An offer as typed so far. Plain JSON, so that it can be saved. */
 export interface OfferDraft {
@@ -119,7 +123,11 @@ export function editOfAuction(auction: AuctionDetail): OfferDraft {
   const draft = onTermsOf({ ...auction, ...auction.lot });
   return {
     ...draft,
-    purpose: { kind: auction.scheduleId ? 'run' : 'auction', id: auction.id },
+    purpose: {
+      kind: auction.scheduleId ? 'run' : 'auction',
+      id: auction.id,
+      originalSymbolId: auction.symbol.id,
+    },
     step: 'review',
     lot: withEvidenceOf(auction, draft.lot),
     timing: {
@@ -137,7 +145,7 @@ export function editOfSchedule(schedule: ScheduleDetail): OfferDraft {
     schedule;
   return {
     ...onTermsOf(schedule),
-    purpose: { kind: 'schedule', id },
+    purpose: { kind: 'schedule', id, originalSymbolId: schedule.symbol.id },
     step: 'review',
     timing: {
       when: recurrence,
@@ -165,7 +173,11 @@ export function repeatOf(auction: AuctionDetail, unsoldT?: number): OfferDraft {
     step: 'lot',
     timing: { ...draft.timing, durationMin: durationMinOf(auction) },
     ...(unsoldT !== undefined && {
-      purpose: { kind: 'unsold', id: auction.id },
+      purpose: {
+        kind: 'unsold',
+        id: auction.id,
+        originalSymbolId: auction.symbol.id,
+      },
       lot: withEvidenceOf(auction, draft.lot),
     }),
   };

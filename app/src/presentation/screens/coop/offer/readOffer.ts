@@ -13,7 +13,7 @@ import {
   type LotTerms,
   type Timing,
 } from './answers';
-import type { OfferDraft } from './offerDraft';
+import type { OfferDraft, Purpose } from './offerDraft';
 
 /** A draft that is fit to publish. The review shows exactly this, and this is what is sent. */
 export interface Offer {
@@ -44,6 +44,10 @@ const toLot = ({ photoUrls, measured, cropYear, note }: LotTerms): Lot => ({
   note: note ?? null,
 });
 
+const isAnnouncedUnder = (purpose: Purpose, symbolId: string): boolean =>
+  (purpose.kind === 'auction' || purpose.kind === 'run') &&
+  purpose.originalSymbolId === symbolId;
+
 /** Answers that were sound can go bad while a draft waits: time passes, and symbols are revised or retired. */
 export function readOffer(
   draft: OfferDraft,
@@ -51,7 +55,7 @@ export function readOffer(
   nowMs: number,
   language: Language,
 ): Offer | OfferFault {
-  if (symbol.retiredAt)
+  if (symbol.retiredAt && !isAnnouncedUnder(draft.purpose, symbol.id))
     return {
       part: 'symbol',
       message: symbolRefusals.symbol_retired(symbol.code).reason[language],

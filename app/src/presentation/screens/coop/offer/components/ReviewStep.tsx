@@ -12,7 +12,7 @@ import { useServerNow } from '../../../../hooks/useServerNow';
 import { useLanguage } from '../../../../i18n/i18n';
 import { repeats } from '../answers';
 import { useSendOffer, type Sent } from '../hooks/useSendOffer';
-import { detourTo, stepsOf } from '../moves';
+import { detourTo, openInvalidStep, stepsOf } from '../moves';
 import { isEdit } from '../offerDraft';
 import { readOffer, type Offer, type OfferFault } from '../readOffer';
 import { CommitSheet } from './CommitSheet';
@@ -38,12 +38,10 @@ function FaultyReview({
       frame={frame}
       question={t('offer.review.needsWork')}
       footer={
-        stepsOf(draft.purpose).includes(fault.part) && (
-          <Button
-            label={t('offer.review.edit', { part })}
-            onPress={() => onChange(detourTo(fault.part))}
-          />
-        )
+        <Button
+          label={t('offer.review.edit', { part })}
+          onPress={() => onChange(openInvalidStep(draft, fault.part))}
+        />
       }
     >
       {draft.isUnanswered && <Callout message={t('offer.commit.unanswered')} />}
@@ -65,6 +63,9 @@ function SoundReview({
   const [isCommitting, setCommitting] = useState(false);
   const { symbol, lot, timing } = offer;
   const isSchedule = repeats(timing.when);
+  const changesScheduleSymbol =
+    draft.purpose.kind === 'schedule' &&
+    draft.purpose.originalSymbolId !== symbol.id;
 
   async function commit(): Promise<void> {
     // Noted before sending, since the app may be closed before any answer comes.
@@ -104,6 +105,9 @@ function SoundReview({
             version: symbol.version,
           })}
         />
+      )}
+      {changesScheduleSymbol && (
+        <Callout tone="warning" message={t('offer.review.clearsEvidence')} />
       )}
       <OfferPreview offer={offer} />
       <OfferSummary
