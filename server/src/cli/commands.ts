@@ -6,6 +6,7 @@ import {
 } from '@kwian/core/contract/auth';
 import { parseOrRefuse } from '@kwian/core/contract/issues';
 import { rateInputSchema } from '@kwian/core/contract/rate';
+import { requestStaffErasure } from '../account/removedStaff';
 import { createAdmin } from '../auth/createAdmin';
 import { removeAdmin } from '../auth/removeAdmin';
 import { issueResetCode } from '../auth/resetPassword';
@@ -55,6 +56,9 @@ const describeCopy = (
   `Copied the market to ${folder}. Photos: ${copied}.` +
   (missing > 0 ? ` Warning: photos without a file: ${missing}.` : '');
 
+const parseEmail = (argument: string): string =>
+  parseOrRefuse(resetRequestSchema, { email: argument }).email;
+
 const COMMANDS: Command[] = [
   {
     usage: 'create EMAIL',
@@ -71,9 +75,7 @@ const COMMANDS: Command[] = [
     summary: 'Remove an admin, and sign them out everywhere',
     run: (dataDir, argument) =>
       withMarket(dataDir, records => {
-        const { email } = parseOrRefuse(resetRequestSchema, {
-          email: argument,
-        });
+        const email = parseEmail(argument);
         if (!removeAdmin(records, email)) {
           throw new SetupError(`No admin has the address ${email}.`);
         }
@@ -83,12 +85,26 @@ const COMMANDS: Command[] = [
   {
     usage: 'reset-code EMAIL',
     summary: 'Issue the code for a forgotten password',
-    run: (dataDir, typed) =>
+    run: (dataDir, argument) =>
       withMarket(dataDir, async records => {
-        const { email } = parseOrRefuse(resetRequestSchema, { email: typed });
+        const email = parseEmail(argument);
         const code = await issueResetCode(records, email);
         if (!code) throw new SetupError(`No account has the address ${email}.`);
         return `${code} is the code for ${email}, good once and for ${RESET_CODE_MINUTES} minutes.`;
+      }),
+  },
+  {
+    usage: 'erase-staff EMAIL',
+    summary: 'File a deletion request for a removed member of staff',
+    run: (dataDir, argument) =>
+      withMarket(dataDir, records => {
+        const email = parseEmail(argument);
+        if (!requestStaffErasure(records, email)) {
+          throw new SetupError(
+            `No removed member of staff has the address ${email}.`,
+          );
+        }
+        return `Filed a deletion request for ${email}. An admin completes it in the app.`;
       }),
   },
   {
@@ -130,7 +146,7 @@ const COMMANDS: Command[] = [
 
 const USAGE = [
   'Usage: npm run admin -- COMMAND',
-  ...COMMANDS.map(({ usage, summary }) => `  ${usage.padEnd(18)}${summary}`),
+  ...COMMANDS.map(({ usage, summary }) => `  ${usage.padEnd(19)}${summary}`),
 ].join('\n');
 
 export function runCommand(

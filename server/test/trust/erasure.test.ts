@@ -4,6 +4,7 @@ import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
 import { orderRoutes } from '@kwian/core/contract/orders';
 import { symbolRoutes } from '@kwian/core/contract/symbols';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { runCommand } from '../../src/cli/commands';
 import { photoPath } from '../../src/paths';
 import { saveUpload } from '../../src/uploads/save';
 import { completeDeletion } from '../../src/account/erase';
@@ -82,6 +83,21 @@ it('erases the address of a clerk who was removed after asking', async () => {
     params: { id, userId: seller.userId },
   });
   await complete(request);
+
+  expect(foundOnDisk(market.dataDir, [seller.email])).toEqual([]);
+});
+
+it('erases the address of a removed clerk through `erase-staff`', async () => {
+  const { id, seller } = await market.cooperative();
+  await market.admin.call(cooperativeRoutes.removeStaff, {
+    params: { id, userId: seller.userId },
+  });
+  await runCommand(market.server.market.settings, [
+    'erase-staff',
+    seller.email,
+  ]);
+  const { items } = await market.admin.call(accountRoutes.listDeletions, {});
+  await complete(items.find(request => request.userId === seller.userId));
 
   expect(foundOnDisk(market.dataDir, [seller.email])).toEqual([]);
 });
