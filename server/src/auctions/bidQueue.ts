@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Bid } from '@kwian/core/contract/bids';
 import { Refusal } from '@kwian/core/contract/refusal';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
+import { systemRefusals } from '@kwian/core/contract/refusals/system';
 import Database from 'better-sqlite3';
 import type { Market } from '../market';
 import type { BidAttempt } from './attempts';
@@ -9,6 +10,8 @@ import { decideBid } from './decideBid';
 import { commitTogether, type AuctionWrite } from './groupCommit';
 
 const MAX_BATCH_DELAY_MS = 8;
+// These occur after the commit record is written, so crash recovery may still apply it.
+const AMBIGUOUS_COMMIT_ERROR = /^SQLITE_IOERR_(FSYNC|SHM)/;
 
 const openBatches = new WeakMap<Market, AuctionWrite[]>();
 
@@ -67,6 +70,8 @@ export async function placeBid(
   } catch (error) {
     if (!(error instanceof Database.SqliteError)) throw error;
     market.log.error({ err: error }, 'A bid could not be saved');
-    throw auctionRefusals.bid_not_saved();
+    throw AMBIGUOUS_COMMIT_ERROR.test(error.code)
+      ? systemRefusals.server_error()
+      : auctionRefusals.bid_not_saved();
   }
 }

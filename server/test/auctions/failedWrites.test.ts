@@ -1,5 +1,6 @@
 import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
-import { expect, test } from 'vitest';
+import Database from 'better-sqlite3';
+import { expect, test, vi } from 'vitest';
 import { placeBid } from '../../src/auctions/bidQueue';
 import { verifyClosedAuctions } from '../../src/auctions/verify';
 import { createLog } from '../../src/system/log';
@@ -96,4 +97,17 @@ test('a close that fails holds up no other, and is tried again', async () => {
   market.store.db.exec('DROP TRIGGER failing_order');
   await market.runJobs();
   expect(await ordersOf(stuck)).toHaveLength(1);
+});
+
+test('a failed fsync is not reported as `bid_not_saved`', async () => {
+  const auction = await offer();
+  vi.spyOn(market.store, 'insert').mockImplementationOnce(() => {
+    throw new Database.SqliteError('disk I/O error', 'SQLITE_IOERR_FSYNC');
+  });
+  await queueBid(a, auction, 15_000);
+
+  // The second bid inserts an outbid notification.
+  await expect(queueBid(b, auction, 16_000)).rejects.toMatchObject({
+    code: 'server_error',
+  });
 });

@@ -41,9 +41,10 @@ interface State {
 export const isUnsettled = ({ fate }: SentBid): boolean =>
   fate === 'sending' || fate === 'unknown';
 
-/** A server error leaves the same doubt as silence: it may have come after the commit. */
-const isDefiniteNo = (error: unknown): error is Refused =>
-  error instanceof Refused && error.status < 500;
+/** Any other 5xx may have occurred after the commit, so its outcome is unknown. */
+const isDefiniteRefusal = (error: unknown): error is Refused =>
+  error instanceof Refused &&
+  (error.status < 500 || error.body.code === 'bid_not_saved');
 
 /** Sends each bid once, and learns what became of it whichever screen is open, also after a restart. */
 export class SentBids {
@@ -83,7 +84,7 @@ export class SentBids {
       this.settle(attempt, bid);
       return bid;
     } catch (error) {
-      if (isDefiniteNo(error)) {
+      if (isDefiniteRefusal(error)) {
         this.settle(attempt, null);
         return error;
       }
