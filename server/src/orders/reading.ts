@@ -25,6 +25,12 @@ import {
   type Party,
 } from './orderRows';
 
+/** A pseudo-state for paging: an answered dispute is no longer the seller's task. */
+const DISPUTE_ANSWERED = 'dispute_answered';
+
+const MATCHES_STATE = `o.state = iif(@state = '${DISPUTE_ANSWERED}', 'disputed', @state)
+  AND (o.state <> 'disputed' OR (d.answered_at IS NULL) = (@state = 'disputed'))`;
+
 export function listOrders(
   market: Market,
   party: Party,
@@ -35,6 +41,10 @@ export function listOrders(
   const states = [
     ...new Set([...WAITS_FOR[party.role], ...(onlyTasks ? [] : ORDER_STATES)]),
   ].filter(state => state === (query.state ?? state));
+  const openStates: string[] = states.filter(state => !isFinished(state));
+  if (!onlyTasks && states.includes('disputed')) {
+    openStates.push(DISPUTE_ANSWERED);
+  }
   // The unary plus makes SQLite take the auction's index, which is the narrower one.
   const scope = query.auctionId
     ? `o.auction_id = @auctionId AND +o.${column} = @owner`
@@ -42,10 +52,9 @@ export function listOrders(
   return pageByState(
     market.store,
     {
-      sql: `${SELECT_ORDERS} WHERE ${scope} AND o.state = @state
-            ${onlyTasks ? 'AND d.answered_at IS NULL' : ''}`,
+      sql: `${SELECT_ORDERS} WHERE ${scope} AND ${MATCHES_STATE}`,
       values: { owner, auctionId: query.auctionId },
-      open: states.filter(state => !isFinished(state)),
+      open: openStates,
       finished: states.filter(isFinished),
     },
     query,

@@ -52,6 +52,19 @@ describe('the list', () => {
     },
   );
 
+  it('puts an unanswered dispute before an older answered one', async () => {
+    const otherScene = await OrderScene.in(market);
+    const answered = await otherScene.orderIn('disputed');
+    const unanswered = await otherScene.orderIn('disputed');
+    await otherScene.seller.call(orderRoutes.answerDispute, {
+      params: { id: answered.id },
+      body: { reason: 'It left the store at 14%' },
+    });
+
+    const { items } = await otherScene.seller.call(orderRoutes.list, {});
+    expect(items.map(order => order.id)).toEqual([unanswered.id, answered.id]);
+  });
+
   it('filters by task and by state', async () => {
     expect(await listed(scene.buyer, { filter: 'to_do' })).toBe('785');
     expect(await listed(scene.seller, { filter: 'to_do' })).toBe('564');

@@ -27,6 +27,10 @@ export const orders = {
     answer: { en: 'Answer the dispute', th: 'ชี้แจงข้อพิพาท' },
   },
   next: {
+    disputeAnswered: {
+      en: 'Both sides have been heard. The market will tell you its decision.',
+      th: 'ทั้งสองฝ่ายชี้แจงแล้ว ผู้ดูแลตลาดจะแจ้งผลการตัดสินให้ทราบ',
+    },
     buyer: {
       awaiting_delivery: {
         en: 'The cooperative has committed to hand the goods over by the deadline.',

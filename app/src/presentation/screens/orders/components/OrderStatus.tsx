@@ -37,7 +37,13 @@ export function OrderStatus({ order }: { order: OrderDetail }): ReactElement {
         </Stack>
       </Row>
       {state !== 'received' && state !== 'resolved' && (
-        <AppText>{t(`orders.next.${side}.${state}`)}</AppText>
+        <AppText>
+          {t(
+            dispute?.answeredAt
+              ? 'orders.next.disputeAnswered'
+              : `orders.next.${side}.${state}`,
+          )}
+        </AppText>
       )}
       {dispute && dispute.outcome !== 'open' && (
         <AppText variant="strong">
