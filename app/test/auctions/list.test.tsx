@@ -104,3 +104,21 @@ test('an empty market says what to do', async () => {
     { name: 'Tabs', params: { screen: 'Symbols' } },
   ]);
 });
+
+test('the "My bids" total is marked as last known while offline', async () => {
+  const app = await showList([live]);
+  app.api.answer(auctionRoutes.totals, {
+    askedT: 30,
+    winningT: 20,
+    winningDryT: 0,
+    winningTHB: 310_000,
+    auctionCount: 2,
+  });
+  await tap(screen.getByText('My bids'));
+
+  await app.setOnline(false);
+
+  expect(
+    screen.getByText('Last known: Winning in 2 live auctions'),
+  ).toBeOnTheScreen();
+});

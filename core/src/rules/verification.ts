@@ -18,7 +18,9 @@ export function biddingRefusal(
   if (standing.status === 'suspended') return buyerRefusals.suspended();
   if (standing.status !== 'verified')
     return buyerRefusals.not_verified(standing.status);
-  return standing.approvedCommodities.includes(commodity)
-    ? undefined
-    : buyerRefusals.not_verified('other_commodity');
+  if (standing.approvedCommodities.includes(commodity)) return undefined;
+  // Only rice and rubber have a trading licence.
+  return buyerRefusals.not_verified(
+    commodity === 'other' ? 'needs_approval' : 'needs_licence',
+  );
 }

@@ -14,7 +14,11 @@ const NOT_VERIFIED = {
     en: 'Your verification was not approved. Correct your profile and resubmit it to bid.',
     th: 'การยืนยันตัวตนไม่ผ่าน กรุณาแก้ไขข้อมูลแล้วส่งใหม่เพื่อเสนอราคา',
   },
-  other_commodity: {
+  needs_approval: {
+    en: 'You are not verified for this commodity. Contact the market to apply.',
+    th: 'คุณยังไม่ได้รับอนุมัติให้ซื้อสินค้าประเภทนี้ กรุณาติดต่อผู้ดูแลตลาดเพื่อขออนุมัติ',
+  },
+  needs_licence: {
     en: 'You are not verified for this commodity. Add its trading licence to your profile to apply.',
     th: 'คุณยังไม่ได้รับอนุมัติให้ซื้อสินค้าประเภทนี้ เพิ่มใบอนุญาตค้าในข้อมูลผู้ซื้อเพื่อขออนุมัติ',
   },

@@ -46,12 +46,12 @@ export const notices = {
   },
   lost: {
     title: {
-      en: '{{symbolCode}} went to others',
+      en: 'You did not win {{symbolCode}}',
       th: 'คุณประมูล {{symbolCode}} ไม่ได้',
     },
     body: {
       en: 'The auction closed and your bid won nothing.',
-      th: 'ปิดประมูลแล้ว ผู้เสนอรายอื่นได้ไปทั้งล็อต',
+      th: 'ปิดประมูลแล้ว ข้อเสนอของคุณไม่ได้รับการจัดสรร',
     },
   },
   auction_cancelled: {
@@ -220,9 +220,9 @@ export const notices = {
     },
   },
   licence_expiring: {
-    title: { en: 'A licence is about to expire', th: 'ใบอนุญาตใกล้หมดอายุ' },
+    title: { en: 'A licence needs renewing', th: 'ถึงเวลาต่ออายุใบอนุญาต' },
     body: {
-      en: 'It runs out on {{date}}. Add the renewed one to your profile.',
+      en: 'Its expiry date is {{date}}. Add the renewed one to your profile.',
       th: 'หมดอายุวันที่ {{date}} กรุณาแนบฉบับที่ต่ออายุแล้ว',
     },
   },

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Gradient } from '../../../components/common/Gradient';
 import { Row } from '../../../components/common/Stack';
 import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useIsLinked } from '../../../hooks/useIsLinked';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles } from '../../../theme/theme';
 
@@ -13,18 +14,21 @@ export function WinningTotals(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const isLinked = useIsLinked();
   const { data: totals } = useApiQuery(auctionRoutes.totals, {});
   if (!totals) return null;
   const { winningT, winningDryT } = totals;
   const weighed = format.tonnes(winningT - winningDryT);
   const dry = format.tonnes(winningDryT, 'dry');
   const withDry = winningDryT < winningT ? `${weighed} + ${dry}` : dry;
+  const position =
+    totals.auctionCount === 0
+      ? t('auctions.totals.none')
+      : t('auctions.totals.winning', { count: totals.auctionCount });
   return (
     <Gradient accessible role="status" style={styles.totals}>
       <AppText variant="label" color="onGradientMuted">
-        {totals.auctionCount === 0
-          ? t('auctions.totals.none')
-          : t('auctions.totals.winning', { count: totals.auctionCount })}
+        {isLinked ? position : t('auctions.position.lastKnown', { position })}
       </AppText>
       <Row justify="space-between" wrap>
         <AppText variant="header" color="onGradient">
