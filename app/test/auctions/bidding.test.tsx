@@ -171,6 +171,17 @@ test('a refusal shows in the server’s words, with the new price one tap away',
   expect(screen.getByText('Change to ฿15,400/t')).toBeOnTheScreen();
 });
 
+test('`bid_not_saved` is shown as a refusal although its status is 503', async () => {
+  const app = await showAuction(openLot);
+  const refusal = auctionRefusals.bid_not_saved();
+  app.api.refuse(auctionRoutes.bid, refusal);
+  await tap(bidButton());
+
+  await tap(confirmButton());
+
+  expect(screen.getByText(refusal.reason.en)).toBeOnTheScreen();
+});
+
 test('no further bid can start until the placed one shows', async () => {
   const app = await showAuction(openLot);
   app.api.answer(auctionRoutes.bid, acceptedBid(mine));
@@ -207,4 +218,12 @@ test('an unanswered bid is looked up after a restart, and never sent again', asy
       .map(({ idempotencyKey }) => ({ body: { idempotencyKey } })),
   );
   expect(sentBids(restarted)).toEqual([]);
+});
+
+test('the ladder of a rubber auction also shows each price per kilogram', async () => {
+  const app = await showAuction(latexLot);
+
+  await app.emit('bid:new', bidEvent(2, RIVAL, 10, 61_250));
+
+  expect(screen.getByRole('cell', { name: '฿61.25' })).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { i18n } from './i18n';
 import { useFormat, type Format } from './useFormat';
 
 type Goods = Pick<SymbolSummary, 'commodity' | 'weightBasis'>;
+type BidTerms = Pick<BidRequest, 'priceTHB' | 'qtyT'>;
 
 /** Figures in the units of one symbol, so that no volume or price leaves out a dry basis. */
 export interface LotFormat {
@@ -17,7 +18,9 @@ export interface LotFormat {
   /** "฿61,250/t (฿61.25/kg)", for running text. */
   priceInFull: (priceTHB: number) => string;
   /** "30 t at ฿15,100/t" */
-  terms: (bid: Pick<BidRequest, 'priceTHB' | 'qtyT'>) => string;
+  terms: (bid: BidTerms) => string;
+  /** "30 t at ฿61,250/t (฿61.25/kg)" */
+  formatFullTerms: (bid: BidTerms) => string;
 }
 
 export function lotFormatFor(
@@ -31,21 +34,25 @@ export function lotFormatFor(
     commodity === 'rubber'
       ? format.pricePerKg(priceTHB, weightBasis)
       : undefined;
+  const formatFullPrice = (priceTHB: number): string => {
+    const pricePerKg = perKg(priceTHB);
+    return pricePerKg ? `${price(priceTHB)} (${pricePerKg})` : price(priceTHB);
+  };
+  const formatTerms = (qtyT: number, formattedPrice: string): string =>
+    i18n.t('auctions.myBids.terms', {
+      lng: format.language,
+      tonnes: tonnes(qtyT),
+      price: formattedPrice,
+    });
   return {
     unit: format.tonneUnit(weightBasis),
     tonnes,
     price,
     perKg,
-    priceInFull(priceTHB) {
-      const aside = perKg(priceTHB);
-      return aside ? `${price(priceTHB)} (${aside})` : price(priceTHB);
-    },
-    terms: ({ priceTHB, qtyT }) =>
-      i18n.t('auctions.myBids.terms', {
-        lng: format.language,
-        tonnes: tonnes(qtyT),
-        price: price(priceTHB),
-      }),
+    priceInFull: formatFullPrice,
+    terms: bid => formatTerms(bid.qtyT, price(bid.priceTHB)),
+    formatFullTerms: bid =>
+      formatTerms(bid.qtyT, formatFullPrice(bid.priceTHB)),
   };
 }
 

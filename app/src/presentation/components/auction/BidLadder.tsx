@@ -1,5 +1,6 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions';
 import type { FilledBid } from '@kwian/core/contract/bids';
+import { formatBahtPerKg } from '@kwian/core/format/numbers';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,18 +23,20 @@ function fillColor({ filledT, qtyT }: FilledBid): ColorName {
   return filledT < qtyT ? 'warning' : 'success';
 }
 
-interface RungProps {
+interface LadderRowProps {
   bid: FilledBid;
   /** What to call the bidder, if it is the reader. */
   ownName: string | undefined;
+  showsPricePerKg: boolean;
   format: Format;
 }
 
-const Rung = memo(function Rung({
+const LadderRow = memo(function LadderRow({
   bid,
   ownName,
+  showsPricePerKg,
   format,
-}: RungProps): ReactElement {
+}: LadderRowProps): ReactElement {
   const styles = useStyles();
   const color = bid.filledT === 0 ? 'muted' : 'text';
   return (
@@ -59,6 +62,11 @@ const Rung = memo(function Rung({
       <AppText {...CELL} variant="label" color={color} style={styles.price}>
         {format.baht(bid.priceTHB)}
       </AppText>
+      {showsPricePerKg && (
+        <AppText {...CELL} color={color} style={styles.pricePerKg}>
+          {formatBahtPerKg(bid.priceTHB)}
+        </AppText>
+      )}
     </View>
   );
 });
@@ -76,6 +84,7 @@ export const BidLadder = memo(function BidLadder({
   if (auction.ladder.length === 0)
     return <AppText color="muted">{t('auctions.ladder.empty')}</AppText>;
 
+  const showsPricePerKg = auction.symbol.commodity === 'rubber';
   const you = t('auctions.ladder.you');
   return (
     <View role="table" aria-label={t('auctions.ladder.title')}>
@@ -90,13 +99,19 @@ export const BidLadder = memo(function BidLadder({
           {t('auctions.ladder.fill', { unit })}
         </AppText>
         <AppText {...HEADING} style={styles.price}>{`฿/${unit}`}</AppText>
+        {showsPricePerKg && (
+          <AppText {...HEADING} style={styles.pricePerKg}>
+            {t('auctions.ladder.pricePerKg')}
+          </AppText>
+        )}
       </View>
-      {/* Keyed by place: in a burst, rewording the rows costs less than replacing them. */}
-      {auction.ladder.map((bid, place) => (
-        <Rung
-          key={place}
+      {/* Keyed by index: in a burst, updating the rows costs less than remounting them. */}
+      {auction.ladder.map((bid, index) => (
+        <LadderRow
+          key={index}
           bid={bid}
           ownName={bid.bidderCode === auction.myBidderCode ? you : undefined}
+          showsPricePerKg={showsPricePerKg}
           format={format}
         />
       ))}
@@ -114,8 +129,10 @@ const useStyles = makeStyles(({ colors, space }) => ({
     borderBottomColor: colors.border,
   },
   own: { backgroundColor: colors.surface },
-  time: { flex: 4.7 },
-  bidder: { flex: 4 },
-  fill: { flex: 7, textAlign: 'right' },
-  price: { flex: 4.5, textAlign: 'right' },
+  // Minimum widths let large text widen a column, so that only `fill` wraps.
+  time: { minWidth: 62, paddingRight: space.xs },
+  bidder: { minWidth: 44 },
+  fill: { flex: 1, textAlign: 'right' },
+  price: { minWidth: 64, paddingLeft: space.xs, textAlign: 'right' },
+  pricePerKg: { minWidth: 52, paddingLeft: space.xs, textAlign: 'right' },
 }));

@@ -62,7 +62,7 @@ export const OrderCard = memo(function OrderCard({
           </AppText>
           <AppText variant="caption">
             {format.join(
-              lot.terms(order),
+              lot.formatFullTerms(order),
               order.partial ? t('orders.partial') : null,
             )}
           </AppText>

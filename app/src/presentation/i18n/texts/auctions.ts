@@ -99,6 +99,7 @@ export const auctions = {
     open: { en: 'Uncovered', th: 'ยังว่าง' },
   },
   ladder: {
+    pricePerKg: { en: '฿/kg', th: '฿/กก.' },
     title: { en: 'Latest bids', th: 'ข้อเสนอล่าสุด' },
     empty: { en: 'Nobody has bid on this lot.', th: 'ยังไม่มีผู้เสนอราคาล็อตนี้' },
     time: { en: 'Time', th: 'เวลา' },

@@ -39,7 +39,7 @@ function MyBids({ auction, isLive }: BidActivityProps): ReactElement | null {
       <Stack gap="sm" role="list" aria-label={t('auctions.myBids.title')}>
         {bids.map(bid => (
           <Row key={bid.id} role="listitem" justify="space-between" wrap>
-            <AppText variant="strong">{lot.terms(bid)}</AppText>
+            <AppText variant="strong">{lot.formatFullTerms(bid)}</AppText>
             {badgeOf(bid)}
           </Row>
         ))}

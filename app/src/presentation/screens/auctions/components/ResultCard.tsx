@@ -7,6 +7,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLotFormat } from '../../../i18n/useLotFormat';
+import { PriceRangeRow } from '../../../components/auction/PriceRangeRow';
 import { Button } from '../../../components/common/Button';
 import { Callout } from '../../../components/common/Callout';
 import { Card } from '../../../components/common/Card';
@@ -93,12 +94,7 @@ function Figures({ auction }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
-  const {
-    soldT = 0,
-    clearingPriceTHB = null,
-    lowTHB = null,
-    highTHB = null,
-  } = auction.result ?? {};
+  const { soldT = 0, clearingPriceTHB = null } = auction.result ?? {};
   return (
     <Card variant="filled">
       {clearingPriceTHB !== null && (
@@ -109,12 +105,7 @@ function Figures({ auction }: ResultProps): ReactElement {
           hint={lot.perKg(clearingPriceTHB)}
         />
       )}
-      {lowTHB !== null && highTHB !== null && lowTHB < highTHB && (
-        <DetailRow
-          label={t('auctions.result.range')}
-          value={`${format.baht(lowTHB)} – ${format.baht(highTHB)}`}
-        />
-      )}
+      <PriceRangeRow result={auction.result} />
       <DetailRow
         label={t('auctions.result.sold')}
         value={t('auctions.result.soldOf', {

@@ -4,6 +4,7 @@ import { gainOverMinimumTHB } from '@kwian/core/rules/offers';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PriceRangeRow } from '../../../../components/auction/PriceRangeRow';
 import { PriceRow } from '../../../../components/auction/PriceRow';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Callout } from '../../../../components/common/Callout';
@@ -61,6 +62,7 @@ export function SalesCard({ auction, stale }: SalesCardProps): ReactElement {
             symbol={symbol}
             priceTHB={result.clearingPriceTHB}
           />
+          <PriceRangeRow result={result} />
         </>
       ) : (
         <>

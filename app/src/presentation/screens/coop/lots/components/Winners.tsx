@@ -36,7 +36,7 @@ function WinnerCard({ order, addressLabel }: WinnerCardProps): ReactElement {
       <Stack gap="none">
         <AppText variant="title">{buyerName(order, t)}</AppText>
         <Row justify="space-between" gap="xs" wrap>
-          <AppText>{lot.terms(order)}</AppText>
+          <AppText>{lot.formatFullTerms(order)}</AppText>
           <AppText variant="strong">{format.baht(order.totalTHB)}</AppText>
         </Row>
       </Stack>
