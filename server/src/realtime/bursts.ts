@@ -1,5 +1,5 @@
-// Several times as long as a commit, or a stream of lone bids would halve the sending.
-const TURN_MS = 4;
+// A longer slice delays incoming bids; a shorter one spends more of the core on commits.
+const TIME_SLICE_MS = 2;
 
 /**
  * Sends what one turn adds under a key at once, and whatever follows within `restMs` of
@@ -29,10 +29,10 @@ export class Bursts<Item> {
   }
 
   private sendDue(): void {
-    const untilMs = performance.now() + TURN_MS;
+    const deadlineMs = performance.now() + TIME_SLICE_MS;
     for (let key = this.due.shift(); key; key = this.due.shift()) {
       this.flush(key);
-      if (performance.now() >= untilMs) break;
+      if (performance.now() >= deadlineMs) break;
     }
     if (this.due.length > 0) setImmediate(() => this.sendDue());
   }
