@@ -64,10 +64,36 @@ const onThePhone = [
 ];
 const inScreens = [...onThePhone, never.data, never.deviceLibraries];
 
+/** Each group of the server imports only the groups that follow it. */
+const SERVER_GROUPS = [
+  'cli',
+  'admin',
+  'sockets',
+  'offers',
+  'auctions',
+  'orders',
+  'symbols',
+  'members',
+  'services',
+  'platform',
+];
+
+const serverImportOrder = SERVER_GROUPS.map((group, index) => [
+  `server/src/${group}/**`,
+  [
+    never.app,
+    {
+      regex: `^(\\.\\./)+(createServer|${SERVER_GROUPS.slice(0, index).join('|')})(/|$)`,
+      message: `${group}/ may import only the groups after it in SERVER_GROUPS.`,
+    },
+  ],
+]);
+
 /** What each part may not import. A later row replaces an earlier one. */
 const IMPORT_DIRECTION = {
   'core/src/**': [...onThePhone, never.app, never.react],
   'server/src/**': [never.app],
+  ...Object.fromEntries(serverImportOrder),
   'app/index.js': [...onThePhone, never.coop],
   'app/index.coop.js': onThePhone,
   'app/src/domain/**': [...inScreens, never.presentation],
@@ -136,7 +162,7 @@ export default defineConfig(
   },
   {
     files: ['{core,server}/src/**', 'app/src/presentation/**'],
-    ignores: [...TESTS, 'server/src/clock.ts'],
+    ignores: [...TESTS, 'server/src/platform/clock.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

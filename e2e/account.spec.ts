@@ -1,8 +1,8 @@
-import { accountRoutes } from '@kwian/core/contract/account';
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { notificationRoutes } from '@kwian/core/contract/notifications';
-import { profileRoutes } from '@kwian/core/contract/profile';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { accountRoutes } from '@kwian/core/contract/admin/account';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { toIso } from '@kwian/core/format/time';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { PASSWORD } from '../server/test/support/samples';

@@ -1,4 +1,4 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { DAY_MS, SECOND_MS } from '@kwian/core/limits';
 import { openAuction } from './drivers/auctions';
 import { expect, test } from './support/test';

@@ -1,4 +1,4 @@
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { termsFor } from '../server/test/offers/terms';
 import { samplePhoto } from '../server/test/support/samples';
 import { AdminMarketDriver } from './drivers/adminMarket';

@@ -1,6 +1,6 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
-import { holidayRoutes } from '@kwian/core/contract/holidays';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { holidayRoutes } from '@kwian/core/contract/offers/holidays';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { samplePhoto } from '../server/test/support/samples';
 import { OfferWizardDriver } from './drivers/offerWizard';
 import { expect, test } from './support/test';

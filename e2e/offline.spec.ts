@@ -1,10 +1,10 @@
 import { formatBaht } from '@kwian/core/format/numbers';
 import { SECOND_MS } from '@kwian/core/limits';
-import { ACCESS_TOKEN_MS } from '@kwian/server/access/tokens';
+import { ACCESS_TOKEN_MS } from '@kwian/server/platform/access/tokens';
 import {
   PING_INTERVAL_MS,
   PING_TIMEOUT_MS,
-} from '@kwian/server/realtime/sockets';
+} from '@kwian/server/platform/realtime/sockets';
 import { AccountDriver } from './drivers/account';
 import { openAuction, type AuctionsDriver } from './drivers/auctions';
 import { BadLink } from './drivers/badLink';

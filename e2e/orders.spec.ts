@@ -1,4 +1,4 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { OrderScene } from '../server/test/orders/orderScene';
 import { OrdersDriver } from './drivers/orders';
 import { expect, test } from './support/test';

@@ -1,4 +1,4 @@
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { riceDefinition } from '../server/test/symbols/definitions';
 import { OfferWizardDriver } from './drivers/offerWizard';
 import { SymbolsDriver } from './drivers/symbols';

@@ -1,8 +1,8 @@
 import { createServer, type MarketServer } from '@kwian/server/createServer';
-import type { Mail } from '@kwian/server/mail/mailer';
-import { readSettings } from '@kwian/server/settings';
-import { openStore } from '@kwian/server/store/openStore';
-import { createLog } from '@kwian/server/system/log';
+import { openStore } from '@kwian/server/platform/database/openStore';
+import type { Mail } from '@kwian/server/platform/mail/mailer';
+import { readSettings } from '@kwian/server/platform/settings';
+import { createLog } from '@kwian/server/platform/system/log';
 import { Mailbox } from '../../server/test/support/mailbox';
 import { MovableClock } from '../../server/test/support/movableClock';
 
@@ -36,7 +36,7 @@ export async function startDevServer(
   return {
     url: await server.start(),
     clock,
-    market: server.market,
+    context: server.context,
     jobs: server.jobs,
     async stop() {
       await server.stop();

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { SetupError } from '@kwian/server/settings';
+import { SetupError } from '@kwian/server/platform/settings';
 import { openDemoMarket } from './market/demoMarket';
 import { startPreview } from './preview/startPreview';
 import { welcomeText } from './welcome';

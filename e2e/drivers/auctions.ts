@@ -1,4 +1,4 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** The Auctions tab and an auction's own screen, in English. */

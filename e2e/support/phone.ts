@@ -1,3 +1,4 @@
+import type { Session } from '@kwian/core/contract/members/auth';
 import type { Language } from '@kwian/core/language';
 import {
   CONDITIONS_KEY,
@@ -6,7 +7,6 @@ import {
   type HandsetState,
 } from '@kwian/dev/browser/handsetState';
 import { PAGES, type AppName } from '@kwian/dev/preview/pages';
-import type { Session } from '@kwian/core/contract/auth';
 import {
   expect,
   type Browser,

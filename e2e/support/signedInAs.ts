@@ -1,5 +1,5 @@
-import type { Session } from '@kwian/core/contract/auth';
-import { profileRoutes } from '@kwian/core/contract/profile';
+import type { Session } from '@kwian/core/contract/members/auth';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
 import type { Language } from '@kwian/core/language';
 import type { AppName } from '@kwian/dev/preview/pages';
 import type { Client } from '../../server/test/support/client';

@@ -1,4 +1,4 @@
-import { createAdmin } from '@kwian/server/auth/createAdmin';
+import { createAdmin } from '@kwian/server/members/auth/createAdmin';
 import { ADMIN_LOGIN } from '../../server/test/support/scenario';
 import {
   OPENING_TIME,

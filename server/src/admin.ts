@@ -1,6 +1,6 @@
 import { runCommand } from './cli/commands';
-import { readSettings } from './settings';
-import { runProgram } from './system/lifecycle';
+import { readSettings } from './platform/settings';
+import { runProgram } from './platform/system/lifecycle';
 
 await runProgram(async () => {
   const settings = readSettings(process.env);

@@ -1,27 +1,29 @@
-import { signingKey } from './access/signingKey';
-import { Tokens } from './access/tokens';
+import type { AuctionContext } from './auctions/context';
+import { AuctionEngine } from './auctions/engine/auctionEngine';
 import { allHandlers } from './handlers';
-import { createApi } from './http/api';
-import { createEndpoint, type Endpoint } from './http/endpoint';
-import { RateLimiter } from './access/rateLimiter';
-import { JobRunner } from './jobs/jobRunner';
-import type { Market } from './market';
-import { admissionTo } from './watchers/admission';
-import { Publisher } from './realtime/publisher';
-import { createSockets, ownOutlet } from './realtime/sockets';
-import { serveWatchers } from './watchers/serveWatchers';
-import { Relay } from './relay/relay';
+import { allJobs } from './jobs';
+import { RateLimiter } from './platform/access/rateLimiter';
+import { signingKey } from './platform/access/signingKey';
+import { Tokens } from './platform/access/tokens';
+import { createApi } from './platform/http/api';
+import { createEndpoint, type Endpoint } from './platform/http/endpoint';
+import { JobRunner } from './platform/jobs/jobRunner';
+import { Publisher } from './platform/realtime/publisher';
+import { createSockets, ownOutlet } from './platform/realtime/sockets';
+import { trackChanges } from './platform/realtime/trackChanges';
+import { admissionTo } from './sockets/admission';
+import { Relay } from './sockets/relay/relay';
+import { serveWatchers } from './sockets/serveWatchers';
 import { stockStarterCatalogue } from './symbols/starterCatalogue';
-import { allJobs } from './timetable';
 
 type ServerParts = Pick<
-  Market,
+  AuctionContext,
   'store' | 'clock' | 'mailer' | 'settings' | 'log'
 >;
 
 export interface MarketServer extends Endpoint {
-  readonly market: Market;
-  readonly jobs: JobRunner;
+  readonly context: AuctionContext;
+  readonly jobs: JobRunner<AuctionContext>;
 }
 
 /** The process that keeps the book. Whoever opened the store closes it, after `stop`. */
@@ -33,25 +35,27 @@ export function createServer(parts: ServerParts): MarketServer {
     : undefined;
   const outlets = relay ? [ownOutlet(sockets), relay] : [ownOutlet(sockets)];
   const limiter = new RateLimiter(settings.RATE_LIMIT_SCALE);
-  const market: Market = {
+  const context: AuctionContext = {
     ...parts,
     limiter,
     tokens: new Tokens(store, clock, signingKey(settings)),
     publisher: new Publisher(store, outlets),
+    engine: new AuctionEngine(),
   };
+  trackChanges(store, context.publisher);
 
-  const admission = admissionTo(market);
+  const admission = admissionTo(context);
   serveWatchers(sockets, { admission, limiter, log });
-  const jobs = new JobRunner(market, allJobs);
-  const endpoint = createEndpoint(market, sockets, metrics =>
-    createApi(market, allHandlers, metrics),
+  const jobs = new JobRunner(context, allJobs);
+  const endpoint = createEndpoint(context, sockets, metrics =>
+    createApi(context, allHandlers, metrics),
   );
 
   return {
-    market,
+    context,
     jobs,
     async start() {
-      stockStarterCatalogue(market);
+      stockStarterCatalogue(context);
       // Whatever fell due during downtime is settled before anyone can see or bid on it.
       await jobs.runAll();
       const url = await endpoint.start();
@@ -61,10 +65,9 @@ export function createServer(parts: ServerParts): MarketServer {
     },
     async stop() {
       await jobs.stop();
-      market.publisher.flush();
+      context.publisher.flush();
       await endpoint.stop();
       await relay?.close();
-      limiter.close();
     },
   };
 }

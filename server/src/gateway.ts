@@ -1,7 +1,7 @@
-import { createGateway } from './relay/createGateway';
-import { readSettings } from './settings';
-import { runProgram, stopSignal } from './system/lifecycle';
-import { createLog } from './system/log';
+import { readSettings } from './platform/settings';
+import { runProgram, stopSignal } from './platform/system/lifecycle';
+import { createLog } from './platform/system/log';
+import { createGateway } from './sockets/relay/createGateway';
 
 await runProgram(async () => {
   const stopping = stopSignal();

@@ -1,25 +1,26 @@
-import { accountHandlers } from './account/handlers';
+import { accountHandlers } from './admin/account/handlers';
+import { buyerHandlers } from './admin/buyers/handlers';
+import { deskHandlers } from './admin/dashboard/handlers';
+import { enquiryHandlers } from './admin/enquiries/handlers';
+import { rateHandlers } from './admin/rate/handlers';
+import type { AuctionContext } from './auctions/context';
 import { auctionHandlers } from './auctions/handlers';
-import { authHandlers } from './auth/handlers';
-import { buyerHandlers } from './buyers/handlers';
-import { cooperativeHandlers } from './cooperatives/handlers';
-import { deskHandlers } from './desk/handlers';
-import { disputeHandlers } from './disputes/handlers';
-import { enquiryHandlers } from './enquiries/handlers';
-import { holidayHandlers } from './holidays/handlers';
-import { notificationHandlers } from './notifications/handlers';
+import { authHandlers } from './members/auth/handlers';
+import { cooperativeHandlers } from './members/cooperatives/handlers';
+import { profileHandlers } from './members/profile/handlers';
 import { offerHandlers } from './offers/handlers';
+import { holidayHandlers } from './offers/holidays/handlers';
+import { scheduleHandlers } from './offers/schedules/handlers';
+import { disputeHandlers } from './orders/disputes/handlers';
 import { orderHandlers } from './orders/handlers';
-import { profileHandlers } from './profile/handlers';
-import { rateHandlers } from './rate/handlers';
-import { scheduleHandlers } from './schedules/handlers';
+import type { Handler } from './platform/http/handler';
+import { systemHandlers } from './platform/system/handlers';
+import { notificationHandlers } from './services/notifications/handlers';
+import { uploadHandlers } from './services/uploads/handlers';
 import { symbolHandlers } from './symbols/handlers';
-import { systemHandlers } from './system/handlers';
-import { uploadHandlers } from './uploads/handlers';
-import type { Handler } from './http/handler';
 
 // Express tries routes in order, so the bidding routes come first.
-export const allHandlers: readonly Handler[] = [
+export const allHandlers: readonly Handler<AuctionContext>[] = [
   ...auctionHandlers,
   ...accountHandlers,
   ...authHandlers,

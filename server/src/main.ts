@@ -1,11 +1,11 @@
-import { systemClock } from './clock';
 import { createServer } from './createServer';
-import { smtpMailer } from './mail/smtpMailer';
-import { readSettings } from './settings';
-import { lockDataDir } from './store/lock';
-import { openStore } from './store/openStore';
-import { runProgram, stopSignal } from './system/lifecycle';
-import { createLog } from './system/log';
+import { systemClock } from './platform/clock';
+import { lockDataDir } from './platform/database/lock';
+import { openStore } from './platform/database/openStore';
+import { smtpMailer } from './platform/mail/smtpMailer';
+import { readSettings } from './platform/settings';
+import { runProgram, stopSignal } from './platform/system/lifecycle';
+import { createLog } from './platform/system/log';
 
 await runProgram(async () => {
   const stopping = stopSignal();

@@ -1,4 +1,4 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import type { AuctionEvents, ServerEvents } from '@kwian/core/contract/events';
 import type { Client } from '../test/support/client';
 import { Listener } from '../test/support/listener';

@@ -1,9 +1,9 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Auction } from '@kwian/core/contract/auctions';
-import { authRoutes } from '@kwian/core/contract/auth';
-import type { Bid } from '@kwian/core/contract/bids';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import type { Client } from '../test/support/client';
 import { Listener } from '../test/support/listener';

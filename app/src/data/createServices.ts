@@ -1,4 +1,4 @@
-import { systemRoutes } from '@kwian/core/contract/system';
+import { systemRoutes } from '@kwian/core/contract/services/system';
 import type { Device, Unsubscribe } from '../domain/device';
 import type { Services } from '../domain/services';
 import { createHttpApi } from './api/httpApi';

@@ -1,10 +1,10 @@
-import type { RefusalBody } from '@kwian/core/contract/refusal';
+import type { RefusalBody } from '@kwian/core/contract/common/refusal';
 import type {
   Route,
   RouteInput,
   RouteOutput,
-} from '@kwian/core/contract/route';
-import type { LocalPhoto } from './device';
+} from '@kwian/core/contract/common/route';
+import type { LocalPhoto } from './photos';
 
 /** The server's routes, as the contract declares them by area. Nothing is ever queued. */
 export interface Api {

@@ -1,5 +1,7 @@
 import type { Language } from '@kwian/core/language';
 import type { ComponentType } from 'react';
+import type { Photos } from './photos';
+import type { Sharing } from './sharing';
 
 export type Unsubscribe = () => void;
 
@@ -15,26 +17,6 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<string[]>;
-}
-
-/** A JPEG on the device. */
-export interface LocalPhoto {
-  uri: string;
-}
-
-export type PhotoSource = 'camera' | 'gallery';
-
-export type PickResult =
-  | { outcome: 'picked'; photos: LocalPhoto[] }
-  | { outcome: 'cancelled' | 'denied' | 'unavailable' };
-
-export interface Photos {
-  /** May return more than `limit` where the system's picker ignores it. */
-  pick(source: PhotoSource, limit: number): Promise<PickResult>;
-  /** Brings a photo within MAX_PHOTO_EDGE_PX and MAX_PHOTO_BYTES, or rejects. */
-  compress(photo: LocalPhoto): Promise<LocalPhoto>;
-  /** A multipart body whose `file` field is the photo. */
-  toFormData(photo: LocalPhoto): Promise<FormData>;
 }
 
 export interface Coordinates {
@@ -83,17 +65,6 @@ export interface Alerts {
 export interface Network {
   /** Reports the current state, then each change. */
   onChange(listener: (online: boolean) => void): Unsubscribe;
-}
-
-export interface SharedFile {
-  name: string;
-  mimeType: string;
-  text: string;
-}
-
-export interface Sharing {
-  shareText(title: string, text: string): Promise<void>;
-  shareFile(file: SharedFile): Promise<void>;
 }
 
 export interface DateTimePickerProps {

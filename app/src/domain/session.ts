@@ -1,4 +1,4 @@
-import type { Session as Grant, User } from '@kwian/core/contract/auth';
+import type { Session as Grant, User } from '@kwian/core/contract/members/auth';
 import type { KeyValueStorage } from './device';
 import type { Observable } from './observable';
 

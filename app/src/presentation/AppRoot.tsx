@@ -7,14 +7,14 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import type { Services } from '../domain/services';
-import { ErrorBoundary } from './components/common/ErrorBoundary';
-import { useObservable } from './hooks/useObservable';
-import { useRunningServices } from './hooks/useRunningServices';
-import { ServicesContext, useServices } from './hooks/useServices';
+import { ErrorBoundary } from './components/states/ErrorBoundary';
+import { useObservable } from './hooks/app/useObservable';
+import { useRunningServices } from './hooks/app/useRunningServices';
+import { ServicesContext, useServices } from './hooks/app/useServices';
 import { Splash } from './screens/auth/components/Splash';
 import { createQueryClient } from './store/queryClient';
-import { UserScope } from './UserScope';
 import { useTheme } from './theme/theme';
+import { UserScope } from './UserScope';
 
 function SessionScope({ children }: { children: ReactNode }): ReactElement {
   const session = useObservable(useServices().session.state);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppRoot, type AppProps } from './AppRoot';
-import { EditionContext } from './hooks/useEdition';
+import { EditionContext } from './hooks/session/useEdition';
 import { BuyerNavigation } from './navigation/BuyerNavigation';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 

@@ -1,17 +1,17 @@
-import type { User } from '@kwian/core/contract/auth';
-import { AREAS } from '@kwian/core/contract/route';
+import { AREAS } from '@kwian/core/contract/common/route';
+import type { User } from '@kwian/core/contract/members/auth';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { Unsubscribe } from '../domain/device';
 import type { Realtime } from '../domain/realtime';
 import type { UserStorage } from '../domain/session';
-import { SentBidsContext } from './hooks/useSentBids';
-import { useServices } from './hooks/useServices';
-import { UserContext } from './hooks/useUser';
+import { useServices } from './hooks/app/useServices';
+import { SentBidsContext } from './hooks/auctions/useSentBids';
+import { UserContext } from './hooks/session/useUser';
 import { createDraftStore, DraftContext } from './store/draftStore';
+import { invalidateQueries } from './store/invalidateQueries';
 import { createQueryClient } from './store/queryClient';
-import { refreshAreas } from './store/refreshAreas';
 import { savedCacheOptions } from './store/savedCache';
 import { SentBids } from './store/SentBids';
 
@@ -19,15 +19,16 @@ function followChanges(realtime: Realtime, client: QueryClient): Unsubscribe {
   const stops = [
     realtime.on(
       'data:changed',
-      ({ areas }) => void refreshAreas(client, areas),
+      staleData => void invalidateQueries(client, staleData),
     ),
     realtime.on(
       'notification:new',
-      () => void refreshAreas(client, ['notifications']),
+      () => void invalidateQueries(client, { areas: ['notifications'] }),
     ),
     // Anything may have changed while nobody was listening.
     realtime.connection.subscribe(connection => {
-      if (connection === 'live') void refreshAreas(client, AREAS);
+      if (connection === 'live')
+        void invalidateQueries(client, { areas: [...AREAS] });
     }),
   ];
   return () => stops.forEach(stop => stop());

@@ -1,9 +1,9 @@
 import { expect, test } from '@jest/globals';
+import { rateRoutes } from '@kwian/core/contract/admin/rate';
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
-import { rateRoutes } from '@kwian/core/contract/rate';
+} from '@kwian/core/contract/auctions/auctions';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deferred } from '../support/deferred';

@@ -1,9 +1,12 @@
 import { expect, test } from '@jest/globals';
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { profileRoutes, type Profile } from '@kwian/core/contract/profile';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import {
+  profileRoutes,
+  type Profile,
+} from '@kwian/core/contract/members/profile';
 import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-import { sampleProfile } from '../support/fixtures';
+import { sampleProfile } from '../support/sampleProfile';
 import { settle, TestApp } from '../support/TestApp';
 import { bidButton, showAuction, type } from './detailDriver';
 import { bidEvent, lotAfter, ME, openLot, RIVAL } from './lot';
@@ -90,6 +93,7 @@ test('a cancellation arrives by itself, with its reason', async () => {
     ...openLot,
     seq: 2,
     status: 'cancelled',
+    cancelCause: 'admin',
     cancelReason,
   });
 

@@ -1,7 +1,7 @@
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
+} from '@kwian/core/contract/auctions/auctions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AuctionDetailScreen } from '../../src/presentation/screens/auctions/AuctionDetailScreen';
 import { settle, TestApp } from '../support/TestApp';

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
+} from '@kwian/core/contract/auctions/auctions';
 import { QueryClient } from '@tanstack/react-query';
 import { AuctionFeed } from '../../src/presentation/store/AuctionFeed';
 import { Emitter } from '../support/Emitter';

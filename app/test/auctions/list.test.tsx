@@ -1,5 +1,8 @@
 import { expect, test } from '@jest/globals';
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
 import type { Quote } from '@kwian/core/contract/events';
 import { DAY_MS, HOUR_MS } from '@kwian/core/limits';
 import { screen } from '@testing-library/react-native';

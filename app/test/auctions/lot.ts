@@ -1,8 +1,11 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { Bid } from '@kwian/core/contract/bids';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import type { AuctionEvents } from '@kwian/core/contract/events';
-import { applyAuctionEvents, withMyBid } from '@kwian/core/rules/liveAuction';
-import { bidId } from '@kwian/core/rules/ownBids';
+import {
+  applyAuctionEvents,
+  withMyBid,
+} from '@kwian/core/rules/auctions/liveAuction';
+import { bidId } from '@kwian/core/rules/auctions/ownBids';
 import { announcedLot } from '../offer/fixtures';
 import { fromNow, sampleAuction } from '../support/fixtures';
 

@@ -3,7 +3,7 @@ import {
   auctionRoutes,
   auctionSchema,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
+} from '@kwian/core/contract/auctions/auctions';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
 import { screen, within } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { tap, tapLabelled, type } from '../offer/clerk';
 import type { FakeDevice } from '../support/FakeDevice';
-import { sampleProfile } from '../support/fixtures';
+import { sampleProfile } from '../support/sampleProfile';
 import { TestApp } from '../support/TestApp';
 
 const FIELD_LABEL = 'Company name';

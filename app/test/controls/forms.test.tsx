@@ -1,11 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
-import { text } from '@kwian/core/contract/fields';
-import { REQUIRED } from '@kwian/core/contract/issues';
+import { text } from '@kwian/core/contract/common/fields';
+import { REQUIRED } from '@kwian/core/contract/common/issues';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Refused, Unreachable } from '../../src/domain/api';
-import { AppText } from '../../src/presentation/components/common/AppText';
-import { ErrorBoundary } from '../../src/presentation/components/common/ErrorBoundary';
+import { AppText } from '../../src/presentation/components/display/AppText';
 import { ReasonDialog } from '../../src/presentation/components/form/ReasonDialog';
+import { ErrorBoundary } from '../../src/presentation/components/states/ErrorBoundary';
 import { settle, TestApp } from '../support/TestApp';
 
 const tap = (name: string) =>

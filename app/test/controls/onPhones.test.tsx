@@ -1,5 +1,5 @@
 import { expect, it, jest } from '@jest/globals';
-import { text } from '@kwian/core/contract/fields';
+import { text } from '@kwian/core/contract/common/fields';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import {
   AppState,
@@ -10,11 +10,11 @@ import {
   View,
   type AppStateStatus,
 } from 'react-native';
-import { AppText } from '../../src/presentation/components/common/AppText';
-import { FieldError } from '../../src/presentation/components/common/Field';
-import { KeyboardSafeView } from '../../src/presentation/components/common/KeyboardSafeView';
+import { AppText } from '../../src/presentation/components/display/AppText';
 import { ReasonDialog } from '../../src/presentation/components/form/ReasonDialog';
-import { useIsInFront } from '../../src/presentation/hooks/useIsInFront';
+import { FieldError } from '../../src/presentation/components/inputs/Field';
+import { KeyboardSafeView } from '../../src/presentation/components/layout/KeyboardSafeView';
+import { useIsInFront } from '../../src/presentation/hooks/app/useIsInFront';
 import { runOn } from '../device/platform';
 import { settle, TestApp } from '../support/TestApp';
 

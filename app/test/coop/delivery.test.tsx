@@ -1,5 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
-import { orderRoutes, type OrderDetail } from '@kwian/core/contract/orders';
+import {
+  orderRoutes,
+  type OrderDetail,
+} from '@kwian/core/contract/orders/orders';
 import { screen } from '@testing-library/react-native';
 import { AnswerDisputeScreen } from '../../src/presentation/screens/coop/deliveries/AnswerDisputeScreen';
 import { MarkDeliveredScreen } from '../../src/presentation/screens/coop/deliveries/MarkDeliveredScreen';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { CoopHomeScreen } from '../../src/presentation/screens/coop/home/CoopHomeScreen';
 import { openWizard, reachPrice } from '../offer/clerk';

@@ -1,6 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { callOffReason } from '@kwian/core/rules/callOffReasons';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LotScreen } from '../../src/presentation/screens/coop/lots/LotScreen';
 import { announcedLot } from '../offer/fixtures';
@@ -32,7 +31,7 @@ describe('a lot', () => {
   it('is restored after a skip, once the clerk has seen on what terms', async () => {
     const skipped = announcedLot({
       status: 'cancelled',
-      cancelReason: callOffReason('skipped'),
+      cancelCause: 'skipped',
     });
     const app = sellerOf(skipped, { canRestore: true });
     app.api.answer(offerRoutes.restore, announcedLot());

@@ -1,11 +1,14 @@
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
-import { offerRoutes, type OfferRecord } from '@kwian/core/contract/offers';
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { fromNow, page, sampleAuction } from '../support/fixtures';
+} from '@kwian/core/contract/auctions/auctions';
+import {
+  offerRoutes,
+  type OfferRecord,
+} from '@kwian/core/contract/offers/offers';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { announcedLot, sellerApp, sundaySchedule } from '../offer/fixtures';
+import { fromNow, page, sampleAuction } from '../support/fixtures';
 import type { TestApp } from '../support/TestApp';
 
 export const liveLot = announcedLot(sampleAuction());

@@ -1,8 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { cleanupAsync, screen } from '@testing-library/react-native';
 import { fromNow, page } from '../support/fixtures';
 import {

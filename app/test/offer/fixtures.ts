@@ -1,13 +1,16 @@
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
+} from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import {
   scheduleRoutes,
   type ScheduleDetail,
-} from '@kwian/core/contract/schedules';
-import { symbolRoutes, type SymbolDetail } from '@kwian/core/contract/symbols';
+} from '@kwian/core/contract/offers/schedules';
+import {
+  symbolRoutes,
+  type SymbolDetail,
+} from '@kwian/core/contract/symbols/symbols';
 import { DAY_MS, HOUR_MS } from '@kwian/core/limits';
 import { fromNow, page, sampleAuction } from '../support/fixtures';
 import { TestApp } from '../support/TestApp';

@@ -1,7 +1,10 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { commonRefusals } from '@kwian/core/contract/refusal';
-import { symbolRoutes, type SymbolDetail } from '@kwian/core/contract/symbols';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import {
+  symbolRoutes,
+  type SymbolDetail,
+} from '@kwian/core/contract/symbols/symbols';
 import { cleanupAsync, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { CoopApp } from '../../src/presentation/CoopApp';

@@ -1,25 +1,21 @@
-import { systemRoutes } from '@kwian/core/contract/system';
 import { describe, expect, it } from '@jest/globals';
 import {
   accountRoutes,
   type DeletionRequest,
-} from '@kwian/core/contract/account';
-import { authRoutes } from '@kwian/core/contract/auth';
-import { profileRoutes } from '@kwian/core/contract/profile';
-import { rateRoutes } from '@kwian/core/contract/rate';
-import { commonRefusals } from '@kwian/core/contract/refusal';
+} from '@kwian/core/contract/admin/account';
+import { rateRoutes } from '@kwian/core/contract/admin/rate';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import { authRoutes } from '@kwian/core/contract/members/auth';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { systemRoutes } from '@kwian/core/contract/services/system';
 import { DAY_MS } from '@kwian/core/limits';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { CoopApp } from '../../src/presentation/CoopApp';
 import { DeletionsScreen } from '../../src/presentation/screens/admin/requests/DeletionsScreen';
 import { RateScreen } from '../../src/presentation/screens/admin/requests/RateScreen';
-import {
-  fromNow,
-  page,
-  sampleProfile,
-  sampleSession,
-} from '../support/fixtures';
+import { fromNow, page, sampleSession } from '../support/fixtures';
+import { sampleProfile } from '../support/sampleProfile';
 import { settle, TestApp } from '../support/TestApp';
 
 const press = (name: string, role = 'button') =>

@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { authRoutes, type Session } from '@kwian/core/contract/auth';
-import { notificationRoutes } from '@kwian/core/contract/notifications';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { authRoutes, type Session } from '@kwian/core/contract/members/auth';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
 import axios, { type InternalAxiosRequestConfig as Request } from 'axios';
 import { createServices } from '../../src/data/createServices';
 import { Refused, Unreachable } from '../../src/domain/api';

@@ -1,20 +1,21 @@
-/** @jest-environment node */
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { afterEach, expect, it, jest } from '@jest/globals';
-import { authRoutes } from '@kwian/core/contract/auth';
 import type {
   Acknowledgement,
   ClientToServerEvents,
   ServerToClientEvents,
 } from '@kwian/core/contract/events';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import { waitFor } from '@testing-library/react-native';
 import { Server } from 'socket.io';
 import { createServices } from '../../src/data/createServices';
 import { retryDelayMs } from '../../src/data/network/marketSocket';
 import { FakeDevice } from '../support/FakeDevice';
 import { fromNow, sampleSession } from '../support/fixtures';
+
+/** @jest-environment node */
 
 const OLD = sampleSession('buyer', 1);
 const FRESH = sampleSession('buyer', 2);

@@ -1,12 +1,12 @@
-import { parseOrRefuse } from '@kwian/core/contract/issues';
-import { commonRefusals, Refusal } from '@kwian/core/contract/refusal';
+import { parseOrRefuse } from '@kwian/core/contract/common/issues';
+import { commonRefusals, Refusal } from '@kwian/core/contract/common/refusal';
 import type {
   Route,
   RouteInput,
   RouteOutput,
-} from '@kwian/core/contract/route';
+} from '@kwian/core/contract/common/route';
 import { Refused, Unreachable, type Api } from '../../src/domain/api';
-import type { LocalPhoto } from '../../src/domain/device';
+import type { LocalPhoto } from '../../src/domain/photos';
 import { checked } from './contractCheck';
 
 type Responder<R extends Route> = (

@@ -11,11 +11,11 @@ import type {
   Locator,
   MapProps,
   Network,
-  Photos,
-  Sharing,
   System,
   Vault,
 } from '../../src/domain/device';
+import type { Photos } from '../../src/domain/photos';
+import type { Sharing } from '../../src/domain/sharing';
 
 const done = (): Promise<void> => Promise.resolve();
 

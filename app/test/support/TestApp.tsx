@@ -1,7 +1,7 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { notificationRoutes } from '@kwian/core/contract/notifications';
-import { profileRoutes } from '@kwian/core/contract/profile';
-import type { Role } from '@kwian/core/contract/route';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import type { Role } from '@kwian/core/contract/common/route';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
 import type { Language } from '@kwian/core/language';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -18,12 +18,13 @@ import {
   EditionContext,
   editionFor,
   type Edition,
-} from '../../src/presentation/hooks/useEdition';
+} from '../../src/presentation/hooks/session/useEdition';
 import { ScreenFrame } from '../../src/presentation/navigation/ScreenFrame';
 import { Emitter } from './Emitter';
 import { FakeApi } from './FakeApi';
 import { FakeDevice } from './FakeDevice';
-import { NOW_MS, page, sampleProfile, sampleSession } from './fixtures';
+import { NOW_MS, page, sampleSession } from './fixtures';
+import { sampleProfile } from './sampleProfile';
 
 interface Options {
   role?: Role | 'visitor';

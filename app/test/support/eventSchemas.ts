@@ -1,11 +1,11 @@
 import {
   auctionResultSchema,
   auctionSchema,
-} from '@kwian/core/contract/auctions';
-import { publicBidSchema } from '@kwian/core/contract/bids';
-import { id } from '@kwian/core/contract/fields';
-import { notificationSchema } from '@kwian/core/contract/notifications';
-import { AREAS } from '@kwian/core/contract/route';
+} from '@kwian/core/contract/auctions/auctions';
+import { publicBidSchema } from '@kwian/core/contract/auctions/bids';
+import { id } from '@kwian/core/contract/common/fields';
+import { AREAS } from '@kwian/core/contract/common/route';
+import { notificationSchema } from '@kwian/core/contract/services/notifications';
 import { z } from 'zod';
 import type { LiveEvents } from '../../src/domain/realtime';
 
@@ -39,5 +39,8 @@ export const eventSchemas: {
     }),
   ),
   'notification:new': notificationSchema,
-  'data:changed': z.object({ areas: z.array(z.enum(AREAS)) }),
+  'data:changed': z.object({
+    areas: z.array(z.enum(AREAS)),
+    ids: z.partialRecord(z.enum(AREAS), z.array(id)).optional(),
+  }),
 };

@@ -1,9 +1,12 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import type { Session } from '@kwian/core/contract/auth';
-import type { Notice, Notification } from '@kwian/core/contract/notifications';
-import type { Page } from '@kwian/core/contract/paging';
-import type { Profile } from '@kwian/core/contract/profile';
-import type { Role } from '@kwian/core/contract/route';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { DEFAULT_SALE_TERMS } from '@kwian/core/contract/auctions/saleTerms';
+import type { Page } from '@kwian/core/contract/common/paging';
+import type { Role } from '@kwian/core/contract/common/route';
+import type { Session } from '@kwian/core/contract/members/auth';
+import type {
+  Notice,
+  Notification,
+} from '@kwian/core/contract/services/notifications';
 import { toIso } from '@kwian/core/format/time';
 import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
 
@@ -26,33 +29,6 @@ export const sampleSession = (role: Role = 'buyer', issue = 1): Session => ({
     email: `${role}@example.com`,
     cooperativeId: role === 'seller' ? 'coop-1' : null,
   },
-});
-
-export const sampleProfile = (changes: Partial<Profile> = {}): Profile => ({
-  userId: 'buyer-1',
-  companyName: 'Chao Phraya Trading',
-  taxId: '0105560000011',
-  branchNumber: null,
-  businessKind: null,
-  commodities: ['rice', 'rubber', 'other'],
-  approvedCommodities: ['rice', 'rubber', 'other'],
-  contactName: 'Somchai Jaidee',
-  phone: '+66812345678',
-  address: '1 Charoen Krung Road, Bangkok',
-  lat: null,
-  lng: null,
-  idDocUrl: '/uploads/id-card',
-  documents: [],
-  status: 'verified',
-  revision: 1,
-  rejectReason: null,
-  suspendReason: null,
-  language: 'en',
-  termsVersion: 1,
-  termsAcceptedAt: fromNow(-DAY_MS),
-  submittedAt: fromNow(-DAY_MS),
-  updatedAt: fromNow(-DAY_MS),
-  ...changes,
 });
 
 /** A live lot of 50 t without bids, half an hour from its close. */
@@ -92,6 +68,9 @@ export const sampleAuction = (changes: Partial<Auction> = {}): Auction => ({
   coveredT: 0,
   proceedsTHB: 0,
   result: null,
+  lotNumber: 101,
+  ...DEFAULT_SALE_TERMS,
+  cancelCause: null,
   cancelReason: null,
   myPosition: null,
   ...changes,

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
-import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
-import { deskRoutes } from '@kwian/core/contract/desk';
+import { deskRoutes } from '@kwian/core/contract/admin/desk';
+import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { screen } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { TestApp } from '../support/TestApp';

@@ -1,11 +1,14 @@
 import { describe, expect, test } from '@jest/globals';
-import { profileRoutes, type Profile } from '@kwian/core/contract/profile';
+import {
+  profileRoutes,
+  type Profile,
+} from '@kwian/core/contract/members/profile';
 import { uploadRefusals } from '@kwian/core/contract/refusals/uploads';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AwaitingVerificationScreen } from '../../src/presentation/screens/profile/AwaitingVerificationScreen';
 import { EditProfileScreen } from '../../src/presentation/screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../../src/presentation/screens/profile/ProfileSetupScreen';
-import { sampleProfile } from '../support/fixtures';
+import { sampleProfile } from '../support/sampleProfile';
 import { settle, TestApp } from '../support/TestApp';
 import { tap, type } from './hands';
 

@@ -1,10 +1,11 @@
 import { expect, test } from '@jest/globals';
-import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
+import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/admin/buyers';
 import { buyerRefusals } from '@kwian/core/contract/refusals/buyers';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { BuyerScreen } from '../../src/presentation/screens/admin/buyers/BuyerScreen';
-import { page, sampleProfile } from '../support/fixtures';
+import { page } from '../support/fixtures';
+import { sampleProfile } from '../support/sampleProfile';
 import { settle, TestApp } from '../support/TestApp';
 import { tap } from './hands';
 

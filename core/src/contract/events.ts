@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import type { Auction, AuctionResult } from './auctions';
-import type { PublicBid } from './bids';
-import { id } from './fields';
-import type { Notification } from './notifications';
-import type { RefusalBody } from './refusal';
-import type { Area } from './route';
+import type { Auction, AuctionResult } from './auctions/auctions';
+import type { PublicBid } from './auctions/bids';
+import { id } from './common/fields';
+import type { RefusalBody } from './common/refusal';
+import type { Area } from './common/route';
+import type { Notification } from './services/notifications';
 
 interface Sequenced {
   auctionId: string;
@@ -41,11 +41,17 @@ export type Quote = Sequenced &
     | 'result'
   >;
 
+export interface StaleData {
+  /** Cached answers from these areas are stale. */
+  areas: Area[];
+  /** For an area listed here, only its lists and the resources with these ids are. */
+  ids?: Partial<Record<Area, string[]>>;
+}
+
 /** The events of a user's own room. */
 export interface UserEvents {
   'notification:new': Notification;
-  /** What the user has fetched from these areas is out of date. */
-  'data:changed': { areas: Area[] };
+  'data:changed': StaleData;
 }
 
 /** Every event that the server sends, with its payload. */

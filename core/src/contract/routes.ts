@@ -1,22 +1,22 @@
-import { accountRoutes } from './account';
-import { auctionRoutes } from './auctions';
-import { authRoutes } from './auth';
-import { buyerRoutes } from './buyers';
-import { cooperativeRoutes } from './cooperatives';
-import { deskRoutes } from './desk';
-import { disputeRoutes } from './disputes';
-import { enquiryRoutes } from './enquiries';
-import { holidayRoutes } from './holidays';
-import { notificationRoutes } from './notifications';
-import { offerRoutes } from './offers';
-import { orderRoutes } from './orders';
-import { profileRoutes } from './profile';
-import { rateRoutes } from './rate';
-import { scheduleRoutes } from './schedules';
-import { symbolRoutes } from './symbols';
-import { systemRoutes } from './system';
-import { uploadRoutes } from './uploads';
-import type { Route } from './route';
+import { accountRoutes } from './admin/account';
+import { buyerRoutes } from './admin/buyers';
+import { deskRoutes } from './admin/desk';
+import { enquiryRoutes } from './admin/enquiries';
+import { rateRoutes } from './admin/rate';
+import { auctionRoutes } from './auctions/auctions';
+import type { Route } from './common/route';
+import { authRoutes } from './members/auth';
+import { cooperativeRoutes } from './members/cooperatives';
+import { profileRoutes } from './members/profile';
+import { holidayRoutes } from './offers/holidays';
+import { offerRoutes } from './offers/offers';
+import { scheduleRoutes } from './offers/schedules';
+import { disputeRoutes } from './orders/disputes';
+import { orderRoutes } from './orders/orders';
+import { notificationRoutes } from './services/notifications';
+import { systemRoutes } from './services/system';
+import { uploadRoutes } from './services/uploads';
+import { symbolRoutes } from './symbols/symbols';
 
 export const allRoutes: readonly Route[] = [
   accountRoutes,

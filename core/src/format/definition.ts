@@ -3,10 +3,10 @@ import type {
   Pack,
   PackKind,
   QualityLimit,
-} from '../contract/definition';
+} from '../contract/symbols/definition';
 import type { Language, Localized } from '../language';
-import { kgToTonnes } from '../rules/money';
-import { parameterName } from '../rules/parameters';
+import { kgToTonnes } from '../rules/common/money';
+import { parameterName } from '../rules/symbols/parameters';
 import { formatNumber } from './numbers';
 
 const THAI_UNITS = new Map([

@@ -1,5 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { isCompanyTaxId } from '../rules/taxId';
+import { isCompanyTaxId } from '../rules/members/taxId';
 
 /** "081 234 5678" for a Thai number, and with its country code for any other. */
 export function formatPhone(phone: string): string {

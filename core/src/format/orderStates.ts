@@ -1,5 +1,5 @@
 import type { Localized } from '../language';
-import type { OrderState } from '../rules/orderStates';
+import type { OrderState } from '../rules/orders/orderStates';
 
 /** As screens and exported spreadsheets name them. */
 export const ORDER_STATE_NAMES: Record<OrderState, Localized> = {

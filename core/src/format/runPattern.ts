@@ -1,6 +1,6 @@
 import type { Language } from '../language';
 import { DAY_MS } from '../limits';
-import { bangkokInstantMs, type RunPattern } from '../rules/runDays';
+import { bangkokInstantMs, type RunPattern } from '../rules/offers/runDays';
 import { formatBangkok } from './time';
 
 const A_SUNDAY = '2023-01-01';

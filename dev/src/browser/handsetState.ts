@@ -1,4 +1,5 @@
-import type { Alert, Reminder, SharedFile } from '@kwian/app/src/domain/device';
+import type { Alert, Reminder } from '@kwian/app/src/domain/device';
+import type { SharedFile } from '@kwian/app/src/domain/sharing';
 
 /** How the pretend phone behaves. */
 export const CONDITIONS = {

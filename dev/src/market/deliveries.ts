@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { orderRoutes, type Order } from '@kwian/core/contract/orders';
+import { orderRoutes, type Order } from '@kwian/core/contract/orders/orders';
 import { HOUR_MS, MAX_PAGE_SIZE, MINUTE_MS } from '@kwian/core/limits';
 import type { Client } from '../../../server/test/support/client';
 import { BUYERS, COOPERATIVES, TEST_COOPERATIVES } from './cast';

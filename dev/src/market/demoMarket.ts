@@ -7,12 +7,12 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { rateRoutes } from '@kwian/core/contract/rate';
+import { rateRoutes } from '@kwian/core/contract/admin/rate';
 import { bangkokDay, bangkokDayStartMs } from '@kwian/core/format/time';
 import { DAY_MS, SECOND_MS } from '@kwian/core/limits';
-import { systemClock, type Clock } from '@kwian/server/clock';
-import { lockPath } from '@kwian/server/paths';
-import { lockDataDir } from '@kwian/server/store/lock';
+import { systemClock, type Clock } from '@kwian/server/platform/clock';
+import { lockDataDir } from '@kwian/server/platform/database/lock';
+import { lockPath } from '@kwian/server/platform/paths';
 import { startDevServer, type DevServer } from '../devServer';
 import { moveGoods } from './deliveries';
 import { Floor, unlessRefused } from './floor';
@@ -86,7 +86,7 @@ export async function openDemoMarket(
   const bookmark = (): void =>
     writeFileSync(bookmarkPath(dataDir), String(server.clock.now()));
 
-  await (isNew ? foundMarket(floor, server.market) : floor.signEveryoneIn());
+  await (isNew ? foundMarket(floor, server.context) : floor.signEveryoneIn());
   await catchUp(floor, server, present);
   if (isNew) await addLatestArrivals(floor);
   bookmark();

@@ -2,8 +2,8 @@ import {
   auctionRoutes,
   type Auction,
   type AuctionStatus,
-} from '@kwian/core/contract/auctions';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+} from '@kwian/core/contract/auctions/auctions';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { MAX_PAGE_SIZE } from '@kwian/core/limits';
 import { RefusedError, type Client } from '../../../server/test/support/client';
 import { Scenario } from '../../../server/test/support/scenario';

@@ -1,12 +1,12 @@
-import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
-import { enquiryRoutes } from '@kwian/core/contract/enquiries';
-import { profileRoutes } from '@kwian/core/contract/profile';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
+import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { bangkokDay } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
-import { createAdmin } from '@kwian/server/auth/createAdmin';
-import type { Records } from '@kwian/server/market';
+import { createAdmin } from '@kwian/server/members/auth/createAdmin';
+import type { WriteContext } from '@kwian/server/platform/context';
 import type { Client } from '../../../server/test/support/client';
 import { taxIdNumber } from '../../../server/test/support/samples';
 import { TEST_LOGINS, TEST_PASSWORD as password } from '../logins';
@@ -78,7 +78,7 @@ async function schedule(
 /** Gives an empty market its admin, cooperatives, verified buyers and schedules. */
 export async function foundMarket(
   floor: Floor,
-  records: Records,
+  records: WriteContext,
 ): Promise<void> {
   const adminLogin = { email: TEST_LOGINS.admin.email, password };
   await createAdmin(records, adminLogin);

@@ -1,7 +1,7 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { bangkokDay } from '@kwian/core/format/time';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
-import { bangkokInstantMs } from '@kwian/core/rules/runDays';
+import { bangkokInstantMs } from '@kwian/core/rules/offers/runDays';
 import { moveGoods } from './deliveries';
 import type { Floor } from './floor';
 import { DAILY_LOTS, LOT_CODES, MORNING_SESSION } from './lots';

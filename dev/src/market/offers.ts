@@ -1,6 +1,9 @@
 import { randomInt } from 'node:crypto';
-import type { Auction } from '@kwian/core/contract/auctions';
-import { offerRoutes, type OfferInput } from '@kwian/core/contract/offers';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import {
+  offerRoutes,
+  type OfferInput,
+} from '@kwian/core/contract/offers/offers';
 import { toIso } from '@kwian/core/format/time';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { drawGoods } from './drawings';

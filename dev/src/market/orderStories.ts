@@ -1,6 +1,6 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { disputeRoutes } from '@kwian/core/contract/disputes';
-import { orderRoutes } from '@kwian/core/contract/orders';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import type { Client } from '../../../server/test/support/client';
 import { deliver } from './deliveries';

@@ -1,4 +1,4 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { SECOND_MS } from '@kwian/core/limits';
 import type { BuyerKey } from './cast';
 import { unlessRefused, type Floor } from './floor';

@@ -1,16 +1,18 @@
-import type { Bid } from '@kwian/core/contract/bids';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import { toIso } from '@kwian/core/format/time';
-import { extension } from '@kwian/core/rules/auctionTime';
-import { tonnesToKg } from '@kwian/core/rules/money';
-import type { Market } from '../market';
-import { notify } from '../notifications/notify';
-import type { Store } from '../store/store';
+import { extension } from '@kwian/core/rules/auctions/auctionTime';
+import { tonnesToKg } from '@kwian/core/rules/common/money';
+import type { CommandContext } from '../platform/context';
+import type { Store } from '../platform/database/store';
+import { audienceRoom } from '../platform/realtime/rooms';
+import { notify } from '../services/notifications/notify';
 import { announceQuote } from './announce';
 import type { BidAttempt } from './attempts';
 import { assignBidderCode } from './bidders';
-import { toBid, toPublicBid, type BidRow } from './bidRows';
+import type { AuctionContext } from './context';
 import { floorOf } from './floor';
-import { timingOf, type AuctionRow } from './reading';
+import { toBid, toPublicBid, type BidRow } from './queries/bidRows';
+import { timingOf, type AuctionRow } from './queries/reading';
 import { saveTotals } from './totals';
 
 function saveBid(store: Store, auctionId: string, bid: BidRow): void {
@@ -35,7 +37,7 @@ function saveBid(store: Store, auctionId: string, bid: BidRow): void {
 }
 
 function extendIfLate(
-  market: Market,
+  context: CommandContext,
   row: AuctionRow,
   bid: BidRow,
 ): AuctionRow {
@@ -43,14 +45,14 @@ function extendIfLate(
   if (!extended) return row;
   const { endsAt, extensions } = extended;
   const seq = row.seq + 1;
-  market.store.run(
+  context.store.run(
     'UPDATE auctions SET ends_at = ?, extensions = ?, seq = ? WHERE id = ?',
     endsAt,
     extensions,
     seq,
     row.id,
   );
-  market.publisher.toAuction('auction:extended', {
+  context.publisher.toAuction('auction:extended', {
     auctionId: row.id,
     seq,
     endsAt: toIso(endsAt),
@@ -61,15 +63,15 @@ function extendIfLate(
 
 /** Saves and announces a bid that has passed every check. */
 export function acceptBid(
-  market: Market,
+  context: AuctionContext,
   row: AuctionRow,
   attempt: BidAttempt,
   raised: BidRow | undefined,
   nowMs: number,
 ): Bid {
-  const { store, publisher } = market;
+  const { store, publisher } = context;
   const { auctionId, buyerId, request } = attempt;
-  const floor = floorOf(market, row);
+  const floor = floorOf(context, row);
   const bid: BidRow = {
     seq: row.seq + 1,
     priceTHB: request.priceTHB,
@@ -95,18 +97,22 @@ export function acceptBid(
     seq: bid.seq,
     bid_count: row.bid_count + 1,
   });
-  floor.row = extendIfLate(market, counted, bid);
+  floor.row = extendIfLate(context, counted, bid);
 
-  announceQuote(market, floor.row);
-  publisher.changed({ userId: buyerId }, 'auctions');
+  announceQuote(context, floor.row);
+  publisher.publishChange(audienceRoom({ userId: buyerId }), {
+    area: 'auctions',
+  });
   for (const bidder of outbid) {
     const facts = { highBidTHB: bid.priceTHB, ...floor.factsOf(bidder) };
-    notify(market, bidder.buyerId, {
+    notify(context, bidder.buyerId, {
       type: 'outbid',
       refId: auctionId,
       facts,
     });
-    publisher.changed({ userId: bidder.buyerId }, 'auctions');
+    publisher.publishChange(audienceRoom({ userId: bidder.buyerId }), {
+      area: 'auctions',
+    });
   }
   return toBid(store, floor.row, bid);
 }

@@ -1,28 +1,28 @@
-import { goodsFacts } from '@kwian/core/contract/notifications';
 import { toIso } from '@kwian/core/format/time';
-import { statusDue } from '@kwian/core/rules/auctionTime';
-import { kgToTonnes } from '@kwian/core/rules/money';
-import type { Market } from '../market';
-import { notify, notifyCooperative } from '../notifications/notify';
+import { statusDue } from '@kwian/core/rules/auctions/auctionTime';
+import { kgToTonnes } from '@kwian/core/rules/common/money';
+import { notify, notifyCooperative } from '../services/notifications/notify';
+import { getLotFacts } from '../symbols/lotFacts';
 import { announceChange } from './announce';
 import { closeAuction } from './closing';
-import { symbolOf, timingOf, type AuctionRow } from './reading';
+import type { AuctionContext } from './context';
+import { timingOf, type AuctionRow } from './queries/reading';
 import { moveAuction } from './status';
 
-function openAuction(market: Market, row: AuctionRow): AuctionRow {
-  const live = moveAuction(market, row, { status: 'live' });
-  announceChange(market, live);
+function openAuction(context: AuctionContext, row: AuctionRow): AuctionRow {
+  const live = moveAuction(context, row, { status: 'live' });
+  announceChange(context, live);
   const facts = {
-    ...goodsFacts(symbolOf(market, row)),
+    ...getLotFacts(context, row.id),
     startsAt: toIso(row.starts_at),
     volumeT: kgToTonnes(row.volume_kg),
   };
-  const followers = market.store.all<{ buyer_id: string }>(
+  const followers = context.store.all<{ buyer_id: string }>(
     'SELECT buyer_id FROM follows WHERE symbol_id = ?',
     row.symbol_id,
   );
   for (const follower of followers) {
-    notify(market, follower.buyer_id, {
+    notify(context, follower.buyer_id, {
       type: 'starting',
       refId: row.id,
       facts,
@@ -31,25 +31,30 @@ function openAuction(market: Market, row: AuctionRow): AuctionRow {
   return live;
 }
 
-function cancelMissed(market: Market, row: AuctionRow): AuctionRow {
-  const missed = moveAuction(market, row, { status: 'cancelled' });
-  announceChange(market, missed);
-  notifyCooperative(market, row.cooperative_id, {
+function cancelMissed(context: AuctionContext, row: AuctionRow): AuctionRow {
+  const missed = moveAuction(context, row, {
+    status: 'cancelled',
+    cancel_cause: 'missed',
+  });
+  announceChange(context, missed);
+  notifyCooperative(context, row.cooperative_id, {
     type: 'auction_missed',
     refId: row.id,
-    facts: { symbolCode: symbolOf(market, row).code },
+    facts: getLotFacts(context, row.id),
   });
   return missed;
 }
 
 /** Gives an auction the status that is due at `nowMs`. Call it inside a transaction. */
 export function advanceAuction(
-  market: Market,
+  context: AuctionContext,
   row: AuctionRow,
   nowMs: number,
 ): AuctionRow {
   const due = statusDue(timingOf(row), nowMs);
   if (due === row.status) return row;
-  if (due === 'closed') return closeAuction(market, row);
-  return due === 'live' ? openAuction(market, row) : cancelMissed(market, row);
+  if (due === 'closed') return closeAuction(context, row);
+  return due === 'live'
+    ? openAuction(context, row)
+    : cancelMissed(context, row);
 }

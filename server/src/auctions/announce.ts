@@ -1,16 +1,17 @@
-import type { Market } from '../market';
-import { quotedFields, type AuctionRow } from './reading';
+import type { CommandContext } from '../platform/context';
+import { audienceRoom } from '../platform/realtime/rooms';
+import { quotedFields, type AuctionRow } from './queries/reading';
 
-export function announceQuote(market: Market, row: AuctionRow): void {
-  market.publisher.publishQuote(row.id, () => ({
+export function announceQuote(context: CommandContext, row: AuctionRow): void {
+  context.publisher.publishQuote(row.id, () => ({
     auctionId: row.id,
     ...quotedFields(row),
   }));
 }
 
 /** Has those who watch the auction fetch it again. */
-export function announceChange(market: Market, row: AuctionRow): void {
-  market.publisher.toAuction('auction:changed', {
+export function announceChange(context: CommandContext, row: AuctionRow): void {
+  context.publisher.toAuction('auction:changed', {
     auctionId: row.id,
     seq: row.seq,
   });
@@ -20,13 +21,11 @@ export function announceChange(market: Market, row: AuctionRow): void {
  * Buyers' lists follow the quote. Telling every buyer to fetch again would
  * bring the whole market to the server each time that a lot opens or closes.
  */
-export function announceStatus(market: Market, row: AuctionRow): void {
-  announceQuote(market, row);
-  market.publisher.changed('admins', 'auctions', 'desk', 'account');
-  market.publisher.changed(
-    { cooperativeId: row.cooperative_id },
-    'auctions',
-    'offers',
-    'schedules',
+export function announceStatus(context: CommandContext, row: AuctionRow): void {
+  announceQuote(context, row);
+  context.publisher.publishChange(audienceRoom('admins'), { area: 'auctions' });
+  context.publisher.publishChange(
+    audienceRoom({ cooperativeId: row.cooperative_id }),
+    { area: 'auctions' },
   );
 }

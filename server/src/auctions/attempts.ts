@@ -1,13 +1,17 @@
-import type { Bid, BidRequest } from '@kwian/core/contract/bids';
-import { commonRefusals, type Refusal } from '@kwian/core/contract/refusal';
+import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
+import {
+  commonRefusals,
+  type Refusal,
+} from '@kwian/core/contract/common/refusal';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
-import { isFinished } from '@kwian/core/rules/auctionTime';
-import { tonnesToKg } from '@kwian/core/rules/money';
-import { bidId } from '@kwian/core/rules/ownBids';
-import type { Market } from '../market';
-import { bidByKey, toBid } from './bidRows';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
+import { bidId } from '@kwian/core/rules/auctions/ownBids';
+import { tonnesToKg } from '@kwian/core/rules/common/money';
+import type { WriteContext } from '../platform/context';
+import type { AuctionQueryContext } from './context';
 import { floorOf } from './floor';
-import { findAuction, type AuctionRow } from './reading';
+import { bidByKey, toBid } from './queries/bidRows';
+import { findAuction, type AuctionRow } from './queries/reading';
 
 /** One request to bid. Copies of it carry the same key. */
 export interface BidAttempt {
@@ -19,15 +23,15 @@ export interface BidAttempt {
 
 /** The answer that an attempt's key has already been given, if any. */
 export function earlierVerdict(
-  market: Market,
+  context: AuctionQueryContext,
   row: AuctionRow,
   { buyerId, request, idempotencyKey }: BidAttempt,
 ): Bid | Refusal | undefined {
   if (idempotencyKey === undefined) return undefined;
-  const { store } = market;
+  const { store } = context;
   const isUnused =
     row.status === 'live' &&
-    !floorOf(market, row)
+    !floorOf(context, row)
       .bidders.get(buyerId)
       ?.idempotencyKeys.has(idempotencyKey);
   const bid = !isUnused && bidByKey(store, row.id, buyerId, idempotencyKey);
@@ -54,16 +58,16 @@ export function earlierVerdict(
 
 /** The bid that a key made. If there is none, the key can never make one. */
 export function resolveBid(
-  market: Market,
+  context: WriteContext,
   auctionId: string,
   buyerId: string,
   idempotencyKey: string,
 ): Bid | null {
-  const row = findAuction(market, auctionId);
-  const bid = bidByKey(market.store, auctionId, buyerId, idempotencyKey);
-  if (bid) return toBid(market.store, row, bid);
+  const row = findAuction(context, auctionId);
+  const bid = bidByKey(context.store, auctionId, buyerId, idempotencyKey);
+  if (bid) return toBid(context.store, row, bid);
   if (!isFinished(row.status)) {
-    market.store.run(
+    context.store.run(
       `INSERT INTO abandoned_bids (auction_id, buyer_id, idempotency_key) VALUES (?, ?, ?)
        ON CONFLICT DO NOTHING`,
       auctionId,

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { Store } from '../store/store';
+import type { ReadStore, Store } from '../platform/database/store';
 
 // Without vowels and look-alikes, a code spells no word and is easy to read out.
 const CODE_ALPHABET = '23456789BCDFGHJKMNPQRTVWXY';
@@ -29,7 +29,7 @@ export function assignBidderCode(
   return isFree ? code : assignBidderCode(store, auctionId, buyerId, nowMs);
 }
 
-export const bidderIds = (store: Store, auctionId: string): string[] =>
+export const bidderIds = (store: ReadStore, auctionId: string): string[] =>
   store
     .all<{ buyer_id: string }>(
       'SELECT buyer_id FROM bidders WHERE auction_id = ?',

@@ -1,34 +1,42 @@
-import { goodsFacts } from '@kwian/core/contract/notifications';
-import { clearingPriceSatang, valueSatang } from '@kwian/core/rules/allocation';
-import { kgToTonnes } from '@kwian/core/rules/money';
-import { bidId } from '@kwian/core/rules/ownBids';
-import type { Market } from '../market';
-import { notify, notifyCooperative } from '../notifications/notify';
+import {
+  clearingPriceSatang,
+  valueSatang,
+} from '@kwian/core/rules/auctions/allocation';
+import { bidId } from '@kwian/core/rules/auctions/ownBids';
+import { kgToTonnes } from '@kwian/core/rules/common/money';
 import { createOrders } from '../orders/createOrders';
+import type { CommandContext } from '../platform/context';
+import { audienceRoom } from '../platform/realtime/rooms';
+import { notify, notifyCooperative } from '../services/notifications/notify';
+import { getLotFacts } from '../symbols/lotFacts';
 import { bidderIds } from './bidders';
-import { winningFills } from './bidRows';
-import { resultOf, symbolOf, type AuctionRow } from './reading';
+import type { AuctionContext } from './context';
+import { winningFills } from './queries/bidRows';
+import { resultOf, type AuctionRow } from './queries/reading';
 import { moveAuction } from './status';
 
 function tellResult(
-  market: Market,
+  context: CommandContext,
   closed: AuctionRow,
   winnerIds: ReadonlySet<string>,
 ): void {
-  const symbol = symbolOf(market, closed);
-  for (const userId of bidderIds(market.store, closed.id)) {
+  const lot = getLotFacts(context, closed.id);
+  for (const userId of bidderIds(context.store, closed.id)) {
+    context.publisher.publishChange(audienceRoom({ userId }), {
+      area: 'auctions',
+    });
     if (winnerIds.has(userId)) continue;
-    notify(market, userId, {
+    notify(context, userId, {
       type: 'lost',
       refId: closed.id,
-      facts: { symbolCode: symbol.code },
+      facts: lot,
     });
   }
-  notifyCooperative(market, closed.cooperative_id, {
+  notifyCooperative(context, closed.cooperative_id, {
     type: 'auction_result',
     refId: closed.id,
     facts: {
-      ...goodsFacts(symbol),
+      ...lot,
       soldT: kgToTonnes(closed.covered_kg),
       volumeT: kgToTonnes(closed.volume_kg),
     },
@@ -36,27 +44,29 @@ function tellResult(
 }
 
 /** Allocates a live auction afresh from its stored bids, and makes an order of each fill. */
-export function closeAuction(market: Market, row: AuctionRow): AuctionRow {
-  const fills = winningFills(market.store, row);
+export function closeAuction(
+  context: AuctionContext,
+  row: AuctionRow,
+): AuctionRow {
+  const fills = winningFills(context.store, row);
   if (valueSatang(fills) !== row.proceeds_satang) {
     throw new Error(`Auction ${row.id}: its bids do not add up to its totals`);
   }
-  const closed = moveAuction(market, row, {
+  const closed = moveAuction(context, row, {
     status: 'closed',
     clearing_price_satang: clearingPriceSatang(fills),
   });
-  market.publisher.toAuction('auction:closed', {
+  context.publisher.toAuction('auction:closed', {
     auctionId: row.id,
     seq: closed.seq,
     result: resultOf(closed),
   });
   createOrders(
-    market,
+    context,
     {
       auctionId: row.id,
       cooperativeId: row.cooperative_id,
-      symbolId: row.symbol_id,
-      symbolVersion: row.symbol_version,
+
       endsAt: row.ends_at,
     },
     fills.map(({ bid, filledKg }) => ({
@@ -67,6 +77,6 @@ export function closeAuction(market: Market, row: AuctionRow): AuctionRow {
       askedKg: bid.qtyKg,
     })),
   );
-  tellResult(market, closed, new Set(fills.map(({ bid }) => bid.buyerId)));
+  tellResult(context, closed, new Set(fills.map(({ bid }) => bid.buyerId)));
   return closed;
 }

@@ -1,21 +1,21 @@
-import type { Bid } from '@kwian/core/contract/bids';
-import { commonRefusals, Refusal } from '@kwian/core/contract/refusal';
-import { timingRefusal } from '@kwian/core/rules/auctionTime';
-import { judgeBid } from '@kwian/core/rules/bidding';
-import { tonnesToKg } from '@kwian/core/rules/money';
-import { bidSeq } from '@kwian/core/rules/ownBids';
-import { biddingRefusal } from '@kwian/core/rules/verification';
-import { buyerStanding } from '../profile/standing';
-import type { Market } from '../market';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
+import { commonRefusals, Refusal } from '@kwian/core/contract/common/refusal';
+import { timingRefusal } from '@kwian/core/rules/auctions/auctionTime';
+import { judgeBid } from '@kwian/core/rules/auctions/bidding';
+import { bidSeq } from '@kwian/core/rules/auctions/ownBids';
+import { tonnesToKg } from '@kwian/core/rules/common/money';
+import { getBiddingRights } from '../members/profile/standing';
+import type { QueryContext } from '../platform/context';
 import { acceptBid } from './acceptBid';
 import { advanceAuction } from './advance';
 import { earlierVerdict, type BidAttempt } from './attempts';
-import { bidBySeq, type BidRow } from './bidRows';
+import type { AuctionContext } from './context';
 import { currentRow, floorOf } from './floor';
-import { timingOf } from './reading';
+import { bidBySeq, type BidRow } from './queries/bidRows';
+import { timingOf } from './queries/reading';
 
 function raisedBid(
-  { store }: Market,
+  { store }: QueryContext,
   { auctionId, buyerId, request }: BidAttempt,
 ): BidRow | null | undefined {
   if (request.replacesBidId === undefined) return undefined;
@@ -25,21 +25,24 @@ function raisedBid(
 }
 
 /** Returns a refusal rather than throwing it, as other bids share the transaction. */
-export function decideBid(market: Market, attempt: BidAttempt): Bid | Refusal {
-  const stored = currentRow(market, attempt.auctionId);
+export function decideBid(
+  context: AuctionContext,
+  attempt: BidAttempt,
+): Bid | Refusal {
+  const stored = currentRow(context, attempt.auctionId);
   if (!stored) return commonRefusals.not_found();
 
   // Not waiting for the job makes "Auction closed" final, even if the clock then steps back.
-  const nowMs = market.clock.now();
-  const row = advanceAuction(market, stored, nowMs);
+  const nowMs = context.clock.now();
+  const row = advanceAuction(context, stored, nowMs);
   const settled =
-    earlierVerdict(market, row, attempt) ??
-    biddingRefusal(buyerStanding(market, attempt.buyerId), row.commodity) ??
+    earlierVerdict(context, row, attempt) ??
+    getBiddingRights(context, attempt.buyerId, row.commodity).refusal ??
     timingRefusal(timingOf(row), nowMs);
   if (settled) return settled;
 
-  const raises = raisedBid(market, attempt);
-  const { terms, book } = floorOf(market, row);
+  const raises = raisedBid(context, attempt);
+  const { terms, book } = floorOf(context, row);
   const verdict = judgeBid(terms, book, {
     priceTHB: attempt.request.priceTHB,
     qtyKg: tonnesToKg(attempt.request.qtyT),
@@ -47,5 +50,5 @@ export function decideBid(market: Market, attempt: BidAttempt): Bid | Refusal {
   });
   return verdict instanceof Refusal
     ? verdict
-    : acceptBid(market, row, attempt, raises ?? undefined, nowMs);
+    : acceptBid(context, row, attempt, raises ?? undefined, nowMs);
 }

@@ -1,14 +1,12 @@
-import {
-  goodsFacts,
-  type GoodsFacts,
-} from '@kwian/core/contract/notifications';
-import type { BiddingTerms } from '@kwian/core/rules/bidding';
-import { Book } from '@kwian/core/rules/book';
-import { kgToTonnes } from '@kwian/core/rules/money';
-import type { Market } from '../market';
-import type { Store } from '../store/store';
-import { everyBid, type BidRow } from './bidRows';
-import { auctionById, symbolOf, termsOf, type AuctionRow } from './reading';
+import type { LotFacts } from '@kwian/core/contract/notices/defineNotice';
+import type { BiddingTerms } from '@kwian/core/rules/auctions/bidding';
+import { Book } from '@kwian/core/rules/auctions/book';
+import { kgToTonnes } from '@kwian/core/rules/common/money';
+import type { QueryContext } from '../platform/context';
+import { getLotFacts } from '../symbols/lotFacts';
+import type { AuctionQueryContext } from './context';
+import { everyBid, type BidRow } from './queries/bidRows';
+import { auctionById, termsOf, type AuctionRow } from './queries/reading';
 
 /** A buyer who has bid in an auction, with their standing bids added up. */
 interface Bidder {
@@ -26,16 +24,16 @@ export class Floor {
   readonly bidders = new Map<string, Bidder>();
   /** No bid is dated before this, even if the clock steps back. */
   notBeforeMs: number;
-  private readonly goods: GoodsFacts;
+  private readonly goods: LotFacts;
 
   constructor(
-    market: Market,
+    context: QueryContext,
     public row: AuctionRow,
   ) {
-    const bids = everyBid(market.store, row.id);
+    const bids = everyBid(context.store, row.id);
     const standing = bids.filter(bid => bid.endedAs === null);
     this.notBeforeMs = row.starts_at;
-    this.goods = goodsFacts(symbolOf(market, row));
+    this.goods = getLotFacts(context, row.id);
     this.terms = { ...termsOf(row), weightBasis: this.goods.weightBasis };
     this.book = new Book(row.volume_kg, standing);
     for (const bid of bids) this.note(bid);
@@ -57,7 +55,7 @@ export class Floor {
   }
 
   /** What a notice says of a buyer's position. */
-  factsOf(bidder: Bidder): GoodsFacts & { keptT: number; qtyT: number } {
+  factsOf(bidder: Bidder): LotFacts & { keptT: number; qtyT: number } {
     return {
       keptT: kgToTonnes(bidder.winningKg),
       qtyT: kgToTonnes(bidder.askedKg),
@@ -92,31 +90,32 @@ export class Floor {
   }
 }
 
-const floorsByStore = new WeakMap<Store, Map<string, Floor>>();
-
 /** The database is the truth: a floor whose `seq` is not the row's is read again. */
-export function floorOf(market: Market, row: AuctionRow): Floor {
-  const floors = floorsByStore.get(market.store) ?? new Map<string, Floor>();
+export function floorOf(context: AuctionQueryContext, row: AuctionRow): Floor {
+  const floors = context.engine.states;
   const kept = floors.get(row.id);
   if (kept?.row.seq === row.seq) return kept;
-  const floor = new Floor(market, row);
-  floorsByStore.set(market.store, floors.set(row.id, floor));
+  const floor = new Floor(context, row);
+  floors.set(row.id, floor);
   return floor;
 }
 
 /** As `auctionById`, at a tenth of the cost for an auction that has a floor. */
 export function currentRow(
-  market: Market,
+  context: AuctionQueryContext,
   auctionId: string,
 ): AuctionRow | undefined {
-  const kept = floorsByStore.get(market.store)?.get(auctionId)?.row;
-  const stored = market.store.get<{ seq: number }>(
+  const kept = context.engine.states.get(auctionId)?.row;
+  const stored = context.store.get<{ seq: number }>(
     'SELECT seq FROM auctions WHERE id = ?',
     auctionId,
   );
-  return kept?.seq === stored?.seq ? kept : auctionById(market, auctionId);
+  return kept?.seq === stored?.seq ? kept : auctionById(context, auctionId);
 }
 
-export function forgetFloor(market: Market, auctionId: string): void {
-  floorsByStore.get(market.store)?.delete(auctionId);
+export function forgetFloor(
+  context: AuctionQueryContext,
+  auctionId: string,
+): void {
+  context.engine.states.delete(auctionId);
 }

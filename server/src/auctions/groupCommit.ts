@@ -1,4 +1,4 @@
-import type { Market } from '../market';
+import type { AuctionContext } from './context';
 import { forgetFloor } from './floor';
 
 export interface AuctionWrite {
@@ -14,13 +14,13 @@ export interface AuctionWrite {
  * alone, so that a write fails only by its own fault.
  */
 export function commitTogether(
-  market: Market,
+  context: AuctionContext,
   writes: readonly AuctionWrite[],
 ): void {
   const transaction = { isCommitted: false };
   try {
-    market.store.transaction(() => {
-      market.store.afterCommit(() => {
+    context.store.transaction(() => {
+      context.store.afterCommit(() => {
         transaction.isCommitted = true;
         for (const each of writes) each.committed?.();
       });
@@ -28,13 +28,13 @@ export function commitTogether(
     });
   } catch (error) {
     if (transaction.isCommitted) {
-      market.log.error({ err: error }, 'A committed change was not announced');
+      context.log.error({ err: error }, 'A committed change was not announced');
       return;
     }
-    for (const each of writes) forgetFloor(market, each.auctionId);
+    for (const each of writes) forgetFloor(context, each.auctionId);
     for (const each of writes) {
       if (writes.length === 1) each.failed(error);
-      else commitTogether(market, [each]);
+      else commitTogether(context, [each]);
     }
   }
 }

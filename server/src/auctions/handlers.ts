@@ -1,35 +1,38 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { handle, type Handler } from '../http/handler';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { handle, type Handler } from '../platform/http/handler';
 import { resolveBid } from './attempts';
 import { placeBid } from './bidQueue';
 import { cancelAsAdmin } from './cancel';
-import { auctionDetail } from './detail';
-import { listAuctions } from './list';
-import { bidTotals } from './positions';
-import { toAuction } from './reading';
+import type { AuctionContext } from './context';
+import { auctionDetail } from './queries/detail';
+import { listAuctions } from './queries/list';
+import { bidTotals } from './queries/positions';
+import { toAuction } from './queries/reading';
 
-export const auctionHandlers: Handler[] = [
-  handle(auctionRoutes.list, (market, { actor, query }) =>
-    listAuctions(market, actor, query),
+export const auctionHandlers: Handler<AuctionContext>[] = [
+  handle(auctionRoutes.list, (context, { actor, query }) =>
+    listAuctions(context, actor, query),
   ),
-  handle(auctionRoutes.get, (market, { actor, params }) =>
-    auctionDetail(market, actor, params.id),
+  handle(auctionRoutes.get, (context, { actor, params }) =>
+    auctionDetail(context, actor, params.id),
   ),
-  handle(auctionRoutes.bid, (market, { actor, params, body, idempotencyKey }) =>
-    placeBid(market, {
-      auctionId: params.id,
-      buyerId: actor.userId,
-      request: body,
-      idempotencyKey,
-    }),
+  handle(
+    auctionRoutes.bid,
+    (context, { actor, params, body, idempotencyKey }) =>
+      placeBid(context, {
+        auctionId: params.id,
+        buyerId: actor.userId,
+        request: body,
+        idempotencyKey,
+      }),
   ),
-  handle(auctionRoutes.resolveBid, (market, { actor, params, body }) => ({
-    bid: resolveBid(market, params.id, actor.userId, body.idempotencyKey),
+  handle(auctionRoutes.resolveBid, (context, { actor, params, body }) => ({
+    bid: resolveBid(context, params.id, actor.userId, body.idempotencyKey),
   })),
-  handle(auctionRoutes.totals, (market, { actor }) =>
-    bidTotals(market, actor.userId),
+  handle(auctionRoutes.totals, (context, { actor }) =>
+    bidTotals(context, actor.userId),
   ),
-  handle(auctionRoutes.cancel, (market, { actor, params, body }) =>
-    toAuction(market, cancelAsAdmin(market, actor, params.id, body.reason)),
+  handle(auctionRoutes.cancel, (context, { actor, params, body }) =>
+    toAuction(context, cancelAsAdmin(context, actor, params.id, body.reason)),
   ),
 ];

@@ -2,17 +2,18 @@ import {
   setImmediate as nextTurn,
   setTimeout as sleep,
 } from 'node:timers/promises';
-import type { Job } from '../jobs/job';
-import type { Market } from '../market';
+import type { QueryContext } from '../platform/context';
+import type { Job } from '../platform/jobs/job';
 import { advanceAuction } from './advance';
+import type { AuctionContext } from './context';
 import { commitTogether } from './groupCommit';
-import { findAuction } from './reading';
+import { findAuction } from './queries/reading';
 
 const CHECK_EVERY_MS = 20;
 const RETRY_AFTER_MS = 500;
 const AUCTIONS_PER_COMMIT = 50;
 
-const dueAuctionIds = ({ store, clock }: Market): string[] =>
+const dueAuctionIds = ({ store, clock }: QueryContext): string[] =>
   store
     .all<{ id: string }>(
       `SELECT id FROM auctions WHERE status = 'live' AND ends_at <= @nowMs
@@ -24,20 +25,20 @@ const dueAuctionIds = ({ store, clock }: Market): string[] =>
     .map(row => row.id);
 
 /** Opens and closes what is due, letting bids in between one commit and the next. */
-async function advanceDueAuctions(market: Market): Promise<void> {
+async function advanceDueAuctions(context: AuctionContext): Promise<void> {
   const failures = new Map<string, unknown>();
-  const writes = dueAuctionIds(market).map(auctionId => ({
+  const writes = dueAuctionIds(context).map(auctionId => ({
     auctionId,
     write: () =>
       advanceAuction(
-        market,
-        findAuction(market, auctionId),
-        market.clock.now(),
+        context,
+        findAuction(context, auctionId),
+        context.clock.now(),
       ),
     failed: (error: unknown) => failures.set(auctionId, error),
   }));
   while (writes.length > 0) {
-    commitTogether(market, writes.splice(0, AUCTIONS_PER_COMMIT));
+    commitTogether(context, writes.splice(0, AUCTIONS_PER_COMMIT));
     await nextTurn();
   }
 
@@ -52,7 +53,7 @@ async function advanceDueAuctions(market: Market): Promise<void> {
   );
 }
 
-export const auctionJobs: Job[] = [
+export const auctionJobs: Job<AuctionContext>[] = [
   {
     name: 'advance auctions',
     everyMs: CHECK_EVERY_MS,

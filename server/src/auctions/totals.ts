@@ -1,6 +1,6 @@
-import type { Book } from '@kwian/core/rules/book';
-import type { Store } from '../store/store';
-import type { AuctionRow } from './reading';
+import type { Book } from '@kwian/core/rules/auctions/book';
+import type { Store } from '../platform/database/store';
+import type { AuctionRow } from './queries/reading';
 
 /** Writes a book's totals to its auction. Returns the new row. */
 export function saveTotals(

@@ -1,10 +1,10 @@
 import { copyFileSync, existsSync, renameSync, rmSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { databasePath, photoPath, photosDir } from '../paths';
-import { SetupError } from '../settings';
-import { lockDataDir } from '../store/lock';
-import { refuseNewerDatabase } from '../store/migrate';
-import { makePrivateDir } from '../store/openStore';
+import { lockDataDir } from '../platform/database/lock';
+import { refuseNewerDatabase } from '../platform/database/migrate';
+import { makePrivateDir } from '../platform/database/openStore';
+import { databasePath, photoPath, photosDir } from '../platform/paths';
+import { SetupError } from '../platform/settings';
 
 // SQLite starts a stepwise copy over at every commit, so it would never end under load.
 const ALL_PAGES_AT_ONCE = 2 ** 31 - 1;

@@ -1,22 +1,22 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { rateInputSchema } from '@kwian/core/contract/admin/rate';
+import { parseOrRefuse } from '@kwian/core/contract/common/issues';
 import {
   RESET_CODE_MINUTES,
   resetRequestSchema,
-} from '@kwian/core/contract/auth';
-import { parseOrRefuse } from '@kwian/core/contract/issues';
-import { rateInputSchema } from '@kwian/core/contract/rate';
-import { requestStaffErasure } from '../account/removedStaff';
-import { createAdmin } from '../auth/createAdmin';
-import { removeAdmin } from '../auth/removeAdmin';
-import { issueResetCode } from '../auth/resetPassword';
-import { systemClock } from '../clock';
-import type { Records } from '../market';
-import { databasePath } from '../paths';
-import { storeRate } from '../rate/rate';
-import { SetupError, type Settings } from '../settings';
-import { openStore } from '../store/openStore';
-import { openApiDocument } from '../system/openApi';
+} from '@kwian/core/contract/members/auth';
+import { requestStaffErasure } from '../admin/account/removedStaff';
+import { storeRate } from '../admin/rate/rate';
+import { createAdmin } from '../members/auth/createAdmin';
+import { removeAdmin } from '../members/auth/removeAdmin';
+import { issueResetCode } from '../members/auth/resetPassword';
+import { systemClock } from '../platform/clock';
+import type { WriteContext } from '../platform/context';
+import { openStore } from '../platform/database/openStore';
+import { databasePath } from '../platform/paths';
+import { SetupError, type Settings } from '../platform/settings';
+import { openApiDocument } from '../platform/system/openApi';
 import { backUp, restore, type PhotoCount } from './backup';
 import { readPassword } from './readPassword';
 import { verifyOrders } from './verify';
@@ -32,7 +32,7 @@ interface Command {
   run(dataDir: string, argument: string): string | Promise<string>;
 }
 
-type Work = (records: Records) => string | Promise<string>;
+type Work = (records: WriteContext) => string | Promise<string>;
 
 async function withRecords(dataDir: string, work: Work): Promise<string> {
   const store = openStore(dataDir, LOCK_WAIT_MS);

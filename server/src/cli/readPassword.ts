@@ -1,5 +1,5 @@
 import { createInterface } from 'node:readline';
-import { SetupError } from '../settings';
+import { SetupError } from '../platform/settings';
 
 /** Asks twice, unseen, at a terminal; otherwise takes the first line of the pipe. */
 export async function readPassword(): Promise<string> {

@@ -1,7 +1,10 @@
-import { verifyClosedAuctions } from '../auctions/verify';
-import type { OrderDifference, OrderTerms } from '../auctions/verify';
-import type { Records } from '../market';
-import { SetupError } from '../settings';
+import {
+  verifyClosedAuctions,
+  type OrderDifference,
+  type OrderTerms,
+} from '../auctions/queries/verify';
+import type { WriteContext } from '../platform/context';
+import { SetupError } from '../platform/settings';
 
 function faultOf({ orderId, expected, found }: OrderDifference): string {
   if (!found) return 'the fill has no order';
@@ -13,7 +16,7 @@ function faultOf({ orderId, expected, found }: OrderDifference): string {
 }
 
 /** Fails, with a line for each, if any order differs from its auction's replay. */
-export function verifyOrders({ store }: Records): string {
+export function verifyOrders({ store }: WriteContext): string {
   const lines = verifyClosedAuctions(store).map(
     difference =>
       `  auction ${difference.auctionId}, bid ${difference.bidId}: ${faultOf(difference)}`,

@@ -1,40 +1,40 @@
-import type { AuctionStatus } from '@kwian/core/contract/auctions';
-import type { OfferInput } from '@kwian/core/contract/offers';
+import type { AuctionStatus } from '@kwian/core/contract/auctions/auctions';
+import type { OfferInput } from '@kwian/core/contract/offers/offers';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import { bangkokDay } from '@kwian/core/format/time';
-import { statusDue } from '@kwian/core/rules/auctionTime';
-import { callOffReason } from '@kwian/core/rules/callOffReasons';
-import { cancelRefusal, editRefusal } from '@kwian/core/rules/offers';
-import type { Seller } from '../actor';
+import { statusDue } from '@kwian/core/rules/auctions/auctionTime';
+import { cancelRefusal, editRefusal } from '@kwian/core/rules/offers/offers';
 import { cancelAuction } from '../auctions/cancel';
+import type { AuctionContext } from '../auctions/context';
 import {
   findAuction,
   timingOf,
   visibleAuction,
   type AuctionRow,
-} from '../auctions/reading';
+} from '../auctions/queries/reading';
 import { reviseAuction } from '../auctions/terms';
-import type { Market } from '../market';
-import { planRuns } from '../schedules/plan';
-import { recordCommitment } from '../publishing/commitments';
-import { saveEvidence, saveLot } from '../auctions/lots';
+import type { Seller } from '../platform/actor';
+import type { QueryContext } from '../platform/context';
+import { saveEvidence, saveLot } from './lots';
+import { openingTime } from './publish';
+import { recordCommitment } from './publishing/commitments';
 import {
   getReviewedSymbol,
   toAuctionTerms,
   toLotTerms,
-} from '../publishing/lotTerms';
-import { openingTime } from './publish';
+} from './publishing/lotTerms';
+import { planRuns } from './schedules/plan';
 
-const statusNow = (market: Market, row: AuctionRow): AuctionStatus =>
-  statusDue(timingOf(row), market.clock.now());
+const statusNow = (context: QueryContext, row: AuctionRow): AuctionStatus =>
+  statusDue(timingOf(row), context.clock.now());
 
 function unopenedAuction(
-  market: Market,
+  context: QueryContext,
   seller: Seller,
   auctionId: string,
 ): AuctionRow {
-  const row = visibleAuction(market, seller, auctionId);
-  const refusal = editRefusal(statusNow(market, row));
+  const row = visibleAuction(context, seller, auctionId);
+  const refusal = editRefusal(statusNow(context, row));
   if (refusal) throw refusal;
   return row;
 }
@@ -51,52 +51,53 @@ function holdRunToItsPlace(
 }
 
 /** A run that was moved or cancelled may have been its schedule's next. */
-function afterChange(market: Market, row: AuctionRow): AuctionRow {
-  if (row.schedule_id) planRuns(market, row.schedule_id);
-  market.publisher.changed({ cooperativeId: row.cooperative_id }, 'offers');
-  return findAuction(market, row.id);
+function afterChange(context: AuctionContext, row: AuctionRow): AuctionRow {
+  if (row.schedule_id) planRuns(context, row.schedule_id);
+  return findAuction(context, row.id);
 }
 
 export function editOffer(
-  market: Market,
+  context: AuctionContext,
   seller: Seller,
   auctionId: string,
   input: OfferInput,
 ): AuctionRow {
-  return market.store.transaction(() => {
-    const row = unopenedAuction(market, seller, auctionId);
-    const startsAt = openingTime(market, input);
+  return context.store.transaction(() => {
+    const row = unopenedAuction(context, seller, auctionId);
+    const startsAt = openingTime(context, input);
     if (row.schedule_id) holdRunToItsPlace(row, input.symbolId, startsAt);
-    const symbol = getReviewedSymbol(market, input, row.symbol_id);
+    const symbol = getReviewedSymbol(context, input, row.symbol_id);
     const terms = toLotTerms(input, symbol);
-    saveLot(market, auctionId, recordCommitment(market, seller), terms);
-    saveEvidence(market, seller, { auctionId, symbol }, input);
-    reviseAuction(market, auctionId, toAuctionTerms(terms, startsAt));
-    return afterChange(market, row);
+    saveLot(context, auctionId, recordCommitment(context, seller), terms);
+    saveEvidence(context, seller, { auctionId, symbol }, input);
+    reviseAuction(context, auctionId, toAuctionTerms(terms, startsAt));
+    return afterChange(context, row);
   });
 }
 
 export function cancelOffer(
-  market: Market,
+  context: AuctionContext,
   seller: Seller,
   auctionId: string,
   reason: string,
 ): AuctionRow {
-  return market.store.transaction(() => {
-    const row = visibleAuction(market, seller, auctionId);
-    const refusal = cancelRefusal(statusNow(market, row), row.bid_count);
+  return context.store.transaction(() => {
+    const row = visibleAuction(context, seller, auctionId);
+    const refusal = cancelRefusal(statusNow(context, row), row.bid_count);
     if (refusal) throw refusal;
-    cancelAuction(market, auctionId, reason);
-    return afterChange(market, row);
+    cancelAuction(context, auctionId, 'seller', reason);
+    return afterChange(context, row);
   });
 }
 
 export function skipRun(
-  market: Market,
+  context: AuctionContext,
   seller: Seller,
   auctionId: string,
 ): AuctionRow {
-  const row = unopenedAuction(market, seller, auctionId);
+  const row = unopenedAuction(context, seller, auctionId);
   if (!row.schedule_id) throw offerRefusals.not_a_run();
-  return cancelOffer(market, seller, auctionId, callOffReason('skipped'));
+  return context.store.transaction(() =>
+    afterChange(context, cancelAuction(context, auctionId, 'skipped')),
+  );
 }

@@ -1,38 +1,39 @@
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { findAuction, toAuction } from '../auctions/reading';
-import { handle, type Handler } from '../http/handler';
-import { restoreRun } from '../schedules/restore';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import type { AuctionContext } from '../auctions/context';
+import { findAuction, toAuction } from '../auctions/queries/reading';
+import { handle, type Handler } from '../platform/http/handler';
 import { cancelOffer, editOffer, skipRun } from './change';
 import { offerRecord } from './offerRecord';
 import { publishOffer, reofferUnsold } from './publish';
-import { publishOnce } from '../publishing/publishOnce';
+import { publishOnce } from './publishing/publishOnce';
+import { restoreRun } from './schedules/restore';
 
-export const offerHandlers: Handler[] = [
-  handle(offerRoutes.publish, (market, call) => {
-    const id = publishOnce(market, call, () =>
-      publishOffer(market, call.actor, call.body),
+export const offerHandlers: Handler<AuctionContext>[] = [
+  handle(offerRoutes.publish, (context, call) => {
+    const id = publishOnce(context, call, () =>
+      publishOffer(context, call.actor, call.body),
     );
-    return toAuction(market, findAuction(market, id));
+    return toAuction(context, findAuction(context, id));
   }),
-  handle(offerRoutes.get, (market, { actor, params }) =>
-    offerRecord(market, actor, params.id),
+  handle(offerRoutes.get, (context, { actor, params }) =>
+    offerRecord(context, actor, params.id),
   ),
-  handle(offerRoutes.edit, (market, { actor, params, body }) =>
-    toAuction(market, editOffer(market, actor, params.id, body)),
+  handle(offerRoutes.edit, (context, { actor, params, body }) =>
+    toAuction(context, editOffer(context, actor, params.id, body)),
   ),
-  handle(offerRoutes.cancel, (market, { actor, params, body }) =>
-    toAuction(market, cancelOffer(market, actor, params.id, body.reason)),
+  handle(offerRoutes.cancel, (context, { actor, params, body }) =>
+    toAuction(context, cancelOffer(context, actor, params.id, body.reason)),
   ),
-  handle(offerRoutes.skip, (market, { actor, params }) =>
-    toAuction(market, skipRun(market, actor, params.id)),
+  handle(offerRoutes.skip, (context, { actor, params }) =>
+    toAuction(context, skipRun(context, actor, params.id)),
   ),
-  handle(offerRoutes.restore, (market, { actor, params }) =>
-    toAuction(market, restoreRun(market, actor, params.id)),
+  handle(offerRoutes.restore, (context, { actor, params }) =>
+    toAuction(context, restoreRun(context, actor, params.id)),
   ),
-  handle(offerRoutes.reoffer, (market, call) => {
-    const id = publishOnce(market, call, () =>
-      reofferUnsold(market, call.actor, call.params.id),
+  handle(offerRoutes.reoffer, (context, call) => {
+    const id = publishOnce(context, call, () =>
+      reofferUnsold(context, call.actor, call.params.id),
     );
-    return toAuction(market, findAuction(market, id));
+    return toAuction(context, findAuction(context, id));
   }),
 ];

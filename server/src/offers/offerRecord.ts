@@ -1,19 +1,19 @@
-import type { OfferRecord } from '@kwian/core/contract/offers';
-import { commonRefusals } from '@kwian/core/contract/refusal';
-import type { Seller } from '../actor';
-import { visibleAuction } from '../auctions/reading';
-import type { Market } from '../market';
-import { canRestore } from '../schedules/restore';
-import { findCommitment } from '../publishing/commitments';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import type { OfferRecord } from '@kwian/core/contract/offers/offers';
+import { visibleAuction } from '../auctions/queries/reading';
+import type { Seller } from '../platform/actor';
+import type { QueryContext } from '../platform/context';
+import { findCommitment } from './publishing/commitments';
+import { canRestore } from './schedules/restore';
 
 export function offerRecord(
-  market: Market,
+  context: QueryContext,
   seller: Seller,
   auctionId: string,
 ): OfferRecord {
-  const auction = visibleAuction(market, seller, auctionId);
+  const auction = visibleAuction(context, seller, auctionId);
   // Cancelling a second offer frees its tonnes for a third.
-  const lot = market.store.get<{
+  const lot = context.store.get<{
     commitment_id: string;
     reoffered_as_id: string | null;
   }>(
@@ -26,8 +26,8 @@ export function offerRecord(
   if (!lot) throw commonRefusals.not_found();
   return {
     auctionId,
-    commitment: findCommitment(market, lot.commitment_id),
+    commitment: findCommitment(context, lot.commitment_id),
     reofferedAsId: lot.reoffered_as_id,
-    canRestore: canRestore(market, auction),
+    canRestore: canRestore(context, auction),
   };
 }

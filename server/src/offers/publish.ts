@@ -1,29 +1,34 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import type { SymbolVersion } from '@kwian/core/contract/definition';
-import type { OfferInput } from '@kwian/core/contract/offers';
-import { SMALLEST_LOT_T } from '@kwian/core/contract/offerTerms';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { OfferInput } from '@kwian/core/contract/offers/offers';
+import { SMALLEST_LOT_T } from '@kwian/core/contract/offers/offerTerms';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
+import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
 import {
   durationMinOf,
   reofferableT,
   startRefusal,
-} from '@kwian/core/rules/offers';
-import type { Seller } from '../actor';
-import { toAuction, visibleAuction } from '../auctions/reading';
+} from '@kwian/core/rules/offers/offers';
+import type { AuctionContext } from '../auctions/context';
+import { getLot } from '../auctions/queries/lot';
+import { toAuction, visibleAuction } from '../auctions/queries/reading';
 import { insertAuction } from '../auctions/terms';
-import type { Market } from '../market';
+import type { Seller } from '../platform/actor';
+import type { QueryContext } from '../platform/context';
 import { offerableSymbol, symbolVersion } from '../symbols/versions';
-import { recordCommitment } from '../publishing/commitments';
-import { lotOf, saveEvidence, saveLot } from '../auctions/lots';
+import { saveEvidence, saveLot } from './lots';
+import { offerRecord } from './offerRecord';
+import { recordCommitment } from './publishing/commitments';
 import {
   getReviewedSymbol,
   toAuctionTerms,
   toLotTerms,
-} from '../publishing/lotTerms';
-import { offerRecord } from './offerRecord';
+} from './publishing/lotTerms';
 
-export function openingTime(market: Market, { startsAt }: OfferInput): number {
-  const now = market.clock.now();
+export function openingTime(
+  context: QueryContext,
+  { startsAt }: OfferInput,
+): number {
+  const now = context.clock.now();
   const asked = startsAt === undefined ? now : Date.parse(startsAt);
   const refusal = startRefusal(asked, now);
   if (refusal) throw refusal;
@@ -32,54 +37,56 @@ export function openingTime(market: Market, { startsAt }: OfferInput): number {
 
 /** A closed auction of the seller's, with the tonnes that are still free to offer. */
 function findLeftover(
-  market: Market,
+  context: QueryContext,
   seller: Seller,
   auctionId: string,
 ): { auction: Auction; unsoldT: number } {
-  const auction = toAuction(market, visibleAuction(market, seller, auctionId));
+  const auction = toAuction(
+    context,
+    visibleAuction(context, seller, auctionId),
+  );
   const unsoldT = reofferableT(auction);
   if (!unsoldT) throw offerRefusals.nothing_to_reoffer(SMALLEST_LOT_T);
-  const { reofferedAsId } = offerRecord(market, seller, auctionId);
+  const { reofferedAsId } = offerRecord(context, seller, auctionId);
   if (reofferedAsId) throw offerRefusals.already_reoffered(reofferedAsId);
   return { auction, unsoldT };
 }
 
 function insertOffer(
-  market: Market,
+  context: AuctionContext,
   seller: Seller,
   input: OfferInput,
   symbol: SymbolVersion,
 ): string {
   const { cooperativeId } = seller;
   const terms = toLotTerms(input, symbol);
-  const auctionId = insertAuction(market, {
-    ...toAuctionTerms(terms, openingTime(market, input)),
+  const auctionId = insertAuction(context, {
+    ...toAuctionTerms(terms, openingTime(context, input)),
     cooperativeId,
     scheduleId: null,
   });
-  saveLot(market, auctionId, recordCommitment(market, seller), terms);
-  saveEvidence(market, seller, { auctionId, symbol }, input);
+  saveLot(context, auctionId, recordCommitment(context, seller), terms);
+  saveEvidence(context, seller, { auctionId, symbol }, input);
   if (input.reoffersAuctionId) {
-    market.store.run(
+    context.store.run(
       'UPDATE lots SET reoffered_as_id = ? WHERE auction_id = ?',
       auctionId,
       input.reoffersAuctionId,
     );
-    market.publisher.changed({ cooperativeId }, 'offers');
   }
   return auctionId;
 }
 
 /** Returns the new auction's id. Runs inside `publishOnce`. */
 export function publishOffer(
-  market: Market,
+  context: AuctionContext,
   seller: Seller,
   input: OfferInput,
 ): string {
   if (input.reoffersAuctionId) {
-    findLeftover(market, seller, input.reoffersAuctionId);
+    findLeftover(context, seller, input.reoffersAuctionId);
   }
-  return insertOffer(market, seller, input, getReviewedSymbol(market, input));
+  return insertOffer(context, seller, input, getReviewedSymbol(context, input));
 }
 
 /**
@@ -87,15 +94,15 @@ export function publishOffer(
  * their lot and their version of the symbol. Runs inside `publishOnce`.
  */
 export function reofferUnsold(
-  market: Market,
+  context: AuctionContext,
   seller: Seller,
   auctionId: string,
 ): string {
-  const { auction, unsoldT } = findLeftover(market, seller, auctionId);
-  const { id: symbolId } = offerableSymbol(market, auction.symbolId);
-  const lot = lotOf(market, auctionId);
+  const { auction, unsoldT } = findLeftover(context, seller, auctionId);
+  const { id: symbolId } = offerableSymbol(context, auction.symbolId);
+  const lot = getLot(context, auctionId);
   return insertOffer(
-    market,
+    context,
     seller,
     {
       ...lot,
@@ -110,6 +117,6 @@ export function reofferUnsold(
       commitsToDelivery: true,
       reoffersAuctionId: auctionId,
     },
-    symbolVersion(market, symbolId, auction.symbol.version),
+    symbolVersion(context, symbolId, auction.symbol.version),
   );
 }

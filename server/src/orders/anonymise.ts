@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import type { Market } from '../market';
+import type { CommandContext } from '../platform/context';
 
 /**
  * Leaves a buyer's orders under an anonymous code. Free text and photos go too, as they
  * can name or show the buyer. Returns the photos' paths, for the caller to erase.
  */
 export function anonymiseOrders(
-  { store, publisher }: Market,
+  { store, publisher }: CommandContext,
   buyerId: string,
 ): string[] {
   const orders = store.all<{ cooperative_id: string; photos: string }>(
@@ -27,8 +27,7 @@ export function anonymiseOrders(
      WHERE order_id IN (SELECT id FROM orders WHERE buyer_id = ?)`,
     buyerId,
   );
-  for (const order of orders)
-    publisher.changed({ cooperativeId: order.cooperative_id }, 'orders');
+
   return orders
     .flatMap(order => JSON.parse(order.photos) as (string[] | null)[])
     .flatMap(urls => urls ?? []);

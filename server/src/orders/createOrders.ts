@@ -1,20 +1,19 @@
-import { goodsFacts } from '@kwian/core/contract/notifications';
-import { DAY_MS } from '@kwian/core/limits';
-import { kgToTonnes, totalSatang } from '@kwian/core/rules/money';
-import { deliveryDeadlineMs } from '@kwian/core/rules/orderStates';
 import assert from 'node:assert';
-import type { Market } from '../market';
-import { notify } from '../notifications/notify';
-import { newId } from '../store/ids';
-import type { Store } from '../store/store';
-import { symbolSummary } from '../symbols/versions';
+import { DAY_MS } from '@kwian/core/limits';
+import { kgToTonnes, totalSatang } from '@kwian/core/rules/common/money';
+import { deliveryDeadlineMs } from '@kwian/core/rules/orders/orderStates';
+import type { CommandContext } from '../platform/context';
+import { takeNextNumber } from '../platform/database/counters';
+import { newId } from '../platform/database/ids';
+import type { Store } from '../platform/database/store';
+import { notify } from '../services/notifications/notify';
+import { getLotFacts } from '../symbols/lotFacts';
 import { orderReference } from './reference';
 
 interface ClosedAuction {
   auctionId: string;
   cooperativeId: string;
-  symbolId: string;
-  symbolVersion: number;
+
   endsAt: number;
 }
 
@@ -44,9 +43,10 @@ function insertOrder(
   );
   assert(buyer, 'A winning bidder has a profile');
   return store.insert(
-    `INSERT INTO orders (id, bid_id, auction_id, cooperative_id, qty_kg, asked_kg, price_thb,
+    `INSERT INTO orders (number, id, bid_id, auction_id, cooperative_id, qty_kg, asked_kg, price_thb,
        total_satang, created_at, deliver_by, buyer_id, buyer_company, buyer_address, buyer_lat, buyer_lng)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    takeNextNumber(store, 'order'),
     id,
     fill.bidId,
     auction.auctionId,
@@ -67,32 +67,29 @@ function insertOrder(
 
 /** Turns each fill into an order, inside the transaction that closes the auction. */
 export function createOrders(
-  market: Market,
+  context: CommandContext,
   auction: ClosedAuction,
   fills: readonly Fill[],
 ): void {
   if (fills.length === 0) return;
-  const { store, publisher } = market;
+  const { store, publisher } = context;
   const { auctionId, cooperativeId, endsAt } = auction;
-  const goods = goodsFacts(
-    symbolSummary(market, auction.symbolId, auction.symbolVersion),
-  );
+  const lot = getLotFacts(context, auctionId);
 
   for (const fill of fills) {
     const { buyerId, priceTHB, qtyKg } = fill;
     const id = newId();
     const number = insertOrder(store, id, auction, fill);
-    notify(market, buyerId, {
+    notify(context, buyerId, {
       type: 'won',
       refId: id,
       facts: {
         reference: orderReference(number),
         qtyT: kgToTonnes(qtyKg),
         priceTHB,
-        ...goods,
+        ...lot,
       },
     });
-    publisher.changed({ userId: buyerId }, 'orders', 'auctions');
   }
 
   store.run(
@@ -100,5 +97,4 @@ export function createOrders(
     deliveryDeadlineMs(endsAt) - DAY_MS,
     auctionId,
   );
-  publisher.changed({ cooperativeId }, 'orders');
 }

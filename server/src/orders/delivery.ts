@@ -1,9 +1,12 @@
-import type { DeliveryInput, OrderDetail } from '@kwian/core/contract/orders';
-import { weightRefusal } from '@kwian/core/rules/handover';
-import { tonnesToKg } from '@kwian/core/rules/money';
-import type { Buyer, Seller } from '../actor';
-import type { Market } from '../market';
-import { notify, notifyCooperative } from '../notifications/notify';
+import type {
+  DeliveryInput,
+  OrderDetail,
+} from '@kwian/core/contract/orders/orders';
+import { tonnesToKg } from '@kwian/core/rules/common/money';
+import { weightRefusal } from '@kwian/core/rules/orders/handover';
+import type { Buyer, Seller } from '../platform/actor';
+import type { CommandContext } from '../platform/context';
+import { notify, notifyCooperative } from '../services/notifications/notify';
 import { aboutOrder } from './announce';
 import { moveOrder } from './moves';
 import { findOwnOrder } from './orderRows';
@@ -11,43 +14,43 @@ import { attachOrderPhotos } from './photos';
 import { orderDetail } from './reading';
 
 export function markDelivered(
-  market: Market,
+  context: CommandContext,
   seller: Seller,
   orderId: string,
   { photoUrls, weighedT, transportReference }: DeliveryInput,
 ): OrderDetail {
-  return market.store.transaction(() => {
-    const order = findOwnOrder(market, seller, orderId);
-    const refusal = weightRefusal(orderDetail(market, orderId), weighedT);
+  return context.store.transaction(() => {
+    const order = findOwnOrder(context, seller, orderId);
+    const refusal = weightRefusal(orderDetail(context, orderId), weighedT);
     if (refusal) throw refusal;
-    moveOrder(market, seller, order, 'delivered');
-    market.store.run(
+    moveOrder(context, seller, order, 'delivered');
+    context.store.run(
       'UPDATE orders SET delivery_photos = ?, weighed_kg = ?, transport_reference = ? WHERE id = ?',
-      attachOrderPhotos(market, seller, order, photoUrls),
+      attachOrderPhotos(context, seller, order, photoUrls),
       weighedT === undefined ? null : tonnesToKg(weighedT),
       transportReference,
       orderId,
     );
-    notify(market, order.buyer_id, {
+    notify(context, order.buyer_id, {
       type: 'delivered',
-      ...aboutOrder(market, order),
+      ...aboutOrder(context, order),
     });
-    return orderDetail(market, orderId);
+    return orderDetail(context, orderId);
   });
 }
 
 export function confirmReceipt(
-  market: Market,
+  context: CommandContext,
   buyer: Buyer,
   orderId: string,
 ): OrderDetail {
-  return market.store.transaction(() => {
-    const order = findOwnOrder(market, buyer, orderId);
-    moveOrder(market, buyer, order, 'received');
-    notifyCooperative(market, order.cooperative_id, {
+  return context.store.transaction(() => {
+    const order = findOwnOrder(context, buyer, orderId);
+    moveOrder(context, buyer, order, 'received');
+    notifyCooperative(context, order.cooperative_id, {
       type: 'received',
-      ...aboutOrder(market, order),
+      ...aboutOrder(context, order),
     });
-    return orderDetail(market, orderId);
+    return orderDetail(context, orderId);
   });
 }

@@ -1,4 +1,4 @@
-import type { Dispute } from '@kwian/core/contract/orders';
+import type { Dispute } from '@kwian/core/contract/orders/orders';
 import { toIso, toIsoOrNull } from '@kwian/core/format/time';
 
 export interface DisputeRow {

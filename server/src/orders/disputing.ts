@@ -1,63 +1,65 @@
-import type { DisputeInput, OrderDetail } from '@kwian/core/contract/orders';
+import type {
+  DisputeInput,
+  OrderDetail,
+} from '@kwian/core/contract/orders/orders';
 import { orderRefusals } from '@kwian/core/contract/refusals/orders';
-import type { Buyer, Seller } from '../actor';
-import type { Market } from '../market';
-import { notify, notifyCooperative } from '../notifications/notify';
-import { newId } from '../store/ids';
-import { aboutOrder, announceOrderChange } from './announce';
+import type { Buyer, Seller } from '../platform/actor';
+import type { CommandContext } from '../platform/context';
+import { newId } from '../platform/database/ids';
+import { notify, notifyCooperative } from '../services/notifications/notify';
+import { aboutOrder } from './announce';
 import { moveOrder } from './moves';
 import { findOwnOrder } from './orderRows';
 import { attachOrderPhotos } from './photos';
 import { orderDetail } from './reading';
 
 export function raiseDispute(
-  market: Market,
+  context: CommandContext,
   buyer: Buyer,
   orderId: string,
   { reason, photoUrls }: DisputeInput,
 ): OrderDetail {
-  return market.store.transaction(() => {
-    const order = findOwnOrder(market, buyer, orderId);
-    moveOrder(market, buyer, order, 'disputed');
-    market.store.run(
+  return context.store.transaction(() => {
+    const order = findOwnOrder(context, buyer, orderId);
+    moveOrder(context, buyer, order, 'disputed');
+    context.store.run(
       'INSERT INTO disputes (id, order_id, reason, photo_urls, created_at) VALUES (?, ?, ?, ?, ?)',
       newId(),
       orderId,
       reason,
-      attachOrderPhotos(market, buyer, order, photoUrls),
-      market.clock.now(),
+      attachOrderPhotos(context, buyer, order, photoUrls),
+      context.clock.now(),
     );
-    notifyCooperative(market, order.cooperative_id, {
+    notifyCooperative(context, order.cooperative_id, {
       type: 'disputed',
-      ...aboutOrder(market, order),
+      ...aboutOrder(context, order),
     });
-    return orderDetail(market, orderId);
+    return orderDetail(context, orderId);
   });
 }
 
 export function answerDispute(
-  market: Market,
+  context: CommandContext,
   seller: Seller,
   orderId: string,
   { reason, photoUrls }: DisputeInput,
 ): OrderDetail {
-  return market.store.transaction(() => {
-    const order = findOwnOrder(market, seller, orderId);
+  return context.store.transaction(() => {
+    const order = findOwnOrder(context, seller, orderId);
     if (order.state !== 'disputed') throw orderRefusals.dispute_not_open();
     if (order.answered_at !== null)
       throw orderRefusals.dispute_already_answered();
-    market.store.run(
+    context.store.run(
       'UPDATE disputes SET answer = ?, answer_photo_urls = ?, answered_at = ? WHERE order_id = ?',
       reason,
-      attachOrderPhotos(market, seller, order, photoUrls),
-      market.clock.now(),
+      attachOrderPhotos(context, seller, order, photoUrls),
+      context.clock.now(),
       orderId,
     );
-    notify(market, order.buyer_id, {
+    notify(context, order.buyer_id, {
       type: 'dispute_answered',
-      ...aboutOrder(market, order),
+      ...aboutOrder(context, order),
     });
-    announceOrderChange(market, order);
-    return orderDetail(market, orderId);
+    return orderDetail(context, orderId);
   });
 }

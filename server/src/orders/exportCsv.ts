@@ -1,12 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Order } from '@kwian/core/contract/orders';
+import type { Order } from '@kwian/core/contract/orders/orders';
 import { orderRefusals } from '@kwian/core/contract/refusals/orders';
 import { ORDER_STATE_NAMES } from '@kwian/core/format/orderStates';
 import { bangkokDayStartMs, bangkokStamp } from '@kwian/core/format/time';
 import type { Language, Localized } from '@kwian/core/language';
 import { DAY_MS } from '@kwian/core/limits';
 import { stringify } from 'csv-stringify/sync';
-import type { Market } from '../market';
+import type { QueryContext } from '../platform/context';
 import {
   ownership,
   SELECT_ORDERS,
@@ -102,13 +102,13 @@ const toCsv = (lines: Cell[][], options?: { bom: boolean }): string =>
   });
 
 export async function exportOrders(
-  market: Market,
+  context: QueryContext,
   party: Party,
   days: { from: string; to: string },
   language: Language,
 ): Promise<string> {
   const { column, owner } = ownership(party);
-  const numbers = market.store
+  const numbers = context.store
     .all<{ number: number }>(
       `SELECT number FROM orders WHERE ${column} = ? AND created_at >= ? AND created_at < ?
        ORDER BY number LIMIT ?`,
@@ -124,12 +124,12 @@ export async function exportOrders(
   // Excel reads UTF-8, and so Thai, only after a byte-order mark.
   let csv = toCsv([COLUMNS.map(heading => heading[language])], { bom: true });
   while (numbers.length > 0) {
-    const lines = market.store
+    const lines = context.store
       .all<OrderRow>(
         `${SELECT_ORDERS} WHERE o.number IN (SELECT value FROM json_each(?)) ORDER BY o.number`,
         JSON.stringify(numbers.splice(0, ORDERS_PER_TURN)),
       )
-      .map(row => toOrder(market, row))
+      .map(row => toOrder(context, row))
       .map(order => COLUMNS.map(({ cell }) => cell(order, language)));
     csv += toCsv(lines);
     await nextTurn();

@@ -1,5 +1,5 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { handle, type Handler } from '../http/handler';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
+import { handle, type Handler } from '../platform/http/handler';
 import { confirmReceipt, markDelivered } from './delivery';
 import { answerDispute, raiseDispute } from './disputing';
 import { exportOrders } from './exportCsv';
@@ -7,25 +7,25 @@ import { findOwnOrder } from './orderRows';
 import { listOrders, orderDetail } from './reading';
 
 export const orderHandlers: Handler[] = [
-  handle(orderRoutes.list, (market, { actor, query }) =>
-    listOrders(market, actor, query),
+  handle(orderRoutes.list, (context, { actor, query }) =>
+    listOrders(context, actor, query),
   ),
-  handle(orderRoutes.export, (market, { actor, query, language }) =>
-    exportOrders(market, actor, query, language),
+  handle(orderRoutes.export, (context, { actor, query, language }) =>
+    exportOrders(context, actor, query, language),
   ),
-  handle(orderRoutes.get, (market, { actor, params }) =>
-    orderDetail(market, findOwnOrder(market, actor, params.id).id),
+  handle(orderRoutes.get, (context, { actor, params }) =>
+    orderDetail(context, findOwnOrder(context, actor, params.id).id),
   ),
-  handle(orderRoutes.receive, (market, { actor, params }) =>
-    confirmReceipt(market, actor, params.id),
+  handle(orderRoutes.receive, (context, { actor, params }) =>
+    confirmReceipt(context, actor, params.id),
   ),
-  handle(orderRoutes.dispute, (market, { actor, params, body }) =>
-    raiseDispute(market, actor, params.id, body),
+  handle(orderRoutes.dispute, (context, { actor, params, body }) =>
+    raiseDispute(context, actor, params.id, body),
   ),
-  handle(orderRoutes.deliver, (market, { actor, params, body }) =>
-    markDelivered(market, actor, params.id, body),
+  handle(orderRoutes.deliver, (context, { actor, params, body }) =>
+    markDelivered(context, actor, params.id, body),
   ),
-  handle(orderRoutes.answerDispute, (market, { actor, params, body }) =>
-    answerDispute(market, actor, params.id, body),
+  handle(orderRoutes.answerDispute, (context, { actor, params, body }) =>
+    answerDispute(context, actor, params.id, body),
   ),
 ];

@@ -1,10 +1,13 @@
-import type { Order } from '@kwian/core/contract/orders';
-import { commonRefusals } from '@kwian/core/contract/refusal';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import type { Order } from '@kwian/core/contract/orders/orders';
 import { toIso, toIsoOrNull } from '@kwian/core/format/time';
-import { kgToTonnes, satangToBaht } from '@kwian/core/rules/money';
-import { sidesAwaited, type OrderState } from '@kwian/core/rules/orderStates';
-import type { Buyer, Seller } from '../actor';
-import type { Market } from '../market';
+import { kgToTonnes, satangToBaht } from '@kwian/core/rules/common/money';
+import {
+  sidesAwaited,
+  type OrderState,
+} from '@kwian/core/rules/orders/orderStates';
+import type { Buyer, Seller } from '../platform/actor';
+import type { QueryContext } from '../platform/context';
 import { symbolSummary } from '../symbols/versions';
 import { orderReference } from './reference';
 
@@ -71,8 +74,8 @@ export const ownership = (
     ? { column: 'buyer_id', owner: party.userId }
     : { column: 'cooperative_id', owner: party.cooperativeId };
 
-export function findOrder(market: Market, orderId: string): OrderRow {
-  const row = market.store.get<OrderRow>(
+export function findOrder(context: QueryContext, orderId: string): OrderRow {
+  const row = context.store.get<OrderRow>(
     `${SELECT_ORDERS} WHERE o.id = ?`,
     orderId,
   );
@@ -81,23 +84,23 @@ export function findOrder(market: Market, orderId: string): OrderRow {
 }
 
 export function findOwnOrder(
-  market: Market,
+  context: QueryContext,
   party: Party,
   orderId: string,
 ): OrderRow {
-  const row = findOrder(market, orderId);
+  const row = findOrder(context, orderId);
   const { column, owner } = ownership(party);
   if (row[column] !== owner) throw commonRefusals.not_found();
   return row;
 }
 
-export const toOrder = (market: Market, row: OrderRow): Order => ({
+export const toOrder = (context: QueryContext, row: OrderRow): Order => ({
   id: row.id,
   reference: orderReference(row.number),
   auctionId: row.auction_id,
   buyerId: row.buyer_code ?? row.buyer_id,
   cooperativeId: row.cooperative_id,
-  symbol: symbolSummary(market, row.symbol_id, row.symbol_version),
+  symbol: symbolSummary(context, row.symbol_id, row.symbol_version),
   cooperative: {
     id: row.cooperative_id,
     name: row.cooperative_name,

@@ -1,19 +1,19 @@
+import type { Page } from '@kwian/core/contract/common/paging';
+import type { Role } from '@kwian/core/contract/common/route';
 import type {
   Order,
   OrderDetail,
   OrdersQuery,
-} from '@kwian/core/contract/orders';
-import type { Page } from '@kwian/core/contract/paging';
-import type { Role } from '@kwian/core/contract/route';
+} from '@kwian/core/contract/orders/orders';
 import { toIso } from '@kwian/core/format/time';
 import {
   isFinished,
   ORDER_STATES,
   WAITS_FOR,
   type OrderState,
-} from '@kwian/core/rules/orderStates';
-import type { Market } from '../market';
-import { pageByState } from '../store/pageByState';
+} from '@kwian/core/rules/orders/orderStates';
+import type { QueryContext } from '../platform/context';
+import { pageByState } from '../platform/database/pageByState';
 import { symbolVersion } from '../symbols/versions';
 import { toDispute, type DisputeRow } from './disputeRows';
 import {
@@ -32,7 +32,7 @@ const MATCHES_STATE = `o.state = iif(@state = '${DISPUTE_ANSWERED}', 'disputed',
   AND (o.state <> 'disputed' OR (d.answered_at IS NULL) = (@state = 'disputed'))`;
 
 export function listOrders(
-  market: Market,
+  context: QueryContext,
   party: Party,
   query: OrdersQuery,
 ): Page<Order> {
@@ -50,7 +50,7 @@ export function listOrders(
     ? `o.auction_id = @auctionId AND +o.${column} = @owner`
     : `o.${column} = @owner`;
   return pageByState(
-    market.store,
+    context.store,
     {
       sql: `${SELECT_ORDERS} WHERE ${scope} AND ${MATCHES_STATE}`,
       values: { owner, auctionId: query.auctionId },
@@ -58,12 +58,15 @@ export function listOrders(
       finished: states.filter(isFinished),
     },
     query,
-    (row: OrderRow) => toOrder(market, row),
+    (row: OrderRow) => toOrder(context, row),
   );
 }
 
-function timelineOf(market: Market, order: OrderRow): OrderDetail['timeline'] {
-  const moves = market.store.all<{
+function timelineOf(
+  context: QueryContext,
+  order: OrderRow,
+): OrderDetail['timeline'] {
+  const moves = context.store.all<{
     state: OrderState;
     moved_at: number;
     role: Role | null;
@@ -88,16 +91,19 @@ function timelineOf(market: Market, order: OrderRow): OrderDetail['timeline'] {
     }));
 }
 
-export function orderDetail(market: Market, orderId: string): OrderDetail {
-  const row = findOrder(market, orderId);
-  const dispute = market.store.get<DisputeRow>(
+export function orderDetail(
+  context: QueryContext,
+  orderId: string,
+): OrderDetail {
+  const row = findOrder(context, orderId);
+  const dispute = context.store.get<DisputeRow>(
     'SELECT * FROM disputes WHERE order_id = ?',
     orderId,
   );
   return {
-    ...toOrder(market, row),
-    definition: symbolVersion(market, row.symbol_id, row.symbol_version),
-    timeline: timelineOf(market, row),
+    ...toOrder(context, row),
+    definition: symbolVersion(context, row.symbol_id, row.symbol_version),
+    timeline: timelineOf(context, row),
     dispute: dispute ? toDispute(dispute) : null,
   };
 }

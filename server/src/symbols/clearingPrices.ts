@@ -1,7 +1,7 @@
-import type { ClearingPrice } from '@kwian/core/contract/clearingPrice';
+import type { ClearingPrice } from '@kwian/core/contract/symbols/clearingPrice';
 import { toIso } from '@kwian/core/format/time';
-import { kgToTonnes, satangToBaht } from '@kwian/core/rules/money';
-import type { Market } from '../market';
+import { kgToTonnes, satangToBaht } from '@kwian/core/rules/common/money';
+import type { QueryContext } from '../platform/context';
 
 interface SaleRow {
   id: string;
@@ -25,11 +25,11 @@ const toClearingPrice = (row: SaleRow): ClearingPrice => ({
 
 /** A symbol's latest sales, newest first. */
 export const clearingPrices = (
-  market: Market,
+  context: QueryContext,
   symbolId: string,
   count: number,
 ): ClearingPrice[] =>
-  market.store
+  context.store
     .all<SaleRow>(
       `SELECT id, symbol_version, ends_at, clearing_price_satang, margin_price_thb, high_bid_thb, covered_kg
        FROM auctions WHERE symbol_id = ? AND status = 'closed' AND covered_kg > 0

@@ -1,11 +1,11 @@
-import type { Definition } from '@kwian/core/contract/definition';
-import { commonRefusals } from '@kwian/core/contract/refusal';
-import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
-import { MAX_SYMBOLS_PER_COOPERATIVE } from '@kwian/core/contract/symbols';
 import { isDeepStrictEqual } from 'node:util';
-import type { Admin, Seller } from '../actor';
-import { recordAdminAction } from '../desk/record';
-import type { Market } from '../market';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
+import type { Definition } from '@kwian/core/contract/symbols/definition';
+import { MAX_SYMBOLS_PER_COOPERATIVE } from '@kwian/core/contract/symbols/symbols';
+import type { Admin, Seller } from '../platform/actor';
+import type { QueryContext, WriteContext } from '../platform/context';
+import { recordAdminAction } from '../services/auditLog/auditLog';
 import { findMatch, freeCode, isCodeTaken } from './likeness';
 import { isKeptBy } from './reading';
 import { saveSymbol, saveVersion } from './saving';
@@ -14,8 +14,11 @@ import { currentRow, toDefinition } from './versions';
 // Prices from before and after a change to these could not be compared.
 const KEPT_BY_REVISIONS = ['commodity', 'form', 'weightBasis'] as const;
 
-function refuseOverAllowance(market: Market, cooperativeId: string): void {
-  const kept = market.store.all(
+function refuseOverAllowance(
+  context: QueryContext,
+  cooperativeId: string,
+): void {
+  const kept = context.store.all(
     'SELECT 1 FROM symbols WHERE cooperative_id = ? AND retired_at IS NULL',
     cooperativeId,
   );
@@ -24,41 +27,40 @@ function refuseOverAllowance(market: Market, cooperativeId: string): void {
 }
 
 function refuseDuplicate(
-  market: Market,
+  context: QueryContext,
   definition: Definition,
   ownId?: string,
 ): void {
-  const match = findMatch(market, definition);
+  const match = findMatch(context, definition);
   if (match && match.id !== ownId)
     throw symbolRefusals.symbol_exists(match.id, match.code);
 }
 
 /** Returns the new symbol's id. */
 export function defineSymbol(
-  market: Market,
+  context: WriteContext,
   seller: Seller,
   { code, ...definition }: Definition & { code?: string },
 ): string {
-  return market.store.transaction(() => {
-    refuseDuplicate(market, definition);
-    refuseOverAllowance(market, seller.cooperativeId);
-    const suggested = freeCode(market, definition);
-    if (code && isCodeTaken(market, code))
+  return context.store.transaction(() => {
+    refuseDuplicate(context, definition);
+    refuseOverAllowance(context, seller.cooperativeId);
+    const suggested = freeCode(context, definition);
+    if (code && isCodeTaken(context, code))
       throw symbolRefusals.code_taken(code, suggested);
-    market.publisher.changed('everyone', 'symbols');
-    return saveSymbol(market, code ?? suggested, definition, seller);
+    return saveSymbol(context, code ?? suggested, definition, seller);
   });
 }
 
 /** Sending the current definition again adds no version, so a retry is safe. */
 export function reviseSymbol(
-  market: Market,
+  context: WriteContext,
   author: Seller | Admin,
   symbolId: string,
   { version: basedOn, ...definition }: Definition & { version?: number },
 ): void {
-  market.store.transaction(() => {
-    const row = currentRow(market, symbolId);
+  context.store.transaction(() => {
+    const row = currentRow(context, symbolId);
     const { id, code, version } = row;
     const current = toDefinition(row);
     if (!isKeptBy(row, author)) throw commonRefusals.not_found();
@@ -69,37 +71,39 @@ export function reviseSymbol(
       field => current[field] !== definition[field],
     );
     if (moved) throw symbolRefusals.needs_new_symbol(moved);
-    refuseDuplicate(market, definition, id);
+    refuseDuplicate(context, definition, id);
 
-    saveVersion(market, { id, code, version: version + 1, definition }, author);
+    saveVersion(
+      context,
+      { id, code, version: version + 1, definition },
+      author,
+    );
     if (author.role === 'admin')
-      recordAdminAction(market, author, {
+      recordAdminAction(context, author, {
         action: 'symbol_revised',
         refId: id,
         note: code,
       });
-    market.publisher.changed('everyone', 'symbols');
   });
 }
 
 export function retireSymbol(
-  market: Market,
+  context: WriteContext,
   admin: Admin,
   symbolId: string,
 ): void {
-  market.store.transaction(() => {
-    const { id, code, retired_at } = currentRow(market, symbolId);
+  context.store.transaction(() => {
+    const { id, code, retired_at } = currentRow(context, symbolId);
     if (retired_at !== null) return;
-    market.store.run(
+    context.store.run(
       'UPDATE symbols SET retired_at = ? WHERE id = ?',
-      market.clock.now(),
+      context.clock.now(),
       id,
     );
-    recordAdminAction(market, admin, {
+    recordAdminAction(context, admin, {
       action: 'symbol_retired',
       refId: id,
       note: code,
     });
-    market.publisher.changed('everyone', 'symbols');
   });
 }

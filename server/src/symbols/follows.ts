@@ -1,29 +1,28 @@
-import type { Market } from '../market';
+import type { QueryContext, WriteContext } from '../platform/context';
 import { currentRow } from './versions';
 
 export const isFollowing = (
-  market: Market,
+  context: QueryContext,
   userId: string,
   symbolId: string,
 ): boolean =>
-  market.store.get(
+  context.store.get(
     'SELECT 1 FROM follows WHERE buyer_id = ? AND symbol_id = ?',
     userId,
     symbolId,
   ) !== undefined;
 
 export function setFollowing(
-  market: Market,
+  context: WriteContext,
   buyerId: string,
   symbolId: string,
   follows: boolean,
 ): void {
-  market.store.run(
+  context.store.run(
     follows
       ? 'INSERT OR IGNORE INTO follows (buyer_id, symbol_id) VALUES (?, ?)'
       : 'DELETE FROM follows WHERE buyer_id = ? AND symbol_id = ?',
     buyerId,
-    currentRow(market, symbolId).id,
+    currentRow(context, symbolId).id,
   );
-  market.publisher.changed({ userId: buyerId }, 'symbols', 'auctions');
 }

@@ -1,20 +1,20 @@
-import type { ClearingPrice } from '@kwian/core/contract/clearingPrice';
-import type { Page } from '@kwian/core/contract/paging';
+import type { Page } from '@kwian/core/contract/common/paging';
+import type { ClearingPrice } from '@kwian/core/contract/symbols/clearingPrice';
 import {
   PRICE_HISTORY_LENGTH,
   type ListedSymbol,
   type SymbolDetail,
   type SymbolsQuery,
-} from '@kwian/core/contract/symbols';
+} from '@kwian/core/contract/symbols/symbols';
 import { formatSpecs } from '@kwian/core/format/definition';
 import { toIsoOrNull } from '@kwian/core/format/time';
 import type { Language } from '@kwian/core/language';
-import { bahtToSatang, satangToBaht } from '@kwian/core/rules/money';
-import { searchKey } from '@kwian/core/rules/typedInput';
-import type { Actor } from '../actor';
+import { bahtToSatang, satangToBaht } from '@kwian/core/rules/common/money';
+import { searchKey } from '@kwian/core/rules/common/typedInput';
+import type { Actor } from '../platform/actor';
+import type { QueryContext } from '../platform/context';
+import { readCursor, toPage } from '../platform/database/paging';
 import { clearingPrices } from './clearingPrices';
-import type { Market } from '../market';
-import { readCursor, toPage } from '../store/paging';
 import { isFollowing } from './follows';
 import {
   currentRow,
@@ -33,17 +33,17 @@ export const isKeptBy = (row: VersionRow, actor: Actor): boolean =>
   (actor.role === 'seller' && actor.cooperativeId === row.cooperative_id);
 
 export function toListed(
-  market: Market,
+  context: QueryContext,
   { actor, language }: Reader,
   row: VersionRow,
-  [last, previous]: ClearingPrice[] = clearingPrices(market, row.id, 2),
+  [last, previous]: ClearingPrice[] = clearingPrices(context, row.id, 2),
 ): ListedSymbol {
   const symbol = toVersion(row);
   return {
     ...symbol,
     specs: formatSpecs(symbol, language),
     retiredAt: toIsoOrNull(row.retired_at),
-    followed: isFollowing(market, actor.userId, row.id),
+    followed: isFollowing(context, actor.userId, row.id),
     canRevise: row.retired_at === null && isKeptBy(row, actor),
     lastPriceTHB: last?.priceTHB ?? null,
     priceChangeTHB:
@@ -56,17 +56,17 @@ export function toListed(
 }
 
 export function readSymbol(
-  market: Market,
+  context: QueryContext,
   reader: Reader,
   symbolId: string,
 ): SymbolDetail {
-  const row = currentRow(market, symbolId);
-  const prices = clearingPrices(market, symbolId, PRICE_HISTORY_LENGTH);
-  return { ...toListed(market, reader, row, prices), clearingPrices: prices };
+  const row = currentRow(context, symbolId);
+  const prices = clearingPrices(context, symbolId, PRICE_HISTORY_LENGTH);
+  return { ...toListed(context, reader, row, prices), clearingPrices: prices };
 }
 
 export function listSymbols(
-  market: Market,
+  context: QueryContext,
   reader: Reader,
   {
     search = '',
@@ -78,7 +78,7 @@ export function listSymbols(
   }: SymbolsQuery,
 ): Page<ListedSymbol> {
   const [after] = readCursor(cursor, [0]);
-  const rows = market.store.all<VersionRow>(
+  const rows = context.store.all<VersionRow>(
     `${SELECT_CURRENT}
      WHERE s.position > @after
        AND (@includeRetired OR s.retired_at IS NULL)
@@ -101,6 +101,6 @@ export function listSymbols(
     rows,
     limit,
     row => [row.position],
-    row => toListed(market, reader, row),
+    row => toListed(context, reader, row),
   );
 }

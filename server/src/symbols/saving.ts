@@ -1,11 +1,11 @@
-import type { Definition } from '@kwian/core/contract/definition';
-import type { Commodity } from '@kwian/core/contract/fields';
-import { GOODS_FORMS } from '@kwian/core/rules/goodsForms';
-import { termsKey } from '@kwian/core/rules/symbolIdentity';
-import { searchKey } from '@kwian/core/rules/typedInput';
-import type { Actor, Seller } from '../actor';
-import type { Market } from '../market';
-import { newId } from '../store/ids';
+import type { Commodity } from '@kwian/core/contract/common/fields';
+import type { Definition } from '@kwian/core/contract/symbols/definition';
+import { searchKey } from '@kwian/core/rules/common/typedInput';
+import { GOODS_FORMS } from '@kwian/core/rules/symbols/goodsForms';
+import { termsKey } from '@kwian/core/rules/symbols/symbolIdentity';
+import type { Actor, Seller } from '../platform/actor';
+import type { WriteContext } from '../platform/context';
+import { newId } from '../platform/database/ids';
 
 const COMMODITY_WORDS: Record<Commodity, string[]> = {
   rice: ['rice', 'ข้าว'],
@@ -34,20 +34,20 @@ interface NewVersion {
 
 /** Adds a version and makes it the symbol's current one. */
 export function saveVersion(
-  market: Market,
+  context: WriteContext,
   { id, code, version, definition }: NewVersion,
   author?: Actor,
 ): void {
-  market.store.run(
+  context.store.run(
     `INSERT INTO symbol_versions (symbol_id, version, definition, defined_by, defined_at)
      VALUES (?, ?, ?, ?, ?)`,
     id,
     version,
     JSON.stringify(definition),
     author?.userId,
-    market.clock.now(),
+    context.clock.now(),
   );
-  market.store.run(
+  context.store.run(
     'UPDATE symbols SET current_version = ?, search_text = ?, terms_key = ? WHERE id = ?',
     version,
     searchText(code, definition),
@@ -58,13 +58,13 @@ export function saveVersion(
 
 /** Returns the new symbol's id. Without an author it is the market's own. */
 export function saveSymbol(
-  market: Market,
+  context: WriteContext,
   code: string,
   definition: Definition,
   author?: Seller,
 ): string {
   const id = newId();
-  market.store.run(
+  context.store.run(
     `INSERT INTO symbols (id, position, code, commodity, cooperative_id)
      SELECT ?, coalesce(max(position), 0) + 1, ?, ?, ? FROM symbols`,
     id,
@@ -72,6 +72,6 @@ export function saveSymbol(
     definition.commodity,
     author?.cooperativeId,
   );
-  saveVersion(market, { id, code, version: 1, definition }, author);
+  saveVersion(context, { id, code, version: 1, definition }, author);
   return id;
 }

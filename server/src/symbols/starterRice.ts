@@ -1,4 +1,4 @@
-import type { DefinitionInput } from '@kwian/core/contract/definitionInput';
+import type { DefinitionInput } from '@kwian/core/contract/symbols/definitionInput';
 
 const MILLED = {
   commodity: 'rice',

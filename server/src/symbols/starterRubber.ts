@@ -1,4 +1,4 @@
-import type { DefinitionInput } from '@kwian/core/contract/definitionInput';
+import type { DefinitionInput } from '@kwian/core/contract/symbols/definitionInput';
 import type { Localized } from '@kwian/core/language';
 
 const RUBBER = {

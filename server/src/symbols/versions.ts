@@ -1,14 +1,14 @@
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
 import type {
   Definition,
   SymbolSummary,
   SymbolVersion,
-} from '@kwian/core/contract/definition';
-import { commonRefusals } from '@kwian/core/contract/refusal';
-import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
+} from '@kwian/core/contract/symbols/definition';
 import { toIso } from '@kwian/core/format/time';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
 import { LRUCache } from 'lru-cache';
-import type { Market } from '../market';
+import type { QueryContext } from '../platform/context';
 
 /** A symbol joined to one of its versions. */
 export interface VersionRow {
@@ -42,8 +42,11 @@ export const toVersion = (row: VersionRow): SymbolVersion => ({
   definedAt: toIso(row.defined_at),
 });
 
-export function currentRow(market: Market, symbolId: string): VersionRow {
-  const row = market.store.get<VersionRow>(
+export function currentRow(
+  context: QueryContext,
+  symbolId: string,
+): VersionRow {
+  const row = context.store.get<VersionRow>(
     `${SELECT_CURRENT} WHERE s.id = ?`,
     symbolId,
   );
@@ -55,31 +58,31 @@ export function currentRow(market: Market, symbolId: string): VersionRow {
 const versions = new LRUCache<string, SymbolVersion>({ max: 5000 });
 
 export function symbolVersion(
-  market: Market,
+  context: QueryContext,
   symbolId: string,
   version: number,
 ): SymbolVersion {
   const key = `${symbolId} ${version}`;
   const known = versions.get(key);
   if (known) return known;
-  const row = market.store.get<VersionRow>(
+  const row = context.store.get<VersionRow>(
     `${SELECT_VERSIONS} WHERE s.id = ? AND v.version = ?`,
     symbolId,
     version,
   );
   if (!row) throw commonRefusals.not_found();
   const found = toVersion(row);
-  market.store.afterCommit(() => versions.set(key, found));
+  context.store.afterCommit(() => versions.set(key, found));
   return found;
 }
 
 export function symbolSummary(
-  market: Market,
+  context: QueryContext,
   symbolId: string,
   version: number,
 ): SymbolSummary {
   const { id, code, commodity, grade, name, weightBasis } = symbolVersion(
-    market,
+    context,
     symbolId,
     version,
   );
@@ -88,10 +91,10 @@ export function symbolSummary(
 
 /** The version that a new offer is made under. */
 export function offerableSymbol(
-  market: Market,
+  context: QueryContext,
   symbolId: string,
 ): SymbolVersion {
-  const row = currentRow(market, symbolId);
+  const row = currentRow(context, symbolId);
   if (row.retired_at !== null) throw symbolRefusals.symbol_retired(row.code);
   return toVersion(row);
 }

@@ -1,10 +1,10 @@
-import { accountRoutes } from '@kwian/core/contract/account';
-import { authRoutes } from '@kwian/core/contract/auth';
-import { buyerRoutes } from '@kwian/core/contract/buyers';
-import { disputeRoutes } from '@kwian/core/contract/disputes';
-import { enquiryRoutes } from '@kwian/core/contract/enquiries';
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { profileRoutes } from '@kwian/core/contract/profile';
+import { accountRoutes } from '@kwian/core/contract/admin/account';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
+import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
+import { authRoutes } from '@kwian/core/contract/members/auth';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { DAY_MS } from '@kwian/core/limits';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { OrderScene } from '../orders/orderScene';

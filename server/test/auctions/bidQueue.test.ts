@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { placeBid } from '../../src/auctions/bidQueue';
 import { auctionScene } from './scene';
@@ -24,7 +24,7 @@ afterEach(async () => {
 async function runIteration(bidCount: number) {
   for (let index = 0; index < bidCount; index++) {
     pendingBids.push(
-      placeBid(market.server.market, {
+      placeBid(market.server.context, {
         auctionId: auction.id,
         buyerId: buyer.userId,
         request: { qtyT: auction.minBidT, priceTHB: auction.minPriceTHB },

@@ -1,4 +1,4 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { toIso } from '@kwian/core/format/time';
 import { MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import { describe, expect, test } from 'vitest';

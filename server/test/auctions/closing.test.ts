@@ -1,4 +1,4 @@
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { toIso } from '@kwian/core/format/time';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import { describe, expect, test } from 'vitest';

@@ -1,5 +1,5 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { afterAll, expect, test } from 'vitest';
 import { startMarket } from '../support/testMarket';
 

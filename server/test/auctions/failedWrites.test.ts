@@ -1,9 +1,12 @@
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
 import Database from 'better-sqlite3';
 import { expect, test, vi } from 'vitest';
 import { placeBid } from '../../src/auctions/bidQueue';
-import { verifyClosedAuctions } from '../../src/auctions/verify';
-import { createLog } from '../../src/system/log';
+import { verifyClosedAuctions } from '../../src/auctions/queries/verify';
+import { createLog } from '../../src/platform/system/log';
 import type { Client } from '../support/client';
 import { auctionScene } from './scene';
 
@@ -18,7 +21,7 @@ const queueBid = (
   priceTHB: number,
   idempotencyKey?: string,
 ) =>
-  placeBid(market.server.market, {
+  placeBid(market.server.context, {
     auctionId: id,
     buyerId: buyer.userId,
     request: { qtyT: 50, priceTHB },

@@ -1,16 +1,19 @@
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
-import type { Bid } from '@kwian/core/contract/bids';
+} from '@kwian/core/contract/auctions/auctions';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import type { AuctionEvent } from '@kwian/core/contract/events';
 import { SECOND_MS } from '@kwian/core/limits';
 import {
   bidToRaise,
   previewBid,
   suggestBid,
-} from '@kwian/core/rules/bidPreview';
-import { applyAuctionEvents, withMyBid } from '@kwian/core/rules/liveAuction';
+} from '@kwian/core/rules/auctions/bidPreview';
+import {
+  applyAuctionEvents,
+  withMyBid,
+} from '@kwian/core/rules/auctions/liveAuction';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { Listener } from '../support/listener';

@@ -1,4 +1,7 @@
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
 import { describe, expect, test } from 'vitest';
 import type { Client } from '../support/client';
 import { auctionScene } from './scene';

@@ -1,9 +1,9 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import type { RouteInput } from '@kwian/core/contract/route';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import type { RouteInput } from '@kwian/core/contract/common/route';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { toIso } from '@kwian/core/format/time';
 import { HOUR_MS } from '@kwian/core/limits';
-import { applyQuote } from '@kwian/core/rules/liveAuction';
+import { applyQuote } from '@kwian/core/rules/auctions/liveAuction';
 import { expect, test } from 'vitest';
 import type { Client } from '../support/client';
 import { auctionScene } from './scene';

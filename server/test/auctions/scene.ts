@@ -1,5 +1,8 @@
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
-import { orderRoutes } from '@kwian/core/contract/orders';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { afterAll } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type MarketOptions } from '../support/testMarket';

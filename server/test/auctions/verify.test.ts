@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { verifyClosedAuctions } from '../../src/auctions/verify';
+import { verifyClosedAuctions } from '../../src/auctions/queries/verify';
 import { auctionScene } from './scene';
 
 const { market, a, b, offer } = await auctionScene();

@@ -1,5 +1,8 @@
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
-import { buyerRoutes } from '@kwian/core/contract/buyers';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
 import { describe, expect, test } from 'vitest';
 import type { Client } from '../support/client';
 import { auctionScene } from './scene';

@@ -1,8 +1,11 @@
-import { authRoutes, RESET_CODE_MINUTES } from '@kwian/core/contract/auth';
+import {
+  authRoutes,
+  RESET_CODE_MINUTES,
+} from '@kwian/core/contract/members/auth';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
-import { RESET_CODE_ATTEMPTS } from '../../src/auth/resetPassword';
-import { createLog } from '../../src/system/log';
+import { RESET_CODE_ATTEMPTS } from '../../src/members/auth/resetPassword';
+import { createLog } from '../../src/platform/system/log';
 import { startMarket, type TestMarket } from '../support/testMarket';
 
 const newPassword = 'a new password';

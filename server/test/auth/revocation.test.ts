@@ -1,7 +1,7 @@
-import { accountRoutes } from '@kwian/core/contract/account';
-import { authRoutes } from '@kwian/core/contract/auth';
-import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
-import { notificationRoutes } from '@kwian/core/contract/notifications';
+import { accountRoutes } from '@kwian/core/contract/admin/account';
+import { authRoutes } from '@kwian/core/contract/members/auth';
+import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import type { Client } from '../support/client';
 import { Listener } from '../support/listener';

@@ -1,12 +1,12 @@
 import { rmSync } from 'node:fs';
-import { authRoutes } from '@kwian/core/contract/auth';
-import { notificationRoutes } from '@kwian/core/contract/notifications';
+import { authRoutes } from '@kwian/core/contract/members/auth';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
 import { DAY_MS } from '@kwian/core/limits';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { SESSION_IDLE_MS } from '../../src/users/sessions';
-import { ACCESS_TOKEN_MS } from '../../src/access/tokens';
-import { signingKeyPath } from '../../src/paths';
+import { SESSION_IDLE_MS } from '../../src/members/users/sessions';
+import { ACCESS_TOKEN_MS } from '../../src/platform/access/tokens';
+import { signingKeyPath } from '../../src/platform/paths';
 import { PASSWORD } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';
 

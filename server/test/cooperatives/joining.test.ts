@@ -1,10 +1,10 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { authRoutes } from '@kwian/core/contract/auth';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import {
   cooperativeRoutes,
   INVITATION_DAYS,
-} from '@kwian/core/contract/cooperatives';
-import { offerRoutes } from '@kwian/core/contract/offers';
+} from '@kwian/core/contract/members/cooperatives';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { DAY_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { at } from '../offers/terms';

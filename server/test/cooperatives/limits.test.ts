@@ -1,15 +1,15 @@
 import {
   cooperativeRoutes,
   MAX_STAFF,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import {
   holidayRoutes,
   MAX_COMING_HOLIDAYS,
-} from '@kwian/core/contract/holidays';
+} from '@kwian/core/contract/offers/holidays';
 import {
   MAX_SCHEDULES_PER_COOPERATIVE,
   scheduleRoutes,
-} from '@kwian/core/contract/schedules';
+} from '@kwian/core/contract/offers/schedules';
 import { bangkokDay } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, expect, it } from 'vitest';

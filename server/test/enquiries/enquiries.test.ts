@@ -1,5 +1,5 @@
-import { deskRoutes } from '@kwian/core/contract/desk';
-import { enquiryRoutes } from '@kwian/core/contract/enquiries';
+import { deskRoutes } from '@kwian/core/contract/admin/desk';
+import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import {
   OPENING_TIME,

@@ -1,7 +1,10 @@
-import { authRoutes } from '@kwian/core/contract/auth';
-import { enquiryRoutes } from '@kwian/core/contract/enquiries';
-import { MAX_BODY_BYTES, systemRoutes } from '@kwian/core/contract/system';
-import { MAX_UPLOAD_BYTES } from '@kwian/core/contract/uploads';
+import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
+import { authRoutes } from '@kwian/core/contract/members/auth';
+import {
+  MAX_BODY_BYTES,
+  systemRoutes,
+} from '@kwian/core/contract/services/system';
+import { MAX_UPLOAD_BYTES } from '@kwian/core/contract/services/uploads';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { photoForm } from '../support/samples';
 import {

@@ -1,8 +1,11 @@
-import { authRoutes } from '@kwian/core/contract/auth';
-import { notificationRoutes } from '@kwian/core/contract/notifications';
-import { systemRoutes } from '@kwian/core/contract/system';
+import { authRoutes } from '@kwian/core/contract/members/auth';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
+import { systemRoutes } from '@kwian/core/contract/services/system';
 import { afterEach, expect, it } from 'vitest';
-import { RATE_LIMITS, type RateLimit } from '../../src/access/rateLimiter';
+import {
+  RATE_LIMITS,
+  type RateLimit,
+} from '../../src/platform/access/rateLimiter';
 import type { Reply } from '../support/client';
 import { PASSWORD } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';

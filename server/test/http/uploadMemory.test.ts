@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { MAX_UPLOAD_BYTES, uploadRoutes } from '@kwian/core/contract/uploads';
+import {
+  MAX_UPLOAD_BYTES,
+  uploadRoutes,
+} from '@kwian/core/contract/services/uploads';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
-import { MAX_IN_FLIGHT_BYTES } from '../../src/http/readFile';
+import { MAX_IN_FLIGHT_BYTES } from '../../src/platform/http/readFile';
 import { photoForm, samplePhoto } from '../support/samples';
 import { startMarket } from '../support/testMarket';
 

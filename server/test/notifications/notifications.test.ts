@@ -1,7 +1,10 @@
-import { notificationRoutes } from '@kwian/core/contract/notifications';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { closeAccount } from '../../src/users/closeAccount';
-import { notify, notifyCooperative } from '../../src/notifications/notify';
+import { closeAccount } from '../../src/members/users/closeAccount';
+import {
+  notify,
+  notifyCooperative,
+} from '../../src/services/notifications/notify';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';
 
@@ -12,12 +15,16 @@ beforeAll(async () => {
 afterAll(() => market.stop());
 
 const notice = (refId: string) =>
-  ({ type: 'lost', refId, facts: { symbolCode: 'RICE-HM-A' } }) as const;
+  ({
+    type: 'schedule_ended',
+    refId,
+    facts: { symbolCode: 'RICE-HM-A' },
+  }) as const;
 
 async function userWith(...refIds: string[]) {
   const user = await market.signUp();
   for (const refId of refIds)
-    notify(market.server.market, user.userId, notice(refId));
+    notify(market.server.context, user.userId, notice(refId));
   return user;
 }
 
@@ -106,9 +113,9 @@ it("notifies a cooperative's present staff only", async () => {
     await market.seller(cooperative),
   ];
   await market.cooperative();
-  closeAccount(market.server.market, leaver.userId);
+  closeAccount(market.server.context, leaver.userId);
 
-  notifyCooperative(market.server.market, cooperative.id, notice('staff'));
+  notifyCooperative(market.server.context, cooperative.id, notice('staff'));
 
   const told = market.store.all<{ user_id: string }>(
     "SELECT user_id FROM notifications WHERE ref_id = 'staff'",

@@ -1,10 +1,13 @@
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { orderRoutes } from '@kwian/core/contract/orders';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import {
   scheduleRoutes,
   type ScheduleDetail,
-} from '@kwian/core/contract/schedules';
+} from '@kwian/core/contract/offers/schedules';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { afterAll, assert, beforeAll, describe, expect, it } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';

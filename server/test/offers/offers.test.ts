@@ -1,6 +1,6 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { toIso } from '@kwian/core/format/time';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -284,7 +284,7 @@ it('accepts an edit of an announced auction whose symbol was retired', async () 
 
 it('tells buyers to refetch when a scheduled auction is cancelled', async () => {
   const auction = await offer({ startsAt: fromNow(HOUR_MS) });
-  market.server.market.publisher.flush();
+  market.server.context.publisher.flush();
   const listener = await market.listen(buyer);
   await seller.call(offerRoutes.cancel, cancelling(auction));
 

@@ -1,5 +1,8 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { symbolRoutes, type SymbolDetail } from '@kwian/core/contract/symbols';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import {
+  symbolRoutes,
+  type SymbolDetail,
+} from '@kwian/core/contract/symbols/symbols';
 import type { Client } from '../support/client';
 
 let serial = 0;

@@ -1,11 +1,11 @@
 import { readdirSync } from 'node:fs';
-import { authRoutes } from '@kwian/core/contract/auth';
-import { rateRoutes } from '@kwian/core/contract/rate';
+import { rateRoutes } from '@kwian/core/contract/admin/rate';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import { allRoutes } from '@kwian/core/contract/routes';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { runCommand } from '../../src/cli/commands';
 import { allHandlers } from '../../src/handlers';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/platform/settings';
 import { runAdmin } from '../support/program';
 import { startMarket, type TestMarket } from '../support/testMarket';
 import { scratchDir } from './scratchDir';
@@ -17,7 +17,7 @@ beforeAll(async () => {
 afterAll(() => market.stop());
 
 const admin = async (...words: string[]) =>
-  runCommand(market.server.market.settings, words);
+  runCommand(market.server.context.settings, words);
 
 it('makes an admin from a piped password, beside the running server', async () => {
   const login = {

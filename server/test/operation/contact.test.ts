@@ -1,6 +1,6 @@
-import { systemRoutes } from '@kwian/core/contract/system';
+import { systemRoutes } from '@kwian/core/contract/services/system';
 import { expect, it, onTestFinished } from 'vitest';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/platform/settings';
 import { startMarket } from '../support/testMarket';
 
 it.each([

@@ -2,8 +2,8 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { expect, it } from 'vitest';
-import { databasePath, MIGRATIONS_DIR } from '../../src/paths';
-import { openStore } from '../../src/store/openStore';
+import { openStore } from '../../src/platform/database/openStore';
+import { databasePath, MIGRATIONS_DIR } from '../../src/platform/paths';
 import { scratchDir } from './scratchDir';
 
 it('is durable, private and strict, also when opened again', () => {

@@ -1,8 +1,8 @@
-import { authRoutes } from '@kwian/core/contract/auth';
-import { enquiryRoutes } from '@kwian/core/contract/enquiries';
-import { rateRoutes } from '@kwian/core/contract/rate';
+import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
+import { rateRoutes } from '@kwian/core/contract/admin/rate';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { createLog } from '../../src/system/log';
+import { createLog } from '../../src/platform/system/log';
 import { PASSWORD, taxIdNumber } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';
 

@@ -1,10 +1,10 @@
-import { authRoutes } from '@kwian/core/contract/auth';
-import { deskRoutes } from '@kwian/core/contract/desk';
-import { rateRoutes } from '@kwian/core/contract/rate';
+import { deskRoutes } from '@kwian/core/contract/admin/desk';
+import { rateRoutes } from '@kwian/core/contract/admin/rate';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import { SECOND_MS } from '@kwian/core/limits';
 import { afterAll, expect, it } from 'vitest';
-import { createAdmin } from '../../src/auth/createAdmin';
 import { runCommand } from '../../src/cli/commands';
+import { createAdmin } from '../../src/members/auth/createAdmin';
 import { PASSWORD } from '../support/samples';
 import { startMarket } from '../support/testMarket';
 
@@ -13,12 +13,12 @@ afterAll(() => market.stop());
 
 async function signInNewAdmin(email: string) {
   const login = { email, password: PASSWORD };
-  await createAdmin(market.server.market, login);
+  await createAdmin(market.server.context, login);
   return market.visitor().signIn(login);
 }
 
 const runRemove = async (email: string) =>
-  runCommand(market.server.market.settings, ['remove', email]);
+  runCommand(market.server.context.settings, ['remove', email]);
 
 it('rejects the password of a removed admin', async () => {
   const { email } = await signInNewAdmin('password@example.com');

@@ -6,8 +6,8 @@ import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { expect, it, onTestFinished } from 'vitest';
-import { smtpMailer } from '../../src/mail/smtpMailer';
-import { readSettings } from '../../src/settings';
+import { smtpMailer } from '../../src/platform/mail/smtpMailer';
+import { readSettings } from '../../src/platform/settings';
 import { TestMarket } from '../support/testMarket';
 import { scratchDir } from './scratchDir';
 

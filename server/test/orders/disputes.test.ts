@@ -1,5 +1,5 @@
-import { disputeRoutes } from '@kwian/core/contract/disputes';
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startMarket, type TestMarket } from '../support/testMarket';
 import { COMPLAINT, OrderScene } from './orderScene';

@@ -1,4 +1,4 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';

@@ -1,5 +1,5 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { profileRoutes } from '@kwian/core/contract/profile';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { DAY_MS, HOUR_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { sampleProfile } from '../support/samples';

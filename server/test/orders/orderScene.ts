@@ -1,6 +1,9 @@
-import { disputeRoutes } from '@kwian/core/contract/disputes';
-import { orderRoutes, type OrderDetail } from '@kwian/core/contract/orders';
-import type { OrderState } from '@kwian/core/rules/orderStates';
+import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
+import {
+  orderRoutes,
+  type OrderDetail,
+} from '@kwian/core/contract/orders/orders';
+import type { OrderState } from '@kwian/core/rules/orders/orderStates';
 import type { Client } from '../support/client';
 import type { TestMarket } from '../support/testMarket';
 

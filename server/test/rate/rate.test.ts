@@ -1,4 +1,4 @@
-import { rateRoutes } from '@kwian/core/contract/rate';
+import { rateRoutes } from '@kwian/core/contract/admin/rate';
 import { toIso } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
 import { afterEach, beforeEach, expect, it } from 'vitest';

@@ -1,7 +1,8 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
-import { Bursts } from '../../src/realtime/bursts';
-import type { Publisher } from '../../src/realtime/publisher';
+import { KeyedThrottle } from '../../src/platform/realtime/keyedThrottle';
+import type { Publisher } from '../../src/platform/realtime/publisher';
+import { audienceRoom } from '../../src/platform/realtime/rooms';
 import type { Client } from '../support/client';
 import type { Cooperative } from '../support/scenario';
 import { startMarket, type TestMarket } from '../support/testMarket';
@@ -13,7 +14,7 @@ let cooperative: Cooperative;
 let auction: Auction;
 beforeAll(async () => {
   market = await startMarket();
-  ({ publisher } = market.server.market);
+  ({ publisher } = market.server.context);
   buyer = await market.buyer();
   cooperative = await market.cooperative();
   auction = await market.offer(cooperative.seller);
@@ -27,11 +28,17 @@ it('tells each audience of its own changes only, merged', async () => {
   const listeners = await Promise.all(
     [buyer, cooperative.seller, market.admin].map(user => market.listen(user)),
   );
-  publisher.changed({ userId: buyer.userId }, 'profile');
-  publisher.changed({ userId: buyer.userId }, 'orders', 'profile');
-  publisher.changed({ cooperativeId: cooperative.id }, 'offers');
-  publisher.changed('admins', 'desk');
-  publisher.changed('everyone', 'rate');
+  publisher.publishChange(audienceRoom({ userId: buyer.userId }), {
+    area: 'profile',
+  });
+  publisher.publishChange(audienceRoom({ userId: buyer.userId }), {
+    area: 'orders',
+  });
+  publisher.publishChange(audienceRoom({ cooperativeId: cooperative.id }), {
+    area: 'offers',
+  });
+  publisher.publishChange(audienceRoom('admins'), { area: 'desk' });
+  publisher.publishChange(audienceRoom('everyone'), { area: 'rate' });
   await Promise.all(listeners.map(listener => listener.settle()));
 
   expect(
@@ -105,7 +112,9 @@ it('rests between bursts, and is prompt again after a quiet spell', async () => 
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   onTestFinished(() => void vi.useRealTimers());
   const sent: number[][] = [];
-  const bursts = new Bursts<number>(100, (_key, items) => sent.push(items));
+  const bursts = new KeyedThrottle<number>(100, (_key, items) =>
+    sent.push(items),
+  );
   const addThenWait = async (item: number, ms: number) => {
     bursts.add('room', item);
     await vi.advanceTimersByTimeAsync(ms);
@@ -123,7 +132,7 @@ it('lets other work in between bursts that take long to send', async () => {
   vi.useFakeTimers({ toFake: ['performance'] });
   onTestFinished(() => void vi.useRealTimers());
   const done: string[] = [];
-  const bursts = new Bursts<number>(100, room => {
+  const bursts = new KeyedThrottle<number>(100, room => {
     vi.advanceTimersByTime(10);
     done.push(room);
   });

@@ -1,7 +1,7 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { ACCESS_TOKEN_MS } from '../../src/access/tokens';
-import { MAX_AUCTIONS_PER_SOCKET } from '../../src/watchers/serveWatchers';
+import { ACCESS_TOKEN_MS } from '../../src/platform/access/tokens';
+import { MAX_AUCTIONS_PER_SOCKET } from '../../src/sockets/serveWatchers';
 import type { Client } from '../support/client';
 import { Listener } from '../support/listener';
 import { startMarket, type TestMarket } from '../support/testMarket';

@@ -1,5 +1,5 @@
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { DAY_MS } from '@kwian/core/limits';
 import { describe, expect, it } from 'vitest';
 import { at, editOf, ownSymbol, termsFor } from '../offers/terms';

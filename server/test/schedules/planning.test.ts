@@ -1,11 +1,11 @@
-import { holidayRoutes } from '@kwian/core/contract/holidays';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { holidayRoutes } from '@kwian/core/contract/offers/holidays';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
-import { bangkokInstantMs, dayAfter } from '@kwian/core/rules/runDays';
+import { bangkokInstantMs, dayAfter } from '@kwian/core/rules/offers/runDays';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { runStartMs } from '../../src/schedules/runs';
+import { runStartMs } from '../../src/offers/schedules/runs';
 import { at, paddy } from '../offers/terms';
 import { MEASURED, scheduleScene, WEDNESDAYS } from './scheduleScene';
 

@@ -1,7 +1,7 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { holidayRoutes } from '@kwian/core/contract/holidays';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { holidayRoutes } from '@kwian/core/contract/offers/holidays';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { describe, expect, it } from 'vitest';
 import { at, editOf, ownSymbol } from '../offers/terms';
 import type { Client } from '../support/client';

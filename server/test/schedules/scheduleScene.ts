@@ -1,5 +1,8 @@
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { formatBangkok } from '@kwian/core/format/time';
 import { assert, onTestFinished } from 'vitest';
 import { at, ownSymbol, termsFor } from '../offers/terms';

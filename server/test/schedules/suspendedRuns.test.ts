@@ -1,7 +1,7 @@
-import { holidayRoutes } from '@kwian/core/contract/holidays';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { holidayRoutes } from '@kwian/core/contract/offers/holidays';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { bangkokDay } from '@kwian/core/format/time';
 import { expect, it } from 'vitest';
 import { at, editOf, paddy } from '../offers/terms';

@@ -1,15 +1,18 @@
-import { authRoutes } from '@kwian/core/contract/auth';
-import type { Login, Session } from '@kwian/core/contract/auth';
-import type { RefusalBody } from '@kwian/core/contract/refusal';
-import { fillPath } from '@kwian/core/contract/route';
-import type {
-  Route,
-  RouteInput,
-  RouteOutput,
-} from '@kwian/core/contract/route';
+import type { RefusalBody } from '@kwian/core/contract/common/refusal';
+import {
+  fillPath,
+  type Route,
+  type RouteInput,
+  type RouteOutput,
+} from '@kwian/core/contract/common/route';
+import {
+  authRoutes,
+  type Login,
+  type Session,
+} from '@kwian/core/contract/members/auth';
 import type { Language } from '@kwian/core/language';
-import { SESSION_IDLE_MS } from '../../src/users/sessions';
-import { systemClock, type Clock } from '../../src/clock';
+import { SESSION_IDLE_MS } from '../../src/members/users/sessions';
+import { systemClock, type Clock } from '../../src/platform/clock';
 
 export interface Reply {
   readonly status: number;

@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '../../src/mail/mailer';
+import type { Mail, Mailer } from '../../src/platform/mail/mailer';
 
 /** Keeps mail in place of sending it. */
 export class Mailbox implements Mailer {

@@ -1,4 +1,4 @@
-import { systemClock, type Clock } from '../../src/clock';
+import { systemClock, type Clock } from '../../src/platform/clock';
 
 /** A clock that can be set. It stands still unless `ticking`. */
 export class MovableClock implements Clock {

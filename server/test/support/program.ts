@@ -1,8 +1,8 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { systemClock } from '../../src/clock';
-import type { Environment } from '../../src/settings';
+import { systemClock } from '../../src/platform/clock';
+import type { Environment } from '../../src/platform/settings';
 import { ADMIN_LOGIN, Scenario } from './scenario';
 
 const SERVER_DIR = fileURLToPath(new URL('../..', import.meta.url));

@@ -1,4 +1,4 @@
-import type { ProfileInput } from '@kwian/core/contract/profile';
+import type { ProfileInput } from '@kwian/core/contract/members/profile';
 import sharp from 'sharp';
 
 export const PASSWORD = 'correct horse battery';

@@ -1,19 +1,32 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import type { Auction, AuctionDetail } from '@kwian/core/contract/auctions';
-import type { Bid } from '@kwian/core/contract/bids';
-import { buyerRoutes } from '@kwian/core/contract/buyers';
-import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
-import type { CooperativeInput } from '@kwian/core/contract/cooperatives';
-import type { Commodity } from '@kwian/core/contract/fields';
-import { notificationRoutes } from '@kwian/core/contract/notifications';
-import type { Notification } from '@kwian/core/contract/notifications';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { profileRoutes, type ProfileInput } from '@kwian/core/contract/profile';
-import type { RouteInput } from '@kwian/core/contract/route';
-import { symbolRoutes, type ListedSymbol } from '@kwian/core/contract/symbols';
-import { uploadRoutes } from '@kwian/core/contract/uploads';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
+import {
+  auctionRoutes,
+  type Auction,
+  type AuctionDetail,
+} from '@kwian/core/contract/auctions/auctions';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
+import type { Commodity } from '@kwian/core/contract/common/fields';
+import type { RouteInput } from '@kwian/core/contract/common/route';
+import {
+  cooperativeRoutes,
+  type CooperativeInput,
+} from '@kwian/core/contract/members/cooperatives';
+import {
+  profileRoutes,
+  type ProfileInput,
+} from '@kwian/core/contract/members/profile';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import {
+  notificationRoutes,
+  type Notification,
+} from '@kwian/core/contract/services/notifications';
+import { uploadRoutes } from '@kwian/core/contract/services/uploads';
+import {
+  symbolRoutes,
+  type ListedSymbol,
+} from '@kwian/core/contract/symbols/symbols';
 import { MAX_PAGE_SIZE } from '@kwian/core/limits';
-import type { Clock } from '../../src/clock';
+import type { Clock } from '../../src/platform/clock';
 import { Client } from './client';
 import { Listener } from './listener';
 import { PASSWORD, photoForm, samplePhoto, sampleProfile } from './samples';

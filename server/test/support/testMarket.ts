@@ -3,13 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import { createAdmin } from '../../src/auth/createAdmin';
-import { systemClock } from '../../src/clock';
 import { createServer, type MarketServer } from '../../src/createServer';
-import { readSettings, type Environment } from '../../src/settings';
-import { openStore } from '../../src/store/openStore';
-import type { Store } from '../../src/store/store';
-import { createLog } from '../../src/system/log';
+import { createAdmin } from '../../src/members/auth/createAdmin';
+import { systemClock } from '../../src/platform/clock';
+import { openStore } from '../../src/platform/database/openStore';
+import type { Store } from '../../src/platform/database/store';
+import { readSettings, type Environment } from '../../src/platform/settings';
+import { createLog } from '../../src/platform/system/log';
 import { Mailbox } from './mailbox';
 import { MovableClock } from './movableClock';
 import { ADMIN_LOGIN, Scenario } from './scenario';
@@ -46,7 +46,7 @@ export class TestMarket extends Scenario<MovableClock> {
   }
 
   get store(): Store {
-    return this.server.market.store;
+    return this.server.context.store;
   }
 
   /** Starts the server; after `halt`, on the same data and port. */
@@ -73,7 +73,7 @@ export class TestMarket extends Scenario<MovableClock> {
     const server = this.running;
     this.running = undefined;
     await server?.stop();
-    server?.market.store.db.close();
+    server?.context.store.db.close();
     // One whole turn of the loop, in which fetch learns that its idle connections are gone.
     await setImmediate();
     await setImmediate();

@@ -1,4 +1,4 @@
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { formatPackaging } from '@kwian/core/format/definition';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { Client } from '../support/client';

@@ -1,4 +1,4 @@
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';

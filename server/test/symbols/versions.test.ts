@@ -1,6 +1,9 @@
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { symbolRoutes, type ListedSymbol } from '@kwian/core/contract/symbols';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
+import {
+  symbolRoutes,
+  type ListedSymbol,
+} from '@kwian/core/contract/symbols/symbols';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';

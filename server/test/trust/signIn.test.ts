@@ -1,6 +1,6 @@
-import { authRoutes } from '@kwian/core/contract/auth';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { RATE_LIMITS } from '../../src/access/rateLimiter';
+import { RATE_LIMITS } from '../../src/platform/access/rateLimiter';
 import type { Reply } from '../support/client';
 import { PASSWORD } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';

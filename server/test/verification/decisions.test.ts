@@ -1,6 +1,6 @@
-import { buyerRoutes } from '@kwian/core/contract/buyers';
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { profileRoutes } from '@kwian/core/contract/profile';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';

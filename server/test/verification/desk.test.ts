@@ -1,8 +1,8 @@
-import { buyerRoutes } from '@kwian/core/contract/buyers';
-import { deskRoutes } from '@kwian/core/contract/desk';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
+import { deskRoutes } from '@kwian/core/contract/admin/desk';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { eraseProfile } from '../../src/profile/erase';
+import { eraseProfile } from '../../src/members/profile/erase';
 import { startMarket, type TestMarket } from '../support/testMarket';
 import { Desk, edit, plainPicture, statusOfPhoto } from './desk';
 
@@ -219,11 +219,11 @@ describe('the admin record', () => {
   test('cannot be rewritten, even with SQL', async () => {
     await desk.reject(await market.pendingBuyer());
     for (const sql of [
-      'DELETE FROM admin_actions',
-      "UPDATE admin_actions SET action = 'buyer_approved'",
-      "UPDATE admin_actions SET note = 'Something else'",
-      'UPDATE admin_actions SET note = NULL',
-      'INSERT OR REPLACE INTO admin_actions SELECT * FROM admin_actions',
+      'DELETE FROM audit_log',
+      "UPDATE audit_log SET action = 'buyer_approved'",
+      "UPDATE audit_log SET note = 'Something else'",
+      'UPDATE audit_log SET note = NULL',
+      'INSERT OR REPLACE INTO audit_log SELECT * FROM audit_log',
     ]) {
       expect(() => market.store.run(sql), sql).toThrow('append-only');
     }
@@ -237,7 +237,7 @@ describe('the admin record', () => {
     await desk.reject(buyer, 'Somchai is not the director');
     await desk.reject(other, 'Blurred');
 
-    eraseProfile(market.server.market, buyer.userId);
+    eraseProfile(market.server.context, buyer.userId);
 
     expect(await desk.history(buyer)).toMatchObject([
       { action: 'buyer_rejected', note: null, companyName: null },

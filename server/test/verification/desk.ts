@@ -1,10 +1,11 @@
-import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
-import { deskRoutes, type RecordEntry } from '@kwian/core/contract/desk';
+import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/admin/buyers';
+import { deskRoutes } from '@kwian/core/contract/admin/desk';
 import {
   profileRoutes,
   type Profile,
   type profileInput,
-} from '@kwian/core/contract/profile';
+} from '@kwian/core/contract/members/profile';
+import type { RecordEntry } from '@kwian/core/contract/services/auditLog';
 import sharp from 'sharp';
 import type { z } from 'zod';
 import type { Client } from '../support/client';

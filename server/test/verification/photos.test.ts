@@ -1,15 +1,21 @@
-import { MAX_UPLOAD_BYTES, uploadRoutes } from '@kwian/core/contract/uploads';
-import { DAY_MS, MAX_PHOTO_BYTES } from '@kwian/core/limits';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
+import {
+  MAX_UPLOAD_BYTES,
+  uploadRoutes,
+} from '@kwian/core/contract/services/uploads';
+import { DAY_MS, MAX_PHOTO_BYTES } from '@kwian/core/limits';
 import sharp, { type Sharp } from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { photoPath } from '../../src/paths';
-import { attachPhotos } from '../../src/uploads/attach';
-import { eraseUploads } from '../../src/uploads/erase';
-import { MAX_WAITING_BYTES, reencode } from '../../src/uploads/reencode';
-import { idOfUpload } from '../../src/uploads/urls';
+import { photoPath } from '../../src/platform/paths';
+import { attachPhotos } from '../../src/services/uploads/attach';
+import { eraseUploads } from '../../src/services/uploads/erase';
+import {
+  MAX_WAITING_BYTES,
+  reencode,
+} from '../../src/services/uploads/reencode';
+import { idOfUpload } from '../../src/services/uploads/urls';
 import type { Client } from '../support/client';
 import { photoForm, samplePhoto } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';
@@ -131,7 +137,7 @@ describe('entitlement', () => {
     ];
     const { idDocUrl, userId } = await desk.file(owner);
     attachPhotos(
-      market.server.market,
+      market.server.context,
       { role: 'buyer', userId, sessionId: '' },
       [idDocUrl],
       'signed_in',
@@ -252,7 +258,7 @@ describe('erasure', () => {
       await market.photo(market.admin),
     ];
     const erase = () =>
-      eraseUploads(market.server.market, buyer.userId, urls.slice(1, 2));
+      eraseUploads(market.server.context, buyer.userId, urls.slice(1, 2));
 
     expect(() =>
       market.store.transaction(() => {

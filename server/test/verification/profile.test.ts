@@ -1,5 +1,8 @@
-import { buyerRoutes } from '@kwian/core/contract/buyers';
-import { profileRoutes, TERMS_VERSION } from '@kwian/core/contract/profile';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
+import {
+  profileRoutes,
+  TERMS_VERSION,
+} from '@kwian/core/contract/members/profile';
 import { bangkokDay, toIso } from '@kwian/core/format/time';
 import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';

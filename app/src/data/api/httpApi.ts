@@ -1,9 +1,9 @@
-import type { Session as Grant } from '@kwian/core/contract/auth';
-import type { RouteOutput } from '@kwian/core/contract/route';
-import { uploadRoutes } from '@kwian/core/contract/uploads';
+import type { RouteOutput } from '@kwian/core/contract/common/route';
+import type { Session as Grant } from '@kwian/core/contract/members/auth';
+import { uploadRoutes } from '@kwian/core/contract/services/uploads';
 import type { AxiosRequestConfig } from 'axios';
 import { isRefusedWith, type Api } from '../../domain/api';
-import type { Photos } from '../../domain/device';
+import type { Photos } from '../../domain/photos';
 import type { TokenSession } from '../session/TokenSession';
 import { readBlob } from './readBlob';
 import { FILE_TIMEOUT_MS, requestFor } from './requestFor';

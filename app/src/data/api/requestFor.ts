@@ -2,7 +2,7 @@ import {
   fillPath,
   type Route,
   type RouteInput,
-} from '@kwian/core/contract/route';
+} from '@kwian/core/contract/common/route';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { AxiosRequestConfig } from 'axios';
 

@@ -1,4 +1,4 @@
-import { refusalSchema } from '@kwian/core/contract/refusal';
+import { refusalSchema } from '@kwian/core/contract/common/refusal';
 import type { Language } from '@kwian/core/language';
 import { SECOND_MS } from '@kwian/core/limits';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';

@@ -1,4 +1,4 @@
-import { systemRoutes } from '@kwian/core/contract/system';
+import { systemRoutes } from '@kwian/core/contract/services/system';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';

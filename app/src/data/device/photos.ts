@@ -5,7 +5,7 @@ import {
   launchImageLibrary,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
-import type { Photos, PickResult } from '../../domain/device';
+import type { Photos, PickResult } from '../../domain/photos';
 import { askForCamera } from './permissions';
 
 const EDGES = { maxWidth: MAX_PHOTO_EDGE_PX, maxHeight: MAX_PHOTO_EDGE_PX };

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
-import type { Sharing } from '../../domain/device';
+import type { Sharing } from '../../domain/sharing';
 
 // Built into Hermes, but missing from React Native's types.
 declare function btoa(bytes: string): string;

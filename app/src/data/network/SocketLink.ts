@@ -1,4 +1,4 @@
-import type { Session as Grant } from '@kwian/core/contract/auth';
+import type { Session as Grant } from '@kwian/core/contract/members/auth';
 import { SECOND_MS } from '@kwian/core/limits';
 import { createStore } from 'zustand/vanilla';
 import type { Connection } from '../../domain/realtime';

@@ -2,7 +2,7 @@ import {
   authRoutes,
   sessionSchema,
   type Session as Grant,
-} from '@kwian/core/contract/auth';
+} from '@kwian/core/contract/members/auth';
 import { createStore } from 'zustand/vanilla';
 import { isRefusedWith } from '../../domain/api';
 import type { Device } from '../../domain/device';

@@ -1,4 +1,4 @@
-import type { WeightBasis } from '@kwian/core/contract/definition';
+import type { WeightBasis } from '@kwian/core/contract/symbols/definition';
 import {
   formatBaht,
   formatBahtPerKg,

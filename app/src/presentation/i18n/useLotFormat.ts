@@ -1,5 +1,5 @@
-import type { BidRequest } from '@kwian/core/contract/bids';
-import type { SymbolSummary } from '@kwian/core/contract/definition';
+import type { BidRequest } from '@kwian/core/contract/auctions/bids';
+import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
 import { useMemo } from 'react';
 import { i18n } from './i18n';
 import { useFormat, type Format } from './useFormat';

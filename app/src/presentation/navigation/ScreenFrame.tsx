@@ -4,9 +4,9 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { OfflineBanner } from '../components/data/OfflineBanner';
-import { useLinkTrouble } from '../hooks/useLinkTrouble';
+import { ErrorBoundary } from '../components/states/ErrorBoundary';
+import { useLinkTrouble } from '../hooks/connection/useLinkTrouble';
 
 /** Wraps every screen, so that none can forget to say that its data may be stale. */
 export function ScreenFrame({

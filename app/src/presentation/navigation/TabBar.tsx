@@ -9,9 +9,9 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../components/common/AppText';
-import { Icon } from '../components/common/Icon';
-import { Touchable } from '../components/common/Touchable';
+import { Touchable } from '../components/controls/Touchable';
+import { AppText } from '../components/display/AppText';
+import { Icon } from '../components/display/Icon';
 import { useUnreadCount } from '../screens/notifications/hooks/useUnreadCount';
 import { makeStyles } from '../theme/theme';
 

@@ -1,6 +1,6 @@
-import { editionFor, useEdition } from '../hooks/useEdition';
-import { useProfile } from '../hooks/useProfile';
-import { useOptionalUser } from '../hooks/useUser';
+import { editionFor, useEdition } from '../hooks/session/useEdition';
+import { useProfile } from '../hooks/session/useProfile';
+import { useOptionalUser } from '../hooks/session/useUser';
 
 type Stage = 'visitor' | 'wrongApp' | 'loadingProfile' | 'newBuyer' | 'member';
 

@@ -1,12 +1,12 @@
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
+} from '@kwian/core/contract/auctions/auctions';
 import type {
   AuctionEvent,
   AuctionEventName,
 } from '@kwian/core/contract/events';
-import { applyAuctionEvents } from '@kwian/core/rules/liveAuction';
+import { applyAuctionEvents } from '@kwian/core/rules/auctions/liveAuction';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { Unsubscribe } from '../../domain/device';

@@ -1,11 +1,11 @@
 import {
   auctionRoutes,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
-import type { Bid, BidRequest } from '@kwian/core/contract/bids';
-import type { SymbolSummary } from '@kwian/core/contract/definition';
+} from '@kwian/core/contract/auctions/auctions';
+import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
+import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
 import { SECOND_MS } from '@kwian/core/limits';
-import { withMyBid } from '@kwian/core/rules/liveAuction';
+import { withMyBid } from '@kwian/core/rules/auctions/liveAuction';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -13,8 +13,8 @@ import { Refused } from '../../domain/api';
 import type { Unsubscribe } from '../../domain/device';
 import type { Services } from '../../domain/services';
 import type { UserStorage } from '../../domain/session';
+import { invalidateQueries } from './invalidateQueries';
 import { queryKeyOf } from './queryKeys';
-import { refreshAreas } from './refreshAreas';
 
 const ASK_AGAIN_MS = 2 * SECOND_MS;
 
@@ -162,7 +162,7 @@ export class SentBids {
     }
     this.record(attempt, bid ? 'placed' : 'not_placed');
     // Also after a refusal, which hints at an outdated screen.
-    void refreshAreas(this.client, ['auctions']);
+    void invalidateQueries(this.client, { areas: ['auctions'] });
   }
 
   private record(attempt: Attempt, fate: SentBid['fate']): void {

@@ -1,4 +1,4 @@
-import { AREAS } from '@kwian/core/contract/route';
+import { AREAS } from '@kwian/core/contract/common/route';
 import { DAY_MS, SECOND_MS } from '@kwian/core/limits';
 import { QueryClient } from '@tanstack/react-query';
 import { isPassing } from '../../domain/api';

@@ -1,9 +1,13 @@
-import type { Area, Route, RouteInput } from '@kwian/core/contract/route';
+import type {
+  Area,
+  Route,
+  RouteInput,
+} from '@kwian/core/contract/common/route';
 
 export type ApiQueryKey = readonly [
   area: Area,
   name: string,
-  input: object,
+  input: RouteInput<Route>,
   shape?: 'pages',
 ];
 

@@ -1,4 +1,4 @@
-import { AREAS } from '@kwian/core/contract/route';
+import { AREAS } from '@kwian/core/contract/common/route';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type {

@@ -1,6 +1,6 @@
 import type { Language, Localized } from '../../language';
-import type { DeletionHolds } from '../account';
-import { defineRefusals } from '../refusal';
+import type { DeletionHolds } from '../admin/account';
+import { defineRefusals } from '../common/refusal';
 
 const HOLD_NAMES: [keyof DeletionHolds, Localized][] = [
   ['standingBids', { en: 'standing bids', th: 'ราคาที่เสนอค้างอยู่' }],

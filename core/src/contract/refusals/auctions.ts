@@ -1,8 +1,8 @@
 import { formatBaht, formatNumber } from '../../format/numbers';
 import { formatBangkok } from '../../format/time';
 import type { Localized } from '../../language';
-import type { WeightBasis } from '../definition';
-import { defineRefusals, type RefusalReason } from '../refusal';
+import { defineRefusals, type RefusalReason } from '../common/refusal';
+import type { WeightBasis } from '../symbols/definition';
 
 interface RaisedBid {
   priceTHB: number;

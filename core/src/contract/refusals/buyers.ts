@@ -1,5 +1,5 @@
 import type { Localized } from '../../language';
-import { defineRefusals } from '../refusal';
+import { defineRefusals } from '../common/refusal';
 
 const NOT_VERIFIED = {
   no_profile: {

@@ -1,4 +1,4 @@
-import { commonRefusals } from '../refusal';
+import { commonRefusals } from '../common/refusal';
 import { accountRefusals } from './account';
 import { auctionRefusals } from './auctions';
 import { authRefusals } from './auth';

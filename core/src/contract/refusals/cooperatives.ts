@@ -1,4 +1,4 @@
-import { defineRefusals } from '../refusal';
+import { defineRefusals } from '../common/refusal';
 
 export const cooperativeRefusals = defineRefusals({
   cooperative_exists: () => ({

@@ -1,5 +1,5 @@
 import { formatBangkok } from '../../format/time';
-import { defineRefusals } from '../refusal';
+import { defineRefusals } from '../common/refusal';
 
 export const offerRefusals = defineRefusals({
   start_in_past: () => ({

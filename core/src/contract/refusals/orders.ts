@@ -1,7 +1,7 @@
 import { formatNumber } from '../../format/numbers';
 import type { Localized } from '../../language';
-import type { OrderState } from '../../rules/orderStates';
-import { defineRefusals } from '../refusal';
+import type { OrderState } from '../../rules/orders/orderStates';
+import { defineRefusals } from '../common/refusal';
 
 const STANDING: Record<OrderState, Localized> = {
   awaiting_delivery: {

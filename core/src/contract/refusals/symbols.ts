@@ -1,5 +1,5 @@
 import type { Localized } from '../../language';
-import { defineRefusals } from '../refusal';
+import { defineRefusals } from '../common/refusal';
 
 export const symbolRefusals = defineRefusals({
   quality_outside_limits: (

@@ -1,6 +1,6 @@
-import { defineRefusals } from '../refusal';
-import { MAX_BODY_BYTES } from '../system';
-import { MAX_UPLOAD_BYTES } from '../uploads';
+import { defineRefusals } from '../common/refusal';
+import { MAX_BODY_BYTES } from '../services/system';
+import { MAX_UPLOAD_BYTES } from '../services/uploads';
 
 const LONGEST_WAIT_IN_SECONDS = 90;
 

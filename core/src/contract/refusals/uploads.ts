@@ -1,5 +1,5 @@
-import { defineRefusals } from '../refusal';
-import { MAX_UPLOAD_PIXELS } from '../uploads';
+import { defineRefusals } from '../common/refusal';
+import { MAX_UPLOAD_PIXELS } from '../services/uploads';
 
 const MEGAPIXELS = MAX_UPLOAD_PIXELS / 1_000_000;
 

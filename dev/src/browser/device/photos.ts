@@ -1,4 +1,4 @@
-import type { LocalPhoto, Photos } from '@kwian/app/src/domain/device';
+import type { LocalPhoto, Photos } from '@kwian/app/src/domain/photos';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@kwian/core/limits';
 import { currentConditions } from '../handset';
 

@@ -1,4 +1,4 @@
-import type { SharedFile, Sharing } from '@kwian/app/src/domain/device';
+import type { SharedFile, Sharing } from '@kwian/app/src/domain/sharing';
 import { handset } from '../handset';
 
 function download({ name, mimeType, text }: SharedFile): Promise<void> {

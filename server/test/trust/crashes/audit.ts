@@ -1,7 +1,7 @@
-import type { Bid, BidRequest } from '@kwian/core/contract/bids';
+import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
 import Database from 'better-sqlite3';
 import { expect } from 'vitest';
-import { databasePath } from '../../../src/paths';
+import { databasePath } from '../../../src/platform/paths';
 import type { Client } from '../../support/client';
 import { fillsOf, satangFor, sum } from '../naiveRules';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import type { Bid } from '@kwian/core/contract/bids';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { expect } from 'vitest';
 import type { Client } from '../../support/client';

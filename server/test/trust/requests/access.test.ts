@@ -1,7 +1,7 @@
-import { accountRoutes } from '@kwian/core/contract/account';
-import { authRoutes, type Session } from '@kwian/core/contract/auth';
-import { orderRoutes } from '@kwian/core/contract/orders';
-import { profileRoutes } from '@kwian/core/contract/profile';
+import { accountRoutes } from '@kwian/core/contract/admin/account';
+import { authRoutes, type Session } from '@kwian/core/contract/members/auth';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { allRoutes } from '@kwian/core/contract/routes';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
 import { allHandlers } from '../../../src/handlers';
@@ -168,7 +168,7 @@ it('lets each socket into its own rooms only', async () => {
   await market.close(auction);
   await market.pendingBuyer();
   await stage.symbol();
-  market.server.market.publisher.flush();
+  market.server.context.publisher.flush();
   const whoHears = (words: string, sockets = plain) =>
     whoCan(async (_, name) => {
       await sockets[name].settle();

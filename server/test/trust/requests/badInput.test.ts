@@ -1,7 +1,7 @@
 import { allRoutes } from '@kwian/core/contract/routes';
 import { DAY_MS } from '@kwian/core/limits';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
-import { createLog } from '../../../src/system/log';
+import { createLog } from '../../../src/platform/system/log';
 import { startMarket, type TestMarket } from '../../support/testMarket';
 import { Prober } from './prober';
 import { spoilersOf } from './spoilers';

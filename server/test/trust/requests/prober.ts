@@ -1,12 +1,13 @@
-import { accountRoutes } from '@kwian/core/contract/account';
-import { authRoutes } from '@kwian/core/contract/auth';
-import { refusalSchema } from '@kwian/core/contract/refusal';
+import { accountRoutes } from '@kwian/core/contract/admin/account';
+import { refusalSchema } from '@kwian/core/contract/common/refusal';
+import { fillPath, type Route } from '@kwian/core/contract/common/route';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import { REFUSAL_CODES } from '@kwian/core/contract/refusals/codes';
-import { fillPath, type Route } from '@kwian/core/contract/route';
 import { expect } from 'vitest';
 import type { Client, Reply, Sending } from '../../support/client';
 import { ACCESS, labelOf } from './accessMatrix';
-import { exampleOf, type Example } from './examples';
+import { exampleOf } from './examples';
+import type { Example } from './makers';
 import type { Stage } from './stage';
 
 type Request = Sending & { path: string; query: string };

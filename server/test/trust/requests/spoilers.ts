@@ -1,6 +1,6 @@
-import { parseOrRefuse } from '@kwian/core/contract/issues';
-import { Refusal } from '@kwian/core/contract/refusal';
-import type { Route } from '@kwian/core/contract/route';
+import { parseOrRefuse } from '@kwian/core/contract/common/issues';
+import { Refusal } from '@kwian/core/contract/common/refusal';
+import type { Route } from '@kwian/core/contract/common/route';
 import type { z } from 'zod';
 import { fieldsOf, ODD_JSON, ODD_URL_PARTS, replacing } from './oddInput';
 import type { Spoiler } from './prober';

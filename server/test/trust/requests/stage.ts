@@ -1,8 +1,8 @@
-import type { OrderState } from '@kwian/core/rules/orderStates';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { bangkokDay, toIso } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
+import type { OrderState } from '@kwian/core/rules/orders/orderStates';
 import { termsFor } from '../../offers/terms';
 import { OrderScene } from '../../orders/orderScene';
 import type { Client } from '../../support/client';

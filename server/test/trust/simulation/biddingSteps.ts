@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { expect } from 'vitest';
 import { MINUTE, type ModelAuction, type ModelBid } from './auctionModel';
 import { offer } from './offerSteps';

@@ -1,7 +1,7 @@
-import { accountRoutes } from '@kwian/core/contract/account';
-import { buyerRoutes } from '@kwian/core/contract/buyers';
-import { profileRoutes } from '@kwian/core/contract/profile';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { accountRoutes } from '@kwian/core/contract/admin/account';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { expect } from 'vitest';
 import { foundOnDisk } from '../../support/disk';
 import type { ModelBuyer } from './auctionModel';

@@ -1,4 +1,4 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { expect } from 'vitest';
 import { roundedHalfUp, satangFor, sum } from '../naiveRules';
 import type { ModelAuction, ModelBid } from './auctionModel';

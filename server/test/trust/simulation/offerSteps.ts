@@ -1,6 +1,6 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { latexDefinition, riceDefinition } from '../../symbols/definitions';
 import { HOUR, ModelAuction, type Terms } from './auctionModel';
 import type { World } from './world';

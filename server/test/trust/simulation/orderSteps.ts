@@ -1,5 +1,5 @@
-import { disputeRoutes } from '@kwian/core/contract/disputes';
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { HOUR } from './auctionModel';
 import { mayMove, type ModelOrder, type Move } from './marketModel';
 import type { World } from './world';

@@ -1,5 +1,5 @@
-import { holidayRoutes } from '@kwian/core/contract/holidays';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { holidayRoutes } from '@kwian/core/contract/offers/holidays';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { DAY, type Terms } from './auctionModel';
 import { inventTerms, termsBody } from './offerSteps';
 import { dayOf, ModelSchedule, type Pattern } from './scheduleModel';

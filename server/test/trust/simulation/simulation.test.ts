@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { verifyClosedAuctions } from '../../../src/auctions/verify';
+import { verifyClosedAuctions } from '../../../src/auctions/queries/verify';
 import { startMarket } from '../../support/testMarket';
 import { Dice } from '../dice';
 import { DAY } from './auctionModel';

@@ -1,4 +1,4 @@
-import type { Route, RouteInput } from '@kwian/core/contract/route';
+import type { Route, RouteInput } from '@kwian/core/contract/common/route';
 import { expect } from 'vitest';
 import type { Client } from '../../support/client';
 import type { TestMarket } from '../../support/testMarket';

@@ -1,11 +1,11 @@
-import { systemRoutes } from '@kwian/core/contract/system';
+import { systemRoutes } from '@kwian/core/contract/services/system';
 import { formatPhone } from '@kwian/core/format/identity';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useServices } from '../../hooks/useServices';
-import { ListRow } from '../common/ListRow';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
+import { useServices } from '../../hooks/app/useServices';
+import { ListRow } from '../controls/ListRow';
 
 /** Shows nothing where the operator has set no number. */
 export function CallMarket({

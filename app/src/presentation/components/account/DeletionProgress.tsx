@@ -1,11 +1,14 @@
-import { isHeld, type DeletionRequest } from '@kwian/core/contract/account';
+import {
+  isHeld,
+  type DeletionRequest,
+} from '@kwian/core/contract/admin/account';
 import { accountRefusals } from '@kwian/core/contract/refusals/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerTime } from '../../hooks/useServerNow';
+import { useServerTime } from '../../hooks/connection/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
-import { Callout } from '../common/Callout';
-import { DetailRow } from '../common/DetailRow';
+import { Callout } from '../display/Callout';
+import { DetailRow } from '../display/DetailRow';
 
 /** A deletion request's dates and what holds it up, the same for the user and the admin. */
 export function DeletionProgress({

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../controls/ListRow';
 
 const DOCUMENTS = [
   { document: 'terms', icon: ScrollText },

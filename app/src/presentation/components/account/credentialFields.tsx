@@ -1,9 +1,9 @@
-import { MIN_PASSWORD_LENGTH } from '@kwian/core/contract/auth';
+import { MIN_PASSWORD_LENGTH } from '@kwian/core/contract/members/auth';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextFieldProps } from '../common/TextField';
 import { FormTextField, type Bound } from '../form/fields';
+import type { TextFieldProps } from '../inputs/TextField';
 
 type Props<Values extends FieldValues, Output> = Bound<
   Partial<TextFieldProps>,

@@ -1,21 +1,21 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { useIsLinked } from '../../hooks/useIsLinked';
+import { useIsLinked } from '../../hooks/connection/useIsLinked';
 import { useFormat } from '../../i18n/useFormat';
-import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
-import { Card } from '../common/Card';
-import { CommodityIcon } from '../common/CommodityIcon';
-import { Divider } from '../common/Divider';
-import { PricePill } from '../common/PricePill';
-import { Row, Stack } from '../common/Stack';
+import { useLotFormat } from '../../i18n/useLotFormat';
+import { AppText } from '../display/AppText';
+import { Badge } from '../display/Badge';
+import { CommodityIcon } from '../display/CommodityIcon';
+import { PricePill } from '../display/PricePill';
+import { Card } from '../layout/Card';
+import { Divider } from '../layout/Divider';
+import { Row, Stack } from '../layout/Stack';
 import { asLastKnown, describePosition } from './describePosition';
 import { PhaseBadge } from './PhaseBadge';
 import { useHours } from './useHours';
-import { useLotFormat } from '../../i18n/useLotFormat';
 
 function Term({
   label,

@@ -1,14 +1,14 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { FilledBid } from '@kwian/core/contract/bids';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { FilledBid } from '@kwian/core/contract/auctions/bids';
 import { formatBahtPerKg } from '@kwian/core/format/numbers';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, type Format } from '../../i18n/useFormat';
+import { useLotFormat } from '../../i18n/useLotFormat';
 import type { ColorName } from '../../theme/colors';
 import { makeStyles } from '../../theme/theme';
-import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
-import { useLotFormat } from '../../i18n/useLotFormat';
+import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
 
 const CELL = {
   role: 'cell',

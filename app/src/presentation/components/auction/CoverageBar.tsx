@@ -1,12 +1,12 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import { formatNumber } from '@kwian/core/format/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { makeStyles } from '../../theme/theme';
-import { AppText } from '../common/AppText';
-import { Row, Stack } from '../common/Stack';
 import { useLotFormat } from '../../i18n/useLotFormat';
+import { makeStyles } from '../../theme/theme';
+import { AppText } from '../display/AppText';
+import { Row, Stack } from '../layout/Stack';
 
 interface Stretch {
   holder: 'mine' | 'others' | 'bidFor' | 'open';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../common/AppText';
+import { AppText } from '../display/AppText';
 
 interface FigureProps {
   label: string;

@@ -1,13 +1,13 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { EXTENSION_MS } from '@kwian/core/rules/auctionTime';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { EXTENSION_MS } from '@kwian/core/rules/auctions/auctionTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePhase } from './usePhase';
-import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
-import { Countdown } from '../data/Countdown';
-import { useServerTime } from '../../hooks/useServerNow';
+import { useServerTime } from '../../hooks/connection/useServerNow';
 import { makeStyles } from '../../theme/theme';
+import { Countdown } from '../data/Countdown';
+import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
+import { usePhase } from './usePhase';
 
 /** The countdown sits in the header, so it stays in view while scrolling and typing. */
 export function HeaderClock({

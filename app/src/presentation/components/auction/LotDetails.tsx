@@ -1,9 +1,9 @@
-import type { Lot } from '@kwian/core/contract/lot';
+import type { Lot } from '@kwian/core/contract/auctions/lot';
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../common/AppText';
-import { DetailRow } from '../common/DetailRow';
-import { Section } from '../common/Section';
+import { AppText } from '../display/AppText';
+import { DetailRow } from '../display/DetailRow';
+import { Section } from '../layout/Section';
 import { PhotoGrid } from '../photo/PhotoGrid';
 import { DefinitionCard } from '../symbol/DefinitionCard';
 

@@ -1,18 +1,18 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { formatBaht } from '@kwian/core/format/numbers';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLotFormat } from '../../i18n/useLotFormat';
+import { makeStyles, useTheme } from '../../theme/theme';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Stack';
 import {
   asLastKnown,
   describePosition,
   type PositionLook,
 } from './describePosition';
-import { useLotFormat } from '../../i18n/useLotFormat';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/Stack';
-import { makeStyles, useTheme } from '../../theme/theme';
 
 interface MyPositionProps extends Pick<Auction, 'symbol' | 'myPosition'> {
   isLive: boolean;

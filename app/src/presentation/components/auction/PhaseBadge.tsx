@@ -1,9 +1,9 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../common/Badge';
 import { Countdown } from '../data/Countdown';
+import { Badge } from '../display/Badge';
 import { usePhase } from './usePhase';
 
 /** The time left in a live auction, or else its status. */

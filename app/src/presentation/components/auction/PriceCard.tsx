@@ -1,14 +1,14 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import { formatBaht } from '@kwian/core/format/numbers';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure } from './Figure';
+import { useUser } from '../../hooks/session/useUser';
 import { useLotFormat } from '../../i18n/useLotFormat';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { PricePill } from '../common/PricePill';
-import { Row, Stack } from '../common/Stack';
-import { useUser } from '../../hooks/useUser';
+import { AppText } from '../display/AppText';
+import { PricePill } from '../display/PricePill';
+import { Card } from '../layout/Card';
+import { Row, Stack } from '../layout/Stack';
+import { Figure } from './Figure';
 import { MyPosition } from './MyPosition';
 
 interface PriceCardProps {

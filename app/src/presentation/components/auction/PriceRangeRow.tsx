@@ -1,8 +1,8 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { DetailRow } from '../common/DetailRow';
+import { DetailRow } from '../display/DetailRow';
 
 /** The lowest and highest winning price. Renders nothing unless they differ. */
 export function PriceRangeRow({

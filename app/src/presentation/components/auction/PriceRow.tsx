@@ -1,7 +1,7 @@
-import type { SymbolSummary } from '@kwian/core/contract/definition';
+import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
 import type { ReactElement } from 'react';
-import { DetailRow } from '../common/DetailRow';
 import { useLotFormat } from '../../i18n/useLotFormat';
+import { DetailRow } from '../display/DetailRow';
 
 interface PriceRowProps {
   label: string;

@@ -1,17 +1,20 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { isFinished, MAX_EXTENSIONS } from '@kwian/core/rules/auctionTime';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import {
+  isFinished,
+  MAX_EXTENSIONS,
+} from '@kwian/core/rules/auctions/auctionTime';
 import Clock from 'lucide-react-native/icons/clock';
 import Radio from 'lucide-react-native/icons/radio';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { makeStyles } from '../../theme/theme';
+import { AppText } from '../display/AppText';
+import { Gradient } from '../display/Gradient';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Stack';
 import { useHours } from './useHours';
 import { usePhase } from './usePhase';
-import { AppText } from '../common/AppText';
-import { Gradient } from '../common/Gradient';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/Stack';
-import { makeStyles } from '../../theme/theme';
 
 /** How far the card below rides up over the gradient. */
 export const CARD_OVERLAP = 36;

@@ -1,5 +1,5 @@
-import type { AuctionStatus } from '@kwian/core/contract/auctions';
-import type { Position } from '@kwian/core/contract/bids';
+import type { AuctionStatus } from '@kwian/core/contract/auctions/auctions';
+import type { Position } from '@kwian/core/contract/auctions/bids';
 import { formatNumber } from '@kwian/core/format/numbers';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -7,9 +7,9 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Contrast from 'lucide-react-native/icons/contrast';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { i18n } from '../../i18n/i18n';
-import type { Tone } from '../../theme/colors';
-import type { IconShape } from '../common/Icon';
 import type { LotFormat } from '../../i18n/useLotFormat';
+import type { Tone } from '../../theme/colors';
+import type { IconShape } from '../display/Icon';
 
 const LOOKS = {
   winning: { tone: 'success', icon: CircleCheck },

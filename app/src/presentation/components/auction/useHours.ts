@@ -1,7 +1,7 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { bangkokDay, formatBangkok } from '@kwian/core/format/time';
 import { HOUR_MS } from '@kwian/core/limits';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useServerNow } from '../../hooks/connection/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
 
 /** "Today 14:00 – 14:30". The end names its day only if that is another one. */

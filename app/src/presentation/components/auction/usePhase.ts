@@ -1,5 +1,5 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { useServerTime } from '../../hooks/useServerNow';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { useServerTime } from '../../hooks/connection/useServerNow';
 
 /** "opening" and "closing" last from the due time until the server's word arrives. */
 type Phase =

@@ -1,4 +1,4 @@
-import type { BuyerStatus } from '@kwian/core/contract/profile';
+import type { BuyerStatus } from '@kwian/core/contract/members/profile';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -6,8 +6,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../theme/colors';
-import { Badge } from '../common/Badge';
-import type { IconShape } from '../common/Icon';
+import { Badge } from '../display/Badge';
+import type { IconShape } from '../display/Icon';
 
 export const STATUS_LOOKS: Record<
   BuyerStatus,

@@ -1,13 +1,13 @@
-import type { Profile } from '@kwian/core/contract/profile';
+import type { Profile } from '@kwian/core/contract/members/profile';
 import { bangkokDayStartMs } from '@kwian/core/format/time';
 import { MINUTE_MS } from '@kwian/core/limits';
-import { decisionReasonIn } from '@kwian/core/rules/decisionReasons';
-import { licenceState } from '@kwian/core/rules/licences';
+import { decisionReasonIn } from '@kwian/core/rules/members/decisionReasons';
+import { licenceState } from '@kwian/core/rules/members/licences';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useServerNow } from '../../hooks/connection/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
-import { Callout } from '../common/Callout';
+import { Callout } from '../display/Callout';
 
 const REASONS = ['suspendReason', 'rejectReason'] as const;
 

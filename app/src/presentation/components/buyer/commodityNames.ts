@@ -1,6 +1,9 @@
-import { COMMODITIES, type Commodity } from '@kwian/core/contract/fields';
+import {
+  COMMODITIES,
+  type Commodity,
+} from '@kwian/core/contract/common/fields';
 import type { TFunction } from 'i18next';
-import type { Option } from '../common/ChoiceField';
+import type { Option } from '../inputs/ChoiceField';
 
 export const commodityNames = (
   commodities: readonly Commodity[],

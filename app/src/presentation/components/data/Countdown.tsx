@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
-import { useServerTime } from '../../hooks/useServerNow';
+import { useServerTime } from '../../hooks/connection/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
-import { AppText, type AppTextProps } from '../common/AppText';
+import { AppText, type AppTextProps } from '../display/AppText';
 
 const twoDigits = (count: number): string =>
   String(Math.floor(count)).padStart(2, '0');

@@ -3,11 +3,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { LinkTrouble } from '../../hooks/useLinkTrouble';
+import type { LinkTrouble } from '../../hooks/connection/useLinkTrouble';
 import { makeStyles } from '../../theme/theme';
-import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/Stack';
+import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Stack';
 
 const ICONS = { offline: WifiOff, reconnecting: RefreshCw };
 

@@ -7,12 +7,12 @@ import {
   RefreshControl,
   View,
 } from 'react-native';
-import type { ApiList } from '../../hooks/useApiList';
-import { useOnline } from '../../hooks/useOnline';
+import type { ApiList } from '../../hooks/api/useApiList';
+import { useOnline } from '../../hooks/connection/useOnline';
 import { makeStyles, useTheme } from '../../theme/theme';
-import { Button } from '../common/Button';
-import { SectionBand } from '../common/SectionBand';
-import { Skeleton } from '../common/Skeleton';
+import { Button } from '../controls/Button';
+import { SectionBand } from '../layout/SectionBand';
+import { Skeleton } from '../states/Skeleton';
 import { QueryView } from './QueryView';
 
 interface PagedListProps<Item> {

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline';
-import { Button, type ButtonProps } from '../common/Button';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { useOnline } from '../../hooks/connection/useOnline';
+import { Button, type ButtonProps } from '../controls/Button';
+import { ConfirmSheet } from '../overlays/ConfirmSheet';
 
 interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress' | 'disabled'> {
   /** Read out after the label, where a list repeats the button. */

@@ -5,15 +5,15 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/app/useServices';
 import { useFormat } from '../../i18n/useFormat';
 import { makeStyles } from '../../theme/theme';
-import { AppText } from '../common/AppText';
-import { Field, type FieldProps } from '../common/Field';
-import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
-import { useInputStyles } from '../common/InputBox';
-import { Touchable } from '../common/Touchable';
+import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
+import { Field, type FieldProps } from '../inputs/Field';
+import { useInputStyles } from '../inputs/InputBox';
 
 const SUGGESTED_TIME = '09:00';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, type ConfirmSheetProps } from '../common/ConfirmSheet';
+import { ConfirmSheet, type ConfirmSheetProps } from '../overlays/ConfirmSheet';
 
 interface DiscardSheetProps {
   onDiscard: () => void;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useOnline } from '../../hooks/useOnline';
-import { Chip, ChipRow } from '../common/Chip';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { useOnline } from '../../hooks/connection/useOnline';
+import { Chip, ChipRow } from '../controls/Chip';
+import { ConfirmSheet } from '../overlays/ConfirmSheet';
 import { useDiscardQuestion } from './DiscardSheet';
 import { FormTextField } from './fields';
 import { FormError } from './FormError';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { Button, type ButtonProps } from '../common/Button';
+import { Button, type ButtonProps } from '../controls/Button';
 import { FormError } from './FormError';
 
 /** A form's button, busy while it submits, under the reason why it last failed. */

@@ -5,15 +5,15 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import { Checkbox, type CheckboxProps } from '../common/Checkbox';
+import { Checkbox, type CheckboxProps } from '../controls/Checkbox';
 import {
   ChoiceField,
   MultiChoiceField,
   type ChoiceFieldProps,
   type MultiChoiceFieldProps,
   type OptionValue,
-} from '../common/ChoiceField';
-import { TextField, type TextFieldProps } from '../common/TextField';
+} from '../inputs/ChoiceField';
+import { TextField, type TextFieldProps } from '../inputs/TextField';
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
 
 /** A control's props, with its value and error taken from a form. */

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraft } from '../../hooks/session/useDraft';
 
 /**
  * Persists the values of `form` under `draftKey` and restores them on mount, because

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { issueMessages } from '@kwian/core/contract/issues';
+import { issueMessages } from '@kwian/core/contract/common/issues';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   useForm,

@@ -1,10 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement, ReactNode } from 'react';
 import type { Coordinates } from '../../../domain/device';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { IconDisc } from '../common/IconDisc';
-import { Row, Stack } from '../common/Stack';
+import { AppText } from '../display/AppText';
+import { IconDisc } from '../display/IconDisc';
+import { Card } from '../layout/Card';
+import { Row, Stack } from '../layout/Stack';
 import { formatCoordinates } from './coordinates';
 import { MapPreview } from './MapPreview';
 

@@ -6,12 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Coordinates } from '../../../domain/device';
-import { useServices } from '../../hooks/useServices';
-import { Button } from '../common/Button';
-import { Callout } from '../common/Callout';
-import { Field, type FieldProps } from '../common/Field';
-import { IconButton } from '../common/IconButton';
-import { Row, Stack } from '../common/Stack';
+import { useServices } from '../../hooks/app/useServices';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { Callout } from '../display/Callout';
+import { Field, type FieldProps } from '../inputs/Field';
+import { Row, Stack } from '../layout/Stack';
 import { LocationCard } from './LocationCard';
 import { MapPicker } from './MapPicker';
 

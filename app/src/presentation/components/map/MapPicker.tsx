@@ -2,10 +2,10 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Coordinates, MapProps } from '../../../domain/device';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Screen } from '../common/Screen';
-import { ScreenModal } from '../common/ScreenModal';
+import { Button } from '../controls/Button';
+import { AppText } from '../display/AppText';
+import { Screen } from '../layout/Screen';
+import { ScreenModal } from '../overlays/ScreenModal';
 import { formatCoordinates } from './coordinates';
 
 const BANGKOK: Coordinates = { lat: 13.7563, lng: 100.5018 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Coordinates } from '../../../domain/device';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/app/useServices';
 import { makeStyles } from '../../theme/theme';
 
 /** A still map around a pin, or nothing in a build without maps. */

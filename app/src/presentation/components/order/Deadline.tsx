@@ -1,10 +1,10 @@
 import { DAY_MS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerTime } from '../../hooks/useServerNow';
+import { useServerTime } from '../../hooks/connection/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
 import type { Tone } from '../../theme/colors';
-import { AppText, type AppTextProps } from '../common/AppText';
+import { AppText, type AppTextProps } from '../display/AppText';
 
 function urgency(leftMs: number): Tone {
   if (leftMs <= 0) return 'danger';

@@ -1,10 +1,10 @@
-import type { Order } from '@kwian/core/contract/orders';
+import type { Order } from '@kwian/core/contract/orders/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { DetailRow } from '../common/DetailRow';
-import { Section } from '../common/Section';
+import { AppText } from '../display/AppText';
+import { DetailRow } from '../display/DetailRow';
+import { Card } from '../layout/Card';
+import { Section } from '../layout/Section';
 import { PhotoGrid } from '../photo/PhotoGrid';
 import { WeightRows } from './WeightRows';
 

@@ -1,13 +1,13 @@
-import type { Dispute } from '@kwian/core/contract/orders';
+import type { Dispute } from '@kwian/core/contract/orders/orders';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { AppText } from '../common/AppText';
-import { Callout } from '../common/Callout';
-import { Card } from '../common/Card';
-import { Section } from '../common/Section';
-import { Stack } from '../common/Stack';
+import { AppText } from '../display/AppText';
+import { Callout } from '../display/Callout';
+import { Card } from '../layout/Card';
+import { Section } from '../layout/Section';
+import { Stack } from '../layout/Stack';
 import { PhotoGrid } from '../photo/PhotoGrid';
 
 interface StatementProps {

@@ -1,17 +1,17 @@
-import type { OrderDetail } from '@kwian/core/contract/orders';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import { formatPhone } from '@kwian/core/format/identity';
-import { handoverPlace } from '@kwian/core/rules/handover';
+import { handoverPlace } from '@kwian/core/rules/orders/handover';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../hooks/useServices';
-import { useUser } from '../../hooks/useUser';
+import { useServices } from '../../hooks/app/useServices';
+import { useUser } from '../../hooks/session/useUser';
 import { useFormat } from '../../i18n/useFormat';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { Section } from '../common/Section';
-import { Row, Stack } from '../common/Stack';
+import { Button } from '../controls/Button';
+import { AppText } from '../display/AppText';
+import { Card } from '../layout/Card';
+import { Section } from '../layout/Section';
+import { Row, Stack } from '../layout/Stack';
 import { LocationCard } from '../map/LocationCard';
 import { buyerName } from './buyerName';
 

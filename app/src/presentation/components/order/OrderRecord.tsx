@@ -1,7 +1,7 @@
-import type { OrderDetail } from '@kwian/core/contract/orders';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../common/Section';
+import { Section } from '../layout/Section';
 import { DefinitionCard } from '../symbol/DefinitionCard';
 import { DeliverySection } from './DeliverySection';
 import { DisputeSection } from './DisputeSection';

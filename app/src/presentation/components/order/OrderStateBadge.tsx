@@ -1,5 +1,5 @@
 import { ORDER_STATE_NAMES } from '@kwian/core/format/orderStates';
-import type { OrderState } from '@kwian/core/rules/orderStates';
+import type { OrderState } from '@kwian/core/rules/orders/orderStates';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
@@ -9,8 +9,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useLanguage } from '../../i18n/i18n';
 import type { Tone } from '../../theme/colors';
-import { Badge } from '../common/Badge';
-import type { IconShape } from '../common/Icon';
+import { Badge } from '../display/Badge';
+import type { IconShape } from '../display/Icon';
 
 export const ORDER_STATE_LOOKS: Record<
   OrderState,

@@ -1,14 +1,14 @@
-import type { Order } from '@kwian/core/contract/orders';
+import type { Order } from '@kwian/core/contract/orders/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { PriceRow } from '../auction/PriceRow';
 import { useLotFormat } from '../../i18n/useLotFormat';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { DetailRow } from '../common/DetailRow';
-import { Divider } from '../common/Divider';
-import { PricePill } from '../common/PricePill';
+import { PriceRow } from '../auction/PriceRow';
+import { AppText } from '../display/AppText';
+import { DetailRow } from '../display/DetailRow';
+import { PricePill } from '../display/PricePill';
+import { Card } from '../layout/Card';
+import { Divider } from '../layout/Divider';
 import { SymbolHeading } from '../symbol/SymbolHeading';
 
 export function OrderTerms({ order }: { order: Order }): ReactElement {

@@ -1,13 +1,13 @@
-import type { OrderDetail } from '@kwian/core/contract/orders';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { makeStyles } from '../../theme/theme';
-import { AppText } from '../common/AppText';
-import { IconDisc } from '../common/IconDisc';
-import { Section } from '../common/Section';
-import { Row, Stack } from '../common/Stack';
+import { AppText } from '../display/AppText';
+import { IconDisc } from '../display/IconDisc';
+import { Section } from '../layout/Section';
+import { Row, Stack } from '../layout/Stack';
 import { ORDER_STATE_LOOKS } from './OrderStateBadge';
 
 export function OrderTimeline({

@@ -3,7 +3,7 @@ import {
   MAX_STATEMENT_LENGTH,
   MIN_STATEMENT_LENGTH,
   orderRoutes,
-} from '@kwian/core/contract/orders';
+} from '@kwian/core/contract/orders/orders';
 import { formatNumber } from '@kwian/core/format/numbers';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -13,16 +13,16 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useOnline } from '../../hooks/useOnline';
-import { useOrderMove } from '../../hooks/useOrderMove';
-import { Callout } from '../common/Callout';
-import { Screen } from '../common/Screen';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
+import { useOnline } from '../../hooks/connection/useOnline';
+import { useOrderMove } from '../../hooks/orders/useOrderMove';
+import { Callout } from '../display/Callout';
 import { DiscardGuard } from '../form/DiscardGuard';
 import { FormTextField } from '../form/fields';
 import { SubmitButton } from '../form/SubmitButton';
 import { useFormDraft } from '../form/useFormDraft';
 import { useSchemaForm } from '../form/useSchemaForm';
+import { Screen } from '../layout/Screen';
 import { FormPhotoField } from '../photo/PhotoField';
 import { useIsUploadingPhoto } from '../photo/usePhotoPicker';
 

@@ -1,9 +1,9 @@
-import type { Order } from '@kwian/core/contract/orders';
-import { kgToTonnes, tonnesToKg } from '@kwian/core/rules/money';
+import type { Order } from '@kwian/core/contract/orders/orders';
+import { kgToTonnes, tonnesToKg } from '@kwian/core/rules/common/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLotFormat } from '../../i18n/useLotFormat';
-import { DetailRow } from '../common/DetailRow';
+import { DetailRow } from '../display/DetailRow';
 
 interface WeightRowsProps {
   order: Order;

@@ -1,4 +1,4 @@
-import type { Order } from '@kwian/core/contract/orders';
+import type { Order } from '@kwian/core/contract/orders/orders';
 import type { TFunction } from 'i18next';
 
 export const buyerName = (order: Order, t: TFunction): string =>

@@ -1,9 +1,9 @@
 import { MAX_PHOTOS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Field, type FieldProps } from '../common/Field';
-import { Stack } from '../common/Stack';
 import type { Bound } from '../form/fields';
+import { Field, type FieldProps } from '../inputs/Field';
+import { Stack } from '../layout/Stack';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoSources } from './PhotoSources';
 import { PhotoTroubleNotice } from './PhotoTroubleNotice';

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../display/Icon';
 import { PhotoViewer } from './PhotoViewer';
 import { RemotePhoto } from './RemotePhoto';
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { makeStyles, useTheme } from '../../theme/theme';
-import { AppText } from '../common/AppText';
-import { IconDisc } from '../common/IconDisc';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { IconDisc } from '../display/IconDisc';
 import type { PhotoPicker } from './usePhotoPicker';
 
 const SOURCES = [

@@ -1,10 +1,10 @@
-import { TOO_MANY_PHOTOS } from '@kwian/core/contract/fields';
+import { TOO_MANY_PHOTOS } from '@kwian/core/contract/common/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/app/useServices';
 import { errorMessage } from '../../i18n/errorMessage';
 import { useFormat } from '../../i18n/useFormat';
-import { Callout } from '../common/Callout';
+import { Callout } from '../display/Callout';
 import type { PhotoPicker } from './usePhotoPicker';
 
 /** Why the last photo was not added, and the way out. */

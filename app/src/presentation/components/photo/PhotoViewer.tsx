@@ -7,10 +7,10 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
-import { AppText, MAX_FIXED_FONT_SCALE } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
-import { ScreenModal } from '../common/ScreenModal';
-import { Row, Stack } from '../common/Stack';
+import { IconButton } from '../controls/IconButton';
+import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
+import { Row, Stack } from '../layout/Stack';
+import { ScreenModal } from '../overlays/ScreenModal';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 export interface ViewedPhoto {

@@ -3,10 +3,10 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/app/useServices';
 import { makeStyles, useTheme } from '../../theme/theme';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { AppText } from '../display/AppText';
+import { Icon } from '../display/Icon';
 
 interface RemotePhotoProps {
   /** A path that the server gave. */

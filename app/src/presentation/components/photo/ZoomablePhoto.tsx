@@ -5,8 +5,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Stack';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../layout/Stack';
 import { RemotePhoto } from './RemotePhoto';
 import {
   MAX_SCALE,

@@ -1,7 +1,7 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { LocalPhoto, PhotoSource } from '../../../domain/device';
-import { useServices } from '../../hooks/useServices';
+import type { LocalPhoto, PhotoSource } from '../../../domain/photos';
+import { useServices } from '../../hooks/app/useServices';
 
 const mutationKey = ['photo-upload'];
 

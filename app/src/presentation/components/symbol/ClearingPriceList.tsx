@@ -1,13 +1,13 @@
-import type { ClearingPrice } from '@kwian/core/contract/clearingPrice';
-import type { SymbolDetail } from '@kwian/core/contract/symbols';
+import type { ClearingPrice } from '@kwian/core/contract/symbols/clearingPrice';
+import type { SymbolDetail } from '@kwian/core/contract/symbols/symbols';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { makeStyles } from '../../theme/theme';
 import { useLotFormat } from '../../i18n/useLotFormat';
-import { AppText } from '../common/AppText';
-import { Row, Stack } from '../common/Stack';
+import { makeStyles } from '../../theme/theme';
+import { AppText } from '../display/AppText';
+import { Row, Stack } from '../layout/Stack';
 
 function Sale({
   symbol,

@@ -2,18 +2,18 @@ import type {
   Definition,
   Measurement,
   SymbolVersion,
-} from '@kwian/core/contract/definition';
+} from '@kwian/core/contract/symbols/definition';
 import { formatGrade, formatPackaging } from '@kwian/core/format/definition';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
-import { GOODS_FORMS } from '@kwian/core/rules/goodsForms';
+import { GOODS_FORMS } from '@kwian/core/rules/symbols/goodsForms';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { AppText } from '../common/AppText';
-import { Callout } from '../common/Callout';
-import { Card } from '../common/Card';
-import { DetailRow } from '../common/DetailRow';
+import { AppText } from '../display/AppText';
+import { Callout } from '../display/Callout';
+import { DetailRow } from '../display/DetailRow';
+import { Card } from '../layout/Card';
 import { LimitsTable } from './LimitsTable';
 import { SymbolHeading } from './SymbolHeading';
 

@@ -1,16 +1,19 @@
 import type {
   Measurement,
   QualityLimit,
-} from '@kwian/core/contract/definition';
+} from '@kwian/core/contract/symbols/definition';
 import { formatBounds, formatFigure } from '@kwian/core/format/definition';
-import { knownParameter, parameterName } from '@kwian/core/rules/parameters';
+import {
+  knownParameter,
+  parameterName,
+} from '@kwian/core/rules/symbols/parameters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/i18n';
 import { makeStyles } from '../../theme/theme';
-import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
+import { AppText } from '../display/AppText';
+import { Badge } from '../display/Badge';
 
 interface LimitsTableProps {
   limits: QualityLimit[];

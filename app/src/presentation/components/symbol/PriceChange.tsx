@@ -3,7 +3,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { Badge } from '../common/Badge';
+import { Badge } from '../display/Badge';
 
 /** How the last clearing price moved. Null means that there was none before it. */
 export function PriceChange({

@@ -1,9 +1,9 @@
-import type { SymbolSummary } from '@kwian/core/contract/definition';
+import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
 import type { ReactElement } from 'react';
 import { useLanguage } from '../../i18n/i18n';
-import { AppText } from '../common/AppText';
-import { CommodityIcon } from '../common/CommodityIcon';
-import { Row, Stack } from '../common/Stack';
+import { AppText } from '../display/AppText';
+import { CommodityIcon } from '../display/CommodityIcon';
+import { Row, Stack } from '../layout/Stack';
 
 export function SymbolHeading({
   symbol,

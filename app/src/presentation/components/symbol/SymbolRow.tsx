@@ -1,20 +1,20 @@
-import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import type { ListedSymbol } from '@kwian/core/contract/symbols/symbols';
 import {
   formatGrade,
   formatLimit,
   formatPackaging,
 } from '@kwian/core/format/definition';
-import { tellsWaterContent } from '@kwian/core/rules/parameters';
+import { tellsWaterContent } from '@kwian/core/rules/symbols/parameters';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
-import { makeStyles } from '../../theme/theme';
 import { useLotFormat } from '../../i18n/useLotFormat';
-import { AppText } from '../common/AppText';
-import { CommodityIcon } from '../common/CommodityIcon';
-import { Row, Stack } from '../common/Stack';
-import { Touchable } from '../common/Touchable';
+import { makeStyles } from '../../theme/theme';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { CommodityIcon } from '../display/CommodityIcon';
+import { Row, Stack } from '../layout/Stack';
 import { PriceChange } from './PriceChange';
 
 const DISC_SIZE = 40;

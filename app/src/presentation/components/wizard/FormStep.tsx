@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../common/Button';
-import { FieldError } from '../common/Field';
+import { Button } from '../controls/Button';
 import type { SchemaForm } from '../form/useSchemaForm';
+import { FieldError } from '../inputs/Field';
 import { WizardStep, type WizardStepProps } from './WizardStep';
 
 interface FormStepProps<Input extends FieldValues, Output> extends Omit<

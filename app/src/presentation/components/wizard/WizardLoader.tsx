@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Screen } from '../common/Screen';
-import { Skeleton } from '../common/Skeleton';
 import { QueryView } from '../data/QueryView';
+import { Screen } from '../layout/Screen';
+import { Skeleton } from '../states/Skeleton';
 
 interface WizardLoaderProps<Subject> {
   title: string;

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
-import { AppText } from '../common/AppText';
-import { Screen } from '../common/Screen';
+import { AppText } from '../display/AppText';
+import { Screen } from '../layout/Screen';
 import { StepBack, type StepBackProps } from './StepBack';
 
 /** What a wizard puts around each of its steps. */

@@ -3,6 +3,7 @@ import { admin } from './admin';
 import { adminMarket } from './adminMarket';
 import { adminRequests } from './adminRequests';
 import { auctions } from './auctions';
+import { auditLog } from './auditLog';
 import { auth } from './auth';
 import { bidding } from './bidding';
 import { common } from './common';
@@ -22,6 +23,7 @@ export const texts = {
   adminMarket,
   adminRequests,
   auctions,
+  auditLog,
   auth,
   bidding,
   common,

@@ -1,4 +1,7 @@
-import { authRoutes, passwordChangeSchema } from '@kwian/core/contract/auth';
+import {
+  authRoutes,
+  passwordChangeSchema,
+} from '@kwian/core/contract/members/auth';
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
@@ -7,13 +10,13 @@ import {
   NewPasswordField,
   PasswordField,
 } from '../../components/account/credentialFields';
-import { Button } from '../../components/common/Button';
-import { Outcome } from '../../components/common/Outcome';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/controls/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { useOnline } from '../../hooks/useOnline';
-import { useServices } from '../../hooks/useServices';
+import { Screen } from '../../components/layout/Screen';
+import { Outcome } from '../../components/states/Outcome';
+import { useServices } from '../../hooks/app/useServices';
+import { useOnline } from '../../hooks/connection/useOnline';
 
 function PasswordChanged(): ReactElement {
   const { t } = useTranslation();

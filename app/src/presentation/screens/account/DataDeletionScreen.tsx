@@ -1,4 +1,7 @@
-import { accountRoutes, DELETION_DUE_DAYS } from '@kwian/core/contract/account';
+import {
+  accountRoutes,
+  DELETION_DUE_DAYS,
+} from '@kwian/core/contract/admin/account';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -6,15 +9,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeletionProgress } from '../../components/account/DeletionProgress';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import { ListRow } from '../../components/common/ListRow';
-import { Screen } from '../../components/common/Screen';
-import { Bone } from '../../components/common/Skeleton';
+import { ListRow } from '../../components/controls/ListRow';
 import { QueryView } from '../../components/data/QueryView';
+import { AppText } from '../../components/display/AppText';
 import { ConfirmButton } from '../../components/form/ConfirmButton';
-import { useApiMutation } from '../../hooks/useApiMutation';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Bone } from '../../components/states/Skeleton';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
 
 export function DataDeletionScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
-import { SearchField } from '../../components/common/SearchField';
+import { SearchField } from '../../components/inputs/SearchField';
 import { makeStyles } from '../../theme/theme';
 
 /** A search field with the gutter that an edge-to-edge list lacks. */

@@ -1,12 +1,12 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuctionCard } from '../../components/auction/AuctionCard';
-import { Screen } from '../../components/common/Screen';
 import { PagedList } from '../../components/data/PagedList';
-import { useApiList } from '../../hooks/useApiList';
-import { useQuotedAuctions } from '../../hooks/useQuotedAuctions';
+import { Screen } from '../../components/layout/Screen';
+import { useApiList } from '../../hooks/api/useApiList';
+import { useQuotedAuctions } from '../../hooks/auctions/useQuotedAuctions';
 import { makeStyles } from '../../theme/theme';
 import { BidNews } from './bidding/BidNews';
 import { AuctionFilters, NO_FILTER } from './components/AuctionFilters';

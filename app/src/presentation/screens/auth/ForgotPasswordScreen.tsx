@@ -1,12 +1,12 @@
-import { authRoutes } from '@kwian/core/contract/auth';
+import { authRoutes } from '@kwian/core/contract/members/auth';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallMarket } from '../../components/account/CallMarket';
-import { Callout } from '../../components/common/Callout';
-import { Bone } from '../../components/common/Skeleton';
 import { QueryView } from '../../components/data/QueryView';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { Callout } from '../../components/display/Callout';
+import { Bone } from '../../components/states/Skeleton';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
 import { AuthLayout } from './components/AuthLayout';
 import { RequestCodeForm } from './components/RequestCodeForm';
 import { ResetPasswordForm } from './components/ResetPasswordForm';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { Screen } from '../../components/common/Screen';
-import { Skeleton } from '../../components/common/Skeleton';
+import { Button } from '../../components/controls/Button';
 import { QueryView } from '../../components/data/QueryView';
-import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
+import { Screen } from '../../components/layout/Screen';
+import { Skeleton } from '../../components/states/Skeleton';
+import { useServices } from '../../hooks/app/useServices';
+import { useProfile } from '../../hooks/session/useProfile';
 
 /** Shown until it is known whether a buyer has a profile; the navigator then moves on. */
 export function LoadingProfileScreen(): ReactElement {

@@ -1,4 +1,4 @@
-import { authRoutes, loginSchema } from '@kwian/core/contract/auth';
+import { authRoutes, loginSchema } from '@kwian/core/contract/members/auth';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +6,11 @@ import {
   EmailField,
   PasswordField,
 } from '../../components/account/credentialFields';
-import { Button } from '../../components/common/Button';
-import { Stack } from '../../components/common/Stack';
+import { Button } from '../../components/controls/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
+import { Stack } from '../../components/layout/Stack';
+import { useServices } from '../../hooks/app/useServices';
 import { AuthLayout } from './components/AuthLayout';
 
 export function SignInScreen(): ReactElement {

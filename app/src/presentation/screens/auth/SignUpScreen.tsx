@@ -3,7 +3,7 @@ import {
   signupSchema,
   staffSignupSchema,
   type Signup,
-} from '@kwian/core/contract/auth';
+} from '@kwian/core/contract/members/auth';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +12,13 @@ import {
   EmailField,
   NewPasswordField,
 } from '../../components/account/credentialFields';
-import { Button } from '../../components/common/Button';
-import { Stack } from '../../components/common/Stack';
+import { Button } from '../../components/controls/Button';
 import { FormTextField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { useEdition } from '../../hooks/useEdition';
-import { useServices } from '../../hooks/useServices';
+import { Stack } from '../../components/layout/Stack';
+import { useServices } from '../../hooks/app/useServices';
+import { useEdition } from '../../hooks/session/useEdition';
 import { AuthLayout } from './components/AuthLayout';
 
 export function SignUpScreen(): ReactElement {

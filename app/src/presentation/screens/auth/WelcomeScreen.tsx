@@ -2,12 +2,12 @@ import { DELIVERY_DAYS } from '@kwian/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { Callout } from '../../components/common/Callout';
-import { Stack } from '../../components/common/Stack';
-import { useEdition } from '../../hooks/useEdition';
-import { useObservable } from '../../hooks/useObservable';
-import { useServices } from '../../hooks/useServices';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/display/Callout';
+import { Stack } from '../../components/layout/Stack';
+import { useObservable } from '../../hooks/app/useObservable';
+import { useServices } from '../../hooks/app/useServices';
+import { useEdition } from '../../hooks/session/useEdition';
 import { AuthLayout } from './components/AuthLayout';
 
 export function WelcomeScreen(): ReactElement {

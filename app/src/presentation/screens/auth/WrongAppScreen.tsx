@@ -1,14 +1,14 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { DetailBlock } from '../../components/common/DetailBlock';
-import { Outcome } from '../../components/common/Outcome';
-import { Screen } from '../../components/common/Screen';
-import { editionFor } from '../../hooks/useEdition';
-import { useServices } from '../../hooks/useServices';
-import { useUser } from '../../hooks/useUser';
+import { Button } from '../../components/controls/Button';
+import { DetailBlock } from '../../components/display/DetailBlock';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Outcome } from '../../components/states/Outcome';
+import { useServices } from '../../hooks/app/useServices';
+import { editionFor } from '../../hooks/session/useEdition';
+import { useUser } from '../../hooks/session/useUser';
 
 export function WrongAppScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,23 +2,23 @@ import {
   enquiryInputSchema,
   enquiryRoutes,
   type Enquiry,
-} from '@kwian/core/contract/enquiries';
+} from '@kwian/core/contract/admin/enquiries';
 import { useNavigation } from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { DetailBlock } from '../../components/common/DetailBlock';
-import { Outcome } from '../../components/common/Outcome';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/controls/Button';
+import { AppText } from '../../components/display/AppText';
+import { DetailBlock } from '../../components/display/DetailBlock';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FormTextField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { useApiMutation } from '../../hooks/useApiMutation';
-import { useOnline } from '../../hooks/useOnline';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { Outcome } from '../../components/states/Outcome';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
+import { useOnline } from '../../hooks/connection/useOnline';
 import { useFormat } from '../../i18n/useFormat';
 
 function ThankYou({ enquiry }: { enquiry: Enquiry }): ReactElement {

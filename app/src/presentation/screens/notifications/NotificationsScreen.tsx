@@ -1,25 +1,25 @@
-import { notificationRoutes } from '@kwian/core/contract/notifications';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
 import { MINUTE_MS } from '@kwian/core/limits';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/common/Button';
-import { Callout } from '../../components/common/Callout';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/controls/Button';
 import { PagedList } from '../../components/data/PagedList';
-import { useApiList } from '../../hooks/useApiList';
-import { useApiMutation } from '../../hooks/useApiMutation';
-import { useEdition } from '../../hooks/useEdition';
-import { useOnline } from '../../hooks/useOnline';
-import { useServerNow } from '../../hooks/useServerNow';
+import { Callout } from '../../components/display/Callout';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { useApiList } from '../../hooks/api/useApiList';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
+import { useOnline } from '../../hooks/connection/useOnline';
+import { useServerNow } from '../../hooks/connection/useServerNow';
+import { useEdition } from '../../hooks/session/useEdition';
 import { errorMessage } from '../../i18n/errorMessage';
 import { useFormat } from '../../i18n/useFormat';
+import { isKnownType } from '../../notices/noticeKinds';
 import { makeStyles } from '../../theme/theme';
 import { NotificationRow } from './components/NotificationRow';
 import { useUnreadCount } from './hooks/useUnreadCount';
-import { isKnownType } from './noticeKinds';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import type { Notice } from '@kwian/core/contract/notifications';
-import type { Role } from '@kwian/core/contract/route';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { Role } from '@kwian/core/contract/common/route';
+import type { Notice } from '@kwian/core/contract/services/notifications';
 import type { Language } from '@kwian/core/language';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { Alert, Reminder } from '../../../domain/device';
 import { formatFor } from '../../i18n/useFormat';
+import { NOTICE_KINDS } from '../../notices/noticeKinds';
+import { wordNotice, wordPhrase } from '../../notices/wordNotice';
 import type { SentBid } from '../../store/SentBids';
 import { wordSentBid } from '../auctions/bidding/wordSentBid';
-import { NOTICE_KINDS } from './noticeKinds';
-import { wordNotice, wordPhrase } from './wordNotice';
 
 const REMINDER_LEAD_MS = 5 * MINUTE_MS;
 

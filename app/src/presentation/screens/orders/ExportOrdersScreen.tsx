@@ -1,14 +1,14 @@
-import { exportRange, orderRoutes } from '@kwian/core/contract/orders';
+import { exportRange, orderRoutes } from '@kwian/core/contract/orders/orders';
 import { bangkokDay } from '@kwian/core/format/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
-import { Screen } from '../../components/common/Screen';
+import { AppText } from '../../components/display/AppText';
 import { FormDateTimeField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { useOnline } from '../../hooks/useOnline';
-import { useServices } from '../../hooks/useServices';
+import { Screen } from '../../components/layout/Screen';
+import { useServices } from '../../hooks/app/useServices';
+import { useOnline } from '../../hooks/connection/useOnline';
 
 export function ExportOrdersScreen(): ReactElement {
   const { t } = useTranslation();

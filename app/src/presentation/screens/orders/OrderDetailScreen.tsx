@@ -1,16 +1,16 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { Screen, ScreenBody } from '../../components/common/Screen';
+import { Button } from '../../components/controls/Button';
 import { QueryView } from '../../components/data/QueryView';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { OrderRecord } from '../../components/order/OrderRecord';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useSide } from '../../hooks/useSide';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
+import { useSide } from '../../hooks/orders/useSide';
 import { OrderActions } from './components/OrderActions';
 import { OrderStatus } from './components/OrderStatus';
 import { ShareConfirmation } from './components/ShareConfirmation';

@@ -1,24 +1,24 @@
-import { orderRoutes, type Order } from '@kwian/core/contract/orders';
+import { orderRoutes, type Order } from '@kwian/core/contract/orders/orders';
 import { ORDER_STATE_NAMES } from '@kwian/core/format/orderStates';
 import {
   isFinished,
   ORDER_STATES,
   type OrderState,
-} from '@kwian/core/rules/orderStates';
+} from '@kwian/core/rules/orders/orderStates';
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/common/Chip';
-import { EmptyState } from '../../components/common/EmptyState';
-import { IconButton } from '../../components/common/IconButton';
-import { Screen } from '../../components/common/Screen';
+import { Chip, ChipRow } from '../../components/controls/Chip';
+import { IconButton } from '../../components/controls/IconButton';
 import { PagedList } from '../../components/data/PagedList';
+import { Screen } from '../../components/layout/Screen';
 import { OrderCard } from '../../components/order/OrderCard';
-import { useApiList } from '../../hooks/useApiList';
-import { useSide } from '../../hooks/useSide';
+import { EmptyState } from '../../components/states/EmptyState';
+import { useApiList } from '../../hooks/api/useApiList';
+import { useSide } from '../../hooks/orders/useSide';
 import { useLanguage } from '../../i18n/i18n';
 
 type Filter = 'all' | 'to_do' | OrderState;

@@ -1,4 +1,4 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,25 +1,25 @@
-import type { Profile } from '@kwian/core/contract/profile';
+import type { Profile } from '@kwian/core/contract/members/profile';
 import { maskTaxId } from '@kwian/core/format/identity';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CallMarket } from '../../components/account/CallMarket';
 import { STATUS_LOOKS } from '../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../components/buyer/commodityNames';
 import { StandingNotices } from '../../components/buyer/StandingNotices';
-import { CallMarket } from '../../components/account/CallMarket';
-import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { DetailRow } from '../../components/common/DetailRow';
-import { Outcome } from '../../components/common/Outcome';
+import { Button } from '../../components/controls/Button';
+import { QueryView } from '../../components/data/QueryView';
+import { AppText } from '../../components/display/AppText';
+import { DetailRow } from '../../components/display/DetailRow';
+import { Card } from '../../components/layout/Card';
 import {
   Screen,
   ScreenBody,
   ScreenFooter,
-} from '../../components/common/Screen';
-import { QueryView } from '../../components/data/QueryView';
-import { useProfile } from '../../hooks/useProfile';
+} from '../../components/layout/Screen';
+import { Outcome } from '../../components/states/Outcome';
+import { useProfile } from '../../hooks/session/useProfile';
 import { useFormat } from '../../i18n/useFormat';
 
 function Standing({ profile }: { profile: Profile }): ReactElement {

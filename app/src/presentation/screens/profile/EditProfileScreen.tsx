@@ -1,16 +1,22 @@
-import { profileInput, type Profile } from '@kwian/core/contract/profile';
-import { needsReview, toDetails } from '@kwian/core/rules/profileDetails';
+import {
+  profileInput,
+  type Profile,
+} from '@kwian/core/contract/members/profile';
+import {
+  needsReview,
+  toDetails,
+} from '@kwian/core/rules/members/profileDetails';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StandingNotices } from '../../components/buyer/StandingNotices';
-import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { Screen } from '../../components/common/Screen';
 import { QueryView } from '../../components/data/QueryView';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { useFormDraft } from '../../components/form/useFormDraft';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { useProfile } from '../../hooks/useProfile';
+import { Screen } from '../../components/layout/Screen';
+import { ConfirmSheet } from '../../components/overlays/ConfirmSheet';
+import { useProfile } from '../../hooks/session/useProfile';
 import { useLanguage } from '../../i18n/i18n';
 import { ProfileForm } from './components/ProfileForm';
 import { toFormValues } from './formValues';

@@ -1,13 +1,13 @@
-import { profileInput } from '@kwian/core/contract/profile';
+import { profileInput } from '@kwian/core/contract/members/profile';
 import { useNavigation } from '@react-navigation/native';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
-import { IconButton } from '../../components/common/IconButton';
-import { Screen } from '../../components/common/Screen';
+import { IconButton } from '../../components/controls/IconButton';
+import { AppText } from '../../components/display/AppText';
 import { useFormDraft } from '../../components/form/useFormDraft';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Screen } from '../../components/layout/Screen';
 import { ProfileForm } from './components/ProfileForm';
 import { BLANK_PROFILE } from './formValues';
 import { useSaveProfile } from './hooks/useSaveProfile';

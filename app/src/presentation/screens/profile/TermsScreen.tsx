@@ -1,12 +1,12 @@
-import { TERMS_VERSION } from '@kwian/core/contract/profile';
+import { TERMS_VERSION } from '@kwian/core/contract/members/profile';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
-import { Callout } from '../../components/common/Callout';
-import { Screen } from '../../components/common/Screen';
-import { Stack } from '../../components/common/Stack';
-import { useProfile } from '../../hooks/useProfile';
+import { AppText } from '../../components/display/AppText';
+import { Callout } from '../../components/display/Callout';
+import { Screen } from '../../components/layout/Screen';
+import { Stack } from '../../components/layout/Stack';
+import { useProfile } from '../../hooks/session/useProfile';
 import { useFormat } from '../../i18n/useFormat';
 import { LEGAL_CLAUSES } from './legalClauses';
 

@@ -1,10 +1,10 @@
-import { dayAsTyped } from '@kwian/core/contract/calendar';
+import { dayAsTyped } from '@kwian/core/contract/common/calendar';
 import {
   TERMS_VERSION,
   type Profile,
   type profileInput,
   type ProfileInput,
-} from '@kwian/core/contract/profile';
+} from '@kwian/core/contract/members/profile';
 import { formatPhone, formatTaxId } from '@kwian/core/format/identity';
 import type { Language } from '@kwian/core/language';
 import type { Control } from 'react-hook-form';

@@ -1,6 +1,9 @@
-import type { Definition } from '@kwian/core/contract/definition';
-import { definitionInput } from '@kwian/core/contract/definitionInput';
-import { symbolRoutes, type ListedSymbol } from '@kwian/core/contract/symbols';
+import type { Definition } from '@kwian/core/contract/symbols/definition';
+import { definitionInput } from '@kwian/core/contract/symbols/definitionInput';
+import {
+  symbolRoutes,
+  type ListedSymbol,
+} from '@kwian/core/contract/symbols/symbols';
 import {
   StackActions,
   useNavigation,
@@ -8,14 +11,14 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { Callout } from '../../components/common/Callout';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/display/Callout';
 import { DefinitionCard } from '../../components/symbol/DefinitionCard';
 import { WizardLoader } from '../../components/wizard/WizardLoader';
 import { WizardStep, type StepFrame } from '../../components/wizard/WizardStep';
-import { useApiMutation } from '../../hooks/useApiMutation';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useOnline } from '../../hooks/useOnline';
+import { useApiMutation } from '../../hooks/api/useApiMutation';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
+import { useOnline } from '../../hooks/connection/useOnline';
 import { errorMessage } from '../../i18n/errorMessage';
 import { revisionOf } from './definition/definitionDraft';
 import { DefinitionWizard } from './definition/DefinitionWizard';

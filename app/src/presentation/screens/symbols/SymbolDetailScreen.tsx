@@ -1,15 +1,18 @@
-import { symbolRoutes, type SymbolDetail } from '@kwian/core/contract/symbols';
+import {
+  symbolRoutes,
+  type SymbolDetail,
+} from '@kwian/core/contract/symbols/symbols';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../components/common/Callout';
-import { Screen, ScreenBody } from '../../components/common/Screen';
-import { Section } from '../../components/common/Section';
 import { QueryView } from '../../components/data/QueryView';
+import { Callout } from '../../components/display/Callout';
+import { Screen, ScreenBody } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { ClearingPriceList } from '../../components/symbol/ClearingPriceList';
 import { DefinitionCard } from '../../components/symbol/DefinitionCard';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useUser } from '../../hooks/useUser';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
+import { useUser } from '../../hooks/session/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import { FollowButton } from './components/FollowButton';
 import { LastPriceCard } from './components/LastPriceCard';

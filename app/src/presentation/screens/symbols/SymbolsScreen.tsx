@@ -1,22 +1,25 @@
-import { COMMODITIES, type Commodity } from '@kwian/core/contract/fields';
+import {
+  COMMODITIES,
+  type Commodity,
+} from '@kwian/core/contract/common/fields';
 import {
   MAX_SYMBOL_SEARCH_LENGTH,
   symbolRoutes,
-} from '@kwian/core/contract/symbols';
+} from '@kwian/core/contract/symbols/symbols';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow } from '../../components/common/Chip';
-import { EmptyState } from '../../components/common/EmptyState';
-import { Screen } from '../../components/common/Screen';
-import { SearchField } from '../../components/common/SearchField';
+import { Chip, ChipRow } from '../../components/controls/Chip';
 import { PagedList } from '../../components/data/PagedList';
+import { SearchField } from '../../components/inputs/SearchField';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
 import { SymbolRow } from '../../components/symbol/SymbolRow';
-import { useApiList } from '../../hooks/useApiList';
-import { useDebounced } from '../../hooks/useDebounced';
-import { useUser } from '../../hooks/useUser';
+import { useApiList } from '../../hooks/api/useApiList';
+import { useDebounced } from '../../hooks/app/useDebounced';
+import { useUser } from '../../hooks/session/useUser';
 import { makeStyles } from '../../theme/theme';
 import { FollowButton } from './components/FollowButton';
 import { useFreshPrices } from './hooks/useFreshPrices';

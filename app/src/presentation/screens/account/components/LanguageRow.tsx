@@ -1,14 +1,14 @@
-import { profileRoutes } from '@kwian/core/contract/profile';
+import { profileRoutes } from '@kwian/core/contract/members/profile';
 import { LANGUAGES, type Language } from '@kwian/core/language';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/common/Chip';
-import { ListRow } from '../../../components/common/ListRow';
-import { Row } from '../../../components/common/Stack';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useProfile } from '../../../hooks/useProfile';
-import { useServices } from '../../../hooks/useServices';
+import { Chip } from '../../../components/controls/Chip';
+import { ListRow } from '../../../components/controls/ListRow';
+import { Row } from '../../../components/layout/Stack';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useServices } from '../../../hooks/app/useServices';
+import { useProfile } from '../../../hooks/session/useProfile';
 import { useLanguage } from '../../../i18n/i18n';
 import { LANGUAGE_NAMES } from '../../../i18n/languageNames';
 

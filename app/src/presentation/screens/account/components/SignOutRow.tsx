@@ -1,9 +1,9 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/common/ConfirmSheet';
-import { ListRow } from '../../../components/common/ListRow';
-import { useServices } from '../../../hooks/useServices';
+import { ListRow } from '../../../components/controls/ListRow';
+import { ConfirmSheet } from '../../../components/overlays/ConfirmSheet';
+import { useServices } from '../../../hooks/app/useServices';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { Language } from '@kwian/core/language';
 import { useEffect } from 'react';
-import { useDraft } from '../../../hooks/useDraft';
-import { useProfile } from '../../../hooks/useProfile';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks/app/useServices';
+import { useDraft } from '../../../hooks/session/useDraft';
+import { useProfile } from '../../../hooks/session/useProfile';
 
 /**
  * Takes on the language saved in the profile, at sign-in and whenever it changes there.

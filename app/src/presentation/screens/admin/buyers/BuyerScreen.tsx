@@ -1,4 +1,4 @@
-import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
+import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/admin/buyers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,17 +6,17 @@ import type { ScrollView } from 'react-native';
 import { BuyerStatusBadge } from '../../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../../components/buyer/commodityNames';
 import { StandingNotices } from '../../../components/buyer/StandingNotices';
-import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
+import { Button } from '../../../components/controls/Button';
+import { QueryView } from '../../../components/data/QueryView';
+import { AppText } from '../../../components/display/AppText';
+import { Callout } from '../../../components/display/Callout';
 import {
   Screen,
   ScreenBody,
   ScreenFooter,
-} from '../../../components/common/Screen';
-import { Row, Stack } from '../../../components/common/Stack';
-import { QueryView } from '../../../components/data/QueryView';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+} from '../../../components/layout/Screen';
+import { Row, Stack } from '../../../components/layout/Stack';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { useFormat } from '../../../i18n/useFormat';
 import { MainActions, MoreActions } from './components/BuyerActions';
 import { Changes } from './components/Changes';

@@ -1,15 +1,18 @@
-import { buyerRoutes, MAX_SEARCH_LENGTH } from '@kwian/core/contract/buyers';
+import {
+  buyerRoutes,
+  MAX_SEARCH_LENGTH,
+} from '@kwian/core/contract/admin/buyers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/common/Chip';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
+import { Chip, ChipRow } from '../../../components/controls/Chip';
 import { PagedList } from '../../../components/data/PagedList';
-import { useApiList } from '../../../hooks/useApiList';
-import { useDebounced } from '../../../hooks/useDebounced';
+import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useDebounced } from '../../../hooks/app/useDebounced';
 import { SearchBar } from '../SearchBar';
 import { BuyerCard } from './components/BuyerCard';
 

@@ -1,14 +1,14 @@
-import { deskRoutes } from '@kwian/core/contract/desk';
+import { deskRoutes } from '@kwian/core/contract/admin/desk';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { StaticScreenProps } from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
 import { PagedList } from '../../../components/data/PagedList';
-import { useApiList } from '../../../hooks/useApiList';
-import { useServerNow } from '../../../hooks/useServerNow';
+import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../i18n/useFormat';
 import { RecordRow } from './components/RecordRow';
 
@@ -26,7 +26,7 @@ export function RecordScreen({
   });
   return (
     <Screen
-      title={t(buyer ? 'admin.record.history' : 'admin.record.title')}
+      title={t(buyer ? 'auditLog.history' : 'auditLog.title')}
       subtitle={buyer?.companyName}
       scroll={false}
     >
@@ -39,8 +39,8 @@ export function RecordScreen({
         empty={
           <EmptyState
             icon={ScrollText}
-            title={t('admin.record.emptyTitle')}
-            message={t('admin.record.empty')}
+            title={t('auditLog.emptyTitle')}
+            message={t('auditLog.empty')}
           />
         }
       />

@@ -1,11 +1,11 @@
-import { buyerRoutes } from '@kwian/core/contract/buyers';
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
 import { PagedList } from '../../../components/data/PagedList';
-import { useApiList } from '../../../hooks/useApiList';
+import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
 import { BuyerCard } from './components/BuyerCard';
 
 export function VerificationQueueScreen(): ReactElement {

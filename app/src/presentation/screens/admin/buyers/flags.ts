@@ -1,4 +1,4 @@
-import type { BuyerFile } from '@kwian/core/contract/buyers';
+import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
 
 const MATCHES_ANOTHER = {
   tone: 'warning',

@@ -1,7 +1,7 @@
-import type { ProfileDetails } from '@kwian/core/contract/profile';
+import type { ProfileDetails } from '@kwian/core/contract/members/profile';
 import { formatPhone, formatTaxId } from '@kwian/core/format/identity';
 import { bangkokDayStartMs } from '@kwian/core/format/time';
-import type { Paper } from '@kwian/core/rules/profileDetails';
+import type { Paper } from '@kwian/core/rules/members/profileDetails';
 import { useTranslation } from 'react-i18next';
 import { commodityNames } from '../../../components/buyer/commodityNames';
 import { formatCoordinates, pinOf } from '../../../components/map/coordinates';

@@ -1,4 +1,7 @@
-import { decisionInput, disputeRoutes } from '@kwian/core/contract/disputes';
+import {
+  decisionInput,
+  disputeRoutes,
+} from '@kwian/core/contract/orders/disputes';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -6,10 +9,8 @@ import {
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
-import { Outcome } from '../../../components/common/Outcome';
-import { Screen } from '../../../components/common/Screen';
+import { Button } from '../../../components/controls/Button';
+import { Callout } from '../../../components/display/Callout';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import {
   FormChoiceField,
@@ -17,9 +18,11 @@ import {
 } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useOnline } from '../../../hooks/useOnline';
+import { Screen } from '../../../components/layout/Screen';
+import { Outcome } from '../../../components/states/Outcome';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useOnline } from '../../../hooks/connection/useOnline';
 
 export function DecideDisputeScreen({
   route,
@@ -29,9 +32,7 @@ export function DecideDisputeScreen({
   const online = useOnline();
   const params = { id: route.params.disputeId };
   const { data: dispute } = useApiQuery(disputeRoutes.get, { params });
-  const decide = useApiMutation(disputeRoutes.resolve, {
-    alsoChanges: ['desk'],
-  });
+  const decide = useApiMutation(disputeRoutes.resolve);
   const { control, submit } = useSchemaForm(decisionInput, { note: '' });
   const send = submit(async body => {
     await decide.mutateAsync({ params, body });

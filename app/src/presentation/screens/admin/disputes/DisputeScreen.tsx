@@ -1,15 +1,15 @@
-import { disputeRoutes } from '@kwian/core/contract/disputes';
+import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
 import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { Screen, ScreenBody } from '../../../components/common/Screen';
+import { Button } from '../../../components/controls/Button';
 import { QueryView } from '../../../components/data/QueryView';
+import { Screen, ScreenBody } from '../../../components/layout/Screen';
 import { OrderRecord } from '../../../components/order/OrderRecord';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 
 export function DisputeScreen({
   route,

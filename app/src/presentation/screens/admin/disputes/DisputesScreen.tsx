@@ -1,20 +1,20 @@
 import {
   disputeRoutes,
   type ListedDispute,
-} from '@kwian/core/contract/disputes';
+} from '@kwian/core/contract/orders/disputes';
 import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { Badge } from '../../../components/common/Badge';
-import { Card } from '../../../components/common/Card';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
-import { Row } from '../../../components/common/Stack';
 import { PagedList } from '../../../components/data/PagedList';
+import { AppText } from '../../../components/display/AppText';
+import { Badge } from '../../../components/display/Badge';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { Row } from '../../../components/layout/Stack';
 import { buyerName } from '../../../components/order/buyerName';
-import { useApiList } from '../../../hooks/useApiList';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
 import { useFormat } from '../../../i18n/useFormat';
 
 function ProgressBadge({ dispute }: { dispute: ListedDispute }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import type { IconShape } from '../../../components/common/Icon';
-import { IconDisc } from '../../../components/common/IconDisc';
-import { Bone } from '../../../components/common/Skeleton';
-import { Row } from '../../../components/common/Stack';
+import { AppText } from '../../../components/display/AppText';
+import type { IconShape } from '../../../components/display/Icon';
+import { IconDisc } from '../../../components/display/IconDisc';
+import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Stack';
+import { Bone } from '../../../components/states/Skeleton';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles } from '../../../theme/theme';
 

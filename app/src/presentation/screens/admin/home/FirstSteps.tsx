@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/common/Card';
-import { Divider } from '../../../components/common/Divider';
-import { ListRow } from '../../../components/common/ListRow';
-import { Section } from '../../../components/common/Section';
+import { ListRow } from '../../../components/controls/ListRow';
+import { Card } from '../../../components/layout/Card';
+import { Divider } from '../../../components/layout/Divider';
+import { Section } from '../../../components/layout/Section';
 
 /** What a market needs before its first lot can be offered. */
 export function FirstSteps(): ReactElement {

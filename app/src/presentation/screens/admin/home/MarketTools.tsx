@@ -1,4 +1,4 @@
-import type { DeskCounts } from '@kwian/core/contract/desk';
+import type { DeskCounts } from '@kwian/core/contract/admin/desk';
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -9,9 +9,9 @@ import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/common/ListRow';
-import { Section } from '../../../components/common/Section';
-import { useUsdRate } from '../../../hooks/useUsdRate';
+import { ListRow } from '../../../components/controls/ListRow';
+import { Section } from '../../../components/layout/Section';
+import { useUsdRate } from '../../../hooks/auctions/useUsdRate';
 import { useFormat } from '../../../i18n/useFormat';
 
 const TOOLS = [
@@ -29,7 +29,7 @@ const TOOLS = [
     icon: CalendarOff,
   },
   { screen: 'AdminRate', label: 'adminRequests.rate.title', icon: Banknote },
-  { screen: 'AdminRecord', label: 'admin.record.title', icon: ScrollText },
+  { screen: 'AdminRecord', label: 'auditLog.title', icon: ScrollText },
 ] as const;
 
 type Figures = Partial<Record<(typeof TOOLS)[number]['screen'], string>>;

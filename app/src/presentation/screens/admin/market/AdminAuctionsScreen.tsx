@@ -2,24 +2,24 @@ import {
   auctionRoutes,
   cancellationSchema,
   type Auction,
-} from '@kwian/core/contract/auctions';
-import { READY_REASONS } from '@kwian/core/rules/decisionReasons';
+} from '@kwian/core/contract/auctions/auctions';
+import { READY_REASONS } from '@kwian/core/rules/members/decisionReasons';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuctionCard } from '../../../components/auction/AuctionCard';
 import { useHours } from '../../../components/auction/useHours';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { Callout } from '../../../components/common/Callout';
-import { Chip, ChipRow } from '../../../components/common/Chip';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
+import { Chip, ChipRow } from '../../../components/controls/Chip';
 import { PagedList } from '../../../components/data/PagedList';
+import { Callout } from '../../../components/display/Callout';
 import { ReasonDialog } from '../../../components/form/ReasonDialog';
-import { useApiList } from '../../../hooks/useApiList';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useQuotedAuctions } from '../../../hooks/useQuotedAuctions';
+import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useQuotedAuctions } from '../../../hooks/auctions/useQuotedAuctions';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 
 const GROUPS = [
   { status: 'live', label: 'auctions.group.live' },

@@ -1,7 +1,7 @@
 import {
   cooperativeRoutes,
   type Cooperative,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import { formatPhone } from '@kwian/core/format/identity';
 import {
   useNavigation,
@@ -10,17 +10,17 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailBlock } from '../../../components/common/DetailBlock';
-import { DetailRow } from '../../../components/common/DetailRow';
-import { IconButton } from '../../../components/common/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
+import { QueryView } from '../../../components/data/QueryView';
+import { DetailBlock } from '../../../components/display/DetailBlock';
+import { DetailRow } from '../../../components/display/DetailRow';
 import {
   Screen,
   ScreenBody,
   ScreenFooter,
-} from '../../../components/common/Screen';
-import { QueryView } from '../../../components/data/QueryView';
+} from '../../../components/layout/Screen';
 import { LocationCard } from '../../../components/map/LocationCard';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { InviteButton } from './components/InviteButton';
 import { OpenInvitations } from './components/OpenInvitations';
 import { StaffList } from './components/StaffList';

@@ -1,19 +1,19 @@
 import {
   cooperativeRoutes,
   MAX_NAME_LENGTH,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { ListRow } from '../../../components/common/ListRow';
-import { Screen } from '../../../components/common/Screen';
+import { Button } from '../../../components/controls/Button';
+import { ListRow } from '../../../components/controls/ListRow';
 import { PagedList } from '../../../components/data/PagedList';
-import { useApiList } from '../../../hooks/useApiList';
-import { useDebounced } from '../../../hooks/useDebounced';
+import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useDebounced } from '../../../hooks/app/useDebounced';
 import { SearchBar } from '../SearchBar';
 
 export function AdminCooperativesScreen(): ReactElement {

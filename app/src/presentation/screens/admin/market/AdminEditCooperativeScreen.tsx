@@ -1,17 +1,17 @@
 import {
   cooperativeRoutes,
   type CooperativeInput,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/common/Screen';
 import { QueryView } from '../../../components/data/QueryView';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { Screen } from '../../../components/layout/Screen';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { CooperativeForm } from './components/CooperativeForm';
 
 export function AdminEditCooperativeScreen({

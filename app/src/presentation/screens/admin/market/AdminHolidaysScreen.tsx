@@ -1,17 +1,20 @@
-import { holidayRoutes, type Holiday } from '@kwian/core/contract/holidays';
+import {
+  holidayRoutes,
+  type Holiday,
+} from '@kwian/core/contract/offers/holidays';
 import { bangkokDayStartMs } from '@kwian/core/format/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { ListRow } from '../../../components/common/ListRow';
-import { Screen } from '../../../components/common/Screen';
+import { Button } from '../../../components/controls/Button';
+import { ListRow } from '../../../components/controls/ListRow';
 import { PagedList } from '../../../components/data/PagedList';
 import { ConfirmButton } from '../../../components/form/ConfirmButton';
-import { useApiList } from '../../../hooks/useApiList';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
 import { useFormat } from '../../../i18n/useFormat';
 import { AddHolidaySheet } from './components/AddHolidaySheet';
 

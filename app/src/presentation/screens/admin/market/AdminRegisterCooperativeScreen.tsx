@@ -1,12 +1,12 @@
 import {
   cooperativeRoutes,
   type CooperativeInput,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/common/Screen';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { Screen } from '../../../components/layout/Screen';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
 import { CooperativeForm } from './components/CooperativeForm';
 
 export function AdminRegisterCooperativeScreen(): ReactElement {

@@ -2,25 +2,25 @@ import {
   MAX_SYMBOL_SEARCH_LENGTH,
   symbolRoutes,
   type ListedSymbol,
-} from '@kwian/core/contract/symbols';
+} from '@kwian/core/contract/symbols/symbols';
 import { formatLimit } from '@kwian/core/format/definition';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { Badge } from '../../../components/common/Badge';
-import { Button } from '../../../components/common/Button';
-import { Card } from '../../../components/common/Card';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
-import { Row } from '../../../components/common/Stack';
+import { Button } from '../../../components/controls/Button';
 import { PagedList } from '../../../components/data/PagedList';
+import { AppText } from '../../../components/display/AppText';
+import { Badge } from '../../../components/display/Badge';
 import { ConfirmButton } from '../../../components/form/ConfirmButton';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { Row } from '../../../components/layout/Stack';
+import { EmptyState } from '../../../components/states/EmptyState';
 import { SymbolHeading } from '../../../components/symbol/SymbolHeading';
-import { useApiList } from '../../../hooks/useApiList';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useDebounced } from '../../../hooks/useDebounced';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useDebounced } from '../../../hooks/app/useDebounced';
 import { useFormat } from '../../../i18n/useFormat';
 import { SearchBar } from '../SearchBar';
 

@@ -2,26 +2,24 @@ import {
   accountRoutes,
   isHeld,
   type DeletionRequest,
-} from '@kwian/core/contract/account';
+} from '@kwian/core/contract/admin/account';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeletionProgress } from '../../../components/account/DeletionProgress';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
 import { PagedList } from '../../../components/data/PagedList';
+import { AppText } from '../../../components/display/AppText';
 import { ConfirmButton } from '../../../components/form/ConfirmButton';
-import { useApiList } from '../../../hooks/useApiList';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
 
 function DeletionCard({ request }: { request: DeletionRequest }): ReactElement {
   const { t } = useTranslation();
-  const complete = useApiMutation(accountRoutes.completeDeletion, {
-    alsoChanges: ['desk', 'buyers'],
-  });
+  const complete = useApiMutation(accountRoutes.completeDeletion);
   const { id, organisation, email, state, holds } = request;
   const account = email ?? t('adminRequests.deletions.erased');
   return (

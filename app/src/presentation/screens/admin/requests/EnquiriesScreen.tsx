@@ -1,26 +1,27 @@
-import { enquiryRoutes, type Enquiry } from '@kwian/core/contract/enquiries';
+import {
+  enquiryRoutes,
+  type Enquiry,
+} from '@kwian/core/contract/admin/enquiries';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { DetailBlock } from '../../../components/common/DetailBlock';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { Screen } from '../../../components/common/Screen';
-import { Row } from '../../../components/common/Stack';
 import { PagedList } from '../../../components/data/PagedList';
+import { AppText } from '../../../components/display/AppText';
+import { DetailBlock } from '../../../components/display/DetailBlock';
 import { ConfirmButton } from '../../../components/form/ConfirmButton';
-import { useApiList } from '../../../hooks/useApiList';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { Row } from '../../../components/layout/Stack';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
 import { useFormat } from '../../../i18n/useFormat';
 
 function EnquiryCard({ enquiry }: { enquiry: Enquiry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const remove = useApiMutation(enquiryRoutes.remove, {
-    alsoChanges: ['desk'],
-  });
+  const remove = useApiMutation(enquiryRoutes.remove);
   const { id, name, organisation, contact } = enquiry;
   return (
     <Card>

@@ -2,25 +2,25 @@ import {
   rateInputSchema,
   rateRoutes,
   type Rate,
-} from '@kwian/core/contract/rate';
-import { isRateCurrent } from '@kwian/core/rules/rate';
+} from '@kwian/core/contract/admin/rate';
+import { isRateCurrent } from '@kwian/core/rules/common/rate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { Badge } from '../../../components/common/Badge';
-import { Callout } from '../../../components/common/Callout';
-import { Card } from '../../../components/common/Card';
-import { DetailRow } from '../../../components/common/DetailRow';
-import { Screen } from '../../../components/common/Screen';
-import { Bone } from '../../../components/common/Skeleton';
 import { QueryView } from '../../../components/data/QueryView';
+import { AppText } from '../../../components/display/AppText';
+import { Badge } from '../../../components/display/Badge';
+import { Callout } from '../../../components/display/Callout';
+import { DetailRow } from '../../../components/display/DetailRow';
 import { FormTextField } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useOnline } from '../../../hooks/useOnline';
-import { useServerTime } from '../../../hooks/useServerNow';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { Bone } from '../../../components/states/Skeleton';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useOnline } from '../../../hooks/connection/useOnline';
+import { useServerTime } from '../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../i18n/useFormat';
 
 const RATE_DECIMALS = 4;

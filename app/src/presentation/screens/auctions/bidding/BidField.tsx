@@ -1,10 +1,10 @@
-import { bidRequestSchema } from '@kwian/core/contract/bids';
+import { bidRequestSchema } from '@kwian/core/contract/auctions/bids';
 import { formatNumber } from '@kwian/core/format/numbers';
-import { priceFigure } from '@kwian/core/rules/priceDoubt';
+import { priceFigure } from '@kwian/core/rules/auctions/priceDoubt';
 import { memo, useCallback, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Stack } from '../../../components/common/Stack';
-import { StepperField } from '../../../components/common/StepperField';
+import { StepperField } from '../../../components/inputs/StepperField';
+import { Stack } from '../../../components/layout/Stack';
 import type { BidFields } from './useBidForm';
 
 const FIGURES = { priceTHB: priceFigure, qtyT: bidRequestSchema.shape.qtyT };

@@ -1,9 +1,9 @@
-import type { Bid } from '@kwian/core/contract/bids';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import { formatBaht } from '@kwian/core/format/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow } from '../../../components/common/Chip';
+import { Chip, ChipRow } from '../../../components/controls/Chip';
 import { makeStyles } from '../../../theme/theme';
 
 interface BidModeChipsProps {

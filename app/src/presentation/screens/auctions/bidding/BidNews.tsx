@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Callout } from '../../../components/common/Callout';
-import { Stack } from '../../../components/common/Stack';
-import { useObservable } from '../../../hooks/useObservable';
-import { useSentBids } from '../../../hooks/useSentBids';
+import { Callout } from '../../../components/display/Callout';
+import { Stack } from '../../../components/layout/Stack';
+import { useObservable } from '../../../hooks/app/useObservable';
+import { useSentBids } from '../../../hooks/auctions/useSentBids';
 import { useFormat } from '../../../i18n/useFormat';
 import { isUnsettled, type SentBid } from '../../../store/SentBids';
 import type { Tone } from '../../../theme/colors';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/display/Callout';
 import type { LotFormat } from '../../../i18n/useLotFormat';
-import { Callout } from '../../../components/common/Callout';
 
 interface BidRefusalProps {
   message: string;

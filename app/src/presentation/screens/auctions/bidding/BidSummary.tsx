@@ -1,14 +1,14 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { BidRequest } from '@kwian/core/contract/bids';
-import type { BidPreview } from '@kwian/core/rules/bidPreview';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { BidRequest } from '@kwian/core/contract/auctions/bids';
+import type { BidPreview } from '@kwian/core/rules/auctions/bidPreview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { DetailRow } from '../../../components/common/DetailRow';
-import { Row, Stack } from '../../../components/common/Stack';
+import { AppText } from '../../../components/display/AppText';
+import { DetailRow } from '../../../components/display/DetailRow';
+import { Card } from '../../../components/layout/Card';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 
 const WINS = {
   winsAll: 'success',

@@ -1,15 +1,18 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { BidRequest } from '@kwian/core/contract/bids';
-import { previewBid, SECOND_LOOK_PERCENT } from '@kwian/core/rules/bidPreview';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { BidRequest } from '@kwian/core/contract/auctions/bids';
+import {
+  previewBid,
+  SECOND_LOOK_PERCENT,
+} from '@kwian/core/rules/auctions/bidPreview';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhaseBadge } from '../../../components/auction/PhaseBadge';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
-import { Checkbox } from '../../../components/common/Checkbox';
-import { Sheet } from '../../../components/common/Sheet';
+import { Button } from '../../../components/controls/Button';
+import { Checkbox } from '../../../components/controls/Checkbox';
+import { Callout } from '../../../components/display/Callout';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { useLanguage } from '../../../i18n/i18n';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { BidRefusal } from './BidRefusal';
 import { BidSummary } from './BidSummary';
 import type { BidBarrier } from './useBidBarrier';

@@ -1,18 +1,18 @@
-import { tonnes } from '@kwian/core/contract/amounts';
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import {
   bidRequestSchema,
   type Bid,
   type BidRequest,
-} from '@kwian/core/contract/bids';
+} from '@kwian/core/contract/auctions/bids';
+import { tonnes } from '@kwian/core/contract/common/amounts';
 import { formatNumber } from '@kwian/core/format/numbers';
 import {
   goingPrice,
   lowestWinningPrice,
   previewBid,
   suggestBid,
-} from '@kwian/core/rules/bidPreview';
-import { readAsPerKg } from '@kwian/core/rules/priceDoubt';
+} from '@kwian/core/rules/auctions/bidPreview';
+import { readAsPerKg } from '@kwian/core/rules/auctions/priceDoubt';
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';

@@ -1,11 +1,11 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import type { Bid, BidRequest } from '@kwian/core/contract/bids';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
 import { SECOND_MS } from '@kwian/core/limits';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Refused } from '../../../../domain/api';
-import { newIdempotencyKey } from '../../../hooks/newIdempotencyKey';
-import { useSentBids } from '../../../hooks/useSentBids';
+import { newIdempotencyKey } from '../../../hooks/api/newIdempotencyKey';
+import { useSentBids } from '../../../hooks/auctions/useSentBids';
 import type { Attempt } from '../../../store/SentBids';
 
 const RECEIPT_SHOWN_MS = 4 * SECOND_MS;

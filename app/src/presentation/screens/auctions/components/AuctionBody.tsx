@@ -1,5 +1,5 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import { isFinished } from '@kwian/core/rules/auctionTime';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { LotDetails } from '../../../components/auction/LotDetails';
@@ -8,8 +8,8 @@ import {
   CARD_OVERLAP,
   StatusStrip,
 } from '../../../components/auction/StatusStrip';
-import { ScreenBody } from '../../../components/common/Screen';
-import { Stack } from '../../../components/common/Stack';
+import { ScreenBody } from '../../../components/layout/Screen';
+import { Stack } from '../../../components/layout/Stack';
 import { makeStyles } from '../../../theme/theme';
 import { BidActivity } from './BidActivity';
 import { CooperativeSection } from './CooperativeSection';

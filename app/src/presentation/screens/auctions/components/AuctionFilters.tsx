@@ -1,9 +1,9 @@
-import type { AuctionQuery } from '@kwian/core/contract/auctions';
-import { COMMODITIES } from '@kwian/core/contract/fields';
+import type { AuctionQuery } from '@kwian/core/contract/auctions/auctions';
+import { COMMODITIES } from '@kwian/core/contract/common/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/common/Chip';
-import { useUser } from '../../../hooks/useUser';
+import { Chip, ChipRow } from '../../../components/controls/Chip';
+import { useUser } from '../../../hooks/session/useUser';
 
 export type AuctionFilter = Pick<
   AuctionQuery,

@@ -1,5 +1,5 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { Bid } from '@kwian/core/contract/bids';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BidLadder } from '../../../components/auction/BidLadder';
@@ -8,11 +8,11 @@ import {
   asLastKnown,
   describePosition,
 } from '../../../components/auction/describePosition';
+import { AppText } from '../../../components/display/AppText';
+import { Badge } from '../../../components/display/Badge';
+import { Section } from '../../../components/layout/Section';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { useLotFormat } from '../../../i18n/useLotFormat';
-import { AppText } from '../../../components/common/AppText';
-import { Badge } from '../../../components/common/Badge';
-import { Section } from '../../../components/common/Section';
-import { Row, Stack } from '../../../components/common/Stack';
 
 interface BidActivityProps {
   auction: AuctionDetail;

@@ -1,9 +1,9 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import Truck from 'lucide-react-native/icons/truck';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/common/Badge';
-import { Section } from '../../../components/common/Section';
+import { Badge } from '../../../components/display/Badge';
+import { Section } from '../../../components/layout/Section';
 import { LocationCard } from '../../../components/map/LocationCard';
 
 interface CooperativeSectionProps {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Gavel from 'lucide-react-native/icons/gavel';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/common/EmptyState';
-import { useUser } from '../../../hooks/useUser';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { useUser } from '../../../hooks/session/useUser';
 import type { AuctionFilter } from './AuctionFilters';
 
 interface NoAuctionsProps {

@@ -1,4 +1,7 @@
-import { auctionRoutes, type Auction } from '@kwian/core/contract/auctions';
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
@@ -9,21 +12,21 @@ import {
   asLastKnown,
   describePosition,
 } from '../../../components/auction/describePosition';
-import { useLotFormat } from '../../../i18n/useLotFormat';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Countdown } from '../../../components/data/Countdown';
 import {
   AppText,
   MAX_FIXED_FONT_SCALE,
-} from '../../../components/common/AppText';
-import { Gradient } from '../../../components/common/Gradient';
-import { Icon } from '../../../components/common/Icon';
-import { Row } from '../../../components/common/Stack';
-import { Touchable } from '../../../components/common/Touchable';
-import { Countdown } from '../../../components/data/Countdown';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useIsLinked } from '../../../hooks/useIsLinked';
-import { useQuotedAuctions } from '../../../hooks/useQuotedAuctions';
-import { useServerNow } from '../../../hooks/useServerNow';
-import { useUser } from '../../../hooks/useUser';
+} from '../../../components/display/AppText';
+import { Gradient } from '../../../components/display/Gradient';
+import { Icon } from '../../../components/display/Icon';
+import { Row } from '../../../components/layout/Stack';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useQuotedAuctions } from '../../../hooks/auctions/useQuotedAuctions';
+import { useIsLinked } from '../../../hooks/connection/useIsLinked';
+import { useServerNow } from '../../../hooks/connection/useServerNow';
+import { useUser } from '../../../hooks/session/useUser';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 import { makeStyles, useTheme } from '../../../theme/theme';
 
 const MY_LOTS = { mine: true, closedToday: true, limit: 10 } as const;

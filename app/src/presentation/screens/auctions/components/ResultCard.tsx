@@ -1,19 +1,19 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import { cancelReasonIn } from '@kwian/core/rules/callOffReasons';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import { formatCancelReason } from '@kwian/core/format/cancellation';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../i18n/useLotFormat';
 import { PriceRangeRow } from '../../../components/auction/PriceRangeRow';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
-import { Card } from '../../../components/common/Card';
-import { DetailRow } from '../../../components/common/DetailRow';
-import { Outcome, type OutcomeProps } from '../../../components/common/Outcome';
+import { Button } from '../../../components/controls/Button';
+import { Callout } from '../../../components/display/Callout';
+import { DetailRow } from '../../../components/display/DetailRow';
+import { Card } from '../../../components/layout/Card';
+import { Outcome, type OutcomeProps } from '../../../components/states/Outcome';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 
 interface ResultProps {
   auction: AuctionDetail;
@@ -132,11 +132,7 @@ export function ResultCard({ auction }: ResultProps): ReactElement {
           <Callout
             tone="neutral"
             title={t('common.reason')}
-            message={
-              auction.cancelReason === null
-                ? t('auctions.result.missed')
-                : cancelReasonIn(auction.cancelReason, language)
-            }
+            message={formatCancelReason(auction, language)}
           />
         )}
         <OrderLinks auction={auction} />

@@ -1,15 +1,15 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
-import { MAX_EXTENSIONS } from '@kwian/core/rules/auctionTime';
+import { MAX_EXTENSIONS } from '@kwian/core/rules/auctions/auctionTime';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
-import { DetailRow } from '../../../components/common/DetailRow';
-import { Section } from '../../../components/common/Section';
+import { Button } from '../../../components/controls/Button';
+import { Callout } from '../../../components/display/Callout';
+import { DetailRow } from '../../../components/display/DetailRow';
+import { Section } from '../../../components/layout/Section';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 
 type TermsSectionProps = Pick<
   AuctionDetail,

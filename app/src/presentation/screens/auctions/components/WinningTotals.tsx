@@ -1,11 +1,11 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { Gradient } from '../../../components/common/Gradient';
-import { Row } from '../../../components/common/Stack';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useIsLinked } from '../../../hooks/useIsLinked';
+import { AppText } from '../../../components/display/AppText';
+import { Gradient } from '../../../components/display/Gradient';
+import { Row } from '../../../components/layout/Stack';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useIsLinked } from '../../../hooks/connection/useIsLinked';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles } from '../../../theme/theme';
 

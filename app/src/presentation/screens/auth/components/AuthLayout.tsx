@@ -5,20 +5,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Touchable } from '../../../components/controls/Touchable';
 import {
   AppText,
   MAX_FIXED_FONT_SCALE,
-} from '../../../components/common/AppText';
-import { Gradient } from '../../../components/common/Gradient';
-import { Icon } from '../../../components/common/Icon';
-import { IconButton } from '../../../components/common/IconButton';
-import { LightStatusBar } from '../../../components/common/LightStatusBar';
-import { Mark } from '../../../components/common/Mark';
-import { Screen, ScreenBody } from '../../../components/common/Screen';
-import { Row, Stack } from '../../../components/common/Stack';
-import { Touchable } from '../../../components/common/Touchable';
-import { useEdition } from '../../../hooks/useEdition';
-import { useServices } from '../../../hooks/useServices';
+} from '../../../components/display/AppText';
+import { Gradient } from '../../../components/display/Gradient';
+import { Icon } from '../../../components/display/Icon';
+import { Mark } from '../../../components/display/Mark';
+import { LightStatusBar } from '../../../components/layout/LightStatusBar';
+import { Screen, ScreenBody } from '../../../components/layout/Screen';
+import { Row, Stack } from '../../../components/layout/Stack';
+import { useServices } from '../../../hooks/app/useServices';
+import { useEdition } from '../../../hooks/session/useEdition';
 import { useLanguage } from '../../../i18n/i18n';
 import { LANGUAGE_NAMES } from '../../../i18n/languageNames';
 import { makeStyles } from '../../../theme/theme';

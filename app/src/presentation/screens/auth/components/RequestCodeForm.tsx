@@ -1,13 +1,16 @@
-import { authRoutes, resetRequestSchema } from '@kwian/core/contract/auth';
+import {
+  authRoutes,
+  resetRequestSchema,
+} from '@kwian/core/contract/members/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../../components/account/credentialFields';
-import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
-import { Stack } from '../../../components/common/Stack';
+import { Button } from '../../../components/controls/Button';
+import { AppText } from '../../../components/display/AppText';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useServices } from '../../../hooks/useServices';
+import { Stack } from '../../../components/layout/Stack';
+import { useServices } from '../../../hooks/app/useServices';
 
 interface RequestCodeFormProps {
   email: string;

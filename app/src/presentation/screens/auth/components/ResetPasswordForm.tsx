@@ -2,20 +2,20 @@ import {
   authRoutes,
   passwordResetSchema,
   RESET_CODE_MINUTES,
-} from '@kwian/core/contract/auth';
+} from '@kwian/core/contract/members/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmailField,
   NewPasswordField,
 } from '../../../components/account/credentialFields';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
-import { Stack } from '../../../components/common/Stack';
+import { Button } from '../../../components/controls/Button';
+import { Callout } from '../../../components/display/Callout';
 import { FormTextField } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useServices } from '../../../hooks/useServices';
+import { Stack } from '../../../components/layout/Stack';
+import { useServices } from '../../../hooks/app/useServices';
 
 interface ResetPasswordFormProps {
   email: string;

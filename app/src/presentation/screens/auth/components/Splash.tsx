@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gradient } from '../../../components/common/Gradient';
-import { Mark } from '../../../components/common/Mark';
+import { Gradient } from '../../../components/display/Gradient';
+import { Mark } from '../../../components/display/Mark';
 
 /** Carries the launch screen on while the phone's storage is read. */
 export function Splash(): ReactElement {

@@ -1,10 +1,10 @@
-import { orderRoutes } from '@kwian/core/contract/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Statement } from '../../../components/order/DisputeSection';
 import { StatementForm } from '../../../components/order/StatementForm';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 
 export function AnswerDisputeScreen({
   route,

@@ -1,11 +1,11 @@
-import { saying } from '@kwian/core/contract/issues';
+import { saying } from '@kwian/core/contract/common/issues';
 import {
   deliveryInput,
   orderRoutes,
   type DeliveryInput,
   type Order,
-} from '@kwian/core/contract/orders';
-import { weightRefusal } from '@kwian/core/rules/handover';
+} from '@kwian/core/contract/orders/orders';
+import { weightRefusal } from '@kwian/core/rules/orders/handover';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -13,30 +13,30 @@ import {
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Unreachable } from '../../../../domain/api';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
-import { Card } from '../../../components/common/Card';
-import { ConfirmSheet } from '../../../components/common/ConfirmSheet';
-import { DetailRow } from '../../../components/common/DetailRow';
-import {
-  Screen,
-  ScreenBody,
-  ScreenFooter,
-} from '../../../components/common/Screen';
+import { Button } from '../../../components/controls/Button';
 import { QueryView } from '../../../components/data/QueryView';
+import { Callout } from '../../../components/display/Callout';
+import { DetailRow } from '../../../components/display/DetailRow';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import { FormTextField } from '../../../components/form/fields';
 import { useFormDraft } from '../../../components/form/useFormDraft';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Card } from '../../../components/layout/Card';
+import {
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '../../../components/layout/Screen';
 import { buyerName } from '../../../components/order/buyerName';
 import { WeightRows } from '../../../components/order/WeightRows';
+import { ConfirmSheet } from '../../../components/overlays/ConfirmSheet';
 import { FormPhotoField } from '../../../components/photo/PhotoField';
 import { useIsUploadingPhoto } from '../../../components/photo/usePhotoPicker';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useOnline } from '../../../hooks/useOnline';
-import { useOrderMove } from '../../../hooks/useOrderMove';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useOnline } from '../../../hooks/connection/useOnline';
+import { useOrderMove } from '../../../hooks/orders/useOrderMove';
 import { useLanguage } from '../../../i18n/i18n';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 
 const deliveryOf = (order: Order): typeof deliveryInput =>
   deliveryInput.superRefine(({ weighedT }, context) => {

@@ -1,8 +1,8 @@
-import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
+import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/common/Screen';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { Screen } from '../../../components/layout/Screen';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { NewOfferButton } from '../lots/components/NewOfferButton';
 import { Agenda } from './components/Agenda';
 

@@ -1,5 +1,5 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -15,13 +15,13 @@ import {
   CARD_OVERLAP,
   StatusStrip,
 } from '../../../components/auction/StatusStrip';
-import { Button } from '../../../components/common/Button';
-import { Screen, ScreenBody } from '../../../components/common/Screen';
-import { Section } from '../../../components/common/Section';
-import { Stack } from '../../../components/common/Stack';
+import { Button } from '../../../components/controls/Button';
 import { QueryView } from '../../../components/data/QueryView';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useLiveAuction } from '../../../hooks/useLiveAuction';
+import { Screen, ScreenBody } from '../../../components/layout/Screen';
+import { Section } from '../../../components/layout/Section';
+import { Stack } from '../../../components/layout/Stack';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useLiveAuction } from '../../../hooks/auctions/useLiveAuction';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles } from '../../../theme/theme';
 import { LotActions } from './components/LotActions';

@@ -1,12 +1,12 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
-import { editRefusal } from '@kwian/core/rules/offers';
+import { editRefusal } from '@kwian/core/rules/offers/offers';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WizardLoader } from '../../../components/wizard/WizardLoader';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { EditedOffer } from './components/EditedOffer';
 import { NewOffer } from './components/NewOffer';
 import { RepeatedOffer } from './components/RepeatedOffer';

@@ -1,16 +1,19 @@
+import { optional, photoUrls } from '@kwian/core/contract/common/fields';
+import { REQUIRED, saying } from '@kwian/core/contract/common/issues';
+import {
+  checkSmallestBid,
+  termsFields,
+} from '@kwian/core/contract/offers/offerTerms';
+import { recurrence } from '@kwian/core/contract/offers/schedules';
 import {
   qualityFigure,
   type QualityLimit,
-} from '@kwian/core/contract/definition';
-import { optional, photoUrls } from '@kwian/core/contract/fields';
-import { REQUIRED, saying } from '@kwian/core/contract/issues';
-import { checkSmallestBid, termsFields } from '@kwian/core/contract/offerTerms';
-import { recurrence } from '@kwian/core/contract/schedules';
+} from '@kwian/core/contract/symbols/definition';
 import type { Localized } from '@kwian/core/language';
-import { startRefusal } from '@kwian/core/rules/offers';
-import { priceDoubt } from '@kwian/core/rules/priceDoubt';
-import { measuredValueFault } from '@kwian/core/rules/quality';
-import { bangkokInstantMs } from '@kwian/core/rules/runDays';
+import { priceDoubt } from '@kwian/core/rules/auctions/priceDoubt';
+import { startRefusal } from '@kwian/core/rules/offers/offers';
+import { bangkokInstantMs } from '@kwian/core/rules/offers/runDays';
+import { measuredValueFault } from '@kwian/core/rules/symbols/quality';
 import { z } from 'zod';
 
 // Each step's share of the contract's offer, with the checks that need the symbol or the time.

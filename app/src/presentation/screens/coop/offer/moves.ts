@@ -1,8 +1,8 @@
+import type { Commodity } from '@kwian/core/contract/common/fields';
 import {
   symbolSummarySchema,
   type SymbolSummary,
-} from '@kwian/core/contract/definition';
-import type { Commodity } from '@kwian/core/contract/fields';
+} from '@kwian/core/contract/symbols/definition';
 import {
   blankOffer,
   isEdit,

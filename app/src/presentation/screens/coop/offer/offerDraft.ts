@@ -1,10 +1,13 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { SymbolSummary } from '@kwian/core/contract/definition';
-import type { Commodity } from '@kwian/core/contract/fields';
-import type { Schedule, ScheduleDetail } from '@kwian/core/contract/schedules';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { Commodity } from '@kwian/core/contract/common/fields';
+import type {
+  Schedule,
+  ScheduleDetail,
+} from '@kwian/core/contract/offers/schedules';
+import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
 import { bangkokDay, formatBangkok } from '@kwian/core/format/time';
-import { durationMinOf } from '@kwian/core/rules/offers';
-import { newIdempotencyKey } from '../../../hooks/newIdempotencyKey';
+import { durationMinOf } from '@kwian/core/rules/offers/offers';
+import { newIdempotencyKey } from '../../../hooks/api/newIdempotencyKey';
 import type { DefinitionDraft } from '../../symbols/definition/definitionDraft';
 import type { LotAnswers, PriceAnswers, TimingAnswers } from './answers';
 

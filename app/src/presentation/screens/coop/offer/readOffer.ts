@@ -1,9 +1,9 @@
-import type { Measurement } from '@kwian/core/contract/definition';
-import { issueMessages } from '@kwian/core/contract/issues';
-import type { Lot } from '@kwian/core/contract/lot';
-import { SMALLEST_LOT_T } from '@kwian/core/contract/offerTerms';
+import type { Lot } from '@kwian/core/contract/auctions/lot';
+import { issueMessages } from '@kwian/core/contract/common/issues';
+import { SMALLEST_LOT_T } from '@kwian/core/contract/offers/offerTerms';
 import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
-import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import type { Measurement } from '@kwian/core/contract/symbols/definition';
+import type { ListedSymbol } from '@kwian/core/contract/symbols/symbols';
 import type { Language } from '@kwian/core/language';
 import {
   lotSchema,

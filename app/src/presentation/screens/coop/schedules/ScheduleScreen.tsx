@@ -1,15 +1,15 @@
 import {
   scheduleRoutes,
   type ScheduleDetail,
-} from '@kwian/core/contract/schedules';
+} from '@kwian/core/contract/offers/schedules';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../components/common/Callout';
-import { Screen, ScreenBody } from '../../../components/common/Screen';
-import { Section } from '../../../components/common/Section';
 import { QueryView } from '../../../components/data/QueryView';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { Callout } from '../../../components/display/Callout';
+import { Screen, ScreenBody } from '../../../components/layout/Screen';
+import { Section } from '../../../components/layout/Section';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { CommitmentRow } from '../lots/components/CommitmentRow';
 import { RunRow } from './components/RunRow';
 import { ScheduleActions, StopButton } from './components/ScheduleActions';

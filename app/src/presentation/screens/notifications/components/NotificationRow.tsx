@@ -1,19 +1,19 @@
 import {
   notificationRoutes,
   type Notification,
-} from '@kwian/core/contract/notifications';
+} from '@kwian/core/contract/services/notifications';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { ListRow } from '../../../components/common/ListRow';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useOnline } from '../../../hooks/useOnline';
-import { useUser } from '../../../hooks/useUser';
+import { ListRow } from '../../../components/controls/ListRow';
+import { AppText } from '../../../components/display/AppText';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useOnline } from '../../../hooks/connection/useOnline';
+import { useUser } from '../../../hooks/session/useUser';
 import { useFormat } from '../../../i18n/useFormat';
+import { NOTICE_KINDS } from '../../../notices/noticeKinds';
+import { wordNotice } from '../../../notices/wordNotice';
 import { useOpenSubject } from '../hooks/useOpenSubject';
-import { NOTICE_KINDS } from '../noticeKinds';
-import { wordNotice } from '../wordNotice';
 
 export function NotificationRow({
   notification,

@@ -1,20 +1,20 @@
 import {
   notificationRoutes,
   type Notification,
-} from '@kwian/core/contract/notifications';
+} from '@kwian/core/contract/services/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { AlertSubject } from '../../../../domain/device';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useSentBids } from '../../../hooks/useSentBids';
-import { useServices } from '../../../hooks/useServices';
-import { useUser } from '../../../hooks/useUser';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useServices } from '../../../hooks/app/useServices';
+import { useSentBids } from '../../../hooks/auctions/useSentBids';
+import { useUser } from '../../../hooks/session/useUser';
 import { currentLanguage } from '../../../i18n/i18n';
+import { isKnownType } from '../../../notices/noticeKinds';
 import type { SentBid } from '../../../store/SentBids';
 import { alertFor, alertForBid } from '../alerts';
-import { isKnownType } from '../noticeKinds';
 import { useOpenSubject } from './useOpenSubject';
 
 /**

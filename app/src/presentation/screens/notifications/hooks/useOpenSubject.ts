@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { AlertSubject } from '../../../../domain/device';
-import { useEdition } from '../../../hooks/useEdition';
-import { isKnownType, NOTICE_KINDS } from '../noticeKinds';
+import { useEdition } from '../../../hooks/session/useEdition';
+import { isKnownType, NOTICE_KINDS } from '../../../notices/noticeKinds';
 
 type Screens = ReactNavigation.RootParamList;
 

@@ -1,8 +1,8 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { useEffect } from 'react';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useServices } from '../../../hooks/useServices';
-import { useUser } from '../../../hooks/useUser';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useServices } from '../../../hooks/app/useServices';
+import { useUser } from '../../../hooks/session/useUser';
 import { useLanguage } from '../../../i18n/i18n';
 import { remindersFor } from '../alerts';
 

@@ -1,5 +1,5 @@
-import { notificationRoutes } from '@kwian/core/contract/notifications';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 
 export const useUnreadCount = (): number =>
   useApiQuery(notificationRoutes.unreadCount, {}).data?.count ?? 0;

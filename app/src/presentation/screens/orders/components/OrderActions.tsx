@@ -1,12 +1,12 @@
-import type { Order } from '@kwian/core/contract/orders';
-import { canMove } from '@kwian/core/rules/orderStates';
+import type { Order } from '@kwian/core/contract/orders/orders';
+import { canMove } from '@kwian/core/rules/orders/orderStates';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { ScreenFooter } from '../../../components/common/Screen';
-import { useOnline } from '../../../hooks/useOnline';
-import { useSide } from '../../../hooks/useSide';
+import { Button } from '../../../components/controls/Button';
+import { ScreenFooter } from '../../../components/layout/Screen';
+import { useOnline } from '../../../hooks/connection/useOnline';
+import { useSide } from '../../../hooks/orders/useSide';
 import { ReceiveSheet } from './ReceiveSheet';
 
 function SellerAction({ order }: { order: Order }): ReactElement {

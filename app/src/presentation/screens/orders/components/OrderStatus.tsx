@@ -1,13 +1,13 @@
-import type { OrderDetail } from '@kwian/core/contract/orders';
-import { canMove } from '@kwian/core/rules/orderStates';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
+import { canMove } from '@kwian/core/rules/orders/orderStates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { Row, Stack } from '../../../components/common/Stack';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/layout/Card';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { Deadline } from '../../../components/order/Deadline';
 import { OrderStateBadge } from '../../../components/order/OrderStateBadge';
-import { useSide } from '../../../hooks/useSide';
+import { useSide } from '../../../hooks/orders/useSide';
 import { useFormat } from '../../../i18n/useFormat';
 
 /** Where the order stands, and what happens next. */

@@ -1,12 +1,12 @@
-import { orderRoutes, type Order } from '@kwian/core/contract/orders';
+import { orderRoutes, type Order } from '@kwian/core/contract/orders/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../components/common/Callout';
-import { ConfirmSheet } from '../../../components/common/ConfirmSheet';
-import { DetailRow } from '../../../components/common/DetailRow';
+import { Callout } from '../../../components/display/Callout';
+import { DetailRow } from '../../../components/display/DetailRow';
 import { WeightRows } from '../../../components/order/WeightRows';
-import { useOnline } from '../../../hooks/useOnline';
-import { useOrderMove } from '../../../hooks/useOrderMove';
+import { ConfirmSheet } from '../../../components/overlays/ConfirmSheet';
+import { useOnline } from '../../../hooks/connection/useOnline';
+import { useOrderMove } from '../../../hooks/orders/useOrderMove';
 import { useFormat } from '../../../i18n/useFormat';
 
 interface ReceiveSheetProps {

@@ -1,14 +1,14 @@
-import type { OrderDetail } from '@kwian/core/contract/orders';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import { formatSpecs } from '@kwian/core/format/definition';
-import { handoverPlace } from '@kwian/core/rules/handover';
+import { handoverPlace } from '@kwian/core/rules/orders/handover';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { IconButton } from '../../../components/common/IconButton';
+import { IconButton } from '../../../components/controls/IconButton';
 import { buyerName } from '../../../components/order/buyerName';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks/app/useServices';
 import { useFormat } from '../../../i18n/useFormat';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 
 /** Shares the trade as plain text, which reads the same in LINE, mail and print. */
 export function ShareConfirmation({

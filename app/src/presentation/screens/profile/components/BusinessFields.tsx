@@ -1,13 +1,13 @@
-import { BUSINESS_KINDS } from '@kwian/core/contract/profile';
+import { BUSINESS_KINDS } from '@kwian/core/contract/members/profile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commodityOptions } from '../../../components/buyer/commodityNames';
-import { Section } from '../../../components/common/Section';
 import {
   FormChoiceField,
   FormMultiChoiceField,
   FormTextField,
 } from '../../../components/form/fields';
+import { Section } from '../../../components/layout/Section';
 import type { ProfileFieldsProps } from '../formValues';
 
 export function BusinessFields({ control }: ProfileFieldsProps): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LegalRows } from '../../../components/account/LegalRows';
-import { Card } from '../../../components/common/Card';
-import { Divider } from '../../../components/common/Divider';
-import { Stack } from '../../../components/common/Stack';
 import { FormCheckbox } from '../../../components/form/fields';
+import { Card } from '../../../components/layout/Card';
+import { Divider } from '../../../components/layout/Divider';
+import { Stack } from '../../../components/layout/Stack';
 import type { ProfileFieldsProps } from '../formValues';
 
 export function ConsentFields({ control }: ProfileFieldsProps): ReactElement {

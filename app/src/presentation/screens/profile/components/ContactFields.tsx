@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../../components/common/Section';
 import { FormTextField } from '../../../components/form/fields';
+import { Section } from '../../../components/layout/Section';
 import { pinOf } from '../../../components/map/coordinates';
 import { LocationField } from '../../../components/map/LocationField';
 import type { ProfileFieldsProps } from '../formValues';

@@ -1,8 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../components/common/Callout';
-import { Section } from '../../../components/common/Section';
+import { Callout } from '../../../components/display/Callout';
+import { Section } from '../../../components/layout/Section';
 import { DocumentPhotoField } from '../../../components/photo/DocumentPhotoField';
 import type { ProfileFieldsProps } from '../formValues';
 

@@ -8,11 +8,11 @@ import {
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { ScreenBody, ScreenFooter } from '../../../components/common/Screen';
+import { AppText } from '../../../components/display/AppText';
 import { SubmitButton } from '../../../components/form/SubmitButton';
+import { ScreenBody, ScreenFooter } from '../../../components/layout/Screen';
 import { useIsUploadingPhoto } from '../../../components/photo/usePhotoPicker';
-import { useOnline } from '../../../hooks/useOnline';
+import { useOnline } from '../../../hooks/connection/useOnline';
 import { makeStyles } from '../../../theme/theme';
 import type { ProfileFieldsProps } from '../formValues';
 import { BusinessFields } from './BusinessFields';

@@ -2,9 +2,9 @@ import {
   profileRoutes,
   type Profile,
   type ProfileInput,
-} from '@kwian/core/contract/profile';
+} from '@kwian/core/contract/members/profile';
 import { useQueryClient } from '@tanstack/react-query';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
 import { queryKeyOf } from '../../../store/queryKeys';
 
 /** The answer goes straight into the cache, so the next screen never shows the old status. */

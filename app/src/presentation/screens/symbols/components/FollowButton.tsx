@@ -1,14 +1,17 @@
-import { symbolRoutes, type ListedSymbol } from '@kwian/core/contract/symbols';
+import {
+  symbolRoutes,
+  type ListedSymbol,
+} from '@kwian/core/contract/symbols/symbols';
 import { useQueryClient } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
-import { FieldError } from '../../../components/common/Field';
-import { Stack } from '../../../components/common/Stack';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useOnline } from '../../../hooks/useOnline';
-import { refreshAreas } from '../../../store/refreshAreas';
+import { Button } from '../../../components/controls/Button';
+import { FieldError } from '../../../components/inputs/Field';
+import { Stack } from '../../../components/layout/Stack';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useOnline } from '../../../hooks/connection/useOnline';
+import { invalidateQueries } from '../../../store/invalidateQueries';
 
 export function FollowButton({
   symbol: { id, code, followed },
@@ -21,9 +24,8 @@ export function FollowButton({
   const toggle = useApiMutation(
     followed ? symbolRoutes.unfollow : symbolRoutes.follow,
     {
-      alsoChanges: ['auctions'],
       // Stays busy until the symbol says so too, or the old label would flash.
-      onSuccess: () => refreshAreas(client, ['symbols']),
+      onSuccess: () => invalidateQueries(client, { areas: ['symbols'] }),
     },
   );
   return (

@@ -1,11 +1,11 @@
-import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import type { ListedSymbol } from '@kwian/core/contract/symbols/symbols';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { Row, Stack } from '../../../components/common/Stack';
+import { AppText } from '../../../components/display/AppText';
+import { Card } from '../../../components/layout/Card';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { PriceChange } from '../../../components/symbol/PriceChange';
+import { useLotFormat } from '../../../i18n/useLotFormat';
 
 export function LastPriceCard({
   symbol,

@@ -1,10 +1,10 @@
-import type { ClearingPrice } from '@kwian/core/contract/clearingPrice';
+import type { ClearingPrice } from '@kwian/core/contract/symbols/clearingPrice';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Polygon, Polyline, Svg } from 'react-native-svg';
-import { AppText } from '../../../components/common/AppText';
-import { Row, Stack } from '../../../components/common/Stack';
+import { AppText } from '../../../components/display/AppText';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTheme } from '../../../theme/theme';
 

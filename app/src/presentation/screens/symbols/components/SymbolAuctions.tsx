@@ -1,16 +1,16 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { isFinished } from '@kwian/core/rules/auctionTime';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuctionCard } from '../../../components/auction/AuctionCard';
-import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
-import { Section } from '../../../components/common/Section';
-import { Bone } from '../../../components/common/Skeleton';
+import { Button } from '../../../components/controls/Button';
 import { QueryView } from '../../../components/data/QueryView';
-import { useApiList } from '../../../hooks/useApiList';
-import { useQuotedAuctions } from '../../../hooks/useQuotedAuctions';
+import { AppText } from '../../../components/display/AppText';
+import { Section } from '../../../components/layout/Section';
+import { Bone } from '../../../components/states/Skeleton';
+import { useApiList } from '../../../hooks/api/useApiList';
+import { useQuotedAuctions } from '../../../hooks/auctions/useQuotedAuctions';
 
 const AUCTIONS_PER_PAGE = 3;
 

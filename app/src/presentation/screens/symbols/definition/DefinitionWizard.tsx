@@ -1,5 +1,5 @@
-import type { Definition } from '@kwian/core/contract/definition';
-import { definitionInput } from '@kwian/core/contract/definitionInput';
+import type { Definition } from '@kwian/core/contract/symbols/definition';
+import { definitionInput } from '@kwian/core/contract/symbols/definitionInput';
 import type { ReactElement } from 'react';
 import type { StepFrame } from '../../../components/wizard/WizardStep';
 import {

@@ -1,5 +1,5 @@
-import { goodsInput } from '@kwian/core/contract/definitionInput';
-import { formsOf, GOODS_FORMS } from '@kwian/core/rules/goodsForms';
+import { goodsInput } from '@kwian/core/contract/symbols/definitionInput';
+import { formsOf, GOODS_FORMS } from '@kwian/core/rules/symbols/goodsForms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

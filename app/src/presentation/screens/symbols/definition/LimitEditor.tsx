@@ -1,18 +1,18 @@
-import type { qualityInput } from '@kwian/core/contract/definitionInput';
+import type { qualityInput } from '@kwian/core/contract/symbols/definitionInput';
 import { formatUnit } from '@kwian/core/format/definition';
-import { knownParameter } from '@kwian/core/rules/parameters';
+import { knownParameter } from '@kwian/core/rules/symbols/parameters';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { AppText } from '../../../components/common/AppText';
-import { Card } from '../../../components/common/Card';
-import { Chip, ChipRow } from '../../../components/common/Chip';
-import { FieldError } from '../../../components/common/Field';
-import { IconButton } from '../../../components/common/IconButton';
-import { Row, Stack } from '../../../components/common/Stack';
+import { Chip, ChipRow } from '../../../components/controls/Chip';
+import { IconButton } from '../../../components/controls/IconButton';
+import { AppText } from '../../../components/display/AppText';
 import { FormTextField } from '../../../components/form/fields';
+import { FieldError } from '../../../components/inputs/Field';
+import { Card } from '../../../components/layout/Card';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { useLanguage } from '../../../i18n/i18n';
 import {
   ruleOf,

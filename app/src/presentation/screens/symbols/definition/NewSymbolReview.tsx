@@ -1,19 +1,19 @@
-import type { Definition } from '@kwian/core/contract/definition';
+import type { Definition } from '@kwian/core/contract/symbols/definition';
 import {
   MAX_CODE_LENGTH,
   symbolCode,
-} from '@kwian/core/contract/definitionInput';
+} from '@kwian/core/contract/symbols/definitionInput';
 import {
   symbolRoutes,
   type ListedSymbol,
   type SymbolAdvice,
-} from '@kwian/core/contract/symbols';
+} from '@kwian/core/contract/symbols/symbols';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../../components/common/Button';
-import { Callout } from '../../../components/common/Callout';
+import { Button } from '../../../components/controls/Button';
+import { Callout } from '../../../components/display/Callout';
 import { FormTextField } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
@@ -23,9 +23,9 @@ import {
   WizardStep,
   type StepFrame,
 } from '../../../components/wizard/WizardStep';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useOnline } from '../../../hooks/useOnline';
+import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useOnline } from '../../../hooks/connection/useOnline';
 import { useLanguage } from '../../../i18n/i18n';
 
 const codeSchema = z.object({ code: symbolCode });

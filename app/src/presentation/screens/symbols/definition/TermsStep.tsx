@@ -2,13 +2,16 @@ import {
   deliveryTerms,
   weightBasis,
   type Definition,
-} from '@kwian/core/contract/definition';
+} from '@kwian/core/contract/symbols/definition';
 import {
   definitionInput,
   type DefinitionInput,
-} from '@kwian/core/contract/definitionInput';
+} from '@kwian/core/contract/symbols/definitionInput';
 import { PACK_NAMES } from '@kwian/core/format/definition';
-import { GOODS_FORMS, hasUnitWeight } from '@kwian/core/rules/goodsForms';
+import {
+  GOODS_FORMS,
+  hasUnitWeight,
+} from '@kwian/core/rules/symbols/goodsForms';
 import { Fragment, type ReactElement } from 'react';
 import {
   useFieldArray,
@@ -17,12 +20,12 @@ import {
   type Control,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/common/Chip';
-import { Field } from '../../../components/common/Field';
+import { Chip, ChipRow } from '../../../components/controls/Chip';
 import {
   FormChoiceField,
   FormTextField,
 } from '../../../components/form/fields';
+import { Field } from '../../../components/inputs/Field';
 import { FormStep } from '../../../components/wizard/FormStep';
 import { useStepForm } from '../../../components/wizard/useStepForm';
 import { useLanguage } from '../../../i18n/i18n';

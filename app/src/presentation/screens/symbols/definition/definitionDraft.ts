@@ -1,11 +1,14 @@
-import type { Definition, GoodsForm } from '@kwian/core/contract/definition';
-import type { DefinitionInput } from '@kwian/core/contract/definitionInput';
-import type { Commodity } from '@kwian/core/contract/fields';
-import { GOODS_FORMS } from '@kwian/core/rules/goodsForms';
+import type { Commodity } from '@kwian/core/contract/common/fields';
+import type {
+  Definition,
+  GoodsForm,
+} from '@kwian/core/contract/symbols/definition';
+import type { DefinitionInput } from '@kwian/core/contract/symbols/definitionInput';
+import { GOODS_FORMS } from '@kwian/core/rules/symbols/goodsForms';
 import {
   knownParameter,
   tellsWaterContent,
-} from '@kwian/core/rules/parameters';
+} from '@kwian/core/rules/symbols/parameters';
 import type { StepFrame } from '../../../components/wizard/WizardStep';
 
 export const DEFINITION_STEPS = [

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useServices } from '../../../hooks/useServices';
-import { refreshAreas } from '../../../store/refreshAreas';
+import { useServices } from '../../../hooks/app/useServices';
+import { invalidateQueries } from '../../../store/invalidateQueries';
 
 /** Keeps clearing prices current while a screen is in front. A close is announced only as a quote. */
 export function useFreshPrices(): void {
@@ -10,7 +10,8 @@ export function useFreshPrices(): void {
   const client = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      const refresh = (): void => void refreshAreas(client, ['symbols']);
+      const refresh = (): void =>
+        void invalidateQueries(client, { areas: ['symbols'] });
       const stopListening = realtime.on('market:quotes', quotes => {
         if (quotes.some(({ status }) => status === 'closed')) refresh();
       });

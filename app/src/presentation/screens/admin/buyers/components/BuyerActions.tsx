@@ -1,14 +1,14 @@
-import type { BuyerFile } from '@kwian/core/contract/buyers';
+import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
 import { useNavigation } from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
-import { Button } from '../../../../components/common/Button';
-import { ListRow } from '../../../../components/common/ListRow';
-import { Section } from '../../../../components/common/Section';
-import { Row, Stack } from '../../../../components/common/Stack';
-import { useOnline } from '../../../../hooks/useOnline';
+import { Button } from '../../../../components/controls/Button';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { Section } from '../../../../components/layout/Section';
+import { Row, Stack } from '../../../../components/layout/Stack';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 import type { Decision } from './DecisionDialog';
 
 const LOOKS = {
@@ -65,7 +65,7 @@ export function MoreActions({ buyer, onChoose }: ActionsProps): ReactElement {
       <ListRow
         flush
         icon={ScrollText}
-        title={t('admin.record.history')}
+        title={t('auditLog.history')}
         onPress={() =>
           navigation.navigate('AdminRecord', { userId, companyName })
         }

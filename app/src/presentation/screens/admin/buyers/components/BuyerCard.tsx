@@ -1,4 +1,4 @@
-import type { BuyerFile } from '@kwian/core/contract/buyers';
+import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
 import { maskTaxId } from '@kwian/core/format/identity';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { useNavigation } from '@react-navigation/native';
@@ -7,11 +7,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuyerStatusBadge } from '../../../../components/buyer/BuyerStatusBadge';
-import { AppText } from '../../../../components/common/AppText';
-import { Badge } from '../../../../components/common/Badge';
-import { Card } from '../../../../components/common/Card';
-import { Row, Stack } from '../../../../components/common/Stack';
-import { useServerNow } from '../../../../hooks/useServerNow';
+import { AppText } from '../../../../components/display/AppText';
+import { Badge } from '../../../../components/display/Badge';
+import { Card } from '../../../../components/layout/Card';
+import { Row, Stack } from '../../../../components/layout/Stack';
+import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../../i18n/useFormat';
 import { duplicateFlag, isResubmitted } from '../flags';
 

@@ -1,14 +1,17 @@
-import type { BuyerFile } from '@kwian/core/contract/buyers';
-import { paperKind, type ProfileDetails } from '@kwian/core/contract/profile';
-import { papersOf, type Paper } from '@kwian/core/rules/profileDetails';
+import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
+import {
+  paperKind,
+  type ProfileDetails,
+} from '@kwian/core/contract/members/profile';
+import { papersOf, type Paper } from '@kwian/core/rules/members/profileDetails';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../../components/common/AppText';
-import { Button } from '../../../../components/common/Button';
-import { Callout } from '../../../../components/common/Callout';
-import { Card } from '../../../../components/common/Card';
-import { Section } from '../../../../components/common/Section';
-import { Row, Stack } from '../../../../components/common/Stack';
+import { Button } from '../../../../components/controls/Button';
+import { AppText } from '../../../../components/display/AppText';
+import { Callout } from '../../../../components/display/Callout';
+import { Card } from '../../../../components/layout/Card';
+import { Section } from '../../../../components/layout/Section';
+import { Row, Stack } from '../../../../components/layout/Stack';
 import { PhotoViewer } from '../../../../components/photo/PhotoViewer';
 import { useFormat } from '../../../../i18n/useFormat';
 import { isResubmitted } from '../flags';

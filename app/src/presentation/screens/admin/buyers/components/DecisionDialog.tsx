@@ -2,19 +2,19 @@ import {
   buyerRoutes,
   reasonInput,
   type BuyerFile,
-} from '@kwian/core/contract/buyers';
-import { COMMODITIES } from '@kwian/core/contract/fields';
-import { READY_REASONS } from '@kwian/core/rules/decisionReasons';
+} from '@kwian/core/contract/admin/buyers';
+import { COMMODITIES } from '@kwian/core/contract/common/fields';
+import { READY_REASONS } from '@kwian/core/rules/members/decisionReasons';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commodityOptions } from '../../../../components/buyer/commodityNames';
-import { Callout } from '../../../../components/common/Callout';
-import { MultiChoiceField } from '../../../../components/common/ChoiceField';
-import { ConfirmSheet } from '../../../../components/common/ConfirmSheet';
+import { Callout } from '../../../../components/display/Callout';
 import { ReasonDialog } from '../../../../components/form/ReasonDialog';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
-import { useOnline } from '../../../../hooks/useOnline';
+import { MultiChoiceField } from '../../../../components/inputs/ChoiceField';
+import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
 import { duplicateFlag } from '../flags';
 
@@ -36,7 +36,6 @@ function ApprovalSheet({
   const { t } = useTranslation();
   const online = useOnline();
   const approve = useApiMutation(buyerRoutes.approve, {
-    alsoChanges: ['desk'],
     onSuccess: onClose,
   });
   const flag = duplicateFlag(buyer);
@@ -86,9 +85,7 @@ function ReasonSheet({
 }: DialogProps & { decision: ReasonedDecision }): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const { mutateAsync } = useApiMutation(buyerRoutes[decision], {
-    alsoChanges: ['desk'],
-  });
+  const { mutateAsync } = useApiMutation(buyerRoutes[decision], {});
   return (
     <ReasonDialog
       title={t(`admin.${decision}.title`)}

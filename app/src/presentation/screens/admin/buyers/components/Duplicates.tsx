@@ -1,10 +1,10 @@
-import type { BuyerFile } from '@kwian/core/contract/buyers';
+import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../../components/common/Callout';
-import { ListRow } from '../../../../components/common/ListRow';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { Callout } from '../../../../components/display/Callout';
 import { useFormat } from '../../../../i18n/useFormat';
 import { duplicateFlag } from '../flags';
 

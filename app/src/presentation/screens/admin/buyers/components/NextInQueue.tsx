@@ -1,11 +1,11 @@
-import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/buyers';
+import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/admin/buyers';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
-import { Button } from '../../../../components/common/Button';
-import { Callout } from '../../../../components/common/Callout';
-import { useApiList } from '../../../../hooks/useApiList';
+import { Button } from '../../../../components/controls/Button';
+import { Callout } from '../../../../components/display/Callout';
+import { useApiList } from '../../../../hooks/api/useApiList';
 
 /** How a waiting profile was decided, and the way on. */
 export function NextInQueue({ decided }: { decided: BuyerFile }): ReactElement {

@@ -1,14 +1,14 @@
-import type { BuyerFile } from '@kwian/core/contract/buyers';
+import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
 import { formatPhone } from '@kwian/core/format/identity';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/common/Button';
-import { DetailRow } from '../../../../components/common/DetailRow';
-import { Section } from '../../../../components/common/Section';
+import { Button } from '../../../../components/controls/Button';
+import { DetailRow } from '../../../../components/display/DetailRow';
+import { Section } from '../../../../components/layout/Section';
 import { pinOf } from '../../../../components/map/coordinates';
 import { LocationCard } from '../../../../components/map/LocationCard';
-import { useServices } from '../../../../hooks/useServices';
+import { useServices } from '../../../../hooks/app/useServices';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useDetailWords } from '../useDetailWords';
 

@@ -1,9 +1,9 @@
-import type { BuyerFile } from '@kwian/core/contract/buyers';
-import { papersOf } from '@kwian/core/rules/profileDetails';
+import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
+import { papersOf } from '@kwian/core/rules/members/profileDetails';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailRow } from '../../../../components/common/DetailRow';
-import { Section } from '../../../../components/common/Section';
+import { DetailRow } from '../../../../components/display/DetailRow';
+import { Section } from '../../../../components/layout/Section';
 import { DocumentPhoto } from '../../../../components/photo/DocumentPhoto';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useDetailWords } from '../useDetailWords';

@@ -1,6 +1,10 @@
-import type { AdminAction, RecordEntry } from '@kwian/core/contract/desk';
+import type {
+  AdminAction,
+  RecordEntry,
+} from '@kwian/core/contract/services/auditLog';
+import { formatLotName } from '@kwian/core/format/lotName';
 import { bangkokDayStartMs } from '@kwian/core/format/time';
-import { decisionReasonIn } from '@kwian/core/rules/decisionReasons';
+import { decisionReasonIn } from '@kwian/core/rules/members/decisionReasons';
 import {
   StackActions,
   useNavigation,
@@ -13,9 +17,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../../../components/buyer/commodityNames';
-import { AppText } from '../../../../components/common/AppText';
-import type { IconShape } from '../../../../components/common/Icon';
-import { ListRow } from '../../../../components/common/ListRow';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { AppText } from '../../../../components/display/AppText';
+import type { IconShape } from '../../../../components/display/Icon';
 import { useFormat } from '../../../../i18n/useFormat';
 import type { Tone } from '../../../../theme/colors';
 
@@ -51,19 +55,20 @@ export function RecordRow({ entry, namesBuyer }: RecordRowProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const screen = screenOf(entry, namesBuyer);
-  const { paper, commodities = [], revision, day } = entry.facts;
+  const { paper, commodities = [], revision, day, lot } = entry.facts;
   const subject = format.join(
     namesBuyer ? entry.companyName : null,
+    lot && formatLotName(lot, format.language),
     paper && t(`profile.paper.${paper}`),
     day && format.time(bangkokDayStartMs(day), 'date'),
     commodityNames(commodities, t),
-    revision === undefined ? null : t('admin.record.revision', { revision }),
+    revision === undefined ? null : t('auditLog.revision', { revision }),
   );
   return (
     <ListRow
       icon={PenLine}
       {...LOOKS[entry.action]}
-      title={t(`admin.record.action.${entry.action}`)}
+      title={t(`auditLog.action.${entry.action}`)}
       onPress={screen && (() => navigation.dispatch(screen))}
     >
       {subject ? <AppText variant="caption">{subject}</AppText> : null}
@@ -73,7 +78,12 @@ export function RecordRow({ entry, namesBuyer }: RecordRowProps): ReactElement {
         </AppText>
       ) : null}
       <AppText variant="caption" color="muted">
-        {format.join(format.time(entry.createdAt), entry.adminEmail)}
+        {format.join(
+          format.time(entry.createdAt),
+          entry.source === 'app'
+            ? entry.adminEmail
+            : t(`auditLog.source.${entry.source}`),
+        )}
       </AppText>
     </ListRow>
   );

@@ -1,15 +1,18 @@
-import { holidayInput, holidayRoutes } from '@kwian/core/contract/holidays';
+import {
+  holidayInput,
+  holidayRoutes,
+} from '@kwian/core/contract/offers/holidays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../../components/common/ConfirmSheet';
 import {
   FormDateTimeField,
   FormTextField,
 } from '../../../../components/form/fields';
 import { FormError } from '../../../../components/form/FormError';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
-import { useOnline } from '../../../../hooks/useOnline';
+import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 
 interface AddHolidaySheetProps {
   isOpen: boolean;

@@ -2,21 +2,21 @@ import {
   cooperativeInput,
   type Cooperative,
   type CooperativeInput,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import { formatPhone } from '@kwian/core/format/identity';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '../../../../../domain/device';
-import { ScreenBody, ScreenFooter } from '../../../../components/common/Screen';
-import { Section } from '../../../../components/common/Section';
-import { Row, Stack } from '../../../../components/common/Stack';
 import { DiscardGuard } from '../../../../components/form/DiscardGuard';
 import { FormTextField } from '../../../../components/form/fields';
 import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
+import { ScreenBody, ScreenFooter } from '../../../../components/layout/Screen';
+import { Section } from '../../../../components/layout/Section';
+import { Row, Stack } from '../../../../components/layout/Stack';
 import { LocationField } from '../../../../components/map/LocationField';
-import { useOnline } from '../../../../hooks/useOnline';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 
 const pinInput = cooperativeInput.pick({ lat: true, lng: true });
 const AXES = ['lat', 'lng'] as const;

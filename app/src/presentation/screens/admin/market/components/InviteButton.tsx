@@ -2,20 +2,20 @@ import {
   cooperativeRoutes,
   type CooperativeSummary,
   type IssuedInvitation,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../../components/common/AppText';
-import { Button } from '../../../../components/common/Button';
-import { Callout } from '../../../../components/common/Callout';
-import { Card } from '../../../../components/common/Card';
-import { Sheet } from '../../../../components/common/Sheet';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
-import { useOnline } from '../../../../hooks/useOnline';
-import { useServices } from '../../../../hooks/useServices';
+import { Button } from '../../../../components/controls/Button';
+import { AppText } from '../../../../components/display/AppText';
+import { Callout } from '../../../../components/display/Callout';
+import { Card } from '../../../../components/layout/Card';
+import { Sheet } from '../../../../components/overlays/Sheet';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
+import { useServices } from '../../../../hooks/app/useServices';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 import { errorMessage } from '../../../../i18n/errorMessage';
 import { useFormat } from '../../../../i18n/useFormat';
 

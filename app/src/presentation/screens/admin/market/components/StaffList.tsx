@@ -1,14 +1,14 @@
 import {
   cooperativeRoutes,
   type CooperativeFile,
-} from '@kwian/core/contract/cooperatives';
+} from '@kwian/core/contract/members/cooperatives';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../../components/common/AppText';
-import { ListRow } from '../../../../components/common/ListRow';
-import { Section } from '../../../../components/common/Section';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { AppText } from '../../../../components/display/AppText';
 import { ConfirmButton } from '../../../../components/form/ConfirmButton';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { Section } from '../../../../components/layout/Section';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useFormat } from '../../../../i18n/useFormat';
 
 export function StaffList({

@@ -1,22 +1,22 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions';
-import { orderRoutes } from '@kwian/core/contract/orders';
-import type { Page } from '@kwian/core/contract/paging';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import type { Page } from '@kwian/core/contract/common/paging';
 import {
   MAX_SCHEDULES_PER_COOPERATIVE,
   scheduleRoutes,
-} from '@kwian/core/contract/schedules';
+} from '@kwian/core/contract/offers/schedules';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/common/Button';
-import { EmptyState } from '../../../../components/common/EmptyState';
-import { ScreenBody } from '../../../../components/common/Screen';
-import { Section } from '../../../../components/common/Section';
+import { Button } from '../../../../components/controls/Button';
 import { QueryView } from '../../../../components/data/QueryView';
+import { ScreenBody } from '../../../../components/layout/Screen';
+import { Section } from '../../../../components/layout/Section';
 import { OrderCard } from '../../../../components/order/OrderCard';
-import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { EmptyState } from '../../../../components/states/EmptyState';
+import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useFormat } from '../../../../i18n/useFormat';
 import { LotCard } from '../../lots/components/LotCard';
 import { RunRow } from '../../schedules/components/RunRow';

@@ -1,9 +1,9 @@
-import type { Commitment } from '@kwian/core/contract/offerTerms';
+import type { Commitment } from '@kwian/core/contract/offers/offerTerms';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../../components/common/ListRow';
+import { ListRow } from '../../../../components/controls/ListRow';
 import { useFormat } from '../../../../i18n/useFormat';
 
 export function CommitmentRow({

@@ -2,33 +2,34 @@ import {
   cancellationSchema,
   type Auction,
   type AuctionDetail,
-} from '@kwian/core/contract/auctions';
-import { offerRoutes, type OfferRecord } from '@kwian/core/contract/offers';
-import { READY_REASONS } from '@kwian/core/rules/decisionReasons';
-import { cancelRefusal, reofferableT } from '@kwian/core/rules/offers';
+} from '@kwian/core/contract/auctions/auctions';
+import {
+  offerRoutes,
+  type OfferRecord,
+} from '@kwian/core/contract/offers/offers';
+import { READY_REASONS } from '@kwian/core/rules/members/decisionReasons';
+import { cancelRefusal, reofferableT } from '@kwian/core/rules/offers/offers';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { usePhase } from '../../../../components/auction/usePhase';
-import { Button } from '../../../../components/common/Button';
-import { ScreenFooter } from '../../../../components/common/Screen';
-import { Row } from '../../../../components/common/Stack';
+import { Button } from '../../../../components/controls/Button';
 import { ConfirmButton } from '../../../../components/form/ConfirmButton';
 import { ReasonDialog } from '../../../../components/form/ReasonDialog';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
-import { useOnline } from '../../../../hooks/useOnline';
+import { ScreenFooter } from '../../../../components/layout/Screen';
+import { Row } from '../../../../components/layout/Stack';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { ReofferButton } from './ReofferButton';
-
-const OUTDATES = { alsoChanges: ['auctions', 'schedules'] } as const;
 
 function CancelButton({ auction }: { auction: Auction }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const cancel = useApiMutation(offerRoutes.cancel, OUTDATES);
+  const cancel = useApiMutation(offerRoutes.cancel);
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -63,7 +64,7 @@ function CancelButton({ auction }: { auction: Auction }): ReactElement {
 function SkipButton({ auction }: { auction: Auction }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const skip = useApiMutation(offerRoutes.skip, OUTDATES);
+  const skip = useApiMutation(offerRoutes.skip);
   return (
     <ConfirmButton
       label={t('coop.skip.action')}
@@ -81,7 +82,7 @@ function RestoreButton({ auction }: { auction: Auction }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
-  const restore = useApiMutation(offerRoutes.restore, OUTDATES);
+  const restore = useApiMutation(offerRoutes.restore);
   return (
     <ConfirmButton
       variant="primary"

@@ -1,12 +1,12 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import type { OfferRecord } from '@kwian/core/contract/offers';
-import { hasEvidence } from '@kwian/core/rules/offers';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { OfferRecord } from '@kwian/core/contract/offers/offers';
+import { hasEvidence } from '@kwian/core/rules/offers/offers';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../../components/common/Callout';
+import { Callout } from '../../../../components/display/Callout';
 
 interface LotAdviceProps {
   auction: AuctionDetail;

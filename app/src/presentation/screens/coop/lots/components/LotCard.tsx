@@ -1,16 +1,16 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BidLadder } from '../../../../components/auction/BidLadder';
 import { CoverageBar } from '../../../../components/auction/CoverageBar';
 import { Figure } from '../../../../components/auction/Figure';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { Card } from '../../../../components/common/Card';
-import { Divider } from '../../../../components/common/Divider';
-import { Row } from '../../../../components/common/Stack';
-import { useLiveAuction } from '../../../../hooks/useLiveAuction';
+import { Card } from '../../../../components/layout/Card';
+import { Divider } from '../../../../components/layout/Divider';
+import { Row } from '../../../../components/layout/Stack';
+import { useLiveAuction } from '../../../../hooks/auctions/useLiveAuction';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { LotHeading } from './LotHeading';
 import { Proceeds } from './Proceeds';
 

@@ -1,10 +1,10 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type { ReactElement } from 'react';
 import { PhaseBadge } from '../../../../components/auction/PhaseBadge';
 import { useHours } from '../../../../components/auction/useHours';
-import { AppText } from '../../../../components/common/AppText';
-import { CommodityIcon } from '../../../../components/common/CommodityIcon';
-import { Row, Stack } from '../../../../components/common/Stack';
+import { AppText } from '../../../../components/display/AppText';
+import { CommodityIcon } from '../../../../components/display/CommodityIcon';
+import { Row, Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
 
 /** Leads with the goods' name, which a clerk knows better than their code. */

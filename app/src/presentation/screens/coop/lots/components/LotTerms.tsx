@@ -1,14 +1,14 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import type { Commitment } from '@kwian/core/contract/offerTerms';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { Commitment } from '@kwian/core/contract/offers/offerTerms';
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { DetailRow } from '../../../../components/common/DetailRow';
-import { ListRow } from '../../../../components/common/ListRow';
-import { Section } from '../../../../components/common/Section';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { DetailRow } from '../../../../components/display/DetailRow';
+import { Section } from '../../../../components/layout/Section';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { CommitmentRow } from './CommitmentRow';
 
 interface LotTermsProps {

@@ -3,7 +3,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/common/Button';
+import { Button } from '../../../../components/controls/Button';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useSavedOffer } from '../../offer/hooks/useSavedOffer';
 

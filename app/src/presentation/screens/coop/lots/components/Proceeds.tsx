@@ -1,9 +1,9 @@
-import type { Auction } from '@kwian/core/contract/auctions';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../../components/common/AppText';
-import { PricePill } from '../../../../components/common/PricePill';
-import { Row } from '../../../../components/common/Stack';
+import { AppText } from '../../../../components/display/AppText';
+import { PricePill } from '../../../../components/display/PricePill';
+import { Row } from '../../../../components/layout/Stack';
 
 interface ProceedsProps {
   auction: Auction;

@@ -1,23 +1,23 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { DELIVERY_DAYS, MINUTE_MS } from '@kwian/core/limits';
-import { durationMinOf } from '@kwian/core/rules/offers';
+import { durationMinOf } from '@kwian/core/rules/offers/offers';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceRow } from '../../../../components/auction/PriceRow';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { Button } from '../../../../components/common/Button';
-import { Card } from '../../../../components/common/Card';
-import { DetailRow } from '../../../../components/common/DetailRow';
-import { Sheet } from '../../../../components/common/Sheet';
+import { Button } from '../../../../components/controls/Button';
+import { DetailRow } from '../../../../components/display/DetailRow';
 import { FormCheckbox } from '../../../../components/form/fields';
 import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
-import { newIdempotencyKey } from '../../../../hooks/newIdempotencyKey';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
-import { useOnline } from '../../../../hooks/useOnline';
+import { Card } from '../../../../components/layout/Card';
+import { Sheet } from '../../../../components/overlays/Sheet';
+import { newIdempotencyKey } from '../../../../hooks/api/newIdempotencyKey';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 
 interface ReofferProps {
   auction: AuctionDetail;
@@ -35,9 +35,7 @@ function ReofferSheet({
   const lot = useLotFormat(auction.symbol);
   const online = useOnline();
   const [idempotencyKey] = useState(newIdempotencyKey);
-  const reoffer = useApiMutation(offerRoutes.reoffer, {
-    alsoChanges: ['auctions'],
-  });
+  const reoffer = useApiMutation(offerRoutes.reoffer);
   const form = useSchemaForm(offerRoutes.reoffer.body, {
     commitsToDelivery: false,
   });

@@ -1,16 +1,16 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { cancelReasonIn } from '@kwian/core/rules/callOffReasons';
-import { gainOverMinimumTHB } from '@kwian/core/rules/offers';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { formatCancelReason } from '@kwian/core/format/cancellation';
+import { gainOverMinimumTHB } from '@kwian/core/rules/offers/offers';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceRangeRow } from '../../../../components/auction/PriceRangeRow';
 import { PriceRow } from '../../../../components/auction/PriceRow';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { Callout } from '../../../../components/common/Callout';
-import { Card } from '../../../../components/common/Card';
-import { DetailRow } from '../../../../components/common/DetailRow';
+import { Callout } from '../../../../components/display/Callout';
+import { DetailRow } from '../../../../components/display/DetailRow';
+import { Card } from '../../../../components/layout/Card';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { Proceeds } from './Proceeds';
 
 interface SalesCardProps {
@@ -23,7 +23,7 @@ export function SalesCard({ auction, stale }: SalesCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
-  const { symbol, status, result, cancelReason } = auction;
+  const { symbol, status, result } = auction;
   const volume = lot.tonnes(auction.volumeT);
   const gainTHB = gainOverMinimumTHB(auction);
 
@@ -38,11 +38,7 @@ export function SalesCard({ auction, stale }: SalesCardProps): ReactElement {
           tone="neutral"
           icon={Ban}
           title={t('auctions.result.cancelled')}
-          message={
-            cancelReason === null
-              ? t('auctions.result.missed')
-              : cancelReasonIn(cancelReason, format.language)
-          }
+          message={formatCancelReason(auction, format.language)}
         />
       )}
       {(status === 'live' || status === 'closed') && (

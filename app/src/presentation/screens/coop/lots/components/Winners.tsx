@@ -1,22 +1,22 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions';
-import { orderRoutes, type Order } from '@kwian/core/contract/orders';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import { orderRoutes, type Order } from '@kwian/core/contract/orders/orders';
 import { formatPhone } from '@kwian/core/format/identity';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '../../../../components/auction/Figure';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { AppText } from '../../../../components/common/AppText';
-import { Button } from '../../../../components/common/Button';
-import { Card } from '../../../../components/common/Card';
-import { Divider } from '../../../../components/common/Divider';
-import { Section } from '../../../../components/common/Section';
-import { Row, Stack } from '../../../../components/common/Stack';
+import { Button } from '../../../../components/controls/Button';
 import { QueryView } from '../../../../components/data/QueryView';
+import { AppText } from '../../../../components/display/AppText';
+import { Card } from '../../../../components/layout/Card';
+import { Divider } from '../../../../components/layout/Divider';
+import { Section } from '../../../../components/layout/Section';
+import { Row, Stack } from '../../../../components/layout/Stack';
 import { buyerName } from '../../../../components/order/buyerName';
 import { OrderStateBadge } from '../../../../components/order/OrderStateBadge';
-import { useApiList } from '../../../../hooks/useApiList';
+import { useApiList } from '../../../../hooks/api/useApiList';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 
 interface WinnerCardProps {
   order: Order;

@@ -1,13 +1,13 @@
-import { termsFields } from '@kwian/core/contract/offerTerms';
+import { termsFields } from '@kwian/core/contract/offers/offerTerms';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../../components/common/Callout';
-import { ConfirmSheet } from '../../../../components/common/ConfirmSheet';
+import { Callout } from '../../../../components/display/Callout';
 import { FormCheckbox } from '../../../../components/form/fields';
 import { FormError } from '../../../../components/form/FormError';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
-import { useOnline } from '../../../../hooks/useOnline';
+import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 import { isEdit, type OfferDraft } from '../offerDraft';
 import type { Offer } from '../readOffer';
 import { OfferGist } from './OfferGist';

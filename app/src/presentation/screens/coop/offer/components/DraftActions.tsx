@@ -3,8 +3,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../../components/common/ConfirmSheet';
-import { IconButton } from '../../../../components/common/IconButton';
+import { IconButton } from '../../../../components/controls/IconButton';
+import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
 
 export function DraftActions({
   onDiscard,

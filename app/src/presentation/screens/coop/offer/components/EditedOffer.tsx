@@ -1,11 +1,11 @@
-import type { Refusal } from '@kwian/core/contract/refusal';
+import type { Refusal } from '@kwian/core/contract/common/refusal';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../../components/common/EmptyState';
-import { Screen } from '../../../../components/common/Screen';
+import { Screen } from '../../../../components/layout/Screen';
+import { EmptyState } from '../../../../components/states/EmptyState';
 import { useLanguage } from '../../../../i18n/i18n';
 import type { OfferDraft } from '../offerDraft';
 import { OfferSteps } from './OfferSteps';

@@ -1,21 +1,21 @@
-import { tonnes } from '@kwian/core/contract/amounts';
-import type { QualityLimit } from '@kwian/core/contract/definition';
-import { SMALLEST_LOT_T } from '@kwian/core/contract/offerTerms';
+import { tonnes } from '@kwian/core/contract/common/amounts';
+import { SMALLEST_LOT_T } from '@kwian/core/contract/offers/offerTerms';
+import type { QualityLimit } from '@kwian/core/contract/symbols/definition';
 import { formatBounds, formatUnit } from '@kwian/core/format/definition';
-import { tonnesToKg } from '@kwian/core/rules/money';
-import { parameterName } from '@kwian/core/rules/parameters';
+import { tonnesToKg } from '@kwian/core/rules/common/money';
+import { parameterName } from '@kwian/core/rules/symbols/parameters';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { Callout } from '../../../../components/common/Callout';
-import { Section } from '../../../../components/common/Section';
+import { Callout } from '../../../../components/display/Callout';
 import { FormTextField } from '../../../../components/form/fields';
+import { Section } from '../../../../components/layout/Section';
 import { FormPhotoField } from '../../../../components/photo/PhotoField';
 import { useIsUploadingPhoto } from '../../../../components/photo/usePhotoPicker';
 import { FormStep } from '../../../../components/wizard/FormStep';
 import { useStepForm } from '../../../../components/wizard/useStepForm';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import {
   lotSchema,
   measuredAgainst,

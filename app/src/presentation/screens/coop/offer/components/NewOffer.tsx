@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useDraft } from '../../../../hooks/useDraft';
+import { useDraft } from '../../../../hooks/session/useDraft';
 import { OFFER_DRAFT } from '../hooks/useSavedOffer';
 import type { Sent } from '../hooks/useSendOffer';
 import { blankOffer, type OfferDraft } from '../offerDraft';

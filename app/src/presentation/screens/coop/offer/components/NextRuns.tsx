@@ -1,9 +1,9 @@
 import { bangkokDay } from '@kwian/core/format/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../../components/common/AppText';
-import { Card } from '../../../../components/common/Card';
-import { Row, Stack } from '../../../../components/common/Stack';
+import { AppText } from '../../../../components/display/AppText';
+import { Card } from '../../../../components/layout/Card';
+import { Row, Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
 import { repeats, type Timing } from '../answers';
 import { useRuns, type Run } from '../hooks/useRuns';

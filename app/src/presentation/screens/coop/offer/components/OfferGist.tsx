@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceRow } from '../../../../components/auction/PriceRow';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { AppText } from '../../../../components/common/AppText';
-import { Card } from '../../../../components/common/Card';
-import { DetailRow } from '../../../../components/common/DetailRow';
-import { Stack } from '../../../../components/common/Stack';
+import { AppText } from '../../../../components/display/AppText';
+import { DetailRow } from '../../../../components/display/DetailRow';
+import { Card } from '../../../../components/layout/Card';
+import { Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { repeats } from '../answers';
 import { useTimingWords } from '../hooks/useTimingWords';
 import type { Offer } from '../readOffer';

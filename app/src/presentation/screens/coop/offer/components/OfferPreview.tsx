@@ -1,11 +1,12 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { cooperativeRoutes } from '@kwian/core/contract/cooperatives';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { DEFAULT_SALE_TERMS } from '@kwian/core/contract/auctions/saleTerms';
+import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { toIso } from '@kwian/core/format/time';
-import { deliveryDeadlineMs } from '@kwian/core/rules/orderStates';
+import { deliveryDeadlineMs } from '@kwian/core/rules/orders/orderStates';
 import type { ReactElement } from 'react';
 import { AuctionCard } from '../../../../components/auction/AuctionCard';
-import { Bone } from '../../../../components/common/Skeleton';
-import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { Bone } from '../../../../components/states/Skeleton';
+import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useRuns } from '../hooks/useRuns';
 import type { Offer } from '../readOffer';
 
@@ -20,6 +21,9 @@ const UNPUBLISHED = {
   coveredT: 0,
   proceedsTHB: 0,
   result: null,
+  lotNumber: 0,
+  ...DEFAULT_SALE_TERMS,
+  cancelCause: null,
   cancelReason: null,
   myPosition: null,
 } satisfies Partial<Auction>;

@@ -1,9 +1,9 @@
-import { symbolRoutes } from '@kwian/core/contract/symbols';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepLoader } from '../../../../components/wizard/StepLoader';
 import type { StepFrame } from '../../../../components/wizard/WizardStep';
-import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useLanguage } from '../../../../i18n/i18n';
 import type { DefinitionDraft } from '../../../symbols/definition/definitionDraft';
 import { DefinitionWizard } from '../../../symbols/definition/DefinitionWizard';

@@ -1,16 +1,16 @@
-import { price } from '@kwian/core/contract/amounts';
-import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import { price } from '@kwian/core/contract/common/amounts';
+import type { ListedSymbol } from '@kwian/core/contract/symbols/symbols';
 import { formatNumber } from '@kwian/core/format/numbers';
-import { priceDoubt } from '@kwian/core/rules/priceDoubt';
+import { priceDoubt } from '@kwian/core/rules/auctions/priceDoubt';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { Button } from '../../../../components/common/Button';
-import { Callout } from '../../../../components/common/Callout';
-import { Checkbox } from '../../../../components/common/Checkbox';
-import { Stack } from '../../../../components/common/Stack';
+import { Button } from '../../../../components/controls/Button';
+import { Checkbox } from '../../../../components/controls/Checkbox';
+import { Callout } from '../../../../components/display/Callout';
 import type { SchemaForm } from '../../../../components/form/useSchemaForm';
+import { Stack } from '../../../../components/layout/Stack';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import type { PriceAnswers, PriceTerms } from '../answers';
 
 interface PriceDoubtNoticeProps {

@@ -3,10 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/common/Button';
-import { Outcome } from '../../../../components/common/Outcome';
-import { Screen } from '../../../../components/common/Screen';
-import { Stack } from '../../../../components/common/Stack';
+import { Button } from '../../../../components/controls/Button';
+import { Screen } from '../../../../components/layout/Screen';
+import { Stack } from '../../../../components/layout/Stack';
+import { Outcome } from '../../../../components/states/Outcome';
 import type { Sent } from '../hooks/useSendOffer';
 import { OfferGist } from './OfferGist';
 

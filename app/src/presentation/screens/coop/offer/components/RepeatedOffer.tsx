@@ -1,11 +1,11 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/common/Button';
-import { Outcome } from '../../../../components/common/Outcome';
-import { Screen } from '../../../../components/common/Screen';
-import { Stack } from '../../../../components/common/Stack';
-import { useDraft } from '../../../../hooks/useDraft';
+import { Button } from '../../../../components/controls/Button';
+import { Screen } from '../../../../components/layout/Screen';
+import { Stack } from '../../../../components/layout/Stack';
+import { Outcome } from '../../../../components/states/Outcome';
+import { useDraft } from '../../../../hooks/session/useDraft';
 import { useLanguage } from '../../../../i18n/i18n';
 import { OFFER_DRAFT } from '../hooks/useSavedOffer';
 import type { OfferDraft } from '../offerDraft';

@@ -1,9 +1,9 @@
-import type { ListedSymbol } from '@kwian/core/contract/symbols';
+import type { ListedSymbol } from '@kwian/core/contract/symbols/symbols';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/common/Button';
-import { Sheet } from '../../../../components/common/Sheet';
+import { Button } from '../../../../components/controls/Button';
+import { Sheet } from '../../../../components/overlays/Sheet';
 import { DefinitionCard } from '../../../../components/symbol/DefinitionCard';
 
 interface SymbolSheetProps {

@@ -1,25 +1,25 @@
-import type { Commodity } from '@kwian/core/contract/fields';
+import type { Commodity } from '@kwian/core/contract/common/fields';
 import {
   MAX_SYMBOL_SEARCH_LENGTH,
   symbolRoutes,
   type ListedSymbol,
-} from '@kwian/core/contract/symbols';
+} from '@kwian/core/contract/symbols/symbols';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Badge } from '../../../../components/common/Badge';
-import { Button } from '../../../../components/common/Button';
-import { COMMODITY_ICONS } from '../../../../components/common/CommodityIcon';
-import { EmptyState } from '../../../../components/common/EmptyState';
-import { SearchField } from '../../../../components/common/SearchField';
+import { Button } from '../../../../components/controls/Button';
 import { PagedList } from '../../../../components/data/PagedList';
+import { Badge } from '../../../../components/display/Badge';
+import { COMMODITY_ICONS } from '../../../../components/display/CommodityIcon';
+import { SearchField } from '../../../../components/inputs/SearchField';
+import { EmptyState } from '../../../../components/states/EmptyState';
 import { SymbolRow } from '../../../../components/symbol/SymbolRow';
 import { WizardStep } from '../../../../components/wizard/WizardStep';
-import { useApiList } from '../../../../hooks/useApiList';
-import { useDebounced } from '../../../../hooks/useDebounced';
+import { useApiList } from '../../../../hooks/api/useApiList';
+import { useDebounced } from '../../../../hooks/app/useDebounced';
 import { makeStyles } from '../../../../theme/theme';
 import { blankDefinition } from '../../../symbols/definition/definitionDraft';
 import { chooseSymbol, forward } from '../moves';

@@ -1,6 +1,6 @@
 import { formatWeekday } from '@kwian/core/format/runPattern';
 import { MINUTE_MS } from '@kwian/core/limits';
-import { MAX_EXTENSIONS } from '@kwian/core/rules/auctionTime';
+import { MAX_EXTENSIONS } from '@kwian/core/rules/auctions/auctionTime';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../../../../components/form/fields';
 import { FormStep } from '../../../../components/wizard/FormStep';
 import { useStepForm } from '../../../../components/wizard/useStepForm';
-import { useServerNow } from '../../../../hooks/useServerNow';
+import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../../i18n/useFormat';
 import { ASKED, repeats, timingSchema, type When } from '../answers';
 import { forward } from '../moves';

@@ -1,4 +1,4 @@
-import type { SymbolDetail } from '@kwian/core/contract/symbols';
+import type { SymbolDetail } from '@kwian/core/contract/symbols/symbols';
 import type { StepFrame } from '../../../../components/wizard/WizardStep';
 import type { DraftChange } from '../moves';
 import type { OfferDraft } from '../offerDraft';

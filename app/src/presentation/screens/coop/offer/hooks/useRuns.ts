@@ -1,12 +1,15 @@
 import {
   holidayRoutes,
   MAX_COMING_HOLIDAYS,
-} from '@kwian/core/contract/holidays';
+} from '@kwian/core/contract/offers/holidays';
 import { toIso } from '@kwian/core/format/time';
 import { MINUTE_MS } from '@kwian/core/limits';
-import { bangkokInstantMs, nextRunStarts } from '@kwian/core/rules/runDays';
-import { useApiQuery } from '../../../../hooks/useApiQuery';
-import { useServerNow } from '../../../../hooks/useServerNow';
+import {
+  bangkokInstantMs,
+  nextRunStarts,
+} from '@kwian/core/rules/offers/runDays';
+import { useApiQuery } from '../../../../hooks/api/useApiQuery';
+import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { repeats, type Timing } from '../answers';
 
 const RUNS_SHOWN = 4;

@@ -1,5 +1,5 @@
 import type { Localized } from '@kwian/core/language';
-import { useDraft } from '../../../../hooks/useDraft';
+import { useDraft } from '../../../../hooks/session/useDraft';
 import type { OfferDraft } from '../offerDraft';
 
 export const OFFER_DRAFT = 'offer';

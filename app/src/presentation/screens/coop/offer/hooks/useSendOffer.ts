@@ -1,10 +1,9 @@
-import { offerRoutes } from '@kwian/core/contract/offers';
-import type { Area } from '@kwian/core/contract/route';
-import { scheduleRoutes } from '@kwian/core/contract/schedules';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { toIso } from '@kwian/core/format/time';
-import { bangkokInstantMs } from '@kwian/core/rules/runDays';
+import { bangkokInstantMs } from '@kwian/core/rules/offers/runDays';
 import { Refused } from '../../../../../domain/api';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { repeats } from '../answers';
 import type { OfferDraft } from '../offerDraft';
 import type { Offer } from '../readOffer';
@@ -13,8 +12,6 @@ import type { Offer } from '../readOffer';
 export type Sent =
   | { outcome: 'live' | 'announced' | 'schedule'; id: string; offer: Offer }
   | { outcome: 'earlier' };
-
-const alsoChanges: Area[] = ['auctions', 'offers', 'schedules', 'symbols'];
 
 function recogniseEarlierTry(error: unknown): Sent {
   if (error instanceof Refused && error.body.code === 'idempotency_key_reused')
@@ -27,12 +24,10 @@ export function useSendOffer({
   purpose,
   idempotencyKey,
 }: OfferDraft): (offer: Offer) => Promise<Sent> {
-  const publishAuction = useApiMutation(offerRoutes.publish, { alsoChanges });
-  const editAuction = useApiMutation(offerRoutes.edit, { alsoChanges });
-  const publishSchedule = useApiMutation(scheduleRoutes.publish, {
-    alsoChanges,
-  });
-  const editSchedule = useApiMutation(scheduleRoutes.edit, { alsoChanges });
+  const publishAuction = useApiMutation(offerRoutes.publish);
+  const editAuction = useApiMutation(offerRoutes.edit);
+  const publishSchedule = useApiMutation(scheduleRoutes.publish);
+  const editSchedule = useApiMutation(scheduleRoutes.edit);
 
   async function send(offer: Offer): Promise<Sent> {
     const { symbol, terms, lot, timing } = offer;

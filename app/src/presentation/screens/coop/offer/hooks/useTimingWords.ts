@@ -1,6 +1,6 @@
 import { formatRunPattern } from '@kwian/core/format/runPattern';
 import { MINUTE_MS } from '@kwian/core/limits';
-import { bangkokInstantMs } from '@kwian/core/rules/runDays';
+import { bangkokInstantMs } from '@kwian/core/rules/offers/runDays';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../i18n/useFormat';
 import type { Timing } from '../answers';

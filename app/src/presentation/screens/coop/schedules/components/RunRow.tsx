@@ -1,15 +1,14 @@
-import type { Auction } from '@kwian/core/contract/auctions';
-import { isSkipReason } from '@kwian/core/rules/callOffReasons';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHours } from '../../../../components/auction/useHours';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { AppText } from '../../../../components/display/AppText';
+import { Badge } from '../../../../components/display/Badge';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { AppText } from '../../../../components/common/AppText';
-import { Badge } from '../../../../components/common/Badge';
-import { ListRow } from '../../../../components/common/ListRow';
 
 interface RunRowProps {
   run: Auction;
@@ -42,7 +41,7 @@ export function RunRow({ run, goods }: RunRowProps): ReactElement {
         <Badge
           tone={run.status === 'live' ? 'info' : 'neutral'}
           label={t(
-            isSkipReason(run.cancelReason)
+            run.cancelCause === 'skipped'
               ? 'coop.skip.done'
               : `auctions.phase.${run.status}`,
           )}

@@ -1,18 +1,19 @@
-import { scheduleRoutes, type Schedule } from '@kwian/core/contract/schedules';
+import {
+  scheduleRoutes,
+  type Schedule,
+} from '@kwian/core/contract/offers/schedules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../../components/common/Button';
-import { Callout } from '../../../../components/common/Callout';
-import { ScreenFooter } from '../../../../components/common/Screen';
-import { Row } from '../../../../components/common/Stack';
+import { Button } from '../../../../components/controls/Button';
+import { Callout } from '../../../../components/display/Callout';
 import { ConfirmButton } from '../../../../components/form/ConfirmButton';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
-import { useOnline } from '../../../../hooks/useOnline';
+import { ScreenFooter } from '../../../../components/layout/Screen';
+import { Row } from '../../../../components/layout/Stack';
+import { useApiMutation } from '../../../../hooks/api/useApiMutation';
+import { useOnline } from '../../../../hooks/connection/useOnline';
 import { errorMessage } from '../../../../i18n/errorMessage';
-
-const OUTDATES = { alsoChanges: ['auctions'] } as const;
 
 interface StopButtonProps {
   schedule: Schedule;
@@ -21,7 +22,7 @@ interface StopButtonProps {
 
 export function StopButton({ schedule, how }: StopButtonProps): ReactElement {
   const { t } = useTranslation();
-  const stop = useApiMutation(scheduleRoutes[how], OUTDATES);
+  const stop = useApiMutation(scheduleRoutes[how]);
   return (
     <ConfirmButton
       variant={how === 'end' ? 'danger' : 'secondary'}
@@ -42,7 +43,7 @@ export function ScheduleActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const resume = useApiMutation(scheduleRoutes.resume, OUTDATES);
+  const resume = useApiMutation(scheduleRoutes.resume);
   const isPaused = schedule.state === 'paused';
   return (
     <ScreenFooter>

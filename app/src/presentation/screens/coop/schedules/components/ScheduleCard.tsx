@@ -1,15 +1,15 @@
-import type { Schedule } from '@kwian/core/contract/schedules';
+import type { Schedule } from '@kwian/core/contract/offers/schedules';
 import { HOUR_MS } from '@kwian/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { AppText } from '../../../../components/common/AppText';
-import { Card } from '../../../../components/common/Card';
-import { Divider } from '../../../../components/common/Divider';
-import { Stack } from '../../../../components/common/Stack';
-import { useServerNow } from '../../../../hooks/useServerNow';
+import { AppText } from '../../../../components/display/AppText';
+import { Card } from '../../../../components/layout/Card';
+import { Divider } from '../../../../components/layout/Divider';
+import { Stack } from '../../../../components/layout/Stack';
+import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { ScheduleHeading } from './ScheduleHeading';
 
 export function ScheduleCard({

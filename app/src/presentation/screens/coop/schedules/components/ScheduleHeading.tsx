@@ -1,11 +1,14 @@
-import type { Schedule, ScheduleState } from '@kwian/core/contract/schedules';
+import type {
+  Schedule,
+  ScheduleState,
+} from '@kwian/core/contract/offers/schedules';
 import { formatRunPattern } from '@kwian/core/format/runPattern';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../../components/common/AppText';
-import { Badge } from '../../../../components/common/Badge';
-import { CommodityIcon } from '../../../../components/common/CommodityIcon';
-import { Row, Stack } from '../../../../components/common/Stack';
+import { AppText } from '../../../../components/display/AppText';
+import { Badge } from '../../../../components/display/Badge';
+import { CommodityIcon } from '../../../../components/display/CommodityIcon';
+import { Row, Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
 import type { Tone } from '../../../../theme/colors';
 

@@ -1,13 +1,13 @@
-import type { Schedule } from '@kwian/core/contract/schedules';
+import type { Schedule } from '@kwian/core/contract/offers/schedules';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceRow } from '../../../../components/auction/PriceRow';
-import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { Card } from '../../../../components/common/Card';
-import { DetailRow } from '../../../../components/common/DetailRow';
-import { Divider } from '../../../../components/common/Divider';
+import { DetailRow } from '../../../../components/display/DetailRow';
+import { Card } from '../../../../components/layout/Card';
+import { Divider } from '../../../../components/layout/Divider';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { ScheduleHeading } from './ScheduleHeading';
 
 export function ScheduleTerms({

@@ -1,0 +1,49 @@
+import type { Page } from '@kwian/core/contract/common/paging';
+import type {
+  Route,
+  RouteInput,
+  RouteOutput,
+} from '@kwian/core/contract/common/route';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { z } from 'zod';
+import { listKeyOf } from '../../store/queryKeys';
+import { useServices } from '../app/useServices';
+
+type ListRoute = Route & { response: z.ZodType<Page<unknown>> };
+type ItemOf<R extends ListRoute> =
+  RouteOutput<R> extends Page<infer Item> ? Item : never;
+
+export type ApiList<Item, Answer = Page<Item>> = UseInfiniteQueryResult<
+  InfiniteData<Answer>
+> & { items: Item[] };
+
+/** A paged route as one growing list, for `PagedList`. */
+export function useApiList<R extends ListRoute>(
+  route: R,
+  input: RouteInput<R>,
+  options: { enabled?: boolean } = {},
+): ApiList<ItemOf<R>, RouteOutput<R> & Page<ItemOf<R>>> {
+  const { api } = useServices();
+  const query = useInfiniteQuery({
+    ...options,
+    queryKey: listKeyOf(route, input),
+    queryFn: ({ pageParam: cursor }) =>
+      api.call<ListRoute>(route, {
+        params: input.params,
+        query: { ...(input.query as object), cursor },
+      }) as Promise<RouteOutput<R> & Page<ItemOf<R>>>,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(
+    () => pages?.flatMap((page): ItemOf<R>[] => page.items) ?? [],
+    [pages],
+  );
+  return { ...query, items };
+}

@@ -1,0 +1,72 @@
+export const auditLog = {
+  title: { en: 'Admin record', th: 'บันทึกงานผู้ดูแล' },
+  history: { en: 'History', th: 'ประวัติ' },
+  emptyTitle: { en: 'Nothing recorded yet', th: 'ยังไม่มีบันทึก' },
+  empty: {
+    en: 'Every admin action and document view is kept here.',
+    th: 'ทุกการดำเนินการและการเปิดดูเอกสารของผู้ดูแลจะถูกบันทึกไว้ที่นี่',
+  },
+  revision: {
+    en: 'Profile version {{revision}}',
+    th: 'ข้อมูลฉบับที่ {{revision}}',
+  },
+  action: {
+    buyer_approved: { en: 'Buyer approved', th: 'อนุมัติผู้ซื้อ' },
+    buyer_rejected: { en: 'Buyer rejected', th: 'ไม่อนุมัติผู้ซื้อ' },
+    buyer_suspended: { en: 'Buyer suspended', th: 'ระงับบัญชีผู้ซื้อ' },
+    buyer_reinstated: { en: 'Buyer reinstated', th: 'คืนสิทธิ์ผู้ซื้อ' },
+    document_viewed: { en: 'Document viewed', th: 'เปิดดูเอกสาร' },
+    cooperative_registered: {
+      en: 'Cooperative registered',
+      th: 'ลงทะเบียนสหกรณ์',
+    },
+    cooperative_edited: { en: 'Cooperative edited', th: 'แก้ไขข้อมูลสหกรณ์' },
+    invitation_issued: { en: 'Invitation issued', th: 'ออกรหัสเชิญ' },
+    invitation_revoked: { en: 'Invitation revoked', th: 'เพิกถอนรหัสเชิญ' },
+    staff_removed: { en: 'Staff member removed', th: 'นำเจ้าหน้าที่ออก' },
+    symbol_revised: { en: 'Symbol revised', th: 'แก้ข้อกำหนดสินค้า' },
+    symbol_retired: { en: 'Symbol retired', th: 'เลิกใช้รหัสสินค้า' },
+    holiday_added: { en: 'Holiday added', th: 'เพิ่มวันหยุด' },
+    holiday_removed: { en: 'Holiday removed', th: 'นำวันหยุดออก' },
+    auction_cancelled: { en: 'Auction cancelled', th: 'ยกเลิกการประมูล' },
+    dispute_resolved: { en: 'Dispute resolved', th: 'ตัดสินข้อพิพาท' },
+    deletion_completed: {
+      en: 'Data deleted on request',
+      th: 'ลบข้อมูลตามคำขอ',
+    },
+    enquiry_removed: { en: 'Enquiry removed', th: 'นำข้อความของผู้สนใจออก' },
+    rate_set: { en: 'Exchange rate set', th: 'ตั้งอัตราแลกเปลี่ยน' },
+    cooperative_suspended: { en: 'Cooperative suspended', th: 'ระงับสหกรณ์' },
+    cooperative_reinstated: { en: 'Cooperative reinstated', th: 'คืนสิทธิ์สหกรณ์' },
+    auction_held: { en: 'Auction put on hold', th: 'พักการประมูล' },
+    auction_resumed: { en: 'Auction resumed', th: 'เปิดประมูลต่อ' },
+    auction_postponed: {
+      en: 'Close postponed after an outage',
+      th: 'เลื่อนเวลาปิดเพราะระบบขัดข้อง',
+    },
+    auction_repaired: {
+      en: 'Totals recounted from the bids',
+      th: 'คำนวณยอดใหม่จากข้อเสนอ',
+    },
+    bid_voided: { en: 'Bid voided', th: 'ยกเลิกข้อเสนอซื้อ' },
+    database_rewritten: {
+      en: 'Erased data cleared from the disk',
+      th: 'ล้างข้อมูลที่ลบแล้วออกจากดิสก์',
+    },
+    admin_created: { en: 'Admin created', th: 'เพิ่มผู้ดูแล' },
+    admin_removed: { en: 'Admin removed', th: 'นำผู้ดูแลออก' },
+    reset_code_issued: {
+      en: 'Password reset code issued',
+      th: 'ออกรหัสตั้งรหัสผ่านใหม่',
+    },
+    backup_made: { en: 'Backup made', th: 'สำรองข้อมูล' },
+    market_restored: {
+      en: 'Market restored from a backup',
+      th: 'กู้คืนตลาดจากข้อมูลสำรอง',
+    },
+  },
+  source: {
+    command_line: { en: 'From the command line', th: 'จากคำสั่งบนเซิร์ฟเวอร์' },
+    server: { en: 'By the server', th: 'โดยระบบ' },
+  },
+} as const;

@@ -1,0 +1,42 @@
+import type { Language, Localized } from '../../language';
+
+/** The reasons that an admin or a clerk can give with one tap. */
+export const READY_REASONS = {
+  reject: [
+    { en: 'ID photo unclear', th: 'รูปบัตรไม่ชัดหรือไม่ครบทั้งใบ' },
+    { en: 'Name does not match', th: 'ชื่อไม่ตรงกับเอกสาร' },
+    {
+      en: 'Wrong tax ID',
+      th: 'เลขผู้เสียภาษีไม่ตรงกับกิจการ',
+    },
+    { en: 'Valid licence needed', th: 'ต้องมีใบอนุญาตค้าที่ยังไม่หมดอายุ' },
+    { en: 'This business already has an account', th: 'กิจการนี้มีบัญชีอยู่แล้ว' },
+  ],
+  suspend: [
+    { en: 'An order was not paid for', th: 'ไม่ชำระค่าสินค้า' },
+    {
+      en: 'Delivery was refused without cause',
+      th: 'ไม่รับมอบสินค้าโดยไม่มีเหตุอันควร',
+    },
+    { en: 'Suspected bid rigging', th: 'สงสัยว่าฮั้วประมูล' },
+    { en: 'The trading licence has expired', th: 'ใบอนุญาตค้าหมดอายุ' },
+  ],
+  reinstate: [
+    { en: 'The matter is settled', th: 'แก้ไขปัญหาเรียบร้อยแล้ว' },
+    { en: 'Suspended by mistake', th: 'ระงับโดยผิดพลาด' },
+  ],
+  cancelAuction: [
+    { en: 'The cooperative asked for it', th: 'สหกรณ์ขอยกเลิก' },
+    { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
+  ],
+  withdraw: [
+    { en: 'The goods are not ready', th: 'สินค้ายังไม่พร้อม' },
+    { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
+  ],
+} satisfies Record<string, Localized[]>;
+
+/** A ready-made reason in its reader's language. A typed one stays as it was typed. */
+export const decisionReasonIn = (reason: string, language: Language): string =>
+  Object.values(READY_REASONS)
+    .flat()
+    .find(ready => Object.values(ready).includes(reason))?.[language] ?? reason;

@@ -1,0 +1,46 @@
+import {
+  isHeld,
+  type DeletionRequest,
+} from '@kwian/core/contract/admin/account';
+import { accountRefusals } from '@kwian/core/contract/refusals/account';
+import { eraseProfile } from '../../members/profile/erase';
+import { closeAccount } from '../../members/users/closeAccount';
+import { anonymiseOrders } from '../../orders/anonymise';
+import type { Admin } from '../../platform/actor';
+import type { ServerContext } from '../../platform/context';
+import { recordAdminAction } from '../../services/auditLog/auditLog';
+import { eraseUploads } from '../../services/uploads/erase';
+import { findRequest } from './requests';
+import { sweepErasedData } from './sweep';
+
+export function completeDeletion(
+  context: ServerContext,
+  admin: Admin,
+  requestId: string,
+): DeletionRequest {
+  const { store, clock, publisher } = context;
+  store.transaction(() => {
+    const { state, holds, userId, email } = findRequest(context, requestId);
+    if (state === 'done') throw accountRefusals.deletion_already_done();
+    if (isHeld(holds)) throw accountRefusals.deletion_held(holds);
+
+    eraseProfile(context, userId);
+    eraseUploads(context, userId, anonymiseOrders(context, userId));
+    store.run('DELETE FROM follows WHERE buyer_id = ?', userId);
+    store.run('DELETE FROM enquiries WHERE lower(contact) = ?', email);
+    closeAccount(context, userId);
+
+    store.run(
+      "UPDATE deletion_requests SET state = 'done', completed_at = ? WHERE id = ?",
+      clock.now(),
+      requestId,
+    );
+    recordAdminAction(context, admin, {
+      action: 'deletion_completed',
+      buyerId: userId,
+      refId: requestId,
+    });
+  });
+  sweepErasedData(context);
+  return findRequest(context, requestId);
+}

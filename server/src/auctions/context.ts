@@ -1,0 +1,12 @@
+import type { QueryContext, ServerContext } from '../platform/context';
+import { AuctionEngine, type AuctionReader } from './engine/auctionEngine';
+
+/** Adds read access to the cached state of live auctions. */
+export interface AuctionQueryContext extends QueryContext {
+  readonly engine: AuctionReader;
+}
+
+/** What a command receives if it changes an auction. */
+export interface AuctionContext extends ServerContext {
+  readonly engine: AuctionEngine;
+}

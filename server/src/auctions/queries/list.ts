@@ -1,0 +1,124 @@
+import type {
+  Auction,
+  AuctionQuery,
+  AuctionStatus,
+} from '@kwian/core/contract/auctions/auctions';
+import type { Page } from '@kwian/core/contract/common/paging';
+import { bangkokDay, bangkokDayStartMs } from '@kwian/core/format/time';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
+import type { Actor } from '../../platform/actor';
+import type { QueryContext } from '../../platform/context';
+import { readCursor, toPage } from '../../platform/database/paging';
+import { positionIn } from './positions';
+import { toAuction, type AuctionRow } from './reading';
+
+const EVERY_GROUP: readonly AuctionStatus[] = ['live', 'scheduled', 'closed'];
+
+type ListedRow = AuctionRow & { sorted_at: number };
+
+/** The index that a group is read through, and the columns by which that orders it. */
+interface Source {
+  readonly from: string;
+  readonly time: string;
+  readonly id: string;
+}
+
+const indexed = (index: string, time = 'ends_at'): Source => ({
+  from: `auctions INDEXED BY ${index}`,
+  time,
+  id: 'id',
+});
+
+const BIDDING_HISTORY: Source = {
+  from: 'bidders CROSS JOIN auctions ON id = auction_id AND buyer_id = @userId',
+  time: 'joined_at',
+  id: 'auction_id',
+};
+
+/** The narrowest index, so that a rare filter never walks through the whole history. */
+function sourceOf(
+  status: AuctionStatus,
+  actor: Actor,
+  query: AuctionQuery,
+): Source {
+  if (status === 'scheduled') return indexed('auctions_upcoming', 'starts_at');
+  if (query.mine && isFinished(status) && !query.closedToday) {
+    return BIDDING_HISTORY;
+  }
+  if (actor.role === 'seller') return indexed('auctions_by_cooperative');
+  if (query.symbolId || query.followed) return indexed('auctions_by_symbol');
+  return indexed(query.commodity ? 'auctions_by_commodity' : 'auctions_by_end');
+}
+
+const allOf = (conditions: (string | false | undefined)[]): string =>
+  conditions.filter(Boolean).join(' AND ');
+
+/** Narrowing the symbols first means that filters which exclude each other read no auction. */
+const symbolsSql = (query: AuctionQuery): string =>
+  `SELECT s.id FROM symbols s WHERE ${allOf([
+    query.symbolId && 's.id = @symbolId',
+    query.commodity && 's.commodity = @commodity',
+    query.followed &&
+      's.id IN (SELECT symbol_id FROM follows WHERE buyer_id = @userId)',
+  ])}`;
+
+function groupSql(
+  status: AuctionStatus,
+  actor: Actor,
+  query: AuctionQuery,
+  isResumed: boolean,
+): string {
+  const { from, time, id } = sourceOf(status, actor, query);
+  const [beyond, direction] = isFinished(status) ? ['<', 'DESC'] : ['>', 'ASC'];
+  const conditions = [
+    `status = '${status}'`,
+    actor.role === 'seller' && 'cooperative_id = @cooperativeId',
+    query.commodity && 'commodity = @commodity',
+    (query.symbolId || query.followed) && `symbol_id IN (${symbolsSql(query)})`,
+    query.mine &&
+      '(SELECT 1 FROM bidders b WHERE b.auction_id = auctions.id AND b.buyer_id = @userId)',
+    query.closedToday && isFinished(status) && 'ends_at >= @todayStartMs',
+    isResumed && `(${time}, ${id}) ${beyond} (@afterMs, @afterId)`,
+  ];
+  return `SELECT auctions.*, ${time} AS sorted_at FROM ${from}
+    WHERE ${allOf(conditions)}
+    ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT @limit`;
+}
+
+export function listAuctions(
+  context: QueryContext,
+  actor: Actor,
+  query: AuctionQuery,
+): Page<Auction> {
+  const groups = query.status ? [query.status] : EVERY_GROUP;
+  const [afterGroup, afterMs, afterId] = readCursor<[number, number, string]>(
+    query.cursor,
+    [-1, 0, ''],
+  );
+  const values = {
+    ...actor,
+    commodity: query.commodity ?? null,
+    symbolId: query.symbolId,
+    todayStartMs: bangkokDayStartMs(bangkokDay(context.clock.now())),
+    afterMs,
+    afterId,
+  };
+
+  const rows: ListedRow[] = [];
+  for (const [group, status] of groups.entries()) {
+    const limit = query.limit + 1 - rows.length;
+    if (group < afterGroup || limit === 0) continue;
+    const sql = groupSql(status, actor, query, group === afterGroup);
+    rows.push(...context.store.all<ListedRow>(sql, { ...values, limit }));
+  }
+
+  return toPage(
+    rows,
+    query.limit,
+    row => [groups.indexOf(row.status), row.sorted_at, row.id],
+    row => ({
+      ...toAuction(context, row),
+      myPosition: positionIn(context, row, actor.userId),
+    }),
+  );
+}

@@ -1,0 +1,20 @@
+import { accountJobs } from './admin/account/jobs';
+import type { AuctionContext } from './auctions/context';
+import { auctionJobs } from './auctions/jobs';
+import { authJobs } from './members/auth/jobs';
+import { profileJobs } from './members/profile/jobs';
+import { scheduleJobs } from './offers/schedules/jobs';
+import { orderJobs } from './orders/jobs';
+import type { Job } from './platform/jobs/job';
+import { uploadJobs } from './services/uploads/jobs';
+
+/** In the order in which they catch up after downtime. */
+export const allJobs: readonly Job<AuctionContext>[] = [
+  ...scheduleJobs,
+  ...auctionJobs,
+  ...orderJobs,
+  ...profileJobs,
+  ...uploadJobs,
+  ...authJobs,
+  ...accountJobs,
+];

@@ -1,0 +1,64 @@
+import type { Page } from '@kwian/core/contract/common/paging';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import type {
+  Cooperative,
+  CooperativesQuery,
+  CooperativeSummary,
+} from '@kwian/core/contract/members/cooperatives';
+import { searchKey } from '@kwian/core/rules/common/typedInput';
+import type { QueryContext } from '../../platform/context';
+import { readCursor, toPage } from '../../platform/database/paging';
+
+interface CooperativeRow extends CooperativeSummary {
+  contact_name: string | null;
+  phone: string | null;
+  address: string | null;
+  created_at: number;
+}
+
+const toCooperative = (row: CooperativeRow): Cooperative => ({
+  id: row.id,
+  name: row.name,
+  province: row.province,
+  lat: row.lat,
+  lng: row.lng,
+  contactName: row.contact_name,
+  phone: row.phone,
+  address: row.address,
+});
+
+export function findCooperative(
+  context: QueryContext,
+  id: string,
+): Cooperative {
+  const row = context.store.get<CooperativeRow>(
+    'SELECT * FROM cooperatives WHERE id = ?',
+    id,
+  );
+  if (!row) throw commonRefusals.not_found();
+  return toCooperative(row);
+}
+
+export function cooperativeSummary(
+  context: QueryContext,
+  id: string,
+): CooperativeSummary {
+  const { name, province, lat, lng } = findCooperative(context, id);
+  return { id, name, province, lat, lng };
+}
+
+export function listCooperatives(
+  context: QueryContext,
+  { search = '', cursor, limit }: CooperativesQuery,
+): Page<Cooperative> {
+  const before = readCursor(cursor, [Number.MAX_SAFE_INTEGER, '']);
+  const rows = context.store.all<CooperativeRow>(
+    `SELECT * FROM cooperatives
+     WHERE (created_at, id) < (?, ?) AND instr(search_key, ?) > 0
+     ORDER BY created_at DESC, id DESC LIMIT ?`,
+    ...before,
+    searchKey(search),
+    limit + 1,
+  );
+  return toPage(rows, limit, row => [row.created_at, row.id], toCooperative);
+}

@@ -1,0 +1,57 @@
+import type {
+  Duplicate,
+  IdentifierKind,
+} from '@kwian/core/contract/admin/buyers';
+import type { QueryContext, WriteContext } from '../../platform/context';
+
+const MAX_DUPLICATES = 10;
+
+export function rememberIdentifiers(
+  context: WriteContext,
+  userId: string,
+  identifiers: Record<IdentifierKind, string[]>,
+): void {
+  for (const [kind, values] of Object.entries(identifiers)) {
+    context.store.run(
+      `INSERT OR IGNORE INTO buyer_identifiers (user_id, kind, value)
+       SELECT ?, ?, value FROM json_each(?)`,
+      userId,
+      kind,
+      JSON.stringify(values),
+    );
+  }
+}
+
+// Thousands of accounts may share one value, so their list is never read to its end: the
+// suspended are sought among the suspended, and of the rest the first few are enough.
+const SELECT_DUPLICATES = `
+  WITH shared AS NOT MATERIALIZED (
+    SELECT theirs.user_id, kind
+    FROM buyer_identifiers mine CROSS JOIN buyer_identifiers theirs USING (kind, value)
+    WHERE mine.user_id = @userId AND theirs.user_id <> @userId
+  ), suspended AS (
+    SELECT user_id FROM buyer_profiles p
+    WHERE status = 'suspended' AND EXISTS (SELECT 1 FROM shared WHERE user_id = p.user_id)
+    LIMIT @limit
+  ), first_few AS (SELECT DISTINCT user_id FROM shared LIMIT @limit)
+  SELECT user_id AS userId, company_name AS companyName, status, (
+    SELECT json_group_array(DISTINCT kind ORDER BY kind DESC) FROM shared WHERE user_id = p.user_id
+  ) AS shares
+  FROM buyer_profiles p
+  WHERE user_id IN (SELECT * FROM suspended UNION SELECT * FROM first_few)
+  ORDER BY status = 'suspended' DESC, submitted_at LIMIT @limit`;
+
+/** The other accounts that share an identifier with a buyer, suspended ones first. */
+export const duplicatesOf = (
+  context: QueryContext,
+  userId: string,
+): Duplicate[] =>
+  context.store
+    .all<Omit<Duplicate, 'shares'> & { shares: string }>(SELECT_DUPLICATES, {
+      userId,
+      limit: MAX_DUPLICATES,
+    })
+    .map(row => ({
+      ...row,
+      shares: JSON.parse(row.shares) as IdentifierKind[],
+    }));

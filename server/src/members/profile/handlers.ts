@@ -1,0 +1,16 @@
+import { profileRoutes } from '@kwian/core/contract/members/profile';
+import { handle, type Handler } from '../../platform/http/handler';
+import { profileOf } from './reading';
+import { saveProfile, setLanguage } from './save';
+
+export const profileHandlers: Handler[] = [
+  handle(profileRoutes.get, (context, { actor }) =>
+    profileOf(context, actor.userId),
+  ),
+  handle(profileRoutes.save, (context, { actor, body, language }) =>
+    saveProfile(context, actor.userId, body, language),
+  ),
+  handle(profileRoutes.setLanguage, (context, { actor, body }) =>
+    setLanguage(context, actor.userId, body.language),
+  ),
+];

@@ -1,0 +1,71 @@
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import type {
+  Recurrence,
+  ScheduleState,
+} from '@kwian/core/contract/offers/schedules';
+import type { RunPattern } from '@kwian/core/rules/offers/runDays';
+import type { Seller } from '../../platform/actor';
+import type { QueryContext } from '../../platform/context';
+import { symbolVersion } from '../../symbols/versions';
+import type { LotTerms } from '../publishing/lotTerms';
+
+export interface ScheduleRow {
+  id: string;
+  cooperative_id: string;
+  commitment_id: string;
+  state: ScheduleState;
+  in_use: 0 | 1;
+  symbol_id: string;
+  symbol_version: number;
+  recurrence: Recurrence;
+  weekday: number | null;
+  start_time: string;
+  duration_min: number;
+  skips_holidays: 0 | 1;
+  volume_kg: number;
+  min_bid_kg: number;
+  min_price_thb: number;
+  tick_thb: number;
+  crop_year: string | null;
+  note: string | null;
+  created_at: number;
+}
+
+export function findSchedule(context: QueryContext, id: string): ScheduleRow {
+  const row = context.store.get<ScheduleRow>(
+    'SELECT * FROM schedules WHERE id = ?',
+    id,
+  );
+  if (!row) throw commonRefusals.not_found();
+  return row;
+}
+
+export function ownSchedule(
+  context: QueryContext,
+  seller: Seller,
+  id: string,
+): ScheduleRow {
+  const row = findSchedule(context, id);
+  if (row.cooperative_id !== seller.cooperativeId) {
+    throw commonRefusals.not_found();
+  }
+  return row;
+}
+
+export const patternOf = (row: ScheduleRow): RunPattern => ({
+  recurrence: row.recurrence,
+  weekday: row.weekday,
+  startTime: row.start_time,
+  skipsHolidays: row.skips_holidays === 1,
+});
+
+export const termsOf = (context: QueryContext, row: ScheduleRow): LotTerms => ({
+  symbol: symbolVersion(context, row.symbol_id, row.symbol_version),
+  volumeKg: row.volume_kg,
+  minBidKg: row.min_bid_kg,
+  minPriceTHB: row.min_price_thb,
+  tickTHB: row.tick_thb,
+  durationMin: row.duration_min,
+  cropYear: row.crop_year,
+  note: row.note,
+});

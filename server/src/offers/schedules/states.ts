@@ -1,0 +1,29 @@
+import type { ScheduleState } from '@kwian/core/contract/offers/schedules';
+import { offerRefusals } from '@kwian/core/contract/refusals/offers';
+import type { AuctionContext } from '../../auctions/context';
+import type { Seller } from '../../platform/actor';
+import { planRuns } from './plan';
+import { findSchedule, ownSchedule, type ScheduleRow } from './rows';
+import { suspendRun, unopenedRuns } from './runs';
+
+/** Pauses, resumes or ends a schedule. Asking for the state that it has changes nothing. */
+export function moveSchedule(
+  context: AuctionContext,
+  seller: Seller,
+  id: string,
+  state: ScheduleState,
+): ScheduleRow {
+  return context.store.transaction(() => {
+    const schedule = ownSchedule(context, seller, id);
+    if (schedule.state === state) return schedule;
+    if (schedule.state === 'ended') throw offerRefusals.schedule_ended();
+    context.store.run('UPDATE schedules SET state = ? WHERE id = ?', state, id);
+    if (state === 'active') {
+      planRuns(context, id);
+    } else {
+      for (const run of unopenedRuns(context, id))
+        suspendRun(context, run, state);
+    }
+    return findSchedule(context, id);
+  });
+}

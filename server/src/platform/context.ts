@@ -1,0 +1,34 @@
+import type { Logger } from 'pino';
+import { RateLimiter } from './access/rateLimiter';
+import { Tokens } from './access/tokens';
+import type { Clock } from './clock';
+import { Store, type ReadStore } from './database/store';
+import type { Mailer } from './mail/mailer';
+import { Publisher } from './realtime/publisher';
+import type { Settings } from './settings';
+
+/** What a query receives. It cannot write, publish or send mail. */
+export interface QueryContext {
+  readonly store: ReadStore;
+  readonly clock: Clock;
+}
+
+/** Adds writes. `npm run admin` has this much, beside a running server. */
+export interface WriteContext extends QueryContext {
+  readonly store: Store;
+}
+
+/** What a command or a job of the running server receives. */
+export interface CommandContext extends WriteContext {
+  readonly publisher: Publisher;
+  readonly settings: Settings;
+  readonly log: Logger;
+}
+
+/** Adds what authentication and mail need. */
+export interface ServerContext extends CommandContext {
+  readonly tokens: Tokens;
+  readonly limiter: RateLimiter;
+  /** Undefined if SMTP_URL is not set. */
+  readonly mailer: Mailer | undefined;
+}

@@ -1,0 +1,8 @@
+import type { ServerContext } from '../context';
+
+/** Does whatever is due by the market's clock. Running it twice, or late, is safe. */
+export interface Job<Context = ServerContext> {
+  readonly name: string;
+  readonly everyMs: number;
+  readonly run: (context: Context) => void | Promise<void>;
+}

@@ -1,0 +1,42 @@
+import type { Area } from '@kwian/core/contract/common/route';
+import { Store } from '../database/store';
+import { CHANGE_RULES, type ChangeRule } from './changeRules';
+import { Publisher } from './publisher';
+
+const OPERATIONS = [
+  { name: 'INSERT', rowAlias: 'NEW' },
+  { name: 'UPDATE', rowAlias: 'NEW' },
+  { name: 'DELETE', rowAlias: 'OLD' },
+];
+
+function buildTriggers(
+  { table, columns, targets }: ChangeRule,
+  index: number,
+): string[] {
+  const body = targets
+    .map(
+      ([room, area, id = 'NULL']) =>
+        `SELECT publish_change(${room}, '${area}', ${id});`,
+    )
+    .join(' ');
+  return OPERATIONS.filter(({ name }) => !columns || name === 'UPDATE').map(
+    ({ name, rowAlias }) =>
+      `CREATE TEMP TRIGGER track_${index}_${name}
+       AFTER ${name} ${columns ? `OF ${columns}` : ''} ON ${table}
+       BEGIN ${body.replaceAll('row.', `${rowAlias}.`)} END`,
+  );
+}
+
+/**
+ * Derives `data:changed` from the rows that this connection writes, so that no command can
+ * omit it. The triggers are temporary: the database file and other processes never see them.
+ */
+export function trackChanges(store: Store, publisher: Publisher): void {
+  store.db.function('publish_change', (room, area, id) =>
+    publisher.publishChange(room as string, {
+      area: area as Area,
+      id: (id as string | null) ?? undefined,
+    }),
+  );
+  store.db.exec(CHANGE_RULES.flatMap(buildTriggers).join(';'));
+}

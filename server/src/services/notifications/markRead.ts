@@ -1,0 +1,25 @@
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import type { CommandContext } from '../../platform/context';
+
+export function markRead(
+  { store, publisher }: CommandContext,
+  userId: string,
+  notificationId: string,
+): void {
+  const found = store.run(
+    'UPDATE notifications SET read = 1 WHERE id = ? AND user_id = ?',
+    notificationId,
+    userId,
+  );
+  if (!found) throw commonRefusals.not_found();
+}
+
+export function markAllRead(
+  { store, publisher }: CommandContext,
+  userId: string,
+): void {
+  store.run(
+    'UPDATE notifications SET read = 1 WHERE user_id = ? AND read = 0',
+    userId,
+  );
+}
