@@ -5,7 +5,7 @@ import {
   type Profile,
   type profileInput,
 } from '@kwian/core/contract/members/profile';
-import type { RecordEntry } from '@kwian/core/contract/services/auditLog';
+import type { AuditLogEntry } from '@kwian/core/contract/services/auditLog';
 import sharp from 'sharp';
 import type { z } from 'zod';
 import type { Client } from '../support/client';
@@ -70,8 +70,8 @@ export class Desk {
   }
 
   /** Oldest first. */
-  async history({ userId }: Client): Promise<RecordEntry[]> {
-    const page = await this.market.admin.call(deskRoutes.record, {
+  async history({ userId }: Client): Promise<AuditLogEntry[]> {
+    const page = await this.market.admin.call(deskRoutes.auditLog, {
       query: { buyerId: userId },
     });
     return page.items.reverse();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageOf } from '../common/paging';
 import { defineRoutes } from '../common/route';
-import { recordEntrySchema, recordQuery } from '../services/auditLog';
+import { auditLogEntrySchema, auditLogQuery } from '../services/auditLog';
 
 const deskCountsSchema = z.object({
   pendingBuyers: z.number(),
@@ -23,12 +23,12 @@ export const deskRoutes = defineRoutes('desk', {
     access: ['admin'],
     response: deskCountsSchema,
   },
-  record: {
+  auditLog: {
     method: 'GET',
     path: '/admin/record',
     summary: 'Admin actions and document views, newest first',
     access: ['admin'],
-    query: recordQuery,
-    response: pageOf(recordEntrySchema),
+    query: auditLogQuery,
+    response: pageOf(auditLogEntrySchema),
   },
 });

@@ -51,7 +51,7 @@ const actionFactsSchema = z.object({
 });
 export type ActionFacts = z.output<typeof actionFactsSchema>;
 
-export const recordEntrySchema = z.object({
+export const auditLogEntrySchema = z.object({
   id,
   action: adminAction,
   source: z.enum(['app', 'command_line', 'server']),
@@ -64,7 +64,7 @@ export const recordEntrySchema = z.object({
   facts: actionFactsSchema,
   createdAt: instant,
 });
-export type RecordEntry = z.output<typeof recordEntrySchema>;
+export type AuditLogEntry = z.output<typeof auditLogEntrySchema>;
 
-export const recordQuery = pageQuery.extend({ buyerId: optional(id) });
-export type RecordQuery = z.output<typeof recordQuery>;
+export const auditLogQuery = pageQuery.extend({ buyerId: optional(id) });
+export type AuditLogQuery = z.output<typeof auditLogQuery>;

@@ -2,8 +2,8 @@ import type { Page } from '@kwian/core/contract/common/paging';
 import type {
   ActionFacts,
   AdminAction,
-  RecordEntry,
-  RecordQuery,
+  AuditLogEntry,
+  AuditLogQuery,
 } from '@kwian/core/contract/services/auditLog';
 import { toIso } from '@kwian/core/format/time';
 import type { Actor } from '../../platform/actor';
@@ -51,7 +51,7 @@ export function redactNotesAbout(context: WriteContext, buyerId: string): void {
 interface EntryRow {
   seq: number;
   action: AdminAction;
-  source: RecordEntry['source'];
+  source: AuditLogEntry['source'];
   email: string | null;
   buyer_id: string | null;
   company_name: string | null;
@@ -61,7 +61,7 @@ interface EntryRow {
   created_at: number;
 }
 
-const toEntry = (row: EntryRow): RecordEntry => ({
+const toEntry = (row: EntryRow): AuditLogEntry => ({
   id: String(row.seq),
   action: row.action,
   source: row.source,
@@ -74,10 +74,10 @@ const toEntry = (row: EntryRow): RecordEntry => ({
   createdAt: toIso(row.created_at),
 });
 
-export function readRecord(
+export function listAuditLog(
   context: QueryContext,
-  { buyerId, cursor, limit }: RecordQuery,
-): Page<RecordEntry> {
+  { buyerId, cursor, limit }: AuditLogQuery,
+): Page<AuditLogEntry> {
   const [before] = readCursor(cursor, [Number.MAX_SAFE_INTEGER]);
   const rows = context.store.all<EntryRow>(
     `SELECT a.*, coalesce(u.email, u.former_email) AS email, p.company_name

@@ -29,7 +29,7 @@ const TOOLS = [
     icon: CalendarOff,
   },
   { screen: 'AdminRate', label: 'adminRequests.rate.title', icon: Banknote },
-  { screen: 'AdminRecord', label: 'auditLog.title', icon: ScrollText },
+  { screen: 'AdminAuditLog', label: 'auditLog.title', icon: ScrollText },
 ] as const;
 
 type Figures = Partial<Record<(typeof TOOLS)[number]['screen'], string>>;

@@ -67,7 +67,7 @@ export function MoreActions({ buyer, onChoose }: ActionsProps): ReactElement {
         icon={ScrollText}
         title={t('auditLog.history')}
         onPress={() =>
-          navigation.navigate('AdminRecord', { userId, companyName })
+          navigation.navigate('AdminAuditLog', { userId, companyName })
         }
       />
       {decisionsOn(buyer).more.map(decision => (

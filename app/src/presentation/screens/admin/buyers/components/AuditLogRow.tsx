@@ -1,6 +1,6 @@
 import type {
   AdminAction,
-  RecordEntry,
+  AuditLogEntry,
 } from '@kwian/core/contract/services/auditLog';
 import { formatLotName } from '@kwian/core/format/lotName';
 import { bangkokDayStartMs } from '@kwian/core/format/time';
@@ -33,7 +33,7 @@ const LOOKS: Partial<Record<AdminAction, { icon: IconShape; tone: Tone }>> = {
 
 /** The screen that shows what an entry is about, if there is one. */
 function screenOf(
-  { action, refId, buyerId, companyName }: RecordEntry,
+  { action, refId, buyerId, companyName }: AuditLogEntry,
   namesBuyer: boolean,
 ): NavigationAction | undefined {
   if (action === 'auction_cancelled')
@@ -45,12 +45,15 @@ function screenOf(
   return undefined;
 }
 
-interface RecordRowProps {
-  entry: RecordEntry;
+interface AuditLogRowProps {
+  entry: AuditLogEntry;
   namesBuyer: boolean;
 }
 
-export function RecordRow({ entry, namesBuyer }: RecordRowProps): ReactElement {
+export function AuditLogRow({
+  entry,
+  namesBuyer,
+}: AuditLogRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();

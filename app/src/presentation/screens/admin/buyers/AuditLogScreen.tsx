@@ -10,10 +10,10 @@ import { EmptyState } from '../../../components/states/EmptyState';
 import { useApiList } from '../../../hooks/api/useApiList';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../i18n/useFormat';
-import { RecordRow } from './components/RecordRow';
+import { AuditLogRow } from './components/AuditLogRow';
 
-/** The whole admin record, or one buyer's history. */
-export function RecordScreen({
+/** The whole audit log, or one buyer's history. */
+export function AuditLogScreen({
   route: { params: buyer },
 }: StaticScreenProps<
   { userId: string; companyName: string } | undefined
@@ -21,7 +21,7 @@ export function RecordScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const nowMs = useServerNow(MINUTE_MS);
-  const list = useApiList(deskRoutes.record, {
+  const list = useApiList(deskRoutes.auditLog, {
     query: { buyerId: buyer?.userId },
   });
   return (
@@ -35,7 +35,7 @@ export function RecordScreen({
         layout="rows"
         keyOf={entry => entry.id}
         bandOf={entry => format.day(entry.createdAt, nowMs)}
-        renderItem={entry => <RecordRow entry={entry} namesBuyer={!buyer} />}
+        renderItem={entry => <AuditLogRow entry={entry} namesBuyer={!buyer} />}
         empty={
           <EmptyState
             icon={ScrollText}
