@@ -1,0 +1,3 @@
+import { serveDocuments } from './platform/documents/serveDocuments';
+
+serveDocuments([]);
