@@ -9,6 +9,7 @@ import type { AuctionContext } from '../auctions/context';
 import {
   findAuction,
   timingOf,
+  toSaleTerms,
   visibleAuction,
   type AuctionRow,
 } from '../auctions/queries/reading';
@@ -67,7 +68,7 @@ export function editOffer(
     const startsAt = openingTime(context, input);
     if (row.schedule_id) holdRunToItsPlace(row, input.symbolId, startsAt);
     const symbol = getReviewedSymbol(context, input, row.symbol_id);
-    const terms = toLotTerms(input, symbol);
+    const terms = toLotTerms(input, symbol, toSaleTerms(row));
     saveLot(context, auctionId, recordCommitment(context, seller), terms);
     saveEvidence(context, seller, { auctionId, symbol }, input);
     reviseAuction(context, auctionId, toAuctionTerms(terms, startsAt));

@@ -8,6 +8,7 @@ import {
   reofferableT,
   startRefusal,
 } from '@kwian/core/rules/offers/offers';
+import { pickSaleTerms } from '@kwian/core/rules/offers/saleTerms';
 import type { AuctionContext } from '../auctions/context';
 import { getLot } from '../auctions/queries/lot';
 import { toAuction, visibleAuction } from '../auctions/queries/reading';
@@ -106,6 +107,7 @@ export function reofferUnsold(
     seller,
     {
       ...lot,
+      ...pickSaleTerms(auction),
       cropYear: lot.cropYear ?? undefined,
       note: lot.note ?? undefined,
       symbolId,

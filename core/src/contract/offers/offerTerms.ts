@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DELIVERY_DAYS } from '../../limits';
 import { plainDigits } from '../../rules/common/typedInput';
+import { outbidRuleSchema } from '../auctions/saleTerms';
 import { price, TONNES_RULES, typedNumber } from '../common/amounts';
 import { id, instant, optional, photoUrls, text } from '../common/fields';
 import { REQUIRED, saying } from '../common/issues';
@@ -48,6 +49,54 @@ export const commitsToDelivery = z
     }),
   );
 
+const MAX_PAYMENT_DUE_DAYS = 90;
+/** Thailand is about 1,650 km from end to end. */
+const MAX_DELIVERY_RADIUS_KM = 2000;
+const MAX_MOISTURE_DEDUCTION_KG_PER_T = 100;
+
+/** Null or blank states no term. Absent differs only in an edit, which then keeps the current one. */
+const clearableTerm = (
+  schema: z.ZodType<number, number | string>,
+): z.ZodOptional<z.ZodType<number | null, number | string | null>> =>
+  z
+    .preprocess(
+      (value: number | string | null) =>
+        typeof value === 'string' && plainDigits(value) === '' ? null : value,
+      schema.nullable(),
+    )
+    .optional();
+
+export const saleTermsFields = z.object({
+  outbidRule: optional(outbidRuleSchema),
+  /** 0 means before unloading. */
+  paymentDueDays: clearableTerm(
+    typedNumber({
+      decimals: 0,
+      min: 0,
+      max: MAX_PAYMENT_DUE_DAYS,
+      unit: /(?:วัน|days?)\s*$/i,
+    }),
+  ),
+  /** 0 means that every buyer collects. */
+  deliveryRadiusKm: clearableTerm(
+    typedNumber({
+      decimals: 0,
+      min: 0,
+      max: MAX_DELIVERY_RADIUS_KM,
+      unit: /(?:กิโลเมตร|กม\.?|km)\s*$/i,
+    }),
+  ),
+  moistureDeductionKgPerT: clearableTerm(
+    typedNumber({
+      decimals: 0,
+      min: 1,
+      max: MAX_MOISTURE_DEDUCTION_KG_PER_T,
+      unit: /(?:กก\.?|kg)(?:\s*\/\s*(?:ตัน|t))?\s*$/i,
+    }),
+  ),
+});
+export type SaleTermsInput = z.output<typeof saleTermsFields>;
+
 /** What a single auction and every run of a schedule are offered on. */
 export const termsFields = z.object({
   symbolId: id,
@@ -60,6 +109,7 @@ export const termsFields = z.object({
   durationMin: typedNumber({ decimals: 0, min: 1, max: MAX_DURATION_MIN }),
   cropYear: optional(text(1, MAX_CROP_YEAR_LENGTH).overwrite(plainDigits)),
   note: optional(text(1, MAX_NOTE_LENGTH)),
+  ...saleTermsFields.shape,
   commitsToDelivery,
 });
 export type TermsInput = z.output<typeof termsFields>;

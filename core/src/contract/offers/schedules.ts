@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { auctionSchema } from '../auctions/auctions';
+import { saleTermsSchema } from '../auctions/saleTerms';
 import { id, instant, optional } from '../common/fields';
 import { saying } from '../common/issues';
 import { pageOf, pageQuery } from '../common/paging';
@@ -74,6 +75,7 @@ const scheduleSchema = z.object({
   minBidT: z.number(),
   minPriceTHB: z.number().int(),
   tickTHB: z.number().int(),
+  ...saleTermsSchema.shape,
   cropYear: z.string().nullable(),
   note: z.string().nullable(),
   nextRunAt: instant.nullable(),

@@ -14,6 +14,12 @@ export const offerRefusals = defineRefusals({
     en: `An auction can be announced up to ${days} days ahead`,
     th: `ประกาศขายล่วงหน้าได้ไม่เกิน ${days} วัน`,
   }),
+  not_priced_at_moisture: () => ({
+    status: 422,
+    field: 'moistureDeductionKgPerT',
+    en: 'These goods are not priced at a moisture, so nothing can be deducted for it',
+    th: 'สินค้านี้ไม่ได้กำหนดราคาตามความชื้น จึงหักน้ำหนักความชื้นไม่ได้',
+  }),
   offer_over: () => ({
     status: 409,
     en: 'This auction has already closed or been cancelled',

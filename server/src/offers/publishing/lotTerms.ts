@@ -1,4 +1,4 @@
-import { DEFAULT_SALE_TERMS } from '@kwian/core/contract/auctions/saleTerms';
+import type { SaleTerms } from '@kwian/core/contract/auctions/saleTerms';
 import {
   SMALLEST_LOT_T,
   type TermsInput,
@@ -7,12 +7,16 @@ import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
 import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { tonnesToKg } from '@kwian/core/rules/common/money';
+import {
+  pickSaleTerms,
+  resolveSaleTerms,
+} from '@kwian/core/rules/offers/saleTerms';
 import type { AuctionTerms } from '../../auctions/terms';
 import type { QueryContext } from '../../platform/context';
 import { currentRow, offerableSymbol, toVersion } from '../../symbols/versions';
 
 /** What is offered, in stored units and apart from when. */
-export interface LotTerms {
+export interface LotTerms extends Readonly<SaleTerms> {
   readonly symbol: SymbolVersion;
   readonly volumeKg: number;
   readonly minBidKg: number;
@@ -45,7 +49,9 @@ export function getReviewedSymbol(
 export const toLotTerms = (
   input: TermsInput,
   symbol: SymbolVersion,
+  currentSaleTerms?: SaleTerms,
 ): LotTerms => ({
+  ...resolveSaleTerms(input, symbol, currentSaleTerms),
   symbol,
   volumeKg: tonnesToKg(input.volumeT),
   minBidKg: tonnesToKg(input.minBidT ?? SMALLEST_LOT_T),
@@ -69,5 +75,5 @@ export const toAuctionTerms = (
   minBidKg: terms.minBidKg,
   minPriceTHB: terms.minPriceTHB,
   tickTHB: terms.tickTHB,
-  saleTerms: DEFAULT_SALE_TERMS,
+  saleTerms: pickSaleTerms(terms),
 });

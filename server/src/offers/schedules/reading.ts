@@ -6,7 +6,7 @@ import type {
 } from '@kwian/core/contract/offers/schedules';
 import { toIsoOrNull } from '@kwian/core/format/time';
 import { kgToTonnes } from '@kwian/core/rules/common/money';
-import { toAuction } from '../../auctions/queries/reading';
+import { toAuction, toSaleTerms } from '../../auctions/queries/reading';
 import type { Seller } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
@@ -32,6 +32,7 @@ const toSchedule = (context: QueryContext, row: ScheduleRow): Schedule => ({
   minBidT: kgToTonnes(row.min_bid_kg),
   minPriceTHB: row.min_price_thb,
   tickTHB: row.tick_thb,
+  ...toSaleTerms(row),
   cropYear: row.crop_year,
   note: row.note,
   nextRunAt: toIsoOrNull(unopenedRuns(context, row.id)[0]?.starts_at ?? null),

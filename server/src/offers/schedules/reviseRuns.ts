@@ -45,6 +45,13 @@ function revisedTerms(
       'durationMin',
       (run.ends_at - run.starts_at) / MINUTE_MS,
     ),
+    outbidRule: revised('outbidRule', run.outbid_rule),
+    paymentDueDays: revised('paymentDueDays', run.payment_due_days),
+    deliveryRadiusKm: revised('deliveryRadiusKm', run.delivery_radius_km),
+    moistureDeductionKgPerT: revised(
+      'moistureDeductionKgPerT',
+      run.moisture_deduction_kg_per_t,
+    ),
     cropYear: revised('cropYear', lot.cropYear),
     note: revised('note', lot.note),
   };

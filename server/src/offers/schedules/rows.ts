@@ -4,12 +4,13 @@ import type {
   ScheduleState,
 } from '@kwian/core/contract/offers/schedules';
 import type { RunPattern } from '@kwian/core/rules/offers/runDays';
+import { toSaleTerms, type SaleTermsRow } from '../../auctions/queries/reading';
 import type { Seller } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
 import { symbolVersion } from '../../symbols/versions';
 import type { LotTerms } from '../publishing/lotTerms';
 
-export interface ScheduleRow {
+export interface ScheduleRow extends SaleTermsRow {
   id: string;
   cooperative_id: string;
   commitment_id: string;
@@ -60,6 +61,7 @@ export const patternOf = (row: ScheduleRow): RunPattern => ({
 });
 
 export const termsOf = (context: QueryContext, row: ScheduleRow): LotTerms => ({
+  ...toSaleTerms(row),
   symbol: symbolVersion(context, row.symbol_id, row.symbol_version),
   volumeKg: row.volume_kg,
   minBidKg: row.min_bid_kg,

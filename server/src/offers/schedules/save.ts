@@ -21,24 +21,30 @@ function saveSchedule(
   seller: Seller,
   id: string,
   input: ScheduleTermsInput,
+  current?: ScheduleRow,
 ): ScheduleRow {
   const { symbol, ...terms } = toLotTerms(
     input,
     getReviewedSymbol(context, input),
+    current && termsOf(context, current),
   );
   context.store.run(
     `INSERT INTO schedules (id, cooperative_id, commitment_id, symbol_id, symbol_version,
        recurrence, weekday, start_time, duration_min, skips_holidays,
-       volume_kg, min_bid_kg, min_price_thb, tick_thb, crop_year, note, created_at)
+       volume_kg, min_bid_kg, min_price_thb, tick_thb, crop_year, note, created_at,
+       outbid_rule, payment_due_days, delivery_radius_km, moisture_deduction_kg_per_t)
      VALUES (@id, @cooperativeId, @commitmentId, @symbolId, @symbolVersion,
        @recurrence, @weekday, @startTime, @durationMin, @skipsHolidays,
-       @volumeKg, @minBidKg, @minPriceTHB, @tickTHB, @cropYear, @note, @now)
+       @volumeKg, @minBidKg, @minPriceTHB, @tickTHB, @cropYear, @note, @now,
+       @outbidRule, @paymentDueDays, @deliveryRadiusKm, @moistureDeductionKgPerT)
      ON CONFLICT (id) DO UPDATE SET
        commitment_id = @commitmentId, symbol_id = @symbolId, symbol_version = @symbolVersion,
        recurrence = @recurrence, weekday = @weekday, start_time = @startTime,
        duration_min = @durationMin, skips_holidays = @skipsHolidays,
        volume_kg = @volumeKg, min_bid_kg = @minBidKg, min_price_thb = @minPriceTHB,
-       tick_thb = @tickTHB, crop_year = @cropYear, note = @note`,
+       tick_thb = @tickTHB, crop_year = @cropYear, note = @note,
+       outbid_rule = @outbidRule, payment_due_days = @paymentDueDays,
+       delivery_radius_km = @deliveryRadiusKm, moisture_deduction_kg_per_t = @moistureDeductionKgPerT`,
     {
       ...terms,
       id,
@@ -88,7 +94,7 @@ export function editSchedule(
   return context.store.transaction(() => {
     const before = ownSchedule(context, seller, id);
     if (before.state === 'ended') throw offerRefusals.schedule_ended();
-    const after = saveSchedule(context, seller, id, input);
+    const after = saveSchedule(context, seller, id, input, before);
     reviseRuns(context, before, after);
     planRuns(context, id);
     return after;

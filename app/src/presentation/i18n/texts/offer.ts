@@ -1,4 +1,5 @@
 import { offerReview } from './offerReview';
+import { saleTerms } from './saleTerms';
 
 export const offer = {
   title: {
@@ -166,5 +167,6 @@ export const offer = {
       th: '{{opening}} นาน {{duration}}',
     },
   },
+  saleTerms,
   ...offerReview,
 } as const;
