@@ -6,6 +6,12 @@ import type {
 } from '@kwian/core/contract/common/route';
 import type { LocalPhoto } from './photos';
 
+export interface DownloadedFile {
+  name: string;
+  mimeType: string;
+  base64: string;
+}
+
 /** The server's routes, as the contract declares them by area. Nothing is ever queued. */
 export interface Api {
   /** Rejects with `Refused` or `Unreachable`. */
@@ -13,6 +19,11 @@ export interface Api {
     route: R,
     input: RouteInput<R>,
   ): Promise<RouteOutput<R>>;
+  /** Fetches the file that `route` produces, under the name that the server gives it. */
+  download<R extends Route & { produces: string }>(
+    route: R,
+    input: RouteInput<R>,
+  ): Promise<DownloadedFile>;
   /** Resolves to the photo's path on the server. */
   uploadPhoto(photo: LocalPhoto): Promise<string>;
   /** Resolves to a URI that an Image can show; a photo's own path needs the bearer token. */

@@ -5,7 +5,12 @@ import type {
   RouteInput,
   RouteOutput,
 } from '@kwian/core/contract/common/route';
-import { Refused, Unreachable, type Api } from '../../src/domain/api';
+import {
+  Refused,
+  Unreachable,
+  type Api,
+  type DownloadedFile,
+} from '../../src/domain/api';
 import type { LocalPhoto } from '../../src/domain/photos';
 import { checked } from './contractCheck';
 
@@ -59,6 +64,15 @@ export class FakeApi implements Api {
         ? new Refused(error.reason.status, error.toBody('en'))
         : error;
     }
+  }
+
+  /** The file is named after its route, which needs an answer like any other. */
+  async download<R extends Route & { produces: string }>(
+    route: R,
+    input: RouteInput<R>,
+  ): Promise<DownloadedFile> {
+    await this.call(route, input);
+    return { name: route.name, mimeType: route.produces, base64: 'ZmlsZQ==' };
   }
 
   uploadPhoto(photo: LocalPhoto): Promise<string> {

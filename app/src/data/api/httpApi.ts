@@ -2,10 +2,9 @@ import type { RouteOutput } from '@kwian/core/contract/common/route';
 import type { Session as Grant } from '@kwian/core/contract/members/auth';
 import { uploadRoutes } from '@kwian/core/contract/services/uploads';
 import type { AxiosRequestConfig } from 'axios';
-import { isRefusedWith, type Api } from '../../domain/api';
+import { isRefusedWith, type Api, type DownloadedFile } from '../../domain/api';
 import type { Photos } from '../../domain/photos';
 import type { TokenSession } from '../session/TokenSession';
-import { readBlob } from './readBlob';
 import { FILE_TIMEOUT_MS, requestFor } from './requestFor';
 import type { Transport } from './transport';
 
@@ -44,6 +43,9 @@ export function createHttpApi({ send, session, photos }: Dependencies): Api {
     call: (route, input) =>
       (route.access === 'public' ? send : sendSigned)(requestFor(route, input)),
 
+    download: (route, input) =>
+      sendSigned({ ...requestFor(route, input), responseType: 'blob' }),
+
     async uploadPhoto(photo) {
       const body = await photos.toFormData(photo);
       const { url } = await sendSigned<RouteOutput<typeof uploadRoutes.create>>(
@@ -53,12 +55,12 @@ export function createHttpApi({ send, session, photos }: Dependencies): Api {
     },
 
     async loadPhoto(path) {
-      const photo = await sendSigned<Blob>({
+      const { mimeType, base64 } = await sendSigned<DownloadedFile>({
         url: path,
         responseType: 'blob',
         timeout: FILE_TIMEOUT_MS,
       });
-      return readBlob(photo, 'readAsDataURL');
+      return `data:${mimeType};base64,${base64}`;
     },
   };
 }

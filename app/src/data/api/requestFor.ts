@@ -18,5 +18,5 @@ export const requestFor = <R extends Route>(
   params: query,
   data: body,
   headers: { 'Idempotency-Key': idempotencyKey },
-  timeout: (route.accepts ?? route.produces) && FILE_TIMEOUT_MS,
+  timeout: (route.accepts ?? route.produces) ? FILE_TIMEOUT_MS : undefined,
 });

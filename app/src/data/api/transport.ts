@@ -6,6 +6,7 @@ import { Refused, Unreachable } from '../../domain/api';
 import type { Observable } from '../../domain/observable';
 import type { Reachability } from '../network/reachability';
 import { readBlob } from './readBlob';
+import { readDownload } from './readDownload';
 
 const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 
@@ -23,7 +24,11 @@ const hasType = (response: AxiosResponse, type: string): boolean =>
 
 async function bodyOf<Body>(response: AxiosResponse<Body>): Promise<Body> {
   const { status, data, config } = response;
-  if (status < 300 && !hasType(response, 'text/html')) return data;
+  if (status < 300 && !hasType(response, 'text/html')) {
+    return config.responseType === 'blob'
+      ? (readDownload(response as AxiosResponse<Blob>) as Promise<Body>)
+      : data;
+  }
 
   const refusal = refusalSchema.safeParse(
     config.responseType === 'blob' && hasType(response, 'application/json')
