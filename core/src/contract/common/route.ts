@@ -12,6 +12,7 @@ export const AREAS = [
   'cooperatives',
   'desk',
   'disputes',
+  'email',
   'enquiries',
   'holidays',
   'notifications',
