@@ -52,6 +52,9 @@ export const optional = <Schema extends z.ZodType>(
     >(blankToUndefined, schema.optional())
     .optional();
 
+/** The `revision` that an edit started from. Without it, the edit replaces every field. */
+export const baseRevision = optional(z.int().min(1));
+
 export const email = z
   .string()
   .trim()

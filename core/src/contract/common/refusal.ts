@@ -61,6 +61,11 @@ export function defineRefusals<R extends Reasons>(reasons: R): Refusals<R> {
   ) as unknown as Refusals<R>;
 }
 
+const FIELD_CONFLICT: Localized = {
+  en: 'Someone else changed this while you were editing',
+  th: 'มีผู้อื่นแก้ข้อมูลนี้ระหว่างที่คุณแก้ไข',
+};
+
 export const commonRefusals = defineRefusals({
   invalid_input: (fields: Record<string, Localized>) => ({
     en: 'Check what you entered',
@@ -84,9 +89,21 @@ export const commonRefusals = defineRefusals({
     en: 'Not found. It may have been removed.',
     th: 'ไม่พบรายการนี้ อาจถูกลบไปแล้ว',
   }),
-  idempotency_key_reused: () => ({
+  idempotency_key_reused: (resultId?: string | null) => ({
     status: 409,
     en: 'This request was already made with other values',
     th: 'คำขอนี้เคยส่งมาแล้วด้วยข้อมูลที่ต่างกัน',
+    details: resultId ? { resultId } : undefined,
+  }),
+  already_applied: () => ({
+    status: 409,
+    en: 'Your earlier request went through, but its answer cannot be shown again',
+    th: 'คำขอครั้งก่อนสำเร็จแล้ว แต่แสดงผลของครั้งนั้นซ้ำไม่ได้',
+  }),
+  edit_conflict: (fieldNames: readonly string[]) => ({
+    status: 409,
+    en: 'Someone else changed the same details while you were editing. Nothing was saved.',
+    th: 'มีผู้อื่นแก้ข้อมูลเดียวกันระหว่างที่คุณแก้ไข จึงยังไม่ได้บันทึก',
+    fields: Object.fromEntries(fieldNames.map(name => [name, FIELD_CONFLICT])),
   }),
 });

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { DAY_MS } from '../../limits';
 
 export const ROLES = ['buyer', 'admin', 'seller'] as const;
 export type Role = (typeof ROLES)[number];
@@ -41,7 +42,7 @@ interface RouteSpec {
   readonly accepts?: 'multipart/form-data';
   /** The media type of an answer that is not JSON. */
   readonly produces?: string;
-  /** Takes an Idempotency-Key header: the same key gives the same result again. */
+  /** The handler applies the Idempotency-Key itself. Other signed-in commands need no flag. */
   readonly idempotent?: true;
 }
 
@@ -99,6 +100,11 @@ export type RouteOutput<R extends Route> = R extends {
   : R extends { produces: 'text/csv' }
     ? string
     : void;
+
+export const IDEMPOTENCY_KEY_LIFETIME_MS = 30 * DAY_MS;
+
+export const takesIdempotencyKey = (route: Route): boolean =>
+  route.idempotent ?? (route.method !== 'GET' && route.access !== 'public');
 
 export const fillPath = (
   route: Route,

@@ -1,6 +1,10 @@
 import { parseOrRefuse } from '@kwian/core/contract/common/issues';
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
-import type { Role, Route } from '@kwian/core/contract/common/route';
+import {
+  takesIdempotencyKey,
+  type Role,
+  type Route,
+} from '@kwian/core/contract/common/route';
 import express, {
   type ErrorRequestHandler,
   type Express,
@@ -11,6 +15,8 @@ import express, {
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { Actor } from '../actor';
 import type { CommandContext, ServerContext } from '../context';
+import { addDefaultReplay } from '../idempotency/defaultReplay';
+import { runOnce } from '../idempotency/runOnce';
 import { asRefusal } from './asRefusal';
 import type { Handler } from './handler';
 import { preferredLanguage } from './language';
@@ -22,6 +28,9 @@ import { rateLimitOf } from './routeLimits';
 import { visitorAt } from './visitor';
 
 const BEARER = /^Bearer +/i;
+
+/** The `recordKey` of a request that has no Idempotency-Key. */
+const ignoreKey = (): void => undefined;
 
 async function authorise(
   context: ServerContext,
@@ -38,10 +47,11 @@ async function authorise(
 /** Checks access, then limits, then input, and only then runs the route's work. */
 async function answer<Context extends ServerContext>(
   context: Context,
-  { route, run }: Handler<Context>,
+  handler: Handler<Context>,
   request: Request,
   response: Response,
 ): Promise<unknown> {
+  const { route } = handler;
   const actor =
     route.access === 'public'
       ? undefined
@@ -57,14 +67,17 @@ async function answer<Context extends ServerContext>(
     query: route.query && parseOrRefuse(route.query, request.query),
     body: route.body && parseOrRefuse(route.body, await readJson(request)),
     file: route.accepts && (await readFile(request, response)),
-    idempotencyKey: route.idempotent && readIdempotencyKey(request),
+    idempotencyKey: takesIdempotencyKey(route)
+      ? readIdempotencyKey(request)
+      : undefined,
+    recordKey: ignoreKey,
     language: preferredLanguage(request.headers['accept-language']),
   };
   // The session may have ended while the body was still arriving.
   if (actor && !context.tokens.actorOf(actor.sessionId)) {
     throw commonRefusals.unauthorized();
   }
-  return run(context, call as never);
+  return runOnce(context, handler, call);
 }
 
 function refuse(
@@ -112,7 +125,10 @@ export function createApi<Context extends ServerContext>(
   for (const handler of handlers) {
     const { method, path } = handler.route;
     const verb = method.toLowerCase() as Lowercase<Route['method']>;
-    app[verb](path, serve(context, handler, metrics));
+    app[verb](
+      path,
+      serve(context, addDefaultReplay(handler, handlers), metrics),
+    );
   }
   const unknownPath: RequestHandler = () => {
     throw commonRefusals.not_found();

@@ -23,7 +23,21 @@ interface Call<R extends Route> {
   /** The bytes of a multipart route's `file` field. */
   readonly file: R extends { accepts: string } ? Buffer : undefined;
   readonly idempotencyKey: string | undefined;
+  /**
+   * An asynchronous command calls this inside the transaction that applies it, which
+   * commits the Idempotency-Key with it. A synchronous command must not: that is automatic.
+   */
+  readonly recordKey: (resultId?: string) => void;
   readonly language: Language;
+}
+
+/** What the calls of all routes have in common. */
+export interface AnyCall {
+  readonly actor: Actor | undefined;
+  readonly params: object;
+  readonly body: unknown;
+  readonly file: Buffer | undefined;
+  readonly idempotencyKey: string | undefined;
 }
 
 type Answer<R extends Route> = R extends { produces: string }
@@ -33,10 +47,24 @@ type Answer<R extends Route> = R extends { produces: string }
 export interface Handler<Context = ServerContext> {
   readonly route: Route;
   readonly run: (context: Context, call: never) => unknown;
+  readonly replay?: (
+    context: Context,
+    call: never,
+    resultId: string,
+  ) => unknown;
 }
 
-/** Binds a route of the contract to its work. To say no, throw a Refusal. */
+/**
+ * Binds a route of the contract to its work. To say no, throw a Refusal. `replay` answers a
+ * repeated Idempotency-Key from current data, given the `id` of the first answer. A command
+ * needs one only if no GET route has its response schema.
+ */
 export const handle = <R extends Route, Context>(
   route: R,
   run: (context: Context, call: Call<R>) => Answer<R> | Promise<Answer<R>>,
-): Handler<Context> => ({ route, run });
+  replay?: (
+    context: NoInfer<Context>,
+    call: Call<R>,
+    resultId: string,
+  ) => Answer<R> | Promise<Answer<R>>,
+): Handler<Context> => ({ route, run, replay });

@@ -4,7 +4,10 @@ import {
 } from '@asteasolutions/zod-to-openapi';
 import { id } from '@kwian/core/contract/common/fields';
 import { refusalSchema } from '@kwian/core/contract/common/refusal';
-import type { Route } from '@kwian/core/contract/common/route';
+import {
+  takesIdempotencyKey,
+  type Route,
+} from '@kwian/core/contract/common/route';
 import { REFUSAL_CODES } from '@kwian/core/contract/refusals/codes';
 import { allRoutes } from '@kwian/core/contract/routes';
 import { MAX_IDEMPOTENCY_KEY_LENGTH } from '@kwian/core/contract/services/system';
@@ -31,7 +34,7 @@ function requestOf(route: Route): RouteConfig['request'] {
       Object.fromEntries(params.map(name => [name.slice(1), id])),
     ),
     query: route.query,
-    headers: route.idempotent && idempotencyHeader,
+    headers: takesIdempotencyKey(route) ? idempotencyHeader : undefined,
     body: schema && {
       required: !schema.safeParse({}).success,
       content: { [route.accepts ?? JSON_TYPE]: { schema } },

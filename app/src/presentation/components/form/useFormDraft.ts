@@ -1,21 +1,26 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDraft } from '../../hooks/session/useDraft';
+import { readStoredDraft, toStoredDraft, type StoredDraft } from './formDraft';
 
 /**
- * Persists the values of `form` under `draftKey` and restores them on mount, because
- * Android may kill the app while the camera is open. Returns a function that deletes the draft.
+ * Persists the fields of `form` that differ from its defaults, and restores them on mount.
+ * Returns a function that deletes the draft. Show a DraftNotice with the same `draftKey`.
  */
 export function useFormDraft<Values extends FieldValues, Output>(
   draftKey: string,
   form: UseFormReturn<Values, unknown, Output>,
 ): () => void {
-  const { draft, saveDraft, discardDraft } = useDraft<Values>(draftKey);
+  const { draft, saveDraft, discardDraft } = useDraft<
+    StoredDraft<Values> | undefined
+  >(draftKey);
   const { getValues, reset, subscribe } = form;
 
   const restoreDraft = useEffectEvent(() => {
+    if (!draft) return;
+    const { changes } = readStoredDraft<Values>(draft);
     // Keeping the defaults leaves the form dirty, so DiscardGuard still applies.
-    if (draft) reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
+    reset({ ...getValues(), ...changes }, { keepDefaultValues: true });
   });
   useEffect(() => restoreDraft(), []);
 
@@ -23,7 +28,8 @@ export function useFormDraft<Values extends FieldValues, Output>(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => saveDraft(values),
+        callback: ({ values, defaultValues }) =>
+          saveDraft(toStoredDraft(defaultValues as Values, values)),
       }),
     [subscribe, saveDraft],
   );

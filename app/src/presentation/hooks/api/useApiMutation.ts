@@ -13,6 +13,7 @@ import {
 import { useCallback, useRef } from 'react';
 import { invalidateQueries } from '../../store/invalidateQueries';
 import { useServices } from '../app/useServices';
+import { useSendCommand } from './useSendCommand';
 
 interface Options<R extends Route> {
   /** Runs even if the screen has closed meanwhile. The command is pending until it settles. */
@@ -32,15 +33,19 @@ export type ApiMutation<R extends Route> = Omit<
   mutateAsync: Send<R, Promise<RouteOutput<R>>>;
 };
 
-/** A command, sent at once or not at all. A second call while it is pending sends nothing. */
+/**
+ * A command, sent at once or not at all. A second call while it is pending sends nothing,
+ * and one after a lost answer is not applied twice.
+ */
 export function useApiMutation<R extends Route>(
   route: R,
   { onSuccess }: Options<R> = {},
 ): ApiMutation<R> {
-  const { api, realtime } = useServices();
+  const { realtime } = useServices();
+  const sendCommand = useSendCommand();
   const client = useQueryClient();
   const mutation = useMutation({
-    mutationFn: (input: RouteInput<R>) => api.call(route, input),
+    mutationFn: (input: RouteInput<R>) => sendCommand(route, input),
     onSuccess,
     // Also after a failure: a refusal hints at an outdated screen, and a lost answer may hide a success.
     onSettled: () => {

@@ -46,6 +46,14 @@ export const common = {
       en: 'The market did not answer. Check your signal and try again.',
       th: 'ติดต่อตลาดไม่ได้ กรุณาตรวจสอบสัญญาณแล้วลองอีกครั้ง',
     },
+    outcomeUnknown: {
+      en: 'The market did not answer, so this may or may not be saved. Send it again: it will count only once.',
+      th: 'ตลาดไม่ตอบกลับ จึงยังไม่ทราบว่าบันทึกแล้วหรือไม่ ส่งอีกครั้งได้เลย รายการจะไม่ซ้ำ',
+    },
+    earlierAttemptApplied: {
+      en: 'What you sent earlier was saved after all. These new values were not. Check what is saved before you send them.',
+      th: 'ข้อมูลที่ส่งครั้งก่อนบันทึกไว้แล้ว ส่วนข้อมูลครั้งนี้ยังไม่ได้บันทึก กรุณาตรวจรายการเดิมก่อนส่งอีกครั้ง',
+    },
     unexpected: {
       en: 'Something went wrong. Try again.',
       th: 'เกิดข้อผิดพลาด กรุณาลองอีกครั้ง',
@@ -55,6 +63,27 @@ export const common = {
       en: 'Your bids and orders are safe with the market. Try again to carry on.',
       th: 'ข้อเสนอและคำสั่งซื้อของคุณยังอยู่ครบในระบบ กดลองอีกครั้งเพื่อใช้งานต่อ',
     },
+  },
+  draft: {
+    restored: {
+      en: 'This is the draft that you left unfinished.',
+      th: 'นี่คือฉบับร่างที่คุณกรอกค้างไว้',
+    },
+    discard: { en: 'Discard the draft', th: 'ทิ้งฉบับร่าง' },
+  },
+  conflict: {
+    title: {
+      en: 'Changed while you were editing',
+      th: 'ข้อมูลถูกแก้ระหว่างที่คุณแก้ไข',
+    },
+    message: {
+      en: 'Choose which to keep, then save.',
+      th: 'เลือกข้อมูลที่จะใช้ แล้วจึงบันทึก',
+    },
+    mine: { en: 'Your change', th: 'ที่คุณแก้' },
+    theirs: { en: 'Saved now', th: 'ที่บันทึกไว้ล่าสุด' },
+    empty: { en: 'None', th: 'ไม่มี' },
+    confirm: { en: 'Continue', th: 'ดำเนินการต่อ' },
   },
   discard: {
     title: { en: 'Discard what you typed?', th: 'ทิ้งข้อมูลที่กรอกไว้หรือไม่' },
