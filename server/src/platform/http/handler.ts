@@ -7,6 +7,7 @@ import type { Language } from '@kwian/core/language';
 import type { z } from 'zod';
 import type { Actor } from '../actor';
 import type { ServerContext } from '../context';
+import type { FileAnswer } from './respond';
 import type { Visitor } from './visitor';
 
 /** A request that has passed its route's access rule, limits and schemas. */
@@ -41,7 +42,7 @@ export interface AnyCall {
 }
 
 type Answer<R extends Route> = R extends { produces: string }
-  ? string | Buffer
+  ? FileAnswer
   : RouteOutput<R>;
 
 export interface Handler<Context = ServerContext> {
