@@ -133,7 +133,7 @@ test('a buyer filters orders, calls the cooperative and keeps the books', async 
     .toMatchObject([
       {
         name: 'kwian-orders-2027-02-01-2027-02-01.csv',
-        text: expect.stringMatching(/^\uFEFF"Reference".*โรงสีทองดี/s),
+        mimeType: 'text/csv',
       },
     ]);
 

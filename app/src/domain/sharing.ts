@@ -1,7 +1,7 @@
 export interface SharedFile {
   name: string;
   mimeType: string;
-  text: string;
+  base64: string;
 }
 
 export interface Sharing {

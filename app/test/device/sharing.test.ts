@@ -19,10 +19,14 @@ it.each([
   'hands %s a Thai spreadsheet intact, named %s',
   async (os, filename) => {
     runOn(os);
-    const text = '\uFEFFสหกรณ์,100% ฿\r\n';
-    await sharing.shareFile({ name: 'orders.csv', mimeType: 'text/csv', text });
+    const base64 = Buffer.from('\uFEFFสหกรณ์,100% ฿\r\n').toString('base64');
+    await sharing.shareFile({
+      name: 'orders.csv',
+      mimeType: 'text/csv',
+      base64,
+    });
     expect(jest.mocked(Share.open).mock.lastCall[0]).toMatchObject({
-      url: `data:text/csv;base64,${Buffer.from(text).toString('base64')}`,
+      url: `data:text/csv;base64,${base64}`,
       filename,
       useInternalStorage: true,
     });

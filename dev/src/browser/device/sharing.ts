@@ -1,9 +1,9 @@
-import type { SharedFile, Sharing } from '@kwian/app/src/domain/sharing';
+import type { Sharing } from '@kwian/app/src/domain/sharing';
 import { handset } from '../handset';
 
-function download({ name, mimeType, text }: SharedFile): Promise<void> {
+function download(name: string, dataUrl: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = dataUrl;
   link.download = name;
   link.click();
   return Promise.resolve();
@@ -15,12 +15,15 @@ export const browserSharing: Sharing = {
     handset.setState(({ sharedTexts }) => ({
       sharedTexts: [...sharedTexts, { title, text }],
     }));
-    return download({ name: `${title}.txt`, mimeType: 'text/plain', text });
+    return download(
+      `${title}.txt`,
+      `data:text/plain,${encodeURIComponent(text)}`,
+    );
   },
   shareFile(file) {
     handset.setState(({ sharedFiles }) => ({
       sharedFiles: [...sharedFiles, file],
     }));
-    return download(file);
+    return download(file.name, `data:${file.mimeType};base64,${file.base64}`);
   },
 };

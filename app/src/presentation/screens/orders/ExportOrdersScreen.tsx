@@ -7,12 +7,13 @@ import { FormDateTimeField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Screen } from '../../components/layout/Screen';
+import { useShareDocument } from '../../hooks/api/useShareDocument';
 import { useServices } from '../../hooks/app/useServices';
 import { useOnline } from '../../hooks/connection/useOnline';
 
 export function ExportOrdersScreen(): ReactElement {
   const { t } = useTranslation();
-  const { api, clock, device } = useServices();
+  const { clock } = useServices();
   const online = useOnline();
   const today = bangkokDay(clock.now());
   const firstOfMonth = today.replace(/\d+$/, '01');
@@ -21,15 +22,8 @@ export function ExportOrdersScreen(): ReactElement {
     to: today,
   });
 
-  const send = submit(async days => {
-    const csv = await api.call(orderRoutes.export, { query: days });
-    await device.sharing.shareFile({
-      name: `kwian-orders-${days.from}-${days.to}.csv`,
-      mimeType: 'text/csv',
-      // Decoding the answer may drop the byte-order mark, without which Excel garbles Thai.
-      text: csv.replace(/^\uFEFF?/, '\uFEFF'),
-    });
-  });
+  const share = useShareDocument(orderRoutes.export);
+  const send = submit(days => share.mutateAsync({ query: days }));
 
   return (
     <Screen
