@@ -74,7 +74,7 @@ it('leaves the list and the count once removed, however often that is sent', asy
 
   expect((await admin.call(enquiryRoutes.list)).items).toEqual([]);
   expect((await admin.call(deskRoutes.counts)).enquiries).toBe(0);
-  expect((await admin.call(deskRoutes.record)).items).toMatchObject([
+  expect((await admin.call(deskRoutes.auditLog)).items).toMatchObject([
     { action: 'enquiry_removed', refId: params.id, note: null },
   ]);
 });

@@ -44,7 +44,7 @@ it("keeps the removed admin's address in the admin record", async () => {
   await admin.call(rateRoutes.set, { body: { thbPerUsd: 35 } });
   await runRemove(admin.email);
 
-  const { items } = await market.admin.call(deskRoutes.record, {});
+  const { items } = await market.admin.call(deskRoutes.auditLog, {});
   expect(items[0]).toMatchObject({ adminEmail: 'record@example.com' });
 });
 
