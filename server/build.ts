@@ -3,7 +3,12 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 const { outputFiles } = await build({
-  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/gateway.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/admin.ts',
+    'src/gateway.ts',
+    'src/documentProcess.ts',
+  ],
   outdir: 'dist',
   bundle: true,
   platform: 'node',
