@@ -3,7 +3,8 @@ import { handle, type Handler } from '../platform/http/handler';
 import { defineSymbol, retireSymbol, reviseSymbol } from './defining';
 import { setFollowing } from './follows';
 import { adviseOn } from './likeness';
-import { listSymbols, readSymbol } from './reading';
+import { listSymbols } from './list';
+import { readSymbol } from './reading';
 
 export const symbolHandlers: Handler[] = [
   handle(symbolRoutes.list, (context, call) =>

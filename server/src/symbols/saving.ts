@@ -1,29 +1,8 @@
-import type { Commodity } from '@kwian/core/contract/common/fields';
 import type { Definition } from '@kwian/core/contract/symbols/definition';
-import { searchKey } from '@kwian/core/rules/common/typedInput';
-import { GOODS_FORMS } from '@kwian/core/rules/symbols/goodsForms';
 import { termsKey } from '@kwian/core/rules/symbols/symbolIdentity';
 import type { Actor, Seller } from '../platform/actor';
 import type { WriteContext } from '../platform/context';
 import { newId } from '../platform/database/ids';
-
-const COMMODITY_WORDS: Record<Commodity, string[]> = {
-  rice: ['rice', 'ข้าว'],
-  rubber: ['rubber', 'ยางพารา'],
-  other: [],
-};
-
-const searchText = (code: string, definition: Definition): string =>
-  [
-    code,
-    definition.grade,
-    definition.gradeInThai ?? '',
-    ...Object.values(definition.name),
-    ...Object.values(GOODS_FORMS[definition.form].name),
-    ...COMMODITY_WORDS[definition.commodity],
-  ]
-    .map(searchKey)
-    .join(' ');
 
 interface NewVersion {
   id: string;
@@ -48,9 +27,8 @@ export function saveVersion(
     context.clock.now(),
   );
   context.store.run(
-    'UPDATE symbols SET current_version = ?, search_text = ?, terms_key = ? WHERE id = ?',
+    'UPDATE symbols SET current_version = ?, terms_key = ? WHERE id = ?',
     version,
-    searchText(code, definition),
     termsKey(definition),
     id,
   );

@@ -164,7 +164,7 @@ describe('a retired symbol', () => {
     });
     const found = async (includeRetired: boolean) =>
       (
-        await buyer.call(symbolRoutes.list, {
+        await seller.call(symbolRoutes.list, {
           query: { search: symbol.code, includeRetired },
         })
       ).items.length;

@@ -1,0 +1,26 @@
+import { searchKey } from '@kwian/core/rules/common/typedInput';
+import SearchableMap from 'minisearch/SearchableMap';
+import { PROVINCE_NAMES } from './provinceNames';
+import { TRADE_NAMES } from './tradeNames';
+import { getPhrasesAt } from './words';
+
+/** Maps each name, written without spaces, to the index term that its synonyms share. */
+export const SYNONYM_TERMS: SearchableMap<string> = SearchableMap.from(
+  [...TRADE_NAMES, ...PROVINCE_NAMES].flatMap((names, index) =>
+    names.map((name): [string, string] => [searchKey(name), `#${index}`]),
+  ),
+);
+
+/** Takes the longest name at each position, so that ขาวดอกมะลิ is Hom Mali and not white rice. */
+export function findSynonymTerms(words: string[]): string[] {
+  const terms: string[] = [];
+  for (let start = 0; start < words.length;) {
+    const phrase = getPhrasesAt(words, start).find(candidate =>
+      SYNONYM_TERMS.has(candidate.join('')),
+    );
+    const term = phrase && SYNONYM_TERMS.get(phrase.join(''));
+    if (term) terms.push(term);
+    start += phrase?.length ?? 1;
+  }
+  return terms;
+}
