@@ -1,5 +1,5 @@
 import type { Language } from '@kwian/core/language';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { Photos } from './photos';
 import type { Sharing } from './sharing';
 
@@ -85,6 +85,12 @@ export interface MapProps {
   onPin?(at: Coordinates): void;
 }
 
+export interface KeyboardAvoiderProps {
+  /** The distance from the top of the window to its parent. */
+  offsetTop: number;
+  children: ReactNode;
+}
+
 export interface System {
   language(): Language;
   openSettings(): Promise<void>;
@@ -103,6 +109,8 @@ export interface Device {
   system: System;
   /** Open for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills the part of its parent that the keyboard does not cover. */
+  KeyboardAvoider: ComponentType<KeyboardAvoiderProps>;
   /** Fills its parent. Null in a build without a Maps key. */
   Map: ComponentType<MapProps> | null;
 }

@@ -58,11 +58,11 @@ export function AppRoot({
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-        <ErrorBoundary>
-          <ServicesContext value={services}>
+        <ServicesContext value={services}>
+          <ErrorBoundary>
             <SessionScope>{children}</SessionScope>
-          </ServicesContext>
-        </ErrorBoundary>
+          </ErrorBoundary>
+        </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

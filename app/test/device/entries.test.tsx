@@ -5,6 +5,9 @@ import { AppRegistry } from 'react-native';
 import { GoogleMap } from '../../src/data/device/GoogleMap';
 import { createPhoneDevice } from '../../src/data/device/phoneDevice';
 
+jest.mock('react-native/Libraries/Settings/Settings', () => ({
+  default: { get: () => ['en-TH'] },
+}));
 jest.mock('react-native-config', () => ({
   API_URL: 'https://market.example.com',
 }));
@@ -19,6 +22,9 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-keychain', () => ({
   getGenericPassword: async () => false,

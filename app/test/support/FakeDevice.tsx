@@ -42,6 +42,8 @@ export class FakeDevice implements Device {
   private launchingTaps: AlertSubject[] = [];
 
   readonly DateTimePicker = Picker;
+  readonly KeyboardAvoider: Device['KeyboardAvoider'] = ({ children }) =>
+    children;
   Map: Device['Map'] = BlankMap;
 
   readonly vault: Vault = {

@@ -5,6 +5,7 @@ import { GoogleMap } from './GoogleMap';
 import { createLocator } from './locator';
 import { createNetwork } from './network';
 import { PhoneDateTimePicker } from './PhoneDateTimePicker';
+import { PhoneKeyboardAvoider } from './PhoneKeyboardAvoider';
 import { photos } from './photos';
 import type { Settings } from './settings';
 import { sharing } from './sharing';
@@ -24,6 +25,7 @@ export function createPhoneDevice({ apiUrl, hasMapsKey }: Settings): Device {
     sharing,
     system,
     DateTimePicker: PhoneDateTimePicker,
+    KeyboardAvoider: PhoneKeyboardAvoider,
     Map: hasMapsKey ? GoogleMap : null,
   };
 }

@@ -60,5 +60,6 @@ export const browserDevice = (app: AppName): Device => ({
   sharing: browserSharing,
   system,
   DateTimePicker: BrowserDateTimePicker,
+  KeyboardAvoider: ({ children }) => children,
   Map: currentConditions().map === 'keyless' ? null : DrawnMap,
 });

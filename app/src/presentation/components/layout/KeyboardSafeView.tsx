@@ -1,29 +1,6 @@
-import {
-  useRef,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
-
-function watchKeyboard(onChange: () => void): () => void {
-  const watches = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => watches.forEach(watch => watch.remove());
-}
-
-// Android reports a keyboard that has gone as one the height of the system bars.
-const shouldAvoid = (): boolean =>
-  Platform.OS !== 'android' || Keyboard.isVisible();
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/app/useServices';
 
 /**
  * Shrinks above the keyboard on both platforms, since Android's edge-to-edge
@@ -34,23 +11,16 @@ export function KeyboardSafeView({
 }: {
   children: ReactNode;
 }): ReactElement {
+  const { KeyboardAvoider } = useServices().device;
   const frame = useRef<View>(null);
-  const [top, setTop] = useState(0);
-  const enabled = useSyncExternalStore(watchKeyboard, shouldAvoid);
-  const measure = (): void =>
+  const [offsetTop, setOffsetTop] = useState(0);
+  const measureOffset = (): void =>
     frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) =>
-      setTop(pageY),
+      setOffsetTop(pageY),
     );
   return (
-    <View ref={frame} onLayout={measure} style={styles.fill}>
-      <KeyboardAvoidingView
-        enabled={enabled}
-        behavior="padding"
-        keyboardVerticalOffset={top}
-        style={styles.fill}
-      >
-        {children}
-      </KeyboardAvoidingView>
+    <View ref={frame} onLayout={measureOffset} style={styles.fill}>
+      <KeyboardAvoider offsetTop={offsetTop}>{children}</KeyboardAvoider>
     </View>
   );
 }
