@@ -1,5 +1,5 @@
 import { defineRefusals } from '../common/refusal';
-import { MAX_UPLOAD_PIXELS } from '../services/uploads';
+import { MAX_UNATTACHED_UPLOADS, MAX_UPLOAD_PIXELS } from '../services/uploads';
 
 const MEGAPIXELS = MAX_UPLOAD_PIXELS / 1_000_000;
 
@@ -20,6 +20,16 @@ export const uploadRefusals = defineRefusals({
     status: 503,
     en: 'Many photos are being sent just now. Try again in a moment.',
     th: 'ขณะนี้มีการส่งรูปจำนวนมาก กรุณาลองใหม่อีกสักครู่',
+  }),
+  too_many_uploads: () => ({
+    status: 409,
+    en: `Your unsent forms already hold ${MAX_UNATTACHED_UPLOADS} photos. Send or discard a draft, then try again.`,
+    th: `มีรูปค้างอยู่ในแบบฟอร์มที่ยังไม่ได้ส่งครบ ${MAX_UNATTACHED_UPLOADS} รูปแล้ว กรุณาส่งหรือลบฉบับร่างก่อน แล้วลองใหม่`,
+  }),
+  upload_id_taken: () => ({
+    status: 409,
+    en: 'This photo’s id is already in use. Add the photo again.',
+    th: 'รหัสของรูปนี้ถูกใช้ไปแล้ว กรุณาแนบรูปใหม่',
   }),
   photo_unavailable: (field: string) => ({
     status: 422,

@@ -1,9 +1,9 @@
 import type { PaperKind } from '@kwian/core/contract/members/profile';
 import { uploadRefusals } from '@kwian/core/contract/refusals/uploads';
+import { getUploadId } from '@kwian/core/contract/services/uploads';
 import type { Actor } from '../../platform/actor';
 import type { WriteContext } from '../../platform/context';
 import { RELEASED_UPLOAD_TTL_MS } from './retention';
-import { idOfUpload } from './urls';
 
 /** Who may read a photo, besides its uploader and the admins. */
 type Readers = 'signed_in' | { userId?: string; cooperativeId?: string };
@@ -20,7 +20,7 @@ export function attachPhotos(
 ): void {
   const names = readers === 'signed_in' ? [readers] : Object.values(readers);
   context.store.transaction(() => {
-    for (const id of urls.map(idOfUpload)) {
+    for (const id of urls.map(getUploadId)) {
       holdUpload(context, actor, id);
       for (const reader of names.filter(Boolean)) {
         context.store.run(
@@ -55,7 +55,7 @@ export function attachPaper(
     `UPDATE uploads SET attachments = attachments + 1, paper = ?
      WHERE id = ? AND owner_id = ? RETURNING fingerprint`,
     paper.kind,
-    idOfUpload(paper.url),
+    getUploadId(paper.url),
     buyerId,
   );
   if (!held) throw uploadRefusals.photo_unavailable(paper.field);
@@ -72,7 +72,7 @@ export function releasePhotos(
       `UPDATE uploads SET attachments = attachments - 1, expires_at = ?
        WHERE id = ? AND attachments > 0`,
       context.clock.now() + RELEASED_UPLOAD_TTL_MS,
-      idOfUpload(url),
+      getUploadId(url),
     );
   }
 }

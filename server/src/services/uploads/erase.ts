@@ -1,7 +1,7 @@
+import { getUploadId } from '@kwian/core/contract/services/uploads';
 import type { CommandContext } from '../../platform/context';
 import { releasePhotos } from './attach';
 import { removeStrayFiles } from './files';
-import { idOfUpload } from './urls';
 
 /**
  * Erases the photos that a user uploaded, and those just taken off their orders. One that a
@@ -18,7 +18,7 @@ export function eraseUploads(
      WHERE (owner_id = ? OR id IN (SELECT value FROM json_each(?)))
        AND (attachments = 0 OR (SELECT role FROM users WHERE users.id = owner_id) <> 'seller')`,
     userId,
-    JSON.stringify(detachedUrls.map(idOfUpload)),
+    JSON.stringify(detachedUrls.map(getUploadId)),
   );
   context.store.afterCommit(() => {
     try {

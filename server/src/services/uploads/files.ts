@@ -1,8 +1,9 @@
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import type { CommandContext } from '../../platform/context';
 import { photoPath, photosDir } from '../../platform/paths';
+import { thumbnailCache } from './thumbnails';
 
 const REMOVALS_AT_ONCE = 200;
 
@@ -19,19 +20,29 @@ export async function writePhotoFile(
     mode: 0o700,
   });
   await writeFile(pathOf(context, id), jpeg, { mode: 0o600, flush: true });
+  thumbnailCache.delete(pathOf(context, id));
 }
 
 /** A photo can expire or be erased after its row was read. */
-export const readPhotoFile = (
+export async function readPhotoFile(
   context: CommandContext,
   id: string,
-): Promise<Buffer> =>
-  readFile(pathOf(context, id)).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT' ? commonRefusals.not_found() : error;
-  });
+  size: 'full' | 'thumbnail',
+): Promise<Buffer> {
+  const path = pathOf(context, id);
+  try {
+    return await (size === 'full'
+      ? readFile(path)
+      : thumbnailCache.forceFetch(path));
+  } catch (error) {
+    throw existsSync(path) ? error : commonRefusals.not_found();
+  }
+}
 
-export const removePhotoFile = (context: CommandContext, id: string): void =>
+export function removePhotoFile(context: CommandContext, id: string): void {
   rmSync(pathOf(context, id), { force: true });
+  thumbnailCache.delete(pathOf(context, id));
+}
 
 /** A file leaves the list only if its removal succeeded, so any failure is tried again. */
 export function removeStrayFiles(context: CommandContext): void {

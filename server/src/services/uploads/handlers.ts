@@ -1,13 +1,28 @@
-import { uploadRoutes } from '@kwian/core/contract/services/uploads';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import {
+  CHOSEN_UPLOAD_ID,
+  uploadRoutes,
+} from '@kwian/core/contract/services/uploads';
 import { handle, type Handler } from '../../platform/http/handler';
-import { readUpload } from './read';
+import { readThumbnail, readUpload } from './read';
+import { discardUpload } from './retention';
 import { saveUpload } from './save';
 
 export const uploadHandlers: Handler[] = [
   handle(uploadRoutes.create, async (context, { actor, file }) => ({
     url: await saveUpload(context, actor, file),
   })),
+  handle(uploadRoutes.put, async (context, { actor, params, file }) => {
+    if (!CHOSEN_UPLOAD_ID.test(params.id)) throw commonRefusals.not_found();
+    return { url: await saveUpload(context, actor, file, params.id) };
+  }),
   handle(uploadRoutes.read, (context, { actor, params }) =>
     readUpload(context, actor, params.id),
+  ),
+  handle(uploadRoutes.thumbnail, (context, { actor, params }) =>
+    readThumbnail(context, actor, params.id),
+  ),
+  handle(uploadRoutes.discard, (context, { actor, params }) =>
+    discardUpload(context, actor, params.id),
   ),
 ];

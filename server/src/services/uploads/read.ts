@@ -27,18 +27,38 @@ function mayRead(
   return grant !== undefined;
 }
 
-/** A photo's bytes. An admin's every look at an ID or document goes on the record first. */
-export function readUpload(
-  context: CommandContext,
+function getReadableUpload(
+  context: QueryContext,
   actor: Actor,
   id: string,
-): Promise<Buffer> {
+): UploadRow {
   const upload = context.store.get<UploadRow>(
     'SELECT id, owner_id, paper FROM uploads WHERE id = ?',
     id,
   );
   if (!upload || !mayRead(context, actor, upload))
     throw commonRefusals.not_found();
+  return upload;
+}
+
+/** An ID or document has no thumbnail, so none can be cached or seen off the audit log. */
+export function readThumbnail(
+  context: CommandContext,
+  actor: Actor,
+  id: string,
+): Promise<Buffer> {
+  const upload = getReadableUpload(context, actor, id);
+  if (upload.paper) throw commonRefusals.not_found();
+  return readPhotoFile(context, upload.id, 'thumbnail');
+}
+
+/** A photo's bytes. An admin's every look at an ID or document goes in the audit log first. */
+export function readUpload(
+  context: CommandContext,
+  actor: Actor,
+  id: string,
+): Promise<Buffer> {
+  const upload = getReadableUpload(context, actor, id);
   if (actor.role === 'admin' && upload.paper) {
     recordAdminAction(context, actor, {
       action: 'document_viewed',
@@ -47,5 +67,5 @@ export function readUpload(
       facts: { paper: upload.paper },
     });
   }
-  return readPhotoFile(context, upload.id);
+  return readPhotoFile(context, upload.id, 'full');
 }

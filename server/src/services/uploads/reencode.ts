@@ -1,7 +1,8 @@
 import { uploadRefusals } from '@kwian/core/contract/refusals/uploads';
 import { MAX_UPLOAD_PIXELS } from '@kwian/core/contract/services/uploads';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@kwian/core/limits';
-import sharp from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
 
 // The last of these brings even pure noise under the byte limit.
 const JPEG_QUALITIES = [82, 60, 40, 20, 5];
@@ -12,23 +13,23 @@ const SIGNATURES = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 sharp.concurrency(1);
 sharp.cache(false);
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+const encodeQueue = pLimit(1);
 let waitingBytes = 0;
 
 /**
- * An upright JPEG within the photo limits, free of all metadata. Photos take
- * turns on one thread, so that a burst of them leaves the other cores to bids.
+ * An upright JPEG within the photo limits, free of all metadata. Photos are
+ * encoded one at a time, so that a burst of them leaves the other cores to bids.
  */
 export async function reencode(file: Buffer): Promise<Buffer> {
   if (!SIGNATURES.test(file.toString('hex', 0, 12))) refuseUnreadable();
   if (waitingBytes + file.length > MAX_WAITING_BYTES)
     throw uploadRefusals.uploads_busy();
   waitingBytes += file.length;
-  const jpeg = lastInLine
-    .then(() => toJpeg(file))
-    .finally(() => (waitingBytes -= file.length));
-  lastInLine = Promise.allSettled([jpeg]);
-  return jpeg;
+  try {
+    return await encodeQueue(toJpeg, file);
+  } finally {
+    waitingBytes -= file.length;
+  }
 }
 
 function refuseUnreadable(): never {
@@ -50,12 +51,20 @@ async function toJpeg(file: Buffer): Promise<Buffer> {
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' });
+  return encodeJpeg(picture, MAX_PHOTO_BYTES);
+}
+
+/** Encodes `picture` at the highest quality that fits in `maxBytes`. */
+export async function encodeJpeg(
+  picture: Sharp,
+  maxBytes: number,
+): Promise<Buffer> {
   for (const quality of JPEG_QUALITIES) {
     const jpeg = await picture
       .jpeg({ quality })
       .toBuffer()
       .catch(refuseUnreadable);
-    if (jpeg.length <= MAX_PHOTO_BYTES) return jpeg;
+    if (jpeg.length <= maxBytes) return jpeg;
   }
-  throw new Error('No JPEG quality brought a photo under the byte limit');
+  throw new Error(`No JPEG quality fits the photo in ${maxBytes} bytes`);
 }

@@ -1,23 +1,22 @@
 import { DAY_MS } from '@kwian/core/limits';
+import type { Actor } from '../../platform/actor';
 import type { CommandContext, WriteContext } from '../../platform/context';
 import { removeStrayFiles } from './files';
 
-/** A draft on the phone stores only the URLs of its photos, so this is their lifetime. */
-export const NEW_UPLOAD_TTL_MS = 30 * DAY_MS;
 export const RELEASED_UPLOAD_TTL_MS = DAY_MS;
-export const MAX_UNATTACHED_PER_OWNER = 50;
 
-/** Bounds an account's disk use by deleting the unattached uploads that expire first. */
-export function deleteExcessUploads(
+/** A released photo is kept for its day, as a colleague's draft may still name it. */
+export function discardUpload(
   { store }: WriteContext,
-  ownerId: string,
+  actor: Actor,
+  id: string,
 ): void {
   store.run(
-    `DELETE FROM uploads WHERE id IN (
-       SELECT id FROM uploads WHERE owner_id = ? AND attachments = 0
-       ORDER BY expires_at DESC, rowid DESC LIMIT -1 OFFSET ?)`,
-    ownerId,
-    MAX_UNATTACHED_PER_OWNER,
+    `DELETE FROM uploads
+     WHERE id = ? AND owner_id = ? AND attachments = 0 AND paper IS NULL
+       AND NOT EXISTS (SELECT 1 FROM upload_readers WHERE upload_id = uploads.id)`,
+    id,
+    actor.userId,
   );
 }
 
