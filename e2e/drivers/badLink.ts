@@ -1,9 +1,14 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { setTimeout as after } from 'node:timers/promises';
+import type { Route } from '@kwian/core/contract/common/route';
 import { allRoutes } from '@kwian/core/contract/routes';
 
 const LOOPBACK = '127.0.0.1';
+
+// After a reset, Chromium would repeat the request by itself.
+const GATEWAY_TIMEOUT =
+  'HTTP/1.1 504 Gateway Timeout\r\nContent-Length: 0\r\nConnection: close\r\n\r\n';
 
 const API_ROOTS = new Set([
   'socket.io',
@@ -24,6 +29,7 @@ export class BadLink {
   private readonly sockets = new Set<Socket>();
   private fault: 'none' | 'cut' | 'silent' = 'none';
   private delayMs = 0;
+  private requestToLeaveUnanswered: RegExp | undefined;
 
   /** Resolves to the origin that leads through the link to `target`. */
   async open(target: string): Promise<string> {
@@ -51,6 +57,12 @@ export class BadLink {
     this.fault = 'silent';
   }
 
+  /** The next request for `route` reaches the market, whose answer is replaced by a gateway's error. */
+  loseNextAnswer({ method, path }: Route): void {
+    const pathPattern = path.replace(/:\w+/g, '[^/ ]+');
+    this.requestToLeaveUnanswered = new RegExp(`^${method} ${pathPattern}[ ?]`);
+  }
+
   mend(): void {
     this.fault = 'none';
   }
@@ -63,6 +75,7 @@ export class BadLink {
   private relay(phone: Socket, market: Socket): void {
     let carriesAppFile = false;
     let isDead = false;
+    let losesAnswer = false;
 
     const passes = (): boolean => {
       const fault = carriesAppFile ? 'none' : this.fault;
@@ -78,7 +91,10 @@ export class BadLink {
       };
       this.sockets.add(from);
       from.on('data', chunk => {
-        if (passes()) inTurn(() => to.write(chunk));
+        if (losesAnswer && from === market) {
+          market.destroy();
+          phone.end(GATEWAY_TIMEOUT);
+        } else if (passes()) inTurn(() => to.write(chunk));
       });
       from.on('error', () => from.destroy());
       from.on('close', () => {
@@ -89,6 +105,10 @@ export class BadLink {
 
     phone.on('data', chunk => {
       carriesAppFile = asksForAppFile(chunk) ?? carriesAppFile;
+      if (this.requestToLeaveUnanswered?.test(chunk.toString('latin1'))) {
+        this.requestToLeaveUnanswered = undefined;
+        losesAnswer = true;
+      }
     });
     forward(phone, market);
     forward(market, phone);

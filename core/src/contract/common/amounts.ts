@@ -2,10 +2,17 @@ import { z } from 'zod';
 import { formatNumber } from '../../format/numbers';
 import type { Localized } from '../../language';
 import { MAX_PRICE_THB, MAX_VOLUME_T } from '../../limits';
-import { readNumber, type NumberFault } from '../../rules/common/typedInput';
+import {
+  plainDigits,
+  readNumber,
+  type NumberFault,
+} from '../../rules/common/typedInput';
+import { UNITS } from '../../rules/common/units';
 import { REQUIRED, saying } from './issues';
 
-const MAX_TYPED_LENGTH = 40;
+const MAX_TYPED_LENGTH = 60;
+/** "฿61,250/t (฿61.25/kg)" */
+const RESTATED_FIGURE = /^([^(]+)\(([^()]+)\)$/;
 
 const FAULTS: Record<Exclude<NumberFault, 'too_fine'>, Localized> = {
   empty: REQUIRED,
@@ -20,8 +27,10 @@ interface TypedNumberRules {
   decimals: number;
   min: number;
   max: number;
-  /** Unit signs that people type around the figure. */
+  /** The field's own unit, as one of UNITS. */
   unit?: RegExp;
+  /** A figure in this unit is converted, by 10 to the power of `exponent`. */
+  otherUnit?: { unit: RegExp; exponent: number };
   tooFine?: Localized;
 }
 
@@ -31,6 +40,7 @@ export function typedNumber({
   min,
   max,
   unit,
+  otherUnit,
   tooFine = decimals === 0
     ? { en: 'Enter a whole number', th: 'กรุณากรอกจำนวนเต็ม' }
     : {
@@ -45,13 +55,27 @@ export function typedNumber({
     th: `กรุณากรอกตัวเลขตั้งแต่ ${least} ถึง ${most}`,
   };
 
+  function parseFigure(text: string): number | NumberFault {
+    const value = readNumber(unit ? text.replace(unit, '') : text, decimals);
+    if (value !== 'not_a_number' || !otherUnit) return value;
+    return readNumber(
+      text.replace(otherUnit.unit, ''),
+      decimals,
+      otherUnit.exponent,
+    );
+  }
+
   function parseInput(input: number | string): number | NumberFault {
-    // Only strings and fractions can be malformed or exceed `decimals`.
-    if (typeof input === 'number' && Number.isSafeInteger(input) && input > 0) {
-      return input;
+    if (typeof input === 'number') {
+      // Only fractions can exceed `decimals`.
+      const isWhole = Number.isSafeInteger(input) && input > 0;
+      return isWhole ? input : readNumber(String(input), decimals);
     }
-    const text = unit ? String(input).replace(unit, '') : String(input);
-    return readNumber(text, decimals);
+    const text = plainDigits(input);
+    const [, figure = text, restated = figure] =
+      RESTATED_FIGURE.exec(text) ?? [];
+    const value = parseFigure(figure.trim());
+    return value === parseFigure(restated.trim()) ? value : 'not_a_number';
   }
 
   return z
@@ -71,7 +95,8 @@ export const PRICE_RULES: TypedNumberRules = {
   decimals: 0,
   min: 1,
   max: MAX_PRICE_THB,
-  unit: /^\s*(?:฿|thb)|(?:฿|บาท|thb|baht|\.-)\s*$/gi,
+  unit: UNITS.bahtPerTonne,
+  otherUnit: { unit: UNITS.bahtPerKg, exponent: 3 },
   tooFine: {
     en: 'Prices are whole baht per tonne, without satang',
     th: 'ราคาต่อตันต้องเป็นบาทถ้วน ไม่มีสตางค์',
@@ -82,11 +107,18 @@ export const TONNES_RULES: TypedNumberRules = {
   decimals: 3,
   min: 0.001,
   max: MAX_VOLUME_T,
-  unit: /(?:ตัน|tonnes?|t)\s*$/i,
+  unit: UNITS.tonnes,
+  otherUnit: { unit: UNITS.kg, exponent: -3 },
   tooFine: {
     en: 'Tonnes take at most 3 decimals (whole kilograms)',
     th: 'จำนวนตันมีทศนิยมได้ไม่เกิน 3 ตำแหน่ง (กิโลกรัมถ้วน)',
   },
+};
+
+/** For a field in kilograms, which also converts a figure in tonnes. */
+export const KG_UNITS: Pick<TypedNumberRules, 'unit' | 'otherUnit'> = {
+  unit: UNITS.kg,
+  otherUnit: { unit: UNITS.tonnes, exponent: 3 },
 };
 
 /** Whole baht per tonne. */

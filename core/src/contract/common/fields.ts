@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { formatNumber } from '../../format/numbers';
 import type { Localized } from '../../language';
 import { MAX_ID_LENGTH, MAX_PHOTOS } from '../../limits';
+import { cleanText } from '../../rules/common/typedInput';
 import { REQUIRED, saying } from './issues';
 
 // Every input schema accepts its own output, as the app parses a form and the server parses it again.
@@ -21,17 +22,17 @@ const tooShort = (min: number): Localized => ({
   th: `อย่างน้อย ${formatNumber(min)} ตัวอักษร`,
 });
 
-/** Typed text, trimmed. */
+/** Typed text, trimmed and without invisible characters. Not for a password. */
 export const text = (min: number, max: number): z.ZodString =>
   z
     .string()
-    .trim()
+    .overwrite(cleanText)
     .max(max)
     .refine(value => value !== '', { ...saying(REQUIRED), abort: true })
     .refine(value => value.length >= min, saying(tooShort(min)));
 
 const blankToUndefined = (value: unknown): unknown =>
-  value === null || (typeof value === 'string' && value.trim() === '')
+  value === null || (typeof value === 'string' && cleanText(value) === '')
     ? undefined
     : value;
 
@@ -57,7 +58,7 @@ export const baseRevision = optional(z.int().min(1));
 
 export const email = z
   .string()
-  .trim()
+  .overwrite(cleanText)
   .toLowerCase()
   .max(254, { abort: true })
   .refine(value => value !== '', { ...saying(REQUIRED), abort: true })

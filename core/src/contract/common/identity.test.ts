@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { stdnum } from 'stdnum';
 import { describe, expect, test } from 'vitest';
-import { formatPhone, formatTaxId, maskTaxId } from '../../format/identity';
+import {
+  formatPhone,
+  formatTaxId,
+  maskTaxId,
+  toTelUrl,
+} from '../../format/identity';
 import { branchNumber, phone, taxId } from './identity';
 import { parseOrRefuse } from './issues';
 
@@ -11,6 +16,7 @@ describe('a tax ID', () => {
     '0-1055-36112-01-4',
     '0 1055 36112 01 4',
     '๐-๑๐๕๕-๓๖๑๑๒-๐๑-๔',
+    '\u20630105536112014',
     '\u200B0–1055–36112–01–4 ',
   ])('is read from %s', typed => {
     expect(taxId.parse(typed)).toBe('0105536112014');
@@ -57,6 +63,13 @@ describe('a phone number', () => {
     ['๐๘๑๒๓๔๕๖๗๘', '+66812345678'],
     ['02-123-4567', '+6621234567'],
     ['(043) 511 234', '+6643511234'],
+    ['02-123-4567 ต่อ 12', '+6621234567;ext=12'],
+    ['โทร. ๐ ๒๑๒๓ ๔๕๖๗ ต่อ ๑๒', '+6621234567;ext=12'],
+    ['02-123-4567 #12', '+6621234567;ext=12'],
+    ['02 123 4567 (ext. 12)', '+6621234567;ext=12'],
+    ['+66 2 123 4567 x12', '+6621234567;ext=12'],
+    ['+6621234567;ext=12', '+6621234567;ext=12'],
+    ['\u202A081 234 5678\u202C', '+66812345678'],
     ['+65 6123 4567', '+6561234567'],
   ])('%s is read as %s, also from its printed form', (typed, stored) => {
     expect(phone.parse(typed)).toBe(stored);
@@ -68,9 +81,11 @@ describe('a phone number', () => {
     '081-234-567',
     '08123456789',
     'call me',
-    '02-123-4567 #12',
     '081 234 5678, 089 999 9999',
-    '02-123-4567 ต่อ 12',
+    '02-123-4567-9',
+    '02-123-4567 ต่อ 12, 13',
+    '02-123-4567 ต่อ 12-14',
+    '081-234-567 ต่อ 8',
   ])('%s is refused', typed => {
     expect(() => parseOrRefuse(phone, typed)).toThrow('Enter a phone number');
   });
@@ -83,4 +98,30 @@ test('a branch number is padded to five digits, and no longer', () => {
     '00003',
   ]);
   expect(() => parseOrRefuse(branchNumber, '123456')).toThrow('5 digits');
+});
+
+test.each([
+  ['สำนักงานใหญ่', '00000'],
+  ['(ส\u0E4D\u0E32นักงานใหญ่)', '00000'],
+  ['สำนักงานใหญ่ (00000)', '00000'],
+  ['สนญ.', '00000'],
+  ['Head office', '00000'],
+  ['สาขาที่ 1', '00001'],
+  ['สาขา ๐๐๐๑๒', '00012'],
+  ['สาขาที่ 00002 (ขอนแก่น)', '00002'],
+  ['สาขาที่ออกใบกำกับภาษี: 00003', '00003'],
+  ['Branch No. 3', '00003'],
+])('the branch %s is read as %s', (typed, expected) => {
+  expect(branchNumber.parse(typed)).toBe(expected);
+});
+
+test.each(['สาขาพระราม 2', 'สาขาขอนแก่น', 'สาขา', 'สำนักงานใหญ่ 00001', '()'])(
+  'the branch %s has no certain number',
+  typed => {
+    expect(() => parseOrRefuse(branchNumber, typed)).toThrow('5 digits');
+  },
+);
+
+test('an extension is dialled after a pause', () => {
+  expect(toTelUrl('+6621234567;ext=12')).toBe('tel:+6621234567,12');
 });

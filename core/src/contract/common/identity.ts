@@ -1,18 +1,25 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
-import { plainDigits } from '../../rules/common/typedInput';
+import { plainDigits, searchKey } from '../../rules/common/typedInput';
 import { hasValidCheckDigit } from '../../rules/members/taxId';
 import { REQUIRED, saying } from './issues';
 
-const MAX_TYPED_LENGTH = 40;
+const MAX_TYPED_LENGTH = 80;
 const BRANCH_DIGITS = 5;
-const SEPARATORS = /[\s.\-\u2010-\u2015\u2212]/g;
+const SEPARATORS = /[\s.\p{Dash}]/gu;
 
-const typedDigits = z
+const removeSeparators = (text: string): string => text.replace(SEPARATORS, '');
+
+const typedText = z
   .string()
   .max(MAX_TYPED_LENGTH, { abort: true })
-  .overwrite(typed => plainDigits(typed).replace(SEPARATORS, ''))
-  .refine(digits => digits !== '', { ...saying(REQUIRED), abort: true });
+  .overwrite(plainDigits)
+  .refine(text => removeSeparators(text) !== '', {
+    ...saying(REQUIRED),
+    abort: true,
+  });
+
+const typedDigits = typedText.overwrite(removeSeparators);
 
 /** A company's tax ID or a person's citizen ID, as 13 bare digits. */
 export const taxId = typedDigits
@@ -31,9 +38,22 @@ export const taxId = typedDigits
     }),
   );
 
-/** Five digits, as on an invoice; 00000 is the head office. */
+const HEAD_OFFICE =
+  /^(?:สาขา)?(?:0+)?(?:สำนักงานใหญ่|สนงใหญ่|สนญ|headoffice|headquarters?|hq|ho)0*$/;
+const NUMBERED_BRANCH =
+  /^(?:(?:เลขที่|รหัส)?สาขา(?:ลำดับ|เลข)?(?:ที่)?(?:ออกใบกำกับภาษี(?:คือ)?(?:สาขาที่)?)?|branch(?:no|number|code|id)?)(?:(\d+)|(\d{5})\D+)$/;
+
+/** A figure in a branch's name, as in "สาขาพระราม 2", is not its number. */
+function readBranchDigits(typed: string): string {
+  const text = searchKey(typed).replace(/[():#]/g, '');
+  if (HEAD_OFFICE.test(text)) return '0';
+  const [, digits, digitsBeforeName] = NUMBERED_BRANCH.exec(text) ?? [];
+  return digits ?? digitsBeforeName ?? typed;
+}
+
+/** Five digits, or the branch as an invoice prints it; 00000 is the head office. */
 export const branchNumber = typedDigits
-  .overwrite(digits => digits.padStart(BRANCH_DIGITS, '0'))
+  .overwrite(typed => readBranchDigits(typed).padStart(BRANCH_DIGITS, '0'))
   .refine(
     digits => /^\d{5}$/.test(digits),
     saying({
@@ -42,12 +62,22 @@ export const branchNumber = typedDigits
     }),
   );
 
-/** A mobile or landline in E.164 form. Without a country code it is Thai. */
-export const phone = typedDigits.transform((digits, context): string => {
-  const parsed = parsePhoneNumberFromString(digits, {
+const WITH_EXTENSION =
+  /^(.*\d)[\s,;(]*(?:ต่อ|กด|extension|ext|x|#)[\s.=:]*(.*?)\)?$/i;
+
+/**
+ * A mobile or landline in E.164 form, followed by any extension as ";ext=12" (RFC 3966).
+ * Without a country code it is Thai.
+ */
+export const phone = typedText.transform((typed, context): string => {
+  const [, line = typed, extension] = WITH_EXTENSION.exec(typed) ?? [];
+  const parsed = parsePhoneNumberFromString(removeSeparators(line), {
     defaultCountry: 'TH',
   });
-  if (parsed?.isValid() && !parsed.ext) return parsed.number;
+  if (parsed?.isValid() && !parsed.ext) {
+    if (!extension) return parsed.number;
+    if (/^\d{1,6}$/.test(extension)) return `${parsed.number};ext=${extension}`;
+  }
   context.addIssue(
     saying({
       en: 'Enter a phone number, such as 081 234 5678',

@@ -23,7 +23,9 @@ const isEmpty = (value: unknown): boolean =>
   value === undefined ||
   value === null ||
   value === '' ||
-  (typeof value === 'object' && Object.keys(value).length === 0);
+  (Array.isArray(value)
+    ? value.length === 0
+    : typeof value === 'object' && Object.values(value).every(isEmpty));
 
 function normalizeValue(value: unknown): unknown {
   if (isEmpty(value)) return null;
