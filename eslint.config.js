@@ -33,8 +33,8 @@ const never = {
   },
   deviceLibraries: {
     regex:
-      '^(@notifee/|@react-native-async-storage/|@react-native-community/|' +
-      'react-native-(compressor|config|image-picker|keychain|maps|permissions|share)$)',
+      '^(@dr.pogodin/|@notifee/|@react-native-async-storage/|@react-native-community/|' +
+      'react-native-(compressor|config|image-picker|keyboard-controller|keychain|maps|permissions|reanimated|share|worklets)$)',
     message: 'Only data/device talks to the phone.',
   },
   deviceAdapters: {

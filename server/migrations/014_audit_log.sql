@@ -30,7 +30,7 @@ BEGIN
 END;
 
 CREATE TRIGGER audit_log_keep_facts
-BEFORE UPDATE OF seq, admin_id, action, buyer_id, ref_id, facts, created_at ON audit_log
+BEFORE UPDATE OF seq, source, actor_id, action, buyer_id, ref_id, facts, created_at ON audit_log
 BEGIN
   SELECT RAISE(ABORT, 'audit_log is append-only');
 END;

@@ -5,9 +5,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountScreen } from '../screens/account/AccountScreen';
-import { AdminHomeScreen } from '../screens/admin/home/AdminHomeScreen';
 import { adminBuyerScreens } from '../screens/admin/buyers';
 import { adminDisputeScreens } from '../screens/admin/disputes';
+import { AdminHomeScreen } from '../screens/admin/home/AdminHomeScreen';
 import { adminMarketScreens } from '../screens/admin/market';
 import { adminRequestScreens } from '../screens/admin/requests';
 import { auctionScreens } from '../screens/auctions';
@@ -31,7 +31,7 @@ const Tabs = createBottomTabNavigator({
     Auctions: AuctionsScreen,
     Symbols: SymbolsScreen,
     Orders: { if: useIsBuyer, screen: OrdersScreen },
-    Notifications: { if: useIsBuyer, screen: NotificationsScreen },
+    Notifications: NotificationsScreen,
     Account: AccountScreen,
   },
 });

@@ -10,7 +10,8 @@ import type { Settings } from '../settings';
 
 const TIMEOUTS = {
   headersTimeout: 20 * SECOND_MS,
-  requestTimeout: 2 * MINUTE_MS,
+  // A 1 MB photo takes 160 s at 50 kbit/s.
+  requestTimeout: 5 * MINUTE_MS,
   // Longer than a proxy keeps an idle connection, so that the proxy closes it first.
   keepAliveTimeout: 130 * SECOND_MS,
 };
