@@ -1,3 +1,4 @@
+import { toTelUrl } from '@kwian/core/format/identity';
 import { LANGUAGES, type Language } from '@kwian/core/language';
 import { Linking, Platform, Settings } from 'react-native';
 import type { System } from '../../domain/device';
@@ -15,6 +16,6 @@ export const system: System = {
   language: () => getPreferredLocales().map(toLanguage).find(Boolean) ?? 'en',
   openSettings: () => Linking.openSettings(),
   async dial(phone) {
-    await Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`);
+    await Linking.openURL(toTelUrl(phone));
   },
 };
