@@ -1,4 +1,5 @@
 import {
+  fillPath,
   IDEMPOTENCY_KEY_LIFETIME_MS,
   type Route,
 } from '@kwian/core/contract/common/route';
@@ -18,9 +19,14 @@ interface OpenKey {
 
 type Params = Record<string, string> | undefined;
 
-/** Commands on one resource share a slot, so that Resume ends the retries of Pause. */
+/**
+ * Commands that change one resource share a slot, so that Resume ends the retries of Pause.
+ * One that creates something has its own, because a retry under a new key would duplicate it.
+ */
 const getSlot = (route: Route, params: Params): string =>
-  [route.area, ...Object.values(params ?? { path: route.path })].join('/');
+  route.creates || !params
+    ? fillPath(route, params)
+    : [route.area, ...Object.values(params)].join('/');
 
 /** The Idempotency-Keys of commands that have not succeeded yet, stored beside the drafts. */
 export class CommandKeys {

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import type { Route } from '@kwian/core/contract/common/route';
-import { toCanonicalJson } from '@kwian/core/rules/common/merge';
 
 export interface CommandRequest {
   readonly params: object;
@@ -28,7 +27,7 @@ export function hashRequest(
   );
   return hash(
     'sha256',
-    toCanonicalJson({
+    JSON.stringify({
       method,
       path,
       params,

@@ -50,7 +50,7 @@ export function ConflictSheet<Values extends object>({
     const isAdopted = others.length < adopted.length;
     return (
       <Field key={field.label} label={field.label}>
-        <Stack gap="sm">
+        <Stack gap="sm" role="radiogroup" aria-label={field.label}>
           <ChoiceCard
             label={describeField(field, mine) || t('common.conflict.empty')}
             hint={t('common.conflict.mine')}

@@ -18,12 +18,12 @@ export function DraftNotice({
   const { t } = useTranslation();
   const { draft, discardDraft } = useDraft(draftKey);
   const [isRestored, setRestored] = useState(draft !== undefined);
+  if (isRestored && draft === undefined) setRestored(false);
   if (!isRestored) return null;
 
   function discard(): void {
     onDiscard();
     discardDraft();
-    setRestored(false);
   }
 
   return (

@@ -14,6 +14,12 @@ import { useDraft } from '../../hooks/session/useDraft';
 import { ConflictSheet, type MergedField } from './ConflictSheet';
 import { readStoredDraft, type StoredDraft } from './formDraft';
 
+const KEEP_SUBMIT_STATE = {
+  keepErrors: true,
+  keepIsSubmitted: true,
+  keepSubmitCount: true,
+};
+
 interface EditMergerProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   draftKey: string;
@@ -74,8 +80,8 @@ export function EditMerger<Values extends FieldValues, Output>({
   }
 
   const applyMerge = useEffectEvent((values: Values) => {
-    form.reset(base);
-    form.reset(values, { keepDefaultValues: true });
+    form.reset(base, KEEP_SUBMIT_STATE);
+    form.reset(values, { ...KEEP_SUBMIT_STATE, keepDefaultValues: true });
   });
   useEffect(() => {
     if (merged) applyMerge(merged);

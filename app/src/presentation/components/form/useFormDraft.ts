@@ -1,3 +1,4 @@
+import { isSameValue } from '@kwian/core/rules/common/merge';
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDraft } from '../../hooks/session/useDraft';
@@ -19,8 +20,11 @@ export function useFormDraft<Values extends FieldValues, Output>(
   const restoreDraft = useEffectEvent(() => {
     if (!draft) return;
     const { changes } = readStoredDraft<Values>(draft);
+    const restored = { ...getValues(), ...changes };
+    // The draft was saved, but the answer never arrived.
+    if (isSameValue(restored, getValues())) discardDraft();
     // Keeping the defaults leaves the form dirty, so DiscardGuard still applies.
-    reset({ ...getValues(), ...changes }, { keepDefaultValues: true });
+    else reset(restored, { keepDefaultValues: true });
   });
   useEffect(() => restoreDraft(), []);
 
