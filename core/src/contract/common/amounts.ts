@@ -71,7 +71,7 @@ export function typedNumber({
       const isWhole = Number.isSafeInteger(input) && input > 0;
       return isWhole ? input : readNumber(String(input), decimals);
     }
-    const text = plainDigits(input);
+    const text = plainDigits(input).replace(/\s+/g, ' ');
     const [, figure = text, restated = figure] =
       RESTATED_FIGURE.exec(text) ?? [];
     const value = parseFigure(figure.trim());

@@ -21,8 +21,9 @@ const typedText = z
 
 const typedDigits = typedText.overwrite(removeSeparators);
 
-/** A company's tax ID or a person's citizen ID, as 13 bare digits. */
+/** A company's tax ID or a person's citizen ID, as 13 bare digits. A label pasted with it is dropped. */
 export const taxId = typedDigits
+  .overwrite(typed => typed.replace(/^\D+/, ''))
   .refine(digits => /^\d{13}$/.test(digits), {
     ...saying({
       en: 'A tax ID has 13 digits',

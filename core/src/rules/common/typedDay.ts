@@ -14,7 +14,8 @@ const LAST_YEAR = 2199;
 /** Figures alone are never read month first, which nobody in Thailand writes. */
 const FORMATS = ['D M YYYY', 'YYYY M D', 'D MMM YYYY', 'MMM D YYYY'];
 
-const TRAILING_TIME = /[\s,]+(?:เวลา\s*)?\d\d?:\d\d(?::\d\d)?\s*(?:น\.?)?$/;
+const TRAILING_TIME =
+  /[\s,]+(?:เวลา\s*)?\d\d?(?:(?::\d\d){1,2}|[:.]\d\d\s*น\.?)$/;
 
 const normalizeWords = (words: string): string =>
   words.toLowerCase().replace(/[\s.,/\p{Pd}]/gu, '');
@@ -34,7 +35,10 @@ const MONTHS = new Map(
       name => [name, month.format('MMM')] as const,
     ),
   ),
-).set('sept', 'Sep');
+)
+  .set('sept', 'Sep')
+  // A common misspelling of July.
+  .set('กรกฏาคม', 'Jul');
 
 const WEEKDAYS = Array.from({ length: 7 }, (_, index) =>
   getNames(EPOCH.day(index), ['dddd', 'ddd', 'dd']),

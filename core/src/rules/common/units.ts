@@ -1,8 +1,8 @@
-const BAHT = '(?:฿|บาท|บ\\.?|thb|baht)';
-const TONNE = '(?:(?:dry\\s*)?(?:tonnes?|tons?|mt|t\\.?)|ตัน(?:แห้ง)?)';
+const BAHT = '(?:฿|บาท(?:ถ้วน)?|บ\\.?|thb|baht)';
+const TONNE = '(?:(?:dry\\s*)?(?:tonnes?|tons?|mt|t\\.?)|ตัน(?:แห้ง)?|ต\\.?)';
 const KG =
   '(?:(?:dry\\s*)?(?:kilo(?:gram)?s?|kgs?\\.?)|(?:กิโลกรัม|กิโล|โล|ก\\.?ก\\.?)\\s*(?:แห้ง)?)';
-const PER = '(?:/|ต่อ|per)\\s*';
+const PER = '(?:/|ต่อ|per|a )\\s*';
 
 /** Matches the unit `before` and `after` a figure, so that replacing it leaves the figure. */
 const matchAround = (before: string, after: string): RegExp =>
