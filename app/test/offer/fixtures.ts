@@ -42,6 +42,8 @@ export const homMali = (
   specs: `Moisture max ${maxMoisture}%`,
   retiredAt: null,
   followed: false,
+  owner: null,
+  usage: 'shared',
   canRevise: false,
   lastPriceTHB: 15_500,
   priceChangeTHB: null,

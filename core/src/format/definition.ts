@@ -40,7 +40,11 @@ export function formatFigure(
   return `${formatNumber(value)}${gap}${formatUnit(unit, language)}`;
 }
 
-/** What a limit promises, without its parameter: "max 14%", "800–1,200 g". */
+/** Thai words run together, but a space sets off Latin letters and digits. */
+const joinThai = (prefix: string, text: string): string =>
+  /^[ก-๛]/.test(text) ? prefix + text : `${prefix} ${text}`;
+
+/** What a limit promises: "max 14%", "800–1,200 g". Only "ราคาที่ความชื้น 15%" names its parameter. */
 export function formatBounds(limit: QualityLimit, language: Language): string {
   const { min, max, pricedAt, unit } = limit;
   const after = (words: Localized, value: number): string =>
@@ -50,12 +54,21 @@ export function formatBounds(limit: QualityLimit, language: Language): string {
   if (min !== null) return after({ en: 'min', th: 'ไม่ต่ำกว่า' }, min);
   if (max !== null) return after({ en: 'max', th: 'ไม่เกิน' }, max);
   if (pricedAt !== null)
-    return after({ en: 'priced at', th: 'คิดราคาที่' }, pricedAt);
+    return after(
+      {
+        en: 'priced at',
+        th: joinThai('ราคาที่', parameterName(limit.parameter).th),
+      },
+      pricedAt,
+    );
   return { en: 'measured per lot', th: 'วัดเป็นรายล็อต' }[language];
 }
 
-export const formatLimit = (limit: QualityLimit, language: Language): string =>
-  `${parameterName(limit.parameter)[language]} ${formatBounds(limit, language)}`;
+export function formatLimit(limit: QualityLimit, language: Language): string {
+  const bounds = formatBounds(limit, language);
+  if (language === 'th' && limit.pricedAt !== null) return bounds;
+  return `${parameterName(limit.parameter)[language]} ${bounds}`;
+}
 
 /** The quality of a definition in one line: a symbol's `specs`. */
 export const formatSpecs = (
@@ -67,10 +80,21 @@ export const formatSpecs = (
     ...(appearance ? [appearance[language]] : []),
   ].join(' · ');
 
-export const formatGrade = (
-  { grade, gradeInThai }: Pick<Definition, 'grade' | 'gradeInThai'>,
+/** A Thai rice grade does not stand alone: เจ้า reads as ข้าวเจ้า. */
+export function formatGrade(
+  {
+    commodity,
+    grade,
+    gradeInThai,
+  }: Pick<Definition, 'commodity' | 'grade' | 'gradeInThai'>,
   language: Language,
-): string => (language === 'th' && gradeInThai) || grade;
+): string {
+  if (language === 'en') return grade;
+  const thaiGrade = gradeInThai ?? grade;
+  return commodity === 'rice' && !thaiGrade.includes('ข้าว')
+    ? joinThai('ข้าว', thaiGrade)
+    : thaiGrade;
+}
 
 function formatPack({ kind, kg, perPallet }: Pack, language: Language): string {
   const name = PACK_NAMES[kind][language].toLowerCase();

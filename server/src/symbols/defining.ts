@@ -3,16 +3,19 @@ import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
 import type { Definition } from '@kwian/core/contract/symbols/definition';
 import { MAX_SYMBOLS_PER_COOPERATIVE } from '@kwian/core/contract/symbols/symbols';
+import {
+  canChangeGoods,
+  findGoodsChange,
+  findImmutableChange,
+} from '@kwian/core/rules/symbols/revision';
 import type { Admin, Seller } from '../platform/actor';
 import type { QueryContext, WriteContext } from '../platform/context';
 import { recordAdminAction } from '../services/auditLog/auditLog';
 import { findMatch, freeCode, isCodeTaken } from './likeness';
-import { isKeptBy } from './reading';
+import { isOwnerOrAdmin, isReservedForAdmins } from './reading';
 import { saveSymbol, saveVersion } from './saving';
-import { currentRow, toDefinition } from './versions';
-
-// Prices from before and after a change to these could not be compared.
-const KEPT_BY_REVISIONS = ['commodity', 'form', 'weightBasis'] as const;
+import { getSymbolUsage } from './usage';
+import { currentRow, toDefinition, type VersionRow } from './versions';
 
 function refuseOverAllowance(
   context: QueryContext,
@@ -52,6 +55,23 @@ export function defineSymbol(
   });
 }
 
+function refuseForbiddenRevision(
+  context: QueryContext,
+  author: Seller | Admin,
+  row: VersionRow,
+  revised: Definition,
+): void {
+  const usage = getSymbolUsage(context, row);
+  if (isReservedForAdmins(usage, author))
+    throw symbolRefusals.symbol_shared(row.code);
+  const current = toDefinition(row);
+  const immutableField = findImmutableChange(current, revised);
+  if (immutableField) throw symbolRefusals.needs_new_symbol(immutableField);
+  const goodsField = findGoodsChange(current, revised);
+  if (goodsField && !canChangeGoods(author.role, usage))
+    throw symbolRefusals.goods_locked(row.code, goodsField);
+}
+
 /** Sending the current definition again adds no version, so a retry is safe. */
 export function reviseSymbol(
   context: WriteContext,
@@ -62,15 +82,11 @@ export function reviseSymbol(
   context.store.transaction(() => {
     const row = currentRow(context, symbolId);
     const { id, code, version } = row;
-    const current = toDefinition(row);
-    if (!isKeptBy(row, author)) throw commonRefusals.not_found();
+    if (!isOwnerOrAdmin(row, author)) throw commonRefusals.not_found();
     if (row.retired_at !== null) throw symbolRefusals.symbol_retired(code);
-    if (isDeepStrictEqual(current, definition)) return;
+    if (isDeepStrictEqual(toDefinition(row), definition)) return;
     if ((basedOn ?? version) !== version) throw symbolRefusals.symbol_changed();
-    const moved = KEPT_BY_REVISIONS.find(
-      field => current[field] !== definition[field],
-    );
-    if (moved) throw symbolRefusals.needs_new_symbol(moved);
+    refuseForbiddenRevision(context, author, row, definition);
     refuseDuplicate(context, definition, id);
 
     saveVersion(
@@ -78,12 +94,11 @@ export function reviseSymbol(
       { id, code, version: version + 1, definition },
       author,
     );
-    if (author.role === 'admin')
-      recordAdminAction(context, author, {
-        action: 'symbol_revised',
-        refId: id,
-        note: code,
-      });
+    recordAdminAction(context, author, {
+      action: 'symbol_revised',
+      refId: id,
+      note: `${code} v${version + 1}`,
+    });
   });
 }
 

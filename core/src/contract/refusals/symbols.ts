@@ -35,6 +35,17 @@ export const symbolRefusals = defineRefusals({
     th: 'การแก้ไขเปลี่ยนชนิดสินค้าหรือวิธีคิดน้ำหนักไม่ได้ เพราะจะเทียบกับราคาเดิมไม่ได้ กรุณาสร้างรหัสสินค้าใหม่',
     field,
   }),
+  goods_locked: (code: string, field: string) => ({
+    status: 422,
+    en: `${code} has been offered, so it must keep naming the same goods. Define a new symbol for other goods, or ask the market to correct a mistake.`,
+    th: `รหัส ${code} เคยประกาศขายแล้ว จึงเปลี่ยนเป็นสินค้าอื่นไม่ได้ กรุณาสร้างรหัสใหม่ หรือแจ้งผู้ดูแลตลาดหากพิมพ์ผิด`,
+    field,
+  }),
+  symbol_shared: (code: string) => ({
+    status: 409,
+    en: `Another cooperative has offered under ${code}, so only the market can revise it. Ask the market, or define a new symbol.`,
+    th: `มีสหกรณ์อื่นใช้รหัส ${code} ประกาศขายแล้ว จึงแก้ไขได้เฉพาะผู้ดูแลตลาด กรุณาแจ้งผู้ดูแลตลาดหรือสร้างรหัสใหม่`,
+  }),
   too_many_symbols: (most: number) => ({
     status: 409,
     en: `A cooperative can keep up to ${most} symbols. Ask the market to retire one that you no longer use.`,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { commodity, instant, optional } from '../common/fields';
+import { commodity, id, instant, optional } from '../common/fields';
 import { flag, pageOf, pageQuery } from '../common/paging';
 import { defineRoutes, ROLES } from '../common/route';
 import { clearingPriceSchema } from './clearingPrice';
@@ -10,12 +10,19 @@ export const PRICE_HISTORY_LENGTH = 10;
 export const MAX_SYMBOLS_PER_COOPERATIVE = 100;
 export const MAX_SYMBOL_SEARCH_LENGTH = 80;
 
+/** Who has offered under a symbol, in an auction or a schedule. */
+const symbolUsage = z.enum(['unused', 'owner_only', 'shared']);
+export type SymbolUsage = z.output<typeof symbolUsage>;
+
 /** A symbol in its current version, as the reader finds it in the market. */
 const listedSymbolSchema = symbolVersionSchema.extend({
   /** The quality limits in one line, in the reader's language. */
   specs: z.string(),
   retiredAt: instant.nullable(),
   followed: z.boolean(),
+  /** The defining cooperative. Null for the starter catalogue. */
+  owner: z.object({ id, name: z.string() }).nullable(),
+  usage: symbolUsage,
   canRevise: z.boolean(),
   lastPriceTHB: z.number().nullable(),
   /** Against the clearing price before the last. Null until there are two. */
@@ -50,7 +57,8 @@ export const symbolRoutes = defineRoutes('symbols', {
   list: {
     method: 'GET',
     path: '/symbols',
-    summary: "List symbols: the starter catalogue, then the cooperatives' own",
+    summary:
+      'List symbols: the best matches of a search first, else the starter catalogue',
     access: ROLES,
     query: symbolsQuery,
     response: pageOf(listedSymbolSchema),

@@ -55,7 +55,7 @@ const TEXTS = {
   },
   dryNeedsContent: {
     en: 'Dry tonnes are worked out from DRC or moisture. Add one of them to the limits.',
-    th: 'ตันแห้งคำนวณจาก DRC หรือความชื้น กรุณาเพิ่มเกณฑ์ข้อใดข้อหนึ่ง',
+    th: 'น้ำหนักแห้งคำนวณจาก DRC หรือความชื้น กรุณาเพิ่มเกณฑ์ข้อใดข้อหนึ่ง',
   },
 } satisfies Record<string, Localized>;
 

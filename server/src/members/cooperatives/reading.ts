@@ -5,9 +5,9 @@ import type {
   CooperativesQuery,
   CooperativeSummary,
 } from '@kwian/core/contract/members/cooperatives';
-import { searchKey } from '@kwian/core/rules/common/typedInput';
 import type { QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
+import { searchCooperatives, toRankedPage } from '../../services/search/search';
 
 interface CooperativeRow extends CooperativeSummary {
   contact_name: string | null;
@@ -51,13 +51,19 @@ export function listCooperatives(
   context: QueryContext,
   { search = '', cursor, limit }: CooperativesQuery,
 ): Page<Cooperative> {
+  if (search.trim()) {
+    return toRankedPage(
+      searchCooperatives(context, search),
+      { cursor, limit },
+      id => findCooperative(context, id),
+    );
+  }
   const before = readCursor(cursor, [Number.MAX_SAFE_INTEGER, '']);
   const rows = context.store.all<CooperativeRow>(
     `SELECT * FROM cooperatives
-     WHERE (created_at, id) < (?, ?) AND instr(search_key, ?) > 0
+     WHERE (created_at, id) < (?, ?)
      ORDER BY created_at DESC, id DESC LIMIT ?`,
     ...before,
-    searchKey(search),
     limit + 1,
   );
   return toPage(rows, limit, row => [row.created_at, row.id], toCooperative);

@@ -1,13 +1,15 @@
-import { searchKey } from '@kwian/core/rules/common/typedInput';
 import SearchableMap from 'minisearch/SearchableMap';
 import { PROVINCE_NAMES } from './provinceNames';
 import { TRADE_NAMES } from './tradeNames';
-import { getPhrasesAt } from './words';
+import { getPhrasesAt, splitWords } from './words';
 
 /** Maps each name, written without spaces, to the index term that its synonyms share. */
 export const SYNONYM_TERMS: SearchableMap<string> = SearchableMap.from(
   [...TRADE_NAMES, ...PROVINCE_NAMES].flatMap((names, index) =>
-    names.map((name): [string, string] => [searchKey(name), `#${index}`]),
+    names.map((name): [string, string] => [
+      splitWords(name).join(''),
+      `#${index}`,
+    ]),
   ),
 );
 

@@ -5,6 +5,8 @@ const THAI = /\p{sc=Thai}/u;
 /** A run of Thai, a number, or a run of other letters, so that "rss3" is two words. */
 const RUN = /\p{sc=Thai}+|\d+(?:\.\d+)?%?|[^\P{L}\p{sc=Thai}]+/gu;
 const IGNORED_MARKS = /[ฯๆ]|['’]s\b/g;
+/** A letter under a thanthakhat is not pronounced, so people omit or mistake it. */
+const SILENT_LETTER = /(?<=.)[ก-ฮ][\u0E34\u0E38]?\u0E4C/g;
 const GRADE_OR_NUMBER = /^(?:\d.*|([a-z])\1*|[ivx]+)$/;
 
 const segmentRun = (run: string): string[] =>
@@ -15,7 +17,10 @@ const segmentRun = (run: string): string[] =>
 /** The normalised words of a text or a query, in order. */
 export function splitWords(text: string): string[] {
   const runs = plainDigits(text).replace(IGNORED_MARKS, ' ').match(RUN) ?? [];
-  return runs.map(searchKey).flatMap(segmentRun);
+  return runs
+    .map(searchKey)
+    .flatMap(segmentRun)
+    .map(word => word.replace(SILENT_LETTER, ''));
 }
 
 /** "3", "10%", "a", "aa" or "ii": one character more or less names other goods. */

@@ -16,6 +16,7 @@ import { DetailRow } from '../display/DetailRow';
 import { Card } from '../layout/Card';
 import { LimitsTable } from './LimitsTable';
 import { SymbolHeading } from './SymbolHeading';
+import { useWeightBasisName } from './useWeightBasisName';
 
 interface DefinitionCardProps {
   /** A saved version, or a definition that is still being written. */
@@ -35,6 +36,7 @@ export function DefinitionCard({
   const { t } = useTranslation();
   const format = useFormat();
   const { language } = format;
+  const weightBasisName = useWeightBasisName(definition);
   const {
     form,
     limits,
@@ -71,7 +73,7 @@ export function DefinitionCard({
       />
       <DetailRow
         label={t('symbols.definition.weightBasis')}
-        value={t(`symbols.weightBasis.${weightBasis}.name`)}
+        value={weightBasisName}
         hint={t(`symbols.weightBasis.${weightBasis}.meaning`)}
       />
       <DetailRow

@@ -13,9 +13,11 @@ import { useLotFormat } from '../../i18n/useLotFormat';
 import { makeStyles } from '../../theme/theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
+import { Badge } from '../display/Badge';
 import { CommodityIcon } from '../display/CommodityIcon';
 import { Row, Stack } from '../layout/Stack';
 import { PriceChange } from './PriceChange';
+import { useWeightBasisName } from './useWeightBasisName';
 
 const DISC_SIZE = 40;
 
@@ -25,11 +27,14 @@ function useTermsLine(symbol: ListedSymbol): string {
   const { language } = format;
   const { limits, weightBasis, deliveryTerms } = symbol;
   const headline = limits.find(tellsWaterContent) ?? limits[0];
+  const commodity = t(`common.commodity.${symbol.commodity}`);
+  const grade = formatGrade(symbol, language);
+  const weightBasisName = useWeightBasisName(symbol);
   return format.join(
-    t(`common.commodity.${symbol.commodity}`),
-    formatGrade(symbol, language),
+    grade.includes(commodity) ? null : commodity,
+    grade,
     headline ? formatLimit(headline, language) : t('symbols.gradedByEye'),
-    weightBasis === 'dry' ? t('symbols.weightBasis.dry.name') : null,
+    weightBasis === 'dry' ? weightBasisName : null,
     formatPackaging(symbol.packaging, language),
     t(`symbols.deliveryTerms.${deliveryTerms}.within`, {
       days: symbol.deliveryDays,
@@ -77,6 +82,7 @@ export function SymbolRow({
   onPress,
   trailing,
 }: SymbolRowProps): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const termsLine = useTermsLine(symbol);
@@ -90,6 +96,11 @@ export function SymbolRow({
           <AppText variant={nameFirst ? 'label' : 'strong'}>
             {nameFirst ? symbol.code : name}
           </AppText>
+          {symbol.retiredAt && (
+            <Row>
+              <Badge tone="warning" label={t('symbols.retiredBadge')} />
+            </Row>
+          )}
           <AppText variant="caption" color="muted">
             {termsLine}
           </AppText>

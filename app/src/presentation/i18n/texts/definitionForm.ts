@@ -4,6 +4,10 @@ export const definitionForm = {
   inEnglish: { en: '{{label}} in English', th: '{{label}} (ภาษาอังกฤษ)' },
   goods: {
     question: { en: 'What are the goods?', th: 'สินค้านี้คืออะไร' },
+    locked: {
+      en: 'This symbol has been offered, so it must keep naming the same goods. For other goods, define a new symbol.',
+      th: 'รหัสนี้เคยประกาศขายแล้ว จึงเปลี่ยนเป็นสินค้าอื่นไม่ได้ หากจะขายสินค้าอื่น กรุณาสร้างรหัสใหม่',
+    },
     gradeHint: {
       rice: {
         en: 'With the variety, as in Hom Mali 5% or RD43',
@@ -31,7 +35,7 @@ export const definitionForm = {
       max: { en: 'At most', th: 'ไม่เกิน' },
       min: { en: 'At least', th: 'ไม่ต่ำกว่า' },
       range: { en: 'Between', th: 'เป็นช่วง' },
-      pricedAt: { en: 'Priced at', th: 'คิดราคาที่' },
+      pricedAt: { en: 'Priced at', th: 'ค่าอ้างอิงราคา' },
       perLot: { en: 'Measured per lot', th: 'วัดเป็นรายล็อต' },
     },
     pricedAtHint: {
@@ -97,6 +101,10 @@ export const definitionForm = {
     revisionEffect: {
       en: 'New offers will use this version. Auctions already announced, schedules and orders keep their own.',
       th: 'ฉบับนี้ใช้กับประกาศขายใหม่เท่านั้น การประมูลที่ประกาศแล้ว ตารางประมูล และคำสั่งซื้อ ยังใช้ฉบับเดิม',
+    },
+    goodsChanged: {
+      en: 'This renames goods that have been offered. Their prices and followers stay with the symbol, so save it only to correct a mistake.',
+      th: 'กำลังเปลี่ยนชื่อหรือเกรดของสินค้าที่เคยประกาศขายแล้ว ประวัติราคาและผู้ติดตามจะยังอยู่กับรหัสนี้ จึงควรบันทึกเฉพาะเมื่อแก้ข้อมูลที่ผิด',
     },
     unchanged: { en: 'Nothing has changed yet.', th: 'ยังไม่มีการแก้ไข' },
     saveVersion: {

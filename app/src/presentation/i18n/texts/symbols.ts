@@ -39,14 +39,24 @@ export const symbols = {
     en: 'Retired on {{date}}. It takes no new offers; its auctions and orders stand.',
     th: 'เลิกใช้เมื่อ {{date}} ประกาศขายใหม่ไม่ได้ แต่การประมูลและคำสั่งซื้อเดิมยังมีผล',
   },
+  retiredBadge: { en: 'Retired', th: 'เลิกใช้แล้ว' },
+  owner: {
+    cooperative: { en: 'Defined by {{name}}', th: 'กำหนดโดย {{name}}' },
+    market: { en: 'Defined by the market', th: 'กำหนดโดยตลาด' },
+  },
   gradedByEye: { en: 'Graded by eye', th: 'คัดด้วยสายตา' },
   prices: {
-    title: { en: 'Clearing prices', th: 'ราคาปิด' },
+    title: { en: 'Clearing prices', th: 'ราคาประมูลเฉลี่ย' },
+    history: {
+      en: 'Last {{limit}} clearing prices',
+      th: 'ราคาประมูลเฉลี่ย {{limit}} ครั้งล่าสุด',
+    },
+    soFar: { en: '{{saleCount}} so far', th: 'ขณะนี้มี {{saleCount}} ครั้ง' },
     hint: {
       en: 'The average of the winning bids, weighted by tonnes',
       th: 'ราคาเฉลี่ยของข้อเสนอที่ชนะ ถ่วงน้ำหนักตามจำนวนตัน',
     },
-    last: { en: 'Last clearing price', th: 'ราคาปิดล่าสุด' },
+    last: { en: 'Last clearing price', th: 'ราคาประมูลเฉลี่ยล่าสุด' },
     none: { en: 'No trades yet', th: 'ยังไม่มีการซื้อขาย' },
     noneHint: {
       en: 'Prices appear here after the first auction sells.',
@@ -57,7 +67,7 @@ export const symbols = {
     sold: { en: '{{tonnes}} sold', th: 'ขายได้ {{tonnes}}' },
     chart: {
       en: 'Chart of clearing prices, from {{first}} to {{last}}',
-      th: 'กราฟราคาปิด จาก {{first}} เป็น {{last}}',
+      th: 'กราฟราคาประมูลเฉลี่ย จาก {{first}} เป็น {{last}}',
     },
   },
   auctions: {
@@ -96,7 +106,8 @@ export const symbols = {
       meaning: { en: 'Tonnes as the scale reads them', th: 'นับตันตามที่ชั่งได้จริง' },
     },
     dry: {
-      name: { en: 'Dry tonnes', th: 'ตันแห้ง' },
+      name: { en: 'Dry tonnes', th: 'น้ำหนักแห้ง' },
+      rubberName: { en: 'Dry tonnes', th: 'ตัน (เนื้อยางแห้ง)' },
       meaning: {
         en: 'Volume and price leave the water out',
         th: 'ปริมาณและราคาไม่นับส่วนที่เป็นน้ำ',

@@ -5,6 +5,10 @@ import {
   type ListedSymbol,
 } from '@kwian/core/contract/symbols/symbols';
 import {
+  canChangeGoods,
+  findGoodsChange,
+} from '@kwian/core/rules/symbols/revision';
+import {
   StackActions,
   useNavigation,
   type StaticScreenProps,
@@ -19,6 +23,7 @@ import { WizardStep, type StepFrame } from '../../components/wizard/WizardStep';
 import { useApiMutation } from '../../hooks/api/useApiMutation';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
 import { useOnline } from '../../hooks/connection/useOnline';
+import { useUser } from '../../hooks/session/useUser';
 import { errorMessage } from '../../i18n/errorMessage';
 import { revisionOf } from './definition/definitionDraft';
 import { DefinitionWizard } from './definition/DefinitionWizard';
@@ -34,12 +39,15 @@ interface RevisionReviewProps {
 
 function RevisionReview({
   frame,
-  symbol: { id, code, version },
+  symbol,
   definition,
 }: RevisionReviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
+  const { id, code, version, usage } = symbol;
+  const renamesOfferedGoods =
+    usage !== 'unused' && findGoodsChange(symbol, definition) !== undefined;
   const revise = useApiMutation(symbolRoutes.revise);
   const save = (): void =>
     revise.mutate(
@@ -65,6 +73,12 @@ function RevisionReview({
         </>
       }
     >
+      {renamesOfferedGoods && (
+        <Callout
+          tone="warning"
+          message={t('symbols.define.review.goodsChanged')}
+        />
+      )}
       <Callout
         message={t(
           frame.unsaved
@@ -79,6 +93,7 @@ function RevisionReview({
 
 function Revision({ symbol }: { symbol: ListedSymbol }): ReactElement {
   const { t } = useTranslation();
+  const { role } = useUser();
   const [draft, setDraft] = useState(() => revisionOf(symbol));
   return (
     <DefinitionWizard
@@ -89,6 +104,7 @@ function Revision({ symbol }: { symbol: ListedSymbol }): ReactElement {
       }}
       draft={draft}
       isRevision
+      areGoodsLocked={!canChangeGoods(role, symbol.usage)}
       onChange={setDraft}
     >
       {(definition, frame) => (

@@ -1,4 +1,5 @@
 import {
+  PRICE_HISTORY_LENGTH,
   symbolRoutes,
   type SymbolDetail,
 } from '@kwian/core/contract/symbols/symbols';
@@ -11,6 +12,7 @@ import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { ClearingPriceList } from '../../components/symbol/ClearingPriceList';
 import { DefinitionCard } from '../../components/symbol/DefinitionCard';
+import { SymbolOwner } from '../../components/symbol/SymbolOwner';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
 import { useUser } from '../../hooks/session/useUser';
 import { useFormat } from '../../i18n/useFormat';
@@ -24,6 +26,7 @@ function SymbolBody({ symbol }: { symbol: SymbolDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { retiredAt, clearingPrices } = symbol;
+  const saleCount = clearingPrices.length;
   return (
     <ScreenBody>
       {retiredAt && (
@@ -38,11 +41,17 @@ function SymbolBody({ symbol }: { symbol: SymbolDetail }): ReactElement {
       <SymbolAuctions symbolId={symbol.id} />
       <Section title={t('symbols.definition.title')}>
         <DefinitionCard definition={symbol} />
+        <SymbolOwner owner={symbol.owner} />
       </Section>
-      {clearingPrices.length > 0 && (
+      {saleCount > 0 && (
         <Section
-          title={t('symbols.prices.title')}
-          hint={t('symbols.prices.hint')}
+          title={t('symbols.prices.history', { limit: PRICE_HISTORY_LENGTH })}
+          hint={format.join(
+            saleCount < PRICE_HISTORY_LENGTH
+              ? t('symbols.prices.soFar', { saleCount })
+              : null,
+            t('symbols.prices.hint'),
+          )}
         >
           <PriceChart prices={clearingPrices} />
           <ClearingPriceList symbol={symbol} />

@@ -5,19 +5,23 @@ import {
 } from '@kwian/core/contract/symbols/symbols';
 import { formatLimit } from '@kwian/core/format/definition';
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
+import { Touchable } from '../../../components/controls/Touchable';
 import { PagedList } from '../../../components/data/PagedList';
 import { AppText } from '../../../components/display/AppText';
 import { Badge } from '../../../components/display/Badge';
+import { Icon } from '../../../components/display/Icon';
 import { ConfirmButton } from '../../../components/form/ConfirmButton';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
-import { Row } from '../../../components/layout/Stack';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { SymbolHeading } from '../../../components/symbol/SymbolHeading';
+import { SymbolOwner } from '../../../components/symbol/SymbolOwner';
 import { useApiList } from '../../../hooks/api/useApiList';
 import { useApiMutation } from '../../../hooks/api/useApiMutation';
 import { useDebounced } from '../../../hooks/app/useDebounced';
@@ -53,9 +57,53 @@ function SymbolActions({
   );
 }
 
-export function AdminSymbolsScreen(): ReactElement {
+function SymbolCard({ symbol }: { symbol: ListedSymbol }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
+  const { id, code, version, retiredAt } = symbol;
+  const limits = symbol.limits.map(limit =>
+    formatLimit(limit, format.language),
+  );
+  return (
+    <Card role="group" aria-label={code}>
+      <Touchable
+        onPress={() => navigation.navigate('SymbolDetail', { symbolId: id })}
+      >
+        <Stack gap="sm">
+          <Row>
+            <Stack fill>
+              <SymbolHeading symbol={symbol} />
+            </Stack>
+            <Icon icon={ChevronRight} color="muted" />
+          </Row>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {format.join(...limits) || t('symbols.gradedByEye')}
+          </AppText>
+          <Row>
+            <Badge label={t('symbols.definition.version', { version })} />
+            <Stack fill>
+              <SymbolOwner owner={symbol.owner} />
+            </Stack>
+          </Row>
+        </Stack>
+      </Touchable>
+      {retiredAt === null ? (
+        <SymbolActions symbol={symbol} />
+      ) : (
+        <Badge
+          tone="warning"
+          label={t('adminMarket.symbols.retired', {
+            date: format.time(retiredAt, 'date'),
+          })}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function AdminSymbolsScreen(): ReactElement {
+  const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const list = useApiList(symbolRoutes.list, {
     query: { search: useDebounced(typed.trim()), includeRetired: true },
@@ -71,27 +119,7 @@ export function AdminSymbolsScreen(): ReactElement {
       <PagedList
         list={list}
         keyOf={symbol => symbol.id}
-        renderItem={symbol => (
-          <Card>
-            <SymbolHeading symbol={symbol} />
-            <AppText variant="caption" color="muted">
-              {format.join(
-                ...symbol.limits.map(limit =>
-                  formatLimit(limit, format.language),
-                ),
-              ) || t('symbols.gradedByEye')}
-            </AppText>
-            {symbol.retiredAt === null ? (
-              <SymbolActions symbol={symbol} />
-            ) : (
-              <Badge
-                label={t('adminMarket.symbols.retired', {
-                  date: format.time(symbol.retiredAt, 'date'),
-                })}
-              />
-            )}
-          </Card>
-        )}
+        renderItem={symbol => <SymbolCard symbol={symbol} />}
         empty={<EmptyState icon={SearchX} message={t('adminMarket.noMatch')} />}
       />
     </Screen>

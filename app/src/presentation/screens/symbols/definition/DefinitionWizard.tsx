@@ -18,6 +18,7 @@ interface DefinitionWizardProps {
   frame: Omit<StepFrame, 'position' | 'count'>;
   draft: DefinitionDraft;
   isRevision?: boolean;
+  areGoodsLocked?: boolean;
   onChange: (draft: DefinitionDraft) => void;
   /** Draws the last step, which saves the finished definition. */
   children: (definition: Definition, frame: StepFrame) => ReactElement;
@@ -28,6 +29,7 @@ export function DefinitionWizard({
   frame: outer,
   draft: { step: savedStep, answers },
   isRevision = false,
+  areGoodsLocked = false,
   onChange,
   children: review,
 }: DefinitionWizardProps): ReactElement {
@@ -56,6 +58,7 @@ export function DefinitionWizard({
       frame={frame}
       answers={answers}
       isRevision={isRevision}
+      areGoodsLocked={areGoodsLocked}
       onChange={changes => move(0, changes)}
       onNext={changes => move(1, changes)}
     />

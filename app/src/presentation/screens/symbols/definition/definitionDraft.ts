@@ -32,6 +32,8 @@ export interface DefinitionStepProps {
   answers: DefinitionAnswers;
   /** A revision keeps the form of the goods and the weight basis. */
   isRevision: boolean;
+  /** The grade, and the name of another crop, cannot be edited. */
+  areGoodsLocked: boolean;
   onChange: (answers: Partial<DefinitionAnswers>) => void;
   onNext: (answers?: Partial<DefinitionAnswers>) => void;
 }
