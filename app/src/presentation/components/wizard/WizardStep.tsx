@@ -11,6 +11,8 @@ export interface StepFrame extends StepBackProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Shown above the question, such as a DraftNotice. */
+  notice?: ReactNode;
   /** Counted from 1. */
   position: number;
   count: number;
@@ -73,6 +75,9 @@ export function WizardStep({
         </>
       }
     >
+      {frame.notice ? (
+        <View style={!scroll && styles.gutter}>{frame.notice}</View>
+      ) : null}
       {question ? (
         <View style={!scroll && styles.gutter}>
           <AppText variant="header" role="heading" aria-live="polite">
