@@ -13,6 +13,7 @@ import { notices } from './notices';
 import { notifications } from './notifications';
 import { offer } from './offer';
 import { orders } from './orders';
+import { photo } from './photo';
 import { profile } from './profile';
 import { shell } from './shell';
 import { symbols } from './symbols';
@@ -33,6 +34,7 @@ export const texts = {
   notifications,
   offer,
   orders,
+  photo,
   profile,
   shell,
   symbols,
