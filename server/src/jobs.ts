@@ -5,6 +5,7 @@ import { authJobs } from './members/auth/jobs';
 import { profileJobs } from './members/profile/jobs';
 import { scheduleJobs } from './offers/schedules/jobs';
 import { orderJobs } from './orders/jobs';
+import { idempotencyJobs } from './platform/idempotency/keyRecords';
 import type { Job } from './platform/jobs/job';
 import { uploadJobs } from './services/uploads/jobs';
 
@@ -17,4 +18,5 @@ export const allJobs: readonly Job<AuctionContext>[] = [
   ...uploadJobs,
   ...authJobs,
   ...accountJobs,
+  ...idempotencyJobs,
 ];
