@@ -50,6 +50,10 @@ export const account = {
         en: 'Past bids and orders, under an anonymous code.',
         th: 'ประวัติการเสนอราคาและคำสั่งซื้อ โดยใช้รหัสที่ระบุตัวคุณไม่ได้',
       },
+      whileSuspended: {
+        en: 'Past bids and orders, under an anonymous code. As you are suspended, also one-way codes of your tax ID, phone and documents, for {{years}} years.',
+        th: 'ประวัติการเสนอราคาและคำสั่งซื้อ โดยใช้รหัสที่ระบุตัวคุณไม่ได้ และเนื่องจากบัญชีถูกระงับ จะเก็บรหัสทางเดียวของเลขผู้เสียภาษี เบอร์โทร และเอกสารไว้ {{years}} ปี',
+      },
     },
     when: {
       title: { en: 'When', th: 'ระยะเวลาดำเนินการ' },
@@ -63,10 +67,11 @@ export const account = {
       th: 'ยืนยันขอลบข้อมูลหรือไม่',
     },
     warning: {
-      en: 'The request cannot be taken back in the app, and deleted data cannot be restored.',
-      th: 'คำขอนี้ยกเลิกในแอปไม่ได้ และข้อมูลที่ลบแล้วกู้คืนไม่ได้',
+      en: 'You can withdraw the request until it is carried out. Deleted data cannot be restored.',
+      th: 'ถอนคำขอได้จนกว่าผู้ดูแลจะดำเนินการ ข้อมูลที่ลบแล้วกู้คืนไม่ได้',
     },
     open: { en: 'The market has your request', th: 'ผู้ดูแลตลาดได้รับคำขอแล้ว' },
+    withdraw: { en: 'Withdraw the request', th: 'ถอนคำขอ' },
     requestedOn: { en: 'Requested', th: 'วันที่ขอ' },
     dueOn: { en: 'Due by', th: 'ครบกำหนด' },
     overdueSince: { en: 'Overdue since', th: 'เลยกำหนดตั้งแต่' },
