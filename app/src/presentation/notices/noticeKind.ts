@@ -10,7 +10,7 @@ export type PhraseValues = Record<string, unknown>;
 
 export interface NoticeKind<Facts = Notice['facts']> {
   /** What the notice's `refId` names. */
-  about: 'auction' | 'order' | 'profile' | 'schedule';
+  about: 'auction' | 'cooperative' | 'order' | 'profile' | 'schedule';
   icon: IconShape;
   tone: Tone;
   /** Defaults to the phrase that is named like the notice's type. */
