@@ -3,13 +3,14 @@ import { text } from '@kwian/core/contract/common/fields';
 import { screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import { createStore, useStore } from 'zustand';
+import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { DraftNotice } from '../../src/presentation/components/form/DraftNotice';
 import { EditMerger } from '../../src/presentation/components/form/EditMerger';
 import { FormTextField } from '../../src/presentation/components/form/fields';
 import { SubmitButton } from '../../src/presentation/components/form/SubmitButton';
 import { useFormDraft } from '../../src/presentation/components/form/useFormDraft';
 import { useSchemaForm } from '../../src/presentation/components/form/useSchemaForm';
-import { tap, type } from '../offer/clerk';
+import { tap, tapLabelled, type } from '../offer/clerk';
 import type { FakeDevice } from '../support/FakeDevice';
 import { sampleSession } from '../support/fixtures';
 import { settle, TestApp } from '../support/TestApp';
@@ -172,4 +173,18 @@ describe("a colleague's save during an edit", () => {
     await settle(() => server.setState({ address: 'New Road' }));
     expect(screen.getByRole('alert')).toHaveTextContent(/went wrong/);
   });
+});
+
+it.each([
+  ['Save the draft and close', 1],
+  ['Discard', 0],
+])('leaving a form by "%s" leaves %d drafts', async (choice, draftCount) => {
+  await new TestApp().launch(BuyerApp);
+  await tap('Account', 'Edit profile');
+  await type('Company name', 'Mun River Mill');
+  await tapLabelled('Back');
+  await tap(choice, 'Edit profile');
+  expect(screen.queryAllByDisplayValue('Mun River Mill')).toHaveLength(
+    draftCount,
+  );
 });

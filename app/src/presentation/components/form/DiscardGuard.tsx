@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../controls/Button';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before a screen with unsaved typing is left. Leaving as part of a submit is let through. */
@@ -13,8 +15,10 @@ export function DiscardGuard<Values extends FieldValues, Output>({
   onDiscard,
 }: {
   control: Control<Values, unknown, Output>;
+  /** Deletes the form's draft. A form that has one can also be left with it kept. */
   onDiscard?: () => void;
 }): ReactElement | null {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control,
@@ -25,14 +29,27 @@ export function DiscardGuard<Values extends FieldValues, Output>({
     ({ data }) => setLeaving(data.action),
   );
   if (!leaving) return null;
+
+  const leave = (): void => {
+    setLeaving(null);
+    navigation.dispatch(leaving);
+  };
+
   return (
     <DiscardSheet
       onDiscard={() => {
-        setLeaving(null);
         onDiscard?.();
-        navigation.dispatch(leaving);
+        leave();
       }}
       onKeep={() => setLeaving(null)}
-    />
+    >
+      {onDiscard && (
+        <Button
+          variant="secondary"
+          label={t('common.draft.keep')}
+          onPress={leave}
+        />
+      )}
+    </DiscardSheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, type ConfirmSheetProps } from '../overlays/ConfirmSheet';
 
@@ -23,6 +23,11 @@ export function useDiscardQuestion({
   };
 }
 
-export function DiscardSheet(answers: DiscardSheetProps): ReactElement {
-  return <ConfirmSheet {...useDiscardQuestion(answers)} />;
+export function DiscardSheet({
+  children,
+  ...answers
+}: PropsWithChildren<DiscardSheetProps>): ReactElement {
+  return (
+    <ConfirmSheet {...useDiscardQuestion(answers)}>{children}</ConfirmSheet>
+  );
 }

@@ -69,6 +69,7 @@ export const common = {
       en: 'This is the draft that you left unfinished.',
       th: 'นี่คือฉบับร่างที่คุณกรอกค้างไว้',
     },
+    keep: { en: 'Save the draft and close', th: 'เก็บฉบับร่างแล้วปิด' },
     discard: { en: 'Discard the draft', th: 'ทิ้งฉบับร่าง' },
   },
   conflict: {
@@ -87,7 +88,10 @@ export const common = {
   },
   discard: {
     title: { en: 'Discard what you typed?', th: 'ทิ้งข้อมูลที่กรอกไว้หรือไม่' },
-    message: { en: 'It has not been saved.', th: 'ข้อมูลนี้ยังไม่ได้บันทึก' },
+    message: {
+      en: 'Whatever is not saved will be lost.',
+      th: 'ข้อมูลที่ยังไม่ได้บันทึกจะหายไป',
+    },
     confirm: { en: 'Discard', th: 'ทิ้งข้อมูล' },
     keep: { en: 'Keep editing', th: 'แก้ไขต่อ' },
   },
