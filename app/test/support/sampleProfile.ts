@@ -1,4 +1,7 @@
-import type { Profile } from '@kwian/core/contract/members/profile';
+import {
+  TERMS_VERSION,
+  type Profile,
+} from '@kwian/core/contract/members/profile';
 import { DAY_MS } from '@kwian/core/limits';
 import { fromNow } from './fixtures';
 
@@ -19,10 +22,14 @@ export const sampleProfile = (changes: Partial<Profile> = {}): Profile => ({
   documents: [],
   status: 'verified',
   revision: 1,
+  approvedDetails: null,
+  limitTHB: null,
   rejectReason: null,
+  changeRejectReason: null,
   suspendReason: null,
   language: 'en',
-  termsVersion: 1,
+  termsVersion: TERMS_VERSION,
+  requiredTermsVersion: TERMS_VERSION,
   termsAcceptedAt: fromNow(-DAY_MS),
   submittedAt: fromNow(-DAY_MS),
   updatedAt: fromNow(-DAY_MS),

@@ -1,13 +1,16 @@
 import { describe, expect, test } from '@jest/globals';
 import {
   profileRoutes,
+  TERMS_VERSION,
   type Profile,
 } from '@kwian/core/contract/members/profile';
 import { uploadRefusals } from '@kwian/core/contract/refusals/uploads';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AwaitingVerificationScreen } from '../../src/presentation/screens/profile/AwaitingVerificationScreen';
 import { EditProfileScreen } from '../../src/presentation/screens/profile/EditProfileScreen';
+import { toFormValues } from '../../src/presentation/screens/profile/formValues';
 import { ProfileSetupScreen } from '../../src/presentation/screens/profile/ProfileSetupScreen';
+import { sampleSession } from '../support/fixtures';
 import { sampleProfile } from '../support/sampleProfile';
 import { settle, TestApp } from '../support/TestApp';
 import { tap, type } from './hands';
@@ -30,7 +33,35 @@ async function filledSetup(app = new TestApp()) {
 const sentBy = (app: TestApp) =>
   app.api.callsTo(profileRoutes.save).map(({ body }) => body);
 
+/** The first release stored every value of a form, and not what they started from. */
+function storeFirstReleaseDraft(app: TestApp, key: string, changes: object) {
+  const values = {
+    ...toFormValues(sampleProfile({ taxId: '0105536112014' }), 'en'),
+    ...changes,
+    termsVersion: undefined,
+  };
+  app.device.stored.set(
+    `user:${sampleSession().user.id}:drafts`,
+    JSON.stringify({ state: { [key]: values }, version: 0 }),
+  );
+}
+
 describe('Profile setup', () => {
+  test('opens a first-release draft, without its tick for the earlier terms', async () => {
+    const app = new TestApp();
+    app.api.answer(profileRoutes.save, sampleProfile({ status: 'pending' }));
+    storeFirstReleaseDraft(app, 'profile', { address: 'Drafted Road' });
+    await app.show(<ProfileSetupScreen />);
+    await tap(SUBMIT);
+    expect(sentBy(app)).toEqual([]);
+
+    await tap(/^I accept/);
+    await tap(SUBMIT);
+    expect(sentBy(app)).toMatchObject([
+      { address: 'Drafted Road', termsVersion: TERMS_VERSION },
+    ]);
+  });
+
   test('loses nothing to a wrong digit, a lost answer or an expired photo', async () => {
     const app = await filledSetup();
     await type('Tax ID', '0994000617723');
@@ -107,8 +138,7 @@ describe('Profile setup', () => {
 });
 
 describe('Edit profile', () => {
-  async function editing(changes: Partial<Profile> = {}) {
-    const app = new TestApp();
+  async function editing(changes: Partial<Profile> = {}, app = new TestApp()) {
     const profile = sampleProfile({
       taxId: '0105536112014',
       documents: [
@@ -145,6 +175,29 @@ describe('Edit profile', () => {
     await tap('Save changes');
     await tap('Resubmit for verification');
     expect(sentBy(app)).toMatchObject([{ taxId: '0994000617721' }]);
+  });
+
+  test('says that a new name awaits review while trading goes on', async () => {
+    const app = await editing();
+    await type('Company name', 'Golden Light');
+    await tap('Save changes');
+    expect(
+      screen.getByText(/trade under your approved details/),
+    ).toBeOnTheScreen();
+
+    await tap('Send for review');
+    expect(sentBy(app)).toMatchObject([{ companyName: 'Golden Light' }]);
+  });
+
+  test('an abandoned draft brings back no old address or licence', async () => {
+    const { device } = await editing();
+    await type('Phone', '02-123-4567');
+    screen.unmount();
+
+    const latest = { revision: 3, address: 'New Road', documents: [] };
+    const app = await editing(latest, new TestApp({ device }));
+    await tap('Save changes');
+    expect(sentBy(app)).toMatchObject([{ ...latest, phone: '+6621234567' }]);
   });
 
   test('asks for consent again once the terms have changed', async () => {

@@ -1,13 +1,18 @@
 import { expect, test } from '@jest/globals';
-import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/admin/buyers';
+import {
+  buyerRoutes,
+  type BuyerFile,
+  type TradingRecord,
+} from '@kwian/core/contract/admin/buyers';
 import { buyerRefusals } from '@kwian/core/contract/refusals/buyers';
+import { toLotFacts } from '@kwian/core/format/lotName';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { BuyerScreen } from '../../src/presentation/screens/admin/buyers/BuyerScreen';
-import { page } from '../support/fixtures';
+import { page, sampleAuction } from '../support/fixtures';
 import { sampleProfile } from '../support/sampleProfile';
 import { settle, TestApp } from '../support/TestApp';
-import { tap } from './hands';
+import { tap, type } from './hands';
 
 const sampleFile = (changes: Partial<BuyerFile> = {}): BuyerFile => ({
   ...sampleProfile({ status: 'pending', approvedCommodities: [] }),
@@ -15,13 +20,27 @@ const sampleFile = (changes: Partial<BuyerFile> = {}): BuyerFile => ({
   review: 'pending',
   lastDecided: null,
   duplicates: [],
+  erasedMatch: null,
   licenceExpiring: false,
   ...changes,
 });
 
+const EMPTY_RECORD: TradingRecord = {
+  orders: 0,
+  unfinishedOrders: 0,
+  voidedBids: 0,
+  disputesWon: 0,
+  disputesLost: 0,
+  openDisputes: 0,
+  committedTHB: 0,
+  standingBidCount: 0,
+  standingBids: [],
+};
+
 async function reviewing(changes?: Partial<BuyerFile>) {
   const app = new TestApp({ role: 'admin' });
   app.api.answer(buyerRoutes.get, sampleFile(changes));
+  app.api.answer(buyerRoutes.tradingRecord, EMPTY_RECORD);
   app.api.answer(buyerRoutes.approve, sampleFile());
   await app.show(<BuyerScreen route={{ params: { userId: 'buyer-1' } }} />);
   return app;
@@ -59,6 +78,45 @@ test('approving again keeps an earlier narrowing, which the admin can alter', as
   await tap('Approve');
   expect(approvalsBy(app)).toEqual([
     { revision: 1, commodities: ['rice', 'rubber'] },
+  ]);
+});
+
+test('an approval can set a trading limit', async () => {
+  const app = await reviewing();
+  await tap('Approve');
+  await type('Trading limit in baht', '2,000,000');
+  await tap('Approve');
+  expect(approvalsBy(app)).toMatchObject([{ limitTHB: 2_000_000 }]);
+});
+
+test('clearing the trading limit removes it', async () => {
+  const app = await reviewing({ limitTHB: 500_000 });
+  await tap('Trading limit');
+  await type('Trading limit in baht', '');
+  await tap('Save limit');
+  expect(app.api.callsTo(buyerRoutes.setLimit)).toMatchObject([
+    { body: { limitTHB: null } },
+  ]);
+});
+
+test('a rejection shows a bid placed since the file was opened, and can suspend too', async () => {
+  const app = await reviewing();
+  const lot = toLotFacts(sampleAuction());
+  app.api.answer(buyerRoutes.tradingRecord, {
+    ...EMPTY_RECORD,
+    standingBidCount: 1,
+    standingBids: [
+      { id: 'bid-1', auctionId: 'auction-1', lot, qtyT: 30, priceTHB: 15_100 },
+    ],
+  });
+  await tap('Reject');
+  expect(await screen.findByText('30 t · ฿15,100/t')).toBeOnTheScreen();
+
+  await tap('Also suspend, and withdraw their bids');
+  await tap('A document appears to be forged');
+  await tap('Reject and suspend');
+  expect(app.api.callsTo(buyerRoutes.reject)).toMatchObject([
+    { body: { suspend: true } },
   ]);
 });
 
@@ -125,6 +183,7 @@ test('a profile that changed since it was last open can be decided at once', asy
   const { companyName } = sampleFile();
   app.api.answer(buyerRoutes.list, page([sampleFile()]));
   app.api.answer(buyerRoutes.get, sampleFile());
+  app.api.answer(buyerRoutes.tradingRecord, EMPTY_RECORD);
   await app.launch(BuyerApp);
   await tap('Verification queue');
   await tap(companyName);

@@ -1,4 +1,9 @@
-import { buyerRoutes, type BuyerFile } from '@kwian/core/contract/admin/buyers';
+import {
+  buyerRoutes,
+  type Approval,
+  type BuyerFile,
+  type TradingRecord,
+} from '@kwian/core/contract/admin/buyers';
 import { deskRoutes } from '@kwian/core/contract/admin/desk';
 import {
   profileRoutes,
@@ -6,6 +11,7 @@ import {
   type profileInput,
 } from '@kwian/core/contract/members/profile';
 import type { AuditLogEntry } from '@kwian/core/contract/services/auditLog';
+import type { Notification } from '@kwian/core/contract/services/notifications';
 import sharp from 'sharp';
 import type { z } from 'zod';
 import type { Client } from '../support/client';
@@ -47,12 +53,56 @@ export class Desk {
     return this.market.admin.call(buyerRoutes.get, { params: { userId } });
   }
 
-  async reject(buyer: Client, reason = 'Blurred'): Promise<BuyerFile> {
+  async approve(
+    buyer: Client,
+    approval: Omit<Approval, 'revision'>,
+  ): Promise<BuyerFile> {
+    const { userId, revision } = await this.file(buyer);
+    return this.market.admin.call(buyerRoutes.approve, {
+      params: { userId },
+      body: { revision, ...approval },
+    });
+  }
+
+  async reject(
+    buyer: Client,
+    reason = 'Blurred',
+    options: { suspend?: boolean } = {},
+  ): Promise<BuyerFile> {
     const { userId, revision } = await this.file(buyer);
     return this.market.admin.call(buyerRoutes.reject, {
       params: { userId },
-      body: { revision, reason },
+      body: { revision, reason, ...options },
     });
+  }
+
+  setLimit(
+    { userId }: Client,
+    limitTHB: number | string | null,
+  ): Promise<BuyerFile> {
+    return this.market.admin.call(buyerRoutes.setLimit, {
+      params: { userId },
+      body: { limitTHB },
+    });
+  }
+
+  getTradingRecord({ userId }: Client): Promise<TradingRecord> {
+    return this.market.admin.call(buyerRoutes.tradingRecord, {
+      params: { userId },
+    });
+  }
+
+  /** The ids of the buyers who await review, in order. */
+  async listQueue(): Promise<string[]> {
+    const page = await this.market.admin.call(buyerRoutes.list, {
+      query: { status: 'pending' },
+    });
+    return page.items.map(file => file.userId);
+  }
+
+  /** A buyer's notices, oldest first. */
+  async listNotices(buyer: Client): Promise<Notification[]> {
+    return (await this.market.notifications(buyer)).reverse();
   }
 
   suspend({ userId }: Client, reason = 'Unpaid order'): Promise<BuyerFile> {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useNewTermsPrompt } from './useNewTermsPrompt';
 
 interface AfterProfileSetupProps {
   /** The screens that the stack has now. */
@@ -7,7 +8,7 @@ interface AfterProfileSetupProps {
   children: ReactNode;
 }
 
-/** Lands a buyer who has just sent their profile on the holding screen, with the market behind it. */
+/** Opens what a buyer with a profile must see first: the holding screen, or changed terms. */
 export function AfterProfileSetup({
   routeNames,
   children,
@@ -21,5 +22,6 @@ export function AfterProfileSetup({
     }
     wasSettingUp.current = isSettingUp;
   }, [navigation, isSettingUp]);
+  useNewTermsPrompt(routeNames);
   return <>{children}</>;
 }

@@ -2,9 +2,13 @@ import { z } from 'zod';
 import { id, instant } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
 import { defineRoutes } from '../common/route';
+import { buyerStatus } from '../members/profile';
 
 /** The PDPA's limit for erasing personal data, backups included. */
 export const DELETION_DUE_DAYS = 90;
+
+/** How long keyed hashes of a suspended buyer's identifiers outlive their erasure. */
+export const ERASED_IDENTIFIER_YEARS = 2;
 
 /** Unfinished business. A deletion waits until every count is zero. */
 const holdsSchema = z.object({
@@ -24,6 +28,9 @@ const deletionRequestSchema = z.object({
   email: z.string().nullable(),
   /** The buyer's company or the seller's cooperative. */
   organisation: z.string().nullable(),
+  /** Null unless the user has a buyer's profile. */
+  buyerStatus: buyerStatus.nullable(),
+  suspendReason: z.string().nullable(),
   state: z.enum(['open', 'done']),
   createdAt: instant,
   dueAt: instant,
@@ -47,6 +54,12 @@ export const accountRoutes = defineRoutes('account', {
     summary: 'My open deletion request, and what holds it up',
     access: ['buyer', 'seller'],
     response: z.object({ request: deletionRequestSchema.nullable() }),
+  },
+  withdrawDeletion: {
+    method: 'DELETE',
+    path: '/deletion-requests/open',
+    summary: 'Withdraw my open deletion request, if there is one',
+    access: ['buyer', 'seller'],
   },
   listDeletions: {
     method: 'GET',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { id, optional, text } from '../common/fields';
+import { UNITS } from '../../rules/common/units';
+import { typedNumber } from '../common/amounts';
+import { id, instant, optional, text } from '../common/fields';
 import { saying } from '../common/issues';
 import { flag, pageOf, pageQuery } from '../common/paging';
 import { defineRoutes } from '../common/route';
@@ -9,10 +11,18 @@ import {
   profileDetailsSchema,
   profileSchema,
 } from '../members/profile';
+import { lotFactsSchema } from '../notices/defineNotice';
 
 export const MAX_SEARCH_LENGTH = 120;
+const MAX_LIMIT_THB = 100_000_000_000;
 
-const identifierKind = z.enum(['taxId', 'phone', 'document']);
+const identifierKind = z.enum([
+  'taxId',
+  'phone',
+  'document',
+  'contactName',
+  'companyName',
+]);
 export type IdentifierKind = z.output<typeof identifierKind>;
 
 /** The admins' verdict on the details, which a suspension hides but does not alter. */
@@ -36,11 +46,39 @@ const buyerFileSchema = profileSchema.extend({
   lastDecided: profileDetailsSchema.nullable(),
   /** Suspended accounts come first. */
   duplicates: z.array(duplicateSchema),
+  /** Set if the buyer matches an account that was erased while suspended. */
+  erasedMatch: z
+    .object({ shares: z.array(identifierKind), erasedAt: instant })
+    .nullable(),
   licenceExpiring: z.boolean(),
 });
 export type BuyerFile = z.output<typeof buyerFileSchema>;
 
+const tradingRecordSchema = z.object({
+  orders: z.number(),
+  unfinishedOrders: z.number(),
+  voidedBids: z.number(),
+  disputesWon: z.number(),
+  disputesLost: z.number(),
+  openDisputes: z.number(),
+  /** Standing bids and unfinished orders. It leaves out the maximums of automatic bids. */
+  committedTHB: z.number(),
+  standingBidCount: z.number(),
+  /** The first few of `standingBidCount`. */
+  standingBids: z.array(
+    z.object({
+      id,
+      auctionId: id,
+      lot: lotFactsSchema,
+      priceTHB: z.number(),
+      qtyT: z.number(),
+    }),
+  ),
+});
+export type TradingRecord = z.output<typeof tradingRecordSchema>;
+
 const buyerQuery = pageQuery.extend({
+  /** `pending` is the review queue, so it includes verified buyers whose change awaits review. */
   status: optional(buyerStatus),
   search: optional(z.string().max(MAX_SEARCH_LENGTH)),
   licenceExpiring: flag,
@@ -51,8 +89,17 @@ const revision = z.int().min(1);
 
 export const reasonInput = z.object({ reason: text(1, 500) });
 
-const approvalInput = z.object({
+export const limitAmount = typedNumber({
+  decimals: 2,
+  min: 0,
+  max: MAX_LIMIT_THB,
+  unit: UNITS.baht,
+});
+
+export const approvalInput = z.object({
   revision,
+  /** Null removes the trading limit. Left out, it stays as it is. */
+  limitTHB: limitAmount.nullish(),
   commodities: optional(
     commoditySet.refine(
       chosen => chosen.length > 0,
@@ -65,7 +112,11 @@ const approvalInput = z.object({
 });
 export type Approval = z.output<typeof approvalInput>;
 
-const rejectionInput = reasonInput.extend({ revision });
+const rejectionInput = reasonInput.extend({
+  revision,
+  /** Also suspends the buyer, which withdraws their standing bids. */
+  suspend: optional(z.boolean()),
+});
 export type Rejection = z.output<typeof rejectionInput>;
 
 export const buyerRoutes = defineRoutes('buyers', {
@@ -84,6 +135,13 @@ export const buyerRoutes = defineRoutes('buyers', {
     access: ['admin'],
     response: buyerFileSchema,
   },
+  tradingRecord: {
+    method: 'GET',
+    path: '/admin/buyers/:userId/trading-record',
+    summary: "A buyer's orders, voided bids, disputes and standing bids",
+    access: ['admin'],
+    response: tradingRecordSchema,
+  },
   approve: {
     method: 'POST',
     path: '/admin/buyers/:userId/approve',
@@ -98,6 +156,14 @@ export const buyerRoutes = defineRoutes('buyers', {
     summary: 'Reject a revision, with a reason that the buyer sees',
     access: ['admin'],
     body: rejectionInput,
+    response: buyerFileSchema,
+  },
+  setLimit: {
+    method: 'PUT',
+    path: '/admin/buyers/:userId/limit',
+    summary: "Set a buyer's trading limit; null for none",
+    access: ['admin'],
+    body: z.object({ limitTHB: limitAmount.nullable() }),
     response: buyerFileSchema,
   },
   suspend: {

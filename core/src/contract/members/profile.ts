@@ -3,6 +3,7 @@ import { LANGUAGES } from '../../language';
 import { plainDigits } from '../../rules/common/typedInput';
 import { calendarDay } from '../common/calendar';
 import {
+  baseRevision,
   COMMODITIES,
   commodity,
   id,
@@ -18,7 +19,15 @@ import { saying } from '../common/issues';
 import { defineRoutes } from '../common/route';
 
 /** Raise it whenever the wording of the market terms or the privacy notice changes. */
-export const TERMS_VERSION = 1;
+export const TERMS_VERSION = 2;
+
+/** The version whose text the buyer was shown. */
+const termsVersion = z.int().min(1).max(TERMS_VERSION);
+
+export const TERMS_REQUIRED = {
+  en: 'Accept the market terms to continue',
+  th: 'กรุณายอมรับข้อกำหนดของตลาดก่อนส่งข้อมูล',
+};
 
 export const buyerStatus = z.enum([
   'pending',
@@ -90,13 +99,11 @@ export const profileInput = z
     idDocUrl: photoUrl,
     documents: documentsInput.nullish(),
     language: optional(language),
-    acceptsTerms: z.boolean().refine(
-      accepted => accepted,
-      saying({
-        en: 'Accept the market terms to continue',
-        th: 'กรุณายอมรับข้อกำหนดของตลาดก่อนส่งข้อมูล',
-      }),
-    ),
+    acceptsTerms: z
+      .boolean()
+      .refine(accepted => accepted, saying(TERMS_REQUIRED)),
+    termsVersion: optional(termsVersion),
+    revision: baseRevision,
   })
   .refine(
     ({ lat, lng }) => (lat === undefined) === (lng === undefined),
@@ -135,17 +142,36 @@ export const profileDetailsSchema = z.object({
 });
 export type ProfileDetails = z.output<typeof profileDetailsSchema>;
 
+/** The details that take effect only when an admin approves them. */
+export const reviewedDetailsSchema = profileDetailsSchema.pick({
+  companyName: true,
+  taxId: true,
+  contactName: true,
+  idDocUrl: true,
+  documents: true,
+});
+export type ReviewedDetails = z.output<typeof reviewedDetailsSchema>;
+
+/** The details as last submitted, with the buyer's standing. */
 export const profileSchema = profileDetailsSchema.extend({
   userId: id,
   status: buyerStatus,
   revision: z.number(),
   /** What the buyer may bid on while verified. */
   approvedCommodities: z.array(commodity),
+  /** What a verified buyer trades under while a change awaits review; otherwise null. */
+  approvedDetails: reviewedDetailsSchema.nullable(),
+  /** The trading limit; null for none. */
+  limitTHB: z.number().nullable(),
   rejectReason: z.string().nullable(),
+  /** Why the last change was rejected. The buyer stayed verified. */
+  changeRejectReason: z.string().nullable(),
   suspendReason: z.string().nullable(),
   language,
   termsVersion: z.number(),
   termsAcceptedAt: instant,
+  /** The version that a buyer must have accepted in order to bid. */
+  requiredTermsVersion: z.number(),
   /** When the profile last joined the verification queue. */
   submittedAt: instant,
   updatedAt: instant,
@@ -164,9 +190,17 @@ export const profileRoutes = defineRoutes('profile', {
     method: 'PUT',
     path: '/profile',
     summary:
-      'Submit or replace my profile; a new tax ID or document needs verifying again',
+      'Submit or edit my profile; new names, IDs and documents await review',
     access: ['buyer'],
     body: profileInput,
+    response: profileSchema,
+  },
+  acceptTerms: {
+    method: 'PUT',
+    path: '/profile/terms',
+    summary: 'Accept a version of the market terms',
+    access: ['buyer'],
+    body: z.object({ termsVersion }),
     response: profileSchema,
   },
   setLanguage: {

@@ -1,3 +1,4 @@
+import { formatBangkok } from '../../format/time';
 import type { Localized } from '../../language';
 import { defineRefusals } from '../common/refusal';
 
@@ -24,6 +25,17 @@ const NOT_VERIFIED = {
   },
 } satisfies Record<string, Localized>;
 
+const RENEWAL_ADVICE = {
+  missing: {
+    en: 'Add the renewed one to your profile, and bid once it is approved.',
+    th: 'แนบฉบับต่ออายุในข้อมูลผู้ซื้อ เมื่ออนุมัติแล้วจะเสนอราคาได้',
+  },
+  pending: {
+    en: 'You can bid as soon as your renewal is approved.',
+    th: 'เสนอราคาได้ทันทีที่ฉบับต่ออายุได้รับอนุมัติ',
+  },
+} satisfies Record<string, Localized>;
+
 export const buyerRefusals = defineRefusals({
   not_verified: (why: keyof typeof NOT_VERIFIED) => ({
     status: 403,
@@ -33,6 +45,21 @@ export const buyerRefusals = defineRefusals({
     status: 403,
     en: 'Your account is suspended, so you cannot bid. Contact the market administrator.',
     th: 'บัญชีของคุณถูกระงับ จึงเสนอราคาไม่ได้ กรุณาติดต่อผู้ดูแลตลาด',
+  }),
+  licence_expired: (expiresOn: string, isRenewalPending: boolean) => {
+    const advice = RENEWAL_ADVICE[isRenewalPending ? 'pending' : 'missing'];
+    return {
+      status: 403,
+      en: `Your licence for this commodity ended on ${formatBangkok(expiresOn, 'date', 'en')}. ${advice.en}`,
+      th: `ใบอนุญาตค้าสินค้านี้หมดอายุเมื่อ ${formatBangkok(expiresOn, 'date', 'th')} ${advice.th}`,
+      details: { expiresOn },
+    };
+  },
+  terms_not_accepted: (termsVersion: number) => ({
+    status: 403,
+    en: 'The market terms have changed. Accept them in the latest app to bid.',
+    th: 'ข้อกำหนดของตลาดมีการเปลี่ยนแปลง กรุณายอมรับในแอปรุ่นล่าสุดก่อนเสนอราคา',
+    details: { termsVersion },
   }),
   profile_changed: () => ({
     status: 409,

@@ -9,6 +9,9 @@ const adminAction = z.enum([
   'buyer_rejected',
   'buyer_suspended',
   'buyer_reinstated',
+  'change_approved',
+  'change_rejected',
+  'limit_set',
   'document_viewed',
   'cooperative_registered',
   'cooperative_edited',
@@ -22,6 +25,7 @@ const adminAction = z.enum([
   'auction_cancelled',
   'dispute_resolved',
   'deletion_completed',
+  'deletion_withdrawn',
   'enquiry_removed',
   'rate_set',
   'cooperative_suspended',
@@ -44,6 +48,7 @@ export type AdminAction = z.output<typeof adminAction>;
 const actionFactsSchema = z.object({
   revision: z.number().optional(),
   commodities: z.array(commodity).optional(),
+  limitTHB: z.number().nullish(),
   paper: paperKind.optional(),
   /** Of a holiday. */
   day: z.iso.date().optional(),

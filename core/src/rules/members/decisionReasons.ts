@@ -10,6 +10,7 @@ export const READY_REASONS = {
       th: 'เลขผู้เสียภาษีไม่ตรงกับกิจการ',
     },
     { en: 'Valid licence needed', th: 'ต้องมีใบอนุญาตค้าที่ยังไม่หมดอายุ' },
+    { en: 'A document appears to be forged', th: 'สงสัยว่าเอกสารปลอม' },
     { en: 'This business already has an account', th: 'กิจการนี้มีบัญชีอยู่แล้ว' },
   ],
   suspend: [

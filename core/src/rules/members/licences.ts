@@ -1,28 +1,75 @@
-import { bangkokDay } from '../../format/time';
+import type { Commodity } from '../../contract/common/fields';
+import type {
+  PaperKind,
+  SupportingDocument,
+} from '../../contract/members/profile';
+import { bangkokDay, bangkokDayStartMs } from '../../format/time';
 import { DAY_MS } from '../../limits';
-import type { Paper } from './profileDetails';
 
-const LICENCE_WARNING_DAYS = 30;
+const FIRST_WARNING_DAYS = 30;
+/** Days before a licence's last day on which its holder is told. The last is the day after it. */
+const NOTICE_DAYS = [FIRST_WARNING_DAYS, 7, 1, -1];
 
-type LicenceState = 'expiring' | 'expired';
+const LICENSED_COMMODITIES: Partial<Record<PaperKind, Commodity>> = {
+  rice_licence: 'rice',
+  rubber_licence: 'rubber',
+};
 
-const licenceExpiry = ({ kind, expiresOn }: Paper): string | null =>
-  kind === 'rice_licence' || kind === 'rubber_licence' ? expiresOn : null;
+/** A trading licence with a known last day, in Bangkok. */
+export interface Licence {
+  readonly commodity: Commodity;
+  readonly expiresOn: string;
+}
 
-/** The days on which the trading licences among these papers run out. */
-export const licenceExpiries = (papers: readonly Paper[]): string[] =>
-  papers.flatMap(paper => licenceExpiry(paper) ?? []);
+interface DocumentSet {
+  readonly documents: readonly SupportingDocument[];
+}
+
+/** The documents as submitted and, while a change awaits review, as approved. */
+export interface LicenceHolder extends DocumentSet {
+  readonly approvedDetails: DocumentSet | null;
+}
+
+export const listLicences = ({ documents }: DocumentSet): Licence[] =>
+  documents.flatMap(({ kind, expiresOn }) => {
+    const commodity = LICENSED_COMMODITIES[kind];
+    return commodity && expiresOn ? { commodity, expiresOn } : [];
+  });
+
+export const listLicencesInForce = (holder: LicenceHolder): Licence[] =>
+  listLicences(holder.approvedDetails ?? holder);
+
+/** Whether a licence that outlasts `licence` has been submitted in its place. */
+export const isRenewalPending = (
+  { documents }: DocumentSet,
+  licence: Licence,
+): boolean =>
+  documents.some(
+    ({ kind, expiresOn }) =>
+      LICENSED_COMMODITIES[kind] === licence.commodity &&
+      (expiresOn === null || expiresOn > licence.expiresOn),
+  );
+
+export const hasExpired = ({ expiresOn }: Licence, nowMs: number): boolean =>
+  nowMs >= bangkokDayStartMs(expiresOn) + DAY_MS;
 
 /** A licence that runs out on or before this Bangkok day needs renewing. */
-export const renewalHorizon = (nowMs: number): string =>
-  bangkokDay(nowMs + LICENCE_WARNING_DAYS * DAY_MS);
+export const getRenewalCutoff = (nowMs: number): string =>
+  bangkokDay(nowMs + FIRST_WARNING_DAYS * DAY_MS);
 
-/** Says nothing of a licence with time to run, or of any other paper. */
-export function licenceState(
-  paper: Paper,
+export function getLicenceState(
+  licence: Licence,
   nowMs: number,
-): LicenceState | undefined {
-  const lastDay = licenceExpiry(paper);
-  if (lastDay === null || lastDay > renewalHorizon(nowMs)) return undefined;
-  return lastDay < bangkokDay(nowMs) ? 'expired' : 'expiring';
+): 'valid' | 'expiring' | 'expired' {
+  if (hasExpired(licence, nowMs)) return 'expired';
+  return licence.expiresOn > getRenewalCutoff(nowMs) ? 'valid' : 'expiring';
 }
+
+/** When the first notice later than `afterMs` is due; null once the expiry has been told. */
+export const getNextNoticeMs = (
+  { expiresOn }: Licence,
+  afterMs: number,
+): number | null =>
+  NOTICE_DAYS.map(days => bangkokDayStartMs(expiresOn) - days * DAY_MS).find(
+    dueMs => dueMs > afterMs,
+  ) ?? null;

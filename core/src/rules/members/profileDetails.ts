@@ -1,8 +1,10 @@
 import {
   profileDetailsSchema,
+  reviewedDetailsSchema,
   type PaperKind,
   type ProfileDetails,
   type ProfileInput,
+  type ReviewedDetails,
 } from '../../contract/members/profile';
 
 /** A submitted form in its one stored shape, so that revisions can be compared. */
@@ -31,17 +33,19 @@ export function toDetails(input: ProfileInput): ProfileDetails {
 }
 
 /** The order of the documents means nothing. */
-const comparable = (details: ProfileDetails): ProfileDetails => ({
+const sortDocuments = <Details extends ReviewedDetails>(
+  details: Details,
+): Details => ({
   ...details,
   documents: [...details.documents].sort((a, b) => (a.kind < b.kind ? -1 : 1)),
 });
 
-function differIn(
-  names: readonly (keyof ProfileDetails)[],
-  before: ProfileDetails,
-  after: ProfileDetails,
+function differIn<Details extends ReviewedDetails>(
+  names: readonly (keyof Details)[],
+  before: Details,
+  after: Details,
 ): boolean {
-  const [was, now] = [comparable(before), comparable(after)];
+  const [was, now] = [sortDocuments(before), sortDocuments(after)];
   return names.some(
     name => JSON.stringify(was[name]) !== JSON.stringify(now[name]),
   );
@@ -52,11 +56,17 @@ export const hasChanged = (
   after: ProfileDetails,
 ): boolean => differIn(profileDetailsSchema.keyof().options, before, after);
 
-/** A changed tax ID or document has to be verified again. */
+/** Whether the change takes effect only when an admin approves it. */
 export const needsReview = (
-  before: ProfileDetails,
-  after: ProfileDetails,
-): boolean => differIn(['taxId', 'idDocUrl', 'documents'], before, after);
+  before: ReviewedDetails,
+  after: ReviewedDetails,
+): boolean => differIn(reviewedDetailsSchema.keyof().options, before, after);
+
+/** A new tax ID or ID photo also stops the buyer from bidding until then. */
+export const needsVerification = (
+  before: ReviewedDetails,
+  after: ReviewedDetails,
+): boolean => differIn(['taxId', 'idDocUrl'], before, after);
 
 export interface Paper {
   kind: PaperKind;

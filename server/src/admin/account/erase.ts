@@ -18,7 +18,7 @@ export function completeDeletion(
   admin: Admin,
   requestId: string,
 ): DeletionRequest {
-  const { store, clock, publisher } = context;
+  const { store, clock } = context;
   store.transaction(() => {
     const { state, holds, userId, email } = findRequest(context, requestId);
     if (state === 'done') throw accountRefusals.deletion_already_done();
@@ -41,6 +41,6 @@ export function completeDeletion(
       refId: requestId,
     });
   });
-  sweepErasedData(context);
+  store.afterCommit(() => sweepErasedData(context));
   return findRequest(context, requestId);
 }

@@ -3,88 +3,163 @@ import {
   COMMODITIES,
   type Commodity,
 } from '@kwian/core/contract/common/fields';
+import type { BuyerNotice } from '@kwian/core/contract/notices/buyerNotices';
 import { buyerRefusals } from '@kwian/core/contract/refusals/buyers';
+import type { AuctionContext } from '../../auctions/context';
 import { holdPapers, releasePapers } from '../../members/profile/papers';
 import {
+  getDetailsInForce,
+  hasPendingChange,
   lastDecidedDetails,
   profileRow,
   toProfile,
   type ProfileRow,
 } from '../../members/profile/reading';
+import { addRevision, updateDetails } from '../../members/profile/revisions';
 import type { Admin } from '../../platform/actor';
 import type { CommandContext, WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { notify } from '../../services/notifications/notify';
+import { setLimit } from './limits';
+import { suspend } from './suspension';
 
-interface Decision {
-  review: 'verified' | 'rejected';
-  revision: number;
-  commodities: Commodity[];
-  reason?: string;
-}
+// A decision names the revision that the admin read. Sent twice, it is made once.
 
-export const approval = ({
-  revision,
-  commodities = [...COMMODITIES],
-}: Approval): Decision => ({
-  review: 'verified',
-  revision,
-  commodities,
-});
-
-export const rejection = ({ revision, reason }: Rejection): Decision => ({
-  review: 'rejected',
-  revision,
-  commodities: [],
-  reason,
-});
-
-/** Decides on the revision that the admin saw. A suspension stays as it is. */
-export function decide(
+/** Approves a profile or a change. A suspension stays as it is. */
+export function approve(
   context: CommandContext,
   admin: Admin,
-  userId: string,
-  decision: Decision,
+  buyerId: string,
+  { revision, limitTHB, commodities = [...COMMODITIES] }: Approval,
 ): void {
-  const { review, revision, commodities, reason } = decision;
   context.store.transaction(() => {
-    const profile = profileRow(context, userId);
-    if (profile.revision !== revision) throw buyerRefusals.profile_changed();
-    if (isRepeat(profile, decision)) return;
+    const row = profileRow(context, buyerId);
+    if (row.revision !== revision) throw buyerRefusals.profile_changed();
+    if (limitTHB !== undefined) setLimit(context, admin, buyerId, limitTHB);
 
-    storeDecision(context, profile, decision);
+    const isRepeat =
+      row.review === 'verified' &&
+      row.decided_revision === revision &&
+      row.approved_commodities === JSON.stringify(commodities);
+    if (isRepeat) return;
+
+    const submitted = toProfile(row);
+    updateDetails(context, buyerId, submitted, submitted);
+    markDecided(context, row);
+    context.store.run(
+      `UPDATE buyer_profiles SET review = 'verified', reject_reason = NULL, approved_commodities = ?
+       WHERE user_id = ?`,
+      JSON.stringify(commodities),
+      buyerId,
+    );
     recordAdminAction(context, admin, {
-      action: review === 'verified' ? 'buyer_approved' : 'buyer_rejected',
-      buyerId: userId,
-      note: reason,
+      action: hasPendingChange(row) ? 'change_approved' : 'buyer_approved',
+      buyerId,
       facts: { revision, commodities },
     });
-    // The notice of an approval says that bidding is open.
-    if (review === 'rejected' || profile.status !== 'suspended')
-      notify(context, userId, { type: review, refId: userId, facts: {} });
+    notifyOfApproval(context, row, commodities);
   });
 }
 
-const isRepeat = (profile: ProfileRow, decision: Decision): boolean =>
-  profile.decided_revision === decision.revision &&
-  profile.approved_commodities === JSON.stringify(decision.commodities) &&
-  profile.reject_reason === (decision.reason ?? null);
-
-function storeDecision(
-  context: WriteContext,
-  profile: ProfileRow,
-  decision: Decision,
+/** Rejects the pending change of a verified buyer, or else the profile. */
+export function reject(
+  context: AuctionContext,
+  admin: Admin,
+  buyerId: string,
+  rejection: Rejection,
 ): void {
-  const decidedBefore = lastDecidedDetails(context, profile);
-  holdPapers(context, profile.user_id, toProfile(profile));
+  const { revision, reason } = rejection;
+  context.store.transaction(() => {
+    const row = profileRow(context, buyerId);
+    if (!isRepeatedRejection(row, rejection)) {
+      if (row.revision !== revision) throw buyerRefusals.profile_changed();
+      const isChange = hasPendingChange(row);
+      if (isChange) revertChange(context, row, reason);
+      else rejectProfile(context, row, reason);
+      recordAdminAction(context, admin, {
+        action: isChange ? 'change_rejected' : 'buyer_rejected',
+        buyerId,
+        note: reason,
+        facts: { revision },
+      });
+      const type = isChange ? 'change_rejected' : 'rejected';
+      notify(context, buyerId, { type, refId: buyerId, facts: {} });
+    }
+    if (rejection.suspend && row.status !== 'suspended')
+      suspend(context, admin, buyerId, reason);
+  });
+}
+
+const isRepeatedRejection = (
+  row: ProfileRow,
+  { revision, reason }: Rejection,
+): boolean =>
+  (row.revision === revision && row.reject_reason === reason) ||
+  (row.revision === revision + 1 && row.change_reject_reason === reason);
+
+/** The approved commodities stay, as the default of a later approval. */
+function rejectProfile(
+  context: WriteContext,
+  row: ProfileRow,
+  reason: string,
+): void {
+  markDecided(context, row);
+  context.store.run(
+    "UPDATE buyer_profiles SET review = 'rejected', reject_reason = ? WHERE user_id = ?",
+    reason,
+    row.user_id,
+  );
+}
+
+/** Restores the approved details as the next revision. */
+function revertChange(
+  context: WriteContext,
+  row: ProfileRow,
+  reason: string,
+): void {
+  addRevision(context, row, { ...toProfile(row), ...getDetailsInForce(row) });
+  markDecided(context, profileRow(context, row.user_id));
+  context.store.run(
+    'UPDATE buyer_profiles SET change_reject_reason = ? WHERE user_id = ?',
+    reason,
+    row.user_id,
+  );
+}
+
+function markDecided(context: WriteContext, row: ProfileRow): void {
+  const decidedBefore = lastDecidedDetails(context, row);
+  holdPapers(context, row.user_id, toProfile(row));
   if (decidedBefore) releasePapers(context, decidedBefore);
   context.store.run(
-    `UPDATE buyer_profiles
-     SET review = ?, approved_commodities = ?, reject_reason = ?, decided_revision = revision
-     WHERE user_id = ?`,
-    decision.review,
-    JSON.stringify(decision.commodities),
-    decision.reason,
-    profile.user_id,
+    'UPDATE buyer_profiles SET decided_revision = revision, change_reject_reason = NULL WHERE user_id = ?',
+    row.user_id,
   );
+}
+
+/** Tells the buyer what the approval changed, given their profile from before it. */
+function notifyOfApproval(
+  context: CommandContext,
+  before: ProfileRow,
+  commodities: Commodity[],
+): void {
+  const { userId: refId, approvedCommodities, status } = toProfile(before);
+  const send = (notice: BuyerNotice): void => notify(context, refId, notice);
+  const added = commodities.filter(each => !approvedCommodities.includes(each));
+  const removed = approvedCommodities.filter(
+    each => !commodities.includes(each),
+  );
+
+  if (hasPendingChange(before))
+    send({ type: 'change_approved', refId, facts: {} });
+  // These two say that bidding is open, so a suspended buyer gets neither.
+  if (status === 'pending' || status === 'rejected')
+    send({ type: 'verified', refId, facts: { commodities } });
+  if (status === 'verified' && added.length > 0)
+    send({ type: 'commodities_added', refId, facts: { commodities: added } });
+  if (removed.length > 0)
+    send({
+      type: 'commodities_removed',
+      refId,
+      facts: { commodities: removed },
+    });
 }

@@ -1,15 +1,17 @@
 import type { BuyerFile, BuyerQuery } from '@kwian/core/contract/admin/buyers';
 import type { Page } from '@kwian/core/contract/common/paging';
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
-import { renewalHorizon } from '@kwian/core/rules/members/licences';
+import { getRenewalCutoff } from '@kwian/core/rules/members/licences';
 import { duplicatesOf } from '../../members/profile/duplicates';
+import { findErasedMatch } from '../../members/profile/erasedIdentifiers';
 import {
   lastDecidedDetails,
   toProfile,
   type ProfileRow,
 } from '../../members/profile/reading';
 import { soughtKeys } from '../../members/profile/searchKeys';
-import type { QueryContext } from '../../platform/context';
+import { signingKey } from '../../platform/access/signingKey';
+import type { CommandContext, QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
 
 interface FileRow extends ProfileRow {
@@ -18,7 +20,7 @@ interface FileRow extends ProfileRow {
 }
 
 const HAS_LICENCE_DUE =
-  'p.user_id IN (SELECT user_id FROM licence_expiries WHERE expires_on <= @horizon)';
+  'EXISTS (SELECT 1 FROM licence_expiries WHERE user_id = p.user_id AND expires_on <= @cutoff)';
 
 const SELECT_FILES = `
   SELECT p.*, u.email, ${HAS_LICENCE_DUE} AS licence_expiring
@@ -27,35 +29,40 @@ const SELECT_FILES = `
 const MATCHES_SEARCH = `(instr(p.search_key, @key) OR instr(p.search_key, @phone)
   OR instr(replace(u.email, '-', ''), @key))`;
 
-const toFile = (context: QueryContext, row: FileRow): BuyerFile => ({
+const toFile = (
+  context: QueryContext,
+  hashKey: string,
+  row: FileRow,
+): BuyerFile => ({
   ...toProfile(row),
   email: row.email,
   review: row.review,
   lastDecided: lastDecidedDetails(context, row),
   duplicates: duplicatesOf(context, row.user_id),
+  erasedMatch: findErasedMatch(context, hashKey, row.user_id),
   licenceExpiring: row.licence_expiring === 1,
 });
 
-export function buyerFile(context: QueryContext, userId: string): BuyerFile {
+export function buyerFile(context: CommandContext, userId: string): BuyerFile {
   const row = context.store.get<FileRow>(
     `${SELECT_FILES} WHERE p.user_id = @userId`,
     {
       userId,
-      horizon: renewalHorizon(context.clock.now()),
+      cutoff: getRenewalCutoff(context.clock.now()),
     },
   );
   if (!row) throw commonRefusals.not_found();
-  return toFile(context, row);
+  return toFile(context, signingKey(context.settings), row);
 }
 
 export function listBuyerFiles(
-  context: QueryContext,
+  context: CommandContext,
   { status, search, licenceExpiring, cursor, limit }: BuyerQuery,
 ): Page<BuyerFile> {
   const [afterAt, afterId] = readCursor(cursor, [0, '']);
   const conditions = [
     '(p.submitted_at, p.user_id) > (@afterAt, @afterId)',
-    status && 'p.status = @status',
+    status && (status === 'pending' ? 'p.in_queue' : 'p.status = @status'),
     search && MATCHES_SEARCH,
     licenceExpiring && HAS_LICENCE_DUE,
   ].filter(Boolean);
@@ -64,17 +71,18 @@ export function listBuyerFiles(
      ORDER BY p.submitted_at, p.user_id LIMIT @limit + 1`,
     {
       ...soughtKeys(search ?? ''),
-      horizon: renewalHorizon(context.clock.now()),
+      cutoff: getRenewalCutoff(context.clock.now()),
       afterAt,
       afterId,
       status,
       limit,
     },
   );
+  const hashKey = signingKey(context.settings);
   return toPage(
     rows,
     limit,
     row => [row.submitted_at, row.user_id],
-    row => toFile(context, row),
+    row => toFile(context, hashKey, row),
   );
 }

@@ -1,9 +1,11 @@
 import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
 import type { AuctionContext } from '../../auctions/context';
 import { handle, type Handler } from '../../platform/http/handler';
-import { approval, decide, rejection } from './decisions';
+import { approve, reject } from './decisions';
 import { buyerFile, listBuyerFiles } from './files';
+import { setLimit } from './limits';
 import { reinstate, suspend } from './suspension';
+import { getTradingRecord } from './tradingRecord';
 
 export const buyerHandlers: Handler<AuctionContext>[] = [
   handle(buyerRoutes.list, (context, { query }) =>
@@ -12,12 +14,19 @@ export const buyerHandlers: Handler<AuctionContext>[] = [
   handle(buyerRoutes.get, (context, { params }) =>
     buyerFile(context, params.userId),
   ),
+  handle(buyerRoutes.tradingRecord, (context, { params }) =>
+    getTradingRecord(context, params.userId),
+  ),
   handle(buyerRoutes.approve, (context, { actor, params, body }) => {
-    decide(context, actor, params.userId, approval(body));
+    approve(context, actor, params.userId, body);
     return buyerFile(context, params.userId);
   }),
   handle(buyerRoutes.reject, (context, { actor, params, body }) => {
-    decide(context, actor, params.userId, rejection(body));
+    reject(context, actor, params.userId, body);
+    return buyerFile(context, params.userId);
+  }),
+  handle(buyerRoutes.setLimit, (context, { actor, params, body }) => {
+    setLimit(context, actor, params.userId, body.limitTHB);
     return buyerFile(context, params.userId);
   }),
   handle(buyerRoutes.suspend, (context, { actor, params, body }) => {

@@ -1,5 +1,5 @@
 import type { DeskCounts } from '@kwian/core/contract/admin/desk';
-import { renewalHorizon } from '@kwian/core/rules/members/licences';
+import { getRenewalCutoff } from '@kwian/core/rules/members/licences';
 import type { QueryContext } from '../../platform/context';
 
 export function deskCounts(context: QueryContext): DeskCounts {
@@ -9,11 +9,11 @@ export function deskCounts(context: QueryContext): DeskCounts {
       ...values,
     )?.total ?? 0;
   return {
-    pendingBuyers: count(`buyer_profiles WHERE status = 'pending'`),
+    pendingBuyers: count('buyer_profiles WHERE in_queue'),
     verifiedBuyers: count(`buyer_profiles WHERE status = 'verified'`),
     expiringLicences: count(
       '(SELECT DISTINCT user_id FROM licence_expiries WHERE expires_on <= ?)',
-      renewalHorizon(context.clock.now()),
+      getRenewalCutoff(context.clock.now()),
     ),
     openDisputes: count(`disputes WHERE outcome = 'open'`),
     openDeletions: count(`deletion_requests WHERE state = 'open'`),

@@ -2,14 +2,22 @@ import type {
   Duplicate,
   IdentifierKind,
 } from '@kwian/core/contract/admin/buyers';
+import type { ReviewedDetails } from '@kwian/core/contract/members/profile';
+import { isFullName, toNameKey } from '@kwian/core/rules/members/names';
 import type { QueryContext, WriteContext } from '../../platform/context';
+import {
+  getDetailsInForce,
+  getSubmittedDetails,
+  type ProfileRow,
+} from './reading';
 
 const MAX_DUPLICATES = 10;
+const INDEX_BATCH_SIZE = 50;
 
 export function rememberIdentifiers(
   context: WriteContext,
   userId: string,
-  identifiers: Record<IdentifierKind, string[]>,
+  identifiers: Partial<Record<IdentifierKind, string[]>>,
 ): void {
   for (const [kind, values] of Object.entries(identifiers)) {
     context.store.run(
@@ -20,6 +28,45 @@ export function rememberIdentifiers(
       JSON.stringify(values),
     );
   }
+}
+
+/** Replaces a buyer's indexed names. Unlike other identifiers, earlier ones are not kept. */
+export function indexNames(
+  context: WriteContext,
+  userId: string,
+  versions: readonly ReviewedDetails[],
+): void {
+  const toKeys = (names: string[]): string[] =>
+    names.map(toNameKey).filter(Boolean);
+  context.store.run(
+    "DELETE FROM buyer_identifiers WHERE user_id = ? AND kind IN ('companyName', 'contactName')",
+    userId,
+  );
+  rememberIdentifiers(context, userId, {
+    companyName: toKeys(versions.map(each => each.companyName)),
+    contactName: toKeys(
+      versions.map(each => each.contactName).filter(isFullName),
+    ),
+  });
+}
+
+/** Indexes one batch of the profiles that were stored before names were compared. */
+export function indexStoredNames(context: WriteContext): void {
+  const { store } = context;
+  const rows = store.all<ProfileRow>(
+    'SELECT p.* FROM unindexed_names CROSS JOIN buyer_profiles p USING (user_id) LIMIT ?',
+    INDEX_BATCH_SIZE,
+  );
+  if (rows.length === 0) return;
+  store.transaction(() => {
+    for (const row of rows) {
+      indexNames(context, row.user_id, [
+        getSubmittedDetails(row),
+        getDetailsInForce(row),
+      ]);
+      store.run('DELETE FROM unindexed_names WHERE user_id = ?', row.user_id);
+    }
+  });
 }
 
 // Thousands of accounts may share one value, so their list is never read to its end: the

@@ -1,7 +1,7 @@
 import { profileRoutes } from '@kwian/core/contract/members/profile';
 import { handle, type Handler } from '../../platform/http/handler';
 import { profileOf } from './reading';
-import { saveProfile, setLanguage } from './save';
+import { acceptTerms, saveProfile, setLanguage } from './save';
 
 export const profileHandlers: Handler[] = [
   handle(profileRoutes.get, (context, { actor }) =>
@@ -10,6 +10,10 @@ export const profileHandlers: Handler[] = [
   handle(profileRoutes.save, (context, { actor, body, language }) =>
     saveProfile(context, actor.userId, body, language),
   ),
+  handle(profileRoutes.acceptTerms, (context, { actor, body }) => {
+    acceptTerms(context, actor.userId, body.termsVersion);
+    return profileOf(context, actor.userId);
+  }),
   handle(profileRoutes.setLanguage, (context, { actor, body }) =>
     setLanguage(context, actor.userId, body.language),
   ),

@@ -1,11 +1,15 @@
-import { MINUTE_MS } from '@kwian/core/limits';
+import { HOUR_MS, SECOND_MS } from '@kwian/core/limits';
 import type { Job } from '../../platform/jobs/job';
-import { remindOfExpiringLicences } from './licences';
+import { indexStoredNames } from './duplicates';
+import { deleteExpiredHashes } from './erasedIdentifiers';
+import { sendLicenceNotices } from './licences';
 
 export const profileJobs: Job[] = [
   {
-    name: 'remind-of-licences',
-    everyMs: 10 * MINUTE_MS,
-    run: remindOfExpiringLicences,
+    name: 'send-licence-notices',
+    everyMs: 5 * SECOND_MS,
+    run: sendLicenceNotices,
   },
+  { name: 'index-stored-names', everyMs: 5 * SECOND_MS, run: indexStoredNames },
+  { name: 'delete-expired-hashes', everyMs: HOUR_MS, run: deleteExpiredHashes },
 ];

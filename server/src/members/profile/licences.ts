@@ -1,51 +1,78 @@
-import type { SupportingDocument } from '@kwian/core/contract/members/profile';
+import type { ReviewedDetails } from '@kwian/core/contract/members/profile';
 import {
-  licenceExpiries,
-  renewalHorizon,
+  getNextNoticeMs,
+  hasExpired,
+  isRenewalPending,
+  listLicences,
+  type Licence,
 } from '@kwian/core/rules/members/licences';
 import type { CommandContext, WriteContext } from '../../platform/context';
 import { notify } from '../../services/notifications/notify';
+import { getSubmittedDetails, profileRow } from './reading';
 
-/** A day that stays keeps its row, so an edit brings no second reminder. */
+// Most licences end on 31 December, so their notices fall due together.
+const NOTICE_BATCH_SIZE = 50;
+
+/** A licence whose last day stays keeps its row, so an edit repeats no notice. */
 export function trackLicences(
-  context: WriteContext,
+  { store }: WriteContext,
   userId: string,
-  documents: SupportingDocument[],
+  inForce: ReviewedDetails,
 ): void {
-  const days = JSON.stringify(licenceExpiries(documents));
-  context.store.run(
-    `DELETE FROM licence_expiries
-     WHERE user_id = ? AND expires_on NOT IN (SELECT value FROM json_each(?))`,
+  const licences = listLicences(inForce);
+  store.run(
+    `DELETE FROM licence_expiries WHERE user_id = ? AND (commodity, expires_on) NOT IN (
+       SELECT value ->> 'commodity', value ->> 'expiresOn' FROM json_each(?))`,
     userId,
-    days,
+    JSON.stringify(licences),
   );
-  context.store.run(
-    `INSERT OR IGNORE INTO licence_expiries (user_id, expires_on)
-     SELECT ?, value FROM json_each(?)`,
-    userId,
-    days,
-  );
+  for (const licence of licences) {
+    store.run(
+      `INSERT OR IGNORE INTO licence_expiries (user_id, commodity, expires_on, next_notice_at)
+       VALUES (?, ?, ?, ?)`,
+      userId,
+      licence.commodity,
+      licence.expiresOn,
+      getNextNoticeMs(licence, -Infinity),
+    );
+  }
 }
 
-export function remindOfExpiringLicences(context: CommandContext): void {
-  const now = context.clock.now();
-  context.store.transaction(() => {
-    const due = context.store.runReturning<{
-      userId: string;
-      expiresOn: string;
-    }>(
-      `UPDATE licence_expiries SET reminded_at = ?
-       WHERE expires_on <= ? AND reminded_at IS NULL
-       RETURNING user_id AS userId, expires_on AS expiresOn`,
-      now,
-      renewalHorizon(now),
-    );
-    for (const { userId, expiresOn } of due) {
-      notify(context, userId, {
-        type: 'licence_expiring',
-        refId: userId,
-        facts: { expiresOn },
-      });
+function notifyHolder(
+  context: CommandContext,
+  userId: string,
+  licence: Licence,
+  nowMs: number,
+): void {
+  const notice = { refId: userId, facts: licence };
+  if (hasExpired(licence, nowMs)) {
+    notify(context, userId, { type: 'licence_expired', ...notice });
+    return;
+  }
+  const submitted = getSubmittedDetails(profileRow(context, userId));
+  if (!isRenewalPending(submitted, licence))
+    notify(context, userId, { type: 'licence_expiring', ...notice });
+}
+
+export function sendLicenceNotices(context: CommandContext): void {
+  const { store, clock } = context;
+  const nowMs = clock.now();
+  const due = store.all<Licence & { userId: string }>(
+    `SELECT user_id AS userId, commodity, expires_on AS expiresOn FROM licence_expiries
+     WHERE next_notice_at <= ? LIMIT ?`,
+    nowMs,
+    NOTICE_BATCH_SIZE,
+  );
+  if (due.length === 0) return;
+  store.transaction(() => {
+    for (const { userId, ...licence } of due) {
+      store.run(
+        'UPDATE licence_expiries SET next_notice_at = ? WHERE user_id = ? AND commodity = ?',
+        getNextNoticeMs(licence, nowMs),
+        userId,
+        licence.commodity,
+      );
+      notifyHolder(context, userId, licence, nowMs);
     }
   });
 }

@@ -1,51 +1,43 @@
 import type { Profile } from '@kwian/core/contract/members/profile';
-import { bangkokDayStartMs } from '@kwian/core/format/time';
-import { MINUTE_MS } from '@kwian/core/limits';
 import { decisionReasonIn } from '@kwian/core/rules/members/decisionReasons';
-import { licenceState } from '@kwian/core/rules/members/licences';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerNow } from '../../hooks/connection/useServerNow';
 import { useFormat } from '../../i18n/useFormat';
 import { Callout } from '../display/Callout';
+import { LicenceNotices } from './LicenceNotices';
 
-const REASONS = ['suspendReason', 'rejectReason'] as const;
+const REASONS = [
+  'suspendReason',
+  'rejectReason',
+  'changeRejectReason',
+] as const;
+
+interface StandingNoticesProps {
+  profile: Profile;
+  onRenew?: () => void;
+}
 
 /** What is wrong with a profile: why it was suspended or rejected, and licences running out. */
 export function StandingNotices({
   profile,
-}: {
-  profile: Profile;
-}): ReactElement {
+  onRenew,
+}: StandingNoticesProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const nowMs = useServerNow(MINUTE_MS);
   return (
     <>
       {REASONS.map(name => {
         const reason = profile[name];
-        return reason === null ? null : (
+        return reason ? (
           <Callout
             key={name}
             tone="danger"
             title={t(`profile.standing.${name}`)}
             message={decisionReasonIn(reason, format.language)}
           />
-        );
-      })}
-      {profile.documents.map(paper => {
-        const state = licenceState(paper, nowMs);
-        return state && paper.expiresOn ? (
-          <Callout
-            key={paper.kind}
-            tone="warning"
-            message={t(`profile.licence.${state}`, {
-              label: t(`profile.paper.${paper.kind}`),
-              date: format.time(bangkokDayStartMs(paper.expiresOn), 'date'),
-            })}
-          />
         ) : null;
       })}
+      <LicenceNotices holder={profile} onRenew={onRenew} />
     </>
   );
 }

@@ -64,6 +64,9 @@ export const admin = {
     submitted: { en: 'Submitted: {{time}}', th: 'ส่งเมื่อ {{time}}' },
     licenceDue: { en: 'Licence to renew', th: 'ต้องต่อใบอนุญาต' },
     resubmitted: { en: 'Resubmitted', th: 'ส่งตรวจใหม่' },
+    changePending: { en: 'Change to review', th: 'มีการแก้ไขรอตรวจ' },
+    newName: { en: 'New name: {{name}}', th: 'ขอเปลี่ยนชื่อเป็น {{name}}' },
+    duplicateName: { en: 'Name matches another account', th: 'ชื่อซ้ำกับบัญชีอื่น' },
     duplicate: { en: 'Matches another account', th: 'ซ้ำกับบัญชีอื่น' },
     suspendedDuplicate: {
       en: 'Matches a suspended account',
@@ -98,7 +101,13 @@ export const admin = {
     termsAccepted: { en: 'Terms accepted', th: 'ยอมรับข้อกำหนด' },
     more: { en: 'More', th: 'เพิ่มเติม' },
     call: { en: 'Call {{phone}}', th: 'โทร {{phone}}' },
+    erasedMatch: {
+      en: 'Deleted while suspended, {{date}}',
+      th: 'บัญชีที่ลบขณะถูกระงับ เมื่อ {{date}}',
+    },
     shares: {
+      companyName: { en: 'Same company name', th: 'ชื่อกิจการเดียวกัน' },
+      contactName: { en: 'Same contact name', th: 'ชื่อผู้ติดต่อเดียวกัน' },
       taxId: { en: 'Same tax ID', th: 'เลขผู้เสียภาษีเดียวกัน' },
       phone: { en: 'Same phone', th: 'เบอร์โทรเดียวกัน' },
       document: { en: 'Same document image', th: 'รูปเอกสารเดียวกัน' },
@@ -117,14 +126,37 @@ export const admin = {
       th: '{{name}} ยังถูกระงับอยู่จนกว่าจะได้รับคืนสิทธิ์',
     },
   },
+  approveChange: {
+    title: { en: 'Approve the change', th: 'อนุมัติการแก้ไข' },
+    message: {
+      en: '{{name}} trades under the new details from now on.',
+      th: '{{name}} จะซื้อขายด้วยข้อมูลใหม่ตั้งแต่นี้ไป',
+    },
+  },
+  rejectChange: {
+    title: { en: 'Reject the change', th: 'ไม่อนุมัติการแก้ไข' },
+    message: {
+      en: '{{name}} sees the reason and keeps the approved details.',
+      th: '{{name}} จะเห็นเหตุผลนี้ และใช้ข้อมูลเดิมที่อนุมัติไว้ต่อไป',
+    },
+  },
   reject: {
     action: { en: 'Reject', th: 'ไม่อนุมัติ' },
     again: { en: 'Withdraw approval', th: 'เพิกถอนการอนุมัติ' },
     title: { en: 'Reject profile', th: 'ไม่อนุมัติผู้ซื้อ' },
     message: {
-      en: '{{name}} sees the reason and can resubmit. Any bids already placed still stand.',
-      th: '{{name}} จะเห็นเหตุผลนี้และส่งข้อมูลใหม่ได้ หากเสนอราคาไว้แล้ว ข้อเสนอนั้นยังมีผล',
+      en: '{{name}} sees the reason and can resubmit.',
+      th: '{{name}} จะเห็นเหตุผลนี้และส่งข้อมูลใหม่ได้',
     },
+    bidsStand: {
+      en: 'These bids can still win, unless you also suspend',
+      th: 'ข้อเสนอเหล่านี้ยังชนะได้ หากไม่ระงับบัญชีด้วย',
+    },
+    suspendToo: {
+      en: 'Also suspend, and withdraw their bids',
+      th: 'ระงับบัญชีและถอนข้อเสนอด้วย',
+    },
+    andSuspend: { en: 'Reject and suspend', th: 'ไม่อนุมัติและระงับบัญชี' },
   },
   suspend: {
     action: { en: 'Suspend', th: 'ระงับบัญชี' },
@@ -133,6 +165,7 @@ export const admin = {
       en: 'All bids of {{name}} in live auctions are withdrawn for good. Their orders carry on, and they see the reason.',
       th: 'ข้อเสนอทั้งหมดของ {{name}} ในการประมูลที่ยังไม่ปิดจะถูกถอนถาวร คำสั่งซื้อเดิมยังดำเนินต่อ และผู้ซื้อจะเห็นเหตุผลนี้',
     },
+    bidsGo: { en: 'Bids to be withdrawn', th: 'ข้อเสนอที่จะถูกถอน' },
   },
   reinstate: {
     action: { en: 'Reinstate', th: 'คืนสิทธิ์' },
@@ -140,6 +173,32 @@ export const admin = {
     message: {
       en: '{{name}} returns to “{{status}}”. Withdrawn bids are not restored.',
       th: '{{name}} จะกลับสู่สถานะ “{{status}}” ข้อเสนอที่ถูกถอนไปแล้วจะไม่กลับคืน',
+    },
+  },
+  limit: {
+    action: { en: 'Trading limit', th: 'วงเงินซื้อ' },
+    message: {
+      en: 'The most that {{name}} can have in bids and unfinished orders. Lowering it takes back no bid.',
+      th: 'ยอดรวมสูงสุดของข้อเสนอและคำสั่งซื้อที่ยังไม่เสร็จของ {{name}} การลดวงเงินไม่กระทบข้อเสนอเดิม',
+    },
+    field: { en: 'Trading limit in baht', th: 'วงเงินซื้อ (บาท)' },
+    hint: { en: 'Leave it blank for no limit', th: 'เว้นว่างหากไม่จำกัดวงเงิน' },
+    save: { en: 'Save limit', th: 'บันทึกวงเงิน' },
+  },
+  trading: {
+    title: { en: 'Trading record', th: 'ประวัติการซื้อ' },
+    orders: { en: 'Orders', th: 'คำสั่งซื้อ' },
+    unfinishedOrders: { en: 'Unfinished orders', th: 'คำสั่งซื้อที่ยังไม่เสร็จ' },
+    voidedBids: { en: 'Voided bids', th: 'ข้อเสนอที่ถูกยกเลิก' },
+    disputesWon: { en: 'Disputes won', th: 'ข้อพิพาทที่ชนะ' },
+    disputesLost: { en: 'Disputes lost', th: 'ข้อพิพาทที่แพ้' },
+    openDisputes: { en: 'Open disputes', th: 'ข้อพิพาทที่ยังไม่ยุติ' },
+    standingBidCount: { en: 'Standing bids', th: 'ข้อเสนอที่ยังมีผล' },
+    moreBids: { en: 'and {{total}} more', th: 'และอีก {{total}} รายการ' },
+    committed: { en: 'Committed now', th: 'ยอดผูกพันตอนนี้' },
+    committedHint: {
+      en: 'Standing bids and unfinished orders. The maximums of automatic bids are secret, so they are left out.',
+      th: 'รวมข้อเสนอที่ยังมีผลและคำสั่งซื้อที่ยังไม่เสร็จ ไม่รวมราคาสูงสุดของการเสนออัตโนมัติซึ่งเป็นความลับ',
     },
   },
   disputeDecided: {

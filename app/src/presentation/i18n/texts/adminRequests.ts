@@ -40,6 +40,12 @@ export const adminRequests = {
     open: { en: 'Open', th: 'รอดำเนินการ' },
     done: { en: 'Done', th: 'ดำเนินการแล้ว' },
     erased: { en: 'Deleted account', th: 'บัญชีที่ลบแล้ว' },
+    suspended: { en: 'Suspended: {{reason}}', th: 'ถูกระงับ: {{reason}}' },
+    hashesKept: {
+      en: 'For {{years}} years after deletion, an account with the same tax ID, phone or document is flagged.',
+      th: 'หลังลบข้อมูล ระบบจะยังเตือนบัญชีที่ใช้เลขผู้เสียภาษี เบอร์โทร หรือเอกสารเดียวกันอีก {{years}} ปี',
+    },
+    openFile: { en: "Open the buyer's file", th: 'ดูข้อมูลผู้ซื้อ' },
     complete: { en: 'Delete data', th: 'ลบข้อมูล' },
     question: { en: 'Delete this account for good?', th: 'ลบบัญชีนี้ถาวรหรือไม่' },
     warning: {

@@ -15,6 +15,9 @@ export const auditLog = {
     buyer_rejected: { en: 'Buyer rejected', th: 'ไม่อนุมัติผู้ซื้อ' },
     buyer_suspended: { en: 'Buyer suspended', th: 'ระงับบัญชีผู้ซื้อ' },
     buyer_reinstated: { en: 'Buyer reinstated', th: 'คืนสิทธิ์ผู้ซื้อ' },
+    change_approved: { en: 'Change approved', th: 'อนุมัติการแก้ไข' },
+    change_rejected: { en: 'Change rejected', th: 'ไม่อนุมัติการแก้ไข' },
+    limit_set: { en: 'Trading limit set', th: 'กำหนดวงเงินซื้อ' },
     document_viewed: { en: 'Document viewed', th: 'เปิดดูเอกสาร' },
     cooperative_registered: {
       en: 'Cooperative registered',
@@ -33,6 +36,10 @@ export const auditLog = {
     deletion_completed: {
       en: 'Data deleted on request',
       th: 'ลบข้อมูลตามคำขอ',
+    },
+    deletion_withdrawn: {
+      en: 'Deletion request withdrawn',
+      th: 'ถอนคำขอลบข้อมูล',
     },
     enquiry_removed: { en: 'Enquiry removed', th: 'นำข้อความของผู้สนใจออก' },
     rate_set: { en: 'Exchange rate set', th: 'ตั้งอัตราแลกเปลี่ยน' },

@@ -12,14 +12,25 @@ export const profile = {
     title: { en: 'Edit profile', th: 'แก้ไขข้อมูลผู้ซื้อ' },
     save: { en: 'Save changes', th: 'บันทึกการแก้ไข' },
     resubmit: { en: 'Resubmit for verification', th: 'ส่งตรวจสอบอีกครั้ง' },
-    warningTitle: { en: 'This needs verifying again', th: 'ต้องยืนยันตัวตนใหม่' },
-    warningWhileSuspended: {
-      en: 'You changed your tax ID or a document. It must be approved before you can bid, even after your suspension ends.',
-      th: 'คุณเปลี่ยนเลขผู้เสียภาษีหรือเอกสาร แม้พ้นการระงับแล้วก็ต้องได้รับอนุมัติใหม่ก่อนจึงจะเสนอราคาได้',
+    verificationTitle: {
+      en: 'This needs verifying again',
+      th: 'ต้องยืนยันตัวตนใหม่',
     },
-    warning: {
-      en: 'You changed your tax ID or a document. You cannot place or raise bids until it is approved. Bids already placed still stand.',
-      th: 'คุณเปลี่ยนเลขผู้เสียภาษีหรือเอกสาร จะเสนอราคาหรือเพิ่มราคาไม่ได้จนกว่าจะได้รับอนุมัติ ส่วนราคาที่เสนอไว้แล้วยังมีผลอยู่',
+    verificationWhileSuspended: {
+      en: 'You changed your tax ID or ID photo. It must be approved before you can bid, even after your suspension ends.',
+      th: 'คุณเปลี่ยนเลขผู้เสียภาษีหรือรูปบัตร แม้พ้นการระงับแล้วก็ต้องได้รับอนุมัติใหม่ก่อนจึงจะเสนอราคาได้',
+    },
+    reviewTitle: { en: 'This change needs review', th: 'การแก้ไขนี้ต้องรอตรวจ' },
+    review: {
+      en: 'A new name or document takes effect once the market approves it. Until then you trade under your approved details.',
+      th: 'ชื่อหรือเอกสารใหม่จะมีผลเมื่อตลาดอนุมัติ ระหว่างนี้คุณยังซื้อขายได้ด้วยข้อมูลเดิม',
+    },
+    sendForReview: { en: 'Send for review', th: 'ส่งให้ตรวจ' },
+    savedPhoto: { en: 'Saved photo', th: 'รูปที่บันทึกไว้' },
+    otherPhoto: { en: 'Another photo', th: 'รูปอื่น' },
+    verification: {
+      en: 'You changed your tax ID or ID photo. You cannot place or raise bids until it is approved. Bids already placed still stand.',
+      th: 'คุณเปลี่ยนเลขผู้เสียภาษีหรือรูปบัตร จะเสนอราคาหรือเพิ่มราคาไม่ได้จนกว่าจะได้รับอนุมัติ ส่วนราคาที่เสนอไว้แล้วยังมีผลอยู่',
     },
   },
   form: {
@@ -95,13 +106,23 @@ export const profile = {
   },
   licence: {
     expiring: {
-      en: '{{label}} expires on {{date}}',
-      th: '{{label}}จะหมดอายุ {{date}}',
+      en: '{{commodity}} licence ends on {{date}}',
+      th: 'ใบอนุญาตค้า{{commodity}}จะหมดอายุ {{date}}',
+    },
+    expiringEffect: {
+      en: 'After that day, bidding on it closes until a renewal is approved.',
+      th: 'หลังจากนั้นจะเสนอราคาสินค้านี้ไม่ได้ จนกว่าฉบับต่ออายุจะได้รับอนุมัติ',
     },
     expired: {
-      en: '{{label}} expired on {{date}}',
-      th: '{{label}}หมดอายุแล้วเมื่อ {{date}}',
+      en: '{{commodity}} licence ended on {{date}}',
+      th: 'ใบอนุญาตค้า{{commodity}}หมดอายุเมื่อ {{date}}',
     },
+    expiredEffect: {
+      en: 'Bidding on it is closed until a renewal is approved.',
+      th: 'เสนอราคาสินค้านี้ไม่ได้ จนกว่าฉบับต่ออายุจะได้รับอนุมัติ',
+    },
+    pending: { en: 'The renewal awaits review.', th: 'ฉบับต่ออายุรอตรวจอยู่' },
+    renew: { en: 'Add the renewed licence', th: 'แนบฉบับต่ออายุ' },
   },
   status: {
     pending: { en: 'Pending', th: 'รอตรวจสอบ' },
@@ -119,7 +140,11 @@ export const profile = {
     },
     verified: {
       title: { en: 'You are verified', th: 'ยืนยันตัวตนเรียบร้อย' },
-      message: { en: 'Bidding is open to you now.', th: 'คุณเริ่มเสนอราคาได้ทันที' },
+      message: {
+        en: 'You can bid on: {{commodities}}',
+        th: 'สินค้าที่เสนอราคาได้: {{commodities}}',
+      },
+      closed: { en: 'You cannot bid just now.', th: 'ขณะนี้คุณยังเสนอราคาไม่ได้' },
     },
     rejected: {
       title: { en: 'Verification not approved', th: 'การยืนยันตัวตนไม่ผ่าน' },
@@ -136,12 +161,45 @@ export const profile = {
       },
     },
     rejectReason: { en: 'Reason for rejection', th: 'เหตุผลที่ไม่ผ่าน' },
+    changeRejectReason: {
+      en: 'The last change was not approved',
+      th: 'การแก้ไขล่าสุดไม่ผ่านการอนุมัติ',
+    },
     suspendReason: { en: 'Reason for suspension', th: 'เหตุผลที่ถูกระงับ' },
     submitted: { en: 'Submitted', th: 'ส่งเมื่อ' },
     mayBidOn: { en: 'Approved for', th: 'สินค้าที่อนุมัติ' },
     browse: { en: 'Browse auctions', th: 'ดูการประมูล' },
     correct: { en: 'Correct and resubmit', th: 'แก้ไขและส่งใหม่' },
     orders: { en: 'See my orders', th: 'ดูคำสั่งซื้อของฉัน' },
+  },
+  change: {
+    title: { en: 'Your change awaits review', th: 'การแก้ไขของคุณรอตรวจอยู่' },
+    message: {
+      en: 'Until it is approved, you trade as {{name}} under your approved documents.',
+      th: 'ระหว่างรออนุมัติ คุณซื้อขายในชื่อ {{name}} ตามเอกสารเดิม',
+    },
+  },
+  limit: {
+    title: { en: 'Trading limit', th: 'วงเงินซื้อ' },
+    none: { en: 'No limit', th: 'ไม่จำกัด' },
+  },
+  newTerms: {
+    title: { en: 'The terms have changed', th: 'ข้อกำหนดฉบับใหม่' },
+    intro: {
+      en: 'Accept them to keep bidding. Your standing bids and orders carry on either way.',
+      th: 'กรุณายอมรับเพื่อเสนอราคาต่อ ราคาที่เสนอไว้และคำสั่งซื้อเดิมยังมีผลตามปกติ',
+    },
+    changes: { en: 'What is new', th: 'สิ่งที่เปลี่ยน' },
+    accept: { en: 'Accept the new terms', th: 'ยอมรับข้อกำหนดใหม่' },
+    required: {
+      en: 'Accept the new market terms to bid',
+      th: 'ต้องยอมรับข้อกำหนดฉบับใหม่ก่อนเสนอราคา',
+    },
+    read: { en: 'Read the new terms', th: 'อ่านข้อกำหนดใหม่' },
+    updateApp: {
+      en: 'Update the app to read and accept the new terms. Until then you cannot bid.',
+      th: 'กรุณาอัปเดตแอปเพื่ออ่านและยอมรับข้อกำหนดฉบับใหม่ ระหว่างนี้จะเสนอราคาไม่ได้',
+    },
   },
   legal: {
     terms: { en: 'Market terms', th: 'ข้อกำหนดของตลาด' },

@@ -1,5 +1,8 @@
+import { COMMODITIES } from '@kwian/core/contract/common/fields';
 import type { Profile } from '@kwian/core/contract/members/profile';
 import { maskTaxId } from '@kwian/core/format/identity';
+import { HOUR_MS } from '@kwian/core/limits';
+import { biddingRefusal } from '@kwian/core/rules/members/verification';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +10,8 @@ import { View } from 'react-native';
 import { CallMarket } from '../../components/account/CallMarket';
 import { STATUS_LOOKS } from '../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../components/buyer/commodityNames';
-import { StandingNotices } from '../../components/buyer/StandingNotices';
+import { formatTradingLimit } from '../../components/buyer/formatTradingLimit';
+import { ProfileAlerts } from '../../components/buyer/ProfileAlerts';
 import { Button } from '../../components/controls/Button';
 import { QueryView } from '../../components/data/QueryView';
 import { AppText } from '../../components/display/AppText';
@@ -19,6 +23,7 @@ import {
   ScreenFooter,
 } from '../../components/layout/Screen';
 import { Outcome } from '../../components/states/Outcome';
+import { useServerNow } from '../../hooks/connection/useServerNow';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useFormat } from '../../i18n/useFormat';
 
@@ -26,7 +31,21 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const nowMs = useServerNow(HOUR_MS);
   const { status } = profile;
+  const { companyName } = profile.approvedDetails ?? profile;
+  const openCommodities = COMMODITIES.filter(
+    commodity => !biddingRefusal(profile, commodity, nowMs),
+  );
+
+  function getMessage(): string {
+    if (status !== 'verified') return t(`profile.standing.${status}.message`);
+    if (openCommodities.length === 0)
+      return t('profile.standing.verified.closed');
+    return t('profile.standing.verified.message', {
+      commodities: commodityNames(openCommodities, t),
+    });
+  }
 
   const browse = {
     label: t(
@@ -59,20 +78,26 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
           <Outcome
             {...STATUS_LOOKS[status]}
             title={t(`profile.standing.${status}.title`)}
-            message={t(`profile.standing.${status}.message`)}
+            message={getMessage()}
           >
-            <StandingNotices profile={profile} />
+            <ProfileAlerts profile={profile} />
             <Card variant="filled">
-              <AppText variant="title">{profile.companyName}</AppText>
+              <AppText variant="title">{companyName}</AppText>
               <DetailRow
                 label={t('profile.field.taxId')}
                 value={maskTaxId(profile.taxId)}
               />
               {status === 'verified' ? (
-                <DetailRow
-                  label={t('profile.standing.mayBidOn')}
-                  value={commodityNames(profile.approvedCommodities, t)}
-                />
+                <>
+                  <DetailRow
+                    label={t('profile.standing.mayBidOn')}
+                    value={commodityNames(profile.approvedCommodities, t)}
+                  />
+                  <DetailRow
+                    label={t('profile.limit.title')}
+                    value={formatTradingLimit(profile.limitTHB, t)}
+                  />
+                </>
               ) : (
                 <DetailRow
                   label={t('profile.standing.submitted')}
@@ -80,7 +105,7 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
                 />
               )}
             </Card>
-            {status !== 'verified' && <CallMarket flush />}
+            <CallMarket flush />
           </Outcome>
         </View>
       </ScreenBody>

@@ -8,7 +8,10 @@ import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useFormat } from '../../i18n/useFormat';
-import { LEGAL_CLAUSES } from './legalClauses';
+import { MARKET_TERMS } from './legal/marketTerms';
+import { PRIVACY_NOTICE } from './legal/privacyNotice';
+
+const LEGAL_CLAUSES = { terms: MARKET_TERMS, privacy: PRIVACY_NOTICE };
 
 export function TermsScreen({
   route,

@@ -1,14 +1,22 @@
 import { dayAsTyped } from '@kwian/core/contract/common/calendar';
+import { saying } from '@kwian/core/contract/common/issues';
 import {
+  profileInput,
+  TERMS_REQUIRED,
   TERMS_VERSION,
   type Profile,
-  type profileInput,
   type ProfileInput,
 } from '@kwian/core/contract/members/profile';
 import { formatPhone, formatTaxId } from '@kwian/core/format/identity';
 import type { Language } from '@kwian/core/language';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
+
+/** A draft may hold a tick that was given for an earlier text, which does not count. */
+export const profileFormSchema = profileInput.refine(
+  ({ termsVersion }) => termsVersion === TERMS_VERSION,
+  saying(TERMS_REQUIRED, ['acceptsTerms']),
+);
 
 export type ProfileValues = z.input<typeof profileInput>;
 
@@ -30,6 +38,7 @@ export const BLANK_PROFILE: ProfileValues = {
   idDocUrl: '',
   documents: [],
   acceptsTerms: false,
+  termsVersion: null,
 };
 
 export const toFormValues = (
@@ -53,5 +62,6 @@ export const toFormValues = (
     number: number ?? '',
     expiresOn: expiresOn ? dayAsTyped(expiresOn, language) : '',
   })),
-  acceptsTerms: profile.termsVersion === TERMS_VERSION,
+  acceptsTerms: profile.termsVersion >= TERMS_VERSION,
+  termsVersion: Math.min(profile.termsVersion, TERMS_VERSION),
 });

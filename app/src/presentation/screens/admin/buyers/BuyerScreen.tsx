@@ -19,12 +19,15 @@ import { Row, Stack } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { useFormat } from '../../../i18n/useFormat';
 import { MainActions, MoreActions } from './components/BuyerActions';
+import { ChangeBadge } from './components/ChangeBadge';
 import { Changes } from './components/Changes';
 import { DecisionDialog, type Decision } from './components/DecisionDialog';
 import { Duplicates } from './components/Duplicates';
 import { NextInQueue } from './components/NextInQueue';
 import { OtherDetails } from './components/OtherDetails';
 import { Papers } from './components/Papers';
+import { TradingRecordSection } from './components/TradingRecordSection';
+import { awaitsReview, getTradingName } from './flags';
 
 function Heading({ buyer }: { buyer: BuyerFile }): ReactElement {
   const { t } = useTranslation();
@@ -32,10 +35,11 @@ function Heading({ buyer }: { buyer: BuyerFile }): ReactElement {
   return (
     <Stack gap="xs">
       <AppText variant="section" role="heading">
-        {buyer.companyName}
+        {getTradingName(buyer)}
       </AppText>
       <Row wrap role="status">
         <BuyerStatusBadge status={buyer.status} />
+        {buyer.approvedDetails && <ChangeBadge />}
         <AppText variant="caption" color="muted">
           {buyer.status === 'verified'
             ? t('admin.review.approvedFor', {
@@ -59,7 +63,9 @@ function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
   const ask = (decision: Decision): void => setAsking({ decision, on: buyer });
 
   const isDecidedSince = (earlier: BuyerFile): boolean =>
-    earlier.status === 'pending' && buyer.status !== 'pending';
+    awaitsReview(earlier) &&
+    (!awaitsReview(buyer) ||
+      (earlier.status !== 'suspended' && buyer.status === 'suspended'));
   // A sheet left open would overrule a colleague's decision unseen.
   if (asking && isDecidedSince(asking.on)) setAsking(undefined);
 
@@ -69,6 +75,8 @@ function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
   }
 
   function footer(): ReactElement {
+    // Checked first, since rejecting a change also makes a revision.
+    if (isDecidedSince(read)) return <NextInQueue decided={buyer} />;
     if (buyer.revision !== read.revision)
       return (
         <>
@@ -76,7 +84,6 @@ function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
           <Button label={t('admin.review.readAgain')} onPress={readAgain} />
         </>
       );
-    if (isDecidedSince(read)) return <NextInQueue decided={buyer} />;
     return <MainActions buyer={buyer} onChoose={ask} />;
   }
 
@@ -90,6 +97,7 @@ function Review({ buyer }: { buyer: BuyerFile }): ReactElement {
         </Stack>
         <Changes buyer={buyer} />
         <Papers buyer={buyer} />
+        <TradingRecordSection buyer={buyer} />
         <OtherDetails buyer={buyer} />
         <MoreActions buyer={buyer} onChoose={ask} />
       </ScreenBody>

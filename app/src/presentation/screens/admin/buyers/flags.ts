@@ -1,22 +1,30 @@
 import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
 
-const MATCHES_ANOTHER = {
-  tone: 'warning',
-  label: 'admin.buyers.duplicate',
-} as const;
-const MATCHES_SUSPENDED = {
-  tone: 'danger',
-  label: 'admin.buyers.suspendedDuplicate',
+const FLAGS = {
+  identifier: { tone: 'warning', label: 'admin.buyers.duplicate' },
+  name: { tone: 'warning', label: 'admin.buyers.duplicateName' },
+  suspended: { tone: 'danger', label: 'admin.buyers.suspendedDuplicate' },
 } as const;
 
+/** The gravest way in which a buyer matches another account. */
 export function duplicateFlag({
   duplicates,
-}: BuyerFile): typeof MATCHES_ANOTHER | typeof MATCHES_SUSPENDED | undefined {
-  if (duplicates.length === 0) return undefined;
-  return duplicates.some(({ status }) => status === 'suspended')
-    ? MATCHES_SUSPENDED
-    : MATCHES_ANOTHER;
+  erasedMatch,
+}: BuyerFile): (typeof FLAGS)[keyof typeof FLAGS] | undefined {
+  if (erasedMatch || duplicates.some(({ status }) => status === 'suspended'))
+    return FLAGS.suspended;
+  const shared = duplicates.flatMap(({ shares }) => shares);
+  if (shared.includes('companyName') || shared.includes('contactName'))
+    return FLAGS.name;
+  return shared.length > 0 ? FLAGS.identifier : undefined;
 }
 
 export const isResubmitted = (buyer: BuyerFile): boolean =>
   buyer.review === 'pending' && buyer.lastDecided !== null;
+
+export const awaitsReview = (buyer: BuyerFile): boolean =>
+  buyer.review === 'pending' || buyer.approvedDetails !== null;
+
+/** The name that the buyer trades under, which a pending change does not alter. */
+export const getTradingName = (buyer: BuyerFile): string =>
+  (buyer.approvedDetails ?? buyer).companyName;

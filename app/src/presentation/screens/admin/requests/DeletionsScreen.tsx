@@ -1,26 +1,36 @@
 import {
   accountRoutes,
+  ERASED_IDENTIFIER_YEARS,
   isHeld,
   type DeletionRequest,
 } from '@kwian/core/contract/admin/account';
+import { decisionReasonIn } from '@kwian/core/rules/members/decisionReasons';
+import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeletionProgress } from '../../../components/account/DeletionProgress';
+import { STATUS_LOOKS } from '../../../components/buyer/BuyerStatusBadge';
+import { Button } from '../../../components/controls/Button';
 import { PagedList } from '../../../components/data/PagedList';
 import { AppText } from '../../../components/display/AppText';
+import { Callout } from '../../../components/display/Callout';
 import { ConfirmButton } from '../../../components/form/ConfirmButton';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useApiList } from '../../../hooks/api/useApiList';
 import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useFormat } from '../../../i18n/useFormat';
 
 function DeletionCard({ request }: { request: DeletionRequest }): ReactElement {
   const { t } = useTranslation();
   const complete = useApiMutation(accountRoutes.completeDeletion);
-  const { id, organisation, email, state, holds } = request;
+  const { language } = useFormat();
+  const navigation = useNavigation();
+  const { id, userId, organisation, email, state, holds, suspendReason } =
+    request;
   const account = email ?? t('adminRequests.deletions.erased');
   return (
     <Card>
@@ -32,7 +42,27 @@ function DeletionCard({ request }: { request: DeletionRequest }): ReactElement {
           </AppText>
         )}
       </View>
+      {suspendReason ? (
+        <Callout
+          {...STATUS_LOOKS.suspended}
+          title={t('adminRequests.deletions.suspended', {
+            reason: decisionReasonIn(suspendReason, language),
+          })}
+          message={t('adminRequests.deletions.hashesKept', {
+            years: ERASED_IDENTIFIER_YEARS,
+          })}
+        />
+      ) : null}
       <DeletionProgress request={request} />
+      {request.buyerStatus && (
+        <Button
+          small
+          variant="secondary"
+          label={t('adminRequests.deletions.openFile')}
+          aria-label={`${t('adminRequests.deletions.openFile')}: ${account}`}
+          onPress={() => navigation.navigate('AdminBuyer', { userId })}
+        />
+      )}
       {state === 'open' && !isHeld(holds) && (
         <ConfirmButton
           small

@@ -1,12 +1,11 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { HOUR_MS } from '@kwian/core/limits';
-import { biddingRefusal } from '@kwian/core/rules/members/verification';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePhase } from '../../../components/auction/usePhase';
 import type { Action } from '../../../components/display/Callout';
 import { useOnline } from '../../../hooks/connection/useOnline';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
+import { useBiddingRefusal } from '../../../hooks/session/useBiddingRefusal';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { useUser } from '../../../hooks/session/useUser';
 import { useFormat } from '../../../i18n/useFormat';
@@ -24,28 +23,14 @@ export interface BidBarrier {
 
 function useStandingBarrier({ symbol }: Auction): BidBarrier | undefined {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const format = useFormat();
   const { role } = useUser();
   const { data: profile } = useProfile();
+  const refusal = useBiddingRefusal(symbol.commodity);
   if (role !== 'buyer')
     return { tone: 'neutral', message: t('bidding.blocked.admin') };
   if (profile === undefined)
     return { tone: 'neutral', message: t('bidding.blocked.profile') };
-
-  const refusal = biddingRefusal(profile, symbol.commodity);
-  if (!refusal) return undefined;
-  return {
-    tone: 'warning',
-    message: format.localized(refusal.reason),
-    action: {
-      label: t(
-        profile ? 'bidding.blocked.viewStatus' : 'bidding.blocked.setUpProfile',
-      ),
-      onPress: () =>
-        navigation.navigate(profile ? 'AwaitingVerification' : 'ProfileSetup'),
-    },
-  };
+  return refusal && { tone: 'warning', ...refusal };
 }
 
 export function useBidBarrier(

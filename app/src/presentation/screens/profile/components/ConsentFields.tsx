@@ -1,7 +1,9 @@
+import { TERMS_VERSION } from '@kwian/core/contract/members/profile';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LegalRows } from '../../../components/account/LegalRows';
-import { FormCheckbox } from '../../../components/form/fields';
+import { Checkbox } from '../../../components/controls/Checkbox';
 import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { Stack } from '../../../components/layout/Stack';
@@ -9,15 +11,21 @@ import type { ProfileFieldsProps } from '../formValues';
 
 export function ConsentFields({ control }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const accepts = useController({ control, name: 'acceptsTerms' });
+  const version = useController({ control, name: 'termsVersion' });
   return (
     <Card>
       <Stack gap="none">
         <LegalRows flush />
       </Stack>
       <Divider />
-      <FormCheckbox
-        control={control}
-        name="acceptsTerms"
+      <Checkbox
+        checked={accepts.field.value && version.field.value === TERMS_VERSION}
+        error={accepts.fieldState.error?.message}
+        onChange={checked => {
+          version.field.onChange(TERMS_VERSION);
+          accepts.field.onChange(checked);
+        }}
         label={t('profile.form.accept')}
         hint={t('profile.form.acceptHint')}
       />

@@ -17,6 +17,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../../../components/buyer/commodityNames';
+import { formatTradingLimit } from '../../../../components/buyer/formatTradingLimit';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { AppText } from '../../../../components/display/AppText';
 import type { IconShape } from '../../../../components/display/Icon';
@@ -26,6 +27,8 @@ import type { Tone } from '../../../../theme/colors';
 const LOOKS: Partial<Record<AdminAction, { icon: IconShape; tone: Tone }>> = {
   buyer_approved: STATUS_LOOKS.verified,
   buyer_rejected: STATUS_LOOKS.rejected,
+  change_approved: STATUS_LOOKS.verified,
+  change_rejected: STATUS_LOOKS.rejected,
   buyer_suspended: STATUS_LOOKS.suspended,
   buyer_reinstated: { icon: Undo2, tone: 'success' },
   document_viewed: { icon: Eye, tone: 'neutral' },
@@ -36,7 +39,7 @@ function screenOf(
   { action, refId, buyerId, companyName }: AuditLogEntry,
   namesBuyer: boolean,
 ): NavigationAction | undefined {
-  if (action === 'auction_cancelled')
+  if (action.startsWith('auction_') || action === 'bid_voided')
     return StackActions.push('AuctionDetail', { auctionId: refId });
   if (action === 'dispute_resolved')
     return StackActions.push('AdminDispute', { disputeId: refId });
@@ -58,13 +61,14 @@ export function AuditLogRow({
   const format = useFormat();
   const navigation = useNavigation();
   const screen = screenOf(entry, namesBuyer);
-  const { paper, commodities = [], revision, day, lot } = entry.facts;
+  const { paper, commodities = [], revision, day, lot, limitTHB } = entry.facts;
   const subject = format.join(
     namesBuyer ? entry.companyName : null,
     lot && formatLotName(lot, format.language),
     paper && t(`profile.paper.${paper}`),
     day && format.time(bangkokDayStartMs(day), 'date'),
     commodityNames(commodities, t),
+    limitTHB === undefined ? null : formatTradingLimit(limitTHB, t),
     revision === undefined ? null : t('auditLog.revision', { revision }),
   );
   return (

@@ -1,14 +1,17 @@
 import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
 import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_LOOKS } from '../../../../components/buyer/BuyerStatusBadge';
+import { formatTradingLimit } from '../../../../components/buyer/formatTradingLimit';
 import { Button } from '../../../../components/controls/Button';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { Section } from '../../../../components/layout/Section';
 import { Row, Stack } from '../../../../components/layout/Stack';
 import { useOnline } from '../../../../hooks/connection/useOnline';
+import { awaitsReview, getTradingName } from '../flags';
 import type { Decision } from './DecisionDialog';
 
 const LOOKS = {
@@ -16,7 +19,8 @@ const LOOKS = {
   reject: STATUS_LOOKS.rejected,
   suspend: STATUS_LOOKS.suspended,
   reinstate: STATUS_LOOKS.verified,
-};
+  limit: { icon: Gauge, tone: 'info' },
+} as const;
 
 interface ActionsProps {
   buyer: BuyerFile;
@@ -25,11 +29,14 @@ interface ActionsProps {
 
 function decisionsOn(buyer: BuyerFile): Record<'main' | 'more', Decision[]> {
   const suspension = buyer.status === 'suspended' ? 'reinstate' : 'suspend';
-  if (buyer.review === 'pending')
-    return { main: ['reject', 'approve'], more: [suspension] };
+  if (awaitsReview(buyer))
+    return { main: ['reject', 'approve'], more: ['limit', suspension] };
   return {
     main: [suspension],
-    more: buyer.review === 'verified' ? ['approve', 'reject'] : ['approve'],
+    more:
+      buyer.review === 'verified'
+        ? ['limit', 'approve', 'reject']
+        : ['limit', 'approve'],
   };
 }
 
@@ -55,7 +62,8 @@ export function MainActions({ buyer, onChoose }: ActionsProps): ReactElement {
 export function MoreActions({ buyer, onChoose }: ActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId, companyName, review } = buyer;
+  const { userId, review } = buyer;
+  const companyName = getTradingName(buyer);
   const titleOf = (decision: Decision): string =>
     review === 'verified' && (decision === 'approve' || decision === 'reject')
       ? t(`admin.${decision}.again`)
@@ -76,6 +84,11 @@ export function MoreActions({ buyer, onChoose }: ActionsProps): ReactElement {
           flush
           {...LOOKS[decision]}
           title={titleOf(decision)}
+          value={
+            decision === 'limit'
+              ? formatTradingLimit(buyer.limitTHB, t)
+              : undefined
+          }
           onPress={() => onChoose(decision)}
         />
       ))}

@@ -13,13 +13,15 @@ import { Card } from '../../../../components/layout/Card';
 import { Row, Stack } from '../../../../components/layout/Stack';
 import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../../i18n/useFormat';
-import { duplicateFlag, isResubmitted } from '../flags';
+import { duplicateFlag, getTradingName, isResubmitted } from '../flags';
+import { ChangeBadge } from './ChangeBadge';
 
 export function BuyerCard({ buyer }: { buyer: BuyerFile }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const nowMs = useServerNow(MINUTE_MS);
+  const tradingName = getTradingName(buyer);
   const duplicate = duplicateFlag(buyer);
   return (
     <Card
@@ -28,7 +30,12 @@ export function BuyerCard({ buyer }: { buyer: BuyerFile }): ReactElement {
       }
     >
       <Stack gap="none">
-        <AppText variant="title">{buyer.companyName}</AppText>
+        <AppText variant="title">{tradingName}</AppText>
+        {buyer.companyName !== tradingName && (
+          <AppText variant="label" color="label">
+            {t('admin.buyers.newName', { name: buyer.companyName })}
+          </AppText>
+        )}
         <AppText variant="caption" color="muted">
           {format.join(buyer.contactName, maskTaxId(buyer.taxId))}
         </AppText>
@@ -40,6 +47,7 @@ export function BuyerCard({ buyer }: { buyer: BuyerFile }): ReactElement {
       </Stack>
       <Row wrap>
         <BuyerStatusBadge status={buyer.status} />
+        {buyer.approvedDetails && <ChangeBadge />}
         {isResubmitted(buyer) && (
           <Badge tone="info" label={t('admin.buyers.resubmitted')} />
         )}

@@ -1,4 +1,7 @@
-import type { BuyerFile } from '@kwian/core/contract/admin/buyers';
+import type {
+  BuyerFile,
+  IdentifierKind,
+} from '@kwian/core/contract/admin/buyers';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
@@ -18,8 +21,20 @@ export function Duplicates({
   const navigation = useNavigation();
   const flag = duplicateFlag(buyer);
   if (!flag) return null;
+  const { erasedMatch } = buyer;
+  const describeShares = (kinds: IdentifierKind[]): string =>
+    format.join(...kinds.map(kind => t(`admin.review.shares.${kind}`)));
   return (
     <Callout icon={Flag} tone={flag.tone} message={t(flag.label)}>
+      {erasedMatch && (
+        <ListRow
+          flush
+          title={t('admin.review.erasedMatch', {
+            date: format.time(erasedMatch.erasedAt, 'date'),
+          })}
+          subtitle={describeShares(erasedMatch.shares)}
+        />
+      )}
       {buyer.duplicates.map(({ userId, companyName, status, shares }) => (
         <ListRow
           key={userId}
@@ -27,7 +42,7 @@ export function Duplicates({
           title={companyName}
           subtitle={format.join(
             t(`profile.status.${status}`),
-            ...shares.map(kind => t(`admin.review.shares.${kind}`)),
+            describeShares(shares),
           )}
           onPress={() =>
             navigation.dispatch(StackActions.push('AdminBuyer', { userId }))

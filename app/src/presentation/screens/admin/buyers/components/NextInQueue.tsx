@@ -15,10 +15,17 @@ export function NextInQueue({ decided }: { decided: BuyerFile }): ReactElement {
   const next = queue.items.find(({ userId }) => userId !== decided.userId);
   return (
     <>
-      <Callout
-        {...STATUS_LOOKS[decided.status]}
-        message={t(`profile.status.${decided.status}`)}
-      />
+      {decided.status === 'verified' && decided.changeRejectReason ? (
+        <Callout
+          {...STATUS_LOOKS.rejected}
+          message={t('auditLog.action.change_rejected')}
+        />
+      ) : (
+        <Callout
+          {...STATUS_LOOKS[decided.status]}
+          message={t(`profile.status.${decided.status}`)}
+        />
+      )}
       {next ? (
         <Button
           label={t('admin.queue.next')}
