@@ -7,6 +7,7 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuyerStatusBadge } from '../../../components/buyer/BuyerStatusBadge';
+import { ProfileAlerts } from '../../../components/buyer/ProfileAlerts';
 import { AppText } from '../../../components/display/AppText';
 import { Badge } from '../../../components/display/Badge';
 import { DetailBlock } from '../../../components/display/DetailBlock';
@@ -31,7 +32,7 @@ function ProfileFacts({ profile }: { profile: Profile }): ReactElement {
       />
       <DetailRow
         label={t('account.contact')}
-        value={profile.contactName}
+        value={(profile.approvedDetails ?? profile).contactName}
         hint={formatPhone(profile.phone)}
       />
       <DetailBlock label={t('profile.field.address')} value={profile.address} />
@@ -57,7 +58,9 @@ export function Identity(): ReactElement {
         <IconDisc icon={ROLE_ICONS[role]} size={56} />
         <Stack gap="none" align="flex-start" fill>
           <AppText variant="section">
-            {profile?.companyName ?? cooperative?.name ?? roleName}
+            {(profile?.approvedDetails ?? profile)?.companyName ??
+              cooperative?.name ??
+              roleName}
           </AppText>
           <AppText
             variant="caption"
@@ -72,6 +75,7 @@ export function Identity(): ReactElement {
           {cooperative && <Badge label={roleName} tone="info" />}
         </Stack>
       </Row>
+      {profile && <ProfileAlerts profile={profile} />}
       {profile && <ProfileFacts profile={profile} />}
     </Stack>
   );
