@@ -24,6 +24,8 @@ export function useOpenSubject(): (subject: AlertSubject) => void {
           return edition === 'coop'
             ? push('Lot', { auctionId: refId })
             : navigation.navigate('AuctionDetail', { auctionId: refId });
+        case 'cooperative':
+          return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
         case 'order':
           return push('OrderDetail', { orderId: refId });
         case 'profile':
