@@ -29,6 +29,9 @@ export function createServices({ apiUrl, device }: Surroundings): Services {
   const socket = createMarketSocket(apiUrl);
   const link = new SocketLink(socket, session);
   const realtime = createSocketRealtime(socket, link.connection);
+  link.connection.subscribe(connection =>
+    reachability.setSocketLive(connection === 'live'),
+  );
 
   // Asking for the time also shows whether the server answers at all.
   const askTime = (): void => void clock.sync();

@@ -12,6 +12,13 @@ export interface DownloadedFile {
   base64: string;
 }
 
+export type PhotoSize = 'thumbnail' | 'full';
+
+export interface UploadOptions {
+  signal: AbortSignal;
+  onProgress: (percent: number) => void;
+}
+
 /** The server's routes, as the contract declares them by area. Nothing is ever queued. */
 export interface Api {
   /** Rejects with `Refused` or `Unreachable`. */
@@ -24,10 +31,16 @@ export interface Api {
     route: R,
     input: RouteInput<R>,
   ): Promise<DownloadedFile>;
-  /** Resolves to the photo's path on the server. */
-  uploadPhoto(photo: LocalPhoto): Promise<string>;
-  /** Resolves to a URI that an Image can show; a photo's own path needs the bearer token. */
-  loadPhoto(path: string): Promise<string>;
+  /** A new path on the server, which a draft can hold before its photo is uploaded. */
+  createPhotoUrl(): string;
+  /** Uploads `photo` to a `url` from `createPhotoUrl`. It is safe to repeat. */
+  uploadPhoto(
+    url: string,
+    photo: LocalPhoto,
+    options: UploadOptions,
+  ): Promise<void>;
+  /** Resolves to a data URI that an Image can show; `url` itself needs the bearer token. */
+  loadPhoto(url: string, size: PhotoSize, signal: AbortSignal): Promise<string>;
 }
 
 /** The server said no, in a message that is ready to show. */

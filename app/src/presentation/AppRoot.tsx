@@ -11,6 +11,7 @@ import { ErrorBoundary } from './components/states/ErrorBoundary';
 import { useObservable } from './hooks/app/useObservable';
 import { useRunningServices } from './hooks/app/useRunningServices';
 import { ServicesContext, useServices } from './hooks/app/useServices';
+import { PhotoScope } from './photos/PhotoScope';
 import { Splash } from './screens/auth/components/Splash';
 import { createQueryClient } from './store/queryClient';
 import { useTheme } from './theme/theme';
@@ -37,7 +38,9 @@ function SessionScope({ children }: { children: ReactNode }): ReactElement {
           storage={session.storage}
           whileRestoring={<Splash />}
         >
-          {children}
+          <PhotoScope storage={session.storage} whileRestoring={<Splash />}>
+            {children}
+          </PhotoScope>
         </UserScope>
       );
   }

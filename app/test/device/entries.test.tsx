@@ -33,6 +33,7 @@ jest.mock('react-native-keychain', () => ({
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
 }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('react-native-compressor', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-share', () => ({}));

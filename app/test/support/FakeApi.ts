@@ -21,6 +21,7 @@ type Responder<R extends Route> = (
 /** The routes as fixed JSON, held to the contract both ways. A route without an answer is a 404. */
 export class FakeApi implements Api {
   readonly uploads: LocalPhoto[] = [];
+  private photoCount = 0;
   private readonly responders = new Map<Route, Responder<never>>();
   private readonly calls: { route: Route; input: unknown }[] = [];
 
@@ -75,11 +76,12 @@ export class FakeApi implements Api {
     return { name: route.name, mimeType: route.produces, base64: 'ZmlsZQ==' };
   }
 
-  uploadPhoto(photo: LocalPhoto): Promise<string> {
-    return Promise.resolve(`/uploads/photo-${this.uploads.push(photo)}`);
+  createPhotoUrl(): string {
+    return `/uploads/photo-${++this.photoCount}`;
   }
 
-  loadPhoto(path: string): Promise<string> {
-    return Promise.resolve(`file://${path}`);
-  }
+  uploadPhoto: Api['uploadPhoto'] = (_url, photo) =>
+    Promise.resolve(void this.uploads.push(photo));
+
+  loadPhoto: Api['loadPhoto'] = url => Promise.resolve(`file://${url}`);
 }

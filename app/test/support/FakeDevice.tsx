@@ -14,8 +14,8 @@ import type {
   System,
   Vault,
 } from '../../src/domain/device';
-import type { Photos } from '../../src/domain/photos';
 import type { Sharing } from '../../src/domain/sharing';
+import { createFakePhotos } from './createFakePhotos';
 
 const done = (): Promise<void> => Promise.resolve();
 
@@ -66,14 +66,7 @@ export class FakeDevice implements Device {
     },
   };
 
-  readonly photos = {
-    pick: jest.fn<Photos['pick']>().mockResolvedValue({
-      outcome: 'picked',
-      photos: [{ uri: 'file:///photo.jpg' }],
-    }),
-    compress: jest.fn<Photos['compress']>(photo => Promise.resolve(photo)),
-    toFormData: () => Promise.resolve(new FormData()),
-  };
+  readonly photos = createFakePhotos();
 
   readonly locator = {
     locate: jest

@@ -116,6 +116,15 @@ describe('an upload under a chosen id', () => {
   });
 });
 
+test('a POST that repeats its Idempotency-Key gets the same URL', async () => {
+  const input = {
+    body: photoForm(await createNoisePhoto(40)),
+    idempotencyKey: 'upload-key',
+  };
+  const first = await market.admin.call(uploadRoutes.create, input);
+  expect(await market.admin.call(uploadRoutes.create, input)).toEqual(first);
+});
+
 describe('the quota of unattached uploads', () => {
   let owner: Client;
   let oldestUrl: string;

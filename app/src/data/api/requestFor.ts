@@ -4,19 +4,20 @@ import {
   type RouteInput,
 } from '@kwian/core/contract/common/route';
 import { MINUTE_MS } from '@kwian/core/limits';
-import type { AxiosRequestConfig } from 'axios';
+import type { HttpRequest } from './transport';
 
-/** A megabyte on a weak signal. */
-export const FILE_TIMEOUT_MS = 2 * MINUTE_MS;
+/** No progress is reported while an upload drains from the system's buffer, or an export is built. */
+const FILE_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export const requestFor = <R extends Route>(
   route: R,
   { params, query, body, idempotencyKey }: RouteInput<R>,
-): AxiosRequestConfig => ({
+): HttpRequest => ({
   method: route.method,
   url: fillPath(route, params),
   params: query,
   data: body,
   headers: { 'Idempotency-Key': idempotencyKey },
-  timeout: (route.accepts ?? route.produces) ? FILE_TIMEOUT_MS : undefined,
+  idleTimeoutMs:
+    (route.accepts ?? route.produces) ? FILE_IDLE_TIMEOUT_MS : undefined,
 });

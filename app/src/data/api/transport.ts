@@ -5,13 +5,20 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { Refused, Unreachable } from '../../domain/api';
 import type { Observable } from '../../domain/observable';
 import type { Reachability } from '../network/reachability';
+import { abortWith } from './abortWith';
 import { readBlob } from './readBlob';
 import { readDownload } from './readDownload';
 
-const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
+export const IDLE_TIMEOUT_MS = 8 * SECOND_MS;
+
+export interface HttpRequest extends Omit<AxiosRequestConfig, 'timeout'> {
+  /** The request fails after this long without a byte sent or received. */
+  idleTimeoutMs?: number;
+  signal?: AbortSignal;
+}
 
 /** Sends one request, once. Resolves to the answer's body; rejects with `Refused` or `Unreachable`. */
-export type Transport = <Body>(request: AxiosRequestConfig) => Promise<Body>;
+export type Transport = <Body>(request: HttpRequest) => Promise<Body>;
 
 interface Dependencies {
   apiUrl: string;
@@ -49,13 +56,26 @@ export function createTransport({
   const http = axios.create({
     baseURL: apiUrl,
     allowAbsoluteUrls: false,
-    timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
 
-  return async <Body>(request: AxiosRequestConfig): Promise<Body> => {
+  return async <Body>({
+    idleTimeoutMs = IDLE_TIMEOUT_MS,
+    ...request
+  }: HttpRequest): Promise<Body> => {
     const report = reachability.track();
+    const controller = new AbortController();
+    const unlinks = [request.signal, reachability.untilNetworkLost()].map(
+      signal => abortWith(controller, signal),
+    );
+    let idleTimer: ReturnType<typeof setTimeout> | undefined;
+    function restartIdleTimer(): void {
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(() => controller.abort(), idleTimeoutMs);
+    }
+
     try {
+      restartIdleTimer();
       const body = await http
         .request<Body>({
           ...request,
@@ -63,15 +83,24 @@ export function createTransport({
             ...request.headers,
             'Accept-Language': language.getState(),
           },
-          signal: reachability.untilNetworkLost(),
+          signal: controller.signal,
+          onDownloadProgress: restartIdleTimer,
+          onUploadProgress(event) {
+            restartIdleTimer();
+            request.onUploadProgress?.(event);
+          },
         })
         .then(bodyOf);
       report(true);
       return body;
     } catch (cause) {
       const answered = cause instanceof Refused;
-      report(answered);
+      // A request that its caller cancelled says nothing about the link.
+      if (!request.signal?.aborted) report(answered);
       throw answered ? cause : new Unreachable(String(cause));
+    } finally {
+      clearTimeout(idleTimer);
+      unlinks.forEach(unlink => unlink());
     }
   };
 }

@@ -1,3 +1,7 @@
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@kwian/core/limits';
 import { getFileSize, Image } from 'react-native-compressor';
 import {
@@ -7,6 +11,7 @@ import {
 } from 'react-native-image-picker';
 import type { Photos, PickResult } from '../../domain/photos';
 import { askForCamera } from './permissions';
+import { createPhotoFolder, removePath } from './photoFolder';
 
 const EDGES = { maxWidth: MAX_PHOTO_EDGE_PX, maxHeight: MAX_PHOTO_EDGE_PX };
 
@@ -14,8 +19,20 @@ const EDGES = { maxWidth: MAX_PHOTO_EDGE_PX, maxHeight: MAX_PHOTO_EDGE_PX };
 // already keep to the edges. A quality below 1 makes it turn HEIC into JPEG.
 const PICKING = { mediaType: 'photo', quality: 0.9, ...EDGES } as const;
 
-// The compressor takes no target in bytes.
-const QUALITIES = [0.8, 0.65, 0.5, 0.35, 0.2];
+// The compressor takes no target in bytes. On iOS it encodes each result again at a
+// quality of its own, so only a shorter edge is sure to shrink a detailed photo.
+const COMPRESSION_STEPS = [
+  { edgePx: MAX_PHOTO_EDGE_PX, quality: 0.8 },
+  { edgePx: MAX_PHOTO_EDGE_PX, quality: 0.6 },
+  { edgePx: 1280, quality: 0.6 },
+  { edgePx: 1024, quality: 0.6 },
+  { edgePx: 800, quality: 0.5 },
+  // Under MAX_PHOTO_BYTES even at three bytes a pixel.
+  { edgePx: 560, quality: 0.5 },
+];
+
+const getFileName = (uri: string): string =>
+  uri.slice(uri.lastIndexOf('/') + 1);
 
 function toPickResult(response: ImagePickerResponse): PickResult {
   if (response.didCancel) return { outcome: 'cancelled' };
@@ -41,19 +58,25 @@ export const photos: Photos = {
       : { outcome: access };
   },
 
+  removePicked: ({ uri }) => removePath(uri),
+
   async compress(photo) {
-    for (const quality of QUALITIES) {
+    for (const { edgePx, quality } of COMPRESSION_STEPS) {
       const uri = await Image.compress(photo.uri, {
         compressionMethod: 'auto',
         output: 'jpg',
         quality,
-        ...EDGES,
+        maxWidth: edgePx,
+        maxHeight: edgePx,
       });
       // Android answers "" for a file that it cannot measure, which is NaN here.
       const bytes = parseInt(await getFileSize(uri), 10);
       if (bytes <= MAX_PHOTO_BYTES) return { uri };
+      if (getFileName(uri) !== getFileName(photo.uri)) await removePath(uri);
     }
-    throw new Error('The photo stays too large at the lowest quality');
+    throw new Error(
+      `The photo exceeds ${MAX_PHOTO_BYTES} bytes after every compression step`,
+    );
   },
 
   toFormData({ uri }) {
@@ -61,4 +84,7 @@ export const photos: Photos = {
     form.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' });
     return Promise.resolve(form);
   },
+
+  draftFolder: createPhotoFolder(`${DocumentDirectoryPath}/draft-photos`),
+  thumbnailFolder: createPhotoFolder(`${CachesDirectoryPath}/lot-thumbnails`),
 };

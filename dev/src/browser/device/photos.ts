@@ -1,6 +1,7 @@
 import type { LocalPhoto, Photos } from '@kwian/app/src/domain/photos';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@kwian/core/limits';
 import { currentConditions } from '../handset';
+import { createBrowserFolder } from './photoFolder';
 
 const QUALITIES = [0.8, 0.6, 0.4, 0.2];
 
@@ -54,6 +55,8 @@ export const browserPhotos: Photos = {
       : { outcome: 'cancelled' };
   },
 
+  removePicked: ({ uri }) => Promise.resolve(URL.revokeObjectURL(uri)),
+
   async compress(photo) {
     const canvas = await drawWithinLimit(photo);
     for (const quality of QUALITIES) {
@@ -68,4 +71,7 @@ export const browserPhotos: Photos = {
     form.append('file', await blobOf(photo), 'photo.jpg');
     return form;
   },
+
+  draftFolder: createBrowserFolder('drafts'),
+  thumbnailFolder: createBrowserFolder('thumbnails'),
 };

@@ -1,6 +1,7 @@
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import {
   CHOSEN_UPLOAD_ID,
+  getUploadUrl,
   uploadRoutes,
 } from '@kwian/core/contract/services/uploads';
 import { handle, type Handler } from '../../platform/http/handler';
@@ -9,12 +10,16 @@ import { discardUpload } from './retention';
 import { saveUpload } from './save';
 
 export const uploadHandlers: Handler[] = [
-  handle(uploadRoutes.create, async (context, { actor, file }) => ({
-    url: await saveUpload(context, actor, file),
-  })),
-  handle(uploadRoutes.put, async (context, { actor, params, file }) => {
-    if (!CHOSEN_UPLOAD_ID.test(params.id)) throw commonRefusals.not_found();
-    return { url: await saveUpload(context, actor, file, params.id) };
+  handle(
+    uploadRoutes.create,
+    async (context, { actor, file, recordKey }) => ({
+      url: await saveUpload(context, actor, file, { onInsert: recordKey }),
+    }),
+    (_context, _call, uploadId) => ({ url: getUploadUrl(uploadId) }),
+  ),
+  handle(uploadRoutes.put, async (context, { actor, params: { id }, file }) => {
+    if (!CHOSEN_UPLOAD_ID.test(id)) throw commonRefusals.not_found();
+    return { url: await saveUpload(context, actor, file, { id }) };
   }),
   handle(uploadRoutes.read, (context, { actor, params }) =>
     readUpload(context, actor, params.id),

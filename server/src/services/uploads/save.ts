@@ -18,6 +18,12 @@ import { newId } from '../../platform/database/ids';
 import { removePhotoFile, writePhotoFile } from './files';
 import { reencode } from './reencode';
 
+interface SaveOptions {
+  id?: string;
+  /** Runs in the transaction that inserts the upload. */
+  onInsert?: (id: string) => void;
+}
+
 /** Two requests with one id must not both find it free. */
 const storeQueue = pLimit(1);
 
@@ -56,11 +62,11 @@ function checkQuota({ store }: QueryContext, actor: Actor): void {
 async function storeUpload(
   context: ServerContext,
   actor: Actor,
-  id: string,
   jpeg: Buffer,
-): Promise<void> {
+  { id = newId(), onInsert }: SaveOptions,
+): Promise<string> {
   const { store, clock } = context;
-  if (renewUpload(context, actor, id)) return;
+  if (renewUpload(context, actor, id)) return id;
   checkIdIsFree(context, id);
   checkQuota(context, actor);
 
@@ -85,17 +91,19 @@ async function storeUpload(
       createHash('sha256').update(jpeg).digest('hex'),
       clock.now() + UNATTACHED_UPLOAD_TTL_MS,
     );
+    onInsert?.(id);
   });
+  return id;
 }
 
-/** Stores a photo under `id`, unless the actor already has, and returns its path on this server. */
+/** Stores a photo unless the actor already has one with `options.id`, and returns its path on this server. */
 export async function saveUpload(
   context: ServerContext,
   actor: Actor,
   file: Buffer,
-  id: string = newId(),
+  options: SaveOptions = {},
 ): Promise<string> {
   const jpeg = await reencode(file);
-  await storeQueue(() => storeUpload(context, actor, id, jpeg));
+  const id = await storeQueue(() => storeUpload(context, actor, jpeg, options));
   return getUploadUrl(id);
 }

@@ -7,6 +7,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { PhotoViewer, type ViewedPhoto } from './PhotoViewer';
 import { RemotePhoto } from './RemotePhoto';
+import { UploadStatus } from './UploadStatus';
 
 const ID_CARD_ASPECT = 1.58;
 
@@ -16,35 +17,35 @@ export function DocumentPhoto(photo: ViewedPhoto): ReactElement {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   return (
-    <>
+    <View style={styles.frame}>
       <Touchable
-        aria-label={t('profile.photo.enlarge', { label: photo.label })}
+        aria-label={t('photo.enlarge', { label: photo.label })}
         onPress={() => setOpen(true)}
-        style={styles.frame}
+        style={styles.button}
       >
-        <RemotePhoto url={photo.url} label={photo.label} fit="contain" />
+        <RemotePhoto url={photo.url} label={photo.label} size="full" />
         <View style={styles.enlarge}>
           <Icon icon={Maximize2} size={16} color="onGradient" />
         </View>
       </Touchable>
+      <UploadStatus url={photo.url} />
       {isOpen && (
         <PhotoViewer photos={[photo]} onClose={() => setOpen(false)} />
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   frame: {
     aspectRatio: ID_CARD_ASPECT,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  button: { flex: 1, alignItems: 'flex-end' },
   enlarge: {
     margin: space.sm,
     padding: space.sm,

@@ -7,11 +7,12 @@ import type { Bound } from '../form/fields';
 import { FieldError } from '../inputs/Field';
 import { Stack } from '../layout/Stack';
 import { DocumentPhoto } from './DocumentPhoto';
+import { PhotoErrorNotice } from './PhotoErrorNotice';
 import { PhotoSources } from './PhotoSources';
-import { PhotoTroubleNotice } from './PhotoTroubleNotice';
+import { usePendingPhotos } from './usePendingPhotos';
 import { usePhotoPicker } from './usePhotoPicker';
 
-/** A form's one photo of a document. A retake keeps the old photo until the new one has arrived. */
+/** A form's one photo of a document. Leaving out a retake that failed brings the previous photo back. */
 export function DocumentPhotoField<Values extends FieldValues, Output>({
   control,
   name,
@@ -20,17 +21,24 @@ export function DocumentPhotoField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isRetaking, setRetaking] = useState(false);
-  const picker = usePhotoPicker(1, ([uploaded]) => {
-    if (!uploaded) return;
-    field.onChange(uploaded);
-    setRetaking(false);
-  });
+  const [previousUrl, setPreviousUrl] = useState('');
   const url: string = field.value;
+  const isPending = usePendingPhotos(url).length > 0;
+  const picker = usePhotoPicker({
+    urls: [url, previousUrl],
+    limit: 1,
+    onAdd([addedUrl]) {
+      if (!isPending) setPreviousUrl(url);
+      field.onChange(addedUrl);
+      setRetaking(false);
+    },
+    onRemove: () => field.onChange(previousUrl),
+  });
 
   return (
     <Stack gap="sm" role="group" aria-label={label}>
       {url !== '' && <DocumentPhoto url={url} label={label} />}
-      <PhotoTroubleNotice picker={picker} />
+      <PhotoErrorNotice picker={picker} />
       {url === '' || isRetaking ? (
         <PhotoSources picker={picker} />
       ) : (
@@ -38,7 +46,7 @@ export function DocumentPhotoField<Values extends FieldValues, Output>({
           small
           variant="secondary"
           icon={RefreshCw}
-          label={t('profile.photo.retake')}
+          label={t('photo.retake')}
           onPress={() => setRetaking(true)}
         />
       )}

@@ -4,12 +4,12 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { Bound } from '../form/fields';
 import { Field, type FieldProps } from '../inputs/Field';
 import { Stack } from '../layout/Stack';
+import { PhotoErrorNotice } from './PhotoErrorNotice';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoSources } from './PhotoSources';
-import { PhotoTroubleNotice } from './PhotoTroubleNotice';
 import { usePhotoPicker } from './usePhotoPicker';
 
-/** Up to MAX_PHOTOS photos. Each is uploaded as it is picked, and the form holds its path. */
+/** Up to MAX_PHOTOS photos. The form holds the URL of each from the moment it is picked. */
 export function FormPhotoField<Values extends FieldValues, Output>({
   control,
   name,
@@ -17,19 +17,19 @@ export function FormPhotoField<Values extends FieldValues, Output>({
 }: Bound<FieldProps, Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const urls: readonly string[] = field.value ?? [];
-  const picker = usePhotoPicker(MAX_PHOTOS - urls.length, added =>
-    field.onChange([...urls, ...added]),
-  );
+  const removePhotos = (removedUrls: readonly string[]): void =>
+    field.onChange(urls.filter(url => !removedUrls.includes(url)));
+  const picker = usePhotoPicker({
+    urls,
+    limit: MAX_PHOTOS - urls.length,
+    onAdd: addedUrls => field.onChange([...urls, ...addedUrls]),
+    onRemove: removePhotos,
+  });
   return (
     <Field {...props} error={fieldState.error?.message}>
       <Stack gap="sm" role="group" aria-label={props.label}>
-        <PhotoGrid
-          urls={urls}
-          onRemove={removed =>
-            field.onChange(urls.filter(url => url !== removed))
-          }
-        />
-        <PhotoTroubleNotice picker={picker} />
+        <PhotoGrid urls={urls} onRemove={url => removePhotos([url])} />
+        <PhotoErrorNotice picker={picker} />
         <PhotoSources picker={picker} />
       </Stack>
     </Field>

@@ -7,9 +7,12 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { PhotoViewer } from './PhotoViewer';
 import { RemotePhoto } from './RemotePhoto';
+import { UploadStatus } from './UploadStatus';
 
 interface PhotoGridProps {
   urls: readonly string[];
+  /** For photos that every member may see: their thumbnails are kept on the phone. */
+  isPublic?: boolean;
   /** Gives each photo a button that removes it. */
   onRemove?: (url: string) => void;
 }
@@ -17,6 +20,7 @@ interface PhotoGridProps {
 /** Thumbnails, three to a row, that open full screen. */
 export function PhotoGrid({
   urls,
+  isPublic,
   onRemove,
 }: PhotoGridProps): ReactElement | null {
   const { t } = useTranslation();
@@ -26,7 +30,7 @@ export function PhotoGrid({
 
   const photos = urls.map((url, index) => ({
     url,
-    label: t('profile.photo.position', {
+    label: t('photo.position', {
       number: index + 1,
       total: urls.length,
     }),
@@ -35,16 +39,24 @@ export function PhotoGrid({
     <View style={styles.grid}>
       {photos.map(({ url, label }, index) => (
         <View key={index} style={styles.cell}>
-          <Touchable
-            aria-label={label}
-            onPress={() => setOpenIndex(index)}
-            style={styles.thumbnail}
-          >
-            <RemotePhoto url={url} label={label} />
-          </Touchable>
+          <View style={styles.thumbnail}>
+            <Touchable
+              aria-label={label}
+              onPress={() => setOpenIndex(index)}
+              style={styles.button}
+            >
+              <RemotePhoto
+                url={url}
+                label={label}
+                size="thumbnail"
+                isPublic={isPublic}
+              />
+            </Touchable>
+            <UploadStatus url={url} />
+          </View>
           {onRemove && (
             <Touchable
-              aria-label={t('profile.photo.remove', { number: index + 1 })}
+              aria-label={t('photo.remove', { number: index + 1 })}
               onPress={() => onRemove(url)}
               style={styles.remove}
             >
@@ -70,6 +82,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.3%', aspectRatio: 1, padding: space.xs },
   thumbnail: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
+  button: { flex: 1 },
   remove: {
     position: 'absolute',
     top: 0,

@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme/theme';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme/theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { IconDisc } from '../display/IconDisc';
@@ -21,31 +21,21 @@ export function PhotoSources({
   picker: PhotoPicker;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      {picker.isUploading ? (
-        <View style={styles.half}>
-          <ActivityIndicator aria-hidden color={colors.primary} />
-          <AppText variant="label" color="label" aria-live="polite">
-            {t('profile.photo.uploading')}
+      {SOURCES.map(({ source, icon }) => (
+        <Touchable
+          key={source}
+          onPress={() => picker.pick(source)}
+          style={styles.half}
+        >
+          <IconDisc icon={icon} />
+          <AppText variant="label" color="label" align="center">
+            {t(`photo.${source}.pick`)}
           </AppText>
-        </View>
-      ) : (
-        SOURCES.map(({ source, icon }) => (
-          <Touchable
-            key={source}
-            onPress={() => picker.pick(source)}
-            style={styles.half}
-          >
-            <IconDisc icon={icon} />
-            <AppText variant="label" color="label" align="center">
-              {t(`profile.photo.${source}.pick`)}
-            </AppText>
-          </Touchable>
-        ))
-      )}
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -42,7 +42,7 @@ export function PhotoViewer({
     photos.length > 1 && (
       <IconButton
         icon={by < 0 ? ChevronLeft : ChevronRight}
-        label={t(by < 0 ? 'profile.photo.previous' : 'profile.photo.next')}
+        label={t(by < 0 ? 'photo.previous' : 'photo.next')}
         color="onGradient"
         disabled={!photos[index + by]}
         onPress={() => setIndex(index + by)}

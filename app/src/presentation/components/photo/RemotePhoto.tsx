@@ -3,41 +3,54 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import type { PhotoSize } from '../../../domain/api';
 import { useServices } from '../../hooks/app/useServices';
+import { loadCachedThumbnail } from '../../photos/thumbnailCache';
+import { useOutboxState } from '../../photos/usePhotos';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 
 interface RemotePhotoProps {
-  /** A path that the server gave. */
+  /** The photo's path on the server. */
   url: string;
   label: string;
-  fit?: 'cover' | 'contain';
+  size: PhotoSize;
+  /** Keeps a thumbnail on the phone. Any other photo is held in memory only, as it may be somebody's ID. */
+  isPublic?: boolean;
 }
 
-/** Fills its parent. The picture is held in memory only, as it may be somebody's ID. */
+/** Fills its parent. A photo of an unsent form is shown from the phone's own copy. */
 export const RemotePhoto = memo(function RemotePhoto({
   url,
   label,
-  fit = 'cover',
+  size,
+  isPublic,
 }: RemotePhotoProps): ReactElement {
   const { t } = useTranslation();
-  const { api } = useServices();
+  const services = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { data: uri, isLoading } = useQuery({
-    queryKey: ['photo', url],
-    queryFn: () => api.loadPhoto(url),
+  const localUri = useOutboxState(photos => photos[url]?.uri);
+  const { data: loadedUri, isLoading } = useQuery({
+    queryKey: ['photo', url, size],
+    queryFn: ({ signal }) =>
+      isPublic && size === 'thumbnail'
+        ? loadCachedThumbnail(services, url, signal)
+        : services.api.loadPhoto(url, size, signal),
+    enabled: !localUri,
     staleTime: 'static',
+    networkMode: isPublic ? 'offlineFirst' : 'online',
   });
 
+  const uri = localUri ?? loadedUri;
   if (uri)
     return (
       <Image
         accessible
         aria-label={label}
         source={{ uri }}
-        resizeMode={fit}
+        resizeMode={size === 'full' ? 'contain' : 'cover'}
         style={StyleSheet.absoluteFill}
       />
     );
@@ -52,7 +65,7 @@ export const RemotePhoto = memo(function RemotePhoto({
         <>
           <Icon icon={ImageOff} color="muted" />
           <AppText variant="caption" color="muted" align="center">
-            {t('profile.photo.notLoaded')}
+            {t('photo.notLoaded')}
           </AppText>
         </>
       )}

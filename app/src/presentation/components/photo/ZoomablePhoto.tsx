@@ -76,7 +76,7 @@ export function ZoomablePhoto({
           style={styles.frame}
         >
           <View style={[styles.photo, placement]}>
-            <RemotePhoto url={url} label={label} fit="contain" />
+            <RemotePhoto url={url} label={label} size="full" />
           </View>
         </View>
       </GestureDetector>
@@ -84,20 +84,20 @@ export function ZoomablePhoto({
         {before}
         <IconButton
           icon={ZoomOut}
-          label={t('profile.photo.zoomOut')}
+          label={t('photo.zoomOut')}
           color="onGradient"
           disabled={zoom.scale === 1}
           onPress={() => move({ scale: 1 / ZOOM_STEP })}
         />
         <IconButton
           icon={RotateCw}
-          label={t('profile.photo.rotate')}
+          label={t('photo.rotate')}
           color="onGradient"
           onPress={() => setQuarterTurns(quarterTurns + 1)}
         />
         <IconButton
           icon={ZoomIn}
-          label={t('profile.photo.zoomIn')}
+          label={t('photo.zoomIn')}
           color="onGradient"
           disabled={zoom.scale === MAX_SCALE}
           onPress={() => move({ scale: ZOOM_STEP })}

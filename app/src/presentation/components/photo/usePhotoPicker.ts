@@ -1,72 +1,76 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import type { LocalPhoto, PhotoSource } from '../../../domain/photos';
+import { useEffect, useState } from 'react';
+import type { PhotoSource } from '../../../domain/photos';
 import { useServices } from '../../hooks/app/useServices';
+import type { PhotoHolder } from '../../photos/PhotoReferences';
+import { UnreadablePhoto } from '../../photos/storeDraftPhoto';
+import { useDraftPhotos, useOutboxState } from '../../photos/usePhotos';
 
-const mutationKey = ['photo-upload'];
-
-type PhotoTrouble =
+type PhotoError =
   | { kind: 'denied' | 'unavailable'; source: PhotoSource }
   | { kind: 'too_many' | 'unreadable' }
-  | { kind: 'unsent'; error: unknown; photos: LocalPhoto[] };
+  | { kind: 'unsent'; cause: unknown };
 
 export interface PhotoPicker {
-  isUploading: boolean;
-  trouble: PhotoTrouble | null;
+  error: PhotoError | null;
   pick: (source: PhotoSource) => void;
-  send: (photos: LocalPhoto[]) => void;
+  retry: () => void;
 }
 
-/** True while any photo is on its way, which a form should wait for. */
+interface Options extends PhotoHolder {
+  /** How many more photos the field takes. */
+  limit: number;
+  onAdd: (urls: string[]) => void;
+}
+
+/** True while any photo is being sent. */
 export const useIsUploadingPhoto = (): boolean =>
-  useIsMutating({ mutationKey }) > 0;
+  useOutboxState(photos =>
+    Object.values(photos).some(
+      ({ status }) => status === 'uploading' || status === 'preparing',
+    ),
+  );
 
-/** Picks up to `room` photos, compresses and uploads them, and reports those that arrived. */
-export function usePhotoPicker(
-  room: number,
-  onUploaded: (urls: string[]) => void,
-): PhotoPicker {
-  const { api, device } = useServices();
-  const [trouble, setTrouble] = useState<PhotoTrouble | null>(null);
+/** Connects a field to the outbox. `onAdd` gets the URLs of new photos before they are uploaded. */
+export function usePhotoPicker({
+  urls,
+  limit,
+  onAdd,
+  onRemove,
+}: Options): PhotoPicker {
+  const { device } = useServices();
+  const { outbox, references } = useDraftPhotos();
+  const [pickError, setPickError] = useState<PhotoError | null>(null);
+  // A failure that the outbox retries by itself needs nothing from the user.
+  const causes = useOutboxState(photos =>
+    urls.map(url => photos[url]?.status === 'failed' && photos[url].error),
+  );
 
-  async function uploadInTurn(photos: LocalPhoto[]): Promise<string[]> {
-    const urls: string[] = [];
-    for (const [index, photo] of photos.entries()) {
-      const compressed = await device.photos.compress(photo).catch(() => null);
-      try {
-        if (compressed) urls.push(await api.uploadPhoto(compressed));
-        else setTrouble({ kind: 'unreadable' });
-      } catch (error) {
-        setTrouble({ kind: 'unsent', error, photos: photos.slice(index) });
-        break;
-      }
-    }
-    return urls;
-  }
-
-  const upload = useMutation({
-    mutationKey,
-    mutationFn: uploadInTurn,
-    onSuccess: urls => onUploaded(urls),
-  });
-
-  function send(photos: LocalPhoto[]): void {
-    setTrouble(photos.length > room ? { kind: 'too_many' } : null);
-    upload.mutate(photos.slice(0, room));
-  }
+  useEffect(
+    () => references.addHolder({ urls, onRemove }),
+    [references, urls, onRemove],
+  );
 
   async function pick(source: PhotoSource): Promise<void> {
-    if (room === 0) return setTrouble({ kind: 'too_many' });
-    const picked = await device.photos.pick(source, room);
-    if (picked.outcome === 'picked') send(picked.photos);
-    else if (picked.outcome !== 'cancelled')
-      setTrouble({ kind: picked.outcome, source });
+    if (limit <= 0) return setPickError({ kind: 'too_many' });
+    const picked = await device.photos.pick(source, limit);
+    if (picked.outcome === 'picked') {
+      setPickError(picked.photos.length > limit ? { kind: 'too_many' } : null);
+      onAdd(picked.photos.slice(0, limit).map(photo => outbox.add(photo)));
+    } else if (picked.outcome !== 'cancelled') {
+      setPickError({ kind: picked.outcome, source });
+    }
+  }
+
+  function getError(): PhotoError | null {
+    if (causes.some(cause => cause instanceof UnreadablePhoto))
+      return { kind: 'unreadable' };
+    const cause = causes.find(Boolean);
+    return cause ? { kind: 'unsent', cause } : pickError;
   }
 
   return {
-    isUploading: upload.isPending,
-    trouble,
+    error: getError(),
     pick: source => void pick(source),
-    send,
+    retry: () => outbox.retry(urls),
   };
 }

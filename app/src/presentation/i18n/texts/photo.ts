@@ -23,8 +23,8 @@ export const photo = {
   },
   retake: { en: 'Retake', th: 'เปลี่ยนรูป' },
   unreadable: {
-    en: 'That file could not be read as a photo. Choose another.',
-    th: 'เปิดไฟล์นี้เป็นรูปไม่ได้ กรุณาเลือกรูปอื่น',
+    en: 'A file could not be read as a photo. Replace it with another.',
+    th: 'มีไฟล์ที่เปิดเป็นรูปไม่ได้ กรุณาเปลี่ยนเป็นรูปอื่น',
   },
   unsent: { en: 'The photo was not sent', th: 'ส่งรูปไม่สำเร็จ' },
   resend: { en: 'Send it again', th: 'ส่งรูปอีกครั้ง' },
@@ -52,13 +52,14 @@ export const photo = {
       th: 'กำลังส่งรูป เหลืออีก {{total}} รูป',
     },
     offline: {
-      en: 'Photos kept on this phone until the signal returns: {{total}}',
-      th: 'เก็บ {{total}} รูปไว้ในเครื่องแล้ว จะส่งเองเมื่อมีสัญญาณ',
+      en: 'Photos saved, awaiting a signal: {{total}}',
+      th: 'เก็บ {{total}} รูปไว้ในเครื่องแล้ว รอสัญญาณเพื่อส่งรูป',
     },
     failed: {
       en: 'Photos not sent yet: {{total}}',
       th: 'ยังส่งไม่สำเร็จ {{total}} รูป',
     },
+    retry: { en: 'Try again', th: 'ลองอีกครั้ง' },
     omit: { en: 'Leave them out', th: 'ไม่แนบรูปเหล่านี้' },
     omitQuestion: {
       en: 'Leave out the unsent photos?',

@@ -7,23 +7,23 @@ import { useFormat } from '../../i18n/useFormat';
 import { Callout } from '../display/Callout';
 import type { PhotoPicker } from './usePhotoPicker';
 
-/** Why the last photo was not added, and the way out. */
-export function PhotoTroubleNotice({
-  picker: { trouble, send },
+/** Why a photo was not added or not sent, and what to do about it. */
+export function PhotoErrorNotice({
+  picker: { error, retry },
 }: {
   picker: PhotoPicker;
 }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { device } = useServices();
-  if (!trouble) return null;
+  if (!error) return null;
 
-  switch (trouble.kind) {
+  switch (error.kind) {
     case 'denied':
       return (
         <Callout
           tone="danger"
-          message={t(`profile.photo.${trouble.source}.denied`)}
+          message={t(`photo.${error.source}.denied`)}
           action={{
             label: t('profile.openSettings'),
             onPress: () => void device.system.openSettings(),
@@ -34,7 +34,7 @@ export function PhotoTroubleNotice({
       return (
         <Callout
           tone="danger"
-          message={t(`profile.photo.${trouble.source}.unavailable`)}
+          message={t(`photo.${error.source}.unavailable`)}
         />
       );
     case 'too_many':
@@ -42,16 +42,16 @@ export function PhotoTroubleNotice({
         <Callout tone="danger" message={format.localized(TOO_MANY_PHOTOS)} />
       );
     case 'unreadable':
-      return <Callout tone="danger" message={t('profile.photo.unreadable')} />;
+      return <Callout tone="danger" message={t('photo.unreadable')} />;
     case 'unsent':
       return (
         <Callout
           tone="danger"
-          title={t('profile.photo.unsent')}
-          message={errorMessage(trouble.error)}
+          title={t('photo.unsent')}
+          message={errorMessage(error.cause)}
           action={{
-            label: t('profile.photo.resend'),
-            onPress: () => send(trouble.photos),
+            label: t('photo.resend'),
+            onPress: retry,
           }}
         />
       );
