@@ -80,6 +80,7 @@ describe('a first start, at six on a Sunday morning', () => {
 
     expect(pending.items).toMatchObject([
       { email: 'pending@example.com', duplicates: [] },
+      { email: 'dealer@example.com', status: 'verified' },
     ]);
     expect(disputes.items.map(dispute => dispute.outcome)).toContain('open');
     expect((await admin.call(enquiryRoutes.list)).items).toHaveLength(1);

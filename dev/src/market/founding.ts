@@ -21,6 +21,7 @@ import {
   type LotCode,
 } from './lots';
 import { usualTerms } from './offers';
+import { submitProfileChange } from './profileChange';
 
 const FIRMS = [...Object.values(BUYERS), APPLICANT];
 
@@ -104,6 +105,7 @@ export async function foundMarket(
 /** What should be new on the first day: the admin's in-tray, and what the test buyer follows. */
 export async function addLatestArrivals(floor: Floor): Promise<void> {
   await apply(floor, APPLICANT);
+  await submitProfileChange(floor);
   await floor.visitor().call(enquiryRoutes.create, { body: ENQUIRY });
 
   const buyer = floor.trader('buyer');

@@ -108,7 +108,7 @@ export const CHANGE_RULES: readonly ChangeRule[] = [
   },
   {
     table: 'licence_expiries',
-    columns: 'reminded_at',
+    columns: 'next_notice_at',
     targets: [
       [ADMINS, 'buyers', 'row.user_id'],
       [ADMINS, 'desk'],
