@@ -88,7 +88,7 @@ test('a seller who forgot the password resets it, and is told that this is the w
   await expect.poll(() => market.mailbox.sent).toHaveLength(1);
   await app.submit(
     {
-      'Reset code': market.mailbox.resetCodeFor(seller.email),
+      'Reset code': market.mailbox.getLatestCode(seller.email),
       'New password': NEW_PASSWORD,
     },
     'Save and sign in',

@@ -19,15 +19,15 @@ afterAll(() => market.stop());
 const ask = (email: string) =>
   market.visitor().send(authRoutes.requestReset, { body: { email } });
 
-const reset = (email: string, code: string) =>
-  market
-    .visitor()
-    .call(authRoutes.resetPassword, { body: { email, code, newPassword } });
+const reset = (email: string, code: string, password = newPassword) =>
+  market.visitor().call(authRoutes.resetPassword, {
+    body: { email, code, newPassword: password },
+  });
 
 async function forgetful() {
   const { email } = await market.signUp();
   await ask(email);
-  return { email, code: market.mailbox.resetCodeFor(email) };
+  return { email, code: market.mailbox.getLatestCode(email) };
 }
 
 const otherThan = (code: string) =>
@@ -48,11 +48,11 @@ it("writes the mail in the asker's language", async () => {
   expect(market.mailbox.sent.at(-1)?.text).toContain('รหัสยืนยันของคุณคือ');
 });
 
-it('takes a code once, even when it comes twice at the same moment', async () => {
+it('sets one password with a code, even when it comes twice at the same moment', async () => {
   const { email, code } = await forgetful();
   const outcomes = await Promise.allSettled([
     reset(email, code),
-    reset(email, code),
+    reset(email, code, 'another password'),
   ]);
   expect(outcomes.map(({ status }) => status).sort()).toEqual([
     'fulfilled',

@@ -82,7 +82,7 @@ it('ends every session at a password reset', async () => {
   const phone = await market.signUp();
   const { email } = phone;
   await phone.call(authRoutes.requestReset, { body: { email } });
-  const code = market.mailbox.resetCodeFor(email);
+  const code = market.mailbox.getLatestCode(email);
   await expectToEndAccess(phone, () =>
     phone.call(authRoutes.resetPassword, {
       body: { email, code, newPassword: 'something new' },

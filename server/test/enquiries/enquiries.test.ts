@@ -78,3 +78,22 @@ it('leaves the list and the count once removed, however often that is sent', asy
     { action: 'enquiry_removed', refId: params.id, note: null },
   ]);
 });
+
+it.each([
+  ['the same contact', ['LINE: a', 'LINE: a'], ['LINE: a']],
+  ['no contact', ['', ''], [null]],
+  ['a contact added', ['', 'LINE: a'], ['LINE: a']],
+  ['another contact', ['LINE: a', 'LINE: b'], ['LINE: b', 'LINE: a']],
+])(
+  'loses and duplicates nothing when repeated with %s',
+  async (_, sent, expected) => {
+    for (const contact of sent) {
+      await market
+        .visitor()
+        .call(enquiryRoutes.create, { body: { ...enquiry, contact } });
+      market.clock.advance(1);
+    }
+    const { items } = await market.admin.call(enquiryRoutes.list);
+    expect(items.map(({ contact }) => contact)).toEqual(expected);
+  },
+);

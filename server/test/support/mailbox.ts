@@ -12,11 +12,19 @@ export class Mailbox implements Mailer {
     return Promise.resolve();
   }
 
+  isReachable(): Promise<boolean> {
+    return Promise.resolve(true);
+  }
+
+  getMailsTo(email: string): Mail[] {
+    return this.sent.filter(({ to }) => to === email);
+  }
+
   /** The code in the latest mail to `email`. */
-  resetCodeFor(email: string): string {
-    const mail = this.sent.filter(({ to }) => to === email).at(-1);
+  getLatestCode(email: string): string {
+    const mail = this.getMailsTo(email).at(-1);
     const code = mail?.text.match(/\d{6,}/)?.[0];
-    if (!code) throw new Error(`No reset code was mailed to ${email}`);
+    if (!code) throw new Error(`No code was mailed to ${email}`);
     return code;
   }
 }

@@ -25,7 +25,7 @@ export const enquiryRoutes = defineRoutes('enquiries', {
   create: {
     method: 'POST',
     path: '/enquiries',
-    summary: 'Ask about setting up a market',
+    summary: 'Ask about setting up a market; a repeat is stored once',
     access: 'public',
     body: enquiryInputSchema,
     response: enquirySchema,

@@ -6,10 +6,10 @@ import { defineRoutes, ROLES } from '../common/route';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-export const RESET_CODE_DIGITS = 8;
+export const CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 15;
 
-const password = z
+export const password = z
   .string()
   .max(MAX_PASSWORD_LENGTH)
   .refine(value => value !== '', { ...saying(REQUIRED), abort: true });
@@ -22,13 +22,13 @@ export const newPassword = password.refine(
   }),
 );
 
-const resetCode = text(1, 40)
+export const oneTimeCode = text(1, 40)
   .overwrite(typed => plainDigits(typed).replace(/[\s-]/g, ''))
   .refine(
-    code => code.length === RESET_CODE_DIGITS && /^\d+$/.test(code),
+    code => code.length === CODE_DIGITS && /^\d+$/.test(code),
     saying({
-      en: `Enter the ${RESET_CODE_DIGITS}-digit code`,
-      th: `กรุณากรอกรหัสยืนยัน ${RESET_CODE_DIGITS} หลัก`,
+      en: `Enter the ${CODE_DIGITS}-digit code`,
+      th: `กรุณากรอกรหัสยืนยัน ${CODE_DIGITS} หลัก`,
     }),
   );
 
@@ -51,6 +51,8 @@ export const staffSignupSchema = signupSchema.extend({ invitationCode });
 export const passwordChangeSchema = z.object({
   currentPassword: password,
   newPassword,
+  /** Spares the calling session, so that it can repeat the request. Log it out once answered. */
+  keepSession: z.boolean().optional(),
 });
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
 
@@ -58,7 +60,7 @@ export const resetRequestSchema = z.object({ email });
 
 export const passwordResetSchema = z.object({
   email,
-  code: resetCode,
+  code: oneTimeCode,
   newPassword,
 });
 export type PasswordReset = z.output<typeof passwordResetSchema>;
@@ -90,6 +92,7 @@ export const authRoutes = defineRoutes('auth', {
     body: signupSchema,
     response: sessionSchema,
     creates: true,
+    idempotent: true,
   },
   login: {
     method: 'POST',
@@ -121,11 +124,12 @@ export const authRoutes = defineRoutes('auth', {
     access: ROLES,
     body: passwordChangeSchema,
     response: sessionSchema,
+    idempotent: true,
   },
   resetOptions: {
     method: 'GET',
     path: '/auth/reset',
-    summary: 'Whether this market sends reset codes by e-mail',
+    summary: 'Whether this market can send a reset code by e-mail now',
     access: 'public',
     response: z.object({ mailAvailable: z.boolean() }),
   },

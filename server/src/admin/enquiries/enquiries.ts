@@ -4,15 +4,14 @@ import type {
 } from '@kwian/core/contract/admin/enquiries';
 import type { Page, PageQuery } from '@kwian/core/contract/common/paging';
 import { toIso } from '@kwian/core/format/time';
+import { DAY_MS } from '@kwian/core/limits';
 import type { Admin } from '../../platform/actor';
-import type {
-  CommandContext,
-  QueryContext,
-  WriteContext,
-} from '../../platform/context';
+import type { QueryContext, WriteContext } from '../../platform/context';
 import { newId } from '../../platform/database/ids';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
+
+const REPEAT_WINDOW_MS = DAY_MS;
 
 type EnquiryRow = Omit<Enquiry, 'createdAt'> & { created_at: number };
 
@@ -21,8 +20,9 @@ const toEnquiry = ({ created_at, ...row }: EnquiryRow): Enquiry => ({
   createdAt: toIso(created_at),
 });
 
+/** A repeat of a recent enquiry returns the stored one, and may add the contact that it lacked. */
 export function saveEnquiry(
-  { store, clock, publisher }: CommandContext,
+  { store, clock }: WriteContext,
   input: EnquiryInput,
 ): Enquiry {
   const row: EnquiryRow = {
@@ -31,6 +31,15 @@ export function saveEnquiry(
     contact: input.contact ?? null,
     created_at: clock.now(),
   };
+  const [original] = store.runReturning<EnquiryRow>(
+    `UPDATE enquiries SET contact = :contact
+     WHERE created_at > :since AND (contact IS NULL OR contact = :contact)
+       AND (name, organisation, country, commodities, message)
+         = (:name, :organisation, :country, :commodities, :message)
+     RETURNING *`,
+    { ...row, since: row.created_at - REPEAT_WINDOW_MS },
+  );
+  if (original) return toEnquiry(original);
   store.run(
     `INSERT INTO enquiries (id, name, organisation, country, commodities, message, contact, created_at)
      VALUES (:id, :name, :organisation, :country, :commodities, :message, :contact, :created_at)`,

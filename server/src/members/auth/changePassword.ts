@@ -2,51 +2,70 @@ import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import type {
   PasswordChange,
   Session,
-  User,
 } from '@kwian/core/contract/members/auth';
 import { authRefusals } from '@kwian/core/contract/refusals/auth';
 import type { Actor } from '../../platform/actor';
 import type { ServerContext } from '../../platform/context';
-import {
-  commitSession,
-  endSessionsOf,
-  insertSession,
-  type Grant,
-} from '../users/sessions';
-import { accountById, isUnchanged } from '../users/users';
+import { endSessionsOf } from '../users/sessions';
+import { getAccount, isUnchanged } from '../users/users';
 import { hashSecret, matchesHash } from './passwords';
+import { openSession } from './signIn';
 
-/** Ends everything that the old password opened, and grants one new session. */
-export function replacePassword(
-  context: ServerContext,
-  user: User,
-  passwordHash: string,
-): Grant {
-  const { store } = context;
-  store.run(
-    'UPDATE users SET password_hash = ? WHERE id = ?',
-    passwordHash,
-    user.id,
-  );
-  store.run('DELETE FROM reset_codes WHERE user_id = ?', user.id);
-  endSessionsOf(context, user.id);
-  return insertSession(context, user);
+interface Replacement {
+  readonly passwordHash: string;
+  readonly idempotencyKey?: string;
+  readonly keptSessionId?: string;
 }
 
+/** Ends everything that the old password opened. Call it inside a transaction. */
+export function replacePassword(
+  context: ServerContext,
+  userId: string,
+  { passwordHash, idempotencyKey, keptSessionId }: Replacement,
+): void {
+  const { store } = context;
+  store.run(
+    'UPDATE users SET password_hash = ?, password_request_key = ? WHERE id = ?',
+    passwordHash,
+    idempotencyKey,
+    userId,
+  );
+  store.run(
+    'DELETE FROM reset_codes WHERE user_id = ? AND NOT is_used',
+    userId,
+  );
+  store.run('DELETE FROM email_confirmations WHERE user_id = ?', userId);
+  endSessionsOf(context, userId, keptSessionId);
+}
+
+/** A repeat under the same key changes nothing, and starts another session. */
 export async function changePassword(
   context: ServerContext,
-  { userId }: Actor,
-  { currentPassword, newPassword }: PasswordChange,
+  { userId, sessionId }: Actor,
+  { currentPassword, newPassword, keepSession }: PasswordChange,
+  idempotencyKey: string | undefined,
 ): Promise<Session> {
   await context.limiter.spend('passwordGuesses', userId);
-  const account = accountById(context, userId);
-  if (!account) throw commonRefusals.unauthorized();
-  if (!(await matchesHash(currentPassword, account.passwordHash))) {
+  const account = getAccount(context, userId);
+  if (await matchesHash(currentPassword, account.passwordHash)) {
+    const passwordHash = await hashSecret(newPassword);
+    const keptSessionId = keepSession ? sessionId : undefined;
+    context.store.transaction(() => {
+      if (!isUnchanged(context, account)) return;
+      replacePassword(context, userId, {
+        passwordHash,
+        idempotencyKey,
+        keptSessionId,
+      });
+    });
+  } else if (account.passwordRequestKey !== idempotencyKey) {
     throw authRefusals.wrong_password();
   }
-  const passwordHash = await hashSecret(newPassword);
-  return commitSession(context, () => {
-    if (!isUnchanged(context, account)) throw commonRefusals.unauthorized();
-    return replacePassword(context, account, passwordHash);
-  });
+
+  const { email, passwordRequestKey } = getAccount(context, userId);
+  const session = await openSession(context, { email, password: newPassword });
+  if (session) return session;
+  throw passwordRequestKey === idempotencyKey
+    ? authRefusals.password_already_changed()
+    : commonRefusals.unauthorized();
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import {
-  RESET_CODE_DIGITS,
+  CODE_DIGITS,
   RESET_CODE_MINUTES,
   type PasswordReset,
   type Session,
@@ -9,30 +9,27 @@ import { authRefusals } from '@kwian/core/contract/refusals/auth';
 import type { Language } from '@kwian/core/language';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { ServerContext, WriteContext } from '../../platform/context';
-import { commitSession } from '../users/sessions';
-import { accountByEmail } from '../users/users';
 import { replacePassword } from './changePassword';
 import { hashSecret, matchesHash } from './passwords';
 import { resetMail } from './resetMail';
+import { openSession } from './signIn';
 
 export const RESET_CODE_ATTEMPTS = 5;
+const RESET_CODE_MS = RESET_CODE_MINUTES * MINUTE_MS;
 
 /** Replaces the account's reset code; there is none if `email` has no account. */
 export async function issueResetCode(
   { store, clock }: WriteContext,
   email: string,
 ): Promise<string | undefined> {
-  const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(
-    RESET_CODE_DIGITS,
-    '0',
-  );
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const codeHash = await hashSecret(code);
   const issued = store.run(
     `INSERT OR REPLACE INTO reset_codes (user_id, code_hash, attempts_left, expires_at)
      SELECT id, ?, ?, ? FROM users WHERE email = ?`,
     codeHash,
     RESET_CODE_ATTEMPTS,
-    clock.now() + RESET_CODE_MINUTES * MINUTE_MS,
+    clock.now() + RESET_CODE_MS,
     email,
   );
   return issued ? code : undefined;
@@ -54,11 +51,12 @@ export async function mailResetCode(
     .catch((error: unknown) => log.error({ err: error }, 'mail not sent'));
 }
 
-export async function resetPassword(
-  context: ServerContext,
-  { email, code, newPassword }: PasswordReset,
-): Promise<Session> {
-  const { store, clock } = context;
+/** Returns the hash of the account's reset code if `code` matches it. */
+async function checkResetCode(
+  { store, clock }: WriteContext,
+  email: string,
+  code: string,
+): Promise<string> {
   // The attempt is spent before it is checked, so that parallel guesses count too.
   const codeHash = store.runReturning<{ code_hash: string }>(
     `UPDATE reset_codes SET attempts_left = attempts_left - 1
@@ -67,18 +65,47 @@ export async function resetPassword(
     email,
     clock.now(),
   )[0]?.code_hash;
-  if (!(await matchesHash(code, codeHash))) {
-    throw authRefusals.invalid_reset_code();
-  }
-  const passwordHash = await hashSecret(newPassword);
-  return commitSession(context, () => {
-    const account = accountByEmail(context, email);
-    const stillUnused = store.get(
-      'SELECT 1 FROM reset_codes WHERE user_id = ? AND code_hash = ?',
-      account?.id,
+  const matches = await matchesHash(code, codeHash);
+  if (!codeHash || !matches) throw authRefusals.invalid_reset_code();
+  return codeHash;
+}
+
+/** Sets the password, unless the code has been used or replaced since it was checked. */
+function redeemResetCode(
+  context: ServerContext,
+  email: string,
+  codeHash: string,
+  passwordHash: string,
+): void {
+  const { store, clock } = context;
+  store.transaction(() => {
+    const row = store.get<{ user_id: string; is_used: 0 | 1 }>(
+      `SELECT user_id, is_used FROM reset_codes
+       WHERE user_id = (SELECT id FROM users WHERE email = ?) AND code_hash = ?`,
+      email,
       codeHash,
     );
-    if (!account || !stillUnused) throw authRefusals.invalid_reset_code();
-    return replacePassword(context, account, passwordHash);
+    if (!row) throw authRefusals.invalid_reset_code();
+    if (row.is_used) return;
+    // Renewed, so that a reset on the last attempt or in the last minute can be repeated too.
+    store.run(
+      'UPDATE reset_codes SET is_used = 1, attempts_left = ?, expires_at = ? WHERE user_id = ?',
+      RESET_CODE_ATTEMPTS,
+      clock.now() + RESET_CODE_MS,
+      row.user_id,
+    );
+    replacePassword(context, row.user_id, { passwordHash });
   });
+}
+
+/** A code sets one password. A repeat with that same password only signs in again. */
+export async function resetPassword(
+  context: ServerContext,
+  { email, code, newPassword }: PasswordReset,
+): Promise<Session> {
+  const codeHash = await checkResetCode(context, email, code);
+  redeemResetCode(context, email, codeHash, await hashSecret(newPassword));
+  const session = await openSession(context, { email, password: newPassword });
+  if (!session) throw authRefusals.invalid_reset_code(true);
+  return session;
 }

@@ -1,41 +1,29 @@
-import type { Login, Session, Signup } from '@kwian/core/contract/members/auth';
+import type { Login, Session } from '@kwian/core/contract/members/auth';
 import { authRefusals } from '@kwian/core/contract/refusals/auth';
 import type { ServerContext } from '../../platform/context';
 import type { Visitor } from '../../platform/http/visitor';
-import { redeemInvitation } from '../cooperatives/invitations';
 import { commitSession, insertSession } from '../users/sessions';
-import { accountByEmail, insertAccount, isUnchanged } from '../users/users';
-import { hashSecret, matchesHash } from './passwords';
+import { accountByEmail, isUnchanged } from '../users/users';
+import { matchesHash } from './passwords';
 
-export async function signUp(
+/** Resolves to undefined for wrong credentials. The caller limits the guesses. */
+export async function openSession(
   context: ServerContext,
-  { email, password, invitationCode }: Signup,
-): Promise<Session> {
-  const passwordHash = await hashSecret(password);
-  return commitSession(context, () => {
-    const cooperativeId = invitationCode
-      ? redeemInvitation(context, invitationCode)
-      : null;
-    const role = cooperativeId ? 'seller' : 'buyer';
-    return insertSession(
-      context,
-      insertAccount(context, { email, passwordHash, role, cooperativeId }),
-    );
-  });
+  { email, password }: Login,
+): Promise<Session | undefined> {
+  const account = accountByEmail(context, email);
+  const matches = await matchesHash(password, account?.passwordHash);
+  if (!account || !matches || !isUnchanged(context, account)) return undefined;
+  return commitSession(context, () => insertSession(context, account));
 }
 
 async function checkPassword(
   context: ServerContext,
-  { email, password }: Login,
+  login: Login,
 ): Promise<Session> {
-  const account = accountByEmail(context, email);
-  const matches = await matchesHash(password, account?.passwordHash);
-  return commitSession(context, () => {
-    if (!account || !matches || !isUnchanged(context, account)) {
-      throw authRefusals.invalid_credentials();
-    }
-    return insertSession(context, account);
-  });
+  const session = await openSession(context, login);
+  if (!session) throw authRefusals.invalid_credentials();
+  return session;
 }
 
 export async function signIn(
@@ -62,7 +50,7 @@ export async function signIn(
 }
 
 /** Marks the phone that a new session goes to, and returns the session. */
-export function welcome(
+export function markDevice(
   { tokens }: ServerContext,
   visitor: Visitor,
   session: Session,

@@ -1,19 +1,29 @@
 import type { ServerContext, WriteContext } from '../../platform/context';
 import { endSessionsOf } from './sessions';
 
+// An outbox row holds only the id of a notification, and is dropped without it.
+const LOGIN_TABLES = [
+  'reset_codes',
+  'email_confirmations',
+  'notifications',
+  'mailed_outbids',
+];
+
 /** Deletes a user's credentials and notifications. Call it inside a transaction. */
 export function deleteLogin(
   { store, clock }: WriteContext,
   userId: string,
 ): void {
   store.run(
-    `UPDATE users SET email = NULL, password_hash = NULL, removed_at = ?
+    `UPDATE users SET email = NULL, email_confirmed_at = NULL,
+       password_hash = NULL, password_request_key = NULL, removed_at = ?
      WHERE id = ? AND removed_at IS NULL`,
     clock.now(),
     userId,
   );
-  store.run('DELETE FROM reset_codes WHERE user_id = ?', userId);
-  store.run('DELETE FROM notifications WHERE user_id = ?', userId);
+  for (const table of LOGIN_TABLES) {
+    store.run(`DELETE FROM ${table} WHERE user_id = ?`, userId);
+  }
 }
 
 /** Deletes a login, revokes its tokens and disconnects its sockets. */

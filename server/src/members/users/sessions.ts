@@ -107,8 +107,15 @@ export const endSession = (
     { presented: digest(refreshToken) },
   );
 
-export const endSessionsOf = (context: ServerContext, userId: string): void =>
-  endSessionsWhere(context, 'user_id = :userId', { userId });
+export const endSessionsOf = (
+  context: ServerContext,
+  userId: string,
+  keptSessionId?: string,
+): void =>
+  endSessionsWhere(context, 'user_id = :userId AND id IS NOT :keptSessionId', {
+    userId,
+    keptSessionId,
+  });
 
 export const endIdleSessions = (context: ServerContext): void =>
   endSessionsWhere(context, 'expires_at <= :now', { now: context.clock.now() });

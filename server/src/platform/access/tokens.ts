@@ -6,6 +6,7 @@ import {
   type KeyObject,
   type webcrypto,
 } from 'node:crypto';
+import { CODE_DIGITS } from '@kwian/core/contract/members/auth';
 import { MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -58,6 +59,14 @@ export class Tokens {
   /** Derived, not drawn, so that a resent refresh gets the same answer. */
   refreshTokenAfter(refreshToken: string): string {
     return this.derive(`refresh ${refreshToken}`);
+  }
+
+  /** Derived, so that every mail about one confirmation carries the same code. */
+  getConfirmationCode(nonce: string): string {
+    const digest = Buffer.from(this.derive(`confirm ${nonce}`), 'base64url');
+    return String(digest.readUIntBE(0, 6))
+      .padStart(CODE_DIGITS, '0')
+      .slice(-CODE_DIGITS);
   }
 
   /** Shows that a phone has been signed in to this account before. It opens nothing. */

@@ -5,5 +5,11 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  /** Resolves once the mail server has accepted `mail`. */
+  send(mail: Mail, signal?: AbortSignal): Promise<void>;
+  /** Whether the mail server accepts a connection and the market's credentials. */
+  isReachable(): Promise<boolean>;
 }
+
+/** The mail server has permanently refused the recipient or the message, so a retry cannot succeed. */
+export class MailRejectedError extends Error {}

@@ -1,5 +1,6 @@
 import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
 import { authRoutes } from '@kwian/core/contract/members/auth';
+import { emailRoutes } from '@kwian/core/contract/members/email';
 import { PASSWORD } from '../../../support/samples';
 import { on, sending, type Maker } from '../makers';
 
@@ -14,6 +15,12 @@ ok      ok     ok          ok      ok           ok     GET /auth/reset
 ok      ok     ok          ok      ok           ok     POST /auth/reset/code
 ok      ok     ok          ok      ok           ok     POST /auth/reset
 401     ok     ok          ok      ok           ok     POST /auth/password
+401     ok     ok          ok      ok           ok     GET /auth/email
+401     ok     ok          ok      ok           ok     PUT /auth/email
+401     ok     ok          ok      ok           ok     POST /auth/email/code
+401     ok     ok          ok      ok           ok     DELETE /auth/email/code
+401     ok     ok          ok      ok           ok     PUT /auth/email/preferences
+401     ok     422         422     422          422    POST /auth/email/confirm
 401     ok     ok          ok      ok           ok     GET /notifications
 401     ok     ok          ok      ok           ok     GET /notifications/unread-count
 401     ok     ok          ok      ok           ok     POST /notifications/read
@@ -53,9 +60,26 @@ export const examples: Record<string, Maker> = {
   'auth.resetPassword': async ({ market, buyer }) => {
     const { email } = await market.signUp();
     await buyer.call(authRoutes.requestReset, { body: { email } });
-    const code = market.mailbox.resetCodeFor(email);
+    const code = market.mailbox.getLatestCode(email);
     return { body: { email, code, newPassword: PASSWORD } };
   },
+
+  'email.change': stage => ({
+    body: {
+      email: `changed${stage.next()}@example.com`,
+      currentPassword: PASSWORD,
+    },
+  }),
+  'email.confirm': async ({ market, buyer }) => {
+    market.store.run(
+      'UPDATE users SET email_confirmed_at = NULL WHERE id = ?',
+      buyer.userId,
+    );
+    await buyer.call(emailRoutes.cancelCode);
+    await buyer.call(emailRoutes.sendCode);
+    return { body: { code: market.mailbox.getLatestCode(buyer.email) } };
+  },
+  'email.setPreferences': sending({ mailsNotices: false, language: 'en' }),
 
   'enquiries.create': sending(enquiry),
   'enquiries.remove': on(({ market }) =>

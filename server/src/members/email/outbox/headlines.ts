@@ -1,0 +1,51 @@
+import { buyerNoticeSchemas } from '@kwian/core/contract/notices/buyerNotices';
+import { orderNoticeSchemas } from '@kwian/core/contract/notices/orderNotices';
+import type { Notice } from '@kwian/core/contract/services/notifications';
+import type { Localized } from '@kwian/core/language';
+
+const ORDER_NEWS: Localized = {
+  en: 'There is news on an order',
+  th: 'คำสั่งซื้อมีความคืบหน้า',
+};
+const ACCOUNT_NEWS: Localized = {
+  en: 'There is news on your account',
+  th: 'มีเรื่องแจ้งเกี่ยวกับบัญชีของคุณ',
+};
+
+/** Each holds for every reader, and whatever the notice's facts are. */
+const SPECIFIC_HEADLINES: Partial<
+  Record<Notice['type'] | 'maximum_passed', Localized>
+> = {
+  outbid: { en: 'You were outbid', th: 'คุณถูกแซงราคา' },
+  maximum_passed: {
+    en: 'Bidding has passed your maximum',
+    th: 'ราคาประมูลเกินเพดานที่คุณตั้งไว้แล้ว',
+  },
+  auction_result: { en: 'Your auction has closed', th: 'ล็อตของคุณปิดประมูลแล้ว' },
+  won: { en: 'You won', th: 'คุณชนะการประมูล' },
+  delivery_due: { en: 'Delivery is due soon', th: 'ใกล้ครบกำหนดส่งมอบ' },
+  delivered: { en: 'A delivery was recorded', th: 'สหกรณ์แจ้งส่งมอบสินค้าแล้ว' },
+  late: { en: 'Delivery is late', th: 'เลยกำหนดส่งมอบแล้ว' },
+  disputed: { en: 'A dispute was raised', th: 'มีการแจ้งข้อพิพาท' },
+  dispute_answered: { en: 'A dispute has an answer', th: 'มีคำชี้แจงข้อพิพาทแล้ว' },
+  dispute_resolved: { en: 'A dispute was decided', th: 'ตัดสินข้อพิพาทแล้ว' },
+  verified: { en: 'You are verified', th: 'ยืนยันตัวตนเรียบร้อยแล้ว' },
+  rejected: { en: 'Your profile needs changes', th: 'การยืนยันตัวตนยังไม่ผ่าน' },
+  suspended: { en: 'Your account is suspended', th: 'บัญชีของคุณถูกระงับ' },
+  reinstated: { en: 'Your suspension is lifted', th: 'ยกเลิกการระงับบัญชีแล้ว' },
+  licence_expiring: {
+    en: 'A licence needs renewing',
+    th: 'ถึงเวลาต่ออายุใบอนุญาต',
+  },
+};
+
+/** The mailed types: those above, and every other order or buyer notice under its area's headline. */
+export const HEADLINES: ReadonlyMap<string, Localized> = new Map([
+  ...orderNoticeSchemas.map(
+    ({ shape }) => [shape.type.value, ORDER_NEWS] as const,
+  ),
+  ...buyerNoticeSchemas.map(
+    ({ shape }) => [shape.type.value, ACCOUNT_NEWS] as const,
+  ),
+  ...Object.entries(SPECIFIC_HEADLINES),
+]);

@@ -1,0 +1,103 @@
+import { setImmediate } from 'node:timers/promises';
+import { HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
+import type {
+  CommandContext,
+  ServerContext,
+  WriteContext,
+} from '../../../platform/context';
+import { MailRejectedError, type Mailer } from '../../../platform/mail/mailer';
+import { listDueMails, type SendableMail } from './dueMails';
+import { composeNoticeMail } from './noticeMail';
+
+const MAX_CONNECTIONS = 3;
+
+const getRetryDelayMs = (attemptCount: number): number =>
+  Math.min(2 ** attemptCount * MINUTE_MS, HOUR_MS);
+
+function dequeueMail({ store }: WriteContext, notificationId: number): void {
+  store.run(
+    'DELETE FROM mail_outbox WHERE notification_id = ?',
+    notificationId,
+  );
+}
+
+function recordSuccess(
+  context: WriteContext,
+  { notificationId, type, refId, userId }: SendableMail,
+): void {
+  const { store, clock } = context;
+  store.transaction(() => {
+    dequeueMail(context, notificationId);
+    if (type !== 'outbid') return;
+    // The user may have been erased during the send.
+    store.run(
+      `INSERT INTO mailed_outbids (user_id, auction_id, created_at)
+       SELECT id, ?, ? FROM users WHERE id = ? AND removed_at IS NULL`,
+      refId,
+      clock.now(),
+      userId,
+    );
+  });
+}
+
+/** Resolves to false if the mail must be retried. */
+async function sendMail(
+  context: CommandContext,
+  mailer: Mailer,
+  mail: SendableMail,
+): Promise<boolean> {
+  const { notificationId } = mail;
+  try {
+    await mailer.send(composeNoticeMail(mail));
+    recordSuccess(context, mail);
+    return true;
+  } catch (error) {
+    context.log.error({ err: error, notificationId }, 'mail not sent');
+    if (!(error instanceof MailRejectedError)) return false;
+    dequeueMail(context, notificationId);
+    return true;
+  }
+}
+
+/**
+ * Drops obsolete mails, and returns the next ones to send, or undefined if nothing is due.
+ * Their retry is scheduled before the attempt, so a full disk cannot make them repeat without end.
+ */
+function claimDueMails(context: WriteContext): SendableMail[] | undefined {
+  const { store, clock } = context;
+  const dueMails = listDueMails(context);
+  if (dueMails.length === 0) return undefined;
+  const claimed = dueMails
+    .filter(mail => mail.isSendable === 1)
+    .slice(0, MAX_CONNECTIONS);
+  store.transaction(() => {
+    for (const { isSendable, notificationId } of dueMails) {
+      if (!isSendable) dequeueMail(context, notificationId);
+    }
+    for (const { notificationId, attemptCount } of claimed) {
+      store.run(
+        'UPDATE mail_outbox SET attempt_count = attempt_count + 1, due_at = ? WHERE notification_id = ?',
+        clock.now() + getRetryDelayMs(attemptCount),
+        notificationId,
+      );
+    }
+  });
+  return claimed;
+}
+
+/** Sends until nothing is due or the mail server fails. Delivery is at least once. */
+export async function sendDueMails(context: ServerContext): Promise<void> {
+  const { mailer } = context;
+  if (!mailer) return;
+  for (
+    let mails = claimDueMails(context);
+    mails;
+    mails = claimDueMails(context)
+  ) {
+    const results = await Promise.all(
+      mails.map(mail => sendMail(context, mailer, mail)),
+    );
+    if (results.includes(false)) return;
+    await setImmediate();
+  }
+}
