@@ -62,6 +62,7 @@ test('Acceptance check 12: an enquiry is thanked, and shows in the admin area', 
     'Send enquiry',
   );
   await expect(app.text('Thank you')).toBeVisible();
+  await expect(app.text('so nobody can reply')).toBeVisible();
   await app.button('Done').click();
 
   await app.signIn(market.admin.email, PASSWORD);
@@ -155,8 +156,8 @@ test('a follower is reminded, alerted and taken to the auction, and signing out 
 
   await expect.poll(() => app.stored()).toContain(name);
   await app.signOut();
-  expect(await app.stored()).not.toMatch(
-    new RegExp(`${name}|${buyer.userId}|Token`),
-  );
+  await expect
+    .poll(() => app.stored())
+    .not.toMatch(new RegExp(`${name}|${buyer.userId}|Token`));
   expect(await phone.read('reminders')).toEqual([]);
 });

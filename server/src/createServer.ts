@@ -57,7 +57,7 @@ export function createServer(parts: ServerParts): MarketServer {
     async start() {
       stockStarterCatalogue(context);
       // Whatever fell due during downtime is settled before anyone can see or bid on it.
-      await jobs.runAll();
+      await jobs.catchUp();
       const url = await endpoint.start();
       relay?.answerGateways(admission);
       jobs.start();

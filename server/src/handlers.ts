@@ -7,6 +7,7 @@ import type { AuctionContext } from './auctions/context';
 import { auctionHandlers } from './auctions/handlers';
 import { authHandlers } from './members/auth/handlers';
 import { cooperativeHandlers } from './members/cooperatives/handlers';
+import { emailHandlers } from './members/email/handlers';
 import { profileHandlers } from './members/profile/handlers';
 import { offerHandlers } from './offers/handlers';
 import { holidayHandlers } from './offers/holidays/handlers';
@@ -28,6 +29,7 @@ export const allHandlers: readonly Handler<AuctionContext>[] = [
   ...cooperativeHandlers,
   ...deskHandlers,
   ...disputeHandlers,
+  ...emailHandlers,
   ...enquiryHandlers,
   ...holidayHandlers,
   ...notificationHandlers,

@@ -24,6 +24,7 @@ await runProgram(async () => {
   await server.start();
 
   log.info({ signal: await stopping }, 'stopping');
+  mailer?.close();
   await server.stop();
   store.db.close();
   unlock();

@@ -14,6 +14,6 @@ export interface Session {
   state: Observable<SessionState>;
   /** Takes on the tokens that a sign-in, a sign-up or a new password is about to answer with. */
   open(request: Promise<Grant>): Promise<void>;
-  /** Works offline too. Removes the tokens and all that the user left on the phone. */
+  /** Works offline too. Removes all that the user left on the phone, and tells the server once it can. */
   signOut(): Promise<void>;
 }

@@ -7,6 +7,7 @@ import { auctionRoutes } from './auctions/auctions';
 import type { Route } from './common/route';
 import { authRoutes } from './members/auth';
 import { cooperativeRoutes } from './members/cooperatives';
+import { emailRoutes } from './members/email';
 import { profileRoutes } from './members/profile';
 import { holidayRoutes } from './offers/holidays';
 import { offerRoutes } from './offers/offers';
@@ -26,6 +27,7 @@ export const allRoutes: readonly Route[] = [
   cooperativeRoutes,
   deskRoutes,
   disputeRoutes,
+  emailRoutes,
   enquiryRoutes,
   holidayRoutes,
   notificationRoutes,

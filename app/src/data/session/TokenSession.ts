@@ -1,6 +1,5 @@
 import {
   authRoutes,
-  sessionSchema,
   type Session as Grant,
 } from '@kwian/core/contract/members/auth';
 import { createStore } from 'zustand/vanilla';
@@ -9,6 +8,7 @@ import type { Device } from '../../domain/device';
 import type { Session, SessionState } from '../../domain/session';
 import { requestFor } from '../api/requestFor';
 import type { Transport } from '../api/transport';
+import { SessionVault } from './SessionVault';
 import { clearUserStorage, createUserStorage } from './userStorage';
 
 /** Holds the tokens, in memory and in the vault only. Nothing but the server's 401 ends a session unasked. */
@@ -16,38 +16,46 @@ export class TokenSession implements Session {
   readonly state = createStore<SessionState>(() => ({ status: 'restoring' }));
   private current: Grant | null = null;
   private renewal: { of: Grant; done: Promise<void> } | null = null;
-  private opening: Promise<unknown> = Promise.resolve();
+  private pendingLogouts = new Set<string>();
+  private readonly vault: SessionVault;
 
   constructor(
     private readonly device: Pick<Device, 'vault' | 'storage' | 'alerts'>,
     private readonly send: Transport,
-  ) {}
+  ) {
+    this.vault = new SessionVault(device.vault);
+  }
 
   get grant(): Grant | null {
     return this.current;
   }
 
   async restore(): Promise<void> {
-    const saved = await this.device.vault
-      .read()
-      .then(secret => sessionSchema.parse(JSON.parse(secret ?? 'null')))
-      .catch(() => null);
-    if (saved) this.use(saved);
+    const { grant, pendingLogouts } = await this.vault.read();
+    this.pendingLogouts = new Set(pendingLogouts);
+    if (grant) this.use(grant);
     else this.state.setState({ status: 'signedOut', byServer: false }, true);
+    this.sendPendingLogouts();
   }
 
-  open(request: Promise<Grant>): Promise<void> {
-    const opened = request.then(grant => this.keep(grant));
-    this.opening = opened.catch(() => null);
-    return opened;
+  async open(request: Promise<Grant>): Promise<void> {
+    const grant = await request;
+    this.queueLogout();
+    await this.keep(grant);
   }
 
   async signOut(): Promise<void> {
     if (!this.current) return;
-    const body = { refreshToken: this.current.refreshToken };
-    // Not awaited: leaving a phone must not depend on the signal.
-    this.send(requestFor(authRoutes.logout, { body })).catch(() => null);
+    this.queueLogout();
+    this.sendPendingLogouts();
     await this.end({ byServer: false });
+  }
+
+  /** Nothing waits for these: leaving a phone must not depend on the signal. A failed one stays pending. */
+  sendPendingLogouts(): void {
+    for (const refreshToken of this.pendingLogouts) {
+      this.sendLogout(refreshToken).catch(() => null);
+    }
   }
 
   /**
@@ -64,9 +72,7 @@ export class TokenSession implements Session {
     return this.current?.user.id === refused.user.id ? this.current : null;
   }
 
-  /** A password change kills the old tokens before its answer brings new ones, so this waits for that answer. */
   async expire(dead: Grant): Promise<void> {
-    await this.opening;
     if (this.current === dead) await this.end({ byServer: true });
   }
 
@@ -87,8 +93,25 @@ export class TokenSession implements Session {
 
   private async keep(grant: Grant): Promise<void> {
     this.use(grant);
-    // If the keychain fails, the session still lasts until the app closes.
-    await this.device.vault.write(JSON.stringify(grant)).catch(() => null);
+    await this.saveTokens();
+    this.sendPendingLogouts();
+  }
+
+  private saveTokens(): Promise<void> {
+    return this.vault.write({
+      grant: this.current,
+      pendingLogouts: [...this.pendingLogouts],
+    });
+  }
+
+  private queueLogout(): void {
+    if (this.current) this.pendingLogouts.add(this.current.refreshToken);
+  }
+
+  private async sendLogout(refreshToken: string): Promise<void> {
+    await this.send(requestFor(authRoutes.logout, { body: { refreshToken } }));
+    this.pendingLogouts.delete(refreshToken);
+    await this.saveTokens();
   }
 
   private use(grant: Grant): void {
@@ -102,11 +125,11 @@ export class TokenSession implements Session {
   }
 
   private async end(cause: { byServer: boolean }): Promise<void> {
-    const { vault, storage, alerts } = this.device;
+    const { storage, alerts } = this.device;
     this.current = null;
     this.state.setState({ status: 'signedOut', ...cause }, true);
     await Promise.allSettled([
-      vault.clear(),
+      this.saveTokens(),
       clearUserStorage(storage),
       alerts.clear(),
     ]);

@@ -11,8 +11,8 @@ export const authRefusals = defineRefusals({
   email_taken: () => ({
     status: 409,
     field: 'email',
-    en: 'This e-mail address already has an account. Sign in instead.',
-    th: 'อีเมลนี้มีบัญชีอยู่แล้ว กรุณาเข้าสู่ระบบ',
+    en: 'This e-mail address already has an account. Sign in to it, or use another address.',
+    th: 'อีเมลนี้มีบัญชีอยู่แล้ว กรุณาเข้าสู่ระบบด้วยอีเมลนี้ หรือใช้อีเมลอื่น',
   }),
   invalid_credentials: () => ({
     status: 401,

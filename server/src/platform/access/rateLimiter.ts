@@ -15,6 +15,8 @@ export const RATE_LIMITS = {
   // By e-mail address; at sign-in, together with the network address.
   passwordGuesses: { count: 10, perMs: 5 * MINUTE_MS },
   resetMails: { count: 5, perMs: HOUR_MS },
+  // By account, and again by recipient.
+  confirmationMails: { count: 10, perMs: HOUR_MS },
   // By network address, and so loose.
   anonymous: { count: 300, perMs: MINUTE_MS },
   enquiries: { count: 20, perMs: HOUR_MS },

@@ -4,5 +4,7 @@ import type { ServerContext } from '../context';
 export interface Job<Context = ServerContext> {
   readonly name: string;
   readonly everyMs: number;
+  /** Left out of the catch-up at startup, which it could delay. */
+  readonly isDeferred?: true;
   readonly run: (context: Context) => void | Promise<void>;
 }

@@ -12,14 +12,18 @@ export class JobRunner<Context extends CommandContext> {
   ) {}
 
   /** Runs every job once, in order, and returns the names of those that failed. */
-  async runAll(): Promise<string[]> {
+  async runAll(jobs = this.jobs): Promise<string[]> {
     const failed = [];
-    for (const job of this.jobs) {
+    for (const job of jobs) {
       // A turn already under way may have read an earlier time.
       await this.running.get(job);
       if (!(await this.run(job))) failed.push(job.name);
     }
     return failed;
+  }
+
+  async catchUp(): Promise<void> {
+    await this.runAll(this.jobs.filter(job => !job.isDeferred));
   }
 
   start(): void {

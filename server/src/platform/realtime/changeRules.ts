@@ -151,7 +151,13 @@ export const CHANGE_RULES: readonly ChangeRule[] = [
   { table: 'symbols', targets: [[EVERYONE, 'symbols', 'row.id']] },
   {
     table: 'users',
-    columns: 'removed_at',
+    columns: 'email, email_confirmed_at, mails_notices',
+    targets: [[toUser('row.id'), 'email']],
+  },
+  { table: 'users', columns: 'email', targets: [[ADMINS, 'buyers', 'row.id']] },
+  {
+    table: 'users',
+    columns: 'email, removed_at',
     targets: [[ADMINS, 'cooperatives', 'row.cooperative_id']],
   },
 ];

@@ -57,3 +57,15 @@ export function NewPasswordField<Values extends FieldValues, Output>(
     />
   );
 }
+
+export function CodeField<Values extends FieldValues, Output>(
+  props: Props<Values, Output> & { label: string },
+): ReactElement {
+  return (
+    <FormTextField
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}

@@ -1,3 +1,5 @@
+import { email } from './email';
+
 export const account = {
   title: { en: 'Account', th: 'บัญชี' },
   role: {
@@ -17,6 +19,7 @@ export const account = {
       th: 'บันทึกเฉพาะในเครื่องนี้',
     },
   },
+  email,
   password: {
     title: { en: 'Change password', th: 'เปลี่ยนรหัสผ่าน' },
     current: { en: 'Current password', th: 'รหัสผ่านปัจจุบัน' },
@@ -32,6 +35,13 @@ export const account = {
     message: {
       en: 'Saved lists, drafts and reminders are removed from this phone. Bids, offers and orders still stand.',
       th: 'รายการที่เก็บไว้ ฉบับร่าง และการเตือนจะถูกลบออกจากเครื่องนี้ ส่วนราคาที่เสนอ ประกาศขาย และคำสั่งซื้อยังมีผลตามเดิม',
+    },
+    unansweredBid: {
+      message: {
+        en: 'A bid has had no answer yet. If it reached the market it binds you, and this phone cannot tell you once you sign out.',
+        th: 'มีราคาที่เสนอไปแล้วแต่ยังไม่ทราบผล หากถึงตลาดแล้วจะมีผลผูกพัน และเมื่อออกจากระบบ เครื่องนี้จะแจ้งผลให้ไม่ได้',
+      },
+      action: { en: 'Sign out anyway', th: 'ออกจากระบบโดยไม่รอผล' },
     },
   },
   deletion: {

@@ -56,12 +56,12 @@ export const auth = {
     haveCode: { en: 'I already have a code', th: 'มีรหัสยืนยันแล้ว' },
     askAgain: { en: 'Ask for a new code', th: 'ขอรหัสยืนยันใหม่' },
     sent: {
-      en: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
-      th: 'หาก {{email}} มีบัญชีอยู่ เราได้ส่งรหัสยืนยันไปแล้ว รหัสใช้ได้ {{minutes}} นาที',
+      en: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes. If none arrives, call the market.',
+      th: 'หาก {{email}} มีบัญชีอยู่ เรากำลังส่งรหัสยืนยันให้ รหัสใช้ได้ {{minutes}} นาที ถ้าไม่ได้รับ ขอรหัสจากผู้ดูแลตลาดได้',
     },
     noMail: {
-      en: 'Contact the market for a reset code, then enter it here.',
-      th: 'กรุณาติดต่อผู้ดูแลตลาดเพื่อขอรหัสยืนยัน แล้วนำมากรอกที่นี่',
+      en: 'Contact the market for a reset code, then enter it here. It cannot be sent by e-mail right now.',
+      th: 'ขณะนี้ส่งรหัสทางอีเมลไม่ได้ กรุณาติดต่อผู้ดูแลตลาดเพื่อขอรหัสยืนยัน แล้วนำมากรอกที่นี่',
     },
     code: { en: 'Reset code', th: 'รหัสยืนยัน' },
     submit: { en: 'Save and sign in', th: 'บันทึกและเข้าสู่ระบบ' },

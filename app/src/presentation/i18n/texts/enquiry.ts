@@ -15,9 +15,14 @@ export const enquiry = {
   message: { en: 'Message', th: 'ข้อความ' },
   contact: { en: 'How to reach you', th: 'ช่องทางติดต่อกลับ' },
   contactHint: {
-    en: 'An e-mail address, phone number or LINE ID',
-    th: 'อีเมล เบอร์โทรศัพท์ หรือ LINE ID',
+    en: 'An e-mail address, phone number or LINE ID. Without one, nobody can reply.',
+    th: 'อีเมล เบอร์โทรศัพท์ หรือ LINE ID หากไม่กรอก เราจะติดต่อกลับไม่ได้',
   },
+  noContact: {
+    en: 'You left no way to reach you, so nobody can reply.',
+    th: 'คุณไม่ได้ให้ช่องทางติดต่อไว้ เราจึงติดต่อกลับไม่ได้',
+  },
+  addContact: { en: 'Add a way to reach you', th: 'เพิ่มช่องทางติดต่อกลับ' },
   send: { en: 'Send enquiry', th: 'ส่งข้อมูล' },
   thanks: { en: 'Thank you', th: 'ขอบคุณที่สนใจ' },
   received: {

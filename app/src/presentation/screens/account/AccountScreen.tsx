@@ -12,6 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SectionBand } from '../../components/layout/SectionBand';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useUser } from '../../hooks/session/useUser';
+import { EmailRows } from './components/EmailRows';
 import { Identity } from './components/Identity';
 import { LanguageRow } from './components/LanguageRow';
 import { SignOutRow } from './components/SignOutRow';
@@ -42,6 +43,7 @@ export function AccountScreen(): ReactElement {
 
       <SectionBand title={t('account.settings')} />
       <LanguageRow />
+      <EmailRows />
       <ListRow
         icon={KeyRound}
         title={t('account.password.title')}

@@ -15,6 +15,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Screen } from '../../components/layout/Screen';
 import { Outcome } from '../../components/states/Outcome';
+import { useSendCommand } from '../../hooks/api/useSendCommand';
 import { useServices } from '../../hooks/app/useServices';
 import { useOnline } from '../../hooks/connection/useOnline';
 
@@ -37,7 +38,8 @@ function PasswordChanged(): ReactElement {
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const { api, session } = useServices();
+  const { session } = useServices();
+  const sendCommand = useSendCommand();
   const online = useOnline();
   const [isChanged, setChanged] = useState(false);
   const form = useSchemaForm(passwordChangeSchema, {
@@ -45,8 +47,10 @@ export function ChangePasswordScreen(): ReactElement {
     newPassword: '',
   });
   const { control } = form;
-  const change = form.submit(async body => {
-    await session.open(api.call(authRoutes.changePassword, { body }));
+  const change = form.submit(async passwords => {
+    // The old session outlives a lost answer, and `open` logs it out.
+    const body = { ...passwords, keepSession: true };
+    await session.open(sendCommand(authRoutes.changePassword, { body }));
     setChanged(true);
   });
 

@@ -16,23 +16,41 @@ interface Progress {
   email: string;
 }
 
-function ResetByMail({ typedEmail }: { typedEmail: string }): ReactElement {
+interface ResetStepsProps {
+  typedEmail: string;
+  mailAvailable: boolean;
+}
+
+function ResetSteps({
+  typedEmail,
+  mailAvailable,
+}: ResetStepsProps): ReactElement {
+  const { t } = useTranslation();
   const [progress, setProgress] = useState<Progress>({
     step: 'asking',
     email: typedEmail,
   });
-  return progress.step === 'asking' ? (
+  if (progress.step !== 'asking') {
+    return (
+      <ResetPasswordForm
+        email={progress.email}
+        isSent={progress.step === 'sent'}
+        onAskAgain={() => setProgress({ ...progress, step: 'asking' })}
+      />
+    );
+  }
+  return mailAvailable ? (
     <RequestCodeForm
       email={progress.email}
       onSent={email => setProgress({ step: 'sent', email })}
       onHasCode={email => setProgress({ step: 'hasCode', email })}
     />
   ) : (
-    <ResetPasswordForm
-      email={progress.email}
-      isSent={progress.step === 'sent'}
-      onAskAgain={() => setProgress({ ...progress, step: 'asking' })}
-    />
+    <>
+      <Callout message={t('auth.reset.noMail')} />
+      <CallMarket flush />
+      <ResetPasswordForm email={progress.email} />
+    </>
   );
 }
 
@@ -40,22 +58,16 @@ export function ForgotPasswordScreen({
   route,
 }: StaticScreenProps<{ email: string }>): ReactElement {
   const { t } = useTranslation();
-  const { email } = route.params;
   const options = useApiQuery(authRoutes.resetOptions, {});
   return (
     <AuthLayout title={t('auth.reset.title')}>
       <QueryView query={options} skeleton={<Bone height={160} />}>
-        {({ mailAvailable }) =>
-          mailAvailable ? (
-            <ResetByMail typedEmail={email} />
-          ) : (
-            <>
-              <Callout message={t('auth.reset.noMail')} />
-              <CallMarket flush />
-              <ResetPasswordForm email={email} />
-            </>
-          )
-        }
+        {({ mailAvailable }) => (
+          <ResetSteps
+            typedEmail={route.params.email}
+            mailAvailable={mailAvailable}
+          />
+        )}
       </QueryView>
     </AuthLayout>
   );

@@ -17,6 +17,7 @@ import { FormTextField } from '../../components/form/fields';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Stack } from '../../components/layout/Stack';
+import { useSendCommand } from '../../hooks/api/useSendCommand';
 import { useServices } from '../../hooks/app/useServices';
 import { useEdition } from '../../hooks/session/useEdition';
 import { AuthLayout } from './components/AuthLayout';
@@ -24,7 +25,8 @@ import { AuthLayout } from './components/AuthLayout';
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api, session } = useServices();
+  const { session } = useServices();
+  const sendCommand = useSendCommand();
   const isStaff = useEdition() === 'coop';
   const form = useSchemaForm<z.input<typeof signupSchema>, Signup>(
     isStaff ? staffSignupSchema : signupSchema,
@@ -36,7 +38,7 @@ export function SignUpScreen(): ReactElement {
   );
   const { control } = form;
   const signUp = form.submit(body =>
-    session.open(api.call(authRoutes.signup, { body })),
+    session.open(sendCommand(authRoutes.signup, { body })),
   );
   return (
     <AuthLayout

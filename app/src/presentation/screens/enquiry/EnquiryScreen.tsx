@@ -5,10 +5,11 @@ import {
 } from '@kwian/core/contract/admin/enquiries';
 import { useNavigation } from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
+import { Callout } from '../../components/display/Callout';
 import { DetailBlock } from '../../components/display/DetailBlock';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FormTextField } from '../../components/form/fields';
@@ -21,7 +22,12 @@ import { useApiMutation } from '../../hooks/api/useApiMutation';
 import { useOnline } from '../../hooks/connection/useOnline';
 import { useFormat } from '../../i18n/useFormat';
 
-function ThankYou({ enquiry }: { enquiry: Enquiry }): ReactElement {
+interface ThankYouProps {
+  enquiry: Enquiry;
+  onAddContact: () => void;
+}
+
+function ThankYou({ enquiry, onAddContact }: ThankYouProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -33,6 +39,13 @@ function ThankYou({ enquiry }: { enquiry: Enquiry }): ReactElement {
         title={t('enquiry.thanks')}
         message={t('enquiry.received')}
       >
+        {enquiry.contact === null && (
+          <Callout
+            tone="warning"
+            message={t('enquiry.noContact')}
+            action={{ label: t('enquiry.addContact'), onPress: onAddContact }}
+          />
+        )}
         <Card variant="filled">
           <DetailBlock
             label={t('enquiry.organisation')}
@@ -61,7 +74,15 @@ export function EnquiryScreen(): ReactElement {
     contact: '',
   });
 
-  if (send.data) return <ThankYou enquiry={send.data} />;
+  const [isAddingContact, setAddingContact] = useState(false);
+
+  function reopenForm(): void {
+    setAddingContact(true);
+    send.reset();
+  }
+
+  if (send.data)
+    return <ThankYou enquiry={send.data} onAddContact={reopenForm} />;
   return (
     <Screen
       title={t('enquiry.title')}
@@ -112,6 +133,7 @@ export function EnquiryScreen(): ReactElement {
         label={t('enquiry.contact')}
         hint={t('enquiry.contactHint')}
         optional
+        autoFocus={isAddingContact}
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -19,6 +19,7 @@ import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { useUser } from '../../../hooks/session/useUser';
 import { makeStyles } from '../../../theme/theme';
+import { useEmailSettings } from '../hooks/useEmailSettings';
 
 const ROLE_ICONS = { buyer: Building, admin: ShieldCheck, seller: Warehouse };
 
@@ -44,7 +45,8 @@ function ProfileFacts({ profile }: { profile: Profile }): ReactElement {
 export function Identity(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { role, email } = useUser();
+  const { role, email: emailAtSignIn } = useUser();
+  const email = useEmailSettings().data?.email ?? emailAtSignIn;
   const { data: profile } = useProfile();
   const { data: cooperative } = useApiQuery(
     cooperativeRoutes.mine,

@@ -1,3 +1,4 @@
+import { emailRoutes } from '@kwian/core/contract/members/email';
 import { profileRoutes } from '@kwian/core/contract/members/profile';
 import { LANGUAGES, type Language } from '@kwian/core/language';
 import Languages from 'lucide-react-native/icons/languages';
@@ -17,12 +18,15 @@ export function LanguageRow(): ReactElement {
   const services = useServices();
   const current = useLanguage();
   const { data: profile } = useProfile();
-  const save = useApiMutation(profileRoutes.setLanguage);
+  // Without a profile, the server needs the language only for mail.
+  const save = useApiMutation(
+    profile ? profileRoutes.setLanguage : emailRoutes.setPreferences,
+  );
 
   function choose(language: Language): void {
     if (save.isPending) return;
     services.language.choose(language);
-    if (profile) save.mutate({ body: { language } });
+    save.mutate({ body: { language } });
   }
 
   return (

@@ -5,13 +5,14 @@ import {
 } from '@kwian/core/contract/members/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallMarket } from '../../../components/account/CallMarket';
 import {
+  CodeField,
   EmailField,
   NewPasswordField,
 } from '../../../components/account/credentialFields';
 import { Button } from '../../../components/controls/Button';
 import { Callout } from '../../../components/display/Callout';
-import { FormTextField } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Stack } from '../../../components/layout/Stack';
@@ -43,18 +44,15 @@ export function ResetPasswordForm({
     <>
       {isSent ? (
         <Callout
-          message={t('auth.reset.sent', { email, minutes: RESET_CODE_MINUTES })}
+          message={t('auth.reset.sent', {
+            email,
+            minutes: RESET_CODE_MINUTES,
+          })}
         />
       ) : (
         <EmailField control={control} name="email" />
       )}
-      <FormTextField
-        control={control}
-        name="code"
-        label={t('auth.reset.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-      />
+      <CodeField control={control} name="code" label={t('auth.reset.code')} />
       <NewPasswordField
         control={control}
         name="newPassword"
@@ -74,6 +72,7 @@ export function ResetPasswordForm({
             onPress={onAskAgain}
           />
         )}
+        {isSent && <CallMarket flush />}
       </Stack>
     </>
   );
