@@ -24,7 +24,7 @@ export const LotDetails = memo(function LotDetails({
     <>
       {(hasPhotos || cropYear !== null || note !== null) && (
         <Section title={t('auctions.lot.title')}>
-          {hasPhotos && <PhotoGrid urls={photoUrls} />}
+          {hasPhotos && <PhotoGrid urls={photoUrls} isPublic />}
           {cropYear !== null && (
             <DetailRow label={t('auctions.lot.cropYear')} value={cropYear} />
           )}
