@@ -20,7 +20,10 @@ export class TokenSession implements Session {
   private readonly vault: SessionVault;
 
   constructor(
-    private readonly device: Pick<Device, 'vault' | 'storage' | 'alerts'>,
+    private readonly device: Pick<
+      Device,
+      'vault' | 'storage' | 'alerts' | 'photos'
+    >,
     private readonly send: Transport,
   ) {
     this.vault = new SessionVault(device.vault);
@@ -125,13 +128,15 @@ export class TokenSession implements Session {
   }
 
   private async end(cause: { byServer: boolean }): Promise<void> {
-    const { storage, alerts } = this.device;
+    const { storage, alerts, photos } = this.device;
     this.current = null;
     this.state.setState({ status: 'signedOut', ...cause }, true);
     await Promise.allSettled([
       this.saveTokens(),
       clearUserStorage(storage),
       alerts.clear(),
+      photos.draftFolder.clear(),
+      photos.thumbnailFolder.clear(),
     ]);
   }
 }

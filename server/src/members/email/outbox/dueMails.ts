@@ -19,7 +19,6 @@ const IS_OUTBID_UNSEEN = `
         AND b.buyer_id = n.user_id AND b.created_at > n.created_at))`;
 
 export interface SendableMail {
-  readonly isSendable: 1;
   readonly notificationId: number;
   readonly attemptCount: number;
   readonly userId: string;
@@ -33,26 +32,31 @@ export interface SendableMail {
   readonly createdAt: number;
 }
 
-interface ObsoleteMail {
-  readonly isSendable: 0;
-  readonly notificationId: number;
-}
+/** The notification ids of the oldest due mails. */
+export const listDueIds = ({ store, clock }: QueryContext): number[] =>
+  store
+    .all<{ notification_id: number }>(
+      'SELECT notification_id FROM mail_outbox WHERE due_at <= ? ORDER BY due_at LIMIT ?',
+      clock.now(),
+      SLICE_SIZE,
+    )
+    .map(row => row.notification_id);
 
-/** The oldest due mails. Recipients are read now, so a changed address or switch applies to queued mail. */
-export const listDueMails = ({
-  store,
-  clock,
-}: QueryContext): (SendableMail | ObsoleteMail)[] =>
-  store.all(
+/** Undefined if the mail is obsolete. The recipient is read now, so a changed address or switch applies to queued mail. */
+export const findSendableMail = (
+  { store, clock }: QueryContext,
+  notificationId: number,
+): SendableMail | undefined =>
+  store.get(
     `SELECT o.notification_id AS notificationId, o.attempt_count AS attemptCount,
        u.id AS userId, u.email, u.role, coalesce(p.language, u.mail_language) AS language,
-       n.type, n.ref_id AS refId, n.facts, n.created_at AS createdAt,
-       iif(n.created_at > :oldest AND ${IS_MAIL_WANTED}
-         AND (n.type <> 'outbid' OR (${IS_OUTBID_UNSEEN})), 1, 0) AS isSendable
+       n.type, n.ref_id AS refId, n.facts, n.created_at AS createdAt
      FROM mail_outbox o
-     LEFT JOIN notifications n ON n.id = o.notification_id
-     LEFT JOIN users u ON u.id = n.user_id
+     JOIN notifications n ON n.id = o.notification_id
+     JOIN users u ON u.id = n.user_id
      LEFT JOIN buyer_profiles p ON p.user_id = u.id
-     WHERE o.due_at <= :now ORDER BY o.due_at LIMIT ${SLICE_SIZE}`,
-    { now: clock.now(), oldest: clock.now() - MAIL_LIFETIME_MS },
+     WHERE o.notification_id = ? AND n.created_at > ? AND ${IS_MAIL_WANTED}
+       AND (n.type <> 'outbid' OR (${IS_OUTBID_UNSEEN}))`,
+    notificationId,
+    clock.now() - MAIL_LIFETIME_MS,
   );

@@ -5,7 +5,7 @@ import { HEADLINES } from './headlines';
 
 /** Time for a buyer who is watching to read the notice or bid again. */
 export const OUTBID_DELAY_MS = MINUTE_MS;
-export const ENQUEUE_SLICE_SIZE = 250;
+export const ENQUEUE_SLICE_SIZE = 200;
 
 /** Holds for a notification `n` whose user `u` is to get it by mail. */
 export const IS_MAIL_WANTED = `

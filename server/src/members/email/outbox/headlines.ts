@@ -31,8 +31,29 @@ const SPECIFIC_HEADLINES: Partial<
   dispute_resolved: { en: 'A dispute was decided', th: 'ตัดสินข้อพิพาทแล้ว' },
   verified: { en: 'You are verified', th: 'ยืนยันตัวตนเรียบร้อยแล้ว' },
   rejected: { en: 'Your profile needs changes', th: 'การยืนยันตัวตนยังไม่ผ่าน' },
+  change_approved: {
+    en: 'Your profile change was approved',
+    th: 'ข้อมูลที่แก้ไขได้รับอนุมัติแล้ว',
+  },
+  change_rejected: {
+    en: 'Your profile change was not approved',
+    th: 'ข้อมูลที่แก้ไขไม่ได้รับอนุมัติ',
+  },
+  commodities_added: {
+    en: 'You are approved for more commodities',
+    th: 'คุณได้รับสิทธิ์ประมูลสินค้าเพิ่ม',
+  },
+  commodities_removed: {
+    en: 'A commodity is now closed to you',
+    th: 'สิทธิ์ประมูลสินค้าบางประเภทถูกยกเลิก',
+  },
+  limit_changed: {
+    en: 'Your trading limit has changed',
+    th: 'วงเงินซื้อของคุณมีการเปลี่ยนแปลง',
+  },
   suspended: { en: 'Your account is suspended', th: 'บัญชีของคุณถูกระงับ' },
   reinstated: { en: 'Your suspension is lifted', th: 'ยกเลิกการระงับบัญชีแล้ว' },
+  licence_expired: { en: 'A licence has expired', th: 'ใบอนุญาตหมดอายุแล้ว' },
   licence_expiring: {
     en: 'A licence needs renewing',
     th: 'ถึงเวลาต่ออายุใบอนุญาต',

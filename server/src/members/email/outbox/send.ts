@@ -6,7 +6,7 @@ import type {
   WriteContext,
 } from '../../../platform/context';
 import { MailRejectedError, type Mailer } from '../../../platform/mail/mailer';
-import { listDueMails, type SendableMail } from './dueMails';
+import { findSendableMail, listDueIds, type SendableMail } from './dueMails';
 import { composeNoticeMail } from './noticeMail';
 
 const MAX_CONNECTIONS = 3;
@@ -59,45 +59,44 @@ async function sendMail(
   }
 }
 
-/**
- * Drops obsolete mails, and returns the next ones to send, or undefined if nothing is due.
- * Their retry is scheduled before the attempt, so a full disk cannot make them repeat without end.
- */
-function claimDueMails(context: WriteContext): SendableMail[] | undefined {
-  const { store, clock } = context;
-  const dueMails = listDueMails(context);
-  if (dueMails.length === 0) return undefined;
-  const claimed = dueMails
-    .filter(mail => mail.isSendable === 1)
-    .slice(0, MAX_CONNECTIONS);
-  store.transaction(() => {
-    for (const { isSendable, notificationId } of dueMails) {
-      if (!isSendable) dequeueMail(context, notificationId);
+function scheduleRetry(
+  { store, clock }: WriteContext,
+  { notificationId, attemptCount }: SendableMail,
+): void {
+  store.run(
+    'UPDATE mail_outbox SET attempt_count = attempt_count + 1, due_at = ? WHERE notification_id = ?',
+    clock.now() + getRetryDelayMs(attemptCount),
+    notificationId,
+  );
+}
+
+/** Returns the next mails to send, and drops the obsolete ones before them. */
+function claimMails(context: WriteContext, dueIds: number[]): SendableMail[] {
+  const mails: SendableMail[] = [];
+  context.store.transaction(() => {
+    for (const notificationId of dueIds) {
+      const mail = findSendableMail(context, notificationId);
+      if (mail) mails.push(mail);
+      else dequeueMail(context, notificationId);
+      if (mails.length === MAX_CONNECTIONS) break;
     }
-    for (const { notificationId, attemptCount } of claimed) {
-      store.run(
-        'UPDATE mail_outbox SET attempt_count = attempt_count + 1, due_at = ? WHERE notification_id = ?',
-        clock.now() + getRetryDelayMs(attemptCount),
-        notificationId,
-      );
-    }
+    // Before the attempt, so that a full disk stops mail instead of repeating it.
+    for (const mail of mails) scheduleRetry(context, mail);
   });
-  return claimed;
+  return mails;
 }
 
 /** Sends until nothing is due or the mail server fails. Delivery is at least once. */
 export async function sendDueMails(context: ServerContext): Promise<void> {
   const { mailer } = context;
   if (!mailer) return;
-  for (
-    let mails = claimDueMails(context);
-    mails;
-    mails = claimDueMails(context)
-  ) {
+  let dueIds = listDueIds(context);
+  while (dueIds.length > 0) {
     const results = await Promise.all(
-      mails.map(mail => sendMail(context, mailer, mail)),
+      claimMails(context, dueIds).map(mail => sendMail(context, mailer, mail)),
     );
     if (results.includes(false)) return;
     await setImmediate();
+    dueIds = listDueIds(context);
   }
 }
