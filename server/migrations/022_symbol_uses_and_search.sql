@@ -67,3 +67,6 @@ BEGIN
 END;
 
 ALTER TABLE symbols DROP COLUMN search_text;
+
+-- Price history skips the unsold lots.
+CREATE INDEX auctions_sold_by_symbol ON auctions (symbol_id, ends_at, id) WHERE clearing_price_satang IS NOT NULL;

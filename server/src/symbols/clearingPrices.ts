@@ -32,7 +32,7 @@ export const clearingPrices = (
   context.store
     .all<SaleRow>(
       `SELECT id, symbol_version, ends_at, clearing_price_satang, margin_price_thb, high_bid_thb, covered_kg
-       FROM auctions WHERE symbol_id = ? AND status = 'closed' AND covered_kg > 0
+       FROM auctions WHERE symbol_id = ? AND clearing_price_satang IS NOT NULL
        ORDER BY ends_at DESC, id DESC LIMIT ?`,
       symbolId,
       count,

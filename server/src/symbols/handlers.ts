@@ -19,8 +19,10 @@ export const symbolHandlers: Handler[] = [
   handle(symbolRoutes.unfollow, (context, { actor, params }) =>
     setFollowing(context, actor.userId, params.symbolId, false),
   ),
-  handle(symbolRoutes.advise, (context, call) =>
-    adviseOn(context, call, call.body),
+  handle(
+    symbolRoutes.advise,
+    (context, call) => adviseOn(context, call, call.body),
+    (context, call) => adviseOn(context, call, call.body),
   ),
   handle(symbolRoutes.create, (context, call) =>
     readSymbol(context, call, defineSymbol(context, call.actor, call.body)),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DELIVERY_DAYS } from '../../limits';
+import { UNITS } from '../../rules/common/units';
 import { typedNumber } from '../common/amounts';
 import { commodity, id, instant, localized, text } from '../common/fields';
 
@@ -113,7 +114,7 @@ export const qualityFigure = typedNumber({
   decimals: 3,
   min: 0,
   max: MAX_QUALITY_FIGURE,
-  unit: /%\s*$/,
+  unit: UNITS.quality,
 });
 
 /** Measurements in a request. `measurementRefusal` holds them to a symbol's limits. */

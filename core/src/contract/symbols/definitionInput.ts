@@ -7,7 +7,7 @@ import {
   type Fault,
 } from '../../rules/symbols/definitionFaults';
 import { knownParameter } from '../../rules/symbols/parameters';
-import { typedNumber } from '../common/amounts';
+import { KG_UNITS, typedNumber } from '../common/amounts';
 import { commodity, optional, text } from '../common/fields';
 import { saying } from '../common/issues';
 import {
@@ -71,7 +71,7 @@ const packInput = z
         decimals: 2,
         min: 0.01,
         max: MAX_PACK_KG,
-        unit: /(?:กก\.?|kg)\s*$/i,
+        ...KG_UNITS,
       }),
     ),
     perPallet: optional(

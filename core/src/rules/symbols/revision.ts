@@ -1,5 +1,6 @@
 import type { Role } from '../../contract/common/route';
 import type { Definition } from '../../contract/symbols/definition';
+import { definitionInput } from '../../contract/symbols/definitionInput';
 import type { SymbolUsage } from '../../contract/symbols/symbols';
 
 /** Prices from before and after a change to these could not be compared. */
@@ -18,9 +19,11 @@ export const isIdentifiedByName = ({
 
 /** The first changed field among those that say what the goods are. */
 export function findGoodsChange(
-  current: Definition,
+  stored: Definition,
   revised: Definition,
 ): string | undefined {
+  // Text stored under earlier input rules is normalised as `revised` was.
+  const current = definitionInput.safeParse(stored).data ?? stored;
   if (current.grade !== revised.grade) return 'grade';
   if (current.gradeInThai !== revised.gradeInThai) return 'gradeInThai';
   if (!isIdentifiedByName(current)) return undefined;

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Job } from '../../platform/jobs/job';
 import { getSearchIndex } from './searchIndex';
 
-const DOCUMENTS_PER_SLICE = 25;
+const DOCUMENTS_PER_SLICE = 10;
 
 export const searchJobs: Job[] = [
   {
