@@ -26,6 +26,7 @@ import { Outcome } from '../../components/states/Outcome';
 import { useServerNow } from '../../hooks/connection/useServerNow';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useFormat } from '../../i18n/useFormat';
+import { ConfirmEmailPrompt } from '../account/components/ConfirmEmailPrompt';
 
 function Standing({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
@@ -105,6 +106,7 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
                 />
               )}
             </Card>
+            <ConfirmEmailPrompt />
             <CallMarket flush />
           </Outcome>
         </View>
