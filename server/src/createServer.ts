@@ -1,10 +1,17 @@
+import { AttemptLog } from './auctions/attemptLog';
 import type { AuctionContext } from './auctions/context';
 import { AuctionEngine } from './auctions/engine/auctionEngine';
+import { saveHeartbeat } from './auctions/engine/serviceState';
 import { allHandlers } from './handlers';
 import { allJobs } from './jobs';
 import { RateLimiter } from './platform/access/rateLimiter';
 import { signingKey } from './platform/access/signingKey';
 import { Tokens } from './platform/access/tokens';
+import {
+  GuardedClock,
+  systemHostClocks,
+  type HostClocks,
+} from './platform/guardedClock';
 import { createApi } from './platform/http/api';
 import { createEndpoint, type Endpoint } from './platform/http/endpoint';
 import { JobRunner } from './platform/jobs/jobRunner';
@@ -16,10 +23,13 @@ import { Relay } from './sockets/relay/relay';
 import { serveWatchers } from './sockets/serveWatchers';
 import { stockStarterCatalogue } from './symbols/starterCatalogue';
 
-type ServerParts = Pick<
+interface ServerParts extends Pick<
   AuctionContext,
   'store' | 'clock' | 'mailer' | 'settings' | 'log'
->;
+> {
+  /** Defaults to the system's. */
+  readonly hostClocks?: HostClocks;
+}
 
 export interface MarketServer extends Endpoint {
   readonly context: AuctionContext;
@@ -28,21 +38,25 @@ export interface MarketServer extends Endpoint {
 
 /** The process that keeps the book. Whoever opened the store closes it, after `stop`. */
 export function createServer(parts: ServerParts): MarketServer {
-  const { store, clock, settings, log } = parts;
+  const { store, settings, log, mailer, hostClocks = systemHostClocks } = parts;
+  const clock = new GuardedClock(parts.clock, hostClocks, log);
   const sockets = createSockets();
   const relay = settings.REDIS_URL
     ? new Relay(settings.REDIS_URL, log)
     : undefined;
   const outlets = relay ? [ownOutlet(sockets), relay] : [ownOutlet(sockets)];
   const limiter = new RateLimiter(settings.RATE_LIMIT_SCALE);
+  const publisher = new Publisher(store, outlets, log);
+  const commandContext = { store, clock, publisher, settings, log };
   const context: AuctionContext = {
-    ...parts,
+    ...commandContext,
     limiter,
+    mailer,
     tokens: new Tokens(store, clock, signingKey(settings)),
-    publisher: new Publisher(store, outlets),
-    engine: new AuctionEngine(),
+    engine: new AuctionEngine(commandContext, clock),
+    attemptLog: new AttemptLog(store),
   };
-  trackChanges(store, context.publisher);
+  trackChanges(store, publisher);
 
   const admission = admissionTo(context);
   serveWatchers(sockets, { admission, limiter, log });
@@ -56,6 +70,8 @@ export function createServer(parts: ServerParts): MarketServer {
     jobs,
     async start() {
       stockStarterCatalogue(context);
+      clock.start();
+      context.engine.start();
       // Whatever fell due during downtime is settled before anyone can see or bid on it.
       await jobs.catchUp();
       const url = await endpoint.start();
@@ -65,9 +81,12 @@ export function createServer(parts: ServerParts): MarketServer {
     },
     async stop() {
       await jobs.stop();
-      context.publisher.flush();
+      publisher.flush();
       await endpoint.stop();
       await relay?.close();
+      clock.stop();
+      context.attemptLog.flush();
+      saveHeartbeat(context);
     },
   };
 }

@@ -16,8 +16,9 @@ export interface Realtime {
   ): Unsubscribe;
   /**
    * Stays in the room across reconnections. `onJoined` runs each time the server has
-   * confirmed it: whatever is fetched from then on misses no event.
+   * confirmed it: whatever is fetched from then on misses no event, nor does a copy
+   * that has reached `seq`.
    */
-  joinAuction(auctionId: string, onJoined: () => void): Unsubscribe;
+  joinAuction(auctionId: string, onJoined: (seq?: number) => void): Unsubscribe;
   joinMarket(onJoined: () => void): Unsubscribe;
 }

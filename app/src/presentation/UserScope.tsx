@@ -1,38 +1,16 @@
-import { AREAS } from '@kwian/core/contract/common/route';
 import type { User } from '@kwian/core/contract/members/auth';
-import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import type { Unsubscribe } from '../domain/device';
-import type { Realtime } from '../domain/realtime';
 import type { UserStorage } from '../domain/session';
 import { useServices } from './hooks/app/useServices';
 import { SentBidsContext } from './hooks/auctions/useSentBids';
 import { UserContext } from './hooks/session/useUser';
 import { createDraftStore, DraftContext } from './store/draftStore';
-import { invalidateQueries } from './store/invalidateQueries';
+import { followServer } from './store/followServer';
 import { createQueryClient } from './store/queryClient';
 import { savedCacheOptions } from './store/savedCache';
 import { SentBids } from './store/SentBids';
-
-function followChanges(realtime: Realtime, client: QueryClient): Unsubscribe {
-  const stops = [
-    realtime.on(
-      'data:changed',
-      staleData => void invalidateQueries(client, staleData),
-    ),
-    realtime.on(
-      'notification:new',
-      () => void invalidateQueries(client, { areas: ['notifications'] }),
-    ),
-    // Anything may have changed while nobody was listening.
-    realtime.connection.subscribe(connection => {
-      if (connection === 'live')
-        void invalidateQueries(client, { areas: [...AREAS] });
-    }),
-  ];
-  return () => stops.forEach(stop => stop());
-}
 
 interface UserScopeProps {
   user: User;
@@ -50,7 +28,8 @@ export function UserScope({
 }: UserScopeProps): ReactElement {
   const services = useServices();
   const { realtime } = services;
-  const [client] = useState(createQueryClient);
+  const { id, role } = user;
+  const [client] = useState(() => createQueryClient(realtime.connection));
   const [drafts] = useState(() => createDraftStore(storage));
   const [sentBids] = useState(() => new SentBids(services, client, storage));
   const [isRestored, setRestored] = useState(false);
@@ -71,7 +50,10 @@ export function UserScope({
     };
   }, [client, drafts, sentBids, storage]);
 
-  useEffect(() => followChanges(realtime, client), [realtime, client]);
+  useEffect(
+    () => followServer(realtime, client, { id, role }),
+    [realtime, client, id, role],
+  );
   useEffect(() => {
     if (isRestored) return sentBids.keepAsking();
   }, [isRestored, sentBids]);

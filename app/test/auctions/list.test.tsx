@@ -3,11 +3,17 @@ import {
   auctionRoutes,
   type Auction,
 } from '@kwian/core/contract/auctions/auctions';
+import { bidRoutes } from '@kwian/core/contract/auctions/bids';
 import type { Quote } from '@kwian/core/contract/events';
 import { DAY_MS, HOUR_MS } from '@kwian/core/limits';
 import { screen } from '@testing-library/react-native';
 import { AuctionsScreen } from '../../src/presentation/screens/auctions/AuctionsScreen';
-import { fromNow, page, sampleAuction } from '../support/fixtures';
+import {
+  fromNow,
+  page,
+  sampleAuction,
+  sampleTotals,
+} from '../support/fixtures';
 import { TestApp } from '../support/TestApp';
 import { tap } from './detailDriver';
 
@@ -63,13 +69,16 @@ test('rows follow newer quotes only, and change group at the close', async () =>
 test('filters combine, and "My bids" totals what I am winning', async () => {
   const myPosition = { askedT: 30, winningT: 20, winningTHB: 310_000 };
   const app = await showList([{ ...live, myPosition }]);
-  app.api.answer(auctionRoutes.totals, {
-    askedT: 42.5,
-    winningT: 32.5,
-    winningDryT: 12.5,
-    winningTHB: 1_060_000,
-    auctionCount: 2,
-  });
+  app.api.answer(
+    bidRoutes.totals,
+    sampleTotals({
+      askedT: 42.5,
+      winningT: 32.5,
+      winningDryT: 12.5,
+      winningTHB: 1_060_000,
+      auctionCount: 2,
+    }),
+  );
 
   for (const chip of ['My bids', 'Followed', 'Rice', 'Rubber'])
     await tap(screen.getByText(chip));
@@ -110,13 +119,16 @@ test('an empty market says what to do', async () => {
 
 test('the "My bids" total is marked as last known while offline', async () => {
   const app = await showList([live]);
-  app.api.answer(auctionRoutes.totals, {
-    askedT: 30,
-    winningT: 20,
-    winningDryT: 0,
-    winningTHB: 310_000,
-    auctionCount: 2,
-  });
+  app.api.answer(
+    bidRoutes.totals,
+    sampleTotals({
+      askedT: 30,
+      winningT: 20,
+      winningDryT: 0,
+      winningTHB: 310_000,
+      auctionCount: 2,
+    }),
+  );
   await tap(screen.getByText('My bids'));
 
   await app.setOnline(false);

@@ -74,6 +74,7 @@ export const announcedLot = (
   book: [],
   myBids: [],
   myBidderCode: null,
+  incidents: [],
   serverTime: fromNow(0),
   ...changes,
 });

@@ -14,7 +14,6 @@ function enlist<Entry>(set: Set<Entry>, entry: Entry): Unsubscribe {
 }
 
 function roomOf(payload: LiveEvents[keyof LiveEvents]): string | undefined {
-  if (Array.isArray(payload)) return 'market';
   return 'auctionId' in payload ? `auction:${payload.auctionId}` : undefined;
 }
 

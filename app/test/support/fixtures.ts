@@ -1,4 +1,5 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { BidTotals } from '@kwian/core/contract/auctions/bids';
 import { DEFAULT_SALE_TERMS } from '@kwian/core/contract/auctions/saleTerms';
 import type { Page } from '@kwian/core/contract/common/paging';
 import type { Role } from '@kwian/core/contract/common/route';
@@ -73,6 +74,9 @@ export const sampleAuction = (changes: Partial<Auction> = {}): Auction => ({
   cancelCause: null,
   cancelReason: null,
   myPosition: null,
+  myAutoBid: null,
+  heldAt: null,
+  lowestWinningTHB: null,
   ...changes,
 });
 
@@ -85,5 +89,19 @@ export const sampleNotification = (
   read: false,
   createdAt: fromNow(0),
   ...notice,
+  ...changes,
+});
+
+export const sampleTotals = (changes: Partial<BidTotals> = {}): BidTotals => ({
+  auctionCount: 0,
+  askedT: 0,
+  winningT: 0,
+  winningDryT: 0,
+  winningTHB: 0,
+  autoBidCount: 0,
+  autoBidsTHB: 0,
+  mostOwedTHB: 0,
+  limitTHB: null,
+  headroomTHB: null,
   ...changes,
 });

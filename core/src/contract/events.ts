@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import type { Auction, AuctionResult } from './auctions/auctions';
-import type { PublicBid } from './auctions/bids';
+import type {
+  Auction,
+  AuctionDetail,
+  AuctionResult,
+} from './auctions/auctions';
+import type { BidTotals, PublicBid } from './auctions/bids';
+import type { Incident } from './auctions/incidents';
 import { id } from './common/fields';
 import type { RefusalBody } from './common/refusal';
 import type { Area } from './common/route';
@@ -12,14 +17,18 @@ interface Sequenced {
   seq: number;
 }
 
+export type AuctionUpdate = Pick<Auction, 'status' | 'endsAt' | 'heldAt'> & {
+  incident?: Incident;
+};
+
 /** The events of an auction's room. None holds a user id or a name. */
 export interface AuctionEvents {
   /** `replacesSeq` is the `seq` of the bid that this one raises. */
   'bid:new': Sequenced & PublicBid & { replacesSeq: number | null };
   'auction:extended': Sequenced & { endsAt: string; extensions: number };
   'auction:closed': Sequenced & { result: AuctionResult };
-  /** Opened, edited, cancelled, or bids withdrawn: fetch the auction again. */
-  'auction:changed': Sequenced;
+  /** Anything else. Fetch the auction again, unless `update` says all that changed. */
+  'auction:changed': Sequenced & { update?: AuctionUpdate };
 }
 export type AuctionEventName = keyof AuctionEvents;
 
@@ -34,12 +43,23 @@ export type Quote = Sequenced &
     | 'status'
     | 'endsAt'
     | 'extensions'
+    | 'heldAt'
     | 'highBidTHB'
+    | 'lowestWinningTHB'
     | 'coveredT'
     | 'bidCount'
     | 'proceedsTHB'
     | 'result'
   >;
+
+/** A buyer's own part in one auction. */
+export interface PositionUpdate extends Pick<
+  AuctionDetail,
+  'myPosition' | 'myAutoBid' | 'myBidderCode'
+> {
+  /** The auction as it stands with this position. */
+  quote: Quote;
+}
 
 export interface StaleData {
   /** Cached answers from these areas are stale. */
@@ -51,6 +71,9 @@ export interface StaleData {
 /** The events of a user's own room. */
 export interface UserEvents {
   'notification:new': Notification;
+  'notifications:unread': { count: number };
+  /** The auctions in which the buyer's part changed, and their new totals. */
+  'position:changed': { positions: PositionUpdate[]; totals: BidTotals };
   'data:changed': StaleData;
 }
 
@@ -58,7 +81,10 @@ export interface UserEvents {
 export interface ServerEvents extends AuctionEvents, UserEvents {
   /** A burst of one auction's events, in order, for a client that joined with `batched`. */
   'auction:batch': { auctionId: string; events: AuctionEvent[] };
+  /** A bid's quote goes to the market room; that of a close or an incident to every socket. */
   'market:quotes': Quote[];
+  /** Lots that were published, edited, opened or cancelled, with `myPosition` and `myAutoBid` null. */
+  'market:auctions': Auction[];
 }
 
 export const auctionRoomSchema = z.object({
@@ -67,7 +93,9 @@ export const auctionRoomSchema = z.object({
 });
 export type AuctionRoom = z.output<typeof auctionRoomSchema>;
 
-export type Acknowledgement = { ok: true } | ({ ok: false } & RefusalBody);
+/** `seq` answers a batched `auction:join`: the socket gets every later event. */
+export type Acknowledgement =
+  { ok: true; seq?: number } | ({ ok: false } & RefusalBody);
 type Acknowledge = (answer: Acknowledgement) => void;
 
 /** The two maps that Socket.IO's `Server` and `Socket` types take. */

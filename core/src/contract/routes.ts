@@ -4,6 +4,9 @@ import { deskRoutes } from './admin/desk';
 import { enquiryRoutes } from './admin/enquiries';
 import { rateRoutes } from './admin/rate';
 import { auctionRoutes } from './auctions/auctions';
+import { autoBidRoutes } from './auctions/autoBids';
+import { bidRoutes } from './auctions/bids';
+import { interventionRoutes } from './auctions/interventions';
 import type { Route } from './common/route';
 import { authRoutes } from './members/auth';
 import { cooperativeRoutes } from './members/cooperatives';
@@ -23,6 +26,8 @@ export const allRoutes: readonly Route[] = [
   accountRoutes,
   auctionRoutes,
   authRoutes,
+  autoBidRoutes,
+  bidRoutes,
   buyerRoutes,
   cooperativeRoutes,
   deskRoutes,
@@ -30,6 +35,7 @@ export const allRoutes: readonly Route[] = [
   emailRoutes,
   enquiryRoutes,
   holidayRoutes,
+  interventionRoutes,
   notificationRoutes,
   offerRoutes,
   orderRoutes,

@@ -1,4 +1,5 @@
 import type { QueryContext, ServerContext } from '../platform/context';
+import { AttemptLog } from './attemptLog';
 import { AuctionEngine, type AuctionReader } from './engine/auctionEngine';
 
 /** Adds read access to the cached state of live auctions. */
@@ -9,4 +10,5 @@ export interface AuctionQueryContext extends QueryContext {
 /** What a command receives if it changes an auction. */
 export interface AuctionContext extends ServerContext {
   readonly engine: AuctionEngine;
+  readonly attemptLog: AttemptLog;
 }

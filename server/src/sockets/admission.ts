@@ -6,7 +6,8 @@ import type { ServerContext } from '../platform/context';
 /** What serving a socket needs to know from the book. Both throw a Refusal to say no. */
 export interface Admission {
   identify(token: string): Promise<Actor>;
-  allowWatching(actor: Actor, auctionId: string): void | Promise<void>;
+  /** Returns the auction's `seq`. */
+  allowWatching(actor: Actor, auctionId: string): number | Promise<number>;
 }
 
 export const admissionTo = (context: ServerContext): Admission => ({
@@ -16,6 +17,6 @@ export const admissionTo = (context: ServerContext): Admission => ({
     return actor;
   },
   allowWatching(actor, auctionId) {
-    visibleAuction(context, actor, auctionId);
+    return visibleAuction(context, actor, auctionId).seq;
   },
 });

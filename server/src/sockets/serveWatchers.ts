@@ -15,6 +15,7 @@ import type { RateLimiter } from '../platform/access/rateLimiter';
 import { asRefusal } from '../platform/http/asRefusal';
 import { preferredLanguage } from '../platform/http/language';
 import {
+  addSections,
   auctionRoom,
   audienceRoom,
   batchedRoom,
@@ -29,7 +30,7 @@ import type { Admission } from './admission';
 export const MAX_AUCTIONS_PER_SOCKET = 64;
 const MAX_SOCKETS_PER_ACCOUNT = 50;
 
-interface Door {
+interface SocketContext {
   readonly admission: Admission;
   readonly limiter: RateLimiter;
   readonly log: Logger;
@@ -37,7 +38,7 @@ interface Door {
 
 type Requests = Record<
   keyof ClientToServerEvents,
-  (payload: unknown) => void | Promise<void>
+  (payload: unknown) => void | Promise<{ seq: number } | void>
 >;
 
 const refusalFor = (
@@ -57,7 +58,7 @@ function tokenOf(socket: Watcher): string {
 
 async function admit(
   socket: Watcher,
-  { admission, limiter }: Door,
+  { admission, limiter }: SocketContext,
 ): Promise<void> {
   const actor = await admission.identify(tokenOf(socket));
   const { userId } = actor;
@@ -70,9 +71,12 @@ async function admit(
   socket.data.actor = actor;
 }
 
-function requestsOf(socket: Watcher, admission: Admission): Requests {
+function createRequestHandlers(
+  socket: Watcher,
+  admission: Admission,
+  section: number,
+): Requests {
   const watching = new Set<string>();
-  const section = randomInt(SECTIONS);
 
   function roomsOf(auctionId: string, batched = false): string[] {
     const room = batchedRoom(auctionId);
@@ -98,6 +102,11 @@ function requestsOf(socket: Watcher, admission: Admission): Requests {
       watching.add(auctionId);
       await leave(auctionId, !batched);
       await socket.join(roomsOf(auctionId, batched));
+      if (!batched) return undefined;
+      // Read after the join, as a gateway may have passed on events in between.
+      return {
+        seq: await admission.allowWatching(socket.data.actor, auctionId),
+      };
     },
     async 'auction:leave'(payload) {
       const { auctionId } = parseOrRefuse(auctionRoomSchema, payload);
@@ -108,26 +117,32 @@ function requestsOf(socket: Watcher, admission: Admission): Requests {
     'market:join'() {
       // Quotes cover every cooperative's lots, and a seller sees only its own.
       if (socket.data.actor.role === 'seller') throw commonRefusals.forbidden();
-      return socket.join(MARKET_ROOM);
+      return socket.join(addSections([MARKET_ROOM], section));
     },
-    'market:leave': () => socket.leave(MARKET_ROOM),
+    async 'market:leave'() {
+      for (const room of addSections([MARKET_ROOM], section))
+        await socket.leave(room);
+    },
   };
 }
 
-function answerRequests(socket: Watcher, door: Door): void {
-  const requests = requestsOf(socket, door.admission);
+function answerRequests(
+  socket: Watcher,
+  context: SocketContext,
+  section: number,
+): void {
+  const requests = createRequestHandlers(socket, context.admission, section);
 
   async function answer(
     name: keyof Requests,
     payload: unknown,
   ): Promise<Acknowledgement> {
     try {
-      await door.limiter.spend('socketRequests', socket.data.actor.userId);
+      await context.limiter.spend('socketRequests', socket.data.actor.userId);
       if (!Object.hasOwn(requests, name)) throw commonRefusals.not_found();
-      await requests[name](payload);
-      return { ok: true };
+      return { ok: true, ...(await requests[name](payload)) };
     } catch (error) {
-      return { ok: false, ...refusalFor(socket, error, door.log) };
+      return { ok: false, ...refusalFor(socket, error, context.log) };
     }
   }
 
@@ -145,22 +160,23 @@ function answerRequests(socket: Watcher, door: Door): void {
 }
 
 /** Lets in sockets that carry a good token, and puts them in the rooms that they may hear. */
-export function serveWatchers(sockets: Sockets, door: Door): void {
+export function serveWatchers(sockets: Sockets, context: SocketContext): void {
   sockets.use((socket, next) => {
-    admit(socket, door).then(
+    admit(socket, context).then(
       () => next(),
       (error: unknown) => {
-        const data = refusalFor(socket, error, door.log);
+        const data = refusalFor(socket, error, context.log);
         next(Object.assign(new Error(data.code), { data }));
       },
     );
   });
 
   sockets.on('connection', socket => {
-    void socket.join(ownRooms(socket.data.actor));
-    answerRequests(socket, door);
+    const section = randomInt(SECTIONS);
+    void socket.join(addSections(ownRooms(socket.data.actor), section));
+    answerRequests(socket, context, section);
     // A session that ended during the handshake found no socket in its room to disconnect.
-    door.admission
+    context.admission
       .identify(tokenOf(socket))
       .catch(() => socket.disconnect(true));
   });

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { placeBid } from '../../src/auctions/bidQueue';
+import { placeBid } from '../../src/auctions/bids';
 import { auctionScene } from './scene';
 
 const { market, a: buyer, offer } = await auctionScene();

@@ -1,4 +1,5 @@
 import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { bidRoutes } from '@kwian/core/contract/auctions/bids';
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { afterAll, expect, test } from 'vitest';
 import { startMarket } from '../support/testMarket';
@@ -35,7 +36,7 @@ test.each([
 });
 
 test('totals keep dry tonnes apart, and at the close the winner is told that they changed', async () => {
-  expect(await buyer.call(auctionRoutes.totals)).toMatchObject({
+  expect(await buyer.call(bidRoutes.totals)).toMatchObject({
     winningT: 25,
     winningDryT: 20,
   });
@@ -43,13 +44,10 @@ test('totals keep dry tonnes apart, and at the close the winner is told that the
 
   await market.close(latex);
 
-  await expect
-    .poll(
-      () =>
-        phone.all('data:changed').find(({ areas }) => areas.includes('orders'))
-          ?.areas,
-    )
-    .toContain('auctions');
+  await phone.waitFor(
+    'position:changed',
+    ({ totals }) => totals.winningDryT === 0,
+  );
   const facts = { commodity: 'rubber', weightBasis: 'dry' };
   expect((await market.notifications(buyer)).slice(0, 2)).toMatchObject([
     { type: 'won', facts },

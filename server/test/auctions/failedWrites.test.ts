@@ -4,15 +4,16 @@ import {
 } from '@kwian/core/contract/auctions/auctions';
 import Database from 'better-sqlite3';
 import { expect, test, vi } from 'vitest';
-import { placeBid } from '../../src/auctions/bidQueue';
+import { placeBid } from '../../src/auctions/bids';
 import { verifyClosedAuctions } from '../../src/auctions/queries/verify';
 import { createLog } from '../../src/platform/system/log';
 import type { Client } from '../support/client';
 import { auctionScene } from './scene';
 
-const { market, a, b, c, offer, statesOf, ordersOf } = await auctionScene({
-  log: createLog('silent'),
-});
+const { market, a, b, c, offer, refusedBid, statesOf, ordersOf } =
+  await auctionScene({
+    log: createLog('silent'),
+  });
 
 /** Without HTTP, so that several are sure to share a commit. */
 const queueBid = (
@@ -110,7 +111,7 @@ test('a failed fsync is not reported as `bid_not_saved`', async () => {
   await queueBid(a, auction, 15_000);
 
   // The second bid inserts an outbid notification.
-  await expect(queueBid(b, auction, 16_000)).rejects.toMatchObject({
+  expect(await refusedBid(b, auction, 50, 16_000)).toMatchObject({
     code: 'server_error',
   });
 });

@@ -1,9 +1,10 @@
 import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { bidRoutes } from '@kwian/core/contract/auctions/bids';
 import type { RouteInput } from '@kwian/core/contract/common/route';
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { toIso } from '@kwian/core/format/time';
 import { HOUR_MS } from '@kwian/core/limits';
-import { applyQuote } from '@kwian/core/rules/auctions/liveAuction';
+import { applyQuote } from '@kwian/core/rules/auctions/auctionLists';
 import { expect, test } from 'vitest';
 import type { Client } from '../support/client';
 import { auctionScene } from './scene';
@@ -65,7 +66,7 @@ test.each<[Query, string]>([
   [{ followed: true }, 'endsFirst today'],
   [{ followed: true, commodity: 'rice' }, ''],
   [{ mine: true }, 'endsLast yesterday'],
-  [{ mine: true, closedToday: true }, 'endsLast'],
+  [{ mine: true, closedToday: true }, 'endsLast yesterday'],
   [{ mine: true, followed: true }, ''],
 ])(
   'query %$ lists its lots in order, whatever the page size',
@@ -97,7 +98,7 @@ test("rows carry the reader's position", async () => {
 
 test('totals add up what a buyer is winning in live auctions only', async () => {
   expect(
-    await Promise.all([a, b, c].map(buyer => buyer.call(auctionRoutes.totals))),
+    await Promise.all([a, b, c].map(buyer => buyer.call(bidRoutes.totals))),
   ).toMatchObject([
     { auctionCount: 1, askedT: 30, winningT: 20, winningTHB: 300_000 },
     {

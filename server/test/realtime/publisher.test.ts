@@ -2,7 +2,7 @@ import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { KeyedThrottle } from '../../src/platform/realtime/keyedThrottle';
 import type { Publisher } from '../../src/platform/realtime/publisher';
-import { audienceRoom } from '../../src/platform/realtime/rooms';
+import { audienceRoom, MARKET_ROOM } from '../../src/platform/realtime/rooms';
 import type { Client } from '../support/client';
 import type { Cooperative } from '../support/scenario';
 import { startMarket, type TestMarket } from '../support/testMarket';
@@ -99,8 +99,12 @@ it('sends the market room only the latest quote of each auction', async () => {
   expect.assert(quote);
   expect(quote).toMatchObject({ auctionId: auction.id, coveredT: 10 });
 
-  publisher.publishQuote(auction.id, () => ({ ...quote, seq: 8 }));
-  publisher.publishQuote(auction.id, () => ({ ...quote, seq: 9 }));
+  publisher.publishLatest(MARKET_ROOM, 'market:quotes', auction.id, () => [
+    { ...quote, seq: 8 },
+  ]);
+  publisher.publishLatest(MARKET_ROOM, 'market:quotes', auction.id, () => [
+    { ...quote, seq: 9 },
+  ]);
   const later = await listener.waitFor(
     'market:quotes',
     ([first]) => first?.seq !== quote.seq,

@@ -11,6 +11,7 @@ import type { Store } from '../../src/platform/database/store';
 import { readSettings, type Environment } from '../../src/platform/settings';
 import { createLog } from '../../src/platform/system/log';
 import { Mailbox } from './mailbox';
+import { ManualHostClocks } from './manualHostClocks';
 import { MovableClock } from './movableClock';
 import { ADMIN_LOGIN, Scenario } from './scenario';
 
@@ -32,6 +33,7 @@ export interface MarketOptions {
 export class TestMarket extends Scenario<MovableClock> {
   readonly dataDir = mkdtempSync(join(tmpdir(), 'kwian-'));
   readonly mailbox = new Mailbox();
+  readonly hostClocks = new ManualHostClocks(this.clock);
   private running: MarketServer | undefined;
 
   constructor(private readonly options: MarketOptions) {
@@ -61,6 +63,7 @@ export class TestMarket extends Scenario<MovableClock> {
       }),
       store: openStore(this.dataDir),
       clock: this.clock,
+      hostClocks: this.hostClocks,
       mailer: mail ? this.mailbox : undefined,
       log: log ?? createLog('error'),
     });

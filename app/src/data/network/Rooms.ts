@@ -2,14 +2,14 @@ import type { Acknowledgement } from '@kwian/core/contract/events';
 import type { Unsubscribe } from '../../domain/device';
 import { retryDelayMs, type MarketSocket } from './marketSocket';
 
-export interface Door {
+export interface RoomRequests {
   join(): Promise<Acknowledgement>;
   leave(): Promise<Acknowledgement>;
 }
 
 interface Room {
-  door: Door;
-  members: Set<{ onJoined: () => void }>;
+  requests: RoomRequests;
+  members: Set<{ onJoined: (seq?: number) => void }>;
   isJoined: boolean;
   retry?: ReturnType<typeof setTimeout>;
 }
@@ -22,7 +22,7 @@ export class Rooms {
 
   constructor(private readonly socket: MarketSocket) {
     socket.on('connect', () => {
-      this.rooms.forEach(room => void this.knock(room));
+      this.rooms.forEach(room => void this.joinWithRetry(room));
     });
     socket.on('disconnect', () => {
       for (const room of this.rooms.values()) {
@@ -32,38 +32,42 @@ export class Rooms {
     });
   }
 
-  join(name: string, door: Door, onJoined: () => void): Unsubscribe {
+  join(
+    name: string,
+    requests: RoomRequests,
+    onJoined: (seq?: number) => void,
+  ): Unsubscribe {
     const member = { onJoined };
     const known = this.rooms.get(name);
-    const room = known ?? { door, members: new Set(), isJoined: false };
+    const room = known ?? { requests, members: new Set(), isJoined: false };
     room.members.add(member);
     this.rooms.set(name, room);
-    if (!known) void this.knock(room);
+    if (!known) void this.joinWithRetry(room);
     else if (room.isJoined) onJoined();
 
     return () => {
       if (!room.members.delete(member) || room.members.size > 0) return;
       this.rooms.delete(name);
       clearTimeout(room.retry);
-      if (this.socket.connected) room.door.leave().catch(() => null);
+      if (this.socket.connected) room.requests.leave().catch(() => null);
     };
   }
 
-  private async knock(room: Room, failures = 0): Promise<void> {
+  private async joinWithRetry(room: Room, failureCount = 0): Promise<void> {
     // The library would buffer an emit made while disconnected, and replay it.
-    const isWanted = (): boolean =>
+    const isNeeded = (): boolean =>
       this.socket.connected && room.members.size > 0;
-    if (!isWanted()) return;
-    const answer = await room.door.join().catch(() => null);
-    if (!isWanted()) return;
+    if (!isNeeded()) return;
+    const answer = await room.requests.join().catch(() => null);
+    if (!isNeeded()) return;
 
     if (answer?.ok) {
       room.isJoined = true;
-      room.members.forEach(member => member.onJoined());
+      room.members.forEach(member => member.onJoined(answer.seq));
     } else if (!answer || !FINAL_REFUSALS.includes(answer.code)) {
       room.retry = setTimeout(
-        () => void this.knock(room, failures + 1),
-        retryDelayMs(failures),
+        () => void this.joinWithRetry(room, failureCount + 1),
+        retryDelayMs(failureCount),
       );
     }
   }

@@ -1,7 +1,7 @@
 import type { Observable } from '../../domain/observable';
 import type { Connection, Realtime } from '../../domain/realtime';
 import { ANSWER_TIMEOUT_MS, type MarketSocket } from './marketSocket';
-import { Rooms, type Door } from './Rooms';
+import { Rooms, type RoomRequests } from './Rooms';
 
 export function createSocketRealtime(
   socket: MarketSocket,
@@ -11,30 +11,33 @@ export function createSocketRealtime(
   const asking = (): ReturnType<MarketSocket['timeout']> =>
     socket.timeout(ANSWER_TIMEOUT_MS);
 
-  const marketDoor: Door = {
+  const marketRequests: RoomRequests = {
     join: () => asking().emitWithAck('market:join'),
     leave: () => asking().emitWithAck('market:leave'),
   };
-  const auctionDoor = (auctionId: string): Door => ({
+  const auctionRequests = (auctionId: string): RoomRequests => ({
     join: () =>
       asking().emitWithAck('auction:join', { auctionId, batched: true }),
     leave: () => asking().emitWithAck('auction:leave', { auctionId }),
   });
 
+  const listeners = new Map<string, Set<(payload: never) => void>>();
+  const dispatch = (name: string, payload: unknown): void =>
+    listeners.get(name)?.forEach(listener => listener(payload as never));
+  socket.onAny(dispatch);
   socket.on('auction:batch', ({ events }) => {
-    for (const { name, payload } of events) {
-      socket.listeners(name).forEach(listener => listener(payload as never));
-    }
+    for (const { name, payload } of events) dispatch(name, payload);
   });
 
   return {
     connection,
     on(name, listener) {
-      socket.on(name, listener as never);
-      return () => void socket.off(name, listener as never);
+      const registered = listeners.get(name) ?? new Set();
+      listeners.set(name, registered.add(listener));
+      return () => void registered.delete(listener);
     },
     joinAuction: (auctionId, onJoined) =>
-      rooms.join(`auction:${auctionId}`, auctionDoor(auctionId), onJoined),
-    joinMarket: onJoined => rooms.join('market', marketDoor, onJoined),
+      rooms.join(`auction:${auctionId}`, auctionRequests(auctionId), onJoined),
+    joinMarket: onJoined => rooms.join('market', marketRequests, onJoined),
   };
 }

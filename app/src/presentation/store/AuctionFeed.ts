@@ -6,7 +6,10 @@ import type {
   AuctionEvent,
   AuctionEventName,
 } from '@kwian/core/contract/events';
-import { applyAuctionEvents } from '@kwian/core/rules/auctions/liveAuction';
+import {
+  adoptOwnBids,
+  applyAuctionEvents,
+} from '@kwian/core/rules/auctions/liveAuction';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { Unsubscribe } from '../../domain/device';
@@ -40,8 +43,10 @@ export class AuctionFeed {
   readonly queryKey: ApiQueryKey;
   readonly freshness = createStore<Freshness>(() => 'saved');
 
-  /** The events of the current stay in the room. Each stay has an array of its own. */
-  private heard: AuctionEvent[] | null = null;
+  /** The events since the latest join; null while outside the room. */
+  private received: AuctionEvent[] | null = null;
+  private joinedAtSeq = Infinity;
+  private hasFetchedSinceGap = false;
   private redrawTimer: ReturnType<typeof setTimeout> | undefined;
   private hasUndrawnEvents = false;
   private isResyncing = false;
@@ -52,6 +57,7 @@ export class AuctionFeed {
     private readonly services: Pick<Services, 'api' | 'realtime'>,
     private readonly client: QueryClient,
     private readonly auctionId: string,
+    private readonly userId: string,
   ) {
     this.queryKey = queryKeyOf(auctionRoutes.get, {
       params: { id: auctionId },
@@ -60,14 +66,17 @@ export class AuctionFeed {
 
   /** Fetches the auction, and replays the events that overtook the answer. */
   async fetch(): Promise<AuctionDetail> {
-    const stayAtStart = this.heard;
+    const receivedAtStart = this.received;
     const fetched = await this.services.api.call(auctionRoutes.get, {
       params: { id: this.auctionId },
     });
-    const { auction, stale } = applyAuctionEvents(fetched, this.heard ?? []);
+    const { auction, stale } = applyAuctionEvents(fetched, this.received ?? []);
     const wasInRoomThroughout =
-      stayAtStart !== null && stayAtStart === this.heard;
-    const isLive = wasInRoomThroughout && !stale;
+      receivedAtStart !== null && receivedAtStart === this.received;
+    const hasReachedJoin =
+      this.received !== null && fetched.seq >= this.joinedAtSeq;
+    const isLive = (wasInRoomThroughout || hasReachedJoin) && !stale;
+    this.hasFetchedSinceGap = this.refetch !== undefined;
     if (this.refetch) this.freshness.setState(isLive ? 'live' : 'lagging');
     return auction;
   }
@@ -78,32 +87,39 @@ export class AuctionFeed {
     const subscriptions = [
       ...EVENT_NAMES.map(name =>
         realtime.on(name, payload =>
-          this.hear({ name, payload } as AuctionEvent),
+          this.receive({ name, payload } as AuctionEvent),
         ),
       ),
       realtime.connection.subscribe(connection => {
         if (connection === 'live') return;
-        this.heard = null;
+        this.received = null;
+        this.hasFetchedSinceGap = false;
         this.fallBehind();
       }),
-      realtime.joinAuction(this.auctionId, () => {
-        this.heard = [];
-        void this.resync();
+      realtime.joinAuction(this.auctionId, (seq = Infinity) => {
+        this.received = [];
+        this.joinedAtSeq = seq;
+        const cached = this.client.getQueryData<AuctionDetail>(this.queryKey);
+        if (this.hasFetchedSinceGap && cached?.seq === seq)
+          this.freshness.setState('live');
+        else void this.resync();
       }),
     ];
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       clearTimeout(this.redrawTimer);
       this.redrawTimer = undefined;
-      this.heard = null;
+      this.received = null;
       this.refetch = undefined;
+      this.hasFetchedSinceGap = false;
       this.freshness.setState('saved');
     };
   }
 
-  private hear(event: AuctionEvent): void {
-    if (!this.heard || event.payload.auctionId !== this.auctionId) return;
-    if (this.heard.push(event) > MAX_REMEMBERED_EVENTS) this.heard.shift();
+  private receive(event: AuctionEvent): void {
+    if (!this.received || event.payload.auctionId !== this.auctionId) return;
+    if (this.received.push(event) > MAX_REMEMBERED_EVENTS)
+      this.received.shift();
     this.hasUndrawnEvents = true;
     // The zero wait gathers what came in one frame, such as a bid and its extension.
     this.redrawTimer ??= setTimeout(() => this.redraw(), 0);
@@ -116,8 +132,12 @@ export class AuctionFeed {
     this.hasUndrawnEvents = false;
     this.redrawTimer = setTimeout(() => this.redraw(), REDRAW_EVERY_MS);
 
-    const { auction, stale } = applyAuctionEvents(cached, this.heard ?? []);
-    if (auction !== cached) this.client.setQueryData(this.queryKey, auction);
+    const { auction, stale } = applyAuctionEvents(cached, this.received ?? []);
+    if (auction !== cached)
+      this.client.setQueryData(
+        this.queryKey,
+        adoptOwnBids(auction, this.userId),
+      );
     if (stale) void this.resync();
   }
 
@@ -132,7 +152,7 @@ export class AuctionFeed {
     this.isResyncing = true;
     await this.refetch?.();
     // That may have been a fetch from before the join or the gap, which proves nothing.
-    if (this.heard && this.freshness.getState() !== 'live')
+    if (this.received && this.freshness.getState() !== 'live')
       await this.refetch?.();
     this.isResyncing = false;
   }

@@ -52,7 +52,7 @@ export class SentBids {
   private isAsking = false;
 
   constructor(
-    private readonly services: Pick<Services, 'api' | 'online'>,
+    private readonly services: Pick<Services, 'api' | 'online' | 'realtime'>,
     private readonly client: QueryClient,
     storage: UserStorage,
   ) {
@@ -161,8 +161,10 @@ export class SentBids {
       }));
     }
     this.record(attempt, bid ? 'placed' : 'not_placed');
-    // Also after a refusal, which hints at an outdated screen.
-    void invalidateQueries(this.client, { areas: ['auctions'] });
+    // With the socket up, the outcome arrives as events.
+    if (this.services.realtime.connection.getState() !== 'live') {
+      void invalidateQueries(this.client, { areas: ['auctions', 'bids'] });
+    }
   }
 
   private record(attempt: Attempt, fate: SentBid['fate']): void {

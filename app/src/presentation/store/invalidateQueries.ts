@@ -13,15 +13,14 @@ function isAffected(query: Query, { areas, ids }: StaleData): boolean {
 }
 
 /**
- * Refetches the affected queries of the visible screen, and marks the others stale.
+ * Refetches the matching queries of the visible screen, and marks the others stale.
  * A fetch in flight may predate the change. It is left to finish and then repeated,
  * because on a slow link a run of changes would otherwise cancel every fetch.
  */
-export async function invalidateQueries(
+export async function refetchQueries(
   client: QueryClient,
-  staleData: StaleData,
+  predicate: (query: Query) => boolean,
 ): Promise<void> {
-  const predicate = (query: Query): boolean => isAffected(query, staleData);
   const inFlight = client
     .getQueryCache()
     .findAll({ predicate, fetchStatus: 'fetching' });
@@ -32,3 +31,13 @@ export async function invalidateQueries(
     options,
   );
 }
+
+export const invalidateQueries = (
+  client: QueryClient,
+  staleData: StaleData,
+): Promise<void> =>
+  refetchQueries(client, query => isAffected(query, staleData));
+
+/** True if the screen in front shows the query, as opposed to a background task using it. */
+export const isOnScreen = (query: Query): boolean =>
+  query.observers.some(({ options }) => !options.meta?.isBackground);

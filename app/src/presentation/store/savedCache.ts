@@ -8,7 +8,7 @@ import type {
 import type { UserStorage } from '../../domain/session';
 
 /** Raise this when an answer's shape changes, so that older copies are dropped. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 /** Thai takes three bytes a character, and Android may fail to read a value over 2 MB. */
 const MAX_SAVED_CHARACTERS = 400_000;
 

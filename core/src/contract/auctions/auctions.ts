@@ -6,19 +6,20 @@ import {
   cooperativeSummarySchema,
   deliveryRecordSchema,
 } from '../members/cooperatives';
-import { MAX_IDEMPOTENCY_KEY_LENGTH } from '../services/system';
 import { clearingPriceSchema } from '../symbols/clearingPrice';
 import {
   symbolSummarySchema,
   symbolVersionSchema,
 } from '../symbols/definition';
+import { autoBidSchema } from './autoBids';
 import {
   bidRequestSchema,
   bidSchema,
-  bidTotalsSchema,
   filledBidSchema,
   positionSchema,
+  resolveRequestSchema,
 } from './bids';
+import { incidentSchema } from './incidents';
 import { lotSchema } from './lot';
 import { saleTermsSchema } from './saleTerms';
 
@@ -66,6 +67,8 @@ export const auctionSchema = z.object({
   status: auctionStatus,
   startsAt: instant,
   endsAt: instant,
+  /** While set, the countdown is stopped and bids are refused. */
+  heldAt: instant.nullable(),
   deliverBy: instant,
   extensions: z.number().int(),
   volumeT: z.number(),
@@ -77,6 +80,7 @@ export const auctionSchema = z.object({
   seq: z.number().int(),
   bidCount: z.number().int(),
   highBidTHB: z.number().int().nullable(),
+  lowestWinningTHB: z.number().int().nullable(),
   coveredT: z.number(),
   /** What the winning bids come to. */
   proceedsTHB: z.number(),
@@ -87,20 +91,24 @@ export const auctionSchema = z.object({
   cancelReason: z.string().nullable(),
   /** Null unless the reader has a standing bid. */
   myPosition: positionSchema.nullable(),
+  /** The reader's latest automatic bid, also once it has ended. */
+  myAutoBid: autoBidSchema.nullable(),
 });
 export type Auction = z.output<typeof auctionSchema>;
 
-const auctionDetailSchema = auctionSchema.extend({
+export const auctionDetailSchema = auctionSchema.extend({
   definition: symbolVersionSchema,
   lot: lotSchema,
   deliveryRecord: deliveryRecordSchema,
   lastClearingPrice: clearingPriceSchema.nullable(),
   /** The latest bids, newest first. */
   ladder: z.array(filledBidSchema),
-  /** Every winning bid, best first. */
+  /** The winning bids, best first, up to MAX_BOOK_LENGTH. */
   book: z.array(filledBidSchema),
-  /** Newest first. */
+  /** Newest first; see MAX_OWN_BIDS. */
   myBids: z.array(bidSchema),
+  /** The latest ones, oldest first. */
+  incidents: z.array(incidentSchema),
   /** Null until the reader's first bid. */
   myBidderCode: z.string().nullable(),
   serverTime: instant,
@@ -113,12 +121,18 @@ const auctionQuery = pageQuery.extend({
   symbolId: optional(id),
   /** Only symbols that the reader follows. */
   followed: flag,
-  /** Only auctions in which the reader has bid. */
+  /** Only auctions in which the reader has bid or set an automatic bid, cancelled ones included. */
   mine: flag,
-  /** Leaves out auctions that ended before today, Bangkok time. */
+  /** Leaves out auctions that ended before today, Bangkok time; with `mine`, before yesterday. */
   closedToday: flag,
 });
 export type AuctionQuery = z.output<typeof auctionQuery>;
+
+const auctionPageSchema = pageOf(auctionSchema).extend({
+  /** Present with `followed`, so that a client can tell whether a pushed lot belongs in the list. */
+  followedSymbolIds: z.array(id).optional(),
+});
+export type AuctionPage = z.output<typeof auctionPageSchema>;
 
 export const cancellationSchema = z.object({
   reason: text(1, MAX_CANCEL_REASON_LENGTH),
@@ -132,7 +146,7 @@ export const auctionRoutes = defineRoutes('auctions', {
       'Live auctions by closing time, then upcoming ones by start, then closed ones, latest first',
     access: ROLES,
     query: auctionQuery,
-    response: pageOf(auctionSchema),
+    response: auctionPageSchema,
   },
   get: {
     method: 'GET',
@@ -158,15 +172,12 @@ export const auctionRoutes = defineRoutes('auctions', {
     summary:
       'Learn whether the bid sent with an Idempotency-Key landed. If not, it never will',
     access: ['buyer'],
-    body: z.object({ idempotencyKey: text(1, MAX_IDEMPOTENCY_KEY_LENGTH) }),
-    response: z.object({ bid: bidSchema.nullable() }),
-  },
-  totals: {
-    method: 'GET',
-    path: '/bids/totals',
-    summary: 'What the buyer is winning across all live auctions',
-    access: ['buyer'],
-    response: bidTotalsSchema,
+    body: resolveRequestSchema,
+    response: z.object({
+      bid: bidSchema.nullable(),
+      /** Present if the bid arrived and was refused. */
+      refusal: z.object({ code: z.string(), refusedAt: instant }).optional(),
+    }),
   },
   cancel: {
     method: 'POST',

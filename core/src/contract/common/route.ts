@@ -9,6 +9,7 @@ export const AREAS = [
   'account',
   'auctions',
   'auth',
+  'bids',
   'buyers',
   'cooperatives',
   'desk',

@@ -57,6 +57,37 @@ export const auctionRefusals = defineRefusals({
     en: 'Auction closed',
     th: 'ปิดประมูลแล้ว',
   }),
+  auction_on_hold: () => ({
+    status: 409,
+    en: 'This auction is on hold. Your bids stand, and you will be told when it resumes.',
+    th: 'พักการประมูลอยู่ ข้อเสนอของคุณยังมีผล และจะแจ้งให้ทราบเมื่อเปิดประมูลต่อ',
+  }),
+  auction_not_held: () => ({
+    status: 409,
+    en: 'This auction is not on hold',
+    th: 'การประมูลนี้ไม่ได้พักอยู่',
+  }),
+  nothing_to_repair: () => ({
+    status: 409,
+    en: 'This auction needs no repair',
+    th: 'การประมูลนี้ไม่มียอดที่ต้องแก้ไข',
+  }),
+  bid_not_standing: () => ({
+    status: 409,
+    en: 'This bid has been raised or withdrawn. Only a standing bid can be voided.',
+    th: 'ข้อเสนอนี้ถูกเพิ่มราคาหรือถอนไปแล้ว ยกเลิกได้เฉพาะข้อเสนอที่ยังมีผล',
+  }),
+  several_bids: () => ({
+    status: 409,
+    en: 'You have more than one bid in this lot, and an automatic bid can manage only one. Raise them yourself.',
+    th: 'คุณมีข้อเสนอในล็อตนี้มากกว่าหนึ่งรายการ แต่ระบบประมูลแทนได้เพียงรายการเดียว กรุณาเพิ่มราคาเอง',
+  }),
+  over_limit: (leftTHB: number, limitTHB: number) => ({
+    status: 409,
+    details: { leftTHB, limitTHB },
+    en: `This is over your trading limit. You have ${formatBaht(leftTHB)} left of ${formatBaht(limitTHB)}.`,
+    th: `เกินวงเงินซื้อขายของคุณ วงเงินคงเหลือ ${formatBaht(leftTHB)} จาก ${formatBaht(limitTHB)}`,
+  }),
   auction_locked: () => ({
     status: 409,
     en: 'The terms cannot change once the auction has opened',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, instant } from '../common/fields';
+import { typedNumber } from '../common/amounts';
+import { id, instant, optional } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
 import { defineRoutes, ROLES } from '../common/route';
 import { auctionNoticeSchemas } from '../notices/auctionNotices';
@@ -27,7 +28,12 @@ export const notificationRoutes = defineRoutes('notifications', {
     path: '/notifications',
     summary: 'My notifications, newest first',
     access: ROLES,
-    query: pageQuery,
+    query: pageQuery.extend({
+      /** Only those newer than the notification with this id. */
+      after: optional(
+        typedNumber({ decimals: 0, min: 0, max: Number.MAX_SAFE_INTEGER }),
+      ),
+    }),
     response: pageOf(notificationSchema),
   },
   unreadCount: {

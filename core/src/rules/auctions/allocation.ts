@@ -18,20 +18,26 @@ export interface Margin {
   readonly filledKg: number;
 }
 
-type Rank = Pick<RankedBid, 'seq' | 'priceTHB'>;
+export type Rank = Pick<RankedBid, 'seq' | 'priceTHB'>;
 
 /** Negative when `a` is served before `b`: the higher price, then the earlier bid. */
 export const byRank = (a: Rank, b: Rank): number =>
   b.priceTHB - a.priceTHB || a.seq - b.seq;
 
 /** Shares a lot among standing bids. Returns the winners, best first. */
-export function allocate<B extends RankedBid>(
+export const allocate = <B extends RankedBid>(
   standing: readonly B[],
+  volumeKg: number,
+): Fill<B>[] => allocateRanked([...standing].sort(byRank), volumeKg);
+
+/** As `allocate`, for bids that are already sorted best first. */
+export function allocateRanked<B extends RankedBid>(
+  ranked: readonly B[],
   volumeKg: number,
 ): Fill<B>[] {
   const fills: Fill<B>[] = [];
   let leftKg = volumeKg;
-  for (const bid of [...standing].sort(byRank)) {
+  for (const bid of ranked) {
     if (leftKg === 0) break;
     const filledKg = Math.min(bid.qtyKg, leftKg);
     fills.push({ bid, filledKg });

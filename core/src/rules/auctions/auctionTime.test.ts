@@ -3,11 +3,17 @@ import { extension, statusDue, timingRefusal } from './auctionTime';
 
 const startsAt = Date.parse('2027-02-01T02:00:00Z');
 const endsAt = Date.parse('2027-02-01T02:30:00Z');
-const live = { status: 'live', startsAt, endsAt, extensions: 0 } as const;
+const live = {
+  status: 'live',
+  startsAt,
+  endsAt,
+  extensions: 0,
+  heldAt: null,
+} as const;
 
 test.each([
   ['scheduled', startsAt - 1, 'scheduled', 'auction_not_started'],
-  ['scheduled', startsAt, 'live', undefined],
+  ['scheduled', startsAt, 'live', 'auction_not_started'],
   ['scheduled', endsAt, 'cancelled', 'auction_closed'],
   ['live', startsAt - 1, 'live', undefined],
   ['live', endsAt - 1, 'live', undefined],

@@ -9,7 +9,7 @@ import {
 } from '../common/money';
 import { allocate, byRank, valueSatang, type RankedBid } from './allocation';
 import { judgeBid, lowestPriceToWin, type BiddingTerms } from './bidding';
-import { bookOf, toRanked } from './liveAuction';
+import { toBook, toRanked } from './liveAuction';
 import { isStanding } from './ownBids';
 
 export const SECOND_LOOK_PERCENT = 20;
@@ -26,10 +26,12 @@ export interface BidPreview {
   farAboveGoing: boolean;
 }
 
-const termsOf = (auction: AuctionDetail): BiddingTerms => ({
+export const getTerms = (auction: AuctionDetail): BiddingTerms => ({
   minBidKg: tonnesToKg(auction.minBidT),
   minPriceTHB: auction.minPriceTHB,
   tickTHB: auction.tickTHB,
+  outbidRule: auction.outbidRule,
+  commodity: auction.symbol.commodity,
   weightBasis: auction.symbol.weightBasis,
 });
 
@@ -50,10 +52,10 @@ export function previewBid(
   auction: AuctionDetail,
   { priceTHB, qtyT, replacesBidId }: BidRequest,
 ): BidPreview {
-  const book = bookOf(auction);
+  const book = toBook(auction);
   const bid = { seq: auction.seq + 1, priceTHB, qtyKg: tonnesToKg(qtyT) };
   const raises = raisedBid(auction, replacesBidId);
-  const verdict = judgeBid(termsOf(auction), book, { ...bid, raises });
+  const verdict = judgeBid(getTerms(auction), book, { ...bid, raises });
   const others = auction.myBids
     .filter(other => isStanding(other) && other.id !== replacesBidId)
     .map(toRanked);
@@ -78,8 +80,8 @@ export const lowestWinningPrice = (
   replacesBidId?: string,
 ): number =>
   lowestPriceToWin(
-    termsOf(auction),
-    bookOf(auction),
+    getTerms(auction),
+    toBook(auction),
     tonnesToKg(qtyT),
     raisedBid(auction, replacesBidId) ?? undefined,
   );

@@ -1,49 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { Refusal } from '../../contract/common/refusal';
-import { kgToTonnes, tonnesToKg } from '../common/money';
-import type { RankedBid } from './allocation';
-import { judgeBid, lowestPriceToWin } from './bidding';
-import { Book } from './book';
-
-const TERMS = { minBidKg: 1000, minPriceTHB: 15_000, tickTHB: 100 };
-const VOLUME_KG = 50_000;
-
-type Placed = RankedBid & { buyer: string };
-
-/** Plays steps such as "A 30 @ 15000", "A raises 30 @ 15200" and "A suspended". */
-function play(script: string) {
-  let standing: Placed[] = [];
-  let book = new Book<Placed>(VOLUME_KG);
-  const told: string[] = [];
-
-  for (const [index, step] of script.split('; ').entries()) {
-    const buyer = step.charAt(0);
-    if (step.endsWith('suspended')) {
-      standing = standing.filter(bid => bid.buyer !== buyer);
-      book = new Book(VOLUME_KG, standing);
-      continue;
-    }
-    const [qtyT = 0, priceTHB = 0] = (step.match(/[\d.]+/g) ?? []).map(Number);
-    const bid = { seq: index + 1, buyer, priceTHB, qtyKg: tonnesToKg(qtyT) };
-    const raises = step.includes('raises')
-      ? (standing.find(own => own.buyer === buyer) ?? null)
-      : undefined;
-    const verdict = judgeBid(TERMS, book, { ...bid, raises });
-    if (verdict instanceof Refusal) {
-      const needed = verdict.reason.details?.neededTHB;
-      told.push(`${buyer} ${needed ? `needs ${needed}` : verdict.code}`);
-      continue;
-    }
-    standing = [...standing.filter(other => other !== raises), bid];
-    for (const loss of book.enter(bid, raises ?? undefined)) {
-      told.push(`${loss.bid.buyer} keeps ${kgToTonnes(book.fillKg(loss.bid))}`);
-    }
-  }
-  const fills = book
-    .fills()
-    .map(({ bid, filledKg }) => `${bid.buyer} ${kgToTonnes(filledKg)}`);
-  return { book, outcome: [fills.join(', '), ...told] };
-}
+import { playScript } from '../../../test/auctionScript';
+import { lowestPriceToWin } from './bidding';
 
 describe('the worked examples', () => {
   test.each([
@@ -65,11 +22,11 @@ describe('the worked examples', () => {
     ['A 30 @ 15000; A raises 10 @ 15200', ['A 30', 'A invalid_raise']],
     [
       'A 50 @ 15000; B 50 @ 15100; B suspended; C 50 @ 15050',
-      ['A 50', 'A keeps 0', 'C needs 15100'],
+      ['A 50', 'A keeps 0', 'A regains 50', 'C needs 15100'],
     ],
     ['A 49.5 @ 16000; B 10 @ 15000', ['A 49.5, B 0.5']],
   ])('%s', (script, outcome) => {
-    expect(play(script).outcome).toEqual(outcome);
+    expect(playScript(script).outcome).toEqual(outcome);
   });
 });
 
@@ -126,12 +83,12 @@ describe('edges', () => {
       ['C 35, A 15', 'B keeps 0', 'A keeps 15'],
     ],
   ])('%s', (_, script, outcome) => {
-    expect(play(script).outcome).toEqual(outcome);
+    expect(playScript(script).outcome).toEqual(outcome);
   });
 });
 
 test('the minimum wins whatever is uncovered, and more takes a tick over the high bid', () => {
-  const { book } = play('A 30 @ 16000');
-  expect(lowestPriceToWin(TERMS, book, 20_000)).toBe(15_000);
-  expect(lowestPriceToWin(TERMS, book, 20_001)).toBe(16_100);
+  const { book, terms } = playScript('A 30 @ 16000').state;
+  expect(lowestPriceToWin(terms, book, 20_000)).toBe(15_000);
+  expect(lowestPriceToWin(terms, book, 20_001)).toBe(16_100);
 });

@@ -1,3 +1,5 @@
+import type { OutbidRule } from '../../contract/auctions/saleTerms';
+import type { Commodity } from '../../contract/common/fields';
 import type { Refusal } from '../../contract/common/refusal';
 import { auctionRefusals } from '../../contract/refusals/auctions';
 import type { WeightBasis } from '../../contract/symbols/definition';
@@ -9,8 +11,10 @@ export interface BiddingTerms {
   readonly minBidKg: number;
   readonly minPriceTHB: number;
   readonly tickTHB: number;
-  /** Names the unit in refusals. */
+  readonly outbidRule: OutbidRule;
+  /** These two give the units in refusals. */
   readonly weightBasis?: WeightBasis;
+  readonly commodity?: Commodity;
 }
 
 interface Proposal {
@@ -21,23 +25,22 @@ interface Proposal {
 }
 
 /** The tonnes that a bid can have without taking any from another. */
-const freeKg = (book: Book, raises: RankedBid | undefined): number =>
-  book.volumeKg - book.coveredKg + (raises ? book.fillKg(raises) : 0);
+const getFreeKg = (book: Book, raises: RankedBid | undefined): number =>
+  book.freeKg + book.fillKg(raises);
 
-const displacingPriceTHB = (terms: BiddingTerms, book: Book): number =>
-  book.highBidTHB === null
-    ? terms.minPriceTHB
-    : book.highBidTHB + terms.tickTHB;
+/** The lowest price at which a bid may displace another. */
+export function getEntryPrice(terms: BiddingTerms, book: Book): number {
+  const priceToBeat =
+    terms.outbidRule === 'lowest' ? book.margin?.priceTHB : book.highBidTHB;
+  return priceToBeat ? priceToBeat + terms.tickTHB : terms.minPriceTHB;
+}
 
-/**
- * The kilograms that a bid would win, or why it is refused. The buyer's standing
- * (`biddingRefusal`) and the time (`timingRefusal`) are checked first, in that order.
- */
-export function judgeBid(
+/** Refuses a bid or a maximum that is outside the lot's own limits. */
+export function checkLotLimits(
   terms: BiddingTerms,
   book: Book,
-  { priceTHB, qtyKg, raises }: Proposal,
-): number | Refusal {
+  { priceTHB, qtyKg }: Proposal,
+): Refusal | undefined {
   if (qtyKg < terms.minBidKg || qtyKg > book.volumeKg) {
     return auctionRefusals.quantity_out_of_range(
       kgToTonnes(terms.minBidKg),
@@ -48,7 +51,14 @@ export function judgeBid(
   if (priceTHB < terms.minPriceTHB) {
     return auctionRefusals.below_minimum(terms.minPriceTHB, terms.weightBasis);
   }
-  if (raises === null) return auctionRefusals.invalid_raise();
+  return undefined;
+}
+
+function checkRaise(
+  terms: BiddingTerms,
+  book: Book,
+  { priceTHB, qtyKg, raises }: Proposal,
+): Refusal | undefined {
   if (raises && (priceTHB <= raises.priceTHB || qtyKg < book.fillKg(raises))) {
     return auctionRefusals.invalid_raise(
       {
@@ -58,11 +68,28 @@ export function judgeBid(
       terms.weightBasis,
     );
   }
+  return undefined;
+}
 
-  const availableKg = freeKg(book, raises);
-  const neededTHB = displacingPriceTHB(terms, book);
+/**
+ * The kilograms that a bid would win, or why it is refused. The buyer's standing
+ * (`biddingRefusal`) and the time (`timingRefusal`) are checked first, in that order.
+ */
+export function judgeBid(
+  terms: BiddingTerms,
+  book: Book,
+  { priceTHB, qtyKg, raises }: Proposal,
+): number | Refusal {
+  const refusal = checkLotLimits(terms, book, { priceTHB, qtyKg });
+  if (refusal) return refusal;
+  if (raises === null) return auctionRefusals.invalid_raise();
+  const raiseRefusal = checkRaise(terms, book, { priceTHB, qtyKg, raises });
+  if (raiseRefusal) return raiseRefusal;
+
+  const availableKg = getFreeKg(book, raises);
+  const neededTHB = getEntryPrice(terms, book);
   if (qtyKg <= availableKg || priceTHB >= neededTHB) return qtyKg;
-  const weakest = book.weakestBesides(raises);
+  const weakest = book.findWeakestWinner(raises);
   const displaces = weakest !== undefined && priceTHB > weakest.priceTHB;
   return displaces || availableKg === 0
     ? auctionRefusals.price_too_low(neededTHB, terms.weightBasis)
@@ -76,6 +103,33 @@ export function lowestPriceToWin(
   qtyKg: number,
   raises?: RankedBid,
 ): number {
-  if (qtyKg > freeKg(book, raises)) return displacingPriceTHB(terms, book);
+  if (qtyKg > getFreeKg(book, raises)) return getEntryPrice(terms, book);
   return raises ? raises.priceTHB + 1 : terms.minPriceTHB;
+}
+
+interface AutoBidProposal {
+  readonly maxPriceTHB: number;
+  readonly qtyKg: number;
+  /** The buyer's standing bids in the lot. */
+  readonly standingBids: readonly RankedBid[];
+}
+
+/** Why a maximum is refused, if it is. The buyer's standing and the time are checked first. */
+export function judgeAutoBid(
+  terms: BiddingTerms,
+  book: Book,
+  { maxPriceTHB, qtyKg, standingBids }: AutoBidProposal,
+): Refusal | undefined {
+  const [standing] = standingBids;
+  const proposal = { priceTHB: maxPriceTHB, qtyKg, raises: standing };
+  const refusal =
+    checkLotLimits(terms, book, proposal) ??
+    (standingBids.length > 1
+      ? auctionRefusals.several_bids()
+      : checkRaise(terms, book, proposal));
+  if (refusal) return refusal;
+  const neededTHB = getEntryPrice(terms, book);
+  return getFreeKg(book, standing) === 0 && maxPriceTHB < neededTHB
+    ? auctionRefusals.price_too_low(neededTHB, terms.weightBasis)
+    : undefined;
 }

@@ -33,7 +33,7 @@ const filledKg = (fills: Fill[], { seq }: RankedBid) =>
 const steps = fc
   .sample(auctions, { seed: 2027, numRuns: 300 })
   .flatMap(({ volumeKg, moves }) => {
-    const book = new Book(volumeKg);
+    let book = new Book(volumeKg);
     let standing: RankedBid[] = [];
     return moves.map(({ qtyKg, overHighTHB, raisesNth }, index) => {
       const priceTHB = (book.highBidTHB ?? TERMS.minPriceTHB) + overHighTHB;
@@ -59,7 +59,16 @@ const steps = fc
       };
       const isAccepted = !(step.verdict instanceof Refusal);
       if (isAccepted) standing = [...others, bid];
-      const losses = isAccepted ? book.enter(bid, raises) : [];
+      const previous = book;
+      if (isAccepted) book = book.replaceBids(raises ? [raises] : [], [bid]);
+      const losses = book
+        .getBidsBetweenMargins(previous)
+        .filter(other => other !== bid)
+        .map(other => ({
+          bid: other,
+          lostKg: previous.fillKg(other) - book.fillKg(other),
+        }))
+        .filter(({ lostKg }) => lostKg > 0);
       const { coveredKg, proceedsSatang } = book;
       return {
         ...step,

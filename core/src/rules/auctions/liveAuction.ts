@@ -1,17 +1,24 @@
-import type { Auction, AuctionDetail } from '../../contract/auctions/auctions';
+import type { AuctionDetail } from '../../contract/auctions/auctions';
 import {
   LADDER_LENGTH,
+  MAX_BOOK_LENGTH,
+  MAX_OWN_BIDS,
   type Bid,
   type FilledBid,
   type PublicBid,
 } from '../../contract/auctions/bids';
-import type { AuctionEvent, AuctionEvents, Quote } from '../../contract/events';
-import { toIso } from '../../format/time';
+import { MAX_LISTED_INCIDENTS } from '../../contract/auctions/incidents';
+import type {
+  AuctionEvent,
+  AuctionEvents,
+  AuctionUpdate,
+  PositionUpdate,
+} from '../../contract/events';
 import { kgToTonnes, satangToBaht, tonnesToKg } from '../common/money';
-import { deliveryDeadlineMs } from '../orders/orderStates';
-import type { Fill, RankedBid } from './allocation';
+import { byRank, type Fill, type RankedBid } from './allocation';
+import { toEnding } from './auctionLists';
 import { Book } from './book';
-import { bidId, isStanding, positionOf, standingState } from './ownBids';
+import { bidId, isStanding, standingState, toPosition } from './ownBids';
 
 export const toRanked = ({ seq, priceTHB, qtyT }: PublicBid): RankedBid => ({
   seq,
@@ -24,17 +31,38 @@ const toFill = (bid: FilledBid): Fill => ({
   filledKg: tonnesToKg(bid.filledT),
 });
 
-type Entry = RankedBid & { readonly shown: FilledBid };
+/** The winning kilograms that `book` omits for its length. */
+const getOmittedKg = ({ book, coveredT }: AuctionDetail): number =>
+  book.length < MAX_BOOK_LENGTH
+    ? 0
+    : book.reduce(
+        (kg, bid) => kg - tonnesToKg(bid.filledT),
+        tonnesToKg(coveredT),
+      );
 
-const toEntry = (shown: FilledBid): Entry => ({ ...toRanked(shown), shown });
+/** Any omitted winners count as one bid at the lowest winning price. */
+export function toBook(auction: AuctionDetail): Book {
+  const bids = auction.book.map(toRanked);
+  const qtyKg = getOmittedKg(auction);
+  if (qtyKg > 0)
+    bids.push({
+      seq: Number.MAX_SAFE_INTEGER,
+      priceTHB: auction.lowestWinningTHB ?? 0,
+      qtyKg,
+    });
+  return new Book(tonnesToKg(auction.volumeT), bids);
+}
 
-export const bookOf = (auction: AuctionDetail): Book<Entry> =>
-  new Book(tonnesToKg(auction.volumeT), auction.book.map(toEntry));
-
-const endingAt = (endsAt: string): Pick<Auction, 'endsAt' | 'deliverBy'> => ({
-  endsAt,
-  deliverBy: toIso(deliveryDeadlineMs(Date.parse(endsAt))),
-});
+/** As the server lists them: the latest bids, and the best standing ones. */
+function limitOwnBids(newestFirst: Bid[]): Bid[] {
+  const best = newestFirst
+    .filter(isStanding)
+    .sort(byRank)
+    .slice(0, MAX_OWN_BIDS);
+  return newestFirst.filter(
+    (bid, index) => index < MAX_OWN_BIDS || best.includes(bid),
+  );
+}
 
 /** Derives the states of the reader's bids, and their position, from the bids' fills. */
 function withMyBids(auction: AuctionDetail, bids: Bid[]): AuctionDetail {
@@ -46,7 +74,10 @@ function withMyBids(auction: AuctionDetail, bids: Bid[]): AuctionDetail {
         ? { ...bid, state: standingState(auction.status, toFill(bid)) }
         : bid,
     ),
-    myPosition: standing.length > 0 ? positionOf(standing) : null,
+    myPosition:
+      standing.length > 0
+        ? toPosition(standing, tonnesToKg(auction.volumeT))
+        : null,
   };
 }
 
@@ -56,8 +87,9 @@ function withBid(
 ): AuctionDetail {
   const placed = { ...announced, filledT: announced.qtyT };
   const raised = auction.book.find(bid => bid.seq === replacesSeq);
-  const book = bookOf(auction);
-  book.enter(toEntry(placed), raised && toRanked(raised));
+  const book = toBook(auction).replaceBids(raised ? [toRanked(raised)] : [], [
+    toRanked(placed),
+  ]);
 
   // Rows whose fill is unchanged keep their identity, so that they are not redrawn.
   const refill = <B extends FilledBid>(bid: B): B => {
@@ -73,7 +105,14 @@ function withBid(
   const [latest] = mine;
   if (latest?.bidderCode === placed.bidderCode && latest.seq < placed.seq) {
     const id = bidId(auctionId, placed.seq);
-    mine.unshift({ ...latest, ...placed, id, state: 'active' });
+    mine.unshift({
+      ...placed,
+      id,
+      auctionId,
+      buyerId: latest.buyerId,
+      state: 'active',
+      orderId: null,
+    });
   }
 
   return withMyBids(
@@ -81,31 +120,65 @@ function withBid(
       ...auction,
       bidCount: auction.bidCount + 1,
       highBidTHB: book.highBidTHB,
+      lowestWinningTHB: book.margin?.priceTHB ?? null,
       coveredT: kgToTonnes(book.coveredKg),
       proceedsTHB: satangToBaht(book.proceedsSatang),
       ladder: [placed, ...auction.ladder].slice(0, LADDER_LENGTH).map(refill),
-      book: book.fills().map(({ bid }) => refill(bid.shown)),
+      book: [placed, ...auction.book]
+        .map(refill)
+        .filter(bid => bid.filledT > 0)
+        .sort(byRank),
     },
-    mine.map(refill),
+    limitOwnBids(mine).map(refill),
   );
 }
 
+/** False if the outcome depends on bids that the copy lacks: omitted winners, or outbid ones. */
+function canFoldBid(
+  auction: AuctionDetail,
+  { replacesSeq, qtyT }: AuctionEvents['bid:new'],
+): boolean {
+  const freesTonnes = auction.book.some(
+    bid => bid.seq === replacesSeq && bid.filledT > qtyT,
+  );
+  return !freesTonnes && getOmittedKg(auction) === 0;
+}
+
+function applyUpdate(
+  auction: AuctionDetail,
+  { incident, ...timing }: AuctionUpdate,
+): AuctionDetail {
+  const incidents = incident
+    ? [...auction.incidents, incident]
+    : auction.incidents;
+  return {
+    ...auction,
+    ...timing,
+    ...toEnding(timing.endsAt),
+    incidents: incidents.slice(-MAX_LISTED_INCIDENTS),
+  };
+}
+
+/** Returns `auction` itself for an event that cannot be applied, which also stops the later ones. */
 function withEvent(auction: AuctionDetail, event: AuctionEvent): AuctionDetail {
   const next = { ...auction, seq: event.payload.seq };
   switch (event.name) {
     case 'bid:new':
-      return withBid(next, event.payload);
+      return canFoldBid(auction, event.payload)
+        ? withBid(next, event.payload)
+        : auction;
     case 'auction:extended': {
       const { endsAt, extensions } = event.payload;
-      return { ...next, ...endingAt(endsAt), extensions };
+      return { ...next, ...toEnding(endsAt), extensions };
     }
     case 'auction:closed': {
       const { result } = event.payload;
       return withMyBids({ ...next, status: 'closed', result }, next.myBids);
     }
-    case 'auction:changed':
-      // It does not say what changed, so nothing after it can be applied either.
-      return auction;
+    case 'auction:changed': {
+      const { update } = event.payload;
+      return update ? applyUpdate(next, update) : auction;
+    }
   }
 }
 
@@ -150,11 +223,33 @@ export function withMyBid(auction: AuctionDetail, bid: Bid): AuctionDetail {
   ]);
 }
 
-/** A list row with a quote applied, if the quote is for it and is newer. */
-export const applyQuote = <Row extends Auction>(
-  row: Row,
-  { auctionId, ...quote }: Quote,
-): Row =>
-  auctionId === row.id && quote.seq > row.seq
-    ? { ...row, ...quote, ...endingAt(quote.endsAt) }
-    : row;
+/** Takes in the reader's automatic bid, and the bidder code that its first bid gave them. */
+export function applyOwnUpdate(
+  auction: AuctionDetail,
+  { myAutoBid, myBidderCode }: PositionUpdate,
+  buyerId: string,
+): AuctionDetail {
+  return adoptOwnBids({ ...auction, myAutoBid, myBidderCode }, buyerId);
+}
+
+/** Fills an empty `myBids` from the ladder. Until a manual bid, each of them raised the one before. */
+export function adoptOwnBids(
+  auction: AuctionDetail,
+  buyerId: string,
+): AuctionDetail {
+  if (auction.myBids.length > 0) return auction;
+  const isOwn = (bid: FilledBid): boolean =>
+    bid.bidderCode === auction.myBidderCode;
+  const inLadder = auction.ladder.filter(isOwn);
+  const ownBids = (
+    inLadder.length > 0 ? inLadder : auction.book.filter(isOwn)
+  ).map<Bid>((bid, index) => ({
+    ...bid,
+    id: bidId(auction.id, bid.seq),
+    auctionId: auction.id,
+    buyerId,
+    state: index === 0 || bid.filledT > 0 ? 'active' : 'replaced',
+    orderId: null,
+  }));
+  return ownBids.length > 0 ? withMyBids(auction, ownBids) : auction;
+}

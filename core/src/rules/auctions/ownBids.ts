@@ -25,9 +25,17 @@ export function standingState(
   return filledKg < bid.qtyKg ? 'partial' : 'won';
 }
 
-/** Adds up standing bids, outbid ones included. */
-export const positionOf = (standing: readonly Fill[]): Position => ({
-  askedT: kgToTonnes(standing.reduce((kg, { bid }) => kg + bid.qtyKg, 0)),
+/** Adds up standing bids, outbid ones included. Nobody can ask for more than the lot. */
+export const toPosition = (
+  standing: readonly Fill[],
+  volumeKg: number,
+): Position => ({
+  askedT: kgToTonnes(
+    Math.min(
+      volumeKg,
+      standing.reduce((kg, { bid }) => kg + bid.qtyKg, 0),
+    ),
+  ),
   winningT: kgToTonnes(standing.reduce((kg, fill) => kg + fill.filledKg, 0)),
   winningTHB: satangToBaht(valueSatang(standing)),
 });

@@ -7,7 +7,7 @@ export interface DataChange {
   readonly id?: string;
 }
 
-export function mergeChanges(changes: readonly DataChange[]): StaleData {
+export function toStaleData(changes: readonly DataChange[]): StaleData {
   const areas = [...new Set(changes.map(change => change.area))];
   const ids: StaleData['ids'] = {};
   for (const area of areas) {

@@ -1,5 +1,6 @@
 import {
   LADDER_LENGTH,
+  MAX_OWN_BIDS,
   type Bid,
   type FilledBid,
   type PublicBid,
@@ -23,11 +24,12 @@ export interface BidRow extends RankedBid {
   readonly idempotencyKey: string | null;
   readonly replacesSeq: number | null;
   readonly endedAs: 'replaced' | 'withdrawn' | null;
+  readonly isVoided: 0 | 1;
 }
 
 const COLUMNS = `seq, price_thb AS priceTHB, qty_kg AS qtyKg, buyer_id AS buyerId, code AS bidderCode,
   created_at AS createdAt, idempotency_key AS idempotencyKey, replaces_seq AS replacesSeq,
-  ended_as AS endedAs`;
+  ended_as AS endedAs, is_voided AS isVoided`;
 
 /** The bidder comes first, so that no bid is read for someone who has placed none. */
 export const BIDS_OF_BUYER =
@@ -53,11 +55,32 @@ export const bidByKey = (
   idempotencyKey: string,
 ): BidRow | undefined => store.get(BY_KEY, buyerId, auctionId, idempotencyKey);
 
-export const bidsOfBuyer = (
+export const getBidsBySeq = (
+  store: ReadStore,
+  auctionId: string,
+  seqs: readonly number[],
+): BidRow[] =>
+  store.all(
+    `${OF_AUCTION} AND seq IN (SELECT value FROM json_each(?))`,
+    auctionId,
+    JSON.stringify(seqs),
+  );
+
+/** A buyer's latest bids and their best standing ones, MAX_OWN_BIDS of each, newest first. */
+export const getOwnBids = (
   store: ReadStore,
   auctionId: string,
   buyerId: string,
-): BidRow[] => store.all(`${OF_BUYER} ORDER BY seq DESC`, buyerId, auctionId);
+): BidRow[] =>
+  store.all(
+    `SELECT * FROM (${OF_BUYER} ORDER BY seq DESC LIMIT ${MAX_OWN_BIDS})
+     UNION SELECT * FROM (${OF_BUYER} AND ended_as IS NULL ORDER BY price_thb DESC, seq LIMIT ${MAX_OWN_BIDS})
+     ORDER BY seq DESC`,
+    buyerId,
+    auctionId,
+    buyerId,
+    auctionId,
+  );
 
 export const everyBid = (store: ReadStore, auctionId: string): BidRow[] =>
   store.all(`${OF_AUCTION} ORDER BY seq`, auctionId);
@@ -90,6 +113,7 @@ export const toPublicBid = (bid: BidRow): PublicBid => ({
 
 export const toFilledBid = ({ bid, filledKg }: Fill<BidRow>): FilledBid => ({
   filledT: kgToTonnes(filledKg),
+  isVoided: bid.isVoided ? true : undefined,
   ...toPublicBid(bid),
 });
 

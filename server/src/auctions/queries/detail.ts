@@ -1,35 +1,50 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import {
+  MAX_BOOK_LENGTH,
+  type FilledBid,
+} from '@kwian/core/contract/auctions/bids';
+import { MAX_LISTED_INCIDENTS } from '@kwian/core/contract/auctions/incidents';
 import { toIso } from '@kwian/core/format/time';
+import { byRank } from '@kwian/core/rules/auctions/allocation';
 import { deliveryRecord } from '../../members/cooperatives/deliveryRecord';
 import type { Actor } from '../../platform/actor';
 import { clearingPrices } from '../../symbols/clearingPrices';
 import { symbolVersion } from '../../symbols/versions';
 import type { AuctionQueryContext } from '../context';
-import { floorOf } from '../floor';
 import {
-  bidsOfBuyer,
   fillOf,
+  getBidsBySeq,
+  getOwnBids,
   latestBids,
   toBid,
   toFilledBid,
   winningFills,
 } from './bidRows';
+import { listIncidents } from './incidents';
 import { getLot } from './lot';
-import { positionIn } from './positions';
-import { toAuction, visibleAuction } from './reading';
+import { findOwnAutoBid, findPosition } from './positions';
+import { toAuction, visibleAuction, type AuctionRow } from './reading';
 
-export function auctionDetail(
+function getBook(
+  { store, engine }: AuctionQueryContext,
+  row: AuctionRow,
+): FilledBid[] {
+  const fills =
+    engine.findLoaded(row.id)?.state.book.fills() ?? winningFills(store, row);
+  const seqs = fills.slice(0, MAX_BOOK_LENGTH).map(({ bid }) => bid.seq);
+  return getBidsBySeq(store, row.id, seqs)
+    .sort(byRank)
+    .map(bid => toFilledBid(fillOf(row, bid)));
+}
+
+export function getAuctionDetail(
   context: AuctionQueryContext,
   actor: Actor,
   auctionId: string,
 ): AuctionDetail {
   const { store } = context;
   const row = visibleAuction(context, actor, auctionId);
-  const mine = bidsOfBuyer(store, auctionId, actor.userId);
-  const winning =
-    row.status === 'live'
-      ? floorOf(context, row).book.fills()
-      : winningFills(store, row);
+  const ownBids = getOwnBids(store, auctionId, actor.userId);
   return {
     ...toAuction(context, row),
     definition: symbolVersion(context, row.symbol_id, row.symbol_version),
@@ -39,10 +54,12 @@ export function auctionDetail(
     ladder: latestBids(store, auctionId).map(bid =>
       toFilledBid(fillOf(row, bid)),
     ),
-    book: winning.map(toFilledBid),
-    myBids: mine.map(bid => toBid(store, row, bid)),
-    myBidderCode: mine[0]?.bidderCode ?? null,
-    myPosition: positionIn(context, row, actor.userId),
+    book: getBook(context, row),
+    incidents: listIncidents(store, auctionId, MAX_LISTED_INCIDENTS),
+    myBids: ownBids.map(bid => toBid(store, row, bid)),
+    myBidderCode: ownBids[0]?.bidderCode ?? null,
+    myPosition: findPosition(context, row, actor.userId),
+    myAutoBid: findOwnAutoBid(context, auctionId, actor.userId),
     serverTime: toIso(context.clock.now()),
   };
 }

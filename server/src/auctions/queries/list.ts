@@ -1,18 +1,18 @@
 import type {
-  Auction,
+  AuctionPage,
   AuctionQuery,
   AuctionStatus,
 } from '@kwian/core/contract/auctions/auctions';
-import type { Page } from '@kwian/core/contract/common/paging';
-import { bangkokDay, bangkokDayStartMs } from '@kwian/core/format/time';
+import {
+  getEndedSinceMs,
+  getListedStatuses,
+} from '@kwian/core/rules/auctions/auctionLists';
 import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
 import type { Actor } from '../../platform/actor';
-import type { QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
-import { positionIn } from './positions';
+import type { AuctionQueryContext } from '../context';
+import { findOwnAutoBid, findPosition } from './positions';
 import { toAuction, type AuctionRow } from './reading';
-
-const EVERY_GROUP: readonly AuctionStatus[] = ['live', 'scheduled', 'closed'];
 
 type ListedRow = AuctionRow & { sorted_at: number };
 
@@ -76,8 +76,9 @@ function groupSql(
     query.commodity && 'commodity = @commodity',
     (query.symbolId || query.followed) && `symbol_id IN (${symbolsSql(query)})`,
     query.mine &&
-      '(SELECT 1 FROM bidders b WHERE b.auction_id = auctions.id AND b.buyer_id = @userId)',
-    query.closedToday && isFinished(status) && 'ends_at >= @todayStartMs',
+      `(EXISTS (SELECT 1 FROM bidders b WHERE b.auction_id = auctions.id AND b.buyer_id = @userId)
+        OR EXISTS (SELECT 1 FROM auto_bids a WHERE a.auction_id = auctions.id AND a.buyer_id = @userId))`,
+    query.closedToday && isFinished(status) && 'ends_at >= @endedSinceMs',
     isResumed && `(${time}, ${id}) ${beyond} (@afterMs, @afterId)`,
   ];
   return `SELECT auctions.*, ${time} AS sorted_at FROM ${from}
@@ -86,11 +87,11 @@ function groupSql(
 }
 
 export function listAuctions(
-  context: QueryContext,
+  context: AuctionQueryContext,
   actor: Actor,
   query: AuctionQuery,
-): Page<Auction> {
-  const groups = query.status ? [query.status] : EVERY_GROUP;
+): AuctionPage {
+  const groups = getListedStatuses(query);
   const [afterGroup, afterMs, afterId] = readCursor<[number, number, string]>(
     query.cursor,
     [-1, 0, ''],
@@ -99,7 +100,7 @@ export function listAuctions(
     ...actor,
     commodity: query.commodity ?? null,
     symbolId: query.symbolId,
-    todayStartMs: bangkokDayStartMs(bangkokDay(context.clock.now())),
+    endedSinceMs: getEndedSinceMs(query, context.clock.now()),
     afterMs,
     afterId,
   };
@@ -112,13 +113,23 @@ export function listAuctions(
     rows.push(...context.store.all<ListedRow>(sql, { ...values, limit }));
   }
 
-  return toPage(
+  const page = toPage(
     rows,
     query.limit,
     row => [groups.indexOf(row.status), row.sorted_at, row.id],
     row => ({
       ...toAuction(context, row),
-      myPosition: positionIn(context, row, actor.userId),
+      myPosition: findPosition(context, row, actor.userId),
+      myAutoBid: findOwnAutoBid(context, row.id, actor.userId),
     }),
   );
+  if (!query.followed) return page;
+  const follows = context.store.all<{ symbol_id: string }>(
+    'SELECT symbol_id FROM follows WHERE buyer_id = ?',
+    actor.userId,
+  );
+  return {
+    ...page,
+    followedSymbolIds: follows.map(follow => follow.symbol_id),
+  };
 }

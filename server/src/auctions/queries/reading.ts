@@ -13,7 +13,7 @@ import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import type { Quote } from '@kwian/core/contract/events';
 import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
 import { toCancelReason } from '@kwian/core/format/cancellation';
-import { toIso } from '@kwian/core/format/time';
+import { toIso, toIsoOrNull } from '@kwian/core/format/time';
 import type { Margin } from '@kwian/core/rules/auctions/allocation';
 import type { AuctionTiming } from '@kwian/core/rules/auctions/auctionTime';
 import type { BiddingTerms } from '@kwian/core/rules/auctions/bidding';
@@ -23,6 +23,7 @@ import { cooperativeSummary } from '../../members/cooperatives/reading';
 import type { Actor } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
 import { symbolSummary } from '../../symbols/versions';
+import type { AuctionQueryContext } from '../context';
 
 export interface SaleTermsRow {
   outbid_rule: OutbidRule;
@@ -49,6 +50,7 @@ export interface AuctionRow extends SaleTermsRow {
   status: AuctionStatus;
   starts_at: number;
   ends_at: number;
+  held_at: number | null;
   volume_kg: number;
   min_bid_kg: number;
   min_price_thb: number;
@@ -82,6 +84,13 @@ export function findAuction(
   return row;
 }
 
+/** As `findAuction`, without a read if the engine has the auction. */
+export const getCurrentRow = (
+  context: AuctionQueryContext,
+  auctionId: string,
+): AuctionRow =>
+  context.engine.findLoaded(auctionId)?.row ?? findAuction(context, auctionId);
+
 /** Buyers and admins see every auction, and a seller only its own cooperative's. */
 export function visibleAuction(
   context: QueryContext,
@@ -100,12 +109,14 @@ export const timingOf = (row: AuctionRow): AuctionTiming => ({
   startsAt: row.starts_at,
   endsAt: row.ends_at,
   extensions: row.extensions,
+  heldAt: row.held_at,
 });
 
-export const termsOf = (row: AuctionRow): BiddingTerms => ({
+export const getTerms = (row: AuctionRow): BiddingTerms => ({
   minBidKg: row.min_bid_kg,
   minPriceTHB: row.min_price_thb,
   tickTHB: row.tick_thb,
+  outbidRule: row.outbid_rule,
 });
 
 export const marginOf = ({
@@ -132,16 +143,23 @@ export const resultOf = (row: AuctionRow): AuctionResult => ({
   highTHB: row.high_bid_thb,
 });
 
-export const quotedFields = (row: AuctionRow): Omit<Quote, 'auctionId'> => ({
+const quotedFields = (row: AuctionRow): Omit<Quote, 'auctionId'> => ({
   seq: row.seq,
   status: row.status,
   endsAt: toIso(row.ends_at),
   extensions: row.extensions,
   bidCount: row.bid_count,
+  heldAt: toIsoOrNull(row.held_at),
   highBidTHB: row.high_bid_thb,
+  lowestWinningTHB: row.margin_price_thb,
   coveredT: kgToTonnes(row.covered_kg),
   proceedsTHB: satangToBaht(row.proceeds_satang),
   result: row.status === 'closed' ? resultOf(row) : null,
+});
+
+export const toQuote = (row: AuctionRow): Quote => ({
+  auctionId: row.id,
+  ...quotedFields(row),
 });
 
 /** An auction as someone without bids in it sees it. */
@@ -163,5 +181,6 @@ export const toAuction = (context: QueryContext, row: AuctionRow): Auction => ({
   cancelCause: row.cancel_cause,
   cancelReason: toCancelReason(row.cancel_cause, row.cancel_reason),
   myPosition: null,
+  myAutoBid: null,
   ...quotedFields(row),
 });

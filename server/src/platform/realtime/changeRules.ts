@@ -40,6 +40,7 @@ export const CHANGE_RULES: readonly ChangeRule[] = [
     table: 'buyer_profiles',
     targets: [
       [toUser('row.user_id'), 'profile'],
+      [toUser('row.user_id'), 'bids'],
       [ADMINS, 'buyers', 'row.user_id'],
       [ADMINS, 'desk'],
     ],
@@ -135,6 +136,7 @@ export const CHANGE_RULES: readonly ChangeRule[] = [
     targets: [
       [toUser('row.buyer_id'), 'orders', 'row.id'],
       [toUser('row.buyer_id'), 'account'],
+      [toUser('row.buyer_id'), 'bids'],
       [toCooperative(), 'orders', 'row.id'],
       [ADMINS, 'orders', 'row.id'],
       [ADMINS, 'disputes'],

@@ -2,48 +2,56 @@ import type {
   AuctionEvent,
   AuctionEventName,
   AuctionEvents,
-  Quote,
   ServerEvents,
   UserEvents,
 } from '@kwian/core/contract/events';
 import {
-  mergeChanges,
+  toStaleData,
   type DataChange,
 } from '@kwian/core/rules/common/dataChanges';
-import type { Store } from '../database/store';
-import { Batcher } from './batcher';
+import type { Logger } from 'pino';
+import { Store } from '../database/store';
 import { KeyedThrottle } from './keyedThrottle';
-import { auctionRoom, audienceRoom, MARKET_ROOM, sessionRoom } from './rooms';
-import { emitThrough, type Outlet } from './sockets';
+import { auctionRoom, audienceRoom, sessionRoom } from './rooms';
+import { SectionWriter } from './sectionWriter';
+import type { Outlet } from './sockets';
 
 const CHANGES_INTERVAL_MS = 250;
-const QUOTES_INTERVAL_MS = 500;
+const LATEST_INTERVAL_MS = 500;
 
-type PendingQuote = [auctionId: string, getQuote: () => Quote];
+/** A resource whose latest state is still to be sent. */
+interface PendingUpdate {
+  readonly id: string;
+  readonly send: (ids: string[]) => void;
+}
 
 /** Tells sockets what happened. Every method waits for the open transaction to commit. */
 export class Publisher {
-  private readonly batchers: readonly Batcher[];
-
+  private readonly writers: readonly SectionWriter[];
   private readonly changes = new KeyedThrottle<DataChange>(
     CHANGES_INTERVAL_MS,
-    (room, changes) => this.emit(room, 'data:changed', mergeChanges(changes)),
+    (room, changes) => this.emit(room, 'data:changed', toStaleData(changes)),
   );
-
-  private readonly quotes = new KeyedThrottle<PendingQuote>(
-    QUOTES_INTERVAL_MS,
-    (room, pendingQuotes) => {
-      const latestByAuction = new Map(pendingQuotes);
-      const quotes = [...latestByAuction.values()].map(getQuote => getQuote());
-      this.emit(room, 'market:quotes', quotes);
+  private readonly updates = new KeyedThrottle<PendingUpdate>(
+    LATEST_INTERVAL_MS,
+    (key, updates) => {
+      try {
+        updates.at(-1)?.send([...new Set(updates.map(({ id }) => id))]);
+      } catch (error) {
+        this.log.error(
+          { err: error, key },
+          'A committed change was not published',
+        );
+      }
     },
   );
 
   constructor(
     private readonly store: Store,
     private readonly outlets: readonly Outlet[],
+    private readonly log: Logger,
   ) {
-    this.batchers = outlets.map(outlet => new Batcher(outlet));
+    this.writers = outlets.map(outlet => new SectionWriter(outlet));
   }
 
   toAuction<Name extends AuctionEventName>(
@@ -54,7 +62,7 @@ export class Publisher {
     const event = { name, payload } as AuctionEvent;
     this.store.afterCommit(() => {
       this.emit(auctionRoom(auctionId), event.name, event.payload);
-      for (const batcher of this.batchers) batcher.add(event);
+      for (const writer of this.writers) writer.addAuctionEvent(event);
     });
   }
 
@@ -75,12 +83,22 @@ export class Publisher {
     });
   }
 
-  /** Calls `getQuote` only if no later quote of the auction supersedes it. */
-  publishQuote(auctionId: string, getQuote: () => Quote): void {
-    this.store.afterCommit(() => {
-      if (!this.isHeard(MARKET_ROOM)) return;
-      this.quotes.add(MARKET_ROOM, [auctionId, getQuote]);
-    });
+  /**
+   * Sends a room the latest state of the resources that changed, at most once an interval.
+   * `buildPayload` runs when the event is sent, and receives the ids that changed since the last.
+   */
+  publishLatest<Name extends keyof ServerEvents>(
+    room: string,
+    name: Name,
+    id: string,
+    buildPayload: (ids: string[]) => ServerEvents[Name],
+  ): void {
+    if (!this.isHeard(room)) return;
+    const send = (ids: string[]): void =>
+      this.emit(room, name, buildPayload(ids));
+    this.store.afterCommit(() =>
+      this.updates.add(`${name} ${room}`, { id, send }),
+    );
   }
 
   /** Ends a session's sockets, on every gateway too. */
@@ -96,9 +114,9 @@ export class Publisher {
 
   /** Sends whatever is still held back. */
   flush(): void {
-    for (const batcher of this.batchers) batcher.flush();
     this.changes.flushAll();
-    this.quotes.flushAll();
+    this.updates.flushAll();
+    for (const writer of this.writers) writer.flush();
   }
 
   private isHeard(room: string): boolean {
@@ -110,6 +128,6 @@ export class Publisher {
     name: Name,
     payload: ServerEvents[Name],
   ): void {
-    for (const outlet of this.outlets) emitThrough(outlet, room, name, payload);
+    for (const writer of this.writers) writer.broadcast(room, name, payload);
   }
 }

@@ -4,6 +4,8 @@ export type Audience =
   | { readonly userId: string }
   | { readonly cooperativeId: string }
   | 'admins'
+  /** Buyers and admins, who see every cooperative's lots. */
+  | 'traders'
   | 'everyone';
 
 export const MARKET_ROOM = 'market';
@@ -17,8 +19,11 @@ export const batchedRoom = (auctionId: string): string =>
 
 export const SECTIONS = 16;
 
+/** Rooms that may hold every socket. Like batched rooms, they have sections. */
+export const SECTIONED_ROOMS = [MARKET_ROOM, 'traders', 'everyone'];
+
 /**
- * A batched room is written to a section at a time. Writing to thousands of sockets in
+ * A large room is written to a section at a time. Writing to thousands of sockets in
  * one go would hold up every bid, and the last socket would get old news.
  */
 export const sectionRoom = (room: string, section: number): string =>
@@ -37,9 +42,16 @@ export function audienceRoom(audience: Audience): string {
 /** The rooms that a socket is in from the moment it connects. */
 export function ownRooms(actor: Actor): string[] {
   const audiences: Audience[] = ['everyone', { userId: actor.userId }];
+  if (actor.role !== 'seller') audiences.push('traders');
   if (actor.role === 'admin') audiences.push('admins');
   if (actor.role === 'seller') {
     audiences.push({ cooperativeId: actor.cooperativeId });
   }
   return [sessionRoom(actor.sessionId), ...audiences.map(audienceRoom)];
 }
+
+/** The rooms, and the socket's section of each that has sections. */
+export const addSections = (rooms: string[], section: number): string[] =>
+  rooms.flatMap(room =>
+    SECTIONED_ROOMS.includes(room) ? [room, sectionRoom(room, section)] : room,
+  );

@@ -1,6 +1,8 @@
 import type { Notice } from '@kwian/core/contract/services/notifications';
 import { toIso } from '@kwian/core/format/time';
 import type { CommandContext } from '../../platform/context';
+import { audienceRoom } from '../../platform/realtime/rooms';
+import { countUnread } from './reading';
 
 /** Stores a notice and sends it. An outbid takes the place of its auction's last one. */
 export function notify(
@@ -25,6 +27,12 @@ export function notify(
     createdAt: toIso(now),
     ...notice,
   });
+  publisher.publishLatest(
+    audienceRoom({ userId }),
+    'notifications:unread',
+    userId,
+    () => ({ count: countUnread({ store, clock }, userId) }),
+  );
 }
 
 /** Notifies each member of a cooperative's staff. */

@@ -31,16 +31,16 @@ const toNotification = (row: NotificationRow): Notification =>
 export function listNotifications(
   { store }: QueryContext,
   userId: string,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, after = 0 }: PageQuery & { after?: number },
 ): Page<Notification> {
   const [before] = readCursor(cursor, [Number.MAX_SAFE_INTEGER]);
   // Merging the two halves of one index spares every outbid a write to a second.
   const rows = store.all<NotificationRow>(
-    `SELECT * FROM notifications WHERE user_id = :userId AND read = 0 AND id < :before
+    `SELECT * FROM notifications WHERE user_id = :userId AND read = 0 AND id < :before AND id > :after
      UNION ALL
-     SELECT * FROM notifications WHERE user_id = :userId AND read = 1 AND id < :before
+     SELECT * FROM notifications WHERE user_id = :userId AND read = 1 AND id < :before AND id > :after
      ORDER BY id DESC LIMIT :limit + 1`,
-    { userId, before, limit },
+    { userId, before, after, limit },
   );
   return toPage(rows, limit, row => [row.id], toNotification);
 }

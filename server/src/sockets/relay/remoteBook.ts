@@ -46,8 +46,8 @@ export class RemoteBook implements Admission {
     return (await this.ask({ kind: 'identify', token })) as Actor;
   }
 
-  async allowWatching(actor: Actor, auctionId: string): Promise<void> {
-    await this.ask({ kind: 'watch', actor, auctionId });
+  async allowWatching(actor: Actor, auctionId: string): Promise<number> {
+    return (await this.ask({ kind: 'watch', actor, auctionId })) as number;
   }
 
   close(): void {

@@ -13,6 +13,7 @@ import { useMemo } from 'react';
 import type { z } from 'zod';
 import { listKeyOf } from '../../store/queryKeys';
 import { useServices } from '../app/useServices';
+import { useQueryVisibility } from './useQueryVisibility';
 
 type ListRoute = Route & { response: z.ZodType<Page<unknown>> };
 type ItemOf<R extends ListRoute> =
@@ -21,6 +22,13 @@ type ItemOf<R extends ListRoute> =
 export type ApiList<Item, Answer = Page<Item>> = UseInfiniteQueryResult<
   InfiniteData<Answer>
 > & { items: Item[] };
+
+/** An item that moved down between two fetches is on both pages. The later copy is the newer. */
+function dropRepeats<Item>(items: Item[]): Item[] {
+  const getKey = (item: Item): unknown => (item as { id?: string }).id ?? item;
+  const latest = new Map(items.map(item => [getKey(item), item]));
+  return items.filter(item => latest.get(getKey(item)) === item);
+}
 
 /** A paged route as one growing list, for `PagedList`. */
 export function useApiList<R extends ListRoute>(
@@ -31,6 +39,7 @@ export function useApiList<R extends ListRoute>(
   const { api } = useServices();
   const query = useInfiniteQuery({
     ...options,
+    ...useQueryVisibility(),
     queryKey: listKeyOf(route, input),
     queryFn: ({ pageParam: cursor }) =>
       api.call<ListRoute>(route, {
@@ -42,7 +51,7 @@ export function useApiList<R extends ListRoute>(
   });
   const pages = query.data?.pages;
   const items = useMemo(
-    () => pages?.flatMap((page): ItemOf<R>[] => page.items) ?? [],
+    () => dropRepeats(pages?.flatMap((page): ItemOf<R>[] => page.items) ?? []),
     [pages],
   );
   return { ...query, items };

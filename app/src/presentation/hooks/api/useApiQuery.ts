@@ -7,11 +7,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { isRefusedWith } from '../../../domain/api';
 import { queryKeyOf } from '../../store/queryKeys';
 import { useServices } from '../app/useServices';
+import { useQueryVisibility } from './useQueryVisibility';
 
 interface Options {
   enabled?: boolean;
   /** How long an answer serves newly opened screens without being asked for again. */
   staleTime?: number;
+  /** Keeps the answer current while its screen is hidden. */
+  isBackground?: boolean;
 }
 
 export function useApiQuery<R extends Route>(
@@ -28,11 +31,16 @@ export function useApiQuery<R extends Route>(
 export function useApiQuery<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { notFoundAsNull, ...options }: Options & { notFoundAsNull?: true } = {},
+  {
+    notFoundAsNull,
+    isBackground,
+    ...options
+  }: Options & { notFoundAsNull?: true } = {},
 ): UseQueryResult<RouteOutput<R> | null> {
   const { api } = useServices();
   return useQuery({
     ...options,
+    ...useQueryVisibility(isBackground),
     queryKey: queryKeyOf(route, input),
     queryFn: () =>
       api.call(route, input).catch((error: unknown) => {

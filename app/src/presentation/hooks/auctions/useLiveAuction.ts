@@ -12,6 +12,7 @@ import { useIsInFront } from '../app/useIsInFront';
 import { useObservable } from '../app/useObservable';
 import { useServices } from '../app/useServices';
 import { useOnline } from '../connection/useOnline';
+import { useUser } from '../session/useUser';
 
 const POLL_WHILE_BEHIND_MS = 5 * SECOND_MS;
 
@@ -25,11 +26,12 @@ interface LiveAuction {
 export function useLiveAuction(auctionId: string): LiveAuction {
   const services = useServices();
   const client = useQueryClient();
+  const userId = useUser().id;
   const isInFront = useIsInFront();
   const online = useOnline();
   const feed = useMemo(
-    () => new AuctionFeed(services, client, auctionId),
-    [services, client, auctionId],
+    () => new AuctionFeed(services, client, auctionId, userId),
+    [services, client, auctionId, userId],
   );
   const freshness = useObservable(feed.freshness);
 

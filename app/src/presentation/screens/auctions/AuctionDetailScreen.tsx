@@ -10,7 +10,10 @@ import { BidBar } from './bidding/BidBar';
 import { AuctionBody } from './components/AuctionBody';
 import { OtherLots } from './components/OtherLots';
 
-type AuctionDetailProps = StaticScreenProps<{ auctionId: string }>;
+type AuctionDetailProps = StaticScreenProps<{
+  auctionId: string;
+  opensAutoBid?: boolean;
+}>;
 
 export function AuctionDetailScreen({
   route,

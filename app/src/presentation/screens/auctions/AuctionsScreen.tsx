@@ -6,7 +6,7 @@ import { AuctionCard } from '../../components/auction/AuctionCard';
 import { PagedList } from '../../components/data/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { useApiList } from '../../hooks/api/useApiList';
-import { useQuotedAuctions } from '../../hooks/auctions/useQuotedAuctions';
+import { useMarketQuotes } from '../../hooks/auctions/useMarketQuotes';
 import { makeStyles } from '../../theme/theme';
 import { BidNews } from './bidding/BidNews';
 import { AuctionFilters, NO_FILTER } from './components/AuctionFilters';
@@ -28,7 +28,8 @@ export function AuctionsScreen(): ReactElement {
   const list = useApiList(auctionRoutes.list, {
     query: { ...filter, closedToday: true },
   });
-  const items = useQuotedAuctions(list.items);
+  const { items } = list;
+  useMarketQuotes();
   const open = useCallback(
     (auctionId: string) => navigation.navigate('AuctionDetail', { auctionId }),
     [navigation],

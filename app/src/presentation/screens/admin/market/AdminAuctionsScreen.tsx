@@ -17,7 +17,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useApiList } from '../../../hooks/api/useApiList';
 import { useApiMutation } from '../../../hooks/api/useApiMutation';
-import { useQuotedAuctions } from '../../../hooks/auctions/useQuotedAuctions';
+import { useMarketQuotes } from '../../../hooks/auctions/useMarketQuotes';
 import { useFormat } from '../../../i18n/useFormat';
 import { useLotFormat } from '../../../i18n/useLotFormat';
 
@@ -68,7 +68,8 @@ export function AdminAuctionsScreen(): ReactElement {
   const [status, setStatus] = useState<'live' | 'scheduled'>('live');
   const [chosen, setChosen] = useState<Auction>();
   const list = useApiList(auctionRoutes.list, { query: { status } });
-  const items = useQuotedAuctions(list.items);
+  const { items } = list;
+  useMarketQuotes();
   return (
     <Screen
       title={t('adminMarket.auctions.title')}

@@ -22,7 +22,7 @@ import { Gradient } from '../../../components/display/Gradient';
 import { Icon } from '../../../components/display/Icon';
 import { Row } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
-import { useQuotedAuctions } from '../../../hooks/auctions/useQuotedAuctions';
+import { useMarketQuotes } from '../../../hooks/auctions/useMarketQuotes';
 import { useIsLinked } from '../../../hooks/connection/useIsLinked';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useUser } from '../../../hooks/session/useUser';
@@ -82,8 +82,9 @@ const isLosing = ({ status, myPosition }: Auction): boolean =>
 function LotRow({ auctions }: { auctions: Auction[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  useMarketQuotes();
   // Only two fit on a small phone, so those that need a bid come first.
-  const quoted = [...useQuotedAuctions(auctions)].sort(
+  const quoted = [...auctions].sort(
     (a, b) => Number(isLosing(b)) - Number(isLosing(a)),
   );
   return (

@@ -1,4 +1,4 @@
-import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { bidRoutes } from '@kwian/core/contract/auctions/bids';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/display/AppText';
@@ -15,7 +15,7 @@ export function WinningTotals(): ReactElement | null {
   const format = useFormat();
   const styles = useStyles();
   const isLinked = useIsLinked();
-  const { data: totals } = useApiQuery(auctionRoutes.totals, {});
+  const { data: totals } = useApiQuery(bidRoutes.totals, {});
   if (!totals) return null;
   const { winningT, winningDryT } = totals;
   const weighed = format.tonnes(winningT - winningDryT);

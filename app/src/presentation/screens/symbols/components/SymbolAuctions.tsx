@@ -10,7 +10,7 @@ import { AppText } from '../../../components/display/AppText';
 import { Section } from '../../../components/layout/Section';
 import { Bone } from '../../../components/states/Skeleton';
 import { useApiList } from '../../../hooks/api/useApiList';
-import { useQuotedAuctions } from '../../../hooks/auctions/useQuotedAuctions';
+import { useMarketQuotes } from '../../../hooks/auctions/useMarketQuotes';
 
 const AUCTIONS_PER_PAGE = 3;
 
@@ -24,8 +24,8 @@ export function SymbolAuctions({
   const list = useApiList(auctionRoutes.list, {
     query: { symbolId, limit: AUCTIONS_PER_PAGE },
   });
-  const auctions = useQuotedAuctions(list.items);
-  const coming = auctions.filter(({ status }) => !isFinished(status));
+  useMarketQuotes();
+  const coming = list.items.filter(({ status }) => !isFinished(status));
   // Closed auctions come last in the list, so the first of them ends what is shown here.
   const hasMore =
     list.hasNextPage && !list.items.some(({ status }) => isFinished(status));

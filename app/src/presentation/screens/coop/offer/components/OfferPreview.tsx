@@ -26,6 +26,9 @@ const UNPUBLISHED = {
   cancelCause: null,
   cancelReason: null,
   myPosition: null,
+  myAutoBid: null,
+  heldAt: null,
+  lowestWinningTHB: null,
 } satisfies Partial<Auction>;
 
 /** The offer, or its first run, on the very card that buyers get in their list. */

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
-import type { ReadStore, Store } from '../platform/database/store';
+import { Store } from '../../platform/database/store';
 
 // Without vowels and look-alikes, a code spells no word and is easy to read out.
 const CODE_ALPHABET = '23456789BCDFGHJKMNPQRTVWXY';
 const CODE_LENGTH = 4;
 
-const randomCode = (): string =>
+const createRandomCode = (): string =>
   Array.from({ length: CODE_LENGTH }, () =>
     CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
   ).join('');
@@ -17,7 +17,7 @@ export function assignBidderCode(
   buyerId: string,
   nowMs: number,
 ): string {
-  const code = randomCode();
+  const code = createRandomCode();
   const isFree = store.run(
     `INSERT INTO bidders (auction_id, buyer_id, code, joined_at) VALUES (?, ?, ?, ?)
      ON CONFLICT (auction_id, code) DO NOTHING`,
@@ -28,11 +28,3 @@ export function assignBidderCode(
   );
   return isFree ? code : assignBidderCode(store, auctionId, buyerId, nowMs);
 }
-
-export const bidderIds = (store: ReadStore, auctionId: string): string[] =>
-  store
-    .all<{ buyer_id: string }>(
-      'SELECT buyer_id FROM bidders WHERE auction_id = ?',
-      auctionId,
-    )
-    .map(bidder => bidder.buyer_id);
