@@ -47,6 +47,7 @@ export function createServices({ apiUrl, device }: Surroundings): Services {
       session.state.subscribe(followSession),
       link.connection.subscribe(askTime),
       online.subscribe(isOnline => isOnline && link.hurry()),
+      online.subscribe(isOnline => isOnline && session.sendPendingLogouts()),
       device.network.onChange(hasNetwork => hasNetwork || link.drop()),
       reachability.watch(device.network, askTime),
       (): void => link.close(),
