@@ -18,6 +18,7 @@ import { errorMessage } from '../../i18n/errorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import { isKnownType } from '../../notices/noticeKinds';
 import { makeStyles } from '../../theme/theme';
+import { ConfirmEmailPrompt } from '../account/components/ConfirmEmailPrompt';
 import { NotificationRow } from './components/NotificationRow';
 import { useUnreadCount } from './hooks/useUnreadCount';
 
@@ -48,7 +49,7 @@ export function NotificationsScreen(): ReactElement {
       }
     >
       {markAll.error && (
-        <View style={styles.failure}>
+        <View style={styles.callout}>
           <Callout
             tone="danger"
             message={errorMessage(markAll.error)}
@@ -56,6 +57,7 @@ export function NotificationsScreen(): ReactElement {
           />
         </View>
       )}
+      <ConfirmEmailPrompt style={styles.callout} />
       <PagedList
         layout="rows"
         list={{
@@ -80,5 +82,5 @@ export function NotificationsScreen(): ReactElement {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  failure: { paddingHorizontal: space.gutter, paddingBottom: space.md },
+  callout: { paddingHorizontal: space.gutter, paddingBottom: space.md },
 }));
