@@ -1,4 +1,5 @@
 import { PASSWORD } from '../server/test/support/samples';
+import { edit } from '../server/test/verification/desk';
 import { openAuction } from './drivers/auctions';
 import { DeskDriver, ProfileDriver } from './drivers/verification';
 import { expect, test } from './support/test';
@@ -124,4 +125,43 @@ test('a suspension in the middle of an auction is seen live by both bidders', as
   await expect(
     desk.page.getByText(/^(Buyer suspended|Document viewed|Buyer approved)$/),
   ).toHaveText(['Buyer suspended', 'Document viewed', 'Buyer approved']);
+});
+
+test('a buyer accepts new terms, renews an ended licence and can bid once it is approved', async ({
+  market,
+  openPhone,
+}) => {
+  const lot = await market.offer((await market.cooperative()).seller);
+  const user = await market.pendingBuyer({
+    companyName: 'Saeng Thong',
+    termsVersion: 1,
+  });
+  const url = await market.photo(user);
+  await edit(user, {
+    documents: [{ kind: 'rice_licence', url, expiresOn: '2026-12-31' }],
+  });
+  await market.approve(user);
+
+  const phone = await openPhone({ user });
+  const trader = new ProfileDriver(phone);
+  await trader.tap('Accept the new terms');
+  const auction = await openAuction(phone, lot);
+  await expect(auction.bidButton).toBeDisabled();
+  await trader.tap('View my verification');
+  await trader.tap('Add the renewed licence');
+  await trader.fill({ 'Expiry date': '31 Dec 2027' });
+  await trader.tap('Save changes');
+  await trader.tap('Send for review');
+  await trader.sees('You are verified');
+  await trader.tap('Back');
+  await expect(
+    phone.page.getByText('as soon as your renewal is approved'),
+  ).toBeVisible();
+
+  const desk = new DeskDriver((await openPhone({ user: market.admin })).page);
+  await desk.open('Verification queue: 1');
+  await desk.open('Saeng Thong');
+  await expect(desk.changes).toHaveText([/31 Dec 2027.*Was: 31 Dec 2026/]);
+  await desk.decide('Approve');
+  await expect(auction.bidButton).toBeEnabled();
 });

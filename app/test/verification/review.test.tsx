@@ -100,7 +100,7 @@ test('clearing the trading limit removes it', async () => {
 });
 
 test('a rejection shows a bid placed since the file was opened, and can suspend too', async () => {
-  const app = await reviewing();
+  const app = await reviewing({ approvedCommodities: ['rice'] });
   const lot = toLotFacts(sampleAuction());
   app.api.answer(buyerRoutes.tradingRecord, {
     ...EMPTY_RECORD,

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { bangkokStamp } from '../../format/time';
-import { getLicenceState, getNextNoticeMs, listLicences } from './licences';
+import {
+  getLicenceState,
+  getNextNoticeMs,
+  listLicences,
+  listUndatedCommodities,
+} from './licences';
 
 const licence = { commodity: 'rubber', expiresOn: '2027-03-31' } as const;
 
@@ -35,4 +40,23 @@ test('other documents and undated licences never end', () => {
     { ...photo, kind: 'rice_licence', expiresOn: null },
   ] as const;
   expect(listLicences({ documents })).toEqual([]);
+});
+
+test('a licence that is removed or has no date is reported as undated', () => {
+  const rice = {
+    kind: 'rice_licence',
+    url: '/uploads/a',
+    number: null,
+    expiresOn: '2027-03-31',
+  } as const;
+  const rubber = { ...rice, kind: 'rubber_licence', expiresOn: null } as const;
+  expect(
+    listUndatedCommodities({ documents: [rice], approvedDetails: null }),
+  ).toEqual([]);
+  expect(
+    listUndatedCommodities({
+      documents: [rubber],
+      approvedDetails: { documents: [rice] },
+    }),
+  ).toEqual(['rubber', 'rice']);
 });

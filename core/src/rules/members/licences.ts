@@ -50,6 +50,16 @@ export const isRenewalPending = (
       (expiresOn === null || expiresOn > licence.expiresOn),
   );
 
+/** The commodities whose licence, once the submitted documents are approved, is undated or gone. */
+export function listUndatedCommodities(holder: LicenceHolder): Commodity[] {
+  const dated = listLicences(holder).map(licence => licence.commodity);
+  const licensed = [
+    ...holder.documents,
+    ...(holder.approvedDetails?.documents ?? []),
+  ].flatMap(({ kind }) => LICENSED_COMMODITIES[kind] ?? []);
+  return [...new Set(licensed)].filter(commodity => !dated.includes(commodity));
+}
+
 export const hasExpired = ({ expiresOn }: Licence, nowMs: number): boolean =>
   nowMs >= bangkokDayStartMs(expiresOn) + DAY_MS;
 

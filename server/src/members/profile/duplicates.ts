@@ -71,6 +71,7 @@ export function indexStoredNames(context: WriteContext): void {
 
 // Thousands of accounts may share one value, so their list is never read to its end: the
 // suspended are sought among the suspended, and of the rest the first few are enough.
+// A common phone or contact name must not crowd out an account of the same business.
 const SELECT_DUPLICATES = `
   WITH shared AS NOT MATERIALIZED (
     SELECT theirs.user_id, kind
@@ -79,14 +80,17 @@ const SELECT_DUPLICATES = `
   ), suspended AS (
     SELECT user_id FROM buyer_profiles p
     WHERE status = 'suspended' AND EXISTS (SELECT 1 FROM shared WHERE user_id = p.user_id)
-    LIMIT @limit
+    LIMIT iif((SELECT count(*) FROM first_few) < @limit, 0, @limit)
+  ), same_business AS (
+    SELECT DISTINCT user_id FROM shared WHERE kind IN ('taxId', 'companyName') LIMIT @limit
   ), first_few AS (SELECT DISTINCT user_id FROM shared LIMIT @limit)
   SELECT user_id AS userId, company_name AS companyName, status, (
     SELECT json_group_array(DISTINCT kind ORDER BY kind DESC) FROM shared WHERE user_id = p.user_id
   ) AS shares
   FROM buyer_profiles p
-  WHERE user_id IN (SELECT * FROM suspended UNION SELECT * FROM first_few)
-  ORDER BY status = 'suspended' DESC, submitted_at LIMIT @limit`;
+  WHERE user_id IN (
+    SELECT * FROM suspended UNION SELECT * FROM same_business UNION SELECT * FROM first_few)
+  ORDER BY status = 'suspended' DESC, user_id IN same_business DESC, submitted_at LIMIT @limit`;
 
 /** The other accounts that share an identifier with a buyer, suspended ones first. */
 export const duplicatesOf = (

@@ -121,6 +121,10 @@ export const admin = {
       en: '{{name}} is told at once and can bid on these commodities.',
       th: '{{name}} จะได้รับแจ้งทันที และเสนอราคาสินค้าที่เลือกได้',
     },
+    undated: {
+      en: 'No licence end date for: {{commodities}}. Bidding will not close by itself.',
+      th: 'ไม่มีวันหมดอายุของใบอนุญาตค้า{{commodities}} ระบบจะไม่ปิดสิทธิ์เสนอราคาให้เอง',
+    },
     whileSuspended: {
       en: '{{name}} stays suspended until reinstated.',
       th: '{{name}} ยังถูกระงับอยู่จนกว่าจะได้รับคืนสิทธิ์',

@@ -22,6 +22,9 @@ export function duplicateFlag({
 export const isResubmitted = (buyer: BuyerFile): boolean =>
   buyer.review === 'pending' && buyer.lastDecided !== null;
 
+export const hasBeenApproved = (buyer: BuyerFile): boolean =>
+  buyer.approvedCommodities.length > 0;
+
 export const awaitsReview = (buyer: BuyerFile): boolean =>
   buyer.review === 'pending' || buyer.approvedDetails !== null;
 

@@ -12,7 +12,6 @@ import { Card } from '../../../components/layout/Card';
 import { Section } from '../../../components/layout/Section';
 import { Row, Stack } from '../../../components/layout/Stack';
 import { DocumentPhotoField } from '../../../components/photo/DocumentPhotoField';
-import { useIsUploadingPhoto } from '../../../components/photo/usePhotoPicker';
 import type { ProfileFieldsProps } from '../formValues';
 
 interface DocumentCardProps extends ProfileFieldsProps {
@@ -28,8 +27,6 @@ function DocumentCard({
   onRemove,
 }: DocumentCardProps): ReactElement {
   const { t } = useTranslation();
-  // A photo on its way would otherwise land on the document that took this one's place.
-  const isUploading = useIsUploadingPhoto();
   return (
     <Card>
       <Row>
@@ -40,7 +37,6 @@ function DocumentCard({
           icon={Trash}
           color="danger"
           label={t('profile.form.removeDocument', { label })}
-          disabled={isUploading}
           onPress={onRemove}
         />
       </Row>

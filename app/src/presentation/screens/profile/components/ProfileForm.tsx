@@ -11,7 +11,6 @@ import { View, type ScrollView } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { ScreenBody, ScreenFooter } from '../../../components/layout/Screen';
-import { useIsUploadingPhoto } from '../../../components/photo/usePhotoPicker';
 import { useOnline } from '../../../hooks/connection/useOnline';
 import { makeStyles } from '../../../theme/theme';
 import type { ProfileFieldsProps } from '../formValues';
@@ -71,7 +70,6 @@ export function ProfileForm({
   const { t } = useTranslation();
   const styles = useStyles();
   const online = useOnline();
-  const isUploading = useIsUploadingPhoto();
   const { errors, submitCount } = useFormState({ control });
   const faulty = GROUPS.find(({ names }) => names.some(name => errors[name]));
 
@@ -114,7 +112,7 @@ export function ProfileForm({
         <SubmitButton
           control={control}
           label={submitLabel}
-          disabled={!online || isUploading}
+          disabled={!online}
           onPress={onSubmit}
         />
       </ScreenFooter>

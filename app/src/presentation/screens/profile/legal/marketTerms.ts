@@ -40,8 +40,8 @@ export const MARKET_TERMS: Clause[] = [
   {
     heading: { en: 'Automatic bids', th: 'การเสนอราคาอัตโนมัติ' },
     body: {
-      en: 'The market bids for you up to your maximum, which stays secret until the close. These bids bind you as your own do, and stopping takes none back. Automatic bids made together count as simultaneous, with three results: they may be less than a tick apart; at one price they rank by the higher maximum and then the earlier set, after older bids and before the bid that set them off; and one may be recorded though it wins nothing.',
-      th: 'ตลาดจะเสนอราคาแทนคุณจนถึงราคาสูงสุดที่ตั้งไว้ ซึ่งเป็นความลับจนปิดประมูล ราคาเหล่านี้ผูกพันเหมือนคุณเสนอเอง และการหยุดไม่ถอนราคาที่เสนอไปแล้ว ราคาอัตโนมัติที่เกิดในคราวเดียวกันถือว่าเสนอพร้อมกัน จึงมีข้อยกเว้นสามข้อ คือ อาจห่างกันไม่ถึงหนึ่งช่วงราคา หากราคาเท่ากันจะเรียงตามราคาสูงสุดที่ตั้งไว้แล้วตามผู้ตั้งก่อน โดยอยู่หลังข้อเสนอเดิมและก่อนข้อเสนอที่ทำให้เกิดการเสนออัตโนมัตินั้น และอาจถูกบันทึกแม้ไม่ชนะเลย',
+      en: 'The market bids for you up to your maximum, which stays secret until the close. These bids bind you as your own do, and stopping takes none back. Automatic bids made together count as simultaneous, which makes three exceptions:\n• They may be less than a tick apart.\n• At one price they rank by the higher maximum and then the earlier set, after older bids and before the bid that set them off.\n• One may be recorded though it wins nothing.',
+      th: 'ตลาดจะเสนอราคาแทนคุณจนถึงราคาสูงสุดที่ตั้งไว้ ซึ่งเป็นความลับจนปิดประมูล ราคาเหล่านี้ผูกพันเหมือนคุณเสนอเอง และการหยุดไม่ถอนราคาที่เสนอไปแล้ว ราคาอัตโนมัติที่เกิดในคราวเดียวกันถือว่าเสนอพร้อมกัน จึงมีข้อยกเว้นสามข้อ\n• อาจห่างกันไม่ถึงหนึ่งช่วงราคา\n• หากราคาเท่ากันจะเรียงตามราคาสูงสุดที่ตั้งไว้แล้วตามผู้ตั้งก่อน โดยอยู่หลังข้อเสนอเดิมและก่อนข้อเสนอที่ทำให้เกิดการเสนออัตโนมัตินั้น\n• อาจถูกบันทึกแม้ไม่ชนะเลย',
     },
   },
   {

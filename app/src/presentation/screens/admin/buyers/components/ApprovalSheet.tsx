@@ -1,9 +1,13 @@
 import { approvalInput, buyerRoutes } from '@kwian/core/contract/admin/buyers';
 import { COMMODITIES } from '@kwian/core/contract/common/fields';
+import { listUndatedCommodities } from '@kwian/core/rules/members/licences';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { commodityOptions } from '../../../../components/buyer/commodityNames';
+import {
+  commodityNames,
+  commodityOptions,
+} from '../../../../components/buyer/commodityNames';
 import { LicenceNotices } from '../../../../components/buyer/LicenceNotices';
 import { Callout } from '../../../../components/display/Callout';
 import { FormMultiChoiceField } from '../../../../components/form/fields';
@@ -12,7 +16,7 @@ import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
 import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useOnline } from '../../../../hooks/connection/useOnline';
-import { duplicateFlag, getTradingName } from '../flags';
+import { duplicateFlag, getTradingName, hasBeenApproved } from '../flags';
 import { LimitField, toTypedLimit, typedLimit } from './LimitField';
 import type { DecisionSheetProps } from './sheetProps';
 
@@ -29,14 +33,14 @@ export function ApprovalSheet({
   const online = useOnline();
   const approve = useApiMutation(buyerRoutes.approve, { onSuccess: onClose });
   const flag = duplicateFlag(buyer);
+  const undated = listUndatedCommodities(buyer);
   const subject = buyer.approvedDetails ? 'approveChange' : 'approve';
   const [initialLimitTHB] = useState(buyer.limitTHB);
   const form = useSchemaForm(approvalForm, {
     // An earlier narrowing stays unless the admin widens it.
-    commodities:
-      buyer.approvedCommodities.length > 0
-        ? buyer.approvedCommodities
-        : [...COMMODITIES],
+    commodities: hasBeenApproved(buyer)
+      ? buyer.approvedCommodities
+      : [...COMMODITIES],
     limitTHB: toTypedLimit(initialLimitTHB),
   });
 
@@ -71,6 +75,14 @@ export function ApprovalSheet({
       <LicenceNotices
         holder={{ documents: buyer.documents, approvedDetails: null }}
       />
+      {undated.length > 0 && (
+        <Callout
+          tone="warning"
+          message={t('admin.approve.undated', {
+            commodities: commodityNames(undated, t),
+          })}
+        />
+      )}
       <FormMultiChoiceField
         control={form.control}
         name="commodities"

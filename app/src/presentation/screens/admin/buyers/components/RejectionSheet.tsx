@@ -6,7 +6,7 @@ import { Checkbox } from '../../../../components/controls/Checkbox';
 import { ReasonDialog } from '../../../../components/form/ReasonDialog';
 import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useFormat } from '../../../../i18n/useFormat';
-import { getTradingName } from '../flags';
+import { getTradingName, hasBeenApproved } from '../flags';
 import { useTradingRecord } from '../useTradingRecord';
 import type { DecisionSheetProps } from './sheetProps';
 import { StandingBids } from './StandingBids';
@@ -19,11 +19,11 @@ export function RejectionSheet({
   const { t } = useTranslation();
   const { language } = useFormat();
   const { userId } = buyer;
-  const { data: record, isError } = useTradingRecord(userId);
+  const { data: record } = useTradingRecord(userId);
   const reject = useApiMutation(buyerRoutes.reject);
   const [suspend, setSuspend] = useState(false);
   const subject = buyer.approvedDetails ? 'rejectChange' : 'reject';
-  const mayHaveBids = isError || Boolean(record?.standingBidCount);
+  const canSuspend = hasBeenApproved(buyer) && buyer.status !== 'suspended';
   return (
     <ReasonDialog
       title={t(`admin.${subject}.title`)}
@@ -45,7 +45,7 @@ export function RejectionSheet({
       {record && (
         <StandingBids record={record} message={t('admin.reject.bidsStand')} />
       )}
-      {(mayHaveBids || suspend) && (
+      {canSuspend && (
         <Checkbox
           label={t('admin.reject.suspendToo')}
           checked={suspend}

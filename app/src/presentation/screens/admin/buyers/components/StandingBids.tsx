@@ -33,7 +33,7 @@ export function StandingBids({
                 format.pricePerTonne(priceTHB, lot.weightBasis),
               )}
             </AppText>
-            <AppText variant="caption">
+            <AppText variant="caption" numberOfLines={1}>
               {formatLotName(lot, format.language)}
             </AppText>
           </Stack>

@@ -8,6 +8,7 @@ import { Card } from '../../../../components/layout/Card';
 import { Section } from '../../../../components/layout/Section';
 import { Bone } from '../../../../components/states/Skeleton';
 import { useFormat } from '../../../../i18n/useFormat';
+import { hasBeenApproved } from '../flags';
 import { useTradingRecord } from '../useTradingRecord';
 
 const COUNTS = [
@@ -29,7 +30,7 @@ export function TradingRecordSection({
   const { t } = useTranslation();
   const format = useFormat();
   const query = useTradingRecord(buyer.userId);
-  if (buyer.approvedCommodities.length === 0) return null;
+  if (!hasBeenApproved(buyer)) return null;
   return (
     <Section title={t('admin.trading.title')} gap="sm">
       <QueryView query={query} skeleton={<Bone height={280} />}>
