@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Image } from 'react-native';
 import { SubmitButton } from '../../src/presentation/components/form/SubmitButton';
 import { DocumentPhoto } from '../../src/presentation/components/photo/DocumentPhoto';
 import { DocumentPhotoField } from '../../src/presentation/components/photo/DocumentPhotoField';
@@ -28,6 +29,7 @@ async function show(subject: ReactElement, device?: FakeDevice) {
   await app.show(subject);
   return {
     device: app.device,
+    loadPhoto,
     listDownloads: () =>
       loadPhoto.mock.calls.map(([url, size]) => `${size} ${url}`),
   };
@@ -42,6 +44,17 @@ test('a full photo is downloaded only when it is opened', async () => {
 
   await press('Photo 2 of 2');
   expect(listDownloads().slice(2)).toEqual(['full /uploads/b']);
+});
+
+test('the thumbnail stands in while the full photo loads', async () => {
+  const { loadPhoto } = await show(LOT_PHOTOS);
+  loadPhoto.mockReturnValue(new Promise(() => undefined));
+  await press('Photo 2 of 2');
+
+  expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen();
+  expect(
+    screen.UNSAFE_getAllByType(Image).map(image => image.props.source.uri),
+  ).toEqual(['a', 'b', 'b'].map(id => `file:///uploads/${id}`));
 });
 
 test("a lot's thumbnails cost nothing after a restart", async () => {

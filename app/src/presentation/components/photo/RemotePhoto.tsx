@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,39 +29,45 @@ export const RemotePhoto = memo(function RemotePhoto({
 }: RemotePhotoProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
+  const client = useQueryClient();
   const { colors } = useTheme();
   const styles = useStyles();
   const localUri = useOutboxState(photos => photos[url]?.uri);
-  const { data: loadedUri, isLoading } = useQuery({
+  const { data: loadedUri, isFetching } = useQuery({
     queryKey: ['photo', url, size],
     queryFn: ({ signal }) =>
       isPublic && size === 'thumbnail'
         ? loadCachedThumbnail(services, url, signal)
         : services.api.loadPhoto(url, size, signal),
+    // A full photo can take a minute on a weak link.
+    placeholderData: () =>
+      client.getQueryData<string>(['photo', url, 'thumbnail']),
     enabled: !localUri,
     staleTime: 'static',
     networkMode: isPublic ? 'offlineFirst' : 'online',
   });
 
   const uri = localUri ?? loadedUri;
-  if (uri)
-    return (
-      <Image
-        accessible
-        aria-label={label}
-        source={{ uri }}
-        resizeMode={size === 'full' ? 'contain' : 'cover'}
-        style={StyleSheet.absoluteFill}
-      />
-    );
   return (
-    <View style={[StyleSheet.absoluteFill, styles.blank]}>
-      {isLoading ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.muted}
+    <View style={[StyleSheet.absoluteFill, styles.frame, !uri && styles.blank]}>
+      {uri ? (
+        <Image
+          accessible
+          aria-label={label}
+          source={{ uri }}
+          resizeMode={size === 'full' ? 'contain' : 'cover'}
+          style={StyleSheet.absoluteFill}
         />
-      ) : (
+      ) : null}
+      {isFetching && (
+        <View style={styles.spinner}>
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.muted}
+          />
+        </View>
+      )}
+      {!uri && !isFetching && (
         <>
           <Icon icon={ImageOff} color="muted" />
           <AppText variant="caption" color="muted" align="center">
@@ -73,11 +79,12 @@ export const RemotePhoto = memo(function RemotePhoto({
   );
 });
 
-const useStyles = makeStyles(({ colors, space }) => ({
-  blank: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.xs,
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  blank: { padding: space.xs, backgroundColor: colors.surface },
+  spinner: {
+    padding: space.sm,
+    borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },
 }));
