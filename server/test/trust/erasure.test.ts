@@ -2,13 +2,13 @@ import { rmSync } from 'node:fs';
 import { accountRoutes } from '@kwian/core/contract/admin/account';
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { orderRoutes } from '@kwian/core/contract/orders/orders';
+import { getUploadId } from '@kwian/core/contract/services/uploads';
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { completeDeletion } from '../../src/admin/account/erase';
 import { runCommand } from '../../src/cli/commands';
 import { photoPath } from '../../src/platform/paths';
 import { saveUpload } from '../../src/services/uploads/save';
-import { idOfUpload } from '../../src/services/uploads/urls';
 import { at } from '../offers/terms';
 import { OrderScene } from '../orders/orderScene';
 import type { Client } from '../support/client';
@@ -125,6 +125,6 @@ it('keeps no photo that was still being processed when its owner was erased', as
 
 it('answers 404 for a photo whose file went just before it was read', async () => {
   const url = await market.photo(market.admin);
-  rmSync(photoPath(market.dataDir, idOfUpload(url)));
+  rmSync(photoPath(market.dataDir, getUploadId(url)));
   expect(await statusOf(url)).toBe(404);
 });
