@@ -1,3 +1,5 @@
+import { tradeConfirmation } from './orders/documents/confirmation';
+import { ordersCsv, ordersWorkbook } from './orders/documents/exports';
 import { serveDocuments } from './platform/documents/serveDocuments';
 
-serveDocuments([]);
+serveDocuments([ordersCsv, ordersWorkbook, tradeConfirmation]);

@@ -1,50 +1,19 @@
 import { describe, expect, it } from '@jest/globals';
-import {
-  orderRoutes,
-  type OrderDetail,
-} from '@kwian/core/contract/orders/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
+import { orderRefusals } from '@kwian/core/contract/refusals/orders';
 import { screen } from '@testing-library/react-native';
-import { AnswerDisputeScreen } from '../../src/presentation/screens/coop/deliveries/AnswerDisputeScreen';
 import { MarkDeliveredScreen } from '../../src/presentation/screens/coop/deliveries/MarkDeliveredScreen';
+import { RecordLoadScreen } from '../../src/presentation/screens/coop/deliveries/RecordLoadScreen';
+import { AnswerDisputeScreen } from '../../src/presentation/screens/orders/AnswerDisputeScreen';
 import { tap, type } from '../offer/clerk';
 import { sellerApp } from '../offer/fixtures';
+import {
+  createDeliveredOrder,
+  route,
+  sampleDispute,
+  sampleOrder as order,
+} from '../orders/sampleOrder';
 import type { FakeDevice } from '../support/FakeDevice';
-import { fromNow } from '../support/fixtures';
-import { liveLot } from './lots';
-
-const order: OrderDetail = {
-  id: 'order-1',
-  reference: 'KW-100-001',
-  auctionId: liveLot.id,
-  buyerId: 'buyer-1',
-  cooperativeId: liveLot.cooperativeId,
-  symbol: liveLot.symbol,
-  definition: liveLot.definition,
-  cooperative: {
-    ...liveLot.cooperative,
-    contactName: null,
-    phone: null,
-    address: null,
-  },
-  buyer: null,
-  qtyT: 30,
-  askedT: 30,
-  partial: false,
-  priceTHB: 16_000,
-  totalTHB: 480_000,
-  state: 'awaiting_delivery',
-  waitsFor: ['seller'],
-  createdAt: fromNow(0),
-  deliverBy: liveLot.deliverBy,
-  deliveredAt: null,
-  receivedAt: null,
-  deliveryPhotos: [],
-  weighedT: null,
-  transportReference: null,
-  timeline: [],
-  dispute: null,
-};
-const route = { params: { orderId: order.id } };
 
 async function openDelivery(device?: FakeDevice) {
   const app = sellerApp({ device });
@@ -61,19 +30,76 @@ it("stops a weighbridge ticket's kilograms beside the field", async () => {
   expect(screen.queryByText('Yes, delivered')).toBeNull();
 });
 
-it('returns to the order once an unanswered delivery turns out to be recorded', async () => {
+it('offers to record a short delivery as one load of several', async () => {
+  const app = await openDelivery();
+  app.api.answer(orderRoutes.addLoad, order);
+  await type('Weighed tonnes', '10');
+  await tap('Confirm delivery', 'Only record this load');
+  expect(app.api.callsTo(orderRoutes.addLoad)).toMatchObject([
+    { body: { netT: 10 } },
+  ]);
+  expect(app.api.callsTo(orderRoutes.deliver)).toEqual([]);
+  expect(app.visits).toEqual(['back']);
+});
+
+it('keeps a failed delivery open when a colleague marks the order meanwhile', async () => {
   const app = await openDelivery();
   app.api.timeOut(orderRoutes.deliver);
+  await type('Weighed tonnes', '29.9');
   await tap('Confirm delivery', 'Yes, delivered');
-  expect(app.visits).toEqual([]);
 
-  app.api.answer(orderRoutes.get, {
-    ...order,
-    state: 'delivered',
-    deliveredAt: fromNow(0),
-  });
+  app.api.answer(orderRoutes.get, createDeliveredOrder(30));
+  app.api.refuse(
+    orderRoutes.deliver,
+    orderRefusals.invalid_order_move('delivered'),
+  );
   await app.emit('data:changed', { areas: ['orders'] });
-  expect(app.visits).toEqual(['back']);
+  await tap('Yes, delivered');
+
+  expect(app.visits).toEqual([]);
+  expect(screen.getByText(/Your figures were not saved/)).toBeTruthy();
+});
+
+describe('a load', () => {
+  async function openLoad() {
+    const app = sellerApp();
+    app.api.answer(orderRoutes.get, order);
+    app.api.answer(orderRoutes.addLoad, order);
+    await app.show(<RecordLoadScreen route={route} />);
+    return app;
+  }
+
+  it('is gross less tare, whatever the hidden net field holds', async () => {
+    const app = await openLoad();
+    await type('Weighed tonnes', 'x');
+    await tap('Gross and tare');
+    await type('Gross weight', '๔๘,๕๖๐');
+    await type('Tare weight', '18,440 กก.');
+    await tap('Save load');
+    expect(app.api.callsTo(orderRoutes.addLoad)).toMatchObject([
+      { body: { netT: 30.12 } },
+    ]);
+  });
+
+  it('is refused with gross and tare swapped', async () => {
+    await openLoad();
+    await tap('Gross and tare');
+    await type('Gross weight', '18440');
+    await type('Tare weight', '48560');
+    await tap('Save load');
+    expect(screen.getByText(/tare must be less/)).toBeTruthy();
+  });
+
+  it('is resent with its key after a lost answer, though the order shows it by then', async () => {
+    const app = await openLoad();
+    app.api.timeOut(orderRoutes.addLoad);
+    app.api.answer(orderRoutes.get, createDeliveredOrder(30.2));
+    await type('Weighed tonnes', '30.2');
+    await tap('Save load', 'Save load');
+    const [first, second] = app.api.callsTo(orderRoutes.addLoad);
+    expect(second).toEqual(first);
+    expect(first.idempotencyKey).toEqual(expect.any(String));
+  });
 });
 
 it('shows the complaint to the clerk who answers it', async () => {
@@ -81,18 +107,7 @@ it('shows the complaint to the clerk who answers it', async () => {
   app.api.answer(orderRoutes.get, {
     ...order,
     state: 'disputed',
-    dispute: {
-      id: 'dispute-1',
-      orderId: order.id,
-      reason: 'Too wet to mill',
-      photoUrls: [],
-      createdAt: fromNow(0),
-      answer: null,
-      answerPhotoUrls: [],
-      answeredAt: null,
-      outcome: 'open',
-      note: null,
-    },
+    dispute: sampleDispute,
   });
   await app.show(<AnswerDisputeScreen route={route} />);
   expect(await screen.findByText('Too wet to mill')).toBeTruthy();

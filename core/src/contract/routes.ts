@@ -15,6 +15,7 @@ import { profileRoutes } from './members/profile';
 import { holidayRoutes } from './offers/holidays';
 import { offerRoutes } from './offers/offers';
 import { scheduleRoutes } from './offers/schedules';
+import { adminOrderRoutes } from './orders/adminOrders';
 import { disputeRoutes } from './orders/disputes';
 import { orderRoutes } from './orders/orders';
 import { notificationRoutes } from './services/notifications';
@@ -24,6 +25,7 @@ import { symbolRoutes } from './symbols/symbols';
 
 export const allRoutes: readonly Route[] = [
   accountRoutes,
+  adminOrderRoutes,
   auctionRoutes,
   authRoutes,
   autoBidRoutes,

@@ -1,6 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { orderRoutes, type Order } from '@kwian/core/contract/orders/orders';
+import type { LoadInput } from '@kwian/core/contract/orders/loads';
+import {
+  orderRoutes,
+  type Order,
+  type OrderDetail,
+} from '@kwian/core/contract/orders/orders';
 import { HOUR_MS, MAX_PAGE_SIZE, MINUTE_MS } from '@kwian/core/limits';
+import { kgToTonnes, tonnesToKg } from '@kwian/core/rules/common/money';
 import type { Client } from '../../../server/test/support/client';
 import { BUYERS, COOPERATIVES, TEST_COOPERATIVES } from './cast';
 import { drawLorry } from './drawings';
@@ -21,20 +27,53 @@ async function ordersIn(
   return (await party.call(orderRoutes.list, { query })).items;
 }
 
+const TRAILER_T = 30;
+
+async function createLoad(
+  floor: Floor,
+  seller: Client,
+  order: OrderDetail,
+  countedT: number,
+): Promise<LoadInput> {
+  const drcPercent =
+    order.symbol.weightBasis === 'dry' ? randomInt(55, 62) : undefined;
+  const netKg = Math.round((tonnesToKg(countedT) * 100) / (drcPercent ?? 100));
+  return {
+    netT: kgToTonnes(Math.round((netKg * randomInt(995, 1005)) / 1000)),
+    drcPercent,
+    transportReference: `${randomInt(70, 90)}-${randomInt(1000, 10_000)}`,
+    photoUrls: await floor.album(seller, 'lorry', async () => [
+      await drawLorry(),
+    ]),
+  };
+}
+
+export async function deliverHalf(
+  floor: Floor,
+  seller: Client,
+  orderId: string,
+): Promise<void> {
+  const params = { id: orderId };
+  const order = await seller.call(orderRoutes.get, { params });
+  const body = await createLoad(floor, seller, order, order.qtyT / 2);
+  await seller.call(orderRoutes.addLoad, { params, body });
+}
+
+/** Sends what is still owed in equal truckloads, and marks the order delivered. */
 export async function deliver(
   floor: Floor,
   seller: Client,
   orderId: string,
 ): Promise<void> {
-  await seller.call(orderRoutes.deliver, {
-    params: { id: orderId },
-    body: {
-      photoUrls: await floor.album(seller, 'lorry', async () => [
-        await drawLorry(),
-      ]),
-      transportReference: `${randomInt(70, 90)}-${randomInt(1000, 10_000)}`,
-    },
-  });
+  const params = { id: orderId };
+  const order = await seller.call(orderRoutes.get, { params });
+  const remainingT = order.qtyT - (order.deliveredT ?? 0);
+  const loadCount = Math.ceil(remainingT / TRAILER_T);
+  for (let count = 0; count < loadCount; count++) {
+    const body = await createLoad(floor, seller, order, remainingT / loadCount);
+    await seller.call(orderRoutes.addLoad, { params, body });
+  }
+  await seller.call(orderRoutes.deliver, { params, body: {} });
 }
 
 async function deliverWhatIsDue(
@@ -53,7 +92,7 @@ async function deliverWhatIsDue(
 
 async function confirmReceipts(buyer: Client): Promise<void> {
   for (const { id } of await ordersIn('delivered', buyer)) {
-    await buyer.call(orderRoutes.receive, { params: { id } });
+    await buyer.call(orderRoutes.receive, { params: { id }, body: {} });
   }
 }
 

@@ -3,7 +3,7 @@ import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
 import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import type { Client } from '../../../server/test/support/client';
-import { deliver } from './deliveries';
+import { deliver, deliverHalf } from './deliveries';
 import { drawGoods, type Goods } from './drawings';
 import type { Floor } from './floor';
 import { LOTS, type LotCode } from './lots';
@@ -27,8 +27,11 @@ type OrderEvent = (deal: Deal) => Promise<unknown>;
 const delivered: OrderEvent = ({ floor, seller, params }) =>
   deliver(floor, seller, params.id);
 
+const halfDelivered: OrderEvent = ({ floor, seller, params }) =>
+  deliverHalf(floor, seller, params.id);
+
 const received: OrderEvent = ({ buyer, params }) =>
-  buyer.call(orderRoutes.receive, { params });
+  buyer.call(orderRoutes.receive, { params, body: {} });
 
 const disputed: OrderEvent = async ({ floor, buyer, goods, params }) =>
   buyer.call(orderRoutes.dispute, {
@@ -50,13 +53,14 @@ const answered: OrderEvent = ({ seller, params }) =>
   });
 
 const resolved: OrderEvent = async ({ floor, buyer, params }) => {
-  const { dispute } = await buyer.call(orderRoutes.get, { params });
+  const { dispute, priceTHB } = await buyer.call(orderRoutes.get, { params });
   if (!dispute) return;
   await floor.admin.call(disputeRoutes.resolve, {
     params: { id: dispute.id },
     body: {
       outcome: 'buyer',
-      note: 'The cooperative will replace the two tonnes this week.',
+      remedy: { kind: 'reduce', amountTHB: 2 * priceTHB },
+      note: 'The two wet tonnes are not to be paid for.',
     },
   });
 };
@@ -72,7 +76,7 @@ const PLOTS: { code: LotCode; hoursAgo: number; events: OrderEvent[] }[] = [
   { code: 'RUB-USS', hoursAgo: 80, events: [] },
   { code: 'RICE-PADDY-HM', hoursAgo: 50, events: [delivered, disputed] },
   { code: 'RUB-RSS-3', hoursAgo: 26, events: [delivered] },
-  { code: 'RICE-HM-A', hoursAgo: 20, events: [] },
+  { code: 'RICE-HM-A', hoursAgo: 20, events: [halfDelivered] },
 ];
 
 /** Each test buyer asks for over half of the lot, so the second is filled in part. */

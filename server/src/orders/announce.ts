@@ -1,28 +1,36 @@
 import type { LotFacts } from '@kwian/core/contract/notices/defineNotice';
-import type { Notice } from '@kwian/core/contract/services/notifications';
-import type { CommandContext, QueryContext } from '../platform/context';
+import type { OrderNotice } from '@kwian/core/contract/notices/orderNotices';
+import { toLotFacts } from '@kwian/core/format/lotName';
+import type { Side } from '@kwian/core/rules/orders/orderStates';
+import type { CommandContext } from '../platform/context';
 import { notify, notifyCooperative } from '../services/notifications/notify';
-import { getLotFacts } from '../symbols/lotFacts';
+import { symbolSummary } from '../symbols/versions';
 import type { OrderRow } from './orderRows';
 import { orderReference } from './reference';
 
-/** The part of a notice that names its order. */
-export const aboutOrder = (
-  context: QueryContext,
-  order: OrderRow,
-): { refId: string; facts: LotFacts & { reference: string } } => ({
-  refId: order.id,
-  facts: {
-    ...getLotFacts(context, order.auction_id),
-    reference: orderReference(order.number),
-  },
-});
+type OwnFacts<Type> = Omit<
+  Extract<OrderNotice, { type: Type }>['facts'],
+  keyof LotFacts | 'reference'
+>;
 
-export function notifyBothSides(
+/** Adds the facts that name the order and its lot. */
+export function notifySide<Type extends OrderNotice['type']>(
   context: CommandContext,
-  order: OrderRow,
-  notice: Notice,
+  row: OrderRow,
+  side: Side,
+  type: Type,
+  facts: OwnFacts<Type>,
 ): void {
-  notify(context, order.buyer_id, notice);
-  notifyCooperative(context, order.cooperative_id, notice);
+  const lot = toLotFacts({
+    lotNumber: row.lot_number,
+    symbol: symbolSummary(context, row.symbol_id, row.symbol_version),
+    cooperative: { name: row.cooperative_name },
+  });
+  const notice = {
+    type,
+    refId: row.id,
+    facts: { ...lot, reference: orderReference(row.number), ...facts },
+  } as OrderNotice;
+  if (side === 'buyer') notify(context, row.buyer_id, notice);
+  else notifyCooperative(context, row.cooperative_id, notice);
 }

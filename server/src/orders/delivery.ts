@@ -1,56 +1,76 @@
-import type {
-  DeliveryInput,
-  OrderDetail,
-} from '@kwian/core/contract/orders/orders';
-import { tonnesToKg } from '@kwian/core/rules/common/money';
-import { weightRefusal } from '@kwian/core/rules/orders/handover';
+import type { DeliveryInput } from '@kwian/core/contract/orders/loads';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
+import { orderRefusals } from '@kwian/core/contract/refusals/orders';
+import { DAY_MS } from '@kwian/core/limits';
+import { isDeliveryDue } from '@kwian/core/rules/orders/orderStates';
 import type { Buyer, Seller } from '../platform/actor';
 import type { CommandContext } from '../platform/context';
-import { notify, notifyCooperative } from '../services/notifications/notify';
-import { aboutOrder } from './announce';
-import { moveOrder } from './moves';
-import { findOwnOrder } from './orderRows';
+import { notifySide } from './announce';
+import { changeOrder, getStateRefusal } from './changeOrder';
+import { insertLoad } from './loads/loads';
 import { attachOrderPhotos } from './photos';
-import { orderDetail } from './reading';
+import { moveOrder } from './timeline';
 
-export function markDelivered(
+const FIRST_REMINDER_DELAY_MS = 2 * DAY_MS;
+
+export const markDelivered = (
   context: CommandContext,
   seller: Seller,
   orderId: string,
-  { photoUrls, weighedT, transportReference }: DeliveryInput,
-): OrderDetail {
-  return context.store.transaction(() => {
-    const order = findOwnOrder(context, seller, orderId);
-    const refusal = weightRefusal(orderDetail(context, orderId), weighedT);
-    if (refusal) throw refusal;
-    moveOrder(context, seller, order, 'delivered');
+  { weighedT, ...input }: DeliveryInput,
+): OrderDetail =>
+  changeOrder(context, seller, orderId, change => {
+    const { row, order, nowMs } = change;
+    if (!isDeliveryDue(order.state)) throw getStateRefusal(order);
+    if (weighedT === undefined) {
+      // Photos of a delivery that an extension undid remain evidence.
+      const photoUrls = [
+        ...(JSON.parse(row.delivery_photos) as string[]),
+        ...attachOrderPhotos(context, seller, row, input.photoUrls),
+      ];
+      context.store.run(
+        `UPDATE orders SET delivery_photos = ?, transport_reference = coalesce(?, transport_reference)
+         WHERE id = ?`,
+        JSON.stringify(photoUrls),
+        input.transportReference,
+        orderId,
+      );
+    } else {
+      insertLoad(
+        context,
+        seller,
+        change,
+        { ...input, netT: weighedT },
+        'weighedT',
+      );
+    }
+    moveOrder(context, change, 'delivered');
     context.store.run(
-      'UPDATE orders SET delivery_photos = ?, weighed_kg = ?, transport_reference = ? WHERE id = ?',
-      attachOrderPhotos(context, seller, order, photoUrls),
-      weighedT === undefined ? null : tonnesToKg(weighedT),
-      transportReference,
+      'UPDATE orders SET delivered_at = ?, receipt_reminder_at = ? WHERE id = ?',
+      nowMs,
+      nowMs + FIRST_REMINDER_DELAY_MS,
       orderId,
     );
-    notify(context, order.buyer_id, {
-      type: 'delivered',
-      ...aboutOrder(context, order),
-    });
-    return orderDetail(context, orderId);
+    notifySide(context, row, 'buyer', 'delivered', {});
   });
-}
 
-export function confirmReceipt(
+export const confirmReceipt = (
   context: CommandContext,
   buyer: Buyer,
   orderId: string,
-): OrderDetail {
-  return context.store.transaction(() => {
-    const order = findOwnOrder(context, buyer, orderId);
-    moveOrder(context, buyer, order, 'received');
-    notifyCooperative(context, order.cooperative_id, {
-      type: 'received',
-      ...aboutOrder(context, order),
-    });
-    return orderDetail(context, orderId);
+  seenRevision: number | undefined,
+): OrderDetail =>
+  changeOrder(context, buyer, orderId, change => {
+    const { row, order, nowMs } = change;
+    if (order.state !== 'delivered') throw getStateRefusal(order);
+    if (seenRevision !== undefined && seenRevision !== order.revision) {
+      throw orderRefusals.figures_changed();
+    }
+    moveOrder(context, change, 'received');
+    context.store.run(
+      'UPDATE orders SET received_at = ? WHERE id = ?',
+      nowMs,
+      orderId,
+    );
+    notifySide(context, row, 'seller', 'received', {});
   });
-}

@@ -64,7 +64,9 @@ it('hears the cooperative once, shows the admin both sides and tells both the de
     'market',
     'seller',
     'buyer',
+    'seller',
   ]);
+  expect(seen.order.timeline.at(-1).event).toBe('dispute_answered');
 
   await scene.attempt(order, 'resolved');
   expect((await scene.read(order)).dispute).toMatchObject({

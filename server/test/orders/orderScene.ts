@@ -1,8 +1,10 @@
+import type { RouteInput } from '@kwian/core/contract/common/route';
 import { disputeRoutes } from '@kwian/core/contract/orders/disputes';
 import {
   orderRoutes,
   type OrderDetail,
 } from '@kwian/core/contract/orders/orders';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import type { OrderState } from '@kwian/core/rules/orders/orderStates';
 import type { Client } from '../support/client';
 import type { TestMarket } from '../support/testMarket';
@@ -41,9 +43,61 @@ export class OrderScene {
     return reader.call(orderRoutes.get, { params: { id } });
   }
 
-  async won(qtyT = 30, priceTHB = 16_000) {
-    const auction = await this.market.offer(this.seller, { durationMin: 2 });
+  async won(
+    qtyT = 30,
+    priceTHB = 16_000,
+    terms: Parameters<TestMarket['offer']>[1] = {},
+  ) {
+    const auction = await this.market.offer(this.seller, {
+      durationMin: 2,
+      volumeT: Math.max(qtyT, 50),
+      ...terms,
+    });
     await this.market.bid(this.buyer, auction, qtyT, priceTHB);
+    return this.close(auction);
+  }
+
+  /** The last 0.5 t of a lot whose smallest bid is 15 t. */
+  async winSmallFill() {
+    const auction = await this.market.offer(this.seller, {
+      durationMin: 2,
+      minBidT: 15,
+    });
+    await this.market.bid(this.buyer, auction, 15, 15_000);
+    await this.market.bid(await this.market.buyer(), auction, 49.5, 15_100);
+    return this.close(auction);
+  }
+
+  addLoad(
+    { id }: { id: string },
+    body: RouteInput<typeof orderRoutes.addLoad>['body'],
+  ) {
+    return this.seller.call(orderRoutes.addLoad, { params: { id }, body });
+  }
+
+  disputeAsSeller({ id }: { id: string }) {
+    return this.seller.call(orderRoutes.disputeAsSeller, {
+      params: { id },
+      body: { reason: 'We have not been paid' },
+    });
+  }
+
+  async decide(
+    order: { id: string },
+    body: RouteInput<typeof disputeRoutes.resolve>['body'],
+  ) {
+    const params = { id: (await this.read(order)).dispute.id };
+    return (
+      await this.market.admin.call(disputeRoutes.resolve, { params, body })
+    ).order;
+  }
+
+  async findSymbolId(code: string) {
+    const { items } = await this.buyer.call(symbolRoutes.list);
+    return items.find(symbol => symbol.code === code).id;
+  }
+
+  private async close(auction: { id: string }) {
     await this.market.close(auction);
     const { items } = await this.buyer.call(orderRoutes.list, {
       query: { auctionId: auction.id },

@@ -1,4 +1,6 @@
 import type { OrderNotice } from '@kwian/core/contract/notices/orderNotices';
+import { formatDecision } from '@kwian/core/format/orderStates';
+import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -6,6 +8,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Truck from 'lucide-react-native/icons/truck';
+import Weight from 'lucide-react-native/icons/weight';
 import type { NoticeKinds } from './noticeKind';
 
 export const ORDER_NOTICE_KINDS: NoticeKinds<OrderNotice> = {
@@ -18,6 +21,11 @@ export const ORDER_NOTICE_KINDS: NoticeKinds<OrderNotice> = {
       deadline: format.time(deliverBy, 'dayTime'),
     }),
   },
+  load_recorded: { about: 'order', icon: Truck, tone: 'info' },
+  load_changed: { about: 'order', icon: Weight, tone: 'warning' },
+  load_weighed: { about: 'order', icon: Weight, tone: 'info' },
+  receipt_due: { about: 'order', icon: PackageCheck, tone: 'warning' },
+  order_declined: { about: 'order', icon: Ban, tone: 'neutral' },
   delivered: { about: 'order', icon: Truck, tone: 'info' },
   late: {
     about: 'order',
@@ -33,7 +41,8 @@ export const ORDER_NOTICE_KINDS: NoticeKinds<OrderNotice> = {
     about: 'order',
     icon: Scale,
     tone: 'info',
-    getPhrase: ({ outcome }) =>
-      outcome === 'buyer' ? 'decidedForBuyer' : 'decidedForSeller',
+    getValues: ({ outcome, remedy = null }, format) => ({
+      decision: formatDecision({ outcome, remedy }, format.language),
+    }),
   },
 };

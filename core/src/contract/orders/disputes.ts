@@ -1,25 +1,14 @@
-import { z } from 'zod';
-import { optional, text } from '../common/fields';
+import type { z } from 'zod';
 import { pageOf, pageQuery } from '../common/paging';
 import { defineRoutes } from '../common/route';
-import {
-  disputeSchema,
-  MAX_STATEMENT_LENGTH,
-  orderDetailSchema,
-  orderSchema,
-} from './orders';
+import { decisionInput, disputeSchema } from './dispute';
+import { orderDetailSchema, orderSchema } from './orders';
 
 const listedDisputeSchema = disputeSchema.extend({ order: orderSchema });
 export type ListedDispute = z.output<typeof listedDisputeSchema>;
 
 const disputeCaseSchema = disputeSchema.extend({ order: orderDetailSchema });
 export type DisputeCase = z.output<typeof disputeCaseSchema>;
-
-export const decisionInput = z.object({
-  outcome: z.enum(['buyer', 'seller']),
-  note: optional(text(1, MAX_STATEMENT_LENGTH)),
-});
-export type DecisionInput = z.output<typeof decisionInput>;
 
 export const disputeRoutes = defineRoutes('disputes', {
   list: {
@@ -40,7 +29,7 @@ export const disputeRoutes = defineRoutes('disputes', {
   resolve: {
     method: 'POST',
     path: '/admin/disputes/:id/resolve',
-    summary: 'Decide a dispute for the buyer or the seller',
+    summary: 'Decide a dispute for the buyer or the seller, with any remedy',
     access: ['admin'],
     body: decisionInput,
     response: disputeCaseSchema,

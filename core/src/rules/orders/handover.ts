@@ -1,20 +1,18 @@
-import type { Refusal } from '../../contract/common/refusal';
-import type { Order, OrderDetail } from '../../contract/orders/orders';
-import { orderRefusals } from '../../contract/refusals/orders';
+import type { Order } from '../../contract/orders/orders';
 
-interface Place {
+interface HandoverLocation {
   address: string | undefined;
   pin: { lat: number; lng: number } | null;
 }
 
-/** Where an order's goods change hands, by the delivery terms that were bid on. */
-export function handoverPlace({
-  definition,
+/** Where an order's goods change hands. */
+export function getHandoverLocation({
+  haulage,
   cooperative,
   buyer,
-}: OrderDetail): Place {
+}: Order): HandoverLocation {
   const { address, lat, lng } =
-    definition.deliveryTerms === 'collected'
+    haulage.hauler === 'buyer'
       ? { ...cooperative, address: cooperative.address ?? cooperative.province }
       : (buyer ?? { address: null, lat: null, lng: null });
   return {
@@ -22,12 +20,3 @@ export function handoverPlace({
     pin: lat === null || lng === null ? null : { lat, lng },
   };
 }
-
-/** Weighbridge tickets are in kilograms, and a recorded weight cannot be corrected. */
-export const weightRefusal = (
-  { qtyT, symbol }: Pick<Order, 'qtyT' | 'symbol'>,
-  weighedT = qtyT,
-): Refusal | undefined =>
-  weighedT > 2 * qtyT
-    ? orderRefusals.weight_unlikely(symbol.weightBasis === 'dry')
-    : undefined;

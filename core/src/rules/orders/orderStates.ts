@@ -1,6 +1,5 @@
 import { DAY_MS, DELIVERY_DAYS } from '../../limits';
 
-/** An order only ever moves down this list. */
 export const ORDER_STATES = [
   'awaiting_delivery',
   'late',
@@ -11,36 +10,34 @@ export const ORDER_STATES = [
 ] as const;
 export type OrderState = (typeof ORDER_STATES)[number];
 
-const MOVES: Record<OrderState, readonly OrderState[]> = {
-  awaiting_delivery: ['late', 'delivered'],
-  late: ['delivered', 'disputed'],
-  delivered: ['received', 'disputed'],
-  disputed: ['resolved'],
-  received: [],
-  resolved: [],
-};
+export const SIDES = ['buyer', 'seller'] as const;
+export type Side = (typeof SIDES)[number];
 
-export const canMove = (from: OrderState, to: OrderState): boolean =>
-  MOVES[from].includes(to);
+export const getOtherSide = (side: Side): Side =>
+  side === 'buyer' ? 'seller' : 'buyer';
 
+export const isDeliveryDue = (state: OrderState): boolean =>
+  state === 'awaiting_delivery' || state === 'late';
+
+/** Nothing is left to do, though the cooperative may still raise a dispute. */
 export const isFinished = (state: OrderState): boolean =>
-  MOVES[state].length === 0;
+  state === 'received' || state === 'resolved';
 
 export const deliveryDeadlineMs = (endsAtMs: number): number =>
   endsAtMs + DELIVERY_DAYS * DAY_MS;
 
-export const SIDES = ['buyer', 'seller'] as const;
-export type Side = (typeof SIDES)[number];
-
 /** The states in which an order waits for one side, most urgent first. */
 export const WAITS_FOR: Record<Side, readonly OrderState[]> = {
   buyer: ['delivered', 'late'],
-  seller: ['late', 'awaiting_delivery', 'disputed'],
+  seller: ['late', 'awaiting_delivery'],
 };
 
-/** Once a dispute is answered it waits only for the market. */
-export const sidesAwaited = (
+/** An open dispute waits for its answer, and after that only for the market. */
+export function getAwaitedSides(
   state: OrderState,
-  disputeAnswered: boolean,
-): Side[] =>
-  SIDES.filter(side => !disputeAnswered && WAITS_FOR[side].includes(state));
+  openDispute: { raisedBy: Side; answeredAt: string | null } | undefined,
+): Side[] {
+  if (!openDispute)
+    return SIDES.filter(side => WAITS_FOR[side].includes(state));
+  return openDispute.answeredAt ? [] : [getOtherSide(openDispute.raisedBy)];
+}

@@ -1,3 +1,4 @@
+import type { DeliveryResult } from '@kwian/core/rules/orders/deliveryResult';
 import type { QueryContext, WriteContext } from '../../platform/context';
 
 interface DeliveryRecord {
@@ -5,7 +6,7 @@ interface DeliveryRecord {
   total: number;
 }
 
-/** Counts the orders that were delivered or fell due. */
+/** Counts the orders that have a result by `getDeliveryResult`. */
 export const deliveryRecord = (
   context: QueryContext,
   cooperativeId: string,
@@ -15,15 +16,19 @@ export const deliveryRecord = (
     cooperativeId,
   ) ?? { onTime: 0, total: 0 };
 
-export function countDelivery(
+/** Replaces one order's part in the record. */
+export function updateDeliveryRecord(
   context: WriteContext,
   cooperativeId: string,
-  onTime: boolean,
+  previous: DeliveryResult | null,
+  current: DeliveryResult | null,
 ): void {
+  if (current === previous) return;
+  const { onTime, total } = deliveryRecord(context, cooperativeId);
   context.store.run(
-    `INSERT INTO delivery_records (cooperative_id, on_time, total) VALUES (?, ?, 1)
-     ON CONFLICT DO UPDATE SET on_time = on_time + excluded.on_time, total = total + 1`,
+    'INSERT OR REPLACE INTO delivery_records (cooperative_id, on_time, total) VALUES (?, ?, ?)',
     cooperativeId,
-    Number(onTime),
+    onTime - Number(previous === 'on_time') + Number(current === 'on_time'),
+    total - Number(previous !== null) + Number(current !== null),
   );
 }

@@ -1,19 +1,14 @@
 import type { Page, PageQuery } from '@kwian/core/contract/common/paging';
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import type {
-  DecisionInput,
   DisputeCase,
   ListedDispute,
 } from '@kwian/core/contract/orders/disputes';
-import type { Admin } from '../../platform/actor';
-import type { CommandContext, QueryContext } from '../../platform/context';
+import type { QueryContext } from '../../platform/context';
 import { pageByState } from '../../platform/database/pageByState';
-import { recordAdminAction } from '../../services/auditLog/auditLog';
-import { aboutOrder, notifyBothSides } from '../announce';
-import { toDispute, type DisputeRow } from '../disputeRows';
-import { moveOrder } from '../moves';
-import { findOrder, toOrder } from '../orderRows';
-import { orderDetail } from '../reading';
+import { findOrder } from '../orderRows';
+import { toOrder, toOrderDetail } from '../queries/detail';
+import { toDispute, type DisputeRow } from './disputeRows';
 
 export const listDisputes = (
   context: QueryContext,
@@ -33,7 +28,10 @@ export const listDisputes = (
     }),
   );
 
-function findDispute(context: QueryContext, disputeId: string): DisputeRow {
+export function findDispute(
+  context: QueryContext,
+  disputeId: string,
+): DisputeRow {
   const row = context.store.get<DisputeRow>(
     'SELECT * FROM disputes WHERE id = ?',
     disputeId,
@@ -42,41 +40,13 @@ function findDispute(context: QueryContext, disputeId: string): DisputeRow {
   return row;
 }
 
-export function disputeCase(
+export function getDisputeCase(
   context: QueryContext,
   disputeId: string,
 ): DisputeCase {
   const row = findDispute(context, disputeId);
-  return { ...toDispute(row), order: orderDetail(context, row.order_id) };
-}
-
-export function decideDispute(
-  context: CommandContext,
-  admin: Admin,
-  disputeId: string,
-  { outcome, note }: DecisionInput,
-): DisputeCase {
-  return context.store.transaction(() => {
-    const order = findOrder(context, findDispute(context, disputeId).order_id);
-    moveOrder(context, admin, order, 'resolved');
-    context.store.run(
-      'UPDATE disputes SET outcome = ?, note = ? WHERE id = ?',
-      outcome,
-      note,
-      disputeId,
-    );
-    recordAdminAction(context, admin, {
-      action: 'dispute_resolved',
-      buyerId: order.buyer_id,
-      refId: disputeId,
-      note,
-    });
-    const { refId, facts } = aboutOrder(context, order);
-    notifyBothSides(context, order, {
-      type: 'dispute_resolved',
-      refId,
-      facts: { ...facts, outcome },
-    });
-    return disputeCase(context, disputeId);
-  });
+  return {
+    ...toDispute(row),
+    order: toOrderDetail(context, findOrder(context, row.order_id)),
+  };
 }

@@ -144,6 +144,11 @@ export const CHANGE_RULES: readonly ChangeRule[] = [
     ],
   },
   {
+    table: 'orders',
+    columns: 'cancelled_by',
+    targets: [[toCooperative(), 'offers']],
+  },
+  {
     table: 'schedules',
     targets: [
       [toCooperative(), 'schedules', 'row.id'],

@@ -1,34 +1,13 @@
 import { sum } from '../naiveRules';
-import { HOUR, MINUTE } from './auctionModel';
-import type {
-  ModelAuction,
-  ModelBid,
-  ModelBuyer,
-  ModelSymbol,
+import {
+  MINUTE,
+  type ModelAuction,
+  type ModelBid,
+  type ModelBuyer,
+  type ModelSymbol,
 } from './auctionModel';
+import { ModelOrder } from './orderModel';
 import type { ModelSchedule } from './scheduleModel';
-
-export interface ModelOrder {
-  readonly auction: ModelAuction;
-  readonly bid: ModelBid;
-  readonly qtyKg: number;
-  readonly deliverBy: number;
-  /** Every state that it has been in, the present one last. */
-  readonly states: string[];
-}
-
-/** The states that each state of an order is reached from, and who is told. */
-const MOVES = {
-  late: { from: ['awaiting_delivery'], tells: ['buyer', 'seller'] },
-  delivered: { from: ['awaiting_delivery', 'late'], tells: ['buyer'] },
-  received: { from: ['delivered'], tells: ['seller'] },
-  disputed: { from: ['delivered', 'late'], tells: ['seller'] },
-  resolved: { from: ['disputed'], tells: ['buyer', 'seller'] },
-};
-export type Move = keyof typeof MOVES;
-
-export const mayMove = (order: ModelOrder, to: Move) =>
-  MOVES[to].from.includes(order.states.at(-1));
 
 const winningKg = (fills: Map<ModelBid, number>, buyer: ModelBuyer) =>
   sum([...fills].map(([bid, kg]) => (bid.buyer === buyer ? kg : 0)));
@@ -60,10 +39,7 @@ export class MarketModel {
       else if (status === 'scheduled' && now >= endsAt) this.miss(auction);
       else if (status === 'scheduled' && now >= startsAt) this.open(auction);
     }
-    for (const order of this.orders) {
-      if (now >= order.deliverBy && mayMove(order, 'late'))
-        this.move(order, 'late');
-    }
+    for (const order of this.orders) order.catchUp(now);
   }
 
   accept(auction: ModelAuction, bid: ModelBid) {
@@ -94,13 +70,6 @@ export class MarketModel {
     }
     for (const bid of auction.standing) bid.endedAs = 'withdrawn';
     auction.status = 'cancelled';
-  }
-
-  move({ auction, bid, states }: ModelOrder, to: Move) {
-    states.push(to);
-    const sides = { buyer: bid.buyer.id, seller: auction.sellerId };
-    const type = to === 'resolved' ? 'dispute_resolved' : to;
-    for (const side of MOVES[to].tells) this.tell(sides[side], type, bid.id);
   }
 
   tell(userId: string, type: string, about: string, keptKg?: number) {
@@ -145,17 +114,10 @@ export class MarketModel {
   }
 
   private close(auction: ModelAuction) {
-    const { fills, endsAt, bids } = auction;
+    const { fills, bids } = auction;
     auction.status = 'closed';
     for (const [bid, qtyKg] of [...fills].filter(([, kg]) => kg > 0)) {
-      const deliverBy = endsAt + 72 * HOUR;
-      this.orders.push({
-        auction,
-        bid,
-        qtyKg,
-        deliverBy,
-        states: ['awaiting_delivery'],
-      });
+      this.orders.push(new ModelOrder(auction, bid, qtyKg, this));
       this.tell(bid.buyer.id, 'won', bid.id);
       if (qtyKg < bid.qtyKg) this.saw('partial fill');
       if (auction.scheduleId) this.saw('run sold');

@@ -1,4 +1,6 @@
-import type { Dispute } from '@kwian/core/contract/orders/orders';
+import type { Dispute } from '@kwian/core/contract/orders/dispute';
+import { formatDecision } from '@kwian/core/format/orderStates';
+import { getOtherSide } from '@kwian/core/rules/orders/orderStates';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +19,7 @@ interface StatementProps {
   photoUrls: string[];
 }
 
-export function Statement({
+function Statement({
   title,
   at,
   text,
@@ -41,37 +43,52 @@ export function Statement({
   );
 }
 
-export function DisputeSection({
-  dispute,
-}: {
+interface DisputeProps {
   dispute: Dispute;
-}): ReactElement {
+}
+
+export function Complaint({ dispute }: DisputeProps): ReactElement {
   const { t } = useTranslation();
   return (
+    <Statement
+      title={t(`orders.dispute.complaintOf.${dispute.raisedBy}`)}
+      at={dispute.createdAt}
+      text={dispute.reason}
+      photoUrls={dispute.photoUrls}
+    />
+  );
+}
+
+export function DisputeAnswer({ dispute }: DisputeProps): ReactElement {
+  const { t } = useTranslation();
+  const side = getOtherSide(dispute.raisedBy);
+  return dispute.answeredAt ? (
+    <Statement
+      title={t(`orders.dispute.answerOf.${side}`)}
+      at={dispute.answeredAt}
+      text={dispute.answer}
+      photoUrls={dispute.answerPhotoUrls}
+    />
+  ) : (
+    <AppText color="muted">{t(`orders.dispute.unansweredBy.${side}`)}</AppText>
+  );
+}
+
+export function DisputeSection({ dispute }: DisputeProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const { outcome, remedy, note } = dispute;
+  return (
     <Section title={t('orders.dispute.title')}>
-      {dispute.outcome !== 'open' && (
+      {outcome !== 'open' && (
         <Callout
           icon={Scale}
-          title={t(`orders.dispute.decided.${dispute.outcome}`)}
-          message={dispute.note ?? t('orders.dispute.decision')}
+          title={formatDecision({ outcome, remedy }, language)}
+          message={note ?? t('orders.dispute.decision')}
         />
       )}
-      <Statement
-        title={t('orders.dispute.buyerSays')}
-        at={dispute.createdAt}
-        text={dispute.reason}
-        photoUrls={dispute.photoUrls}
-      />
-      {dispute.answeredAt ? (
-        <Statement
-          title={t('orders.dispute.sellerSays')}
-          at={dispute.answeredAt}
-          text={dispute.answer}
-          photoUrls={dispute.answerPhotoUrls}
-        />
-      ) : (
-        <AppText color="muted">{t('orders.dispute.unanswered')}</AppText>
-      )}
+      <Complaint dispute={dispute} />
+      <DisputeAnswer dispute={dispute} />
     </Section>
   );
 }

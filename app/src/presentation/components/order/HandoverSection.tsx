@@ -1,6 +1,6 @@
 import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import { formatPhone } from '@kwian/core/format/identity';
-import { handoverPlace } from '@kwian/core/rules/orders/handover';
+import { getHandoverLocation } from '@kwian/core/rules/orders/handover';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,11 +64,20 @@ export function HandoverSection({
 }): ReactElement {
   const { t } = useTranslation();
   const { role } = useUser();
+  const format = useFormat();
+  const { hauler, distanceKm } = order.haulage;
   const terms =
-    `symbols.deliveryTerms.${order.definition.deliveryTerms}` as const;
-  const { address, pin } = handoverPlace(order);
+    `symbols.deliveryTerms.${hauler === 'buyer' ? 'collected' : 'delivered'}` as const;
+  const distance =
+    distanceKm === null
+      ? null
+      : t('orders.handover.distance', { km: format.number(distanceKm) });
+  const { address, pin } = getHandoverLocation(order);
   return (
-    <Section title={t('orders.handover.title')} hint={t(`${terms}.meaning`)}>
+    <Section
+      title={t('orders.handover.title')}
+      hint={format.join(t(`${terms}.meaning`), distance)}
+    >
       <LocationCard title={t(`${terms}.name`)} subtitle={address} at={pin} />
       {role !== 'seller' && (
         <ContactCard

@@ -1,9 +1,14 @@
 import type { Order } from '@kwian/core/contract/orders/orders';
-import { canMove } from '@kwian/core/rules/orders/orderStates';
+import { formatLotNumber } from '@kwian/core/format/lotName';
+import { formatOrderOutcome } from '@kwian/core/format/orderStates';
+import {
+  isDeliveryDue,
+  isFinished,
+} from '@kwian/core/rules/orders/orderStates';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSide } from '../../hooks/orders/useSide';
+import { useUser } from '../../hooks/session/useUser';
 import { useFormat } from '../../i18n/useFormat';
 import { useLotFormat } from '../../i18n/useLotFormat';
 import { AppText } from '../display/AppText';
@@ -13,18 +18,23 @@ import { Divider } from '../layout/Divider';
 import { Row, Stack } from '../layout/Stack';
 import { buyerName } from './buyerName';
 import { Deadline } from './Deadline';
+import { DeliveryProgress } from './DeliveryProgress';
 import { OrderStateBadge } from './OrderStateBadge';
 
 function NextStep({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const side = useSide();
-  if (canMove(order.state, 'delivered')) {
+  const { role } = useUser();
+  if (isDeliveryDue(order.state)) {
     return <Deadline deliverBy={order.deliverBy} variant="label" />;
   }
-  return order.waitsFor.includes(side) ? (
+  return order.waitsFor.some(side => side === role) ? (
     <AppText variant="label" color="primary">
-      {t(side === 'buyer' ? 'orders.task.confirm' : 'orders.task.answer')}
+      {t(
+        order.state === 'disputed'
+          ? 'orders.task.answer'
+          : 'orders.task.confirm',
+      )}
     </AppText>
   ) : (
     <AppText variant="caption" color="muted">
@@ -42,23 +52,34 @@ export const OrderCard = memo(function OrderCard({
   const navigation = useNavigation();
   const format = useFormat();
   const lot = useLotFormat(order.symbol);
-  const otherSide =
-    useSide() === 'buyer' ? order.cooperative.name : buyerName(order, t);
+  const { role } = useUser();
+  const otherParties = format.join(
+    role === 'seller' ? null : order.cooperative.name,
+    role === 'buyer' ? null : buyerName(order, t),
+  );
+  const outcome = formatOrderOutcome(order, format.language);
   return (
     <Card
-      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+      onPress={() =>
+        navigation.navigate(role === 'admin' ? 'AdminOrder' : 'OrderDetail', {
+          orderId: order.id,
+        })
+      }
     >
       <Row justify="space-between">
         <AppText variant="strong" color="label">
           {order.reference}
         </AppText>
-        <OrderStateBadge state={order.state} />
+        <OrderStateBadge {...order} />
       </Row>
       <Row gap="md">
         <CommodityIcon commodity={order.symbol.commodity} />
         <Stack gap="none" fill>
           <AppText variant="strong">
-            {format.localized(order.symbol.name)}
+            {format.join(
+              formatLotNumber(order.lotNumber, format.language),
+              format.localized(order.symbol.name),
+            )}
           </AppText>
           <AppText variant="caption">
             {format.join(
@@ -67,16 +88,31 @@ export const OrderCard = memo(function OrderCard({
             )}
           </AppText>
           <AppText variant="caption" color="muted">
-            {otherSide}
+            {otherParties}
           </AppText>
         </Stack>
       </Row>
+      {order.loads.length > 0 && !isFinished(order.state) && (
+        <DeliveryProgress order={order} />
+      )}
+      {outcome !== null && (
+        <AppText variant="label" color="label">
+          {outcome}
+        </AppText>
+      )}
       <Divider />
       <Row>
         <Stack fill>
           <NextStep order={order} />
         </Stack>
-        <AppText variant="title">{format.baht(order.totalTHB)}</AppText>
+        <Stack gap="none" align="flex-end">
+          <AppText variant="title">{format.baht(order.finalValueTHB)}</AppText>
+          {order.finalValueTHB !== order.totalTHB && (
+            <AppText variant="caption" color="muted">
+              {t('orders.ofContract', { amount: format.baht(order.totalTHB) })}
+            </AppText>
+          )}
+        </Stack>
       </Row>
     </Card>
   );

@@ -1,5 +1,7 @@
-import { ORDER_STATE_NAMES } from '@kwian/core/format/orderStates';
+import type { Order } from '@kwian/core/contract/orders/orders';
+import { formatOrderState } from '@kwian/core/format/orderStates';
 import type { OrderState } from '@kwian/core/rules/orders/orderStates';
+import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
@@ -24,15 +26,21 @@ export const ORDER_STATE_LOOKS: Record<
   resolved: { tone: 'neutral', icon: Scale },
 };
 
+interface OrderStateBadgeProps {
+  state: OrderState;
+  cancelledBy?: Order['cancelledBy'];
+}
+
 export function OrderStateBadge({
   state,
-}: {
-  state: OrderState;
-}): ReactElement {
+  cancelledBy = null,
+}: OrderStateBadgeProps): ReactElement {
+  const { tone, icon } = ORDER_STATE_LOOKS[state];
   return (
     <Badge
-      label={ORDER_STATE_NAMES[state][useLanguage()]}
-      {...ORDER_STATE_LOOKS[state]}
+      label={formatOrderState({ state, cancelledBy }, useLanguage())}
+      tone={tone}
+      icon={cancelledBy ? Ban : icon}
     />
   );
 }

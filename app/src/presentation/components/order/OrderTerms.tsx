@@ -1,4 +1,4 @@
-import type { Order } from '@kwian/core/contract/orders/orders';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
@@ -6,12 +6,13 @@ import { useLotFormat } from '../../i18n/useLotFormat';
 import { PriceRow } from '../auction/PriceRow';
 import { AppText } from '../display/AppText';
 import { DetailRow } from '../display/DetailRow';
-import { PricePill } from '../display/PricePill';
 import { Card } from '../layout/Card';
 import { Divider } from '../layout/Divider';
+import { SaleTermsRows } from '../saleTerms/SaleTermsRows';
 import { SymbolHeading } from '../symbol/SymbolHeading';
+import { ValueRows } from './ValueRows';
 
-export function OrderTerms({ order }: { order: Order }): ReactElement {
+export function OrderTerms({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(order.symbol);
@@ -37,10 +38,9 @@ export function OrderTerms({ order }: { order: Order }): ReactElement {
         label={t('orders.deadline')}
         value={format.time(order.deliverBy, 'dateTime')}
       />
-      <DetailRow
-        label={t('orders.total')}
-        value={<PricePill amountTHB={order.totalTHB} />}
-      />
+      <SaleTermsRows terms={order} definition={order.definition} />
+      <Divider />
+      <ValueRows order={order} />
       <AppText variant="caption" color="muted">
         {t('orders.payment')}
       </AppText>

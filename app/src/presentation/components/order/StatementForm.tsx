@@ -2,9 +2,10 @@ import {
   disputeInput,
   MAX_STATEMENT_LENGTH,
   MIN_STATEMENT_LENGTH,
-  orderRoutes,
-} from '@kwian/core/contract/orders/orders';
+} from '@kwian/core/contract/orders/dispute';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { formatNumber } from '@kwian/core/format/numbers';
+import type { Side } from '@kwian/core/rules/orders/orderStates';
 import { useNavigation } from '@react-navigation/native';
 import {
   useCallback,
@@ -13,22 +14,25 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutcomeUnknown } from '../../../domain/commandErrors';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
 import { useOnline } from '../../hooks/connection/useOnline';
-import { useOrderMove } from '../../hooks/orders/useOrderMove';
+import { useOrderCommand } from '../../hooks/orders/useOrderCommand';
 import { Callout } from '../display/Callout';
 import { DiscardGuard } from '../form/DiscardGuard';
+import { DraftNotice } from '../form/DraftNotice';
 import { FormTextField } from '../form/fields';
 import { SubmitButton } from '../form/SubmitButton';
 import { useFormDraft } from '../form/useFormDraft';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { Screen } from '../layout/Screen';
 import { FormPhotoField } from '../photo/PhotoField';
-import { useIsUploadingPhoto } from '../photo/usePhotoPicker';
 
 interface StatementFormProps {
-  route: (typeof orderRoutes)['dispute' | 'answerDispute'];
+  route: (typeof orderRoutes)[
+    'dispute' | 'disputeAsSeller' | 'answerDispute' | 'answerAsBuyer'];
   orderId: string;
+  draftKey: string;
   title: string;
   intro: string;
   textLabel: string;
@@ -37,10 +41,15 @@ interface StatementFormProps {
   children?: ReactNode;
 }
 
+/** Keeps a side's own complaint apart from its answer to the other side's. */
+export const getStatementDraftKey = (orderId: string, raisedBy: Side): string =>
+  `${raisedBy === 'buyer' ? 'dispute' : 'sellerDispute'}:${orderId}`;
+
 /** The screen on which either side states its case in a dispute. */
 export function StatementForm({
   route,
   orderId,
+  draftKey,
   title,
   intro,
   textLabel,
@@ -50,14 +59,13 @@ export function StatementForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const uploading = useIsUploadingPhoto();
-  const statement = useOrderMove(route);
+  const statement = useOrderCommand(route);
   const form = useSchemaForm(disputeInput, {
     reason: '',
     photoUrls: [],
   });
   const { control, submit } = form;
-  const discardDraft = useFormDraft(`dispute:${orderId}`, form);
+  const discardDraft = useFormDraft(draftKey, form);
   const closeForm = useCallback(() => {
     discardDraft();
     navigation.goBack();
@@ -67,11 +75,11 @@ export function StatementForm({
     closeForm();
   });
 
-  // The answer may be lost although the statement arrived. The order then shows it.
+  // The answer may be lost although the statement arrived. The order then shows its text.
   const dispute = useApiQuery(orderRoutes.get, { params: { id: orderId } }).data
     ?.dispute;
   const hasArrived =
-    statement.isError &&
+    statement.error instanceof OutcomeUnknown &&
     [dispute?.reason, dispute?.answer].includes(
       statement.variables?.body.reason,
     );
@@ -86,13 +94,14 @@ export function StatementForm({
         <SubmitButton
           control={control}
           label={sendLabel}
-          disabled={!online || uploading}
+          disabled={!online}
           onPress={send}
         />
       }
     >
       {children}
       <Callout message={intro} />
+      <DraftNotice draftKey={draftKey} onDiscard={() => form.reset()} />
       <FormTextField
         control={control}
         name="reason"

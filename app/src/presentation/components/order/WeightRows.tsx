@@ -10,11 +10,31 @@ interface WeightRowsProps {
   weighedT: number;
 }
 
+export function DifferenceRow({
+  order,
+  weighedT,
+}: WeightRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const lot = useLotFormat(order.symbol);
+  const label = t('orders.delivery.difference');
+  const extraKg = tonnesToKg(weighedT) - tonnesToKg(order.qtyT);
+  if (extraKg === 0)
+    return <DetailRow label={label} value={t('orders.delivery.exact')} />;
+  const tonnes = lot.tonnes(kgToTonnes(Math.abs(extraKg)));
+  return (
+    <DetailRow
+      label={label}
+      value={t(extraKg < 0 ? 'orders.delivery.short' : 'orders.delivery.over', {
+        tonnes,
+      })}
+      tone={extraKg < 0 ? 'danger' : 'warning'}
+    />
+  );
+}
+
 export function WeightRows({ order, weighedT }: WeightRowsProps): ReactElement {
   const { t } = useTranslation();
   const lot = useLotFormat(order.symbol);
-  const extraKg = tonnesToKg(weighedT) - tonnesToKg(order.qtyT);
-  const tonnes = lot.tonnes(kgToTonnes(Math.abs(extraKg)));
   return (
     <>
       <DetailRow
@@ -25,22 +45,7 @@ export function WeightRows({ order, weighedT }: WeightRowsProps): ReactElement {
         label={t('orders.delivery.weighed')}
         value={lot.tonnes(weighedT)}
       />
-      {extraKg === 0 ? (
-        <DetailRow
-          label={t('orders.delivery.difference')}
-          value={t('orders.delivery.exact')}
-        />
-      ) : (
-        <DetailRow
-          label={t('orders.delivery.difference')}
-          value={t(
-            extraKg < 0 ? 'orders.delivery.short' : 'orders.delivery.over',
-            { tonnes },
-          )}
-          tone={extraKg < 0 ? 'danger' : 'warning'}
-          hint={t('orders.delivery.totalStands')}
-        />
-      )}
+      <DifferenceRow order={order} weighedT={weighedT} />
     </>
   );
 }

@@ -1,10 +1,22 @@
+import { orderDelivery } from './orderDelivery';
+import { disputeDesk, orderDispute } from './orderDisputes';
+import { orderTimeline } from './orderTimeline';
+
 export const orders = {
   title: { en: 'Orders', th: 'คำสั่งซื้อ' },
   one: { en: 'Order', th: 'คำสั่งซื้อ' },
-  named: { en: 'Order {{reference}}', th: 'คำสั่งซื้อ {{reference}}' },
   needsAction: { en: 'Needs my action', th: 'รอคุณดำเนินการ' },
   inProgress: { en: 'In progress', th: 'กำลังดำเนินการ' },
-  finished: { en: 'Finished', th: 'เสร็จสิ้นแล้ว' },
+  finished: { en: 'Finished', th: 'ปิดรายการแล้ว' },
+  search: { en: 'Search orders', th: 'ค้นหาคำสั่งซื้อ' },
+  searchHint: {
+    en: 'Number, goods, name or plate',
+    th: 'เลขที่ สินค้า ชื่อ หรือทะเบียนรถ',
+  },
+  totals: {
+    week: { en: 'This week', th: 'สัปดาห์นี้' },
+    month: { en: 'This month', th: 'เดือนนี้' },
+  },
   empty: {
     title: { en: 'No orders yet', th: 'ยังไม่มีคำสั่งซื้อ' },
     buyer: {
@@ -15,7 +27,11 @@ export const orders = {
       en: 'When a lot closes, each winner’s order appears here.',
       th: 'เมื่อปิดประมูล คำสั่งซื้อของผู้ชนะแต่ละรายจะแสดงที่นี่',
     },
-    filtered: { en: 'No orders match this filter.', th: 'ไม่มีคำสั่งซื้อตามตัวกรองนี้' },
+    admin: {
+      en: 'When a lot closes, its orders appear here.',
+      th: 'เมื่อปิดประมูล คำสั่งซื้อจะแสดงที่นี่',
+    },
+    filtered: { en: 'No orders match.', th: 'ไม่พบคำสั่งซื้อที่ตรงกัน' },
     showAll: { en: 'Show all orders', th: 'ดูคำสั่งซื้อทั้งหมด' },
   },
   deletedBuyer: { en: 'Former buyer {{code}}', th: 'ผู้ซื้อที่ลบบัญชีแล้ว {{code}}' },
@@ -24,12 +40,24 @@ export const orders = {
   overdueBy: { en: 'Overdue by {{duration}}', th: 'เลยกำหนดมา {{duration}}' },
   task: {
     confirm: { en: 'Check and confirm receipt', th: 'ตรวจและยืนยันรับสินค้า' },
-    answer: { en: 'Answer the dispute', th: 'ชี้แจงข้อพิพาท' },
+    answer: { en: 'Answer the dispute', th: 'ชี้แจงปัญหา' },
   },
   next: {
+    disputeRaised: {
+      en: 'The market will hear both sides and tell you its decision.',
+      th: 'ผู้ดูแลตลาดจะพิจารณาข้อมูลของทั้งสองฝ่าย แล้วแจ้งผลให้ทราบ',
+    },
+    disputeToAnswer: {
+      en: 'The complaint is below. You get one answer, and then the market decides.',
+      th: 'อ่านปัญหาที่อีกฝ่ายแจ้งด้านล่าง คุณชี้แจงได้หนึ่งครั้ง แล้วผู้ดูแลตลาดจะตัดสิน',
+    },
     disputeAnswered: {
       en: 'Both sides have been heard. The market will tell you its decision.',
       th: 'ทั้งสองฝ่ายชี้แจงแล้ว ผู้ดูแลตลาดจะแจ้งผลการตัดสินให้ทราบ',
+    },
+    collect: {
+      en: 'Call the cooperative, and collect the goods there by the deadline.',
+      th: 'โทรนัดสหกรณ์ แล้วไปรับสินค้าภายในกำหนด',
     },
     buyer: {
       awaiting_delivery: {
@@ -38,33 +66,25 @@ export const orders = {
       },
       late: {
         en: 'Call the cooperative, or raise a dispute and the market will decide.',
-        th: 'โทรสอบถามสหกรณ์ หรือแจ้งข้อพิพาทให้ผู้ดูแลตลาดตัดสิน',
+        th: 'โทรสอบถามสหกรณ์ หรือแจ้งปัญหาให้ผู้ดูแลตลาดตัดสิน',
       },
       delivered: {
         en: 'Check the goods, then confirm receipt or raise a dispute.',
-        th: 'ตรวจสินค้า แล้วยืนยันรับสินค้าหรือแจ้งข้อพิพาท',
-      },
-      disputed: {
-        en: 'The market will hear both sides and tell you its decision.',
-        th: 'ผู้ดูแลตลาดจะพิจารณาข้อมูลของทั้งสองฝ่าย แล้วแจ้งผลให้ทราบ',
+        th: 'ตรวจสินค้า แล้วยืนยันรับสินค้าหรือแจ้งปัญหา',
       },
     },
     seller: {
       awaiting_delivery: {
-        en: 'Once the goods are handed over, mark the order delivered.',
-        th: 'เมื่อส่งมอบสินค้าแล้ว ให้กดแจ้งส่งมอบ',
+        en: 'Record each truckload, and mark the order delivered with the last.',
+        th: 'บันทึกน้ำหนักทีละเที่ยว เมื่อถึงเที่ยวสุดท้ายให้กดแจ้งส่งมอบ',
       },
       late: {
         en: 'Call the buyer and deliver now. The buyer can raise a dispute.',
-        th: 'โทรแจ้งผู้ซื้อและเร่งส่งมอบ ขณะนี้ผู้ซื้อแจ้งข้อพิพาทได้แล้ว',
+        th: 'โทรแจ้งผู้ซื้อและเร่งส่งมอบ ขณะนี้ผู้ซื้อแจ้งปัญหาได้แล้ว',
       },
       delivered: {
         en: 'Waiting for the buyer to confirm receipt.',
         th: 'รอผู้ซื้อยืนยันรับสินค้า',
-      },
-      disputed: {
-        en: 'The buyer’s complaint is below. You get one answer, and then the market decides.',
-        th: 'อ่านคำร้องของผู้ซื้อด้านล่าง สหกรณ์ชี้แจงได้หนึ่งครั้ง แล้วผู้ดูแลตลาดจะตัดสิน',
       },
     },
   },
@@ -74,161 +94,71 @@ export const orders = {
     th: 'ได้บางส่วนจากที่เสนอซื้อ {{tonnes}}',
   },
   price: { en: 'Price', th: 'ราคา' },
-  total: { en: 'Total', th: 'ยอดรวม' },
+  total: { en: 'Contract total', th: 'ยอดตามสัญญา' },
+  deliveredValue: { en: 'Delivered value', th: 'มูลค่าที่ส่งมอบ' },
+  reduction: { en: 'Reduction', th: 'ลดยอดตามคำตัดสิน' },
+  finalValue: { en: 'Final value', th: 'ยอดสุทธิ' },
+  ofContract: { en: 'Contract {{amount}}', th: 'ตามสัญญา {{amount}}' },
   deadline: { en: 'Deliver by', th: 'กำหนดส่งมอบ' },
   payment: {
     en: 'Payment is settled between buyer and cooperative, outside the app.',
     th: 'ผู้ซื้อและสหกรณ์ชำระเงินกันโดยตรง ไม่ผ่านแอป',
   },
-  goods: { en: 'Goods as auctioned', th: 'ข้อกำหนดสินค้าตามที่ประมูล' },
   seeAuction: { en: 'See the auction', th: 'ดูการประมูลนี้' },
   handover: {
     title: { en: 'Handover', th: 'การรับส่งสินค้า' },
     cooperative: { en: 'Cooperative', th: 'สหกรณ์' },
     buyer: { en: 'Buyer', th: 'ผู้ซื้อ' },
+    distance: { en: '{{km}} km apart', th: 'ห่างกัน {{km}} กม.' },
     call: { en: 'Call', th: 'โทร' },
     callNamed: { en: 'Call {{name}}', th: 'โทรหา {{name}}' },
   },
-  delivery: {
-    title: { en: 'Delivery', th: 'การส่งมอบ' },
-    contracted: { en: 'Contracted', th: 'ตามสัญญา' },
-    weighed: { en: 'Weighed', th: 'ชั่งได้' },
-    difference: { en: 'Difference', th: 'ส่วนต่าง' },
-    short: { en: '{{tonnes}} short', th: 'ขาด {{tonnes}}' },
-    over: { en: '{{tonnes}} over', th: 'เกิน {{tonnes}}' },
-    exact: { en: 'None', th: 'ไม่มี' },
-    totalStands: {
-      en: 'The contract total does not change',
-      th: 'ยอดรวมตามสัญญาไม่เปลี่ยน',
-    },
-    transport: {
-      en: 'Truck or weighbridge reference',
-      th: 'ทะเบียนรถหรือเลขใบชั่ง',
-    },
-    photos: { en: 'Delivery photos', th: 'รูปการส่งมอบ' },
-    noPhotos: { en: 'No delivery photos', th: 'ไม่มีรูปการส่งมอบ' },
-    mark: { en: 'Mark delivered', th: 'แจ้งส่งมอบ' },
-    send: { en: 'Confirm delivery', th: 'ยืนยันการส่งมอบ' },
-    photosHint: {
-      en: 'The load, the number plate and the weighbridge ticket are your evidence in a dispute.',
-      th: 'ถ่ายสินค้า ป้ายทะเบียนรถ และใบชั่ง ไว้เป็นหลักฐานหากมีข้อพิพาท',
-    },
-    weighedField: { en: 'Weighed tonnes', th: 'น้ำหนักที่ชั่งได้' },
-    dryHint: {
-      en: 'Dry weight: the weighbridge weight × DRC',
-      th: 'กรอกน้ำหนักแห้ง คือน้ำหนักชั่ง × DRC',
-    },
-    sureTitle: {
-      en: 'Tell the buyer it is delivered?',
-      th: 'แจ้งผู้ซื้อว่าส่งมอบแล้วใช่ไหม',
-    },
-    sureMessage: {
-      en: 'This cannot be changed afterwards.',
-      th: 'เมื่อแจ้งแล้วจะแก้ไขไม่ได้',
-    },
-    sure: { en: 'Yes, delivered', th: 'ใช่ ส่งมอบแล้ว' },
-  },
+  delivery: orderDelivery,
   receive: {
     action: { en: 'Confirm received', th: 'ยืนยันรับสินค้า' },
     title: { en: 'Are the goods as agreed?', th: 'สินค้าถูกต้องตามที่ตกลงใช่ไหม' },
     warning: {
-      en: 'Confirming ends your chance to dispute this order.',
-      th: 'เมื่อยืนยันแล้ว จะแจ้งข้อพิพาทของคำสั่งซื้อนี้ไม่ได้อีก',
+      en: 'Confirming makes these figures final, and ends your chance to dispute this order.',
+      th: 'เมื่อยืนยันแล้ว จะแก้น้ำหนักหรือแจ้งปัญหาไม่ได้อีก',
+    },
+    changed: { en: 'The weights have just changed.', th: 'น้ำหนักเพิ่งมีการแก้ไข' },
+    showChanged: { en: 'Show the new figures', th: 'ดูตัวเลขล่าสุด' },
+  },
+  decline: {
+    notice: {
+      en: 'This is under the lot’s smallest bid of {{tonnes}}. Either side can decline it until {{time}}.',
+      th: 'คำสั่งซื้อนี้น้อยกว่าปริมาณขั้นต่ำ {{tonnes}} ทั้งสองฝ่ายขอยกเลิกได้ถึง {{time}}',
+    },
+    action: { en: 'Decline this order', th: 'ขอยกเลิกคำสั่งซื้อ' },
+    question: { en: 'Decline this order?', th: 'ยกเลิกคำสั่งซื้อนี้ใช่ไหม' },
+    message: {
+      en: 'The sale is cancelled for good, and the other side is told. It counts against nobody.',
+      th: 'เมื่อยกเลิกแล้วจะเรียกคืนไม่ได้ ระบบจะแจ้งอีกฝ่าย และไม่มีผลต่อประวัติของฝ่ายใด',
     },
   },
-  dispute: {
-    title: { en: 'Dispute', th: 'ข้อพิพาท' },
-    raise: { en: 'Raise dispute', th: 'แจ้งข้อพิพาท' },
-    raiseIntro: {
-      en: 'The cooperative can answer once, and then the market decides. A dispute cannot be edited or withdrawn.',
-      th: 'สหกรณ์ชี้แจงได้หนึ่งครั้ง จากนั้นผู้ดูแลตลาดจะตัดสิน เมื่อส่งแล้วจะแก้ไขหรือถอนเรื่องไม่ได้',
-    },
-    reason: { en: 'What is wrong?', th: 'ปัญหาที่พบ' },
-    send: { en: 'Send dispute', th: 'ส่งข้อพิพาท' },
-    answerIntro: {
-      en: 'You can answer once. The buyer and the market will both read it.',
-      th: 'ชี้แจงได้ครั้งเดียว ผู้ซื้อและผู้ดูแลตลาดจะเห็นคำชี้แจงนี้',
-    },
-    answer: { en: 'Your answer', th: 'คำชี้แจงของคุณ' },
-    sendAnswer: { en: 'Send answer', th: 'ส่งคำชี้แจง' },
-    length: {
-      en: '{{min}} to {{max}} characters',
-      th: '{{min}} ถึง {{max}} ตัวอักษร',
-    },
-    photos: { en: 'Photos', th: 'รูปประกอบ' },
-    buyerSays: { en: 'The buyer’s complaint', th: 'คำร้องของผู้ซื้อ' },
-    sellerSays: { en: 'The cooperative’s answer', th: 'คำชี้แจงของสหกรณ์' },
-    unanswered: {
-      en: 'The cooperative has not answered.',
-      th: 'สหกรณ์ยังไม่ได้ชี้แจง',
-    },
-    erased: {
-      en: 'Removed with the buyer’s data.',
-      th: 'ลบไปพร้อมข้อมูลของผู้ซื้อแล้ว',
-    },
-    decision: { en: 'The market’s decision', th: 'คำตัดสินของผู้ดูแลตลาด' },
-    decided: {
-      buyer: { en: 'Decided for the buyer', th: 'ตัดสินให้ผู้ซื้อ' },
-      seller: { en: 'Decided for the cooperative', th: 'ตัดสินให้สหกรณ์' },
-    },
-  },
-  timeline: {
-    title: { en: 'Timeline', th: 'ลำดับเหตุการณ์' },
-    awaiting_delivery: { en: 'Auction closed', th: 'ปิดประมูล' },
-    late: { en: 'Deadline passed', th: 'เลยกำหนดส่งมอบ' },
-    delivered: { en: 'The cooperative marked delivery', th: 'สหกรณ์แจ้งส่งมอบ' },
-    disputed: { en: 'The buyer raised a dispute', th: 'ผู้ซื้อแจ้งข้อพิพาท' },
-    received: { en: 'The buyer confirmed receipt', th: 'ผู้ซื้อยืนยันรับสินค้า' },
-    resolved: {
-      en: 'The market decided the dispute',
-      th: 'ผู้ดูแลตลาดตัดสินข้อพิพาท',
-    },
-  },
+  dispute: orderDispute,
+  timeline: orderTimeline,
   confirmation: {
-    share: { en: 'Share trade confirmation', th: 'ส่งใบยืนยันการซื้อขาย' },
-    title: {
-      en: 'Kwian trade confirmation {{reference}}',
-      th: 'ใบยืนยันการซื้อขาย เกวียน {{reference}}',
-    },
-    goods: { en: 'Goods', th: 'สินค้า' },
-    version: {
-      en: '{{code}}, version {{version}}',
-      th: '{{code}} ฉบับที่ {{version}}',
-    },
-    quality: { en: 'Quality', th: 'คุณภาพ' },
-    bangkokTime: {
-      en: 'Times are Bangkok time.',
-      th: 'เวลาทั้งหมดเป็นเวลาประเทศไทย',
+    share: {
+      en: 'Share trade confirmation (PDF)',
+      th: 'ส่งใบยืนยันการซื้อขาย (PDF)',
     },
   },
   export: {
-    title: { en: 'Export orders', th: 'ส่งออกคำสั่งซื้อ' },
+    action: { en: 'Export', th: 'ส่งออกไฟล์' },
+    title: { en: 'Export orders', th: 'ส่งออกไฟล์คำสั่งซื้อ' },
     intro: {
-      en: 'A CSV file for Excel, with the orders of auctions that closed on these days.',
-      th: 'ไฟล์ CSV สำหรับเปิดใน Excel รวมคำสั่งซื้อที่ปิดประมูลในช่วงวันที่เลือก',
+      en: 'The orders of auctions that closed on these days. The Excel file also lists their loads.',
+      th: 'รวมคำสั่งซื้อที่ปิดประมูลในช่วงวันที่เลือก ไฟล์ Excel มีรายการเที่ยวรถด้วย',
     },
     from: { en: 'First day', th: 'ตั้งแต่วันที่' },
     to: { en: 'Last day', th: 'ถึงวันที่' },
-    send: { en: 'Export CSV', th: 'ส่งออกไฟล์ CSV' },
+    workbook: { en: 'Export for Excel', th: 'ส่งออกไฟล์ Excel' },
+    csv: { en: 'Export CSV', th: 'ส่งออกไฟล์ CSV' },
   },
-  desk: {
-    title: { en: 'Disputes', th: 'ข้อพิพาท' },
-    open: { en: 'To decide', th: 'รอตัดสิน' },
-    decided: { en: 'Decided', th: 'ตัดสินแล้ว' },
-    answered: { en: 'Answered', th: 'ชี้แจงแล้ว' },
-    unanswered: { en: 'No answer yet', th: 'รอคำชี้แจง' },
-    emptyTitle: { en: 'No disputes', th: 'ไม่มีข้อพิพาท' },
-    empty: {
-      en: 'Disputes that buyers raise wait here for your decision.',
-      th: 'ข้อพิพาทที่ผู้ซื้อแจ้งจะมารอการตัดสินที่นี่',
-    },
-    decide: { en: 'Decide', th: 'ตัดสิน' },
-    inFavourOf: { en: 'In favour of', th: 'ตัดสินให้' },
-    note: { en: 'Note to both sides', th: 'เหตุผลที่จะแจ้งทั้งสองฝ่าย' },
-    final: {
-      en: 'The decision is final, and both sides are told at once.',
-      th: 'คำตัดสินถือเป็นที่สุด และจะแจ้งทั้งสองฝ่ายทันที',
-    },
-    send: { en: 'Send decision', th: 'ส่งคำตัดสิน' },
+  desk: disputeDesk,
+  admin: {
+    late: { en: 'Late orders', th: 'เลยกำหนดส่งมอบ' },
+    unconfirmed: { en: 'Unconfirmed for a week', th: 'ไม่ยืนยันรับเกิน 7 วัน' },
   },
 } as const;

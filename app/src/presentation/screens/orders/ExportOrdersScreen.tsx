@@ -1,10 +1,12 @@
-import { exportRange, orderRoutes } from '@kwian/core/contract/orders/orders';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
+import { exportRange } from '@kwian/core/contract/orders/reports';
 import { bangkokDay } from '@kwian/core/format/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
 import { FormDateTimeField } from '../../components/form/fields';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { FormError } from '../../components/form/FormError';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Screen } from '../../components/layout/Screen';
 import { useShareDocument } from '../../hooks/api/useShareDocument';
@@ -22,19 +24,33 @@ export function ExportOrdersScreen(): ReactElement {
     to: today,
   });
 
-  const share = useShareDocument(orderRoutes.export);
-  const send = submit(days => share.mutateAsync({ query: days }));
+  const workbook = useShareDocument(orderRoutes.exportWorkbook);
+  const csv = useShareDocument(orderRoutes.export);
+  const exportAs = (share: typeof workbook | typeof csv): (() => void) =>
+    submit(days =>
+      share.mutateAsync({ query: { ...days, refuseEmpty: true } }),
+    );
 
   return (
     <Screen
       title={t('orders.export.title')}
       footer={
-        <SubmitButton
-          control={control}
-          label={t('orders.export.send')}
-          disabled={!online}
-          onPress={send}
-        />
+        <>
+          <FormError control={control} />
+          <Button
+            label={t('orders.export.workbook')}
+            disabled={!online}
+            loading={workbook.isPending}
+            onPress={exportAs(workbook)}
+          />
+          <Button
+            variant="link"
+            label={t('orders.export.csv')}
+            disabled={!online}
+            loading={csv.isPending}
+            onPress={exportAs(csv)}
+          />
+        </>
       }
     >
       <AppText color="muted">{t('orders.export.intro')}</AppText>

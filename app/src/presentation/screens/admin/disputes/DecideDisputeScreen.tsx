@@ -1,104 +1,205 @@
 import {
-  decisionInput,
   disputeRoutes,
+  type DisputeCase,
 } from '@kwian/core/contract/orders/disputes';
+import { formatDecision } from '@kwian/core/format/orderStates';
+import { satangToBaht } from '@kwian/core/rules/common/money';
+import { getOtherSide } from '@kwian/core/rules/orders/orderStates';
+import { getFinalSatang } from '@kwian/core/rules/orders/orderValue';
 import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
+import { QueryView } from '../../../components/data/QueryView';
 import { Callout } from '../../../components/display/Callout';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import {
   FormChoiceField,
+  FormDateTimeField,
   FormTextField,
 } from '../../../components/form/fields';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Screen } from '../../../components/layout/Screen';
+import {
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '../../../components/layout/Screen';
 import { Outcome } from '../../../components/states/Outcome';
 import { useApiMutation } from '../../../hooks/api/useApiMutation';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { useOnline } from '../../../hooks/connection/useOnline';
+import { useLanguage } from '../../../i18n/i18n';
+import { useFormat } from '../../../i18n/useFormat';
+import { decisionForm, REMEDY_CHOICES } from './decisionForm';
+import { NewAnswer } from './NewAnswer';
+
+interface DecisionFormProps {
+  dispute: DisputeCase;
+  wasAnswerRead: boolean;
+}
+
+function DecisionForm({
+  dispute,
+  wasAnswerRead,
+}: DecisionFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const online = useOnline();
+  const { order } = dispute;
+  const [answerRead, setAnswerRead] = useState(wasAnswerRead);
+  const decide = useApiMutation(disputeRoutes.resolve);
+  const { control, submit } = useSchemaForm(decisionForm, {
+    note: '',
+    // Ending an undelivered order must be a choice, not a default.
+    remedy: {
+      kind: order.deliveredAt ? 'none' : undefined,
+      amountTHB: '',
+      deliverBy: '',
+    },
+  });
+  const remedyKind = useWatch({ control, name: 'remedy.kind' });
+  const send = submit(async decision => {
+    await decide.mutateAsync({
+      params: { id: dispute.id },
+      body: { ...decision, answerRead },
+    });
+    navigation.goBack();
+  });
+  const value = format.baht(
+    satangToBaht(getFinalSatang({ ...order, state: 'resolved' })),
+  );
+
+  return (
+    <>
+      <ScreenBody>
+        {dispute.answeredAt === null && (
+          <Callout
+            tone="warning"
+            message={t(
+              `orders.dispute.unansweredBy.${getOtherSide(dispute.raisedBy)}`,
+            )}
+          />
+        )}
+        <FormChoiceField
+          control={control}
+          name="outcome"
+          layout="cards"
+          label={t('orders.desk.inFavourOf')}
+          options={[
+            {
+              value: 'buyer',
+              label: t('orders.handover.buyer'),
+              hint: order.buyer?.companyName,
+            },
+            {
+              value: 'seller',
+              label: t('orders.handover.cooperative'),
+              hint: order.cooperative.name,
+            },
+          ]}
+        />
+        <FormChoiceField
+          control={control}
+          name="remedy.kind"
+          layout="cards"
+          label={t('orders.desk.remedy.label')}
+          options={REMEDY_CHOICES.filter(
+            kind => kind !== 'extend' || !order.receivedAt,
+          ).map(kind => ({
+            value: kind,
+            label: t(`orders.desk.remedy.${kind}.label`),
+            hint: t(`orders.desk.remedy.${kind}.hint`, { value }),
+          }))}
+        />
+        {remedyKind === 'reduce' && (
+          <FormTextField
+            control={control}
+            name="remedy.amountTHB"
+            inputMode="decimal"
+            unit="฿"
+            label={t('orders.desk.remedy.amount')}
+          />
+        )}
+        {remedyKind === 'extend' && (
+          <FormDateTimeField
+            control={control}
+            name="remedy.deliverBy"
+            mode="date"
+            label={t('orders.desk.remedy.day')}
+          />
+        )}
+        <FormTextField
+          control={control}
+          name="note"
+          multiline
+          optional
+          label={t('orders.desk.note')}
+          hint={t('orders.desk.final')}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        {dispute.answeredAt !== null && !answerRead ? (
+          <NewAnswer dispute={dispute} onRead={() => setAnswerRead(true)} />
+        ) : (
+          <SubmitButton
+            control={control}
+            label={t('orders.desk.send')}
+            disabled={!online}
+            onPress={send}
+          />
+        )}
+      </ScreenFooter>
+      <DiscardGuard control={control} />
+    </>
+  );
+}
 
 export function DecideDisputeScreen({
   route,
-}: StaticScreenProps<{ disputeId: string }>): ReactElement {
+}: StaticScreenProps<{
+  disputeId: string;
+  isAnswerRead: boolean;
+}>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const online = useOnline();
-  const params = { id: route.params.disputeId };
-  const { data: dispute } = useApiQuery(disputeRoutes.get, { params });
-  const decide = useApiMutation(disputeRoutes.resolve);
-  const { control, submit } = useSchemaForm(decisionInput, { note: '' });
-  const send = submit(async body => {
-    await decide.mutateAsync({ params, body });
-    navigation.goBack();
-  });
-  // By a colleague, or by a send whose answer was lost.
-  if (dispute && dispute.outcome !== 'open')
-    return (
-      <Screen>
-        <Outcome
-          icon={Scale}
-          title={t(`orders.dispute.decided.${dispute.outcome}`)}
-          message={t('admin.disputeDecided')}
-        >
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        </Outcome>
-      </Screen>
-    );
-
+  const language = useLanguage();
+  const { disputeId, isAnswerRead } = route.params;
+  const query = useApiQuery(disputeRoutes.get, { params: { id: disputeId } });
   return (
     <Screen
+      scroll={false}
       title={t('orders.dispute.decision')}
-      subtitle={dispute?.order.reference}
-      footer={
-        <SubmitButton
-          control={control}
-          label={t('orders.desk.send')}
-          disabled={!online}
-
-          onPress={send}
-        />
-      }
+      subtitle={query.data?.order.reference}
     >
-      {dispute?.answeredAt === null && (
-        <Callout tone="warning" message={t('orders.dispute.unanswered')} />
-      )}
-      <FormChoiceField
-        control={control}
-        name="outcome"
-        layout="cards"
-        label={t('orders.desk.inFavourOf')}
-        options={[
-          {
-            value: 'buyer',
-            label: t('orders.handover.buyer'),
-            hint: dispute?.order.buyer?.companyName,
-          },
-          {
-            value: 'seller',
-            label: t('orders.handover.cooperative'),
-            hint: dispute?.order.cooperative.name,
-          },
-        ]}
-      />
-      <FormTextField
-        control={control}
-        name="note"
-        multiline
-        optional
-        label={t('orders.desk.note')}
-        hint={t('orders.desk.final')}
-      />
-      <DiscardGuard control={control} />
+      <QueryView query={query}>
+        {dispute =>
+          dispute.outcome === 'open' ? (
+            <DecisionForm dispute={dispute} wasAnswerRead={isAnswerRead} />
+          ) : (
+            // By a colleague, or by a send whose answer was lost.
+            <Outcome
+              icon={Scale}
+              title={formatDecision(
+                { outcome: dispute.outcome, remedy: dispute.remedy },
+                language,
+              )}
+              message={t('admin.disputeDecided')}
+            >
+              <Button
+                label={t('common.done')}
+                onPress={() => navigation.goBack()}
+              />
+            </Outcome>
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -2,6 +2,8 @@ import {
   disputeRoutes,
   type ListedDispute,
 } from '@kwian/core/contract/orders/disputes';
+import { formatLotName, toLotFacts } from '@kwian/core/format/lotName';
+import { formatRemedy, OUTCOME_NAMES } from '@kwian/core/format/orderStates';
 import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
@@ -11,16 +13,18 @@ import { AppText } from '../../../components/display/AppText';
 import { Badge } from '../../../components/display/Badge';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
-import { Row } from '../../../components/layout/Stack';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { buyerName } from '../../../components/order/buyerName';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useApiList } from '../../../hooks/api/useApiList';
+import { useLanguage } from '../../../i18n/i18n';
 import { useFormat } from '../../../i18n/useFormat';
 
 function ProgressBadge({ dispute }: { dispute: ListedDispute }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   if (dispute.outcome !== 'open')
-    return <Badge label={t(`orders.dispute.decided.${dispute.outcome}`)} />;
+    return <Badge label={OUTCOME_NAMES[dispute.outcome][language]} />;
   return dispute.answeredAt ? (
     <Badge tone="info" label={t('orders.desk.answered')} />
   ) : (
@@ -35,9 +39,7 @@ function DisputeCard({ dispute }: { dispute: ListedDispute }): ReactElement {
   const { order } = dispute;
   return (
     <Card
-      onPress={() =>
-        navigation.navigate('AdminDispute', { disputeId: dispute.id })
-      }
+      onPress={() => navigation.navigate('AdminOrder', { orderId: order.id })}
     >
       <Row justify="space-between">
         <AppText variant="strong" color="label">
@@ -45,11 +47,24 @@ function DisputeCard({ dispute }: { dispute: ListedDispute }): ReactElement {
         </AppText>
         <ProgressBadge dispute={dispute} />
       </Row>
-      <AppText numberOfLines={2}>
-        {dispute.reason ?? t('orders.dispute.erased')}
-      </AppText>
+      <Stack gap="none">
+        <AppText variant="label">
+          {t(`orders.dispute.complaintOf.${dispute.raisedBy}`)}
+        </AppText>
+        <AppText numberOfLines={2}>
+          {dispute.reason ?? t('orders.dispute.erased')}
+        </AppText>
+      </Stack>
+      {dispute.remedy && (
+        <AppText variant="label" color="label">
+          {formatRemedy(dispute.remedy, format.language)}
+        </AppText>
+      )}
       <AppText variant="caption" color="muted">
-        {format.join(buyerName(order, t), order.cooperative.name)}
+        {format.join(
+          formatLotName(toLotFacts(order), format.language),
+          buyerName(order, t),
+        )}
       </AppText>
       <Row justify="space-between">
         <AppText variant="caption" color="muted">

@@ -1,9 +1,11 @@
+import { AdminOrderScreen } from './AdminOrderScreen';
+import { AdminOrdersScreen } from './AdminOrdersScreen';
 import { DecideDisputeScreen } from './DecideDisputeScreen';
-import { DisputeScreen } from './DisputeScreen';
 import { DisputesScreen } from './DisputesScreen';
 
 export const adminDisputeScreens = {
   AdminDisputes: DisputesScreen,
-  AdminDispute: DisputeScreen,
+  AdminOrders: AdminOrdersScreen,
+  AdminOrder: AdminOrderScreen,
   DecideDispute: DecideDisputeScreen,
 };

@@ -1,7 +1,7 @@
-import { AnswerDisputeScreen } from './AnswerDisputeScreen';
 import { MarkDeliveredScreen } from './MarkDeliveredScreen';
+import { RecordLoadScreen } from './RecordLoadScreen';
 
 export const deliveryScreens = {
   MarkDelivered: MarkDeliveredScreen,
-  AnswerDispute: AnswerDisputeScreen,
+  RecordLoad: RecordLoadScreen,
 };

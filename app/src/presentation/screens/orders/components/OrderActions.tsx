@@ -1,5 +1,8 @@
-import type { Order } from '@kwian/core/contract/orders/orders';
-import { canMove } from '@kwian/core/rules/orders/orderStates';
+import type { Order, OrderDetail } from '@kwian/core/contract/orders/orders';
+import { isCompleteDelivery } from '@kwian/core/rules/orders/deliveryResult';
+import { canEditLoads } from '@kwian/core/rules/orders/orderActions';
+import { isDeliveryDue, type Side } from '@kwian/core/rules/orders/orderStates';
+import { sumCountedKg } from '@kwian/core/rules/orders/weighing';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,71 +12,71 @@ import { useOnline } from '../../../hooks/connection/useOnline';
 import { useSide } from '../../../hooks/orders/useSide';
 import { ReceiveSheet } from './ReceiveSheet';
 
-function SellerAction({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const answers = order.state === 'disputed';
-  return (
-    <Button
-      label={t(answers ? 'orders.task.answer' : 'orders.delivery.mark')}
-      disabled={!useOnline()}
-      onPress={() =>
-        navigation.navigate(answers ? 'AnswerDispute' : 'MarkDelivered', {
-          orderId: order.id,
-        })
-      }
-    />
-  );
+const ACTION_LABELS = {
+  AnswerDispute: 'orders.task.answer',
+  MarkDelivered: 'orders.delivery.mark',
+  RecordLoad: 'orders.delivery.load.add',
+  RaiseDispute: 'orders.dispute.raise',
+  receive: 'orders.receive.action',
+} as const;
+
+/** Each but `receive` is the name of a screen. */
+type OrderAction = keyof typeof ACTION_LABELS;
+
+/** The likeliest action comes first. */
+function getActions(order: Order, side: Side): OrderAction[] {
+  const { state, loads, qtyT } = order;
+  const answer: OrderAction[] =
+    state === 'disputed' && order.waitsFor.includes(side)
+      ? ['AnswerDispute']
+      : [];
+  if (side === 'buyer') {
+    if (state === 'delivered') return ['receive', 'RaiseDispute'];
+    return state === 'late' ? ['RaiseDispute'] : answer;
+  }
+  if (!isDeliveryDue(state))
+    return canEditLoads(order) ? [...answer, 'RecordLoad'] : answer;
+  const hasMoreToCome =
+    loads.length > 0 && !isCompleteDelivery(sumCountedKg(loads), qtyT);
+  return hasMoreToCome
+    ? ['RecordLoad', 'MarkDelivered']
+    : ['MarkDelivered', 'RecordLoad'];
 }
 
-function BuyerActions({
-  order,
-  onReceive,
-}: {
-  order: Order;
-  onReceive: () => void;
-}): ReactElement {
+export function OrderActions({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const online = useOnline();
-  return (
-    <>
-      {canMove(order.state, 'received') && (
-        <Button
-          label={t('orders.receive.action')}
-          disabled={!online}
-          onPress={onReceive}
-        />
-      )}
-      <Button
-        small
-        variant="secondary"
-        label={t('orders.dispute.raise')}
-        disabled={!online}
-        onPress={() =>
-          navigation.navigate('RaiseDispute', { orderId: order.id })
-        }
-      />
-    </>
-  );
-}
-
-export function OrderActions({ order }: { order: Order }): ReactElement {
   const side = useSide();
-  const [receiving, setReceiving] = useState(false);
+  const online = useOnline();
+  const [isReceiving, setReceiving] = useState(false);
+  const actions = getActions(order, side);
+  const mainAction =
+    order.waitsFor.includes(side) && actions[0] !== 'RaiseDispute'
+      ? actions[0]
+      : undefined;
   return (
     <>
-      {order.waitsFor.includes(side) && (
+      {actions.length > 0 && (
         <ScreenFooter>
-          {side === 'buyer' ? (
-            <BuyerActions order={order} onReceive={() => setReceiving(true)} />
-          ) : (
-            <SellerAction order={order} />
-          )}
+          {actions.map(action => (
+            <Button
+              key={action}
+              small={action !== mainAction}
+              variant={action === mainAction ? 'primary' : 'secondary'}
+              label={t(ACTION_LABELS[action])}
+              // A form can be filled in without a signal, as it keeps a draft.
+              disabled={action === 'receive' && !online}
+              onPress={() =>
+                action === 'receive'
+                  ? setReceiving(true)
+                  : navigation.navigate(action, { orderId: order.id })
+              }
+            />
+          ))}
         </ScreenFooter>
       )}
-      {/* Closed by the order's state, which also covers a confirmation whose answer was lost. */}
-      {receiving && order.state !== 'received' && (
+      {/* Only this buyer can confirm, so the order also settles a confirmation whose answer was lost. */}
+      {isReceiving && !order.receivedAt && (
         <ReceiveSheet order={order} onClose={() => setReceiving(false)} />
       )}
     </>

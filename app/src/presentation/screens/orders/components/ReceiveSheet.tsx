@@ -1,46 +1,68 @@
-import { orderRoutes, type Order } from '@kwian/core/contract/orders/orders';
-import type { ReactElement } from 'react';
+import {
+  orderRoutes,
+  type OrderDetail,
+} from '@kwian/core/contract/orders/orders';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/display/Callout';
-import { DetailRow } from '../../../components/display/DetailRow';
+import { ValueRows } from '../../../components/order/ValueRows';
 import { WeightRows } from '../../../components/order/WeightRows';
 import { ConfirmSheet } from '../../../components/overlays/ConfirmSheet';
 import { useOnline } from '../../../hooks/connection/useOnline';
-import { useOrderMove } from '../../../hooks/orders/useOrderMove';
-import { useFormat } from '../../../i18n/useFormat';
+import { useOrderCommand } from '../../../hooks/orders/useOrderCommand';
 
 interface ReceiveSheetProps {
-  order: Order;
+  order: OrderDetail;
   onClose: () => void;
 }
 
+/** Its figures change only at the buyer's request, so a tap never confirms unseen ones. */
 export function ReceiveSheet({
   order,
   onClose,
 }: ReceiveSheetProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const online = useOnline();
-  const receive = useOrderMove(orderRoutes.receive);
+  const receive = useOrderCommand(orderRoutes.receive);
+  const [shown, setShown] = useState(order);
+  const isOutdated = shown.revision !== order.revision;
+
+  function showLatest(): void {
+    receive.reset();
+    setShown(order);
+  }
+
   return (
     <ConfirmSheet
       title={t('orders.receive.title')}
       confirmLabel={t('orders.receive.action')}
-      disabled={!online}
+      disabled={!online || isOutdated}
       busy={receive.isPending}
-      error={receive.error}
-      onConfirm={() => receive.mutate({ params: { id: order.id } })}
+      error={isOutdated ? null : receive.error}
+      onConfirm={() =>
+        receive.mutate({
+          params: { id: order.id },
+          body: { revision: shown.revision },
+        })
+      }
       onClose={onClose}
     >
-      <Callout tone="warning" message={t('orders.receive.warning')} />
-      {order.weighedT !== null && (
-        <WeightRows order={order} weighedT={order.weighedT} />
+      {isOutdated ? (
+        <Callout
+          tone="danger"
+          message={t('orders.receive.changed')}
+          action={{
+            label: t('orders.receive.showChanged'),
+            onPress: showLatest,
+          }}
+        />
+      ) : (
+        <Callout tone="warning" message={t('orders.receive.warning')} />
       )}
-      <DetailRow
-        strong
-        label={t('orders.total')}
-        value={format.baht(order.totalTHB)}
-      />
+      {shown.weighedT !== null && (
+        <WeightRows order={shown} weighedT={shown.weighedT} />
+      )}
+      <ValueRows order={shown} />
     </ConfirmSheet>
   );
 }

@@ -1,16 +1,19 @@
+import type { Route } from '@kwian/core/contract/common/route';
 import {
   orderRoutes,
   type OrderDetail,
+  type orderDetailSchema,
 } from '@kwian/core/contract/orders/orders';
 import { useQueryClient } from '@tanstack/react-query';
 import { queryKeyOf } from '../../store/queryKeys';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 
-type MoveRoute = (typeof orderRoutes)[
-  'receive' | 'dispute' | 'deliver' | 'answerDispute'];
+type OrderCommand = Route & { response: typeof orderDetailSchema };
 
-/** Shows the moved order at once, so that on a slow link its old buttons are not offered again. */
-export function useOrderMove<R extends MoveRoute>(route: R): ApiMutation<R> {
+/** Shows the changed order at once, so that on a slow link its old buttons are not offered again. */
+export function useOrderCommand<R extends OrderCommand>(
+  route: R,
+): ApiMutation<R> {
   const client = useQueryClient();
   return useApiMutation(route, {
     onSuccess: answer => {

@@ -1,0 +1,70 @@
+import type {
+  DeliveryInput,
+  LoadEntry,
+  LoadInput,
+} from '@kwian/core/contract/orders/loads';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { z } from 'zod';
+import { useFormDraft } from '../../form/useFormDraft';
+import { useSchemaForm, type SchemaForm } from '../../form/useSchemaForm';
+import {
+  createWeighingSchema,
+  type WeighingRules,
+  type WeighingValues,
+} from './weighingSchema';
+
+interface Options extends WeighingRules {
+  draftKey: string;
+  initial?: Partial<LoadEntry>;
+}
+
+export interface WeighingForm extends SchemaForm<
+  WeighingValues,
+  DeliveryInput
+> {
+  /** As the form opened. A load whose answer was lost must not count against its own resending. */
+  options: Options;
+  schema: z.ZodType<DeliveryInput, WeighingValues>;
+  discardDraft: () => void;
+  isClosed: boolean;
+  /** Leaves the screen after a save. */
+  close: () => void;
+}
+
+export const toLoadInput = ({
+  weighedT = 0,
+  ...input
+}: DeliveryInput): LoadInput => ({ ...input, netT: weighedT });
+
+/** The form of a load, a last load or a buyer's reading, with its draft. */
+export function useWeighingForm(currentOptions: Options): WeighingForm {
+  const navigation = useNavigation();
+  const [options] = useState(currentOptions);
+  const [schema] = useState(() => createWeighingSchema(options));
+  const { draftKey, initial = {} } = options;
+  const form = useSchemaForm(schema, {
+    entry: 'net',
+    weighedT: String(initial.netT ?? ''),
+    grossKg: '',
+    tareKg: '',
+    drcPercent: String(initial.drcPercent ?? ''),
+    moisturePercent: String(initial.moisturePercent ?? ''),
+    transportReference: initial.transportReference ?? '',
+    photoUrls: initial.photoUrls ?? [],
+  });
+  const discardDraft = useFormDraft(draftKey, form);
+
+  // Leaving waits one render, in which the form's DiscardGuard unmounts.
+  const [isClosed, setClosed] = useState(false);
+  useEffect(() => {
+    if (isClosed) navigation.goBack();
+  }, [isClosed, navigation]);
+
+  function close(): void {
+    discardDraft();
+    setClosed(true);
+  }
+
+  return { ...form, options, schema, discardDraft, isClosed, close };
+}

@@ -1,0 +1,71 @@
+import { expect, it } from '@jest/globals';
+import {
+  orderRoutes,
+  type OrderDetail,
+} from '@kwian/core/contract/orders/orders';
+import { orderRefusals } from '@kwian/core/contract/refusals/orders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ExportOrdersScreen } from '../../src/presentation/screens/orders/ExportOrdersScreen';
+import { OrderDetailScreen } from '../../src/presentation/screens/orders/OrderDetailScreen';
+import { WeighLoadScreen } from '../../src/presentation/screens/orders/WeighLoadScreen';
+import { tap, type } from '../offer/clerk';
+import { settle, TestApp } from '../support/TestApp';
+import { createDeliveredOrder, route, sampleOrder } from './sampleOrder';
+
+async function openOrder(order: OrderDetail) {
+  const app = new TestApp();
+  app.api.answer(orderRoutes.get, order);
+  await app.show(<OrderDetailScreen route={route} />);
+  return app;
+}
+
+it('confirms only the figures that the sheet shows', async () => {
+  const app = await openOrder(createDeliveredOrder(30));
+  await tap('Confirm received');
+  const getSheetButton = () =>
+    screen.getAllByRole('button', { name: 'Confirm received' }).at(-1);
+
+  app.api.answer(orderRoutes.get, { ...createDeliveredOrder(33), revision: 2 });
+  await app.emit('data:changed', { areas: ['orders'] });
+  expect(getSheetButton()).toBeDisabled();
+
+  await tap('Show the new figures');
+  await settle(() => fireEvent.press(getSheetButton()));
+  expect(app.api.callsTo(orderRoutes.receive)).toMatchObject([
+    { body: { revision: 2 } },
+  ]);
+});
+
+it("starts a buyer's weighing of dry goods from the cooperative's DRC", async () => {
+  const app = new TestApp();
+  app.api.answer(orderRoutes.get, {
+    ...createDeliveredOrder(30.3, { drcPercent: 31 }),
+    symbol: { ...sampleOrder.symbol, weightBasis: 'dry' },
+    definition: { ...sampleOrder.definition, weightBasis: 'dry' },
+  });
+  await app.show(
+    <WeighLoadScreen
+      route={{ params: { ...route.params, loadId: 'load-1' } }}
+    />,
+  );
+  await type('Weighed tonnes', '30');
+  expect(screen.getByText('9.3 dry t')).toBeTruthy();
+});
+
+it('says that the photos of a deleted buyer were removed', async () => {
+  await openOrder({ ...createDeliveredOrder(30), buyer: null });
+  expect(screen.getByText(/photos were removed/)).toBeTruthy();
+  expect(screen.queryByText('No delivery photos')).toBeNull();
+});
+
+it('shares no file for an empty range, and says why', async () => {
+  const app = new TestApp();
+  app.api.refuse(orderRoutes.exportWorkbook, orderRefusals.export_empty());
+  await app.show(<ExportOrdersScreen />);
+  await tap('Export for Excel');
+  expect(app.api.callsTo(orderRoutes.exportWorkbook)).toMatchObject([
+    { query: { refuseEmpty: true } },
+  ]);
+  expect(screen.getByText(/No orders closed on these days/)).toBeTruthy();
+  expect(app.device.sharing.shareFile).not.toHaveBeenCalled();
+});

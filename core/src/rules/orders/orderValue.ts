@@ -1,0 +1,28 @@
+import type { Order } from '../../contract/orders/orders';
+import { bahtToSatang, tonnesToKg, totalSatang } from '../common/money';
+import { isFinished } from './orderStates';
+
+type ValuedOrder = Pick<
+  Order,
+  | 'state'
+  | 'qtyT'
+  | 'priceTHB'
+  | 'weighedT'
+  | 'deliveredAt'
+  | 'cancelledBy'
+  | 'reductionTHB'
+>;
+
+/** The weighed quantity once delivery is over, and the contract's until then or without a weighing. */
+export function getFinalKg(order: ValuedOrder): number {
+  if (order.cancelledBy) return 0;
+  const isDeliveryOver = order.deliveredAt !== null || isFinished(order.state);
+  return tonnesToKg((isDeliveryOver ? order.weighedT : null) ?? order.qtyT);
+}
+
+export const getFinalSatang = (order: ValuedOrder): number =>
+  Math.max(
+    0,
+    totalSatang(getFinalKg(order), order.priceTHB) -
+      bahtToSatang(order.reductionTHB),
+  );

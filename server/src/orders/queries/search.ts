@@ -1,0 +1,99 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Page, PageQuery } from '@kwian/core/contract/common/paging';
+import type { Order } from '@kwian/core/contract/orders/orders';
+import { searchKey } from '@kwian/core/rules/common/typedInput';
+import pLimit from 'p-limit';
+import type { QueryContext } from '../../platform/context';
+import { readCursor, toPage } from '../../platform/database/paging';
+import { buildLotCondition, searchLots } from '../../services/search/lotSearch';
+import { SELECT_ORDERS, type OrderRow } from '../orderRows';
+import { parseOrderReference } from '../reference';
+import { toOrder } from './detail';
+
+const ORDERS_PER_SLICE = 300;
+
+/** An SQL condition on `orders o`, with its named parameters. */
+export interface OrderCondition {
+  sql: string;
+  values: Record<string, unknown>;
+}
+
+// However many searches are running, one turn of the event loop scans one slice.
+const sliceQueue = pLimit(1);
+
+const buildContainsKey = (column: string): string =>
+  `instr(replace(replace(lower(${column}), ' ', ''), '-', ''), @key)`;
+
+const MATCHES_ANY_FIELD = `o.number = @orderNumber OR a.lot_number = @lotNumber
+  OR ${buildLotCondition('a')}
+  OR ${buildContainsKey("concat_ws('|', o.buyer_company, o.buyer_code, o.cooperative_name, o.transport_reference)")}
+  OR EXISTS (SELECT 1 FROM loads l WHERE l.order_number = o.number AND ${buildContainsKey('l.transport_reference')})`;
+
+function buildMatch(context: QueryContext, search: string): OrderCondition {
+  const key = searchKey(search);
+  const [, lotWord, lotNumber] = /^(lot|ล็อต)?(\d{1,9})$/.exec(key) ?? [];
+  const values = {
+    key,
+    orderNumber: parseOrderReference(key),
+    lotNumber: lotNumber && Number(lotNumber),
+  };
+  if (key === '') return { sql: 'TRUE', values };
+  if (lotWord) return { sql: 'a.lot_number = @lotNumber', values };
+  return {
+    sql: MATCHES_ANY_FIELD,
+    values: { ...values, ...searchLots(context, search).values },
+  };
+}
+
+/** "KW-100-042" names one order, which needs no scan. */
+function narrowScope(scope: OrderCondition, search: string): OrderCondition {
+  const key = searchKey(search);
+  return key.startsWith('kw') && parseOrderReference(key)
+    ? { ...scope, sql: `o.number = @orderNumber AND ${scope.sql}` }
+    : scope;
+}
+
+/** Pages the orders in `scope` that match `search`, newest first. */
+export async function searchOrders(
+  context: QueryContext,
+  scope: OrderCondition,
+  { search = '', cursor, limit }: PageQuery & { search?: string },
+): Promise<Page<Order>> {
+  const { store } = context;
+  const match = buildMatch(context, search);
+  const selectSlice = `
+    SELECT o.number, (${match.sql}) AS is_match
+    FROM (SELECT number FROM orders o WHERE ${narrowScope(scope, search).sql} AND o.number < @before
+          ORDER BY number DESC LIMIT ${ORDERS_PER_SLICE}) slice
+    CROSS JOIN orders o ON o.number = slice.number
+    CROSS JOIN auctions a ON a.id = o.auction_id
+    ORDER BY o.number DESC`;
+
+  const numbers: number[] = [];
+  let before: number | undefined = readCursor<[number]>(cursor, [
+    Number.MAX_SAFE_INTEGER,
+  ])[0];
+  while (before !== undefined && numbers.length <= limit) {
+    const values: object = { ...scope.values, ...match.values, before };
+    const slice = await sliceQueue(async () => {
+      await nextTurn();
+      return store.all<{ number: number; is_match: number | null }>(
+        selectSlice,
+        values,
+      );
+    });
+    numbers.push(...slice.filter(row => row.is_match).map(row => row.number));
+    before = slice[ORDERS_PER_SLICE - 1]?.number;
+  }
+
+  const rows = store.all<OrderRow>(
+    `${SELECT_ORDERS} WHERE o.number IN (SELECT value FROM json_each(?)) ORDER BY o.number DESC`,
+    JSON.stringify(numbers.slice(0, limit + 1)),
+  );
+  return toPage(
+    rows,
+    limit,
+    row => [row.number],
+    row => toOrder(context, row),
+  );
+}
