@@ -24,6 +24,9 @@ const NETWORK_REPORTS = [
   /^WebSocket connection to .* failed/,
 ];
 
+// Gesture Handler loads Reanimated, which remarks on the `reducedMotion` set below.
+const REDUCED_MOTION_REPORT = /^\[Reanimated\] Reduced motion setting/;
+
 export interface PhoneSetup {
   language?: Language;
   colorScheme?: 'light' | 'dark';
@@ -41,7 +44,7 @@ interface Launch {
 /** One person's phone: a browser context with its own storage and network. */
 export class Phone {
   private readonly complaints: string[] = [];
-  private readonly tolerated = [...NETWORK_REPORTS];
+  private readonly tolerated = [...NETWORK_REPORTS, REDUCED_MOTION_REPORT];
 
   private constructor(readonly page: Page) {
     page.on('pageerror', error =>
