@@ -8,7 +8,9 @@ export class AccountDriver {
 
   constructor(readonly page: Page) {
     this.offlineBanner = this.text('Offline – data may be stale');
-    this.troubleBanner = this.offlineBanner.or(this.text('Reconnecting'));
+    this.troubleBanner = this.offlineBanner
+      .or(this.text('Reconnecting'))
+      .or(this.text('Updating – data may be stale'));
   }
 
   button(name: string): Locator {

@@ -75,7 +75,7 @@ describe('a list', () => {
     app.api.refuse(auctionRoutes.list, outage);
     await app.emit('data:changed', { areas: ['auctions'] });
     expect(screen.queryByText('lot-a')).not.toBeNull();
-    expect(screen.queryByText(OFFLINE)).not.toBeNull();
+    expect(screen.queryByText('Updating – data may be stale')).not.toBeNull();
   });
 
   it('fetches again for a change that came during a fetch', async () => {

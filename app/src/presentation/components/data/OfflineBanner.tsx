@@ -9,7 +9,7 @@ import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/Stack';
 
-const ICONS = { offline: WifiOff, reconnecting: RefreshCw };
+const ICONS = { offline: WifiOff, reconnecting: RefreshCw, stale: RefreshCw };
 
 /** Lies under the status bar, above the screen. */
 export function OfflineBanner({

@@ -4,6 +4,10 @@ export const shell = {
     th: 'ออฟไลน์ – ข้อมูลอาจไม่เป็นปัจจุบัน',
   },
   reconnecting: { en: 'Reconnecting', th: 'กำลังเชื่อมต่อใหม่' },
+  stale: {
+    en: 'Updating – data may be stale',
+    th: 'กำลังอัปเดต – ข้อมูลอาจไม่เป็นปัจจุบัน',
+  },
   notSaved: {
     title: { en: 'Not on this phone yet', th: 'ยังไม่มีข้อมูลนี้ในเครื่อง' },
     message: {
