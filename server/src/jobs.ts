@@ -9,6 +9,7 @@ import { orderJobs } from './orders/jobs';
 import { idempotencyJobs } from './platform/idempotency/keyRecords';
 import type { Job } from './platform/jobs/job';
 import { notificationJobs } from './services/notifications/jobs';
+import { searchJobs } from './services/search/jobs';
 import { uploadJobs } from './services/uploads/jobs';
 
 /** In the order in which they catch up after downtime. */
@@ -22,5 +23,6 @@ export const allJobs: readonly Job<AuctionContext>[] = [
   ...uploadJobs,
   ...authJobs,
   ...accountJobs,
+  ...searchJobs,
   ...idempotencyJobs,
 ];

@@ -115,7 +115,11 @@ export const auctionDetailSchema = auctionSchema.extend({
 });
 export type AuctionDetail = z.output<typeof auctionDetailSchema>;
 
+export const MAX_AUCTION_SEARCH_LENGTH = 120;
+
 const auctionQuery = pageQuery.extend({
+  /** A lot number, or words of the goods, cooperative and province. */
+  search: optional(z.string().max(MAX_AUCTION_SEARCH_LENGTH)),
   status: optional(auctionStatus),
   commodity: optional(commodity),
   symbolId: optional(id),

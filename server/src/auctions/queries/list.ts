@@ -1,7 +1,6 @@
 import type {
   AuctionPage,
   AuctionQuery,
-  AuctionStatus,
 } from '@kwian/core/contract/auctions/auctions';
 import {
   getEndedSinceMs,
@@ -13,8 +12,9 @@ import { readCursor, toPage } from '../../platform/database/paging';
 import type { AuctionQueryContext } from '../context';
 import { findOwnAutoBid, findPosition } from './positions';
 import { toAuction, type AuctionRow } from './reading';
+import { getListGroups, type ListGroup } from './search';
 
-type ListedRow = AuctionRow & { sorted_at: number };
+type ListedRow = AuctionRow & { group_index: number; sorted_at: number };
 
 /** The index that a group is read through, and the columns by which that orders it. */
 interface Source {
@@ -37,15 +37,17 @@ const BIDDING_HISTORY: Source = {
 
 /** The narrowest index, so that a rare filter never walks through the whole history. */
 function sourceOf(
-  status: AuctionStatus,
+  { status, index }: ListGroup,
   actor: Actor,
   query: AuctionQuery,
 ): Source {
-  if (status === 'scheduled') return indexed('auctions_upcoming', 'starts_at');
+  if (status === 'scheduled')
+    return indexed(index ?? 'auctions_upcoming', 'starts_at');
   if (query.mine && isFinished(status) && !query.closedToday) {
     return BIDDING_HISTORY;
   }
   if (actor.role === 'seller') return indexed('auctions_by_cooperative');
+  if (index) return indexed(index);
   if (query.symbolId || query.followed) return indexed('auctions_by_symbol');
   return indexed(query.commodity ? 'auctions_by_commodity' : 'auctions_by_end');
 }
@@ -63,15 +65,17 @@ const symbolsSql = (query: AuctionQuery): string =>
   ])}`;
 
 function groupSql(
-  status: AuctionStatus,
+  group: ListGroup,
   actor: Actor,
   query: AuctionQuery,
   isResumed: boolean,
 ): string {
-  const { from, time, id } = sourceOf(status, actor, query);
+  const { status } = group;
+  const { from, time, id } = sourceOf(group, actor, query);
   const [beyond, direction] = isFinished(status) ? ['<', 'DESC'] : ['>', 'ASC'];
   const conditions = [
     `status = '${status}'`,
+    group.condition,
     actor.role === 'seller' && 'cooperative_id = @cooperativeId',
     query.commodity && 'commodity = @commodity',
     (query.symbolId || query.followed) && `symbol_id IN (${symbolsSql(query)})`,
@@ -81,7 +85,7 @@ function groupSql(
     query.closedToday && isFinished(status) && 'ends_at >= @endedSinceMs',
     isResumed && `(${time}, ${id}) ${beyond} (@afterMs, @afterId)`,
   ];
-  return `SELECT auctions.*, ${time} AS sorted_at FROM ${from}
+  return `SELECT auctions.*, @groupIndex AS group_index, ${time} AS sorted_at FROM ${from}
     WHERE ${allOf(conditions)}
     ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT @limit`;
 }
@@ -91,7 +95,8 @@ export function listAuctions(
   actor: Actor,
   query: AuctionQuery,
 ): AuctionPage {
-  const groups = getListedStatuses(query);
+  const statuses = getListedStatuses(query);
+  const groups = getListGroups(context, statuses, { ...query, ...actor });
   const [afterGroup, afterMs, afterId] = readCursor<[number, number, string]>(
     query.cursor,
     [-1, 0, ''],
@@ -106,17 +111,24 @@ export function listAuctions(
   };
 
   const rows: ListedRow[] = [];
-  for (const [group, status] of groups.entries()) {
+  for (const [groupIndex, group] of groups.entries()) {
     const limit = query.limit + 1 - rows.length;
-    if (group < afterGroup || limit === 0) continue;
-    const sql = groupSql(status, actor, query, group === afterGroup);
-    rows.push(...context.store.all<ListedRow>(sql, { ...values, limit }));
+    if (groupIndex < afterGroup || limit === 0) continue;
+    const sql = groupSql(group, actor, query, groupIndex === afterGroup);
+    rows.push(
+      ...context.store.all<ListedRow>(sql, {
+        ...values,
+        ...group.values,
+        groupIndex,
+        limit,
+      }),
+    );
   }
 
   const page = toPage(
     rows,
     query.limit,
-    row => [groups.indexOf(row.status), row.sorted_at, row.id],
+    row => [row.group_index, row.sorted_at, row.id],
     row => ({
       ...toAuction(context, row),
       myPosition: findPosition(context, row, actor.userId),

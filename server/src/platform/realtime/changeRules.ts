@@ -155,6 +155,18 @@ export const CHANGE_RULES: readonly ChangeRule[] = [
       [toCooperative(), 'offers'],
     ],
   },
+  {
+    table: 'symbol_uses',
+    targets: [
+      [
+        toCooperative(
+          "(SELECT coalesce(cooperative_id, '') FROM symbols WHERE id = row.symbol_id)",
+        ),
+        'symbols',
+        'row.symbol_id',
+      ],
+    ],
+  },
   { table: 'symbols', targets: [[EVERYONE, 'symbols', 'row.id']] },
   {
     table: 'users',
