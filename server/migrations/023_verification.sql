@@ -81,7 +81,9 @@ DROP TABLE old_licence_expiries;
 CREATE INDEX licence_expiries_by_day ON licence_expiries (expires_on);
 CREATE INDEX licence_expiries_by_notice ON licence_expiries (next_notice_at) WHERE next_notice_at IS NOT NULL;
 
-CREATE INDEX audit_log_lot_reasons ON audit_log (ref_id, note)
+-- Erasure reads every reason that was typed for a lot.
+CREATE INDEX auctions_with_reason ON auctions (id, cancel_reason) WHERE cancel_reason IS NOT NULL;
+CREATE INDEX audit_log_lot_reasons ON audit_log (ref_id, note, action)
 WHERE action IN ('auction_cancelled', 'auction_held', 'bid_voided') AND note IS NOT NULL;
 
 DROP TRIGGER audit_log_keep_facts;

@@ -2,7 +2,6 @@ import { accountRoutes } from '@kwian/core/contract/admin/account';
 import { toIso } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import type { Client } from '../support/client';
 import { foundOnDisk } from '../support/disk';
 import { startMarket, type TestMarket } from '../support/testMarket';
 import { Desk } from '../verification/desk';
@@ -16,11 +15,6 @@ beforeEach(async () => {
 afterEach(() => market.stop());
 
 const taxId = '0105536112014';
-
-async function erase(buyer: Client) {
-  const { id } = await buyer.call(accountRoutes.requestDeletion);
-  await market.admin.call(accountRoutes.completeDeletion, { params: { id } });
-}
 
 async function createSuspendedBuyer() {
   const buyer = await market.buyer({ taxId, phone: '0861112233' });
@@ -38,7 +32,7 @@ it('shows the admin that a request comes from a suspended buyer', async () => {
 });
 
 it('flags the same tax ID after an erasure and a restart, without storing it', async () => {
-  await erase(await createSuspendedBuyer());
+  await desk.erase(await createSuspendedBuyer());
   const erasedAt = toIso(market.clock.now());
   expect(foundOnDisk(market.dataDir, [taxId])).toEqual([]);
 
@@ -49,7 +43,7 @@ it('flags the same tax ID after an erasure and a restart, without storing it', a
 });
 
 it('drops the flag after two years', async () => {
-  await erase(await createSuspendedBuyer());
+  await desk.erase(await createSuspendedBuyer());
   const newcomer = await market.pendingBuyer({ taxId });
   await market.advance(729 * DAY_MS);
   expect((await desk.file(newcomer)).erasedMatch).not.toBeNull();
@@ -59,6 +53,6 @@ it('drops the flag after two years', async () => {
 });
 
 it('keeps no hash of a buyer who was not suspended', async () => {
-  await erase(await market.buyer({ taxId }));
+  await desk.erase(await market.buyer({ taxId }));
   expect(market.store.all('SELECT * FROM erased_identifiers')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { accountRoutes } from '@kwian/core/contract/admin/account';
 import {
   buyerRoutes,
   type Approval,
@@ -116,6 +117,13 @@ export class Desk {
     return this.market.admin.call(buyerRoutes.reinstate, {
       params: { userId },
       body: { reason },
+    });
+  }
+
+  async erase(user: Client): Promise<void> {
+    const { id } = await user.call(accountRoutes.requestDeletion);
+    await this.market.admin.call(accountRoutes.completeDeletion, {
+      params: { id },
     });
   }
 

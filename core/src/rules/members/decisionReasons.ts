@@ -36,8 +36,11 @@ export const READY_REASONS = {
   ],
 } satisfies Record<string, Localized[]>;
 
-/** A ready-made reason in its reader's language. A typed one stays as it was typed. */
-export const decisionReasonIn = (reason: string, language: Language): string =>
+export const findReadyReason = (reason: string): Localized | undefined =>
   Object.values(READY_REASONS)
     .flat()
-    .find(ready => Object.values(ready).includes(reason))?.[language] ?? reason;
+    .find(ready => ready.en === reason || ready.th === reason);
+
+/** A ready-made reason in its reader's language. A typed one stays as it was typed. */
+export const decisionReasonIn = (reason: string, language: Language): string =>
+  findReadyReason(reason)?.[language] ?? reason;

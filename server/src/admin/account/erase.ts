@@ -3,18 +3,21 @@ import {
   type DeletionRequest,
 } from '@kwian/core/contract/admin/account';
 import { accountRefusals } from '@kwian/core/contract/refusals/account';
+import type { AuctionContext } from '../../auctions/context';
+import { eraseBiddingData } from '../../auctions/erase';
 import { eraseProfile } from '../../members/profile/erase';
+import { findProfileRow } from '../../members/profile/reading';
 import { closeAccount } from '../../members/users/closeAccount';
 import { anonymiseOrders } from '../../orders/anonymise';
 import type { Admin } from '../../platform/actor';
-import type { ServerContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { eraseUploads } from '../../services/uploads/erase';
+import { eraseReasonsNaming } from './lotReasons';
 import { findRequest } from './requests';
 import { sweepErasedData } from './sweep';
 
 export function completeDeletion(
-  context: ServerContext,
+  context: AuctionContext,
   admin: Admin,
   requestId: string,
 ): DeletionRequest {
@@ -24,11 +27,14 @@ export function completeDeletion(
     if (state === 'done') throw accountRefusals.deletion_already_done();
     if (isHeld(holds)) throw accountRefusals.deletion_held(holds);
 
+    closeAccount(context, userId);
+    const profile = findProfileRow(context, userId);
+    if (profile) eraseReasonsNaming(context, profile);
+    eraseBiddingData(context, userId);
     eraseProfile(context, userId);
     eraseUploads(context, userId, anonymiseOrders(context, userId));
     store.run('DELETE FROM follows WHERE buyer_id = ?', userId);
     store.run('DELETE FROM enquiries WHERE lower(contact) = ?', email);
-    closeAccount(context, userId);
 
     store.run(
       "UPDATE deletion_requests SET state = 'done', completed_at = ? WHERE id = ?",

@@ -6,6 +6,7 @@ import {
 import type { BuyerNotice } from '@kwian/core/contract/notices/buyerNotices';
 import { buyerRefusals } from '@kwian/core/contract/refusals/buyers';
 import type { AuctionContext } from '../../auctions/context';
+import { resumeAutoBids } from '../../auctions/withdraw';
 import { holdPapers, releasePapers } from '../../members/profile/papers';
 import {
   getDetailsInForce,
@@ -27,7 +28,7 @@ import { suspend } from './suspension';
 
 /** Approves a profile or a change. A suspension stays as it is. */
 export function approve(
-  context: CommandContext,
+  context: AuctionContext,
   admin: Admin,
   buyerId: string,
   { revision, limitTHB, commodities = [...COMMODITIES] }: Approval,
@@ -58,6 +59,7 @@ export function approve(
       facts: { revision, commodities },
     });
     notifyOfApproval(context, row, commodities);
+    resumeAutoBids(context, buyerId);
   });
 }
 

@@ -1,6 +1,7 @@
 import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
 import type { AuctionContext } from '../../auctions/context';
 import { handle, type Handler } from '../../platform/http/handler';
+import { consentHandlers } from './consentHandlers';
 import { approve, reject } from './decisions';
 import { buyerFile, listBuyerFiles } from './files';
 import { setLimit } from './limits';
@@ -8,6 +9,7 @@ import { reinstate, suspend } from './suspension';
 import { getTradingRecord } from './tradingRecord';
 
 export const buyerHandlers: Handler<AuctionContext>[] = [
+  ...consentHandlers,
   handle(buyerRoutes.list, (context, { query }) =>
     listBuyerFiles(context, query),
   ),

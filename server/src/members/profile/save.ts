@@ -2,7 +2,6 @@ import type { Review } from '@kwian/core/contract/admin/buyers';
 import {
   profileDetailsSchema,
   TERMS_VERSION,
-  type Profile,
   type ProfileDetails,
   type ProfileInput,
 } from '@kwian/core/contract/members/profile';
@@ -19,7 +18,6 @@ import {
   findProfileRow,
   findRevision,
   hasPendingChange,
-  profileOf,
   toProfile,
   type ProfileRow,
 } from './reading';
@@ -31,8 +29,8 @@ export function saveProfile(
   userId: string,
   input: ProfileInput,
   spoken: Language,
-): Profile {
-  return context.store.transaction(() => {
+): void {
+  context.store.transaction(() => {
     const current = findProfileRow(context, userId);
     if (current) {
       editProfile(context, current, mergeDetails(context, current, input));
@@ -45,7 +43,6 @@ export function saveProfile(
       });
     }
     if (input.language) setLanguage(context, userId, input.language);
-    return profileOf(context, userId);
   });
 }
 

@@ -181,6 +181,7 @@ export const profile = {
   },
   limit: {
     title: { en: 'Trading limit', th: 'วงเงินซื้อ' },
+    left: { en: '{{amount}} left', th: 'คงเหลือ {{amount}}' },
     none: { en: 'No limit', th: 'ไม่จำกัด' },
   },
   newTerms: {
@@ -209,50 +210,6 @@ export const profile = {
       en: 'You accepted version {{version}} on {{time}}',
       th: 'คุณยอมรับฉบับที่ {{version}} เมื่อ {{time}}',
     },
-  },
-  photo: {
-    camera: {
-      pick: { en: 'Take photo', th: 'ถ่ายรูป' },
-      denied: {
-        en: 'Kwian needs the camera to take this photo. Allow it in settings, or choose from the gallery.',
-        th: 'แอปต้องใช้กล้องเพื่อถ่ายรูปนี้ กรุณาอนุญาตในการตั้งค่า หรือเลือกจากคลังรูป',
-      },
-      unavailable: {
-        en: 'The camera did not open. Choose from the gallery instead.',
-        th: 'เปิดกล้องไม่ได้ กรุณาเลือกจากคลังรูปแทน',
-      },
-    },
-    gallery: {
-      pick: { en: 'Choose from gallery', th: 'เลือกจากคลังรูป' },
-      denied: {
-        en: 'Kwian needs access to your photos to attach one. Allow it in settings, or use the camera.',
-        th: 'แอปต้องเข้าถึงคลังรูปเพื่อแนบรูป กรุณาอนุญาตในการตั้งค่า หรือใช้กล้องถ่าย',
-      },
-      unavailable: {
-        en: 'The gallery did not open. Use the camera instead.',
-        th: 'เปิดคลังรูปไม่ได้ กรุณาใช้กล้องถ่ายแทน',
-      },
-    },
-    retake: { en: 'Retake', th: 'เปลี่ยนรูป' },
-    uploading: { en: 'Sending photo…', th: 'กำลังส่งรูป…' },
-    unreadable: {
-      en: 'That file could not be read as a photo. Choose another.',
-      th: 'เปิดไฟล์นี้เป็นรูปไม่ได้ กรุณาเลือกรูปอื่น',
-    },
-    unsent: { en: 'The photo was not sent', th: 'ส่งรูปไม่สำเร็จ' },
-    resend: { en: 'Send it again', th: 'ส่งรูปอีกครั้ง' },
-    notLoaded: { en: 'Photo not loaded', th: 'โหลดรูปไม่ได้' },
-    position: {
-      en: 'Photo {{number}} of {{total}}',
-      th: 'รูปที่ {{number}} จาก {{total}}',
-    },
-    remove: { en: 'Remove photo {{number}}', th: 'นำรูปที่ {{number}} ออก' },
-    enlarge: { en: 'Enlarge {{label}}', th: 'ขยายดู{{label}}' },
-    previous: { en: 'Previous photo', th: 'รูปก่อนหน้า' },
-    next: { en: 'Next photo', th: 'รูปถัดไป' },
-    zoomIn: { en: 'Zoom in', th: 'ซูมเข้า' },
-    zoomOut: { en: 'Zoom out', th: 'ซูมออก' },
-    rotate: { en: 'Rotate', th: 'หมุนรูป' },
   },
   map: {
     pick: { en: 'Pick on map', th: 'ปักหมุดเอง' },

@@ -10,8 +10,8 @@ import { View } from 'react-native';
 import { CallMarket } from '../../components/account/CallMarket';
 import { STATUS_LOOKS } from '../../components/buyer/BuyerStatusBadge';
 import { commodityNames } from '../../components/buyer/commodityNames';
-import { formatTradingLimit } from '../../components/buyer/formatTradingLimit';
 import { ProfileAlerts } from '../../components/buyer/ProfileAlerts';
+import { TradingLimitRow } from '../../components/buyer/TradingLimitRow';
 import { Button } from '../../components/controls/Button';
 import { QueryView } from '../../components/data/QueryView';
 import { AppText } from '../../components/display/AppText';
@@ -94,10 +94,7 @@ function Standing({ profile }: { profile: Profile }): ReactElement {
                     label={t('profile.standing.mayBidOn')}
                     value={commodityNames(profile.approvedCommodities, t)}
                   />
-                  <DetailRow
-                    label={t('profile.limit.title')}
-                    value={formatTradingLimit(profile.limitTHB, t)}
-                  />
+                  <TradingLimitRow limitTHB={profile.limitTHB} />
                 </>
               ) : (
                 <DetailRow
