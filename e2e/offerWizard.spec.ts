@@ -2,6 +2,7 @@ import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { holidayRoutes } from '@kwian/core/contract/offers/holidays';
 import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { samplePhoto } from '../server/test/support/samples';
+import { CooperativeDriver } from './drivers/cooperative';
 import { OfferWizardDriver } from './drivers/offerWizard';
 import { expect, test } from './support/test';
 
@@ -143,7 +144,7 @@ test('A clerk who redefines a listed paddy is led to its symbol, offers it weekl
   await wizard.tap('Edit: Price');
   await wizard.enterPrice('14,500');
   await wizard.tap('Back');
-  await wizard.tap('Keep editing');
+  await wizard.tap('Continue unsaved edit');
   await wizard.saveChanges();
 
   expect((await seller.call(scheduleRoutes.list)).items).toMatchObject([
@@ -156,4 +157,33 @@ test('A clerk who redefines a listed paddy is led to its symbol, offers it weekl
       nextRunAt: '2027-02-05T03:00:00.000Z',
     },
   ]);
+});
+
+test('A past lot is offered again in four taps', async ({
+  market,
+  openPhone,
+}) => {
+  const { seller } = await market.cooperative();
+  const terms = {
+    volumeT: 35,
+    outbidRule: 'lowest',
+    deliveryRadiusKm: 150,
+  } as const;
+  const past = await market.offer(seller, terms);
+  await market.close(past);
+  const { page } = await openPhone({ user: seller });
+  const wizard = new OfferWizardDriver(page);
+  await new CooperativeDriver(page).openLots('Results');
+  await wizard.tap(new RegExp(`^Lot ${past.lotNumber}`));
+
+  await wizard.tap('Offer this again');
+  await wizard.tap('Publish');
+  await wizard.sheet.getByRole('checkbox', { name: /up to 150 km/ }).click();
+  await wizard.commitButton.click();
+
+  await expect(page.getByText('Bidding is open')).toBeVisible();
+  const { items } = await seller.call(auctionRoutes.list, {
+    query: { status: 'live' },
+  });
+  expect(items).toMatchObject([terms]);
 });

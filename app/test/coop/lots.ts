@@ -7,7 +7,7 @@ import {
   type OfferRecord,
 } from '@kwian/core/contract/offers/offers';
 import { orderRoutes } from '@kwian/core/contract/orders/orders';
-import { announcedLot, sellerApp, sundaySchedule } from '../offer/fixtures';
+import { announcedLot, createRecord, sellerApp } from '../offer/fixtures';
 import { fromNow, page, sampleAuction } from '../support/fixtures';
 import type { TestApp } from '../support/TestApp';
 
@@ -43,18 +43,11 @@ export function sellerOf(
   record: Partial<OfferRecord> = {},
 ): TestApp {
   const app = sellerApp();
-  const { commitment } = sundaySchedule();
   app.api.respond(auctionRoutes.list, ({ query }) =>
     page(query?.status === lot.status ? [lot] : []),
   );
   app.api.answer(auctionRoutes.get, lot);
-  app.api.answer(offerRoutes.get, {
-    auctionId: lot.id,
-    commitment,
-    reofferedAsId: null,
-    canRestore: false,
-    ...record,
-  });
+  app.api.answer(offerRoutes.get, createRecord(lot, record));
   app.api.answer(orderRoutes.list, page([]));
   return app;
 }

@@ -14,7 +14,13 @@ import {
   tapLabelled,
   type,
 } from './clerk';
-import { announcedLot, homMali, sellerApp, sundaySchedule } from './fixtures';
+import {
+  announcedLot,
+  createRecord,
+  homMali,
+  sellerApp,
+  sundaySchedule,
+} from './fixtures';
 
 const { id, startsAt, lot } = announcedLot();
 
@@ -31,10 +37,9 @@ describe('editing', () => {
   it("changes one run's volume and nothing else", async () => {
     const app = sellerApp();
     app.api.answer(
-      auctionRoutes.get,
-      announcedLot({ scheduleId: 'schedule-1' }),
+      offerRoutes.get,
+      createRecord(announcedLot({ scheduleId: 'schedule-1' })),
     );
-    app.api.answer(offerRoutes.edit, announcedLot());
     await openWizard(app, { editAuctionId: id });
     await screen.findByText('Edit this run');
     expect(screen.queryByLabelText('Edit: Symbol')).toBeNull();
@@ -62,8 +67,11 @@ describe('editing', () => {
     const app = sellerApp();
     await openWizard(app, { editAuctionId: id });
     await screen.findByText('Save changes');
-    app.api.answer(auctionRoutes.get, announcedLot({ status: 'live' }));
-    await app.emit('data:changed', { areas: ['auctions'] });
+    app.api.answer(
+      offerRoutes.get,
+      createRecord(announcedLot({ status: 'live' })),
+    );
+    await app.emit('data:changed', { areas: ['offers'] });
     expect(
       await screen.findByText('This can no longer be edited'),
     ).toBeTruthy();
@@ -132,23 +140,42 @@ describe('repeating', () => {
     );
   });
 
-  it.each([
-    [
-      'a fresh lot drops the old evidence',
-      undefined,
-      { volumeT: 50, photoUrls: [], measurements: [], reoffersAuctionId: null },
-    ],
-    [
-      'unsold tonnes keep theirs',
-      7.5,
-      { ...lot, volumeT: 7.5, minBidT: 7.5, reoffersAuctionId: id },
-    ],
-  ])('%s', async (_, unsoldT, body) => {
+  it('publishes a like lot from the review, without the old photos and measurements', async () => {
     const app = sellerApp();
-    await openWizard(app, { repeatAuctionId: id, unsoldT });
+    app.api.answer(auctionRoutes.get, announcedLot({ paymentDueDays: 7 }));
+    await openWizard(app, { repeatAuctionId: id });
+    await publish();
+    expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([
+      {
+        body: {
+          volumeT: 50,
+          paymentDueDays: 7,
+          startsAt: null,
+          photoUrls: [],
+          measurements: [],
+          reoffersAuctionId: null,
+        },
+      },
+    ]);
+  });
+
+  it('keeps the photos and measurements of unsold tonnes', async () => {
+    const app = sellerApp();
+    await openWizard(app, { repeatAuctionId: id, unsoldT: 7.5 });
     await tap('Next', 'Next', 'Now', 'Next');
     await publish();
-    expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([{ body }]);
+    expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([
+      { body: { ...lot, volumeT: 7.5, minBidT: 7.5, reoffersAuctionId: id } },
+    ]);
+  });
+
+  it('refuses more than the unsold tonnes', async () => {
+    await openWizard(sellerApp(), { repeatAuctionId: id, unsoldT: 5 });
+    await type('Volume', '15');
+    await tap('Next');
+    expect(
+      screen.getByText('Only 5 t of that lot are left unsold'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -164,8 +191,29 @@ it("warns that changing a schedule's symbol deletes its runs' photos", async () 
 
   app.api.answer(symbolRoutes.get, otherSymbol);
   await tapLabelled('Edit: Symbol');
-  await tap('RICE-HM-B', 'Sell under this symbol', 'Next', 'Next', 'Next');
+  await tap('RICE-HM-B', 'Sell under this symbol');
+  await type('Volume', '20');
+  await tap('Next');
+  await type('Minimum price', '15,000');
+  await tap('Next', 'Next');
   expect(screen.getByText(warning)).toBeOnTheScreen();
+});
+
+it('asks for the figures again when the symbol changes', async () => {
+  const app = sellerApp();
+  app.api.answer(
+    symbolRoutes.list,
+    page([homMali(14, { id: 'symbol-2', code: 'RICE-HM-B' })]),
+  );
+  await openWizard(app, { editAuctionId: id });
+  await screen.findByText('Save changes');
+  await tapLabelled('Edit: Symbol');
+  await tap('RICE-HM-B', 'Sell under this symbol');
+  expect(await screen.findByLabelText('Volume')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Moisture, as measured')).toHaveDisplayValue('');
+  await type('Volume', '20');
+  await tap('Next');
+  expect(screen.getByLabelText('Minimum price')).toHaveDisplayValue('');
 });
 
 describe('after the symbol is retired', () => {
@@ -177,7 +225,6 @@ describe('after the symbol is retired', () => {
 
   it('still saves an edit of an announced auction', async () => {
     const app = createApp();
-    app.api.answer(offerRoutes.edit, announcedLot());
     await openWizard(app, { editAuctionId: id });
     await saveChanges();
     expect(app.api.callsTo(offerRoutes.edit)).toHaveLength(1);

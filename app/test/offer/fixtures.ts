@@ -2,7 +2,11 @@ import {
   auctionRoutes,
   type AuctionDetail,
 } from '@kwian/core/contract/auctions/auctions';
-import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { DEFAULT_SALE_TERMS } from '@kwian/core/contract/auctions/saleTerms';
+import {
+  offerRoutes,
+  type OfferRecord,
+} from '@kwian/core/contract/offers/offers';
 import {
   scheduleRoutes,
   type ScheduleDetail,
@@ -96,7 +100,28 @@ export const sundaySchedule = (): ScheduleDetail => ({
     email: null,
     committedAt: fromNow(-DAY_MS),
   },
+  revision: 1,
   runs: [],
+  suspendedRuns: [],
+  holidays: [],
+});
+
+export const createRecord = (
+  lot: AuctionDetail,
+  changes: Partial<OfferRecord> = {},
+): OfferRecord => ({
+  auctionId: lot.id,
+  revision: 1,
+  auction: lot,
+  lot: lot.lot,
+  commitment: sundaySchedule().commitment,
+  reofferableT: lot.result?.unsoldT ?? 0,
+  reofferedAsId: null,
+  reoffersAuctionId: null,
+  maxVolumeT: null,
+  isSymbolRetired: false,
+  canRestore: false,
+  ...changes,
 });
 
 export function sellerApp(
@@ -106,6 +131,9 @@ export function sellerApp(
   app.api.answer(symbolRoutes.list, page([homMali()]));
   app.api.answer(symbolRoutes.get, homMali());
   app.api.answer(auctionRoutes.get, announcedLot());
+  app.api.answer(offerRoutes.get, createRecord(announcedLot()));
+  app.api.answer(offerRoutes.lastTerms, DEFAULT_SALE_TERMS);
+  app.api.answer(offerRoutes.edit, announcedLot());
   app.api.answer(offerRoutes.publish, sampleAuction());
   app.api.answer(scheduleRoutes.list, page([]));
   return app;

@@ -9,7 +9,6 @@ import type { QueryContext } from '../platform/context';
 import { handle, type Handler } from '../platform/http/handler';
 import { resolveAutoBidRequest, stopAutoBid, submitAutoBid } from './autoBids';
 import { placeBid, resolveBid } from './bids';
-import { cancelAsAdmin } from './cancel';
 import type { AuctionContext } from './context';
 import {
   getBid,
@@ -142,8 +141,5 @@ export const auctionHandlers: Handler<AuctionContext>[] = [
     (context, { actor, params, body }) =>
       voidAsAdmin(context, actor, params.id, body.reason),
     (context, { params }) => getBid(context, params.id),
-  ),
-  handle(auctionRoutes.cancel, (context, { actor, params, body }) =>
-    toAuction(context, cancelAsAdmin(context, actor, params.id, body.reason)),
   ),
 ];

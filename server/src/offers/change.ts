@@ -1,35 +1,24 @@
 import type { AuctionStatus } from '@kwian/core/contract/auctions/auctions';
-import type { OfferInput } from '@kwian/core/contract/offers/offers';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
-import { bangkokDay } from '@kwian/core/format/time';
 import { statusDue } from '@kwian/core/rules/auctions/auctionTime';
 import { cancelRefusal, editRefusal } from '@kwian/core/rules/offers/offers';
-import { cancelAuction } from '../auctions/cancel';
+import { cancelAsAdmin, cancelAuction } from '../auctions/cancel';
 import type { AuctionContext } from '../auctions/context';
 import {
   findAuction,
   timingOf,
-  toSaleTerms,
   visibleAuction,
   type AuctionRow,
 } from '../auctions/queries/reading';
-import { reviseAuction } from '../auctions/terms';
-import type { Seller } from '../platform/actor';
+import type { Admin, Seller } from '../platform/actor';
 import type { QueryContext } from '../platform/context';
-import { saveEvidence, saveLot } from './lots';
-import { openingTime } from './publish';
-import { recordCommitment } from './publishing/commitments';
-import {
-  getReviewedSymbol,
-  toAuctionTerms,
-  toLotTerms,
-} from './publishing/lotTerms';
-import { planRuns } from './schedules/plan';
+import { notifyCalledOff } from './publishing/announcements';
+import { syncRuns } from './schedules/syncRuns';
 
 const statusNow = (context: QueryContext, row: AuctionRow): AuctionStatus =>
   statusDue(timingOf(row), context.clock.now());
 
-function unopenedAuction(
+export function findUnopenedAuction(
   context: QueryContext,
   seller: Seller,
   auctionId: string,
@@ -40,40 +29,21 @@ function unopenedAuction(
   return row;
 }
 
-function holdRunToItsPlace(
-  run: AuctionRow,
-  symbolId: string,
-  startsAt: number,
-): void {
-  if (symbolId !== run.symbol_id) throw offerRefusals.run_is_fixed('symbolId');
-  if (bangkokDay(startsAt) !== bangkokDay(run.starts_at)) {
-    throw offerRefusals.run_is_fixed('startsAt');
-  }
-}
-
-/** A run that was moved or cancelled may have been its schedule's next. */
-function afterChange(context: AuctionContext, row: AuctionRow): AuctionRow {
-  if (row.schedule_id) planRuns(context, row.schedule_id);
+/** Moving or cancelling a run changes which others its schedule must announce. */
+export function finishChange(
+  context: AuctionContext,
+  row: AuctionRow,
+): AuctionRow {
+  if (row.schedule_id) syncRuns(context, row.schedule_id);
   return findAuction(context, row.id);
 }
 
-export function editOffer(
+function finishCancellation(
   context: AuctionContext,
-  seller: Seller,
-  auctionId: string,
-  input: OfferInput,
+  before: AuctionRow,
 ): AuctionRow {
-  return context.store.transaction(() => {
-    const row = unopenedAuction(context, seller, auctionId);
-    const startsAt = openingTime(context, input);
-    if (row.schedule_id) holdRunToItsPlace(row, input.symbolId, startsAt);
-    const symbol = getReviewedSymbol(context, input, row.symbol_id);
-    const terms = toLotTerms(input, symbol, toSaleTerms(row));
-    saveLot(context, auctionId, recordCommitment(context, seller), terms);
-    saveEvidence(context, seller, { auctionId, symbol }, input);
-    reviseAuction(context, auctionId, toAuctionTerms(terms, startsAt));
-    return afterChange(context, row);
-  });
+  notifyCalledOff(context, before);
+  return finishChange(context, before);
 }
 
 export function cancelOffer(
@@ -87,7 +57,20 @@ export function cancelOffer(
     const refusal = cancelRefusal(statusNow(context, row), row.bid_count);
     if (refusal) throw refusal;
     cancelAuction(context, auctionId, 'seller', reason);
-    return afterChange(context, row);
+    return finishCancellation(context, row);
+  });
+}
+
+export function cancelOfferAsAdmin(
+  context: AuctionContext,
+  admin: Admin,
+  auctionId: string,
+  reason: string,
+): AuctionRow {
+  return context.store.transaction(() => {
+    const row = findAuction(context, auctionId);
+    cancelAsAdmin(context, admin, auctionId, reason);
+    return finishCancellation(context, row);
   });
 }
 
@@ -96,9 +79,10 @@ export function skipRun(
   seller: Seller,
   auctionId: string,
 ): AuctionRow {
-  const row = unopenedAuction(context, seller, auctionId);
-  if (!row.schedule_id) throw offerRefusals.not_a_run();
-  return context.store.transaction(() =>
-    afterChange(context, cancelAuction(context, auctionId, 'skipped')),
-  );
+  return context.store.transaction(() => {
+    const row = findUnopenedAuction(context, seller, auctionId);
+    if (!row.schedule_id) throw offerRefusals.not_a_run();
+    cancelAuction(context, auctionId, 'skipped');
+    return finishCancellation(context, row);
+  });
 }

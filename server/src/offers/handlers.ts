@@ -1,39 +1,99 @@
+import {
+  auctionRoutes,
+  type Auction,
+} from '@kwian/core/contract/auctions/auctions';
+import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import type { AuctionContext } from '../auctions/context';
-import { findAuction, toAuction } from '../auctions/queries/reading';
+import {
+  findAuction,
+  toAuction,
+  visibleAuction,
+} from '../auctions/queries/reading';
+import { findCooperative } from '../members/cooperatives/reading';
+import type { QueryContext } from '../platform/context';
 import { handle, type Handler } from '../platform/http/handler';
-import { cancelOffer, editOffer, skipRun } from './change';
-import { offerRecord } from './offerRecord';
+import { cancelOffer, cancelOfferAsAdmin, skipRun } from './change';
+import { editOffer } from './edit';
+import { getOfferRecord } from './offerRecord';
 import { publishOffer, reofferUnsold } from './publish';
-import { publishOnce } from './publishing/publishOnce';
+import { getLastSaleTerms } from './publishing/lastSaleTerms';
+import { commitAndReconcile } from './reconcile';
 import { restoreRun } from './schedules/restore';
+import { setSuspension } from './suspension';
+
+const replayAuction = (
+  context: QueryContext,
+  _call: unknown,
+  id: string,
+): Auction => toAuction(context, findAuction(context, id));
 
 export const offerHandlers: Handler<AuctionContext>[] = [
-  handle(offerRoutes.publish, (context, call) => {
-    const id = publishOnce(context, call, () =>
-      publishOffer(context, call.actor, call.body),
-    );
-    return toAuction(context, findAuction(context, id));
-  }),
+  handle(
+    offerRoutes.publish,
+    (context, { actor, body }) =>
+      toAuction(context, publishOffer(context, actor, body)),
+    replayAuction,
+  ),
+  handle(offerRoutes.lastTerms, (context, { actor }) =>
+    getLastSaleTerms(context, actor),
+  ),
   handle(offerRoutes.get, (context, { actor, params }) =>
-    offerRecord(context, actor, params.id),
+    getOfferRecord(context, visibleAuction(context, actor, params.id)),
   ),
-  handle(offerRoutes.edit, (context, { actor, params, body }) =>
-    toAuction(context, editOffer(context, actor, params.id, body)),
+  handle(
+    offerRoutes.edit,
+    (context, { actor, params, body }) =>
+      toAuction(context, editOffer(context, actor, params.id, body)),
+    replayAuction,
   ),
-  handle(offerRoutes.cancel, (context, { actor, params, body }) =>
-    toAuction(context, cancelOffer(context, actor, params.id, body.reason)),
+  handle(
+    offerRoutes.cancel,
+    (context, { actor, params, body }) =>
+      toAuction(context, cancelOffer(context, actor, params.id, body.reason)),
+    replayAuction,
   ),
-  handle(offerRoutes.skip, (context, { actor, params }) =>
-    toAuction(context, skipRun(context, actor, params.id)),
+  handle(
+    auctionRoutes.cancel,
+    (context, { actor, params, body }) =>
+      toAuction(
+        context,
+        cancelOfferAsAdmin(context, actor, params.id, body.reason),
+      ),
+    replayAuction,
   ),
-  handle(offerRoutes.restore, (context, { actor, params }) =>
-    toAuction(context, restoreRun(context, actor, params.id)),
+  handle(
+    offerRoutes.skip,
+    (context, { actor, params }) =>
+      toAuction(context, skipRun(context, actor, params.id)),
+    replayAuction,
   ),
-  handle(offerRoutes.reoffer, (context, call) => {
-    const id = publishOnce(context, call, () =>
-      reofferUnsold(context, call.actor, call.params.id),
-    );
-    return toAuction(context, findAuction(context, id));
-  }),
+  handle(
+    offerRoutes.restore,
+    (context, { actor, params }) =>
+      toAuction(context, restoreRun(context, actor, params.id)),
+    replayAuction,
+  ),
+  handle(
+    offerRoutes.reoffer,
+    (context, { actor, params }) =>
+      toAuction(context, reofferUnsold(context, actor, params.id)),
+    replayAuction,
+  ),
+  handle(
+    cooperativeRoutes.suspend,
+    (context, { actor, params, body, recordKey }) =>
+      commitAndReconcile(context, recordKey, () =>
+        setSuspension(context, actor, params.id, body.reason),
+      ),
+    (context, { params }) => findCooperative(context, params.id),
+  ),
+  handle(
+    cooperativeRoutes.reinstate,
+    (context, { actor, params, recordKey }) =>
+      commitAndReconcile(context, recordKey, () =>
+        setSuspension(context, actor, params.id, null),
+      ),
+    (context, { params }) => findCooperative(context, params.id),
+  ),
 ];

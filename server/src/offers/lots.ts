@@ -2,11 +2,33 @@ import type { Lot } from '@kwian/core/contract/auctions/lot';
 import type { EvidenceInput } from '@kwian/core/contract/offers/offerTerms';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
+import { MINUTE_MS } from '@kwian/core/limits';
+import { isSameValue } from '@kwian/core/rules/common/merge';
 import { measurementRefusal } from '@kwian/core/rules/symbols/quality';
 import { getLot } from '../auctions/queries/lot';
+import type { AuctionRow } from '../auctions/queries/reading';
 import type { Seller } from '../platform/actor';
-import type { WriteContext } from '../platform/context';
+import type { QueryContext, WriteContext } from '../platform/context';
 import { attachPhotos, releasePhotos } from '../services/uploads/attach';
+import { toTradeTerms, type LotTerms } from './publishing/lotTerms';
+
+/** Everything that an edit of one offer can change, by the request's field names. */
+export interface OfferValues
+  extends LotTerms, Pick<Lot, 'photoUrls' | 'measurements'> {
+  readonly symbolId: string;
+  readonly startsAt: number;
+}
+
+export const getOfferValues = (
+  context: QueryContext,
+  row: AuctionRow,
+): OfferValues => ({
+  ...toTradeTerms(row),
+  ...getLot(context, row.id),
+  symbolId: row.symbol_id,
+  startsAt: row.starts_at,
+  durationMin: (row.ends_at - row.starts_at) / MINUTE_MS,
+});
 
 /** Creates or updates a lot, leaving its photos and measurements as they are. */
 export function saveLot(
@@ -21,6 +43,18 @@ export function saveLot(
      ON CONFLICT (auction_id) DO UPDATE
      SET commitment_id = @commitmentId, crop_year = @cropYear, note = @note`,
     { auctionId, commitmentId, cropYear, note },
+  );
+}
+
+/** Whether the lot differs from `previous` in anything but its photos. Such a change ends its automatic bids. */
+export function hasLotChanged(
+  context: QueryContext,
+  auctionId: string,
+  previous: Lot,
+): boolean {
+  const lot = getLot(context, auctionId);
+  return (['measurements', 'cropYear', 'note'] as const).some(
+    name => !isSameValue(lot[name], previous[name]),
   );
 }
 

@@ -1,33 +1,44 @@
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import type { OfferRecord } from '@kwian/core/contract/offers/offers';
-import { visibleAuction } from '../auctions/queries/reading';
-import type { Seller } from '../platform/actor';
+import { kgToTonnes } from '@kwian/core/rules/common/money';
+import { getLot } from '../auctions/queries/lot';
+import { toAuction, type AuctionRow } from '../auctions/queries/reading';
 import type { QueryContext } from '../platform/context';
+import { getRevision } from '../platform/database/revisions';
+import { currentRow } from '../symbols/versions';
 import { findCommitment } from './publishing/commitments';
 import { canRestore } from './schedules/restore';
+import { findReoffers, findSourceAuction, getReofferableT } from './unsold';
 
-export function offerRecord(
+export function getOfferRecord(
   context: QueryContext,
-  seller: Seller,
-  auctionId: string,
+  row: AuctionRow,
 ): OfferRecord {
-  const auction = visibleAuction(context, seller, auctionId);
-  // Cancelling a second offer frees its tonnes for a third.
-  const lot = context.store.get<{
-    commitment_id: string;
-    reoffered_as_id: string | null;
-  }>(
-    `SELECT l.commitment_id, again.id AS reoffered_as_id
-     FROM lots l
-     LEFT JOIN auctions again ON again.id = l.reoffered_as_id AND again.status <> 'cancelled'
-     WHERE l.auction_id = ?`,
-    auctionId,
+  const lot = context.store.get<{ commitment_id: string }>(
+    'SELECT commitment_id FROM lots WHERE auction_id = ?',
+    row.id,
   );
   if (!lot) throw commonRefusals.not_found();
+  const source = findSourceAuction(context, row.id);
+  const isSymbolRetired =
+    currentRow(context, row.symbol_id).retired_at !== null;
+
+  function getMaxVolumeT(): number | null {
+    if (isSymbolRetired) return kgToTonnes(row.volume_kg);
+    return source ? getReofferableT(context, source, row.id) : null;
+  }
+
   return {
-    auctionId,
+    auctionId: row.id,
+    revision: getRevision(context, row.id),
+    auction: toAuction(context, row),
+    lot: getLot(context, row.id),
     commitment: findCommitment(context, lot.commitment_id),
-    reofferedAsId: lot.reoffered_as_id,
-    canRestore: canRestore(context, auction),
+    reofferableT: getReofferableT(context, row),
+    reofferedAsId: findReoffers(context, row.id).at(-1)?.id ?? null,
+    reoffersAuctionId: source?.id ?? null,
+    maxVolumeT: getMaxVolumeT(),
+    isSymbolRetired,
+    canRestore: canRestore(context, row),
   };
 }

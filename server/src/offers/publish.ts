@@ -1,29 +1,31 @@
-import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type { OfferInput } from '@kwian/core/contract/offers/offers';
-import { SMALLEST_LOT_T } from '@kwian/core/contract/offers/offerTerms';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
-import {
-  durationMinOf,
-  reofferableT,
-  startRefusal,
-} from '@kwian/core/rules/offers/offers';
+import { durationMinOf, startRefusal } from '@kwian/core/rules/offers/offers';
 import { pickSaleTerms } from '@kwian/core/rules/offers/saleTerms';
 import type { AuctionContext } from '../auctions/context';
 import { getLot } from '../auctions/queries/lot';
-import { toAuction, visibleAuction } from '../auctions/queries/reading';
+import {
+  findAuction,
+  toAuction,
+  toSaleTerms,
+  visibleAuction,
+  type AuctionRow,
+} from '../auctions/queries/reading';
 import { insertAuction } from '../auctions/terms';
 import type { Seller } from '../platform/actor';
 import type { QueryContext } from '../platform/context';
 import { offerableSymbol, symbolVersion } from '../symbols/versions';
 import { saveEvidence, saveLot } from './lots';
-import { offerRecord } from './offerRecord';
+import { notifyLotAnnounced } from './publishing/announcements';
 import { recordCommitment } from './publishing/commitments';
+import { saveLastSaleTerms } from './publishing/lastSaleTerms';
 import {
   getReviewedSymbol,
   toAuctionTerms,
   toLotTerms,
 } from './publishing/lotTerms';
+import { requireReofferableT } from './unsold';
 
 export function openingTime(
   context: QueryContext,
@@ -36,89 +38,83 @@ export function openingTime(
   return Math.max(asked, now);
 }
 
-/** A closed auction of the seller's, with the tonnes that are still free to offer. */
-function findLeftover(
-  context: QueryContext,
-  seller: Seller,
-  auctionId: string,
-): { auction: Auction; unsoldT: number } {
-  const auction = toAuction(
-    context,
-    visibleAuction(context, seller, auctionId),
-  );
-  const unsoldT = reofferableT(auction);
-  if (!unsoldT) throw offerRefusals.nothing_to_reoffer(SMALLEST_LOT_T);
-  const { reofferedAsId } = offerRecord(context, seller, auctionId);
-  if (reofferedAsId) throw offerRefusals.already_reoffered(reofferedAsId);
-  return { auction, unsoldT };
-}
-
 function insertOffer(
   context: AuctionContext,
   seller: Seller,
   input: OfferInput,
   symbol: SymbolVersion,
-): string {
-  const { cooperativeId } = seller;
+): AuctionRow {
+  const commitmentId = recordCommitment(context, seller);
   const terms = toLotTerms(input, symbol);
   const auctionId = insertAuction(context, {
-    ...toAuctionTerms(terms, openingTime(context, input)),
-    cooperativeId,
+    ...toAuctionTerms(symbol, terms, openingTime(context, input)),
+    cooperativeId: seller.cooperativeId,
     scheduleId: null,
   });
-  saveLot(context, auctionId, recordCommitment(context, seller), terms);
+  saveLot(context, auctionId, commitmentId, terms);
   saveEvidence(context, seller, { auctionId, symbol }, input);
   if (input.reoffersAuctionId) {
     context.store.run(
-      'UPDATE lots SET reoffered_as_id = ? WHERE auction_id = ?',
-      auctionId,
+      'UPDATE lots SET reoffers_auction_id = ? WHERE auction_id = ?',
       input.reoffersAuctionId,
+      auctionId,
     );
   }
-  return auctionId;
+  return findAuction(context, auctionId);
 }
 
-/** Returns the new auction's id. Runs inside `publishOnce`. */
 export function publishOffer(
   context: AuctionContext,
   seller: Seller,
   input: OfferInput,
-): string {
+): AuctionRow {
   if (input.reoffersAuctionId) {
-    findLeftover(context, seller, input.reoffersAuctionId);
+    const source = visibleAuction(context, seller, input.reoffersAuctionId);
+    const maxVolumeT = requireReofferableT(context, source);
+    if (input.symbolId !== source.symbol_id)
+      throw offerRefusals.not_same_goods();
+    if (input.volumeT > maxVolumeT)
+      throw offerRefusals.more_than_unsold(maxVolumeT);
   }
-  return insertOffer(context, seller, input, getReviewedSymbol(context, input));
+  const symbol = getReviewedSymbol(context, input);
+  return context.store.transaction(() => {
+    const row = insertOffer(context, seller, input, symbol);
+    saveLastSaleTerms(context, seller, { symbol, terms: toSaleTerms(row) });
+    notifyLotAnnounced(context, row);
+    return row;
+  });
 }
 
 /**
  * Unsold tonnes are the very goods that were pictured and measured, so they keep
- * their lot and their version of the symbol. Runs inside `publishOnce`.
+ * their lot and their version of the symbol.
  */
 export function reofferUnsold(
   context: AuctionContext,
   seller: Seller,
   auctionId: string,
-): string {
-  const { auction, unsoldT } = findLeftover(context, seller, auctionId);
+): AuctionRow {
+  const source = visibleAuction(context, seller, auctionId);
+  const unsoldT = requireReofferableT(context, source);
+  const auction = toAuction(context, source);
   const { id: symbolId } = offerableSymbol(context, auction.symbolId);
   const lot = getLot(context, auctionId);
-  return insertOffer(
-    context,
-    seller,
-    {
-      ...lot,
-      ...pickSaleTerms(auction),
-      cropYear: lot.cropYear ?? undefined,
-      note: lot.note ?? undefined,
-      symbolId,
-      volumeT: unsoldT,
-      minBidT: Math.min(auction.minBidT, unsoldT),
-      minPriceTHB: auction.minPriceTHB,
-      tickTHB: auction.tickTHB,
-      durationMin: durationMinOf(auction),
-      commitsToDelivery: true,
-      reoffersAuctionId: auctionId,
-    },
-    symbolVersion(context, symbolId, auction.symbol.version),
+  const input: OfferInput = {
+    ...lot,
+    ...pickSaleTerms(auction),
+    cropYear: lot.cropYear ?? undefined,
+    note: lot.note ?? undefined,
+    symbolId,
+    volumeT: unsoldT,
+    minBidT: Math.min(auction.minBidT, unsoldT),
+    minPriceTHB: auction.minPriceTHB,
+    tickTHB: auction.tickTHB,
+    durationMin: durationMinOf(auction),
+    commitsToDelivery: true,
+    reoffersAuctionId: auctionId,
+  };
+  const symbol = symbolVersion(context, symbolId, auction.symbol.version);
+  return context.store.transaction(() =>
+    insertOffer(context, seller, input, symbol),
   );
 }

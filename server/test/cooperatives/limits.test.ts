@@ -13,6 +13,7 @@ import {
 import { bangkokDay } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { redeemInvitation } from '../../src/members/cooperatives/invitations';
 import { at, termsFor } from '../offers/terms';
 import { startMarket, type TestMarket } from '../support/testMarket';
 
@@ -97,4 +98,37 @@ it('registers a cooperative once, though its name may recur in another province'
   expect(
     await admin.refusal(cooperativeRoutes.update, { ...at(second), body }),
   ).toMatchObject(refusal);
+});
+
+it.each([
+  ['Paris', { lat: 48.85, lng: 2.35 }, ['lat', 'lng']],
+  ['swapped coordinates', { lat: 104, lng: 15.5 }, ['lat', 'lng']],
+  ['a dropped digit', { lat: 15.5, lng: 10.4 }, ['lng']],
+])('refuses a pin outside Thailand: %s', async (_, pin, expectedFields) => {
+  const { fields = {} } = await market.admin.refusal(
+    cooperativeRoutes.register,
+    {
+      body: { name: 'Far Away', province: 'Roi Et', ...pin },
+    },
+  );
+  expect(Object.keys(fields)).toEqual(expectedFields);
+});
+
+it('answers a repeated invitation with a new code for the same invitation', async () => {
+  const cooperative = await market.cooperative();
+  const invite = () =>
+    market.admin.call(cooperativeRoutes.invite, {
+      ...at(cooperative),
+      idempotencyKey: 'lost-answer',
+    });
+  const [first, second] = [await invite(), await invite()];
+  const { invitations } = await market.admin.call(
+    cooperativeRoutes.get,
+    at(cooperative),
+  );
+  expect(invitations).toMatchObject([{ id: first.id }]);
+  expect(second.code).not.toBe(first.code);
+  expect(redeemInvitation(market.server.context, second.code)).toBe(
+    cooperative.id,
+  );
 });

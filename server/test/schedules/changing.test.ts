@@ -3,7 +3,12 @@ import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { DAY_MS } from '@kwian/core/limits';
 import { describe, expect, it } from 'vitest';
 import { at, editOf, ownSymbol, termsFor } from '../offers/terms';
-import { MEASURED, scheduleScene, WEDNESDAYS } from './scheduleScene';
+import {
+  listWeeklyStarts,
+  MEASURED,
+  scheduleScene,
+  WEDNESDAYS,
+} from './scheduleScene';
 
 describe('pausing and ending', () => {
   it('offers nothing while paused, and resumes from the next run', async () => {
@@ -17,7 +22,7 @@ describe('pausing and ending', () => {
 
     await seller.call(scheduleRoutes.resume, at(schedule));
     await seller.call(scheduleRoutes.resume, at(schedule));
-    expect(await upcoming()).toEqual(['Wed 17 Feb, 10:00']);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-17'));
   });
 
   it('ends for good, while a live run goes on', async () => {
@@ -73,13 +78,15 @@ describe('one run', () => {
     expect((await seller.call(offerRoutes.skip, at(run(0)))).status).toBe(
       'cancelled',
     );
-    expect(await upcoming()).toEqual(['Wed 10 Feb, 10:00']);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-10'));
 
     await seller.call(scheduleRoutes.pause, at(schedule));
     await seller.call(scheduleRoutes.resume, at(schedule));
     await edit({ startTime: '11:00' });
     await market.restart();
-    expect(await upcoming()).toEqual(['Wed 10 Feb, 11:00']);
+    expect(await upcoming()).toEqual(
+      listWeeklyStarts('2027-02-10', { time: '11:00' }),
+    );
   });
 
   it('takes its own volume and minimum, but not another day or symbol', async () => {
@@ -136,7 +143,7 @@ describe('editing all future runs', () => {
     await edit({ startTime: '08:00' });
     expect((await upcoming())[0]).toBe('Tue 2 Feb, 08:00');
     await edit(WEDNESDAYS);
-    expect(await upcoming()).toEqual(['Wed 3 Feb, 10:00']);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-03'));
   });
 
   it('does not pass photos and measurements off as those of other goods', async () => {

@@ -4,10 +4,16 @@ import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import { bangkokInstantMs, dayAfter } from '@kwian/core/rules/offers/runDays';
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { runStartMs } from '../../src/offers/schedules/runs';
 import { at, paddy } from '../offers/terms';
-import { MEASURED, scheduleScene, WEDNESDAYS } from './scheduleScene';
+import {
+  listWeeklyStarts,
+  MEASURED,
+  scheduleScene,
+  WEDNESDAYS,
+} from './scheduleScene';
 
 describe('generating runs', () => {
   it('announces seven days of runs once, whatever is repeated or restarted', async () => {
@@ -47,19 +53,22 @@ describe('generating runs', () => {
     await market.restart(MINUTE_MS);
 
     expect((await market.auction(run(0))).status).toBe('live');
-    expect(await upcoming()).toEqual(['Wed 10 Feb, 10:00']);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-10'));
     expect(await market.notifications(follower)).toMatchObject([
       { type: 'starting', refId: run(0).id },
     ]);
   });
 
-  it('makes up no runs for weeks of downtime, and cancels the one that was missed', async () => {
+  it('makes up no runs for weeks of downtime, and cancels those that were missed', async () => {
     const { market, seller, run, upcoming } = await scheduleScene(WEDNESDAYS);
     await market.restart(20 * DAY_MS);
-    expect(await upcoming()).toEqual(['Wed 24 Feb, 10:00']);
-    expect(await market.notifications(seller)).toMatchObject([
-      { type: 'auction_missed', refId: run(0).id },
-    ]);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-24'));
+    expect(await market.notifications(seller)).toMatchObject(
+      [2, 1, 0].map(index => ({
+        type: 'auction_missed',
+        refId: run(index).id,
+      })),
+    );
   });
 
   it('does not hold a run twice when the clock steps back', async () => {
@@ -67,14 +76,14 @@ describe('generating runs', () => {
     await market.advanceTo(run(0).startsAt);
     await market.close(run(0));
     await market.advance(-DAY_MS);
-    expect(await upcoming()).toEqual(['Wed 10 Feb, 10:00']);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-10'));
   });
 
   it('goes on generating after a clock that ran far ahead is put right', async () => {
-    const { market, upcoming } = await scheduleScene(WEDNESDAYS);
+    const { market, upcoming } = await scheduleScene();
     await market.advance(28 * DAY_MS);
     await market.advance(-28 * DAY_MS);
-    expect(await upcoming()).toEqual(['Wed 10 Feb, 10:00', 'Wed 3 Mar, 10:00']);
+    expect((await upcoming())[0]).toBe('Mon 8 Feb, 10:00');
   });
 
   it('gives photos and measurements to the first run, and the rest of the lot to all', async () => {
@@ -111,10 +120,12 @@ describe('market holidays', () => {
     expect((await market.auction(run(0))).cancelReason).toContain(
       'Market holiday',
     );
-    expect(await upcoming()).toEqual(['Wed 10 Feb, 10:00']);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-10'));
 
     await market.admin.call(holidayRoutes.remove, thatDay);
-    expect(await upcoming()).toEqual(['Wed 3 Feb, 10:00', 'Wed 10 Feb, 10:00']);
+    expect(await upcoming()).toEqual(
+      listWeeklyStarts('2027-02-03', { count: 5 }),
+    );
   });
 
   it('leave a live run alone', async () => {
@@ -130,7 +141,7 @@ describe('market holidays', () => {
   it('touch only schedules that skip them, and refuse a past or listed day', async () => {
     const { market, upcoming } = await scheduleScene(WEDNESDAYS);
     await market.admin.call(holidayRoutes.add, holiday);
-    expect(await upcoming()).toEqual(['Wed 3 Feb, 10:00']);
+    expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-03'));
     expect((await market.admin.refusal(holidayRoutes.add, holiday)).code).toBe(
       'holiday_exists',
     );
@@ -163,7 +174,7 @@ describe("a schedule's symbol", () => {
     expect(await versions()).toEqual(new Set([2]));
   });
 
-  it('ends the schedule when retired, leaving the announced run and one notice', async () => {
+  it('ends the schedule when retired, leaving the announced runs and one notice', async () => {
     const { market, seller, symbol, schedule, run, upcoming } =
       await scheduleScene(WEDNESDAYS);
     await market.admin.call(symbolRoutes.retire, at(symbol));
@@ -172,16 +183,19 @@ describe("a schedule's symbol", () => {
 
     expect(await seller.call(scheduleRoutes.get, at(schedule))).toMatchObject({
       state: 'ended',
-      runs: [{ status: 'live' }],
+      runs: [{ status: 'live' }, {}, {}, {}],
     });
-    expect(await upcoming()).toEqual([]);
+    expect(await upcoming()).toEqual(
+      listWeeklyStarts('2027-02-10', { count: 3 }),
+    );
     expect(await market.notifications(seller)).toMatchObject([
       { type: 'schedule_ended', refId: schedule.id },
     ]);
   });
 });
 
-describe("the phone's arithmetic", () => {
+describe('bangkokInstantMs', () => {
+  dayjs.extend(timezone);
   afterEach(() => vi.unstubAllEnvs());
 
   it.each(['UTC', 'America/New_York'])(
@@ -190,7 +204,9 @@ describe("the phone's arithmetic", () => {
       vi.stubEnv('TZ', zone);
       for (let day = '2028-01-01'; day < '2029'; day = dayAfter(day)) {
         for (const time of ['00:00', '02:30', '23:59']) {
-          expect(bangkokInstantMs(day, time)).toBe(runStartMs(day, time));
+          expect(bangkokInstantMs(day, time)).toBe(
+            dayjs.tz(`${day} ${time}`, 'Asia/Bangkok').valueOf(),
+          );
         }
       }
     },

@@ -5,7 +5,12 @@ import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { describe, expect, it } from 'vitest';
 import { at, editOf, ownSymbol } from '../offers/terms';
 import type { Client } from '../support/client';
-import { MEASURED, scheduleScene, WEDNESDAYS } from './scheduleScene';
+import {
+  listWeeklyStarts,
+  MEASURED,
+  scheduleScene,
+  WEDNESDAYS,
+} from './scheduleScene';
 
 async function expectToStayOff(seller: Client, run: { id: string }) {
   expect((await seller.call(offerRoutes.get, at(run))).canRestore).toBe(false);
@@ -28,7 +33,9 @@ describe('restoring a skipped run', () => {
 
     await seller.call(offerRoutes.restore, at(run(0)));
     await seller.call(offerRoutes.restore, at(run(0)));
-    expect(await upcoming()).toEqual(['Wed 3 Feb, 10:00', 'Wed 10 Feb, 10:00']);
+    expect(await upcoming()).toEqual(
+      listWeeklyStarts('2027-02-03', { count: 5 }),
+    );
 
     await market.advanceTo(run(0).startsAt);
     await market.bid(await market.buyer(), run(0), 20, 15_000);

@@ -4,12 +4,26 @@ import {
 } from '@kwian/core/contract/auctions/auctions';
 import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { formatBangkok } from '@kwian/core/format/time';
+import { DAY_MS } from '@kwian/core/limits';
 import { assert, onTestFinished } from 'vitest';
 import { at, ownSymbol, termsFor } from '../offers/terms';
 import { startMarket } from '../support/testMarket';
 
 export const WEDNESDAYS = { recurrence: 'weekly', weekday: 3 };
 export const MEASURED = [{ parameter: 'moisture', value: 14.5 }];
+
+/** The starts of `count` weekly runs from `firstDay`, as `upcoming` lists them. */
+export const listWeeklyStarts = (
+  firstDay: string,
+  { count = 4, time = '10:00' } = {},
+) =>
+  Array.from({ length: count }, (_, week) =>
+    formatBangkok(
+      Date.parse(`${firstDay}T${time}+07:00`) + week * 7 * DAY_MS,
+      'dayTime',
+      'en',
+    ),
+  );
 
 /** A market of its own on Monday 1 February, 09:00, with a schedule that is daily at 10:00 by default. */
 export async function scheduleScene(terms: object = {}) {

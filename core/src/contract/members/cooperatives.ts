@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { UNITS } from '../../rules/common/units';
 import { typedNumber } from '../common/amounts';
 import {
+  baseRevision,
   id,
   instant,
   latitude,
@@ -9,12 +11,14 @@ import {
   text,
 } from '../common/fields';
 import { phone } from '../common/identity';
+import { saying } from '../common/issues';
 import { pageOf, pageQuery } from '../common/paging';
 import { defineRoutes } from '../common/route';
 
 export const INVITATION_DAYS = 7;
 export const MAX_STAFF = 200;
 export const MAX_NAME_LENGTH = 120;
+const MAX_REASON_LENGTH = 500;
 
 /** What every buyer sees of a cooperative. */
 export const cooperativeSummarySchema = z.object({
@@ -36,6 +40,8 @@ const cooperativeSchema = cooperativeSummarySchema.extend({
   contactName: z.string().nullable(),
   phone: z.string().nullable(),
   address: z.string().nullable(),
+  /** Null unless an admin has stopped it from offering lots. */
+  suspension: z.object({ reason: z.string(), since: instant }).nullable(),
 });
 export type Cooperative = z.output<typeof cooperativeSchema>;
 
@@ -58,27 +64,54 @@ const issuedInvitationSchema = invitationSchema.extend({ code: z.string() });
 export type IssuedInvitation = z.output<typeof issuedInvitationSchema>;
 
 const cooperativeFileSchema = cooperativeSchema.extend({
+  /** An edit that sends it is merged with those made since. */
+  revision: z.int(),
   staff: z.array(staffMemberSchema),
   /** Those that can still be used. */
   invitations: z.array(invitationSchema),
 });
 export type CooperativeFile = z.output<typeof cooperativeFileSchema>;
 
-/** From a map's pin, or typed where there is no map. */
-const degrees = (most: number): z.ZodType<number, number | string> =>
-  typedNumber({ decimals: 20, min: -most, max: most, unit: /°\s*$/ });
+/** A box around Thailand. Its two ranges are disjoint, so swapped coordinates fall outside. */
+const THAILAND_BOUNDS = {
+  lat: { min: 5, max: 21 },
+  lng: { min: 97, max: 106 },
+};
+
+/** From a map's pin, or typed where there is no map. The pin decides which buyers must collect. */
+const degreesInThailand = ({
+  min,
+  max,
+}: typeof THAILAND_BOUNDS.lat): z.ZodType<number, number | string> =>
+  typedNumber({
+    decimals: 20,
+    min: -180,
+    max: 180,
+    unit: UNITS.degrees,
+  }).refine(
+    degrees => degrees >= min && degrees <= max,
+    saying({
+      en: `This is outside Thailand, which lies between ${min} and ${max}`,
+      th: `พิกัดนี้อยู่นอกประเทศไทย ต้องอยู่ระหว่าง ${min} ถึง ${max}`,
+    }),
+  );
 
 export const cooperativeInput = z.object({
   name: text(2, MAX_NAME_LENGTH),
   province: text(2, 60),
-  lat: degrees(90),
-  lng: degrees(180),
+  lat: degreesInThailand(THAILAND_BOUNDS.lat),
+  lng: degreesInThailand(THAILAND_BOUNDS.lng),
   contactName: optional(text(2, MAX_NAME_LENGTH)),
   phone: optional(phone),
   /** Where buyers collect their goods. */
   address: optional(text(2, 500)),
 });
 export type CooperativeInput = z.output<typeof cooperativeInput>;
+
+const cooperativeEditInput = cooperativeInput.extend({
+  revision: baseRevision,
+});
+export type CooperativeEditInput = z.output<typeof cooperativeEditInput>;
 
 const cooperativesQuery = pageQuery.extend({
   search: optional(z.string().max(MAX_NAME_LENGTH)),
@@ -124,7 +157,24 @@ export const cooperativeRoutes = defineRoutes('cooperatives', {
     path: '/admin/cooperatives/:id',
     summary: "Correct a cooperative's details",
     access: ['admin'],
-    body: cooperativeInput,
+    body: cooperativeEditInput,
+    response: cooperativeSchema,
+  },
+  suspend: {
+    method: 'POST',
+    path: '/admin/cooperatives/:id/suspend',
+    summary:
+      'Stop a cooperative from offering, and call off its announced lots. Live lots and orders go on',
+    access: ['admin'],
+    body: z.object({ reason: text(1, MAX_REASON_LENGTH) }),
+    response: cooperativeSchema,
+  },
+  reinstate: {
+    method: 'POST',
+    path: '/admin/cooperatives/:id/reinstate',
+    summary:
+      'Let a suspended cooperative offer again. Its running schedules resume',
+    access: ['admin'],
     response: cooperativeSchema,
   },
   invite: {

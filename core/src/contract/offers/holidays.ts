@@ -8,7 +8,7 @@ import { defineRoutes } from '../common/route';
 /** So that one page can hold them all, for the preview of a schedule's runs. */
 export const MAX_COMING_HOLIDAYS = MAX_PAGE_SIZE;
 
-const holidaySchema = z.object({
+export const holidaySchema = z.object({
   /** A Bangkok calendar day. */
   day: z.iso.date(),
   name: z.string(),

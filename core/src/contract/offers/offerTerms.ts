@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { DELIVERY_DAYS } from '../../limits';
 import { plainDigits } from '../../rules/common/typedInput';
+import { UNITS } from '../../rules/common/units';
+import { getMaxTickTHB } from '../../rules/offers/tick';
 import { outbidRuleSchema } from '../auctions/saleTerms';
 import { price, TONNES_RULES, typedNumber } from '../common/amounts';
 import { id, instant, optional, photoUrls, text } from '../common/fields';
@@ -74,7 +76,7 @@ export const saleTermsFields = z.object({
       decimals: 0,
       min: 0,
       max: MAX_PAYMENT_DUE_DAYS,
-      unit: /(?:วัน|days?)\s*$/i,
+      unit: UNITS.days,
     }),
   ),
   /** 0 means that every buyer collects. */
@@ -83,7 +85,7 @@ export const saleTermsFields = z.object({
       decimals: 0,
       min: 0,
       max: MAX_DELIVERY_RADIUS_KM,
-      unit: /(?:กิโลเมตร|กม\.?|km)\s*$/i,
+      unit: UNITS.km,
     }),
   ),
   moistureDeductionKgPerT: clearableTerm(
@@ -91,7 +93,7 @@ export const saleTermsFields = z.object({
       decimals: 0,
       min: 1,
       max: MAX_MOISTURE_DEDUCTION_KG_PER_T,
-      unit: /(?:กก\.?|kg)(?:\s*\/\s*(?:ตัน|t))?\s*$/i,
+      unit: UNITS.kgPerTonne,
     }),
   ),
 });
@@ -134,6 +136,23 @@ export function checkSmallestBid(
         th: 'ปริมาณเสนอซื้อขั้นต่ำต้องไม่เกินปริมาณของล็อต',
       },
       ['minBidT'],
+    ),
+  );
+}
+
+/** For `.superRefine()` on any object with these two fields. */
+export function checkTick(
+  { minPriceTHB, tickTHB }: Pick<TermsInput, 'minPriceTHB' | 'tickTHB'>,
+  context: z.RefinementCtx,
+): void {
+  if (tickTHB <= getMaxTickTHB(minPriceTHB)) return;
+  context.addIssue(
+    saying(
+      {
+        en: 'This is over half the minimum price. The tick is the step between bids, such as ฿50 or ฿100.',
+        th: 'ตัวเลขนี้เกินครึ่งหนึ่งของราคาขั้นต่ำ ช่องนี้คือจำนวนที่เพิ่มราคาแต่ละครั้ง เช่น 50 หรือ 100 บาท',
+      },
+      ['tickTHB'],
     ),
   );
 }

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { auctionSchema, cancellationSchema } from '../auctions/auctions';
-import { id, optional } from '../common/fields';
+import { lotSchema } from '../auctions/lot';
+import { saleTermsSchema } from '../auctions/saleTerms';
+import { baseRevision, id, optional } from '../common/fields';
 import { defineRoutes } from '../common/route';
 import {
   checkSmallestBid,
+  checkTick,
   commitmentSchema,
   commitsToDelivery,
   evidenceFields,
@@ -20,15 +23,30 @@ const offerInput = termsFields
     /** When publishing: the auction whose unsold tonnes these are, so they go on offer once. */
     reoffersAuctionId: optional(id),
   })
-  .superRefine(checkSmallestBid);
+  .superRefine(checkSmallestBid)
+  .superRefine(checkTick);
 export type OfferInput = z.output<typeof offerInput>;
+
+const offerEditInput = offerInput.safeExtend({ revision: baseRevision });
+export type OfferEditInput = z.output<typeof offerEditInput>;
 
 /** What only the selling cooperative sees of an auction. */
 const offerRecordSchema = z.object({
   auctionId: id,
+  /** Of `auction` and `lot`. An edit that sends it is merged with those made since. */
+  revision: z.int(),
+  auction: auctionSchema,
+  lot: lotSchema,
   commitment: commitmentSchema,
-  /** The auction in which this one's unsold tonnes were offered again. */
+  /** Unsold tonnes that are not on offer again yet, including those of cancelled orders. 0 under the smallest lot. */
+  reofferableT: z.number(),
+  /** The latest auction in which this one's unsold tonnes were offered again. */
   reofferedAsId: id.nullable(),
+  /** The auction that left this one's tonnes unsold. */
+  reoffersAuctionId: id.nullable(),
+  /** The most that an edit may offer, for unsold tonnes and under a retired symbol. */
+  maxVolumeT: z.number().nullable(),
+  isSymbolRetired: z.boolean(),
   /** It is a skipped run that can still be announced again. */
   canRestore: z.boolean(),
 });
@@ -43,12 +61,20 @@ export const offerRoutes = defineRoutes('offers', {
     body: offerInput,
     response: auctionSchema,
     creates: true,
-    idempotent: true,
+  },
+  lastTerms: {
+    method: 'GET',
+    path: '/coop/last-terms',
+    summary:
+      'The sale terms that my cooperative chose last, to start a new offer from',
+    access: ['seller'],
+    response: saleTermsSchema,
   },
   get: {
     method: 'GET',
     path: '/coop/auctions/:id',
-    summary: 'Who committed to an offer, and where its unsold tonnes went',
+    summary:
+      'An offer with its revision, who committed to it, and where its unsold tonnes went',
     access: ['seller'],
     response: offerRecordSchema,
   },
@@ -58,7 +84,7 @@ export const offerRoutes = defineRoutes('offers', {
     summary:
       "Replace an offer that has not opened. A schedule's run keeps its symbol and its day",
     access: ['seller'],
-    body: offerInput,
+    body: offerEditInput,
     response: auctionSchema,
   },
   cancel: {
@@ -92,6 +118,5 @@ export const offerRoutes = defineRoutes('offers', {
     body: z.object({ commitsToDelivery }),
     response: auctionSchema,
     creates: true,
-    idempotent: true,
   },
 });

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { auctionSchema } from '../auctions/auctions';
 import { saleTermsSchema } from '../auctions/saleTerms';
-import { id, instant, optional } from '../common/fields';
+import { baseRevision, id, instant, optional } from '../common/fields';
 import { saying } from '../common/issues';
 import { pageOf, pageQuery } from '../common/paging';
 import { defineRoutes } from '../common/route';
 import { symbolSummarySchema } from '../symbols/definition';
+import { holidaySchema } from './holidays';
 import {
   checkSmallestBid,
+  checkTick,
   commitmentSchema,
   evidenceFields,
   MINUTES_PER_DAY,
@@ -33,6 +35,7 @@ const scheduleTermsInput = termsFields
     skipsHolidays: optional(z.boolean()),
   })
   .superRefine(checkSmallestBid)
+  .superRefine(checkTick)
   .refine(
     terms => terms.recurrence === 'daily' || terms.weekday !== undefined,
     saying({ en: 'Choose a day of the week', th: 'กรุณาเลือกวันในสัปดาห์' }, [
@@ -51,6 +54,11 @@ const scheduleTermsInput = termsFields
     ),
   );
 export type ScheduleTermsInput = z.output<typeof scheduleTermsInput>;
+
+const scheduleEditInput = scheduleTermsInput.safeExtend({
+  revision: baseRevision,
+});
+export type ScheduleEditInput = z.output<typeof scheduleEditInput>;
 
 /** Photos and measurements go to the first run only. */
 export const scheduleInput = scheduleTermsInput.safeExtend(
@@ -83,9 +91,15 @@ const scheduleSchema = z.object({
 export type Schedule = z.output<typeof scheduleSchema>;
 
 const scheduleDetailSchema = scheduleSchema.extend({
+  /** An edit that sends it is merged with those made since. */
+  revision: z.int(),
   commitment: commitmentSchema,
-  /** From today on, soonest first. A skipped run is listed as cancelled. */
+  /** From today on, soonest first. One that was skipped or falls on a holiday is listed as cancelled. */
   runs: z.array(auctionSchema),
+  /** Cancelled by a pause or a change of days. Each returns if the schedule runs on its day again. */
+  suspendedRuns: z.array(auctionSchema),
+  /** The holidays that take the place of a coming run. */
+  holidays: z.array(holidaySchema),
 });
 export type ScheduleDetail = z.output<typeof scheduleDetailSchema>;
 
@@ -109,7 +123,6 @@ export const scheduleRoutes = defineRoutes('schedules', {
     body: scheduleInput,
     response: scheduleDetailSchema,
     creates: true,
-    idempotent: true,
   },
   get: {
     method: 'GET',
@@ -123,7 +136,7 @@ export const scheduleRoutes = defineRoutes('schedules', {
     path: '/coop/schedules/:id',
     summary: 'Change the terms of every run that has not opened',
     access: ['seller'],
-    body: scheduleTermsInput,
+    body: scheduleEditInput,
     response: scheduleDetailSchema,
   },
   pause: {

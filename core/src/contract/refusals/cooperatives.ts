@@ -7,6 +7,11 @@ export const cooperativeRefusals = defineRefusals({
     en: 'A cooperative of this name is already registered in this province',
     th: 'มีสหกรณ์ชื่อนี้ในจังหวัดนี้ลงทะเบียนไว้แล้ว',
   }),
+  cooperative_suspended: () => ({
+    status: 403,
+    en: 'Your cooperative is suspended, so it cannot offer lots. Contact the market.',
+    th: 'สหกรณ์ถูกระงับการขาย จึงประกาศขายไม่ได้ กรุณาติดต่อผู้ดูแลตลาด',
+  }),
   invitation_unknown: () => ({
     status: 422,
     field: 'invitationCode',

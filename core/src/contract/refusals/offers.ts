@@ -1,3 +1,4 @@
+import { formatNumber } from '../../format/numbers';
 import { formatBangkok } from '../../format/time';
 import { defineRefusals } from '../common/refusal';
 
@@ -40,6 +41,26 @@ export const offerRefusals = defineRefusals({
     en: 'These tonnes have already been offered again',
     th: 'ส่วนที่เหลือของล็อตนี้ประกาศขายอีกครั้งไปแล้ว',
     details: { auctionId },
+  }),
+  more_than_unsold: (maxVolumeT: number) => ({
+    status: 422,
+    field: 'volumeT',
+    en: `Only ${formatNumber(maxVolumeT)} t of that lot are left unsold`,
+    th: `ล็อตเดิมเหลือขายเพียง ${formatNumber(maxVolumeT)} ตัน`,
+    details: { maxVolumeT },
+  }),
+  not_same_goods: () => ({
+    status: 422,
+    field: 'symbolId',
+    en: 'Unsold tonnes keep their symbol. Make a separate offer for other goods.',
+    th: 'ส่วนที่เหลือต้องใช้รหัสสินค้าเดิม หากเป็นสินค้าอื่น กรุณาประกาศขายแยกต่างหาก',
+  }),
+  retired_lot_cannot_grow: (maxVolumeT: number) => ({
+    status: 422,
+    field: 'volumeT',
+    en: `The symbol is retired, so this lot cannot grow past ${formatNumber(maxVolumeT)} t`,
+    th: `รหัสสินค้านี้เลิกใช้แล้ว จึงเพิ่มปริมาณเกิน ${formatNumber(maxVolumeT)} ตันไม่ได้`,
+    details: { maxVolumeT },
   }),
   not_a_run: () => ({
     status: 409,

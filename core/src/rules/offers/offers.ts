@@ -1,8 +1,7 @@
 import type { Auction, AuctionStatus } from '../../contract/auctions/auctions';
 import type { Lot } from '../../contract/auctions/lot';
 import type { Refusal } from '../../contract/common/refusal';
-import { MAX_DAYS_AHEAD } from '../../contract/offers/offers';
-import { SMALLEST_LOT_T } from '../../contract/offers/offerTerms';
+import { MAX_DAYS_AHEAD, type OfferRecord } from '../../contract/offers/offers';
 import { auctionRefusals } from '../../contract/refusals/auctions';
 import { offerRefusals } from '../../contract/refusals/offers';
 import { DAY_MS, MINUTE_MS } from '../../limits';
@@ -42,11 +41,18 @@ export function cancelRefusal(
   return bidCount > 0 ? offerRefusals.offer_has_bids() : undefined;
 }
 
-/** The unsold tonnes of a closed auction, where they are enough for a lot of their own. */
-export const reofferableT = ({
-  result,
-}: Pick<Auction, 'result'>): number | undefined =>
-  result && result.unsoldT >= SMALLEST_LOT_T ? result.unsoldT : undefined;
+/** Unsold tonnes and lots of a retired symbol have a maximum volume. */
+export type VolumeLimit = Pick<OfferRecord, 'maxVolumeT' | 'isSymbolRetired'>;
+
+export function getVolumeRefusal(
+  volumeT: number,
+  { maxVolumeT, isSymbolRetired }: VolumeLimit,
+): Refusal | undefined {
+  if (maxVolumeT === null || volumeT <= maxVolumeT) return undefined;
+  return isSymbolRetired
+    ? offerRefusals.retired_lot_cannot_grow(maxVolumeT)
+    : offerRefusals.more_than_unsold(maxVolumeT);
+}
 
 export const hasEvidence = ({ photoUrls, measurements }: Lot): boolean =>
   photoUrls.length + measurements.length > 0;

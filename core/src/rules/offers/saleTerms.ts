@@ -3,7 +3,6 @@ import {
   type SaleTerms,
 } from '../../contract/auctions/saleTerms';
 import type { SaleTermsInput } from '../../contract/offers/offerTerms';
-import { offerRefusals } from '../../contract/refusals/offers';
 import type { Definition } from '../../contract/symbols/definition';
 
 type Goods = Pick<Definition, 'limits' | 'deliveryTerms'>;
@@ -26,11 +25,19 @@ export const pickSaleTerms = ({
   moistureDeductionKgPerT,
 });
 
-/** Clears the terms that have no meaning for `goods`. */
-export const fitSaleTerms = (terms: SaleTerms, goods: Goods): SaleTerms => ({
+/** Clears the terms that have no meaning for `goods`, or takes them from `fallback`. */
+export const fitSaleTerms = (
+  terms: SaleTerms,
+  goods: Goods,
+  fallback = DEFAULT_SALE_TERMS,
+): SaleTerms => ({
   ...pickSaleTerms(terms),
-  ...(goods.deliveryTerms === 'collected' && { deliveryRadiusKm: null }),
-  ...(getPricedAtMoisture(goods) === null && { moistureDeductionKgPerT: null }),
+  ...(goods.deliveryTerms === 'collected' && {
+    deliveryRadiusKm: fallback.deliveryRadiusKm,
+  }),
+  ...(getPricedAtMoisture(goods) === null && {
+    moistureDeductionKgPerT: fallback.moistureDeductionKgPerT,
+  }),
 });
 
 /** The terms that `input` states, with `current` for those that it leaves out. */
@@ -39,10 +46,6 @@ export function resolveSaleTerms(
   goods: Goods,
   current = DEFAULT_SALE_TERMS,
 ): SaleTerms {
-  // Dropping it would leave the seller counting on a deduction that no order makes.
-  if (input.moistureDeductionKgPerT && getPricedAtMoisture(goods) === null) {
-    throw offerRefusals.not_priced_at_moisture();
-  }
   const {
     outbidRule = current.outbidRule,
     paymentDueDays = current.paymentDueDays,

@@ -94,6 +94,25 @@ export function issueInvitation(
   });
 }
 
+/** Answers a repeat whose first answer was lost. Only the code's hash is stored, so the same invitation gets a new code. */
+export function reissueInvitation(
+  context: WriteContext,
+  cooperativeId: string,
+  invitationId: string,
+): IssuedInvitation {
+  const invitation = openInvitations(context, cooperativeId).find(
+    ({ id }) => id === invitationId,
+  );
+  if (!invitation) throw commonRefusals.already_applied();
+  const code = newCode();
+  context.store.run(
+    'UPDATE invitations SET code_hash = ? WHERE id = ?',
+    hashCode(code),
+    invitationId,
+  );
+  return { ...invitation, code };
+}
+
 export function revokeInvitation(
   context: WriteContext,
   admin: Admin,

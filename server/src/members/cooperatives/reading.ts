@@ -5,6 +5,7 @@ import type {
   CooperativesQuery,
   CooperativeSummary,
 } from '@kwian/core/contract/members/cooperatives';
+import { toIso } from '@kwian/core/format/time';
 import type { QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { searchCooperatives, toRankedPage } from '../../services/search/search';
@@ -13,6 +14,8 @@ interface CooperativeRow extends CooperativeSummary {
   contact_name: string | null;
   phone: string | null;
   address: string | null;
+  suspended_at: number | null;
+  suspension_reason: string | null;
   created_at: number;
 }
 
@@ -25,6 +28,10 @@ const toCooperative = (row: CooperativeRow): Cooperative => ({
   contactName: row.contact_name,
   phone: row.phone,
   address: row.address,
+  suspension:
+    row.suspended_at === null || row.suspension_reason === null
+      ? null
+      : { reason: row.suspension_reason, since: toIso(row.suspended_at) },
 });
 
 export function findCooperative(

@@ -1,19 +1,25 @@
 import type {
   Cooperative,
+  CooperativeEditInput,
   CooperativeInput,
+  CooperativeSummary,
 } from '@kwian/core/contract/members/cooperatives';
 import { cooperativeRefusals } from '@kwian/core/contract/refusals/cooperatives';
 import { searchKey } from '@kwian/core/rules/common/typedInput';
 import type { Admin } from '../../platform/actor';
 import type { WriteContext } from '../../platform/context';
 import { newId } from '../../platform/database/ids';
+import { mergeEdit } from '../../platform/database/revisions';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { findCooperative } from './reading';
+
+type CooperativeDetails = Omit<CooperativeSummary, 'id'> &
+  Partial<Pick<Cooperative, 'contactName' | 'phone' | 'address'>>;
 
 function saveCooperative(
   context: WriteContext,
   id: string,
-  input: CooperativeInput,
+  input: CooperativeDetails,
 ): Cooperative {
   const key = searchKey(input.name + input.province);
   const namesake = context.store.get(
@@ -62,15 +68,23 @@ export function updateCooperative(
   context: WriteContext,
   admin: Admin,
   cooperativeId: string,
-  input: CooperativeInput,
+  { revision, ...edited }: CooperativeEditInput,
 ): Cooperative {
   return context.store.transaction(() => {
-    const { id } = findCooperative(context, cooperativeId);
+    const { name, province, lat, lng, contactName, phone, address } =
+      findCooperative(context, cooperativeId);
+    const details = mergeEdit<CooperativeDetails>(context, {
+      subjectId: cooperativeId,
+      revision,
+      current: { name, province, lat, lng, contactName, phone, address },
+      edited,
+      groups: [['lat', 'lng']],
+    });
     recordAdminAction(context, admin, {
       action: 'cooperative_edited',
-      refId: id,
-      note: input.name,
+      refId: cooperativeId,
+      note: details.name,
     });
-    return saveCooperative(context, id, input);
+    return saveCooperative(context, cooperativeId, details);
   });
 }

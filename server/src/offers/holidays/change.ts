@@ -5,19 +5,24 @@ import {
 } from '@kwian/core/contract/offers/holidays';
 import { cooperativeRefusals } from '@kwian/core/contract/refusals/cooperatives';
 import { bangkokDay } from '@kwian/core/format/time';
-import type { AuctionContext } from '../../auctions/context';
 import type { Admin } from '../../platform/actor';
+import type { WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
-import { comingHolidays } from '../schedules/holidayCalendar';
-import { observeHolidays } from '../schedules/observeHolidays';
+import { comingHolidays, findHoliday } from '../schedules/holidayCalendar';
 
-function takeEffect(
-  context: AuctionContext,
+/** Also expires the plans that the day can affect, for `reconcileOffers`. */
+function recordHolidayChange(
+  context: WriteContext,
   admin: Admin,
   action: 'holiday_added' | 'holiday_removed',
   { day, name }: Holiday,
 ): void {
-  observeHolidays(context);
+  context.store.run(
+    `UPDATE schedules SET replan_at = 0
+     WHERE skips_holidays AND (state = 'active' OR keeps_runs)
+       AND (weekday IS NULL OR weekday = ?)`,
+    new Date(day).getUTCDay(),
+  );
   recordAdminAction(context, admin, {
     action,
     refId: day,
@@ -27,40 +32,35 @@ function takeEffect(
 }
 
 export function addHoliday(
-  context: AuctionContext,
+  context: WriteContext,
   admin: Admin,
   holiday: Holiday,
 ): Holiday {
-  const { store, clock } = context;
-  return store.transaction(() => {
-    if (holiday.day < bangkokDay(clock.now())) {
-      throw cooperativeRefusals.holiday_in_past();
-    }
-    const listed = store.get<Holiday>(
-      'SELECT * FROM holidays WHERE day = ?',
-      holiday.day,
-    );
-    if (listed) throw cooperativeRefusals.holiday_exists(listed.name);
-    if (comingHolidays(context).size >= MAX_COMING_HOLIDAYS) {
-      throw cooperativeRefusals.too_many_holidays(MAX_COMING_HOLIDAYS);
-    }
-    store.run('INSERT INTO holidays (day, name) VALUES (@day, @name)', holiday);
-    takeEffect(context, admin, 'holiday_added', holiday);
-    return holiday;
-  });
+  if (holiday.day < bangkokDay(context.clock.now())) {
+    throw cooperativeRefusals.holiday_in_past();
+  }
+  const listed = findHoliday(context, holiday.day);
+  if (listed) throw cooperativeRefusals.holiday_exists(listed.name);
+  if (comingHolidays(context).size >= MAX_COMING_HOLIDAYS) {
+    throw cooperativeRefusals.too_many_holidays(MAX_COMING_HOLIDAYS);
+  }
+  context.store.run(
+    'INSERT INTO holidays (day, name) VALUES (@day, @name)',
+    holiday,
+  );
+  recordHolidayChange(context, admin, 'holiday_added', holiday);
+  return holiday;
 }
 
 export function removeHoliday(
-  context: AuctionContext,
+  context: WriteContext,
   admin: Admin,
   day: string,
 ): void {
-  context.store.transaction(() => {
-    const [holiday] = context.store.runReturning<Holiday>(
-      'DELETE FROM holidays WHERE day = ? RETURNING *',
-      day,
-    );
-    if (!holiday) throw commonRefusals.not_found();
-    takeEffect(context, admin, 'holiday_removed', holiday);
-  });
+  const [holiday] = context.store.runReturning<Holiday>(
+    'DELETE FROM holidays WHERE day = ? RETURNING *',
+    day,
+  );
+  if (!holiday) throw commonRefusals.not_found();
+  recordHolidayChange(context, admin, 'holiday_removed', holiday);
 }

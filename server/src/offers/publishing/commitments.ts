@@ -1,15 +1,27 @@
 import assert from 'node:assert';
 import type { Commitment } from '@kwian/core/contract/offers/offerTerms';
+import { cooperativeRefusals } from '@kwian/core/contract/refusals/cooperatives';
 import { toIso } from '@kwian/core/format/time';
+import { findCooperative } from '../../members/cooperatives/reading';
 import type { Seller } from '../../platform/actor';
 import type { QueryContext, WriteContext } from '../../platform/context';
 import { newId } from '../../platform/database/ids';
 
-/** Records that this seller promises delivery, now, and returns the record's id. */
+export function requireUnsuspended(
+  context: QueryContext,
+  seller: Seller,
+): void {
+  if (findCooperative(context, seller.cooperativeId).suspension) {
+    throw cooperativeRefusals.cooperative_suspended();
+  }
+}
+
+/** Records that this seller promises delivery, now, and returns the record's id. Every publication and edit needs one. */
 export function recordCommitment(
   context: WriteContext,
   seller: Seller,
 ): string {
+  requireUnsuspended(context, seller);
   const id = newId();
   context.store.run(
     'INSERT INTO commitments (id, user_id, committed_at) VALUES (?, ?, ?)',

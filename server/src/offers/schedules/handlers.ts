@@ -1,7 +1,6 @@
 import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import type { AuctionContext } from '../../auctions/context';
 import { handle, type Handler } from '../../platform/http/handler';
-import { publishOnce } from '../publishing/publishOnce';
 import { listSchedules, toScheduleDetail } from './reading';
 import { ownSchedule } from './rows';
 import { editSchedule, publishSchedule } from './save';
@@ -12,7 +11,7 @@ export const scheduleHandlers: Handler<AuctionContext>[] = [
     listSchedules(context, actor, query),
   ),
   handle(scheduleRoutes.publish, (context, call) => {
-    const id = publishOnce(context, call, () =>
+    const id = context.store.transaction(() =>
       publishSchedule(context, call.actor, call.body),
     );
     return toScheduleDetail(context, ownSchedule(context, call.actor, id));

@@ -16,6 +16,12 @@ export const comingHolidays = (context: QueryContext): Holidays =>
       .map(holiday => holiday.day),
   );
 
+export const findHoliday = (
+  context: QueryContext,
+  day: string,
+): Holiday | undefined =>
+  context.store.get('SELECT day, name FROM holidays WHERE day = ?', day);
+
 export function listHolidays(
   context: QueryContext,
   { cursor, limit }: PageQuery,

@@ -1,3 +1,4 @@
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type { Page } from '@kwian/core/contract/common/paging';
 import type {
   Schedule,
@@ -5,17 +6,22 @@ import type {
   SchedulesQuery,
 } from '@kwian/core/contract/offers/schedules';
 import { toIsoOrNull } from '@kwian/core/format/time';
-import { kgToTonnes } from '@kwian/core/rules/common/money';
-import { toAuction, toSaleTerms } from '../../auctions/queries/reading';
+import { toAuction } from '../../auctions/queries/reading';
 import type { Seller } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
+import { getRevision } from '../../platform/database/revisions';
 import { currentRow, symbolSummary } from '../../symbols/versions';
 import { findCommitment } from '../publishing/commitments';
-import type { ScheduleRow } from './rows';
-import { runsFromToday, unopenedRuns } from './runs';
+import { findHoliday } from './holidayCalendar';
+import { getScheduleTerms, patternOf, type ScheduleRow } from './rows';
+import { findNextRun, findRuns, planSchedule, type Run } from './runs';
 
-const toSchedule = (context: QueryContext, row: ScheduleRow): Schedule => ({
+const toSchedule = (
+  context: QueryContext,
+  row: ScheduleRow,
+  runs: Run[],
+): Schedule => ({
   id: row.id,
   cooperativeId: row.cooperative_id,
   symbolId: row.symbol_id,
@@ -23,31 +29,31 @@ const toSchedule = (context: QueryContext, row: ScheduleRow): Schedule => ({
   symbolWasRevised:
     currentRow(context, row.symbol_id).version > row.symbol_version,
   state: row.state,
-  recurrence: row.recurrence,
-  weekday: row.weekday,
-  startTime: row.start_time,
-  durationMin: row.duration_min,
-  skipsHolidays: row.skips_holidays === 1,
-  volumeT: kgToTonnes(row.volume_kg),
-  minBidT: kgToTonnes(row.min_bid_kg),
-  minPriceTHB: row.min_price_thb,
-  tickTHB: row.tick_thb,
-  ...toSaleTerms(row),
-  cropYear: row.crop_year,
-  note: row.note,
-  nextRunAt: toIsoOrNull(unopenedRuns(context, row.id)[0]?.starts_at ?? null),
+  ...patternOf(row),
+  ...getScheduleTerms(row),
+  nextRunAt: toIsoOrNull(findNextRun(runs)?.startsAtMs ?? null),
 });
 
-export const toScheduleDetail = (
+export function toScheduleDetail(
   context: QueryContext,
   row: ScheduleRow,
-): ScheduleDetail => ({
-  ...toSchedule(context, row),
-  commitment: findCommitment(context, row.commitment_id),
-  runs: runsFromToday(context, row.id)
-    .filter(run => !run.is_suspended)
-    .map(run => toAuction(context, run)),
-});
+): ScheduleDetail {
+  const runs = findRuns(context, row.id);
+  const holidays = planSchedule(context, row, runs)
+    .days.filter(({ cancelCause }) => cancelCause === 'holiday')
+    .flatMap(({ day }) => findHoliday(context, day) ?? []);
+  const isListed = (run: Run): boolean =>
+    run.state !== 'suspended' || holidays.some(({ day }) => day === run.day);
+  const toRunAuction = (run: Run): Auction => toAuction(context, run.row);
+  return {
+    ...toSchedule(context, row, runs),
+    revision: getRevision(context, row.id),
+    commitment: findCommitment(context, row.commitment_id),
+    runs: runs.filter(isListed).map(toRunAuction),
+    suspendedRuns: runs.filter(run => !isListed(run)).map(toRunAuction),
+    holidays,
+  };
+}
 
 export function listSchedules(
   context: QueryContext,
@@ -69,6 +75,6 @@ export function listSchedules(
     rows,
     limit,
     row => [row.in_use, row.created_at, row.id],
-    row => toSchedule(context, row),
+    row => toSchedule(context, row, findRuns(context, row.id)),
   );
 }

@@ -1,6 +1,6 @@
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import { bangkokDay } from '@kwian/core/format/time';
-import { runsOn } from '@kwian/core/rules/offers/runDays';
+import { takesPlace } from '@kwian/core/rules/offers/runPlan';
 import type { AuctionContext } from '../../auctions/context';
 import {
   visibleAuction,
@@ -9,24 +9,26 @@ import {
 import { reinstateAuction } from '../../auctions/terms';
 import type { Seller } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
-import { comingHolidays } from './holidayCalendar';
-import { findSchedule, patternOf } from './rows';
+import { notifyLotAnnounced } from '../publishing/announcements';
+import { requireUnsuspended } from '../publishing/commitments';
+import { findSchedule } from './rows';
+import { planSchedule, type Run } from './runs';
+import { syncRuns } from './syncRuns';
 
 /** A skip can be undone until the run's start, if its schedule would still sell those goods that day. */
-export function canRestore(context: QueryContext, run: AuctionRow): boolean {
-  if (
-    run.schedule_id === null ||
-    run.cancel_cause !== 'skipped' ||
-    run.starts_at <= context.clock.now()
-  ) {
+export function canRestore(context: QueryContext, row: AuctionRow): boolean {
+  if (row.schedule_id === null || row.cancel_cause !== 'skipped') return false;
+  const schedule = findSchedule(context, row.schedule_id);
+  if (schedule.state !== 'active' || schedule.symbol_id !== row.symbol_id)
     return false;
-  }
-  const schedule = findSchedule(context, run.schedule_id);
-  const day = bangkokDay(run.starts_at);
-  return (
-    schedule.state === 'active' &&
-    schedule.symbol_id === run.symbol_id &&
-    runsOn(patternOf(schedule), day, comingHolidays(context))
+  const restored: Run = {
+    row,
+    day: bangkokDay(row.starts_at),
+    startsAtMs: row.starts_at,
+    state: 'announced',
+  };
+  return planSchedule(context, schedule, [restored]).days.some(
+    planned => planned.run === restored && takesPlace(planned),
   );
 }
 
@@ -36,8 +38,15 @@ export function restoreRun(
   seller: Seller,
   auctionId: string,
 ): AuctionRow {
-  const run = visibleAuction(context, seller, auctionId);
-  if (run.status === 'scheduled') return run;
-  if (!canRestore(context, run)) throw offerRefusals.not_restorable();
-  return reinstateAuction(context, run);
+  return context.store.transaction(() => {
+    const row = visibleAuction(context, seller, auctionId);
+    if (row.status === 'scheduled') return row;
+    requireUnsuspended(context, seller);
+    if (!row.schedule_id || !canRestore(context, row))
+      throw offerRefusals.not_restorable();
+    const restored = reinstateAuction(context, row);
+    notifyLotAnnounced(context, restored);
+    syncRuns(context, row.schedule_id);
+    return restored;
+  });
 }

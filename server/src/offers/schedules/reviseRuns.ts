@@ -1,106 +1,76 @@
-import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
-import { MINUTE_MS } from '@kwian/core/limits';
-import { runsOn } from '@kwian/core/rules/offers/runDays';
-import { measurementRefusal } from '@kwian/core/rules/symbols/quality';
-import type { AuctionContext } from '../../auctions/context';
-import { getLot } from '../../auctions/queries/lot';
-import { reviseAuction, updateAuctionTerms } from '../../auctions/terms';
-import type { QueryContext } from '../../platform/context';
-import { refitEvidence, saveLot } from '../lots';
-import { toAuctionTerms, type LotTerms } from '../publishing/lotTerms';
-import { comingHolidays } from './holidayCalendar';
-import { patternOf, termsOf, type ScheduleRow } from './rows';
 import {
-  detachRun,
-  findSuspendedRuns,
-  runStartMs,
-  suspendRun,
-  unopenedRuns,
-  type RunRow,
-} from './runs';
+  getEditedRunStartMs,
+  getEditedRunTerms,
+} from '@kwian/core/rules/offers/scheduleEdit';
+import { measurementRefusal } from '@kwian/core/rules/symbols/quality';
+import { cancelAuction } from '../../auctions/cancel';
+import type { AuctionContext } from '../../auctions/context';
+import { reviseAuction, updateAuctionTerms } from '../../auctions/terms';
+import { supersedeRevision } from '../../platform/database/revisions';
+import { getOfferValues, hasLotChanged, refitEvidence, saveLot } from '../lots';
+import { toAuctionTerms, type LotTerms } from '../publishing/lotTerms';
+import {
+  getScheduleSymbol,
+  getScheduleTerms,
+  patternOf,
+  type ScheduleRow,
+} from './rows';
+import { findRuns, planSchedule, type Run } from './runs';
 
-/**
- * A run takes each term that the edit changed and keeps the rest, so that raising the
- * minimum for all runs does not undo the smaller volume that one of them was given.
- */
-function revisedTerms(
-  context: QueryContext,
-  run: RunRow,
-  before: LotTerms,
-  after: LotTerms,
-): LotTerms {
-  const revised = <Term extends keyof LotTerms>(
-    term: Term,
-    own: LotTerms[Term],
-  ): LotTerms[Term] => (before[term] === after[term] ? own : after[term]);
-  const lot = getLot(context, run.id);
-  const volumeKg = revised('volumeKg', run.volume_kg);
-  return {
-    symbol: after.symbol,
-    volumeKg,
-    minBidKg: Math.min(revised('minBidKg', run.min_bid_kg), volumeKg),
-    minPriceTHB: revised('minPriceTHB', run.min_price_thb),
-    tickTHB: revised('tickTHB', run.tick_thb),
-    durationMin: revised(
-      'durationMin',
-      (run.ends_at - run.starts_at) / MINUTE_MS,
-    ),
-    outbidRule: revised('outbidRule', run.outbid_rule),
-    paymentDueDays: revised('paymentDueDays', run.payment_due_days),
-    deliveryRadiusKm: revised('deliveryRadiusKm', run.delivery_radius_km),
-    moistureDeductionKgPerT: revised(
-      'moistureDeductionKgPerT',
-      run.moisture_deduction_kg_per_t,
-    ),
-    cropYear: revised('cropYear', lot.cropYear),
-    note: revised('note', lot.note),
-  };
+interface ScheduleEdit {
+  before: ScheduleRow;
+  after: ScheduleRow;
 }
 
-function meetsQualityLimits(
-  context: QueryContext,
-  run: RunRow,
-  symbol: SymbolVersion,
-): boolean {
-  const { measurements } = getLot(context, run.id);
-  return !measurementRefusal(symbol.limits, measurements);
-}
-
-/** Applies a schedule edit to its unopened and suspended runs. */
-export function reviseRuns(
+function reviseRun(
   context: AuctionContext,
-  before: ScheduleRow,
-  after: ScheduleRow,
+  { before, after }: ScheduleEdit,
+  { row, startsAtMs, state }: Run,
 ): void {
-  const holidays = comingHolidays(context);
-  const oldTerms = termsOf(context, before);
-  const newTerms = termsOf(context, after);
-
-  const getStartMs = (run: RunRow): number =>
-    before.start_time === after.start_time
-      ? run.starts_at
-      : runStartMs(run.day, after.start_time);
-
-  function reviseRun(run: RunRow): void {
-    const lotTerms = revisedTerms(context, run, oldTerms, newTerms);
-    const auctionTerms = toAuctionTerms(lotTerms, getStartMs(run));
-    saveLot(context, run.id, after.commitment_id, lotTerms);
-    refitEvidence(context, run, lotTerms.symbol);
-    if (run.is_suspended) updateAuctionTerms(context, run.id, auctionTerms);
-    else reviseAuction(context, run.id, auctionTerms);
+  const symbol = getScheduleSymbol(context, after);
+  const current = getOfferValues(context, row);
+  // Staff cannot correct a suspended run, so it gives up its day instead of blocking the edit.
+  if (
+    state === 'suspended' &&
+    measurementRefusal(symbol.limits, current.measurements)
+  ) {
+    context.store.run('DELETE FROM schedule_runs WHERE auction_id = ?', row.id);
+    return;
   }
-
-  for (const run of unopenedRuns(context, after.id)) {
-    const isStillScheduled =
-      getStartMs(run) > context.clock.now() &&
-      runsOn(patternOf(after), run.day, holidays);
-    if (isStillScheduled) reviseRun(run);
-    else suspendRun(context, run, 'moved');
+  const terms = getEditedRunTerms<LotTerms>(
+    current,
+    getScheduleTerms(before),
+    getScheduleTerms(after),
+  );
+  const auctionTerms = toAuctionTerms(symbol, terms, startsAtMs);
+  supersedeRevision(context, row.id, current);
+  saveLot(context, row.id, after.commitment_id, terms);
+  refitEvidence(context, row, symbol);
+  if (state === 'suspended') {
+    updateAuctionTerms(context, row.id, auctionTerms);
+  } else {
+    reviseAuction(context, row.id, auctionTerms, {
+      hasLotChanged: hasLotChanged(context, row.id, current),
+    });
   }
+}
 
-  for (const run of findSuspendedRuns(context, after.id)) {
-    // The seller cannot edit a suspended run, so its measurements must not block the edit.
-    if (meetsQualityLimits(context, run, newTerms.symbol)) reviseRun(run);
-    else detachRun(context, run);
+/** Applies a schedule's edit to its announced and suspended runs. */
+export function reviseRuns(context: AuctionContext, edit: ScheduleEdit): void {
+  const { before, after } = edit;
+  const movedRuns = findRuns(context, after.id).map(run => ({
+    ...run,
+    startsAtMs: getEditedRunStartMs(run, patternOf(before), patternOf(after)),
+  }));
+  for (const { run, cancelCause } of planSchedule(context, after, movedRuns)
+    .days) {
+    if (!run) continue;
+    if (cancelCause && run.state === 'announced') {
+      // Cancelled first, since a start that moves into the past would open the run.
+      cancelAuction(context, run.row.id, cancelCause);
+      reviseRun(context, edit, { ...run, state: 'suspended' });
+    } else {
+      reviseRun(context, edit, run);
+    }
   }
 }

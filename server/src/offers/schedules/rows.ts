@@ -3,19 +3,25 @@ import type {
   Recurrence,
   ScheduleState,
 } from '@kwian/core/contract/offers/schedules';
+import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
 import type { RunPattern } from '@kwian/core/rules/offers/runDays';
-import { toSaleTerms, type SaleTermsRow } from '../../auctions/queries/reading';
 import type { Seller } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
 import { symbolVersion } from '../../symbols/versions';
-import type { LotTerms } from '../publishing/lotTerms';
+import {
+  toTradeTerms,
+  type LotTerms,
+  type TradeTermsRow,
+} from '../publishing/lotTerms';
 
-export interface ScheduleRow extends SaleTermsRow {
+export interface ScheduleRow extends TradeTermsRow {
   id: string;
   cooperative_id: string;
   commitment_id: string;
   state: ScheduleState;
   in_use: 0 | 1;
+  keeps_runs: 0 | 1;
+  is_announced: 0 | 1;
   symbol_id: string;
   symbol_version: number;
   recurrence: Recurrence;
@@ -23,10 +29,6 @@ export interface ScheduleRow extends SaleTermsRow {
   start_time: string;
   duration_min: number;
   skips_holidays: 0 | 1;
-  volume_kg: number;
-  min_bid_kg: number;
-  min_price_thb: number;
-  tick_thb: number;
   crop_year: string | null;
   note: string | null;
   created_at: number;
@@ -53,20 +55,20 @@ export function ownSchedule(
   return row;
 }
 
-export const patternOf = (row: ScheduleRow): RunPattern => ({
+export const patternOf = (row: ScheduleRow): Required<RunPattern> => ({
   recurrence: row.recurrence,
   weekday: row.weekday,
   startTime: row.start_time,
   skipsHolidays: row.skips_holidays === 1,
 });
 
-export const termsOf = (context: QueryContext, row: ScheduleRow): LotTerms => ({
-  ...toSaleTerms(row),
-  symbol: symbolVersion(context, row.symbol_id, row.symbol_version),
-  volumeKg: row.volume_kg,
-  minBidKg: row.min_bid_kg,
-  minPriceTHB: row.min_price_thb,
-  tickTHB: row.tick_thb,
+export const getScheduleSymbol = (
+  context: QueryContext,
+  row: ScheduleRow,
+): SymbolVersion => symbolVersion(context, row.symbol_id, row.symbol_version);
+
+export const getScheduleTerms = (row: ScheduleRow): LotTerms => ({
+  ...toTradeTerms(row),
   durationMin: row.duration_min,
   cropYear: row.crop_year,
   note: row.note,

@@ -2,9 +2,9 @@ import type { ScheduleState } from '@kwian/core/contract/offers/schedules';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import type { AuctionContext } from '../../auctions/context';
 import type { Seller } from '../../platform/actor';
-import { planRuns } from './plan';
+import { requireUnsuspended } from '../publishing/commitments';
 import { findSchedule, ownSchedule, type ScheduleRow } from './rows';
-import { suspendRun, unopenedRuns } from './runs';
+import { syncRuns } from './syncRuns';
 
 /** Pauses, resumes or ends a schedule. Asking for the state that it has changes nothing. */
 export function moveSchedule(
@@ -17,13 +17,9 @@ export function moveSchedule(
     const schedule = ownSchedule(context, seller, id);
     if (schedule.state === state) return schedule;
     if (schedule.state === 'ended') throw offerRefusals.schedule_ended();
+    if (state === 'active') requireUnsuspended(context, seller);
     context.store.run('UPDATE schedules SET state = ? WHERE id = ?', state, id);
-    if (state === 'active') {
-      planRuns(context, id);
-    } else {
-      for (const run of unopenedRuns(context, id))
-        suspendRun(context, run, state);
-    }
+    syncRuns(context, id);
     return findSchedule(context, id);
   });
 }

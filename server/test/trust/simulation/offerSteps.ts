@@ -3,6 +3,7 @@ import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { latexDefinition, riceDefinition } from '../../symbols/definitions';
 import { HOUR, ModelAuction, type Terms } from './auctionModel';
+import { tellFollowers } from './tellFollowers';
 import type { World } from './world';
 
 const DEFINITIONS = { rice: riceDefinition, rubber: latexDefinition };
@@ -67,6 +68,7 @@ export async function offer(
   auction.id = (await world.ask(offerRoutes.publish, { by, body })).id;
   model.auctions.push(auction);
   model.catchUp();
+  tellFollowers(model, 'lot_announced', auction);
 }
 
 const lockOn = ({ isOver, status }: ModelAuction) =>
@@ -84,6 +86,11 @@ export async function editOffer(world: World) {
   if (edited) auction.terms = terms;
 }
 
+function callOff({ model }: World, auction: ModelAuction) {
+  tellFollowers(model, 'lot_called_off', auction);
+  model.cancel(auction);
+}
+
 export async function skipRun(world: World) {
   const auction = world.someAuction('scheduled');
   const skipped = await world.ask(offerRoutes.skip, {
@@ -91,7 +98,7 @@ export async function skipRun(world: World) {
     params: { id: auction.id },
     refusal: lockOn(auction) || (!auction.scheduleId && 'not_a_run'),
   });
-  if (skipped) world.model.cancel(auction);
+  if (skipped) callOff(world, auction);
 }
 
 /** The cooperative tries first, and then turns to the admin. */
@@ -109,5 +116,5 @@ export async function cancelOffer(world: World) {
     if (!(await world.ask(auctionRoutes.cancel, { ...input, refusal }))) return;
     world.model.tell(sellerId, 'auction_cancelled', id);
   }
-  world.model.cancel(auction);
+  callOff(world, auction);
 }

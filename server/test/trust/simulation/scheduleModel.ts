@@ -1,4 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { DAY, HOUR, ModelAuction, type Terms } from './auctionModel';
+import type { MarketModel } from './marketModel';
+import { tellFollowers } from './tellFollowers';
 
 export interface Pattern {
   /** Absent for every day. */
@@ -15,29 +18,41 @@ export class ModelSchedule {
   /** By day. A skipped run stays here; a suspended run moves to `suspendedRuns`. */
   private readonly runs = new Map<string, ModelAuction>();
   private readonly suspendedRuns = new Map<string, ModelAuction>();
+  /** The suspended runs whose cause is a holiday. */
+  private readonly holidayRuns = new Set<ModelAuction>();
+  /** It ended while running because its symbol was retired. */
+  private keepsRuns = false;
+  private isAnnounced = false;
 
   constructor(
     readonly id: string,
     readonly sellerId: string,
     public terms: Terms,
     public pattern: Pattern,
-    private readonly holidays: Set<string>,
+    private readonly model: MarketModel,
   ) {}
 
-  /** Adds the next run, and all those within seven days. */
+  /** Follows the holidays, and returns the runs that it adds. */
   plan(now: number): ModelAuction[] {
-    if (this.terms.symbol.retired) this.state = 'ended';
-    if (this.state !== 'active') return [];
-    this.suspendRuns(day => !this.runsOn(day));
+    if (this.terms.symbol.retired && this.state !== 'ended') {
+      this.keepsRuns = this.state === 'active';
+      this.state = 'ended';
+    }
+    if (this.state !== 'active' && !this.keepsRuns) return [];
 
-    return Array.from({ length: 50 }, (_, ahead) => dayOf(now + ahead * DAY))
-      .filter(day => this.runsOn(day) && this.startOn(day) > now)
-      .filter(
-        day => (this.runs.get(day)?.status ?? 'scheduled') === 'scheduled',
-      )
-      .filter((day, place) => place === 0 || this.startOn(day) <= now + 7 * DAY)
-      .filter(day => !this.runs.has(day))
-      .flatMap(day => (this.resumeRun(day) ? [] : [this.createRun(day)]));
+    for (const [day, run] of this.unopened()) {
+      if (!this.runsOn(day))
+        this.tellOfHoliday(run, 'run_on_holiday', 'lot_called_off');
+    }
+    this.suspendRuns(day => !this.runsOn(day));
+    for (const [day, run] of this.suspendedRuns) {
+      if (this.runsOn(day) && run.startsAt > now) this.resumeRun(day, run);
+    }
+    const addedRuns = this.state === 'active' ? this.addRuns(now) : [];
+    if (!this.isAnnounced)
+      tellFollowers(this.model, 'schedule_announced', this.nextRun());
+    this.isAnnounced = true;
+    return addedRuns;
   }
 
   /** Runs take the symbol's version and what changed, and keep their other terms. */
@@ -45,19 +60,42 @@ export class ModelSchedule {
     const changes = Object.entries(terms).filter(
       ([name, value]) => name === 'version' || this.terms[name] !== value,
     );
+    const hasOtherGoods = terms.symbol !== this.terms.symbol;
+    if (hasOtherGoods)
+      tellFollowers(this.model, 'schedule_called_off', this.nextRun());
+    if (hasOtherGoods || !isDeepStrictEqual(pattern, this.pattern))
+      this.isAnnounced = false;
+    const hasOtherTime = pattern.startTime !== this.pattern.startTime;
     this.terms = terms;
     this.pattern = pattern;
     this.suspendRuns(day => !this.runsOn(day) || this.startOn(day) <= now);
     for (const [day, run] of [...this.unopened(), ...this.suspendedRuns]) {
       if (day < dayOf(now)) continue;
       run.terms = { ...run.terms, ...Object.fromEntries(changes) };
-      run.startsAt = this.startOn(day);
+      if (hasOtherTime) run.startsAt = this.startOn(day);
     }
   }
 
   moveTo(state: ModelSchedule['state']) {
-    if (state !== this.state) this.suspendRuns(() => true);
+    if (state === this.state) return;
+    tellFollowers(this.model, 'schedule_called_off', this.nextRun());
+    this.suspendRuns(() => true);
     this.state = state;
+    this.isAnnounced = false;
+  }
+
+  /** The next four runs, and all those within seven days. */
+  private addRuns(now: number) {
+    return Array.from({ length: 120 }, (_, ahead) => dayOf(now + ahead * DAY))
+      .filter(day => this.runsOn(day) && !this.suspendedRuns.has(day))
+      .filter(day =>
+        this.runs.has(day)
+          ? this.runs.get(day).status === 'scheduled'
+          : this.startOn(day) > now,
+      )
+      .filter((day, index) => index < 4 || this.startOn(day) <= now + 7 * DAY)
+      .filter(day => !this.runs.has(day))
+      .map(day => this.createRun(day));
   }
 
   private suspendRuns(applies: (day: string) => boolean) {
@@ -65,17 +103,36 @@ export class ModelSchedule {
       run.status = 'cancelled';
       this.runs.delete(day);
       this.suspendedRuns.set(day, run);
+      const isHoliday =
+        this.recursOn(day) &&
+        !this.runsOn(day) &&
+        this.startOn(day) > this.model.now;
+      if (isHoliday) this.holidayRuns.add(run);
     }
   }
 
-  /** Returns false if `day` has no suspended run. */
-  private resumeRun(day: string) {
-    const run = this.suspendedRuns.get(day);
-    if (!run) return false;
+  private resumeRun(day: string, run: ModelAuction) {
     run.status = 'scheduled';
     this.suspendedRuns.delete(day);
     this.runs.set(day, run);
-    return true;
+    if (this.holidayRuns.delete(run))
+      this.tellOfHoliday(run, 'run_reinstated', 'lot_announced');
+  }
+
+  private tellOfHoliday(
+    run: ModelAuction,
+    staffType: string,
+    followerType: string,
+  ) {
+    if (!this.isAnnounced) return;
+    this.model.tell(this.sellerId, staffType, this.id);
+    tellFollowers(this.model, followerType, run);
+  }
+
+  private nextRun() {
+    return this.unopened()
+      .map(([, run]) => run)
+      .sort((a, b) => a.startsAt - b.startsAt)[0];
   }
 
   private createRun(day: string) {
@@ -89,10 +146,16 @@ export class ModelSchedule {
     return [...this.runs].filter(([, run]) => run.status === 'scheduled');
   }
 
-  private runsOn(day: string) {
-    const { weekday, skipsHolidays } = this.pattern;
-    if (skipsHolidays && this.holidays.has(day)) return false;
+  private recursOn(day: string) {
+    const { weekday } = this.pattern;
     return weekday === undefined || weekday === new Date(day).getUTCDay();
+  }
+
+  private runsOn(day: string) {
+    return (
+      this.recursOn(day) &&
+      !(this.pattern.skipsHolidays && this.model.holidays.has(day))
+    );
   }
 
   private startOn(day: string) {

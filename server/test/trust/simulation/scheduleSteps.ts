@@ -22,12 +22,12 @@ export async function publishSchedule(
   world: World,
   pattern = inventPattern(world),
 ) {
-  const { schedules, holidays } = world.model;
+  const { model } = world;
   const by = world.dice.pick(world.sellerIds);
   const terms = inventTerms(world);
   const body = scheduleBody(terms, pattern);
   const { id } = await world.ask(scheduleRoutes.publish, { by, body });
-  schedules.push(new ModelSchedule(id, by, terms, pattern, holidays));
+  model.schedules.push(new ModelSchedule(id, by, terms, pattern, model));
 }
 
 export async function editSchedule(world: World) {

@@ -1,6 +1,11 @@
 import type { SaleTerms } from '@kwian/core/contract/auctions/saleTerms';
 import type { Definition } from '@kwian/core/contract/symbols/definition';
 import { formatNumber } from '@kwian/core/format/numbers';
+import { DELIVERY_DAYS } from '@kwian/core/limits';
+import {
+  isCollectedOnly,
+  type HaulageTerms,
+} from '@kwian/core/rules/offers/haulage';
 import { getPricedAtMoisture } from '@kwian/core/rules/offers/saleTerms';
 import type { TFunction } from 'i18next';
 
@@ -62,4 +67,16 @@ export function describeSaleTerms(
     });
   }
   return texts;
+}
+
+/** What a cooperative promises when it publishes on `terms`. */
+export function describeCommitment(t: TFunction, terms: HaulageTerms): string {
+  const days = DELIVERY_DAYS;
+  if (isCollectedOnly(terms)) return t('offer.commit.collected', { days });
+  return terms.deliveryRadiusKm === null
+    ? t('offer.commit.delivered', { days })
+    : t('offer.commit.withinRadius', {
+        days,
+        km: formatNumber(terms.deliveryRadiusKm),
+      });
 }

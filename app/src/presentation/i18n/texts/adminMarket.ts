@@ -27,6 +27,28 @@ export const adminMarket = {
     phone: { en: 'Phone', th: 'เบอร์โทร' },
     address: { en: 'Collection address', th: 'สถานที่รับสินค้า' },
   },
+  suspension: {
+    badge: { en: 'Suspended', th: 'ระงับการขาย' },
+    since: { en: 'Suspended since {{date}}', th: 'ระงับการขายตั้งแต่ {{date}}' },
+    suspend: { en: 'Suspend', th: 'ระงับการขาย' },
+    suspendTitle: {
+      en: 'Suspend {{name}}?',
+      th: 'ระงับการขายของ {{name}} หรือไม่',
+    },
+    suspendMessage: {
+      en: 'It can make no new offer, and its announced lots are called off. Live lots and orders go on. Its staff will see your reason.',
+      th: 'สหกรณ์จะประกาศขายไม่ได้ และล็อตที่ประกาศไว้จะถูกยกเลิก ส่วนล็อตที่กำลังประมูลและคำสั่งซื้อเดิมยังดำเนินต่อ เจ้าหน้าที่สหกรณ์จะเห็นเหตุผลนี้',
+    },
+    reinstate: { en: 'Reinstate', th: 'ยกเลิกการระงับ' },
+    reinstateTitle: {
+      en: 'Reinstate {{name}}?',
+      th: 'ยกเลิกการระงับ {{name}} หรือไม่',
+    },
+    reinstateMessage: {
+      en: 'It can offer lots again, and its running schedules resume. Single offers stay cancelled.',
+      th: 'สหกรณ์จะกลับมาประกาศขายได้ และตารางประมูลที่ใช้งานอยู่จะเปิดตามเดิม ส่วนล็อตที่ขายครั้งเดียวต้องประกาศใหม่',
+    },
+  },
   staff: {
     title: { en: 'Staff', th: 'เจ้าหน้าที่' },
     none: {

@@ -1,6 +1,14 @@
 export const coop = {
   newOffer: { en: 'New offer', th: 'ประกาศขาย' },
   continueOffer: { en: 'Continue your offer', th: 'ทำประกาศขายที่ค้างไว้ต่อ' },
+  continueEdit: { en: 'Continue unsaved edit', th: 'แก้ไขต่อ (ยังไม่บันทึก)' },
+  suspension: {
+    title: { en: 'Your cooperative is suspended', th: 'สหกรณ์ถูกระงับการขาย' },
+    message: {
+      en: 'Contact the market to sell again. Reason: {{reason}}',
+      th: 'ติดต่อผู้ดูแลตลาดเพื่อกลับมาขาย เหตุผล: {{reason}}',
+    },
+  },
   seeAll: { en: 'See all', th: 'ดูทั้งหมด' },
   seeAllOf: { en: 'See all: {{title}}', th: 'ดูทั้งหมด: {{title}}' },
   lotFrom: { en: '{{tonnes}} from {{price}}', th: '{{tonnes}} ขั้นต่ำ {{price}}' },
@@ -58,13 +66,19 @@ export const coop = {
       en: 'Buyers have bid, so only the market can cancel this auction now.',
       th: 'มีผู้เสนอราคาแล้ว หากจำเป็นต้องยกเลิก กรุณาติดต่อผู้ดูแลตลาด',
     },
+    held: { en: 'On hold since {{time}}', th: 'พักการประมูลตั้งแต่ {{time}}' },
+    heldHint: {
+      en: 'The bids so far stand. No bid is taken, and the lot does not close, until the market resumes it.',
+      th: 'ราคาที่เสนอไว้ยังมีผล ระหว่างนี้ไม่รับราคาใหม่และยังไม่ปิดประมูล จนกว่าผู้ดูแลตลาดจะเปิดต่อ',
+    },
     noEvidence: {
       en: 'Buyers see no photos or measured quality for this lot. Add them before it opens.',
       th: 'ล็อตนี้ยังไม่มีรูปหรือผลตรวจคุณภาพให้ผู้ซื้อดู กดแก้ไขเพื่อเพิ่มก่อนเปิดประมูล',
     },
-    repeat: {
-      en: 'Offer another lot like this',
-      th: 'ประกาศขายล็อตใหม่แบบเดียวกัน',
+    repeat: { en: 'Offer this again', th: 'ขายล็อตใหม่แบบเดียวกัน' },
+    symbolRetired: {
+      en: '{{code}} is retired. To sell these goods again, make a new offer under another symbol.',
+      th: 'รหัส {{code}} เลิกใช้แล้ว หากต้องการขายอีก กรุณาประกาศขายด้วยรหัสอื่น',
     },
     schedule: { en: 'Part of a schedule', th: 'อยู่ในตารางประมูล' },
     scheduleHint: {
@@ -108,8 +122,8 @@ export const coop = {
   result: {
     title: { en: 'Result', th: 'ผลประมูล' },
     proceeds: { en: 'Proceeds', th: 'ยอดขาย' },
-    averagePrice: { en: 'Average price', th: 'ราคาเฉลี่ย' },
-    gain: { en: 'Gain over minimum', th: 'ได้เกินขั้นต่ำ' },
+    averagePrice: { en: 'Average price', th: 'ราคาประมูลเฉลี่ย' },
+    gain: { en: 'Gain over minimum', th: 'ขายได้สูงกว่าราคาขั้นต่ำรวม' },
     winners: { en: 'Winners', th: 'ผู้ชนะประมูล' },
     contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
     address: {
@@ -127,6 +141,10 @@ export const coop = {
       en: 'The unsold tonnes went on offer again.',
       th: 'ประกาศขายส่วนที่เหลืออีกครั้งแล้ว',
     },
+    partlyOffered: {
+      en: 'Some of the unsold tonnes went on offer again.',
+      th: 'ประกาศขายส่วนที่เหลือไปแล้วบางส่วน',
+    },
     view: { en: 'See that auction', th: 'ดูการประมูลนั้น' },
     action: {
       en: 'Offer the unsold {{tonnes}} again',
@@ -142,11 +160,16 @@ export const coop = {
     state: {
       active: { en: 'Running', th: 'ใช้งานอยู่' },
       paused: { en: 'Paused', th: 'หยุดชั่วคราว' },
+      suspended: { en: 'Suspended', th: 'ถูกระงับ' },
       ended: { en: 'Ended', th: 'เลิกใช้แล้ว' },
     },
     nextRun: { en: 'Next: {{when}}', th: 'รอบถัดไป {{when}}' },
     eachRun: { en: 'Each run', th: 'ปริมาณต่อรอบ' },
     holidays: { en: 'Market holidays', th: 'วันหยุดตลาด' },
+    holiday: {
+      en: 'No run, market holiday: {{name}}',
+      th: 'งดประมูล วันหยุดตลาด: {{name}}',
+    },
     skipsHolidays: { en: 'Skipped', th: 'งดประมูล' },
     runsOnHolidays: { en: 'Runs as usual', th: 'ประมูลตามปกติ' },
     runs: { en: 'Runs', th: 'รอบประมูล' },

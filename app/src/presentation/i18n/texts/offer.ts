@@ -70,7 +70,7 @@ export const offer = {
     volumeInKg: { en: 'That is {{kg}} {{unit}}', th: 'เท่ากับ {{kg}} {{unit}}' },
     dry: {
       en: 'This symbol counts dry tonnes. 10 t on the scale at 32% dry content is 3.2 dry t.',
-      th: 'รหัสนี้นับเป็นตันแห้ง เช่น ชั่งได้ 10 ตัน มีเนื้อแห้ง 32% คิดเป็น 3.2 ตันแห้ง',
+      th: 'รหัสนี้นับเฉพาะน้ำหนักเนื้อแห้ง เช่น น้ำยางชั่งได้ 10 ตัน DRC 32% คิดเป็น 3.2 ตัน (เนื้อยางแห้ง)',
     },
     smallestBid: { en: 'Smallest bid', th: 'ปริมาณเสนอซื้อขั้นต่ำ' },
     smallestBidHint: {
@@ -83,6 +83,9 @@ export const offer = {
       th: 'ไม่บังคับ แต่ช่วยให้ผู้ซื้อเสนอราคาได้มั่นใจขึ้น',
     },
     photos: { en: 'Photos', th: 'รูปสินค้า' },
+    photoCount_one: { en: '{{count}} photo', th: '{{count}} รูป' },
+    photoCount_other: { en: '{{count}} photos', th: '{{count}} รูป' },
+    quality: { en: 'Measured quality', th: 'ผลตรวจคุณภาพ' },
     measured: { en: '{{name}}, as measured', th: '{{name}} ที่วัดได้' },
     limit: { en: "The symbol's limit: {{bounds}}", th: 'เกณฑ์: {{bounds}}' },
     noLimit: {
@@ -106,15 +109,34 @@ export const offer = {
       en: 'By the tonne: for ฿60/kg, enter 60,000',
       th: 'กรอกราคาต่อตัน เช่น กก.ละ 60 บาท กรอก 60,000',
     },
-    tick: { en: 'Tick', th: 'ช่วงราคา' },
+    tick: { en: 'Tick', th: 'เพิ่มราคาขั้นต่ำครั้งละ' },
     tickHint: {
-      en: 'The least that a buyer must add to overtake the high bid',
-      th: 'ผู้ซื้อต้องเพิ่มราคาอย่างน้อยเท่านี้ จึงจะแซงราคาสูงสุดได้',
+      en: 'The least that a buyer must add to outbid another',
+      th: 'ผู้ซื้อต้องเพิ่มราคาอย่างน้อยเท่านี้ จึงจะแซงรายอื่นได้',
+    },
+    outbidRule: {
+      label: {
+        en: 'Once every tonne has a bid, a new bid must beat',
+        th: 'เมื่อมีผู้เสนอซื้อครบทั้งล็อตแล้ว ราคาใหม่ต้องสูงกว่า',
+      },
+      highest: { en: 'The highest bid', th: 'ราคาสูงสุด' },
+      highestHint: {
+        en: 'Each new bid tops them all, but one small high bid can shelter the cheaper ones.',
+        th: 'ราคาใหม่จะสูงกว่าทุกราย แต่ถ้ามีผู้ให้ราคาสูงเพียงไม่กี่ตัน รายที่ให้ราคาต่ำจะถูกแซงได้ยาก',
+      },
+      lowest: { en: 'The lowest winning bid', th: 'ราคาต่ำสุดที่ชนะอยู่' },
+      lowestHint: {
+        en: 'Any better price takes the cheapest tonnes, which suits a lot that several buyers share.',
+        th: 'ใครให้ราคาดีกว่าก็ได้ส่วนที่ถูกที่สุดไป เหมาะกับล็อตที่แบ่งขายหลายราย',
+      },
     },
     proceeds: { en: 'Proceeds at the minimum', th: 'ยอดขายที่ราคาขั้นต่ำ' },
     proceedsHint: { en: 'if all {{tonnes}} sell', th: 'หากขายหมด {{tonnes}}' },
-    last: { en: 'Last cleared at {{price}}', th: 'ราคาปิดล่าสุด {{price}}' },
-    recent: { en: 'Recent clearing prices', th: 'ราคาปิดที่ผ่านมา' },
+    last: {
+      en: 'Last cleared at {{price}}',
+      th: 'ราคาประมูลเฉลี่ยล่าสุด {{price}}',
+    },
+    recent: { en: 'Recent clearing prices', th: 'ราคาประมูลเฉลี่ยที่ผ่านมา' },
     noRecent: {
       en: '{{code}} has not traded yet.',
       th: '{{code}} ยังไม่เคยมีการซื้อขาย',
@@ -126,15 +148,51 @@ export const offer = {
       },
       far_below: {
         en: 'This is under half the last clearing price, {{price}}. Is a zero missing?',
-        th: 'ราคานี้ต่ำกว่าครึ่งของราคาปิดล่าสุด ({{price}}) พิมพ์เลขศูนย์ขาดไปหรือไม่',
+        th: 'ราคานี้ต่ำกว่าครึ่งของราคาประมูลเฉลี่ยล่าสุด ({{price}}) พิมพ์เลขศูนย์ขาดไปหรือไม่',
       },
       far_above: {
         en: 'This is over twice the last clearing price, {{price}}. Is there a zero too many?',
-        th: 'ราคานี้สูงเกินสองเท่าของราคาปิดล่าสุด ({{price}}) พิมพ์เลขศูนย์เกินมาหรือไม่',
+        th: 'ราคานี้สูงเกินสองเท่าของราคาประมูลเฉลี่ยล่าสุด ({{price}}) พิมพ์เลขศูนย์เกินมาหรือไม่',
+      },
+      tick: {
+        en: 'This tick is very large: after a bid of {{first}}, a rival would need {{second}}.',
+        th: 'ตัวเลขนี้สูงมาก หากมีผู้เสนอ {{first}} รายถัดไปต้องเสนอถึง {{second}}',
+      },
+      confirmTick: {
+        en: 'I do mean a tick of {{tick}}',
+        th: 'ยืนยันให้เพิ่มราคาขั้นต่ำครั้งละ {{tick}}',
       },
       use: { en: 'Change to {{price}}', th: 'เปลี่ยนเป็น {{price}}' },
-      confirm: { en: 'I do mean {{price}}', th: 'ยืนยันว่าต้องการขายที่ {{price}}' },
+      confirm: { en: 'I do mean {{price}}', th: 'ยืนยันราคาขั้นต่ำ {{price}}' },
     },
+  },
+  terms: {
+    title: { en: 'Payment and delivery terms', th: 'เงื่อนไขชำระเงินและส่งมอบ' },
+    hint: {
+      en: 'Optional. Buyers see them before they bid.',
+      th: 'ไม่บังคับ ผู้ซื้อจะเห็นก่อนเสนอราคา',
+    },
+    payment: { en: 'Payment is due', th: 'กำหนดชำระเงิน' },
+    paymentHint: {
+      en: 'A stated term. The app tracks no payment.',
+      th: 'ใช้แจ้งผู้ซื้อเท่านั้น แอปไม่ติดตามการชำระเงิน',
+    },
+    unstated: { en: 'Not stated', th: 'ไม่ระบุ' },
+    beforeUnloading: { en: 'Before unloading', th: 'ก่อนลงสินค้า' },
+    afterDelivery: { en: 'After delivery', th: 'หลังส่งมอบ' },
+    paymentDays: { en: 'Pay within', th: 'ชำระภายใน' },
+    days: { en: 'days', th: 'วัน' },
+    radius: { en: 'We deliver up to', th: 'ส่งให้ในระยะไม่เกิน' },
+    radiusHint: {
+      en: 'In a straight line; farther buyers collect. Blank is any distance, and 0 is collection only.',
+      th: 'วัดเป็นเส้นตรง ไกลกว่านี้ผู้ซื้อมารับเอง เว้นว่างคือส่งทุกที่ กรอก 0 คือให้มารับเองทุกราย',
+    },
+    km: { en: 'km', th: 'กม.' },
+    deductionHint: {
+      en: 'Taken off the weight for each point of moisture above {{percent}}%',
+      th: 'หักน้ำหนักเท่านี้ต่อความชื้นทุก 1% ที่เกิน {{percent}}%',
+    },
+    kgPerTonne: { en: 'kg/t', th: 'กก./ตัน' },
   },
   timing: {
     question: { en: 'When does bidding open?', th: 'เปิดประมูลเมื่อไร' },
@@ -158,6 +216,14 @@ export const offer = {
     holidaysUnknown: {
       en: 'The holidays have not loaded, so one of these runs may be skipped.',
       th: 'ยังโหลดวันหยุดไม่ได้ บางรอบอาจงดประมูล',
+    },
+    holiday: {
+      en: 'No run on {{day}}: {{name}}',
+      th: 'งดประมูล {{day}} ({{name}})',
+    },
+    ownTerms: {
+      en: 'Keeps its own changes: {{tonnes}} from {{price}}',
+      th: 'รอบนี้แก้ไขแยกไว้: {{tonnes}} ขั้นต่ำ {{price}}',
     },
     hours: { en: 'Bidding', th: 'ช่วงเวลาประมูล' },
     nextRuns: { en: 'Next runs', th: 'รอบถัดไป' },

@@ -21,6 +21,26 @@ export const offerReview = {
       en: 'These are other goods, so saving removes the photos and measured quality from every run that has not opened.',
       th: 'เนื่องจากเปลี่ยนรหัสสินค้า เมื่อบันทึกแล้ว รูปและผลตรวจคุณภาพของทุกรอบที่ยังไม่เปิดจะถูกลบ',
     },
+    cancelsRuns_one: {
+      en: 'Saving cancels this run',
+      th: 'เมื่อบันทึก รอบนี้จะถูกยกเลิก',
+    },
+    cancelsRuns_other: {
+      en: 'Saving cancels these {{count}} runs',
+      th: 'เมื่อบันทึก จะยกเลิก {{count}} รอบต่อไปนี้',
+    },
+    cancelsRunsHint: {
+      en: 'Photos and measured quality do not move to another run.',
+      th: 'รูปและผลตรวจคุณภาพจะไม่ย้ายไปรอบอื่น',
+    },
+    earlier: {
+      en: 'Your earlier try was published',
+      th: 'ประกาศที่ส่งครั้งก่อนขึ้นตลาดแล้ว',
+    },
+    earlierHint: {
+      en: 'This draft has changed since, and is not published. Publishing it adds a second offer beside:',
+      th: 'ฉบับร่างนี้แก้ไขภายหลังและยังไม่ได้ประกาศ หากประกาศ จะเป็นอีกรายการหนึ่งเพิ่มจาก',
+    },
     firstRunOnly: {
       en: 'The photos and measured quality go with the first run only.',
       th: 'รูปและผลตรวจคุณภาพจะแสดงเฉพาะรอบแรก',
@@ -37,6 +57,10 @@ export const offerReview = {
     delivered: {
       en: 'We will deliver the goods to each winner, as defined and at our cost, within {{days}} days of the close',
       th: 'สหกรณ์จะส่งสินค้าตามข้อกำหนดถึงผู้ชนะทุกราย โดยออกค่าขนส่งเอง ภายใน {{days}} วันหลังปิดประมูล',
+    },
+    withinRadius: {
+      en: 'We will deliver the goods, as defined and at our cost, to winners up to {{km}} km away, and have them ready for the others to collect, within {{days}} days of the close',
+      th: 'สหกรณ์จะส่งสินค้าตามข้อกำหนดถึงผู้ชนะในระยะ {{km}} กม. โดยออกค่าขนส่งเอง และเตรียมสินค้าให้รายอื่นมารับ ภายใน {{days}} วันหลังปิดประมูล',
     },
     recorded: {
       en: 'Recorded under your account, with the time. The terms lock once bidding opens.',
@@ -55,25 +79,27 @@ export const offerReview = {
       en: 'Follow the bids as they come in.',
       th: 'ติดตามราคาที่ผู้ซื้อเสนอได้ทันที',
     },
-    announced: { en: 'Your offer is published', th: 'ประกาศขายแล้ว' },
-    announcedHint: {
+    scheduled: { en: 'Your offer is published', th: 'ประกาศขายแล้ว' },
+    scheduledHint: {
       en: 'You can edit it until bidding opens.',
       th: 'แก้ไขได้จนกว่าจะเปิดประมูล',
     },
-    schedule: { en: 'Your schedule is published', th: 'ประกาศตารางประมูลแล้ว' },
-    scheduleHint: {
+    active: { en: 'Your schedule is published', th: 'ประกาศตารางประมูลแล้ว' },
+    activeHint: {
       en: 'Runs open by themselves until you pause or end it.',
       th: 'แต่ละรอบจะเปิดเองจนกว่าคุณจะหยุดหรือเลิกใช้ตาราง',
     },
-    earlier: {
-      en: 'This offer was already published',
-      th: 'ประกาศนี้ขึ้นไปก่อนแล้ว',
-    },
+    closed: { en: 'This lot has already closed', th: 'ล็อตนี้ปิดประมูลไปแล้ว' },
+    cancelled: { en: 'This lot has been cancelled', th: 'ล็อตนี้ถูกยกเลิกไปแล้ว' },
+    paused: { en: 'This schedule is paused', th: 'ตารางนี้หยุดชั่วคราวอยู่' },
+    ended: { en: 'This schedule has ended', th: 'ตารางนี้เลิกใช้ไปแล้ว' },
     earlierHint: {
-      en: 'Your earlier try reached the market, without the changes that you made since. Check it under Lots.',
-      th: 'ตลาดได้รับประกาศตั้งแต่ครั้งก่อน จึงยังไม่รวมส่วนที่แก้ไขภายหลัง กรุณาตรวจดูที่หน้าล็อต',
+      en: 'Your earlier try had reached the market. Nothing new was published now.',
+      th: 'ตลาดได้รับประกาศนี้ตั้งแต่ครั้งก่อน ครั้งนี้จึงไม่ได้ประกาศเพิ่ม',
     },
-    viewLot: { en: 'View the lot', th: 'ดูล็อตนี้' },
-    viewSchedule: { en: 'View the schedule', th: 'ดูตารางประมูล' },
+    view: {
+      auction: { en: 'View the lot', th: 'ดูล็อตนี้' },
+      schedule: { en: 'View the schedule', th: 'ดูตารางประมูล' },
+    },
   },
 } as const;

@@ -8,6 +8,7 @@ export const access = `
 nobody  buyer  otherBuyer  seller  otherSeller  admin  route
 401     403    403         ok      ok           ok     GET /holidays
 401     403    403         ok      ok           403    GET /coop/cooperative
+401     403    403         ok      ok           403    GET /coop/last-terms
 401     403    403         ok      ok           403    POST /coop/auctions
 401     403    403         ok      404          403    GET /coop/auctions/:id
 401     403    403         ok      404          403    PUT /coop/auctions/:id
@@ -26,6 +27,8 @@ nobody  buyer  otherBuyer  seller  otherSeller  admin  route
 401     403    403         403     403          ok     POST /admin/cooperatives
 401     403    403         403     403          ok     GET /admin/cooperatives/:id
 401     403    403         403     403          ok     PUT /admin/cooperatives/:id
+401     403    403         403     403          ok     POST /admin/cooperatives/:id/suspend
+401     403    403         403     403          ok     POST /admin/cooperatives/:id/reinstate
 401     403    403         403     403          ok     POST /admin/cooperatives/:id/invitations
 401     403    403         403     403          ok     DELETE /admin/cooperatives/:id/invitations/:invitationId
 401     403    403         403     403          ok     DELETE /admin/cooperatives/:id/staff/:userId
@@ -39,6 +42,10 @@ const newCooperative = (stage: Stage) => ({
   lat: 15.5,
   lng: 104,
 });
+const registerCooperative = (stage: Stage) =>
+  stage.market.admin.call(cooperativeRoutes.register, {
+    body: newCooperative(stage),
+  });
 const onSchedule = on(stage => stage.schedule());
 
 export const examples: Record<string, Maker> = {
@@ -48,6 +55,8 @@ export const examples: Record<string, Maker> = {
     ...at(stage.cooperative),
     body: newCooperative(stage),
   }),
+  'cooperatives.suspend': on(registerCooperative, { reason }),
+  'cooperatives.reinstate': on(registerCooperative),
   'cooperatives.invite': on(stage => stage.cooperative),
   'cooperatives.revokeInvitation': async ({ market, cooperative: params }) => {
     const { id } = await market.admin.call(cooperativeRoutes.invite, {

@@ -7,11 +7,13 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/controls/IconButton';
 import { QueryView } from '../../../components/data/QueryView';
+import { Callout } from '../../../components/display/Callout';
 import { DetailBlock } from '../../../components/display/DetailBlock';
 import { DetailRow } from '../../../components/display/DetailRow';
 import {
@@ -21,9 +23,11 @@ import {
 } from '../../../components/layout/Screen';
 import { LocationCard } from '../../../components/map/LocationCard';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
+import { useFormat } from '../../../i18n/useFormat';
 import { InviteButton } from './components/InviteButton';
 import { OpenInvitations } from './components/OpenInvitations';
 import { StaffList } from './components/StaffList';
+import { SuspensionButton } from './components/SuspensionButton';
 
 function Details({ cooperative }: { cooperative: Cooperative }): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +75,7 @@ export function AdminCooperativeScreen({
   route,
 }: StaticScreenProps<{ cooperativeId: string }>): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const query = useApiQuery(cooperativeRoutes.get, {
     params: { id: route.params.cooperativeId },
   });
@@ -80,9 +85,20 @@ export function AdminCooperativeScreen({
         {cooperative => (
           <>
             <ScreenBody>
+              {cooperative.suspension && (
+                <Callout
+                  tone="warning"
+                  icon={Ban}
+                  title={t('adminMarket.suspension.since', {
+                    date: format.time(cooperative.suspension.since, 'date'),
+                  })}
+                  message={cooperative.suspension.reason}
+                />
+              )}
               <Details cooperative={cooperative} />
               <StaffList cooperative={cooperative} />
               <OpenInvitations cooperative={cooperative} />
+              <SuspensionButton cooperative={cooperative} />
             </ScreenBody>
             <ScreenFooter>
               <InviteButton cooperative={cooperative} />

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { ListRow } from '../../../components/controls/ListRow';
 import { PagedList } from '../../../components/data/PagedList';
+import { Badge } from '../../../components/display/Badge';
 import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useApiList } from '../../../hooks/api/useApiList';
@@ -44,7 +45,7 @@ export function AdminCooperativesScreen(): ReactElement {
         list={list}
         layout="rows"
         keyOf={({ id }) => id}
-        renderItem={({ id, name, province }) => (
+        renderItem={({ id, name, province, suspension }) => (
           <ListRow
             icon={Warehouse}
             title={name}
@@ -52,7 +53,11 @@ export function AdminCooperativesScreen(): ReactElement {
             onPress={() =>
               navigation.navigate('AdminCooperative', { cooperativeId: id })
             }
-          />
+          >
+            {suspension && (
+              <Badge tone="danger" label={t('adminMarket.suspension.badge')} />
+            )}
+          </ListRow>
         )}
         empty={
           <EmptyState

@@ -24,7 +24,10 @@ export function AdminEditCooperativeScreen({
   const update = useApiMutation(cooperativeRoutes.update);
 
   async function save(body: CooperativeInput): Promise<void> {
-    await update.mutateAsync({ params, body });
+    await update.mutateAsync({
+      params,
+      body: { ...body, revision: query.data?.revision },
+    });
     navigation.goBack();
   }
 

@@ -1,10 +1,8 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import { offerRoutes } from '@kwian/core/contract/offers/offers';
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
-import Copy from 'lucide-react-native/icons/copy';
+import { formatLotNumber } from '@kwian/core/format/lotName';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BidLadder } from '../../../components/auction/BidLadder';
@@ -15,7 +13,6 @@ import {
   CARD_OVERLAP,
   StatusStrip,
 } from '../../../components/auction/StatusStrip';
-import { Button } from '../../../components/controls/Button';
 import { QueryView } from '../../../components/data/QueryView';
 import { Screen, ScreenBody } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
@@ -27,8 +24,10 @@ import { makeStyles } from '../../../theme/theme';
 import { LotActions } from './components/LotActions';
 import { LotAdvice } from './components/LotAdvice';
 import { LotTerms } from './components/LotTerms';
+import { RepeatButton } from './components/RepeatButton';
 import { SalesCard } from './components/SalesCard';
 import { Winners } from './components/Winners';
+import { useSuspension } from './hooks/useSuspension';
 
 interface LotViewProps {
   auction: AuctionDetail;
@@ -37,10 +36,11 @@ interface LotViewProps {
 
 function LotView({ auction, isLive }: LotViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const { id, status } = auction;
   const record = useApiQuery(offerRoutes.get, { params: { id } }).data;
+  const suspension = useSuspension();
+  const canOfferAgain = record?.isSymbolRetired === false && !suspension;
   const isSold = status === 'closed' && auction.coveredT > 0;
   return (
     <>
@@ -73,17 +73,16 @@ function LotView({ auction, isLive }: LotViewProps): ReactElement {
           )}
           <LotTerms auction={auction} commitment={record?.commitment} />
           <LotDetails definition={auction.definition} lot={auction.lot} />
-          <Button
-            variant="secondary"
-            icon={Copy}
-            label={t('coop.lot.repeat')}
-            onPress={() =>
-              navigation.navigate('OfferWizard', { repeatAuctionId: id })
-            }
-          />
+          {canOfferAgain && !isFinished(status) && (
+            <RepeatButton auctionId={id} variant="secondary" />
+          )}
         </Stack>
       </ScreenBody>
-      <LotActions auction={auction} record={record} />
+      <LotActions
+        auction={auction}
+        record={record}
+        canOfferAgain={canOfferAgain}
+      />
     </>
   );
 }
@@ -94,13 +93,17 @@ export function LotScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const { query, freshness } = useLiveAuction(route.params.auctionId);
-  const symbol = query.data?.symbol;
+  const lot = query.data;
   return (
     <Screen
       brand
       scroll={false}
-      title={symbol?.code ?? t('coop.lot.title')}
-      subtitle={symbol && format.localized(symbol.name)}
+      title={
+        lot
+          ? formatLotNumber(lot.lotNumber, format.language)
+          : t('coop.lot.title')
+      }
+      subtitle={lot && format.localized(lot.symbol.name)}
       actions={query.data && <HeaderClock auction={query.data} />}
     >
       <QueryView query={query}>

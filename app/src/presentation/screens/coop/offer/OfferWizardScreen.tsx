@@ -1,4 +1,5 @@
 import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import { editRefusal } from '@kwian/core/rules/offers/offers';
@@ -10,7 +11,12 @@ import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { EditedOffer } from './components/EditedOffer';
 import { NewOffer } from './components/NewOffer';
 import { RepeatedOffer } from './components/RepeatedOffer';
-import { editOfAuction, editOfSchedule, repeatOf } from './offerDraft';
+import {
+  editOfAuction,
+  editOfSchedule,
+  reofferOf,
+  repeatOf,
+} from './offerDraft';
 
 /** None makes a new offer or resumes the draft. A repeat without `unsoldT` is a fresh lot. */
 type Params =
@@ -21,13 +27,20 @@ type Params =
 
 function EditedAuction({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useApiQuery(auctionRoutes.get, { params: { id } });
-  const refusal = query.data && editRefusal(query.data.status);
+  const query = useApiQuery(offerRoutes.get, { params: { id } });
   return (
     <WizardLoader title={t('offer.title.auction')} query={query}>
-      {auction => (
-        <EditedOffer start={editOfAuction(auction)} refusal={refusal} />
-      )}
+      {first => {
+        const record = query.data ?? first;
+        return (
+          <EditedOffer
+            id={id}
+            published={editOfAuction(record)}
+            revision={record.revision}
+            refusal={editRefusal(record.auction.status)}
+          />
+        );
+      }}
     </WizardLoader>
   );
 }
@@ -35,13 +48,23 @@ function EditedAuction({ id }: { id: string }): ReactElement {
 function EditedSchedule({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const query = useApiQuery(scheduleRoutes.get, { params: { id } });
-  const refusal =
-    query.data?.state === 'ended' ? offerRefusals.schedule_ended() : undefined;
   return (
     <WizardLoader title={t('offer.title.schedule')} query={query}>
-      {schedule => (
-        <EditedOffer start={editOfSchedule(schedule)} refusal={refusal} />
-      )}
+      {first => {
+        const schedule = query.data ?? first;
+        return (
+          <EditedOffer
+            id={id}
+            published={editOfSchedule(schedule)}
+            revision={schedule.revision}
+            refusal={
+              schedule.state === 'ended'
+                ? offerRefusals.schedule_ended()
+                : undefined
+            }
+          />
+        );
+      }}
     </WizardLoader>
   );
 }
@@ -57,7 +80,11 @@ function RepeatedAuction({
   const query = useApiQuery(auctionRoutes.get, { params: { id } });
   return (
     <WizardLoader title={t('offer.title.new')} query={query}>
-      {auction => <RepeatedOffer repeat={repeatOf(auction, unsoldT)} />}
+      {auction => (
+        <RepeatedOffer
+          repeat={unsoldT ? reofferOf(auction, unsoldT) : repeatOf(auction)}
+        />
+      )}
     </WizardLoader>
   );
 }

@@ -2,6 +2,8 @@ import { optional, photoUrls } from '@kwian/core/contract/common/fields';
 import { REQUIRED, saying } from '@kwian/core/contract/common/issues';
 import {
   checkSmallestBid,
+  checkTick,
+  saleTermsFields,
   termsFields,
 } from '@kwian/core/contract/offers/offerTerms';
 import { recurrence } from '@kwian/core/contract/offers/schedules';
@@ -11,14 +13,19 @@ import {
 } from '@kwian/core/contract/symbols/definition';
 import type { Localized } from '@kwian/core/language';
 import { priceDoubt } from '@kwian/core/rules/auctions/priceDoubt';
-import { startRefusal } from '@kwian/core/rules/offers/offers';
+import {
+  getVolumeRefusal,
+  startRefusal,
+  type VolumeLimit,
+} from '@kwian/core/rules/offers/offers';
 import { bangkokInstantMs } from '@kwian/core/rules/offers/runDays';
+import { isTickDoubtful } from '@kwian/core/rules/offers/tick';
 import { measuredValueFault } from '@kwian/core/rules/symbols/quality';
 import { z } from 'zod';
 
 // Each step's share of the contract's offer, with the checks that need the symbol or the time.
 
-const lotFields = termsFields
+export const lotFields = termsFields
   .pick({ volumeT: true, minBidT: true, cropYear: true, note: true })
   .extend({
     photoUrls,
@@ -30,15 +37,20 @@ const lotFields = termsFields
 export type LotAnswers = z.input<typeof lotFields>;
 export type LotTerms = z.output<typeof lotFields>;
 
-export const lotSchema = (limits: QualityLimit[]): typeof lotFields =>
-  lotFields.superRefine(({ measured }, context) =>
+export const lotSchema = (
+  limits: QualityLimit[],
+  volumeLimit?: VolumeLimit | null,
+): typeof lotFields =>
+  lotFields.superRefine(({ volumeT, measured }, context) => {
+    const refusal = volumeLimit && getVolumeRefusal(volumeT, volumeLimit);
+    if (refusal) context.addIssue(saying(refusal.reason, ['volumeT']));
     measured.forEach(({ parameter, value }, index) => {
       const limit = limits.find(each => each.parameter === parameter);
       const fault =
         limit && value !== undefined && measuredValueFault(limit, value);
       if (fault) context.addIssue(saying(fault, ['measured', index, 'value']));
-    }),
-  );
+    });
+  });
 
 /** One entry for each of the symbol's limits, keeping what was typed for it. */
 export const measuredAgainst = (
@@ -57,30 +69,44 @@ const DOUBTFUL_PRICE: Localized = {
   th: 'กรุณาแก้ไขราคา หรือยืนยันว่าต้องการราคานี้',
 };
 
-const priceFields = termsFields
+const DOUBTFUL_TICK: Localized = {
+  en: 'Correct this tick, or confirm that you mean it',
+  th: 'กรุณาแก้ไขตัวเลข หรือยืนยันว่าต้องการตามนี้',
+};
+
+export const priceFields = termsFields
   .pick({ minPriceTHB: true, tickTHB: true })
   .extend({
-    /** A minimum that looked like a slip, and that the seller has said is none. */
+    ...saleTermsFields.shape,
+    /** A minimum and a tick that looked like slips, and that the seller has confirmed. */
     confirmedTHB: z.number().nullable(),
+    confirmedTickTHB: z.number().nullish(),
   });
 export type PriceAnswers = z.input<typeof priceFields>;
 export type PriceTerms = z.output<typeof priceFields>;
 
 export const priceSchema = (lastPriceTHB: number | null): typeof priceFields =>
-  priceFields.refine(
-    ({ minPriceTHB, confirmedTHB }) =>
-      minPriceTHB === confirmedTHB || !priceDoubt(minPriceTHB, lastPriceTHB),
-    saying(DOUBTFUL_PRICE, ['minPriceTHB']),
-  );
+  priceFields.superRefine((terms, context) => {
+    const { minPriceTHB, tickTHB, confirmedTHB, confirmedTickTHB } = terms;
+    // The tick is judged against the minimum, so it waits until that is settled.
+    if (minPriceTHB !== confirmedTHB && priceDoubt(minPriceTHB, lastPriceTHB)) {
+      context.addIssue(saying(DOUBTFUL_PRICE, ['minPriceTHB']));
+    } else if (
+      tickTHB !== confirmedTickTHB &&
+      isTickDoubtful(tickTHB, minPriceTHB)
+    ) {
+      context.addIssue(saying(DOUBTFUL_TICK, ['tickTHB']));
+    } else {
+      checkTick(terms, context);
+    }
+  });
 
-const timingFields = termsFields.pick({ durationMin: true }).extend({
+export const timingFields = termsFields.pick({ durationMin: true }).extend({
   when: z.enum(['now', 'once', ...recurrence.options]),
   day: z.string(),
   weekday: z.number().nullable(),
   startTime: z.string(),
   skipsHolidays: z.boolean(),
-  /** Days whose run the edited schedule has held or skipped. They get no other. */
-  spentDays: z.array(z.string()).default([]),
 });
 export type TimingAnswers = z.input<typeof timingFields>;
 export type Timing = z.output<typeof timingFields>;

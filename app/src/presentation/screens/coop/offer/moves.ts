@@ -23,10 +23,14 @@ const USUAL_TICK_THB: Record<Commodity, number> = {
 const TERMS_STEPS: OfferStep[] = ['lot', 'price', 'timing', 'review'];
 
 /** A run and unsold tonnes keep their symbol. */
-export const stepsOf = ({ kind }: Purpose): OfferStep[] =>
-  kind === 'run' || kind === 'unsold'
-    ? TERMS_STEPS
-    : ['commodity', 'symbol', ...TERMS_STEPS];
+export function stepsOf(purpose: Purpose): OfferStep[] {
+  const { kind } = purpose;
+  const keepsSymbol =
+    kind === 'run' ||
+    kind === 'unsold' ||
+    (kind === 'auction' && purpose.isReoffer);
+  return keepsSymbol ? TERMS_STEPS : ['commodity', 'symbol', ...TERMS_STEPS];
+}
 
 function neighbour(
   { purpose, step, isDetour }: OfferDraft,
@@ -40,11 +44,26 @@ function neighbour(
 export const forward = (draft: OfferDraft): DraftChange =>
   neighbour(draft, 1) ?? {};
 
-/** Undefined where going back leaves the wizard. An edit begins at its review. */
+/** Undefined where going back leaves the wizard. An edit or a repeat begins at its review. */
 export const backward = (draft: OfferDraft): DraftChange | undefined =>
-  isEdit(draft.purpose) && draft.step === 'review'
+  (isEdit(draft.purpose) || draft.isRepeat) && draft.step === 'review'
     ? undefined
     : neighbour(draft, -1);
+
+/** Tonnes, measurements and prices that were typed for one symbol say nothing about another. */
+const clearFigures = ({
+  lot,
+  price,
+}: OfferDraft): Pick<OfferDraft, 'lot' | 'price' | 'volumeLimit'> => ({
+  lot: { ...lot, volumeT: '', minBidT: '', measured: [] },
+  price: {
+    ...price,
+    minPriceTHB: '',
+    confirmedTHB: null,
+    confirmedTickTHB: null,
+  },
+  volumeLimit: undefined,
+});
 
 export function chooseCommodity(
   draft: OfferDraft,
@@ -56,8 +75,8 @@ export function chooseCommodity(
     commodity,
     symbol: null,
     definition: null,
-    lot: { ...draft.lot, measured: [] },
-    price: { ...blankOffer().price, tickTHB: USUAL_TICK_THB[commodity] },
+    lot: blankOffer().lot,
+    price: { ...clearFigures(draft).price, tickTHB: USUAL_TICK_THB[commodity] },
   };
 }
 
@@ -72,12 +91,7 @@ export function chooseSymbol(
     isDefining: false,
   };
   if (symbol.id === draft.symbol?.id) return { ...chosen, ...forward(draft) };
-  return {
-    ...chosen,
-    step: 'lot',
-    isDetour: false,
-    price: { ...draft.price, confirmedTHB: null },
-  };
+  return { ...chosen, ...clearFigures(draft), step: 'lot', isDetour: false };
 }
 
 export const detourTo = (step: OfferStep): DraftChange => ({

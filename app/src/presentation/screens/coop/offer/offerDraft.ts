@@ -1,12 +1,19 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { Lot } from '@kwian/core/contract/auctions/lot';
+import type { SaleTerms } from '@kwian/core/contract/auctions/saleTerms';
 import type { Commodity } from '@kwian/core/contract/common/fields';
+import type { OfferRecord } from '@kwian/core/contract/offers/offers';
 import type {
   Schedule,
   ScheduleDetail,
 } from '@kwian/core/contract/offers/schedules';
 import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
 import { bangkokDay, formatBangkok } from '@kwian/core/format/time';
-import { durationMinOf } from '@kwian/core/rules/offers/offers';
+import {
+  durationMinOf,
+  type VolumeLimit,
+} from '@kwian/core/rules/offers/offers';
+import { pickSaleTerms } from '@kwian/core/rules/offers/saleTerms';
 import { newIdempotencyKey } from '../../../hooks/api/newIdempotencyKey';
 import type { DefinitionDraft } from '../../symbols/definition/definitionDraft';
 import type { LotAnswers, PriceAnswers, TimingAnswers } from './answers';
@@ -21,6 +28,8 @@ export type Purpose =
       kind: 'unsold' | 'auction' | 'run' | 'schedule';
       id: string;
       originalSymbolId: string;
+      /** The edited auction offers another's unsold tonnes. */
+      isReoffer?: boolean;
     };
 
 /** An offer as typed so far. Plain JSON, so that it can be saved. */
@@ -42,6 +51,13 @@ export interface OfferDraft {
   idempotencyKey: string;
   /** It was sent, and no answer came. */
   isUnanswered: boolean;
+  /** What an unanswered attempt published, before this draft was changed. */
+  earlierPublicationId?: string;
+  /** It copies a past lot, and so opens at its review. */
+  isRepeat?: boolean;
+  volumeLimit?: VolumeLimit;
+  /** Of the published offer that an edit is based on. */
+  revision?: number;
 }
 
 const USUAL_DURATION_MIN = 30;
@@ -77,26 +93,21 @@ export const blankOffer = (): OfferDraft => ({
 export const isEdit = ({ kind }: Purpose): boolean =>
   kind !== 'new' && kind !== 'unsold';
 
-type Offered = Pick<
-  Schedule,
-  | 'symbol'
-  | 'volumeT'
-  | 'minBidT'
-  | 'minPriceTHB'
-  | 'tickTHB'
-  | 'cropYear'
-  | 'note'
->;
+type Offered = SaleTerms &
+  Pick<
+    Schedule,
+    | 'symbol'
+    | 'volumeT'
+    | 'minBidT'
+    | 'minPriceTHB'
+    | 'tickTHB'
+    | 'cropYear'
+    | 'note'
+  >;
 
-function onTermsOf({
-  symbol,
-  volumeT,
-  minBidT,
-  minPriceTHB,
-  tickTHB,
-  cropYear,
-  note,
-}: Offered): OfferDraft {
+function onTermsOf(offered: Offered): OfferDraft {
+  const { symbol, volumeT, minBidT, minPriceTHB, tickTHB, cropYear, note } =
+    offered;
   const blank = blankOffer();
   return {
     ...blank,
@@ -109,30 +120,41 @@ function onTermsOf({
       cropYear,
       note,
     },
-    price: { minPriceTHB, tickTHB, confirmedTHB: minPriceTHB },
+    price: {
+      ...pickSaleTerms(offered),
+      minPriceTHB,
+      tickTHB,
+      confirmedTHB: minPriceTHB,
+      confirmedTickTHB: tickTHB,
+    },
   };
 }
 
-const withEvidenceOf = (
-  { lot }: AuctionDetail,
-  answers: LotAnswers,
-): LotAnswers => ({
+const withEvidenceOf = (lot: Lot, answers: LotAnswers): LotAnswers => ({
   ...answers,
   photoUrls: lot.photoUrls,
   measured: lot.measurements,
 });
 
-export function editOfAuction(auction: AuctionDetail): OfferDraft {
-  const draft = onTermsOf({ ...auction, ...auction.lot });
+export function editOfAuction({
+  auction,
+  lot,
+  reoffersAuctionId,
+  maxVolumeT,
+  isSymbolRetired,
+}: OfferRecord): OfferDraft {
+  const draft = onTermsOf({ ...auction, ...lot });
   return {
     ...draft,
     purpose: {
       kind: auction.scheduleId ? 'run' : 'auction',
       id: auction.id,
       originalSymbolId: auction.symbol.id,
+      isReoffer: reoffersAuctionId !== null,
     },
     step: 'review',
-    lot: withEvidenceOf(auction, draft.lot),
+    volumeLimit: { maxVolumeT, isSymbolRetired },
+    lot: withEvidenceOf(lot, draft.lot),
     timing: {
       ...draft.timing,
       when: 'once',
@@ -157,31 +179,38 @@ export function editOfSchedule(schedule: ScheduleDetail): OfferDraft {
       startTime,
       durationMin,
       skipsHolidays,
-      spentDays: schedule.runs
-        .filter(run => run.status !== 'scheduled')
-        .map(run => bangkokDay(run.startsAt)),
     },
   };
 }
 
-/** Unsold tonnes are the very goods that were pictured and measured; a fresh lot is not. */
-export function repeatOf(auction: AuctionDetail, unsoldT?: number): OfferDraft {
-  const draft = onTermsOf({
-    ...auction,
-    ...auction.lot,
-    volumeT: unsoldT ?? auction.volumeT,
-  });
+/** A fresh lot on the terms of `auction`, ready to open now. Its photos and measurements were of other goods. */
+export function repeatOf(auction: AuctionDetail): OfferDraft {
+  const draft = onTermsOf({ ...auction, ...auction.lot });
   return {
     ...draft,
+    step: 'review',
+    isRepeat: true,
+    timing: {
+      ...draft.timing,
+      when: 'now',
+      durationMin: durationMinOf(auction),
+    },
+  };
+}
+
+/** Unsold tonnes are the very goods that were pictured and measured. */
+export function reofferOf(auction: AuctionDetail, unsoldT: number): OfferDraft {
+  const draft = onTermsOf({ ...auction, ...auction.lot, volumeT: unsoldT });
+  return {
+    ...draft,
+    purpose: {
+      kind: 'unsold',
+      id: auction.id,
+      originalSymbolId: auction.symbol.id,
+    },
     step: 'lot',
+    volumeLimit: { maxVolumeT: unsoldT, isSymbolRetired: false },
+    lot: withEvidenceOf(auction.lot, draft.lot),
     timing: { ...draft.timing, durationMin: durationMinOf(auction) },
-    ...(unsoldT !== undefined && {
-      purpose: {
-        kind: 'unsold',
-        id: auction.id,
-        originalSymbolId: auction.symbol.id,
-      },
-      lot: withEvidenceOf(auction, draft.lot),
-    }),
   };
 }

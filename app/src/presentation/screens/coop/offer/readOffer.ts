@@ -1,10 +1,12 @@
 import type { Lot } from '@kwian/core/contract/auctions/lot';
+import type { SaleTerms } from '@kwian/core/contract/auctions/saleTerms';
 import { issueMessages } from '@kwian/core/contract/common/issues';
 import { SMALLEST_LOT_T } from '@kwian/core/contract/offers/offerTerms';
 import { symbolRefusals } from '@kwian/core/contract/refusals/symbols';
 import type { Measurement } from '@kwian/core/contract/symbols/definition';
 import type { ListedSymbol } from '@kwian/core/contract/symbols/symbols';
 import type { Language } from '@kwian/core/language';
+import { resolveSaleTerms } from '@kwian/core/rules/offers/saleTerms';
 import {
   lotSchema,
   measuredAgainst,
@@ -15,15 +17,17 @@ import {
 } from './answers';
 import type { OfferDraft, Purpose } from './offerDraft';
 
+export interface OfferTerms extends SaleTerms {
+  volumeT: number;
+  minBidT: number;
+  minPriceTHB: number;
+  tickTHB: number;
+}
+
 /** A draft that is fit to publish. The review shows exactly this, and this is what is sent. */
 export interface Offer {
   symbol: ListedSymbol;
-  terms: {
-    volumeT: number;
-    minBidT: number;
-    minPriceTHB: number;
-    tickTHB: number;
-  };
+  terms: OfferTerms;
   lot: Lot;
   timing: Timing;
 }
@@ -69,7 +73,7 @@ export function readOffer(
     part,
     message: [...new Set(issues.map(issue => issue.message))].join('\n'),
   });
-  const lot = lotSchema(symbol.limits).safeParse(
+  const lot = lotSchema(symbol.limits, draft.volumeLimit).safeParse(
     measuredAgainst(symbol.limits, draft.lot),
     worded,
   );
@@ -81,9 +85,10 @@ export function readOffer(
 
   const { volumeT, minBidT = SMALLEST_LOT_T } = lot.data;
   const { minPriceTHB, tickTHB } = price.data;
+  const saleTerms = resolveSaleTerms(price.data, symbol);
   return {
     symbol,
-    terms: { volumeT, minBidT, minPriceTHB, tickTHB },
+    terms: { ...saleTerms, volumeT, minBidT, minPriceTHB, tickTHB },
     lot: toLot(lot.data),
     timing: timing.data,
   };

@@ -8,10 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../../components/data/QueryView';
 import { Callout } from '../../../components/display/Callout';
 import { Screen, ScreenBody } from '../../../components/layout/Screen';
-import { Section } from '../../../components/layout/Section';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { CommitmentRow } from '../lots/components/CommitmentRow';
-import { RunRow } from './components/RunRow';
+import { SuspensionNotice } from '../lots/components/SuspensionNotice';
+import { useSuspension } from '../lots/hooks/useSuspension';
+import { RunList } from './components/RunList';
 import { ScheduleActions, StopButton } from './components/ScheduleActions';
 import { ScheduleTerms } from './components/ScheduleTerms';
 
@@ -21,11 +22,15 @@ function ScheduleView({
   schedule: ScheduleDetail;
 }): ReactElement {
   const { t } = useTranslation();
-  const { state, runs, symbol } = schedule;
+  const { state, symbol } = schedule;
+  const suspension = useSuspension();
   const isInUse = state !== 'ended';
   return (
     <>
       <ScreenBody>
+        {isInUse && suspension && (
+          <SuspensionNotice reason={suspension.reason} />
+        )}
         {state === 'paused' && (
           <Callout tone="warning" message={t('coop.schedule.pausedNote')} />
         )}
@@ -38,17 +43,7 @@ function ScheduleView({
           />
         )}
         <ScheduleTerms schedule={schedule} />
-        {runs.length > 0 && (
-          <Section
-            gap="none"
-            title={t('coop.schedule.runs')}
-            hint={t('coop.schedule.runsHint')}
-          >
-            {runs.map(run => (
-              <RunRow key={run.id} run={run} />
-            ))}
-          </Section>
-        )}
+        <RunList schedule={schedule} />
         <CommitmentRow commitment={schedule.commitment} />
         {isInUse && <StopButton schedule={schedule} how="end" />}
       </ScreenBody>

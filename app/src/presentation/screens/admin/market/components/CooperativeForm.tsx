@@ -7,10 +7,14 @@ import { formatPhone } from '@kwian/core/format/identity';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import type { Coordinates } from '../../../../../domain/device';
 import { DiscardGuard } from '../../../../components/form/DiscardGuard';
+import { DraftNotice } from '../../../../components/form/DraftNotice';
+import { EditMerger } from '../../../../components/form/EditMerger';
 import { FormTextField } from '../../../../components/form/fields';
 import { SubmitButton } from '../../../../components/form/SubmitButton';
+import { useFormDraft } from '../../../../components/form/useFormDraft';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { ScreenBody, ScreenFooter } from '../../../../components/layout/Screen';
 import { Section } from '../../../../components/layout/Section';
@@ -24,6 +28,26 @@ const METRE_DECIMALS = 5;
 /** As map apps copy a place: "16.05382, 103.65200". */
 const PASTED_PAIR = /^\s*(-?\d+\.\d{4,})[,\s]+(-?\d+\.\d{4,})\s*$/;
 
+const TEXT_FIELDS = [
+  'name',
+  'province',
+  'contactName',
+  'phone',
+  'address',
+] as const;
+
+const toFormValues = (
+  cooperative?: Cooperative,
+): z.input<typeof cooperativeInput> => ({
+  name: cooperative?.name ?? '',
+  province: cooperative?.province ?? '',
+  lat: cooperative?.lat ?? '',
+  lng: cooperative?.lng ?? '',
+  contactName: cooperative?.contactName ?? '',
+  phone: cooperative?.phone ? formatPhone(cooperative.phone) : '',
+  address: cooperative?.address ?? '',
+});
+
 interface CooperativeFormProps {
   cooperative?: Cooperative;
   onSave: (input: CooperativeInput) => Promise<void>;
@@ -35,15 +59,10 @@ export function CooperativeForm({
 }: CooperativeFormProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const form = useSchemaForm(cooperativeInput, {
-    name: cooperative?.name ?? '',
-    province: cooperative?.province ?? '',
-    lat: cooperative?.lat ?? '',
-    lng: cooperative?.lng ?? '',
-    contactName: cooperative?.contactName ?? '',
-    phone: cooperative?.phone ? formatPhone(cooperative.phone) : '',
-    address: cooperative?.address ?? '',
-  });
+  const saved = toFormValues(cooperative);
+  const form = useSchemaForm(cooperativeInput, saved);
+  const draftKey = `cooperative:${cooperative?.id ?? 'new'}`;
+  const discardDraft = useFormDraft(draftKey, form);
   const { control, setValue } = form;
   const typed = useWatch({ control });
   const pin = pinInput.safeParse(typed).data ?? null;
@@ -67,6 +86,7 @@ export function CooperativeForm({
   return (
     <>
       <ScreenBody>
+        <DraftNotice draftKey={draftKey} onDiscard={() => form.reset()} />
         <FormTextField
           control={control}
           name="name"
@@ -125,12 +145,26 @@ export function CooperativeForm({
         <SubmitButton
           control={control}
           label={t('common.save')}
-
           disabled={!online}
-          onPress={form.submit(onSave)}
+          onPress={form.submit(async input => {
+            await onSave(input);
+            discardDraft();
+          })}
         />
       </ScreenFooter>
-      <DiscardGuard control={control} />
+      <DiscardGuard control={control} onDiscard={discardDraft} />
+      <EditMerger
+        form={form}
+        draftKey={draftKey}
+        saved={saved}
+        fields={[
+          ...TEXT_FIELDS.map(name => ({
+            names: [name],
+            label: t(`adminMarket.cooperatives.${name}`),
+          })),
+          { names: AXES, label: t('adminMarket.cooperatives.pin') },
+        ]}
+      />
     </>
   );
 }

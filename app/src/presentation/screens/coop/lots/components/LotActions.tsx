@@ -7,8 +7,9 @@ import {
   offerRoutes,
   type OfferRecord,
 } from '@kwian/core/contract/offers/offers';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
 import { READY_REASONS } from '@kwian/core/rules/members/decisionReasons';
-import { cancelRefusal, reofferableT } from '@kwian/core/rules/offers/offers';
+import { cancelRefusal } from '@kwian/core/rules/offers/offers';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,9 @@ import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
+import { useHasEditDraft } from '../../offer/hooks/useOfferEdit';
 import { ReofferButton } from './ReofferButton';
+import { RepeatButton } from './RepeatButton';
 
 function CancelButton({ auction }: { auction: Auction }): ReactElement {
   const { t } = useTranslation();
@@ -101,29 +104,38 @@ function RestoreButton({ auction }: { auction: Auction }): ReactElement {
 interface LotActionsProps {
   auction: AuctionDetail;
   record: OfferRecord | undefined;
+  canOfferAgain: boolean;
 }
 
 /** The sticky bar, with whatever the cooperative can still do about this lot. */
 export function LotActions({
   auction,
   record,
+  canOfferAgain,
 }: LotActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUpcoming = usePhase(auction) === 'upcoming';
-  const unsoldT = reofferableT(auction);
+  const hasEditDraft = useHasEditDraft(auction.id);
 
-  if (unsoldT && record?.reofferedAsId === null) {
-    return (
-      <ScreenFooter>
-        <ReofferButton auction={auction} unsoldT={unsoldT} />
-      </ScreenFooter>
-    );
-  }
   if (record?.canRestore && auction.status === 'cancelled') {
     return (
       <ScreenFooter>
         <RestoreButton auction={auction} />
+      </ScreenFooter>
+    );
+  }
+  if (isFinished(auction.status) && record && canOfferAgain) {
+    const { reofferableT } = record;
+    return (
+      <ScreenFooter>
+        {reofferableT > 0 && (
+          <ReofferButton auction={auction} unsoldT={reofferableT} />
+        )}
+        <RepeatButton
+          auctionId={auction.id}
+          variant={reofferableT > 0 ? 'link' : 'primary'}
+        />
       </ScreenFooter>
     );
   }
@@ -138,7 +150,7 @@ export function LotActions({
         )}
         {isUpcoming && (
           <Button
-            label={t('common.edit')}
+            label={t(hasEditDraft ? 'coop.continueEdit' : 'common.edit')}
             onPress={() =>
               navigation.navigate('OfferWizard', { editAuctionId: auction.id })
             }

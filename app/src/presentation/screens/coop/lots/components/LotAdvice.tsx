@@ -1,12 +1,15 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import type { OfferRecord } from '@kwian/core/contract/offers/offers';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
 import { hasEvidence } from '@kwian/core/rules/offers/offers';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
+import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../../components/display/Callout';
+import { useFormat } from '../../../../i18n/useFormat';
 
 interface LotAdviceProps {
   auction: AuctionDetail;
@@ -20,6 +23,7 @@ export function LotAdvice({
 }: LotAdviceProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const { status, bidCount, lot } = auction;
   const auctionId = record?.reofferedAsId;
 
@@ -27,11 +31,33 @@ export function LotAdvice({
     return (
       <Callout
         tone="success"
-        message={t('coop.unsold.offered')}
+        message={t(
+          record.reofferableT > 0
+            ? 'coop.unsold.partlyOffered'
+            : 'coop.unsold.offered',
+        )}
         action={{
           label: t('coop.unsold.view'),
           onPress: () => navigation.navigate('Lot', { auctionId }),
         }}
+      />
+    );
+  }
+  if (isFinished(status) && record?.isSymbolRetired) {
+    return (
+      <Callout
+        tone="neutral"
+        message={t('coop.lot.symbolRetired', { code: auction.symbol.code })}
+      />
+    );
+  }
+  if (status === 'live' && auction.heldAt !== null) {
+    return (
+      <Callout
+        tone="warning"
+        icon={Pause}
+        title={t('coop.lot.held', { time: format.time(auction.heldAt) })}
+        message={t('coop.lot.heldHint')}
       />
     );
   }

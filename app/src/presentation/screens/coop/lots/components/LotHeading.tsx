@@ -6,8 +6,8 @@ import { AppText } from '../../../../components/display/AppText';
 import { CommodityIcon } from '../../../../components/display/CommodityIcon';
 import { Row, Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
+import { formatOwnLotName } from '../formatOwnLotName';
 
-/** Leads with the goods' name, which a clerk knows better than their code. */
 export function LotHeading({ auction }: { auction: Auction }): ReactElement {
   const format = useFormat();
   const hours = useHours(auction);
@@ -16,7 +16,7 @@ export function LotHeading({ auction }: { auction: Auction }): ReactElement {
       <CommodityIcon commodity={auction.symbol.commodity} />
       <Stack gap="none" fill>
         <AppText variant="title">
-          {format.localized(auction.symbol.name)}
+          {formatOwnLotName(auction, format.language)}
         </AppText>
         <Row justify="space-between" gap="xs" wrap>
           <AppText variant="caption" color="muted">

@@ -1,4 +1,4 @@
-import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import type { Commitment } from '@kwian/core/contract/offers/offerTerms';
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -7,12 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { DetailRow } from '../../../../components/display/DetailRow';
 import { Section } from '../../../../components/layout/Section';
+import { SaleTermsRows } from '../../../../components/saleTerms/SaleTermsRows';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { CommitmentRow } from './CommitmentRow';
 
 interface LotTermsProps {
-  auction: Auction;
+  auction: AuctionDetail;
   commitment: Commitment | undefined;
 }
 
@@ -33,6 +34,7 @@ export function LotTerms({ auction, commitment }: LotTermsProps): ReactElement {
         label={t('auctions.terms.smallestBid')}
         value={lot.tonnes(auction.minBidT)}
       />
+      <SaleTermsRows terms={auction} definition={auction.definition} />
       {mayOweDelivery && (
         <DetailRow
           label={t('auctions.terms.deliverBy')}

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/controls/Button';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useSavedOffer } from '../../offer/hooks/useSavedOffer';
+import { useSuspension } from '../hooks/useSuspension';
+import { SuspensionNotice } from './SuspensionNotice';
 
 /** Opens the wizard, and says so when that will resume a saved draft. */
 export function NewOfferButton(): ReactElement {
@@ -13,6 +15,8 @@ export function NewOfferButton(): ReactElement {
   const navigation = useNavigation();
   const { language } = useFormat();
   const draft = useSavedOffer();
+  const suspension = useSuspension();
+  if (suspension) return <SuspensionNotice reason={suspension.reason} />;
   return (
     <Button
       icon={draft ? PencilLine : Plus}

@@ -1,6 +1,6 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import { offerRoutes } from '@kwian/core/contract/offers/offers';
-import { DELIVERY_DAYS, MINUTE_MS } from '@kwian/core/limits';
+import { MINUTE_MS } from '@kwian/core/limits';
 import { durationMinOf } from '@kwian/core/rules/offers/offers';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +13,7 @@ import { SubmitButton } from '../../../../components/form/SubmitButton';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { Card } from '../../../../components/layout/Card';
 import { Sheet } from '../../../../components/overlays/Sheet';
-import { newIdempotencyKey } from '../../../../hooks/api/newIdempotencyKey';
+import { describeCommitment } from '../../../../components/saleTerms/describeSaleTerms';
 import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
@@ -34,7 +34,6 @@ function ReofferSheet({
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
   const online = useOnline();
-  const [idempotencyKey] = useState(newIdempotencyKey);
   const reoffer = useApiMutation(offerRoutes.reoffer);
   const form = useSchemaForm(offerRoutes.reoffer.body, {
     commitsToDelivery: false,
@@ -44,7 +43,6 @@ function ReofferSheet({
     const { id } = await reoffer.mutateAsync({
       params: { id: auction.id },
       body,
-      idempotencyKey,
     });
     onClose();
     navigation.navigate('Lot', { auctionId: id });
@@ -98,9 +96,7 @@ function ReofferSheet({
       <FormCheckbox
         control={form.control}
         name="commitsToDelivery"
-        label={t(`offer.commit.${auction.definition.deliveryTerms}`, {
-          days: DELIVERY_DAYS,
-        })}
+        label={describeCommitment(t, { ...auction.definition, ...auction })}
       />
     </Sheet>
   );

@@ -1,5 +1,4 @@
 import { termsFields } from '@kwian/core/contract/offers/offerTerms';
-import { DELIVERY_DAYS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../../components/display/Callout';
@@ -7,6 +6,7 @@ import { FormCheckbox } from '../../../../components/form/fields';
 import { FormError } from '../../../../components/form/FormError';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
+import { describeCommitment } from '../../../../components/saleTerms/describeSaleTerms';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { isEdit, type OfferDraft } from '../offerDraft';
 import type { Offer } from '../readOffer';
@@ -56,9 +56,7 @@ export function CommitSheet({
       <FormCheckbox
         control={control}
         name="commitsToDelivery"
-        label={t(`offer.commit.${offer.symbol.deliveryTerms}`, {
-          days: DELIVERY_DAYS,
-        })}
+        label={describeCommitment(t, { ...offer.symbol, ...offer.terms })}
         hint={t('offer.commit.recorded')}
       />
     </ConfirmSheet>

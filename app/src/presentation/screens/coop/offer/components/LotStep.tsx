@@ -11,7 +11,6 @@ import { Callout } from '../../../../components/display/Callout';
 import { FormTextField } from '../../../../components/form/fields';
 import { Section } from '../../../../components/layout/Section';
 import { FormPhotoField } from '../../../../components/photo/PhotoField';
-import { useIsUploadingPhoto } from '../../../../components/photo/usePhotoPicker';
 import { FormStep } from '../../../../components/wizard/FormStep';
 import { useStepForm } from '../../../../components/wizard/useStepForm';
 import { useFormat } from '../../../../i18n/useFormat';
@@ -77,9 +76,8 @@ export function LotStep({
   const { t } = useTranslation();
   const format = useFormat();
   const units = useLotFormat(symbol);
-  const isUploading = useIsUploadingPhoto();
   const form = useStepForm(
-    lotSchema(symbol.limits),
+    lotSchema(symbol.limits, draft.volumeLimit),
     measuredAgainst(symbol.limits, draft.lot),
     lot => onChange({ lot }),
   );
@@ -99,7 +97,6 @@ export function LotStep({
       frame={frame}
       question={t('offer.lot.question')}
       form={form}
-      busy={isUploading}
       onNext={() => onChange(forward(draft))}
     >
       {isDry && <Callout message={t('offer.lot.dry')} />}

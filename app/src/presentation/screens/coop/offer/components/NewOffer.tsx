@@ -1,9 +1,10 @@
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useDraft } from '../../../../hooks/session/useDraft';
 import { OFFER_DRAFT } from '../hooks/useSavedOffer';
 import type { Sent } from '../hooks/useSendOffer';
 import { blankOffer, type OfferDraft } from '../offerDraft';
-import { DraftActions } from './DraftActions';
 import { OfferSteps } from './OfferSteps';
 import { Published } from './Published';
 
@@ -16,7 +17,10 @@ export function NewOffer({ start }: { start?: OfferDraft }): ReactElement {
   } = useDraft<OfferDraft>(OFFER_DRAFT);
   const [draft, setDraft] = useState(() => start ?? saved ?? blankOffer());
   const [sent, setSent] = useState<Sent>();
-  const hasBegun = draft.commodity !== null;
+  // A repeat that was only looked at leaves no draft behind.
+  const hasBegun = draft.commodity !== null && draft !== start;
+  // Fetched early, so that the price step does not wait for it.
+  useApiQuery(offerRoutes.lastTerms, {});
 
   useEffect(() => {
     if (hasBegun) saveDraft(draft);
@@ -27,9 +31,8 @@ export function NewOffer({ start }: { start?: OfferDraft }): ReactElement {
   return (
     <OfferSteps
       draft={draft}
-      actions={
-        hasBegun && <DraftActions onDiscard={() => setDraft(blankOffer())} />
-      }
+      draftKey={OFFER_DRAFT}
+      onDiscard={() => setDraft(blankOffer())}
       onChange={change => setDraft(current => ({ ...current, ...change }))}
       onSent={answer => {
         discardDraft();

@@ -1,39 +1,62 @@
-import { bangkokDay } from '@kwian/core/format/time';
+import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
+import { bangkokDay, formatBangkok } from '@kwian/core/format/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/display/AppText';
 import { Card } from '../../../../components/layout/Card';
 import { Row, Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
-import { repeats, type Timing } from '../answers';
-import { useRuns, type Run } from '../hooks/useRuns';
+import { useLotFormat } from '../../../../i18n/useLotFormat';
+import type { Runs } from '../hooks/useRuns';
+import type { PreviewedRun } from '../previewRuns';
 
-interface RunHoursProps extends Run {
-  startTime: string;
+interface RunLineProps {
+  run: PreviewedRun;
+  symbol: SymbolSummary;
 }
 
-function RunHours({
-  startsAt,
-  endsAt,
-  startTime,
-}: RunHoursProps): ReactElement {
+function RunLine({
+  run: { startsAt, endsAt, ownTerms },
+  symbol,
+}: RunLineProps): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
+  const units = useLotFormat(symbol);
   const endsThatDay = bangkokDay(startsAt) === bangkokDay(endsAt);
   return (
-    <Row accessible role="listitem" gap="none" justify="space-between" wrap>
-      <AppText variant="strong">{format.time(startsAt, 'day')}</AppText>
-      <AppText>
-        {startTime} – {format.time(endsAt, endsThatDay ? 'time' : 'dayTime')}
-      </AppText>
-    </Row>
+    <Stack accessible role="listitem" gap="none">
+      <Row gap="none" justify="space-between" wrap>
+        <AppText variant="strong">{format.time(startsAt, 'day')}</AppText>
+        <AppText>
+          {formatBangkok(startsAt, 'time', 'en')} –{' '}
+          {format.time(endsAt, endsThatDay ? 'time' : 'dayTime')}
+        </AppText>
+      </Row>
+      {ownTerms && (
+        <AppText variant="caption" color="muted">
+          {t('offer.timing.ownTerms', {
+            tonnes: units.tonnes(ownTerms.volumeT),
+            price: units.price(ownTerms.minPriceTHB),
+          })}
+        </AppText>
+      )}
+    </Stack>
   );
 }
 
-export function NextRuns({ timing }: { timing: Timing }): ReactElement {
+interface NextRunsProps {
+  preview: Runs;
+  symbol: SymbolSummary;
+}
+
+export function NextRuns({
+  preview: { runs, skippedHolidays, mayHitHoliday, isPaused },
+  symbol,
+}: NextRunsProps): ReactElement {
   const { t } = useTranslation();
-  const { runs, mayHitHoliday } = useRuns(timing);
+  const format = useFormat();
   const title = t(
-    repeats(timing.when) ? 'offer.timing.nextRuns' : 'offer.timing.hours',
+    runs.length > 1 ? 'offer.timing.nextRuns' : 'offer.timing.hours',
   );
   return (
     <Card variant="filled">
@@ -42,12 +65,22 @@ export function NextRuns({ timing }: { timing: Timing }): ReactElement {
       </AppText>
       <Stack gap="xs" role="list" aria-label={title}>
         {runs.map(run => (
-          <RunHours key={run.startsAt} {...run} startTime={timing.startTime} />
+          <RunLine key={run.startsAt} run={run} symbol={symbol} />
         ))}
       </Stack>
+      {skippedHolidays.map(({ day, name }) => (
+        <AppText key={day} variant="caption" color="muted">
+          {t('offer.timing.holiday', { day: format.time(day, 'day'), name })}
+        </AppText>
+      ))}
       {mayHitHoliday && (
         <AppText variant="caption" tone="warning">
           {t('offer.timing.holidaysUnknown')}
+        </AppText>
+      )}
+      {isPaused && (
+        <AppText variant="caption" tone="warning">
+          {t('coop.schedule.pausedNote')}
         </AppText>
       )}
     </Card>

@@ -7,6 +7,7 @@ import { Card } from '../../../../components/layout/Card';
 import { Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
+import { formatOwnLotName } from '../../lots/formatOwnLotName';
 import { repeats } from '../answers';
 import { useTimingWords } from '../hooks/useTimingWords';
 import type { Offer } from '../readOffer';
@@ -14,8 +15,10 @@ import type { Offer } from '../readOffer';
 /** What is sold, when, and from what price. */
 export function OfferGist({
   offer: { symbol, terms, timing },
+  lotNumber,
 }: {
   offer: Offer;
+  lotNumber?: number;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -24,7 +27,11 @@ export function OfferGist({
   return (
     <Card variant="filled">
       <Stack gap="none">
-        <AppText variant="title">{format.localized(symbol.name)}</AppText>
+        <AppText variant="title">
+          {lotNumber
+            ? formatOwnLotName({ lotNumber, symbol }, format.language)
+            : format.localized(symbol.name)}
+        </AppText>
         <AppText color="muted">{timingWords}</AppText>
       </Stack>
       <DetailRow

@@ -1,5 +1,4 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
-import { DEFAULT_SALE_TERMS } from '@kwian/core/contract/auctions/saleTerms';
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { toIso } from '@kwian/core/format/time';
 import { deliveryDeadlineMs } from '@kwian/core/rules/orders/orderStates';
@@ -7,7 +6,7 @@ import type { ReactElement } from 'react';
 import { AuctionCard } from '../../../../components/auction/AuctionCard';
 import { Bone } from '../../../../components/states/Skeleton';
 import { useApiQuery } from '../../../../hooks/api/useApiQuery';
-import { useRuns } from '../hooks/useRuns';
+import type { PreviewedRun } from '../previewRuns';
 import type { Offer } from '../readOffer';
 
 const UNPUBLISHED = {
@@ -22,7 +21,6 @@ const UNPUBLISHED = {
   proceedsTHB: 0,
   result: null,
   lotNumber: 0,
-  ...DEFAULT_SALE_TERMS,
   cancelCause: null,
   cancelReason: null,
   myPosition: null,
@@ -33,22 +31,25 @@ const UNPUBLISHED = {
 
 /** The offer, or its first run, on the very card that buyers get in their list. */
 export function OfferPreview({
-  offer: { symbol, terms, timing },
+  offer: { symbol, terms },
+  run,
 }: {
   offer: Offer;
+  run: PreviewedRun | undefined;
 }): ReactElement | null {
   const { data: cooperative, isFetching } = useApiQuery(
     cooperativeRoutes.mine,
     {},
   );
-  const [run] = useRuns(timing).runs;
   if (!cooperative || !run) return isFetching ? <Bone height={180} /> : null;
   return (
     <AuctionCard
       auction={{
         ...UNPUBLISHED,
         ...terms,
-        ...run,
+        ...run.ownTerms,
+        startsAt: run.startsAt,
+        endsAt: run.endsAt,
         deliverBy: toIso(deliveryDeadlineMs(Date.parse(run.endsAt))),
         symbol,
         symbolId: symbol.id,

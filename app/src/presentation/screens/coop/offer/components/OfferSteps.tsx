@@ -1,9 +1,11 @@
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '../../../../components/form/DraftNotice';
 import { StepLoader } from '../../../../components/wizard/StepLoader';
 import type { StepFrame } from '../../../../components/wizard/WizardStep';
 import { useApiQuery } from '../../../../hooks/api/useApiQuery';
+import { useDraft } from '../../../../hooks/session/useDraft';
 import { useLanguage } from '../../../../i18n/i18n';
 import type { DefinitionDraft } from '../../../symbols/definition/definitionDraft';
 import { DefinitionWizard } from '../../../symbols/definition/DefinitionWizard';
@@ -11,6 +13,7 @@ import { NewSymbolReview } from '../../../symbols/definition/NewSymbolReview';
 import type { Sent } from '../hooks/useSendOffer';
 import { backward, chooseSymbol, stepsOf } from '../moves';
 import { CommodityStep } from './CommodityStep';
+import { DraftActions } from './DraftActions';
 import { LotStep } from './LotStep';
 import { PriceStep } from './PriceStep';
 import { ReviewStep } from './ReviewStep';
@@ -26,8 +29,9 @@ const TERMS_STEPS = {
 };
 
 interface OfferStepsProps extends Omit<StepProps, 'frame'> {
-  actions?: ReactNode;
-  unsaved?: boolean;
+  /** Where the draft is stored. */
+  draftKey: string;
+  onDiscard: () => void;
   onSent: (sent: Sent) => void;
 }
 
@@ -79,21 +83,28 @@ function NewSymbol({
 /** The step that a draft is at, whether it makes a new offer or edits one. */
 export function OfferSteps({
   draft,
-  actions,
-  unsaved,
+  draftKey,
   onChange,
+  onDiscard,
   onSent,
 }: OfferStepsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { purpose, step, commodity, symbol, definition } = draft;
+  const isStored = useDraft(draftKey).draft !== undefined;
+  // A restored draft says so until the seller moves on from the step that it opened at.
+  const [restoredStep, setRestoredStep] = useState(isStored ? step : null);
+  if (restoredStep && (step !== restoredStep || !isStored))
+    setRestoredStep(null);
   const steps = stepsOf(purpose);
   const back = backward(draft);
   const frame: StepFrame = {
     title: t(`offer.title.${purpose.kind}`),
     subtitle: symbol?.name[language],
-    actions,
-    unsaved,
+    actions: isStored && <DraftActions onDiscard={onDiscard} />,
+    notice: step === restoredStep && (
+      <DraftNotice draftKey={draftKey} onDiscard={onDiscard} />
+    ),
     position: steps.indexOf(step) + 1,
     count: steps.length,
     onBack: back && (() => onChange(back)),

@@ -1,35 +1,50 @@
+import {
+  OUTBID_RULES,
+  type SaleTerms,
+} from '@kwian/core/contract/auctions/saleTerms';
 import { price, tonnes } from '@kwian/core/contract/common/amounts';
+import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { totalTHB } from '@kwian/core/rules/common/money';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../../../components/display/DetailRow';
-import { FormTextField } from '../../../../components/form/fields';
+import {
+  FormChoiceField,
+  FormTextField,
+} from '../../../../components/form/fields';
 import { Card } from '../../../../components/layout/Card';
 import { Section } from '../../../../components/layout/Section';
 import { ClearingPriceList } from '../../../../components/symbol/ClearingPriceList';
 import { FormStep } from '../../../../components/wizard/FormStep';
+import { StepLoader } from '../../../../components/wizard/StepLoader';
 import { useStepForm } from '../../../../components/wizard/useStepForm';
+import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { priceSchema } from '../answers';
 import { forward } from '../moves';
 import { PriceDoubtNotice } from './PriceDoubtNotice';
+import { SaleTermsFields } from './SaleTermsFields';
 import type { TermsStepProps } from './stepProps';
+import { TickDoubtNotice } from './TickDoubtNotice';
 
 const RECENT_PRICES = 3;
 
-export function PriceStep({
+function PriceForm({
   frame,
   draft,
   symbol,
+  lastTerms,
   onChange,
-}: TermsStepProps): ReactElement {
+}: TermsStepProps & { lastTerms?: SaleTerms }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const units = useLotFormat(symbol);
   const { lastPriceTHB } = symbol;
-  const form = useStepForm(priceSchema(lastPriceTHB), draft.price, answers =>
-    onChange({ price: answers }),
+  const form = useStepForm(
+    priceSchema(lastPriceTHB),
+    { ...lastTerms, ...draft.price },
+    answers => onChange({ price: answers }),
   );
   // Every price looks too small while its first digits are typed, so doubts wait for Next.
   const { isSubmitted } = form.formState;
@@ -60,7 +75,7 @@ export function PriceStep({
             })
       }
       form={form}
-      onNext={() => onChange(forward(draft))}
+      onNext={() => onChange({ ...forward(draft), price: form.getValues() })}
     >
       <FormTextField
         control={form.control}
@@ -94,11 +109,36 @@ export function PriceStep({
         unit={t('offer.price.unit', { unit: units.unit })}
         inputMode="decimal"
       />
+      {isSubmitted && <TickDoubtNotice form={form} />}
+      <FormChoiceField
+        control={form.control}
+        name="outbidRule"
+        layout="cards"
+        label={t('offer.price.outbidRule.label')}
+        options={OUTBID_RULES.map(value => ({
+          value,
+          label: t(`offer.price.outbidRule.${value}`),
+          hint: t(`offer.price.outbidRule.${value}Hint`),
+        }))}
+      />
+      <SaleTermsFields control={form.control} symbol={symbol} />
       {lastPriceTHB !== null && (
         <Section title={t('offer.price.recent')}>
           <ClearingPriceList symbol={symbol} count={RECENT_PRICES} />
         </Section>
       )}
     </FormStep>
+  );
+}
+
+/** A draft that has no sale terms yet starts from the cooperative's last ones. */
+export function PriceStep(props: TermsStepProps): ReactElement {
+  const [needsTerms] = useState(props.draft.price.outbidRule === undefined);
+  const query = useApiQuery(offerRoutes.lastTerms, {}, { enabled: needsTerms });
+  if (!needsTerms) return <PriceForm {...props} />;
+  return (
+    <StepLoader frame={props.frame} query={query}>
+      {lastTerms => <PriceForm {...props} lastTerms={lastTerms} />}
+    </StepLoader>
   );
 }

@@ -13,10 +13,12 @@ import { OfferGist } from './OfferGist';
 export function Published({ sent }: { sent: Sent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSchedule = sent.outcome === 'schedule';
-  const view = (id: string): void =>
+  const { id, kind, status, offer } = sent;
+  const isOnOffer =
+    status === 'live' || status === 'scheduled' || status === 'active';
+  const view = (): void =>
     navigation.dispatch(
-      isSchedule
+      kind === 'schedule'
         ? StackActions.replace('Schedule', { scheduleId: id })
         : StackActions.replace('Lot', { auctionId: id }),
     );
@@ -24,16 +26,7 @@ export function Published({ sent }: { sent: Sent }): ReactElement {
     <Screen
       footer={
         <>
-          {'id' in sent && (
-            <Button
-              label={t(
-                isSchedule
-                  ? 'offer.published.viewSchedule'
-                  : 'offer.published.viewLot',
-              )}
-              onPress={() => view(sent.id)}
-            />
-          )}
+          <Button label={t(`offer.published.view.${kind}`)} onPress={view} />
           <Button
             variant="secondary"
             label={t('common.done')}
@@ -44,12 +37,19 @@ export function Published({ sent }: { sent: Sent }): ReactElement {
     >
       <Stack fill justify="center">
         <Outcome
-          icon={'id' in sent ? CircleCheck : TriangleAlert}
-          tone={'id' in sent ? 'success' : 'warning'}
-          title={t(`offer.published.${sent.outcome}`)}
-          message={t(`offer.published.${sent.outcome}Hint`)}
+          icon={isOnOffer ? CircleCheck : TriangleAlert}
+          tone={isOnOffer ? 'success' : 'warning'}
+          title={t(`offer.published.${status}`)}
+          message={t(
+            isOnOffer
+              ? `offer.published.${status}Hint`
+              : 'offer.published.earlierHint',
+          )}
         >
-          {'offer' in sent && <OfferGist offer={sent.offer} />}
+          <OfferGist
+            offer={offer}
+            lotNumber={sent.kind === 'auction' ? sent.lotNumber : undefined}
+          />
         </Outcome>
       </Stack>
     </Screen>

@@ -19,9 +19,16 @@ export function RepeatedOffer({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { draft: saved } = useDraft<OfferDraft>(OFFER_DRAFT);
-  const [chosen, setChosen] = useState(saved ? undefined : repeat);
-  if (chosen || !saved?.commodity) return <NewOffer start={chosen ?? repeat} />;
+  const { draft: saved, discardDraft } = useDraft<OfferDraft>(OFFER_DRAFT);
+  const [wizard, setWizard] = useState<{ start?: OfferDraft } | undefined>(
+    saved ? undefined : { start: repeat },
+  );
+  if (wizard || !saved?.commodity) return <NewOffer {...wizard} />;
+
+  function replaceDraft(): void {
+    discardDraft();
+    setWizard({ start: repeat });
+  }
 
   const goods =
     saved.symbol?.name[language] ?? t(`common.commodity.${saved.commodity}`);
@@ -31,12 +38,12 @@ export function RepeatedOffer({
         <>
           <Button
             label={t('offer.draft.resume')}
-            onPress={() => setChosen(saved)}
+            onPress={() => setWizard({})}
           />
           <Button
             variant="danger"
             label={t('offer.draft.replace')}
-            onPress={() => setChosen(repeat)}
+            onPress={replaceDraft}
           />
         </>
       }

@@ -6,16 +6,28 @@ import { isPassing } from '../../../../../domain/api';
 import { LotDetails } from '../../../../components/auction/LotDetails';
 import { Button } from '../../../../components/controls/Button';
 import { Callout } from '../../../../components/display/Callout';
+import { Section } from '../../../../components/layout/Section';
+import { PendingPhotosNotice } from '../../../../components/photo/PendingPhotosNotice';
+import { usePendingPhotos } from '../../../../components/photo/usePendingPhotos';
+import { SaleTermsRows } from '../../../../components/saleTerms/SaleTermsRows';
 import { WizardStep } from '../../../../components/wizard/WizardStep';
+import { newIdempotencyKey } from '../../../../hooks/api/newIdempotencyKey';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { useLanguage } from '../../../../i18n/i18n';
 import { repeats } from '../answers';
-import { useSendOffer, type Sent } from '../hooks/useSendOffer';
+import { useRuns } from '../hooks/useRuns';
+import {
+  getEarlierPublicationId,
+  useSendOffer,
+  type Sent,
+} from '../hooks/useSendOffer';
 import { detourTo, openInvalidStep, stepsOf } from '../moves';
 import { isEdit } from '../offerDraft';
 import { readOffer, type Offer, type OfferFault } from '../readOffer';
+import { CancelledRunsWarning } from './CancelledRunsWarning';
 import { CommitSheet } from './CommitSheet';
+import { EarlierPublication } from './EarlierPublication';
 import { NextRuns } from './NextRuns';
 import { OfferPreview } from './OfferPreview';
 import { OfferSummary } from './OfferSummary';
@@ -61,11 +73,27 @@ function SoundReview({
   const online = useOnline();
   const send = useSendOffer(draft);
   const [isCommitting, setCommitting] = useState(false);
-  const { symbol, lot, timing } = offer;
+  const { symbol, terms, lot, timing } = offer;
+  const preview = useRuns(draft.purpose, timing, terms);
+  const pendingPhotoUrls = usePendingPhotos(lot.photoUrls);
   const isSchedule = repeats(timing.when);
   const changesScheduleSymbol =
     draft.purpose.kind === 'schedule' &&
     draft.purpose.originalSymbolId !== symbol.id;
+
+  function keepAsNewDraft(earlierPublicationId: string): void {
+    setCommitting(false);
+    onChange({
+      earlierPublicationId,
+      idempotencyKey: newIdempotencyKey(),
+      isUnanswered: false,
+    });
+  }
+
+  function removePhotos(urls: string[]): void {
+    const photoUrls = lot.photoUrls.filter(url => !urls.includes(url));
+    onChange({ lot: { ...draft.lot, photoUrls } });
+  }
 
   async function commit(): Promise<void> {
     // Noted before sending, since the app may be closed before any answer comes.
@@ -73,6 +101,8 @@ function SoundReview({
     try {
       onSent(await send(offer));
     } catch (error) {
+      const earlierPublicationId = getEarlierPublicationId(error);
+      if (earlierPublicationId) return keepAsNewDraft(earlierPublicationId);
       if (!isPassing(error)) onChange({ isUnanswered: false });
       throw error;
     }
@@ -83,19 +113,28 @@ function SoundReview({
       frame={frame}
       question={t('offer.review.question')}
       footer={
-        <Button
-          label={t(
-            isEdit(draft.purpose)
-              ? 'offer.review.save'
-              : 'offer.review.publish',
-          )}
-          disabled={!online}
-          onPress={() => setCommitting(true)}
-        />
+        <>
+          <PendingPhotosNotice
+            urls={pendingPhotoUrls}
+            onRemove={removePhotos}
+          />
+          <Button
+            label={t(
+              isEdit(draft.purpose)
+                ? 'offer.review.save'
+                : 'offer.review.publish',
+            )}
+            disabled={!online || pendingPhotoUrls.length > 0}
+            onPress={() => setCommitting(true)}
+          />
+        </>
       }
     >
       {draft.isUnanswered && !isCommitting && (
         <Callout tone="warning" message={t('offer.commit.unanswered')} />
+      )}
+      {draft.earlierPublicationId && (
+        <EarlierPublication id={draft.earlierPublicationId} />
       )}
       {symbol.version !== draft.symbol?.version && (
         <Callout
@@ -109,16 +148,20 @@ function SoundReview({
       {changesScheduleSymbol && (
         <Callout tone="warning" message={t('offer.review.clearsEvidence')} />
       )}
-      <OfferPreview offer={offer} />
+      <CancelledRunsWarning runs={preview.cancelledRuns} />
+      <OfferPreview offer={offer} run={preview.runs[0]} />
       <OfferSummary
         offer={offer}
         steps={stepsOf(draft.purpose)}
         onEdit={part => onChange(detourTo(part))}
       />
-      {isSchedule && <NextRuns timing={timing} />}
+      {isSchedule && <NextRuns preview={preview} symbol={symbol} />}
       {isSchedule && hasEvidence(lot) && (
         <Callout message={t('offer.review.firstRunOnly')} />
       )}
+      <Section title={t('offer.saleTerms.title')} gap="sm">
+        <SaleTermsRows terms={terms} definition={symbol} />
+      </Section>
       <LotDetails definition={symbol} lot={lot} />
       {isCommitting && (
         <CommitSheet

@@ -12,11 +12,19 @@ import { FormStep } from '../../../../components/wizard/FormStep';
 import { useStepForm } from '../../../../components/wizard/useStepForm';
 import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../../i18n/useFormat';
-import { ASKED, repeats, timingSchema, type When } from '../answers';
+import {
+  ASKED,
+  repeats,
+  timingSchema,
+  type Timing,
+  type When,
+} from '../answers';
+import { useRuns } from '../hooks/useRuns';
 import { forward } from '../moves';
 import type { Purpose } from '../offerDraft';
+import { CancelledRunsWarning } from './CancelledRunsWarning';
 import { NextRuns } from './NextRuns';
-import type { StepProps } from './stepProps';
+import type { TermsStepProps } from './stepProps';
 
 const WAYS_TO_OPEN: Record<Purpose['kind'], When[]> = {
   new: ['now', 'once', 'daily', 'weekly'],
@@ -28,11 +36,28 @@ const WAYS_TO_OPEN: Record<Purpose['kind'], When[]> = {
 const USUAL_DURATIONS_MIN = [15, 30, 60, 120, 240, 1440];
 const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
+function TimingPreview({
+  draft,
+  symbol,
+  timing,
+}: Pick<TermsStepProps, 'draft' | 'symbol'> & {
+  timing: Timing;
+}): ReactElement {
+  const preview = useRuns(draft.purpose, timing);
+  return (
+    <>
+      <CancelledRunsWarning runs={preview.cancelledRuns} />
+      <NextRuns preview={preview} symbol={symbol} />
+    </>
+  );
+}
+
 export function TimingStep({
   frame,
   draft,
+  symbol,
   onChange,
-}: StepProps): ReactElement {
+}: TermsStepProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const schema = timingSchema(useServerNow(MINUTE_MS));
@@ -114,7 +139,9 @@ export function TimingStep({
           label={t('offer.timing.skipsHolidays')}
         />
       )}
-      {timing && when !== 'now' && <NextRuns timing={timing} />}
+      {timing && when !== 'now' && (
+        <TimingPreview draft={draft} symbol={symbol} timing={timing} />
+      )}
     </FormStep>
   );
 }

@@ -2,56 +2,49 @@ import {
   holidayRoutes,
   MAX_COMING_HOLIDAYS,
 } from '@kwian/core/contract/offers/holidays';
-import { toIso } from '@kwian/core/format/time';
+import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import { MINUTE_MS } from '@kwian/core/limits';
-import {
-  bangkokInstantMs,
-  nextRunStarts,
-} from '@kwian/core/rules/offers/runDays';
 import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { repeats, type Timing } from '../answers';
+import type { Purpose } from '../offerDraft';
+import { previewRuns, type RunsPreview } from '../previewRuns';
+import type { OfferTerms } from '../readOffer';
 
-const RUNS_SHOWN = 4;
-
-export interface Run {
-  startsAt: string;
-  endsAt: string;
-}
-
-function startsOf(timing: Timing, nowMs: number, holidays: string[]): number[] {
-  const { when } = timing;
-  if (repeats(when))
-    return nextRunStarts(
-      { ...timing, recurrence: when, skipsHolidays: true },
-      nowMs,
-      new Set([...timing.spentDays, ...holidays]),
-      RUNS_SHOWN,
-    );
-  return [
-    when === 'now' ? nowMs : bangkokInstantMs(timing.day, timing.startTime),
-  ];
-}
-
-/** When bidding would open and close if the offer were published now. */
-export function useRuns(timing: Timing): {
-  runs: Run[];
+export interface Runs extends RunsPreview {
+  /** The holidays have not loaded. */
   mayHitHoliday: boolean;
-} {
+  /** The runs wait for the edited schedule to be resumed. */
+  isPaused: boolean;
+}
+
+export function useRuns(
+  purpose: Purpose,
+  timing: Timing,
+  terms?: OfferTerms,
+): Runs {
   const nowMs = useServerNow(MINUTE_MS);
-  const heedsHolidays = repeats(timing.when) && timing.skipsHolidays;
-  const { data, isFetching } = useApiQuery(
+  const skipsHolidays = repeats(timing.when) && timing.skipsHolidays;
+  const holidays = useApiQuery(
     holidayRoutes.list,
     { query: { limit: MAX_COMING_HOLIDAYS } },
-    { enabled: heedsHolidays },
+    { enabled: skipsHolidays },
   );
-  const holidays =
-    heedsHolidays && data ? data.items.map(holiday => holiday.day) : [];
+  const isScheduleEdit = purpose.kind === 'schedule';
+  const schedule = useApiQuery(
+    scheduleRoutes.get,
+    { params: { id: isScheduleEdit ? purpose.id : '' } },
+    { enabled: isScheduleEdit },
+  ).data;
   return {
-    runs: startsOf(timing, nowMs, holidays).map(startMs => ({
-      startsAt: toIso(startMs),
-      endsAt: toIso(startMs + timing.durationMin * MINUTE_MS),
-    })),
-    mayHitHoliday: heedsHolidays && !data && !isFetching,
+    ...previewRuns({
+      timing,
+      terms,
+      schedule,
+      holidays: holidays.data?.items ?? [],
+      nowMs,
+    }),
+    mayHitHoliday: skipsHolidays && !holidays.data && !holidays.isFetching,
+    isPaused: schedule?.state === 'paused',
   };
 }

@@ -1,4 +1,5 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { formatLotNumber } from '@kwian/core/format/lotName';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -8,6 +9,7 @@ import { useHours } from '../../../../components/auction/useHours';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { AppText } from '../../../../components/display/AppText';
 import { Badge } from '../../../../components/display/Badge';
+import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
 
 interface RunRowProps {
@@ -19,6 +21,7 @@ interface RunRowProps {
 export function RunRow({ run, goods }: RunRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
   const lot = useLotFormat(run.symbol);
   const hours = useHours(run);
   const isCancelled = run.status === 'cancelled';
@@ -32,10 +35,13 @@ export function RunRow({ run, goods }: RunRowProps): ReactElement {
       onPress={() => navigation.navigate('Lot', { auctionId: run.id })}
     >
       <AppText variant="caption" color="muted">
-        {t('coop.lotFrom', {
-          tonnes: lot.tonnes(run.volumeT),
-          price: lot.price(run.minPriceTHB),
-        })}
+        {format.join(
+          formatLotNumber(run.lotNumber, format.language),
+          t('coop.lotFrom', {
+            tonnes: lot.tonnes(run.volumeT),
+            price: lot.price(run.minPriceTHB),
+          }),
+        )}
       </AppText>
       {run.status !== 'scheduled' && (
         <Badge

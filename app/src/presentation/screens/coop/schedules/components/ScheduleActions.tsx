@@ -14,6 +14,7 @@ import { Row } from '../../../../components/layout/Stack';
 import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { errorMessage } from '../../../../i18n/errorMessage';
+import { useHasEditDraft } from '../../offer/hooks/useOfferEdit';
 
 interface StopButtonProps {
   schedule: Schedule;
@@ -44,6 +45,7 @@ export function ScheduleActions({
   const navigation = useNavigation();
   const online = useOnline();
   const resume = useApiMutation(scheduleRoutes.resume);
+  const hasEditDraft = useHasEditDraft(schedule.id);
   const isPaused = schedule.state === 'paused';
   return (
     <ScreenFooter>
@@ -64,7 +66,7 @@ export function ScheduleActions({
         )}
         <Button
           variant={isPaused ? 'secondary' : 'primary'}
-          label={t('offer.title.schedule')}
+          label={t(hasEditDraft ? 'coop.continueEdit' : 'offer.title.schedule')}
           onPress={() =>
             navigation.navigate('OfferWizard', { editScheduleId: schedule.id })
           }

@@ -11,8 +11,10 @@ import { CommodityIcon } from '../../../../components/display/CommodityIcon';
 import { Row, Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
 import type { Tone } from '../../../../theme/colors';
+import { useSuspension } from '../../lots/hooks/useSuspension';
 
-const TONES: Record<ScheduleState, Tone> = {
+const TONES: Record<ScheduleState | 'suspended', Tone> = {
+  suspended: 'danger',
   active: 'success',
   paused: 'warning',
   ended: 'neutral',
@@ -25,7 +27,9 @@ export function ScheduleHeading({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { symbol, state } = schedule;
+  const { symbol } = schedule;
+  const isSuspended = useSuspension() !== null && schedule.state === 'active';
+  const state = isSuspended ? 'suspended' : schedule.state;
   return (
     <Row gap="md" align="flex-start">
       <CommodityIcon commodity={symbol.commodity} />

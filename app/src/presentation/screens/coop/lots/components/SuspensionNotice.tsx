@@ -1,0 +1,16 @@
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../../components/display/Callout';
+
+export function SuspensionNotice({ reason }: { reason: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Callout
+      tone="warning"
+      icon={Ban}
+      title={t('coop.suspension.title')}
+      message={t('coop.suspension.message', { reason })}
+    />
+  );
+}
