@@ -1,8 +1,11 @@
+import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
 import {
   auctionRoutes,
   type Auction,
 } from '@kwian/core/contract/auctions/auctions';
 import { orderRoutes } from '@kwian/core/contract/orders/orders';
+import { toIso } from '@kwian/core/format/time';
+import { HOUR_MS } from '@kwian/core/limits';
 import { afterAll } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type MarketOptions } from '../support/testMarket';
@@ -50,6 +53,25 @@ export async function auctionScene(options?: MarketOptions) {
       (await market.notifications(user)).filter(
         notice => notice.refId === auction.id,
       ),
+
+    /** The types of a user's notices about an auction, oldest first. */
+    getNoticeTypes: async (user: Client, { id }: Auction) =>
+      (await market.notifications(user))
+        .filter(notice => notice.refId === id)
+        .map(notice => notice.type)
+        .reverse(),
+
+    announce: (terms?: Parameters<typeof market.offer>[1]) =>
+      market.offer(seller, {
+        startsAt: toIso(market.clock.now() + HOUR_MS),
+        ...terms,
+      }),
+
+    suspendBuyer: ({ userId }: Client) =>
+      market.admin.call(buyerRoutes.suspend, {
+        params: { userId },
+        body: { reason: 'Unpaid' },
+      }),
 
     /** Best price first. */
     ordersOf: async ({ id }: Auction) => {

@@ -4,7 +4,12 @@ import {
   type Auction,
   type AuctionDetail,
 } from '@kwian/core/contract/auctions/auctions';
+import {
+  autoBidRoutes,
+  type AutoBid,
+} from '@kwian/core/contract/auctions/autoBids';
 import type { Bid } from '@kwian/core/contract/auctions/bids';
+import { interventionRoutes } from '@kwian/core/contract/auctions/interventions';
 import type { Commodity } from '@kwian/core/contract/common/fields';
 import type { RouteInput } from '@kwian/core/contract/common/route';
 import {
@@ -170,6 +175,42 @@ export class Scenario<C extends Clock = Clock> {
       params: { id },
       body: { qtyT, priceTHB, replacesBidId: more.replacesBidId },
       idempotencyKey: more.idempotencyKey,
+    });
+  }
+
+  /** Reads like "30 t up to 16,000". */
+  setAutoBid(
+    buyer: Client,
+    { id }: { id: string },
+    qtyT: number,
+    maxPriceTHB: number,
+    idempotencyKey?: string,
+  ): Promise<AutoBid> {
+    return buyer.call(autoBidRoutes.setAutoBid, {
+      params: { id },
+      body: { qtyT, maxPriceTHB },
+      idempotencyKey,
+    });
+  }
+
+  holdAuction(
+    { id }: { id: string },
+    reason = 'The weighbridge is being checked',
+  ): Promise<Auction> {
+    return this.admin.call(interventionRoutes.hold, {
+      params: { id },
+      body: { reason },
+    });
+  }
+
+  resumeAuction({ id }: { id: string }): Promise<Auction> {
+    return this.admin.call(interventionRoutes.resume, { params: { id } });
+  }
+
+  voidBid({ id }: { id: string }, reason = 'A slipped digit'): Promise<Bid> {
+    return this.admin.call(interventionRoutes.voidBid, {
+      params: { id },
+      body: { reason },
     });
   }
 

@@ -27,10 +27,11 @@ export interface OrderDifference {
   readonly found: OrderTerms | null;
 }
 
-/** The bids left standing when each has been placed in turn. */
+/** The bids left standing when each, manual or automatic, has been placed in turn. */
 function replay(bids: readonly BidRow[]): BidRow[] {
   const standing = new Map<number, BidRow>();
   for (const bid of bids) {
+    if (bid.isVoided) continue;
     if (bid.replacesSeq !== null) standing.delete(bid.replacesSeq);
     if (bid.endedAs !== 'withdrawn') standing.set(bid.seq, bid);
   }

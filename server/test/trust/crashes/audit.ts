@@ -17,10 +17,15 @@ export interface Attempt {
 export interface Witnessed {
   readonly id: string;
   readonly attempts: Attempt[];
+  /** Acknowledged requests for automatic bids, by key. */
+  readonly autoBidKeys: string[];
+  readonly voidedSeqs: number[];
+  /** The auction's `seq` in each acknowledged hold and resumption. */
+  readonly incidentSeqs: number[];
   readonly events: { name: string; seq: number }[];
 }
 
-function auditBids({ attempts, events }: Witnessed, auction, bids) {
+function auditBids({ attempts, events, voidedSeqs }: Witnessed, auction, bids) {
   for (const { key, buyer, request, answer } of attempts) {
     const stored = bids.filter(bid => bid.idempotency_key === key);
     if (answer === 'refused') {
@@ -41,8 +46,16 @@ function auditBids({ attempts, events }: Witnessed, auction, bids) {
   expect(auction.bid_count).toBe(bids.length);
   expect(
     new Set(bids.filter(bid => bid.ended_as).map(bid => bid.seq)),
-    'a raise is kept whole',
-  ).toEqual(new Set(bids.flatMap(bid => bid.replaces_seq ?? [])));
+    'a raise or a void is kept whole',
+  ).toEqual(
+    new Set(
+      bids.flatMap(bid => (bid.is_voided ? bid.seq : (bid.replaces_seq ?? []))),
+    ),
+  );
+  expect(
+    bids.filter(bid => bid.is_voided).map(bid => bid.seq),
+    'an acknowledged void is kept',
+  ).toEqual(expect.arrayContaining(voidedSeqs));
   expect(
     events.filter(event => event.seq > auction.seq),
     'nothing is announced before it is kept',
@@ -92,6 +105,18 @@ export function audit(dataDir: string, lots: Witnessed[]): Witnessed[] {
         'SELECT *, price_thb AS priceTHB, qty_kg AS qtyKg FROM bids WHERE auction_id = ? ORDER BY seq',
       );
       auditBids(lot, auction, bids);
+      expect(
+        rows('SELECT * FROM auto_bid_requests WHERE auction_id = ?').map(
+          row => row.idempotency_key,
+        ),
+        'an acknowledged maximum is kept',
+      ).toEqual(expect.arrayContaining(lot.autoBidKeys));
+      expect(
+        rows('SELECT seq FROM auction_incidents WHERE auction_id = ?').map(
+          row => row.seq,
+        ),
+        'an acknowledged hold is kept',
+      ).toEqual(expect.arrayContaining(lot.incidentSeqs));
       auditOrders(
         auction,
         bids,

@@ -4,13 +4,13 @@ import { expect, it, onTestFinished } from 'vitest';
 import { scratchDir } from '../../operation/scratchDir';
 import { runAdmin } from '../../support/program';
 import { Dice } from '../dice';
-import { acknowledgedIn, CrashingMarket } from './crashingMarket';
 import { audit } from './audit';
+import { acknowledgedIn, CrashingMarket } from './crashingMarket';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 const MOMENTS = ['amid bids', 'inside a close', 'around a close'] as const;
 // Deep enough to reach beyond the orders of the first auction that closes.
-const CLOSE_DEPTH = 14;
+const CLOSE_DEPTH = 40;
 type Moment = (typeof MOMENTS)[number];
 
 async function tradeUntilKilled(market: CrashingMarket, moment: Moment) {
@@ -40,11 +40,13 @@ it(
 
     for (let kill = 0; kill < KILLS; kill++) {
       const moment = MOMENTS[kill % MOMENTS.length];
+      const liveAtDeath = audit(market.dataDir, interrupted);
       await market.start(
         moment === 'inside a close' ? 1 + (kill % CLOSE_DEPTH) : 0,
       );
       await market.resend(interrupted);
       market.live = audit(market.dataDir, interrupted);
+      expect(market.live, 'an outage closes nothing').toEqual(liveAtDeath);
 
       await tradeUntilKilled(market, moment);
       interrupted = market.live;
@@ -56,10 +58,12 @@ it(
         .filter(attempt => !attempt.answer).length;
     }
 
-    market.leapPastEveryEnd();
     await market.start();
     await market.resend(interrupted);
-    expect(audit(market.dataDir, market.lots)).toEqual([]);
+    market.leapPastEveryEnd();
+    await expect
+      .poll(() => audit(market.dataDir, market.lots), { timeout: MINUTE_MS })
+      .toEqual([]);
     expect((await runAdmin(market.dataDir, ['verify'])).code).toBe(0);
     await annotate(
       `${market.lots.flatMap(acknowledgedIn).length} bids kept in ${market.lots.length} auctions. ` +

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import type { Bid } from '@kwian/core/contract/auctions/bids';
+import { interventionRoutes } from '@kwian/core/contract/auctions/interventions';
+import { OUTBID_RULES } from '@kwian/core/contract/auctions/saleTerms';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { expect } from 'vitest';
-import type { Client } from '../../support/client';
+import { RefusedError, type Client } from '../../support/client';
 import { Program, startProduction } from '../../support/program';
 import type { Scenario } from '../../support/scenario';
 import type { Dice } from '../dice';
@@ -12,8 +14,8 @@ import type { Attempt, Witnessed } from './audit';
 
 const BUYERS = 6;
 const NEW_LOTS = 3;
-// Beyond the end of a one-minute auction, even with ten extensions.
-const LEAP_MS = 12 * MINUTE_MS;
+// Beyond the end of a postponed auction, even with ten extensions.
+const LEAP_MS = 16 * MINUTE_MS;
 const RIGGED_CLOCK = new URL('riggedClock.mjs', import.meta.url);
 
 export const acknowledgedIn = ({ attempts }: Witnessed) =>
@@ -33,6 +35,7 @@ export class CrashingMarket {
     private readonly scenario: Scenario,
     private readonly seller: Client,
     private readonly buyers: Client[],
+    private readonly autoBidders: Client[],
   ) {}
 
   /** A market with its traders signed up, and no server running. */
@@ -43,7 +46,10 @@ export class CrashingMarket {
       const buyers = await Promise.all(
         Array.from({ length: BUYERS }, () => market.buyer()),
       );
-      return new CrashingMarket(dataDir, dice, server, market, seller, buyers);
+      return new CrashingMarket(dataDir, dice, server, market, seller, buyers, [
+        await market.buyer(),
+        await market.buyer(),
+      ]);
     } finally {
       await server.kill();
     }
@@ -61,6 +67,7 @@ export class CrashingMarket {
     });
     this.scenario.url = await this.server.url();
     for (const buyer of this.buyers) expect(await buyer.renew()).toBe(true);
+    await this.scenario.admin.call(interventionRoutes.resumeAll);
   }
 
   leapPastEveryEnd() {
@@ -84,9 +91,20 @@ export class CrashingMarket {
 
   async offerAndWatch() {
     for (let count = 0; count < NEW_LOTS; count++) {
-      const terms = { volumeT: 20, durationMin: 1 };
+      const terms = {
+        volumeT: 20,
+        durationMin: 1,
+        outbidRule: this.dice.pick(OUTBID_RULES),
+      };
       const { id } = await this.scenario.offer(this.seller, terms);
-      const lot = { id, attempts: [], events: [] };
+      const lot = {
+        id,
+        attempts: [],
+        events: [],
+        autoBidKeys: [],
+        voidedSeqs: [],
+        incidentSeqs: [],
+      };
       this.lots.push(lot);
       this.live.push(lot);
     }
@@ -100,11 +118,40 @@ export class CrashingMarket {
 
   /** Every buyer bids as fast as answers come, until the server is gone. */
   async bidUntilDeath() {
-    await Promise.all(
-      this.buyers.map(async buyer => {
+    const intervening = (async () => {
+      while (await this.intervene(this.dice.pick(this.live)));
+    })();
+    await Promise.all([
+      intervening,
+      ...this.buyers.map(async buyer => {
         while (await this.bid(buyer, this.dice.pick(this.live)));
       }),
-    );
+    ]);
+  }
+
+  /** Sets a maximum, voids a bid, and holds and resumes the lot. False once the server is gone. */
+  private async intervene(lot: Witnessed) {
+    const { scenario, dice } = this;
+    try {
+      const key = randomUUID();
+      await scenario.setAutoBid(
+        dice.pick(this.autoBidders),
+        lot,
+        10,
+        16_000 + 150 * lot.attempts.length,
+        key,
+      );
+      lot.autoBidKeys.push(key);
+      const bid = dice.pick(acknowledgedIn(lot))?.answer as Bid | undefined;
+      if (bid) lot.voidedSeqs.push((await scenario.voidBid(bid)).seq);
+      lot.incidentSeqs.push((await scenario.holdAuction(lot)).seq);
+      lot.incidentSeqs.push((await scenario.resumeAuction(lot)).seq);
+      return true;
+    } catch (error) {
+      if (!(error instanceof RefusedError)) return false;
+      expect(error.refusal.status).toBe(409);
+      return true;
+    }
   }
 
   async acknowledgements(count: number) {

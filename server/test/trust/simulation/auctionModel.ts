@@ -1,4 +1,5 @@
-import { fillsOf, type NaiveBid } from '../naiveRules';
+import { getNaiveEntryPrice, type NaiveAutoBid } from '../naiveAutoBids';
+import { fillsOf, sum, type NaiveBid } from '../naiveRules';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -23,9 +24,16 @@ export interface ModelBuyer {
 export interface ModelBid extends NaiveBid {
   readonly buyer: ModelBuyer;
   readonly raises?: ModelBid;
-  readonly key: string;
+  /** Absent on an automatic bid. */
+  readonly key?: string;
   id?: string;
   endedAs?: 'replaced' | 'withdrawn';
+}
+
+export interface ModelAutoBid extends NaiveAutoBid<ModelBuyer> {
+  /** The lot's terms when it was set. */
+  readonly signature: string;
+  isPassReported?: boolean;
 }
 
 export interface Terms {
@@ -43,6 +51,12 @@ export class ModelAuction {
   id?: string;
   status: 'scheduled' | 'live' | 'closed' | 'cancelled' = 'scheduled';
   extensions = 0;
+  /** Time added by outages, holds and voids. */
+  delayMs = 0;
+  heldAt: number | null = null;
+  outbidRule = 'highest';
+  /** The active ones, in the order in which they were set. */
+  autoBids: ModelAutoBid[] = [];
   readonly bids: ModelBid[] = [];
 
   constructor(
@@ -53,7 +67,36 @@ export class ModelAuction {
   ) {}
 
   get endsAt() {
-    return this.startsAt + (this.terms.durationMin + this.extensions) * MINUTE;
+    return (
+      this.startsAt +
+      (this.terms.durationMin + this.extensions) * MINUTE +
+      this.delayMs
+    );
+  }
+
+  get signature() {
+    return JSON.stringify([
+      this.startsAt,
+      { ...this.terms, symbol: this.terms.symbol.id },
+    ]);
+  }
+
+  get naiveTerms() {
+    return { ...this.terms, outbidRule: this.outbidRule };
+  }
+
+  get entryTHB() {
+    return getNaiveEntryPrice(this.standing, this.naiveTerms);
+  }
+
+  postponeTo(endsAt: number) {
+    this.delayMs += Math.max(0, endsAt - this.endsAt);
+  }
+
+  getWinningKg(buyer: ModelBuyer) {
+    return sum(
+      [...this.fills].map(([bid, kg]) => (bid.buyer === buyer ? kg : 0)),
+    );
   }
 
   get isOver() {
@@ -72,15 +115,45 @@ export class ModelAuction {
     return Math.max(0, ...this.standing.map(bid => bid.priceTHB)) || null;
   }
 
-  refusalOf(bid: ModelBid): string | undefined {
-    const { buyer, priceTHB, qtyKg, raises } = bid;
-    const { symbol, volumeKg, minBidKg, minPriceTHB, tickTHB } = this.terms;
+  getRightsRefusal(buyer: ModelBuyer) {
     if (buyer.suspended) return 'suspended';
-    if (!buyer.approvedFor.includes(symbol.commodity)) return 'not_verified';
-    if (this.status === 'scheduled') return 'auction_not_started';
+    return buyer.approvedFor.includes(this.terms.symbol.commodity)
+      ? undefined
+      : 'not_verified';
+  }
+
+  private getLotRefusal(priceTHB: number, qtyKg: number) {
+    const { volumeKg, minBidKg, minPriceTHB } = this.terms;
     if (this.isOver) return 'auction_closed';
+    if (this.heldAt !== null) return 'auction_on_hold';
     if (qtyKg < minBidKg || qtyKg > volumeKg) return 'quantity_out_of_range';
-    if (priceTHB < minPriceTHB) return 'below_minimum';
+    return priceTHB < minPriceTHB ? 'below_minimum' : undefined;
+  }
+
+  getAutoBidRefusal({ buyer, maxPriceTHB, qtyKg }: ModelAutoBid) {
+    const refusal =
+      this.getRightsRefusal(buyer) ?? this.getLotRefusal(maxPriceTHB, qtyKg);
+    if (refusal) return refusal;
+    const ownBids = this.standing.filter(bid => bid.buyer === buyer);
+    const winningKg = this.getWinningKg(buyer);
+    if (ownBids.length > 1) return 'several_bids';
+    if (maxPriceTHB <= ownBids[0]?.priceTHB || qtyKg < winningKg)
+      return 'invalid_raise';
+    const isCovered = sum(this.fills.values()) === this.terms.volumeKg;
+    return isCovered && winningKg === 0 && maxPriceTHB < this.entryTHB
+      ? 'price_too_low'
+      : undefined;
+  }
+
+  getBidRefusal(bid: ModelBid): string | undefined {
+    const { buyer, priceTHB, qtyKg, raises } = bid;
+    const { volumeKg } = this.terms;
+    const refusal =
+      this.getRightsRefusal(buyer) ??
+      (this.status === 'scheduled'
+        ? 'auction_not_started'
+        : this.getLotRefusal(priceTHB, qtyKg));
+    if (refusal) return refusal;
 
     const before = this.fills;
     if (raises) {
@@ -93,7 +166,7 @@ export class ModelAuction {
     const displaces = others.some(
       other => after.get(other) < before.get(other),
     );
-    const isTooLow = displaces && priceTHB < this.highestTHB + tickTHB;
+    const isTooLow = displaces && priceTHB < this.entryTHB;
     return isTooLow || after.get(bid) === 0 ? 'price_too_low' : undefined;
   }
 }

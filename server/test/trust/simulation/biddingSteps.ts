@@ -7,10 +7,10 @@ import type { World } from './world';
 
 function inventBid(world: World, auction: ModelAuction): ModelBid {
   const { dice } = world;
-  const { volumeKg, minBidKg, minPriceTHB, tickTHB } = auction.terms;
+  const { volumeKg, minBidKg, minPriceTHB } = auction.terms;
   const buyer = world.someBuyer();
   const rivalTHB = dice.pick(auction.standing)?.priceTHB ?? minPriceTHB;
-  const leadingTHB = (auction.highestTHB ?? minPriceTHB) + tickTHB;
+  const leadingTHB = auction.entryTHB;
   const own = auction.standing.filter(bid => bid.buyer === buyer);
   // The edges of each rule, and a step to either side of them.
   const near = (edges: number[]) => dice.pick(edges) + dice.between(-1, 1);
@@ -47,20 +47,21 @@ const send = (
     refusal,
   });
 
-async function placeBid(world: World, auction: ModelAuction) {
+export async function placeRandomBid(world: World, auction: ModelAuction) {
+  world.loadAutomaticBidIds();
   const bid = inventBid(world, auction);
-  const placed = await send(world, auction, bid, auction.refusalOf(bid));
+  const placed = await send(world, auction, bid, auction.getBidRefusal(bid));
   if (!placed) return;
   bid.id = placed.id;
   world.model.accept(auction, bid);
   expect(placed).toMatchObject({
-    state: 'active',
+    state: auction.fills.get(bid) > 0 ? 'active' : 'outbid',
     filledT: auction.fills.get(bid) / 1000,
   });
   if (bid.raises) world.saw('raise');
 }
 
-async function auctionToBidIn(world: World) {
+export async function auctionToBidIn(world: World) {
   const isQuiet = world.model.auctions.every(each => each.status !== 'live');
   if (isQuiet) await offer(world, 0);
   return world.someAuction(world.dice.oneIn(10) ? 'scheduled' : 'live');
@@ -69,26 +70,27 @@ async function auctionToBidIn(world: World) {
 export async function contest(world: World) {
   const auction = await auctionToBidIn(world);
   const bids = auction.status === 'live' ? world.dice.between(1, 8) : 1;
-  for (let count = 0; count < bids; count++) await placeBid(world, auction);
+  for (let count = 0; count < bids; count++)
+    await placeRandomBid(world, auction);
 }
 
 export async function snipe(world: World) {
   const { dice } = world;
   const auction = await auctionToBidIn(world);
-  if (auction.status !== 'live') return;
-  for (let left = dice.pick([2, 40]); left > 0; left--) {
+  if (auction.status !== 'live' || auction.heldAt !== null) return;
+  for (let left = dice.pick([2, 50]); left > 0; left--) {
     await world.passTimeTo(auction.endsAt - dice.pick([MINUTE + 1, MINUTE, 1]));
-    await placeBid(world, auction);
+    await placeRandomBid(world, auction);
   }
   await world.passTimeTo(auction.endsAt);
-  await placeBid(world, auction);
+  await placeRandomBid(world, auction);
 }
 
 export async function resendBid(world: World) {
   const { dice, model } = world;
   const auction = dice.pick(model.auctions.filter(each => each.bids.length));
   const bid = auction && dice.pick(auction.bids);
-  if (!bid || bid.buyer.erased) return;
+  if (!bid?.key || bid.buyer.erased) return;
   expect(await send(world, auction, bid)).toMatchObject({ id: bid.id });
   world.saw('bid resent');
 }

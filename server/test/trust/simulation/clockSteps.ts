@@ -10,7 +10,17 @@ export async function stepClockBack(world: World) {
 }
 
 export async function restart(world: World) {
+  const auction = world.someAuction('live');
+  if (
+    auction.status === 'live' &&
+    auction.heldAt === null &&
+    world.dice.oneIn(2)
+  ) {
+    await world.passTimeTo(auction.endsAt - MINUTE);
+    await world.runJobs();
+  }
   await world.market.restart(world.dice.pick([0, MINUTE, 5 * HOUR, DAY]));
+  world.model.recover(world.market.clock.now(), world.market.admin.userId);
   world.setClock(world.market.clock.now());
   world.saw('restart');
 }

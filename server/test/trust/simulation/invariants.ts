@@ -12,13 +12,13 @@ const proceedsSatang = (fills: Map<ModelBid, number>) =>
 /** Each kind of record: how the database is asked for it, and what the model says it holds. */
 const RECORDS: Record<string, [string, (model: MarketModel) => unknown[][]]> = {
   auctions: [
-    `SELECT id, status, starts_at, ends_at, extensions, symbol_id, symbol_version, volume_kg, min_bid_kg,
+    `SELECT id, status, starts_at, ends_at, extensions, held_at, symbol_id, symbol_version, volume_kg, min_bid_kg,
        min_price_thb, tick_thb, bid_count, high_bid_thb, covered_kg, proceeds_satang FROM auctions`,
     ({ auctions }) =>
       auctions.map(auction => {
         const { id, status, startsAt, endsAt, terms, fills } = auction;
         return [
-          [id, status, startsAt, endsAt, auction.extensions],
+          [id, status, startsAt, endsAt, auction.extensions, auction.heldAt],
           [terms.symbol.id, terms.version, terms.volumeKg, terms.minBidKg],
           [terms.minPriceTHB, terms.tickTHB, auction.bids.length],
           [auction.highestTHB, sum(fills.values()), proceedsSatang(fills)],
@@ -117,6 +117,7 @@ export async function checkView(world: World) {
     myBids: bids
       .filter(bid => bid.buyer === buyer)
       .reverse()
+      .filter((bid, index) => index < 20 || !bid.endedAs)
       .map(bid => ({
         id: bid.id,
         state: stateOf(auction, bid, filledKg(bid)),

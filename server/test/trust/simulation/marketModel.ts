@@ -1,16 +1,19 @@
-import { sum } from '../naiveRules';
 import {
+  DAY,
   MINUTE,
   type ModelAuction,
   type ModelBid,
   type ModelBuyer,
   type ModelSymbol,
 } from './auctionModel';
+import {
+  changeAuction,
+  endModelAutoBid,
+  notifyParticipants,
+  reviewAutoBids,
+} from './biddingModel';
 import { ModelOrder } from './orderModel';
 import type { ModelSchedule } from './scheduleModel';
-
-const winningKg = (fills: Map<ModelBid, number>, buyer: ModelBuyer) =>
-  sum([...fills].map(([bid, kg]) => (bid.buyer === buyer ? kg : 0)));
 
 /** What the market ought to hold, by its written rules alone. */
 export class MarketModel {
@@ -26,7 +29,7 @@ export class MarketModel {
 
   constructor(
     public now: number,
-    private readonly saw: (event: string) => void,
+    readonly saw: (event: string) => void,
   ) {}
 
   /** Does whatever has fallen due. */
@@ -34,32 +37,58 @@ export class MarketModel {
     this.now = now;
     this.auctions.push(...this.schedules.flatMap(each => each.plan(now)));
     for (const auction of this.auctions) {
-      const { status, startsAt, endsAt } = auction;
-      if (status === 'live' && now >= endsAt) this.close(auction);
+      const { status, startsAt, endsAt, heldAt } = auction;
+      if (heldAt !== null) this.expireHold(auction);
+      else if (status === 'live' && now >= endsAt) this.close(auction);
       else if (status === 'scheduled' && now >= endsAt) this.miss(auction);
       else if (status === 'scheduled' && now >= startsAt) this.open(auction);
+      reviewAutoBids(this, auction);
     }
     for (const order of this.orders) order.catchUp(now);
   }
 
   accept(auction: ModelAuction, bid: ModelBid) {
-    this.rebalance(auction, bid.buyer, () => {
-      if (bid.raises) bid.raises.endedAs = 'replaced';
-      auction.bids.push(bid);
-    });
-    if (auction.endsAt - this.now > MINUTE) return;
-    this.saw(auction.extensions < 10 ? 'extension' : 'no eleventh extension');
-    auction.extensions = Math.min(auction.extensions + 1, 10);
+    endModelAutoBid(auction, bid.buyer);
+    changeAuction(this, auction, { manualBid: bid, subject: bid.buyer });
   }
 
   suspend(buyer: ModelBuyer) {
     buyer.suspended = true;
     for (const auction of this.auctions.filter(each => !each.isOver)) {
-      this.rebalance(auction, buyer, () => {
+      endModelAutoBid(auction, buyer);
+      const apply = () => {
         for (const bid of auction.standing) {
           if (bid.buyer === buyer) bid.endedAs = 'withdrawn';
         }
+      };
+      changeAuction(this, auction, {
+        apply,
+        subject: buyer,
+        reportsGains: true,
       });
+    }
+  }
+
+  /** Service returns at `now`. Lots that are due open first, and nothing closes. */
+  recover(now: number, adminId: string) {
+    const downtimeMs = now - this.now;
+    this.now = now;
+    for (const auction of this.auctions) {
+      const { status, startsAt, endsAt } = auction;
+      if (status === 'scheduled' && startsAt <= now && now < endsAt)
+        this.open(auction);
+      if (
+        auction.status !== 'live' ||
+        auction.heldAt !== null ||
+        auction.endsAt >= now + 5 * MINUTE
+      )
+        continue;
+      if (downtimeMs > 30 * MINUTE) auction.heldAt = now;
+      else auction.postponeTo(now + 5 * MINUTE);
+      const type =
+        auction.heldAt === null ? 'auction_postponed' : 'auction_held';
+      notifyParticipants(this, auction, type);
+      this.tell(adminId, type, auction.id);
     }
   }
 
@@ -70,6 +99,7 @@ export class MarketModel {
     }
     for (const bid of auction.standing) bid.endedAs = 'withdrawn';
     auction.status = 'cancelled';
+    auction.heldAt = null;
   }
 
   tell(userId: string, type: string, about: string, keptKg?: number) {
@@ -77,31 +107,14 @@ export class MarketModel {
     this.saw(`notice: ${type}`);
   }
 
-  private rebalance(
-    auction: ModelAuction,
-    cause: ModelBuyer,
-    change: () => void,
-  ) {
-    const before = auction.fills;
-    change();
-    const after = auction.fills;
-    for (const buyer of this.buyers.filter(each => each !== cause)) {
-      const [hadKg, keptKg] = [before, after].map(fills =>
-        winningKg(fills, buyer),
-      );
-      if (keptKg > hadKg)
-        this.tell(buyer.id, 'winning_again', auction.id, keptKg);
-      if (keptKg >= hadKg) continue;
-      this.notices = this.notices.filter(
-        ({ userId, type, about }) =>
-          userId !== buyer.id || type !== 'outbid' || about !== auction.id,
-      );
-      this.tell(buyer.id, 'outbid', auction.id, keptKg);
-    }
+  private expireHold(auction: ModelAuction) {
+    if (this.now < auction.heldAt + DAY) return;
+    this.cancel(auction);
+    this.tell(auction.sellerId, 'auction_cancelled', auction.id);
   }
 
   private open(auction: ModelAuction) {
-    auction.status = 'live';
+    changeAuction(this, auction, { apply: () => (auction.status = 'live') });
     for (const { id, follows, erased } of this.buyers) {
       if (follows.has(auction.terms.symbol) && !erased)
         this.tell(id, 'starting', auction.id);
@@ -123,7 +136,7 @@ export class MarketModel {
       if (auction.scheduleId) this.saw('run sold');
     }
     for (const buyer of new Set(bids.map(bid => bid.buyer))) {
-      if (winningKg(fills, buyer) === 0)
+      if (auction.getWinningKg(buyer) === 0)
         this.tell(buyer.id, 'lost', auction.id);
     }
     this.tell(auction.sellerId, 'auction_result', auction.id);

@@ -3,6 +3,8 @@ import { verifyClosedAuctions } from '../../../src/auctions/queries/verify';
 import { startMarket } from '../../support/testMarket';
 import { Dice } from '../dice';
 import { DAY } from './auctionModel';
+import * as autoBids from './autoBidSteps';
+import * as interventions from './interventionSteps';
 import * as bidding from './biddingSteps';
 import * as buyers from './buyerSteps';
 import * as clock from './clockSteps';
@@ -23,7 +25,15 @@ const often = (times: number, ...steps: Step[]) =>
 const STEPS = [
   often(24, bidding.contest),
   often(12, orders.moveOrder),
-  often(8, clock.wait),
+  often(10, clock.wait),
+  often(6, autoBids.contestAutomatically),
+  often(
+    3,
+    autoBids.contestUnderLowest,
+    interventions.toggleHold,
+    interventions.voidRandomBid,
+  ),
+  often(2, autoBids.stopRandomAutoBid, clock.restart),
   often(4, offers.offer, schedules.switchHoliday, buyers.switchSuspension),
   often(3, offers.cancelOffer, schedules.switchSchedule, buyers.eraseBuyer),
   often(2, offers.editOffer, schedules.publishSchedule, schedules.editSchedule),
@@ -51,9 +61,18 @@ const MUST_HAPPEN = [
   ['run sold', 'run lost to a holiday', 'run back from a holiday'],
   ['bids cancelled', 'delivery at the deadline', 'winner erased'],
   ['restart', 'clock stepped back'],
+  ['automatic bid under highest', 'automatic bid under lowest'],
+  outcomes(
+    'auctions.setAutoBid',
+    'done several_bids invalid_raise price_too_low',
+  ),
+  outcomes(
+    'notice',
+    'maximum_passed auction_postponed auction_held auction_resumed bid_voided',
+  ),
   outcomes(
     'auctions.bid',
-    'done suspended not_verified auction_not_started auction_closed quantity_out_of_range below_minimum invalid_raise price_too_low',
+    'done suspended not_verified auction_not_started auction_closed auction_on_hold quantity_out_of_range below_minimum invalid_raise price_too_low',
   ),
   outcomes(
     'notice',

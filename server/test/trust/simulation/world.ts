@@ -62,7 +62,7 @@ export class World {
     this.model.catchUp(instant);
   }
 
-  /** Lets the server's jobs catch up, and learns the ids of the runs that they made. */
+  /** Lets the server's jobs catch up, and learns the ids of new runs and automatic bids. */
   async runJobs() {
     await this.market.runJobs();
     this.model.catchUp();
@@ -72,6 +72,21 @@ export class World {
         run.scheduleId,
         run.startsAt,
       )?.id;
+    }
+    this.loadAutomaticBidIds();
+  }
+
+  loadAutomaticBidIds() {
+    for (const auction of this.model.auctions.filter(({ bids }) =>
+      bids.some(bid => !bid.id),
+    )) {
+      const rows = this.market.store.all<{ seq: number }>(
+        'SELECT seq FROM bids WHERE auction_id = ? ORDER BY seq',
+        auction.id,
+      );
+      auction.bids.forEach(
+        (bid, index) => (bid.id ??= `${auction.id}_${rows[index]?.seq}`),
+      );
     }
   }
 

@@ -57,6 +57,6 @@ export function applyCommand(
     case 'recover':
       return recoverFromOutage(state, command.sinceMs, inputs.nowMs);
     case 'repair':
-      return repairAuction(state);
+      return repairAuction(state, inputs.nowMs);
   }
 }

@@ -90,10 +90,17 @@ export function recoverFromOutage(
       );
 }
 
-export const repairAuction = (state: LiveAuctionState): Transition | Refusal =>
+/** The auction ends now, so that the hold takes none of the time to deliver. */
+export const repairAuction = (
+  state: LiveAuctionState,
+  nowMs: number,
+): Transition | Refusal =>
   isFinished(state.status)
     ? auctionRefusals.auction_closed()
     : chainTransitions(
-        recordIncident(state, { kind: 'repaired' }),
+        recordIncident(
+          { ...state, endsAt: Math.max(state.endsAt, nowMs) },
+          { kind: 'repaired' },
+        ),
         closeAuction,
       );
