@@ -82,6 +82,8 @@ CREATE TABLE order_events (
   state TEXT NOT NULL,
   event TEXT,
   created_at INTEGER NOT NULL,
+  -- A role, or 'market' for a passed deadline.
+  actor_role TEXT NOT NULL DEFAULT 'market',
   actor_id TEXT REFERENCES users (id),
   -- The load or reading concerned. It holds one attachment of each of its photos.
   load_entry TEXT CHECK (json_valid(load_entry))
@@ -89,16 +91,20 @@ CREATE TABLE order_events (
 
 CREATE INDEX order_events_by_order ON order_events (order_number);
 
-INSERT INTO order_events (order_number, state, event, created_at, actor_id, load_entry)
-SELECT order_number, state, event, moved_at, actor_id, load_entry FROM (
+INSERT INTO order_events (order_number, state, event, created_at, actor_id, load_entry, actor_role)
+SELECT *, coalesce((SELECT role FROM users WHERE id = actor_id), iif(state = 'late', 'market', 'seller')) FROM (
   SELECT order_number, state, NULL AS event, moved_at, actor_id, NULL AS load_entry FROM order_moves
+  UNION ALL
+  -- Only the role of who answered is known.
+  SELECT o.number, 'disputed', 'dispute_answered', answered_at, NULL, NULL
+  FROM disputes JOIN orders o ON o.id = order_id WHERE answered_at IS NOT NULL
   UNION ALL
   SELECT l.order_number,
     coalesce((SELECT state FROM order_moves WHERE order_number = l.order_number AND state = 'late'), 'awaiting_delivery'),
     'load_recorded', m.moved_at, m.actor_id,
     json_set(l.weighing, '$.number', 1, '$.transportReference', l.transport_reference, '$.photoUrls', json(l.photo_urls))
   FROM loads l JOIN order_moves m ON m.order_number = l.order_number AND m.state = 'delivered')
-ORDER BY order_number, instr('late load_recorded delivered disputed received resolved', coalesce(event, state));
+ORDER BY order_number, instr('late load_recorded delivered disputed dispute_answered received resolved', coalesce(event, state));
 
 ALTER TABLE disputes RENAME TO single_disputes;
 

@@ -46,7 +46,7 @@ export function updateDerivedValues(
 
 /** Lateness dates from the deadline, however long after it this runs. */
 export function markLate(context: CommandContext, row: OrderRow): void {
-  moveOrder(context, { row, actorId: null, nowMs: row.due_at }, 'late');
+  moveOrder(context, { row, actor: null, nowMs: row.due_at }, 'late');
   for (const side of SIDES) notifySide(context, row, side, 'late', {});
 }
 
@@ -70,7 +70,7 @@ export function changeOrder(
       clockMs,
       ...order.timeline.map(({ at }) => Date.parse(at)),
     );
-    applyChange({ row, order, actorId: actor.userId, nowMs });
+    applyChange({ row, order, actor, nowMs });
     return updateDerivedValues(context, orderId);
   });
 }

@@ -1,4 +1,3 @@
-import type { Role } from '@kwian/core/contract/common/route';
 import type { LoadEntry } from '@kwian/core/contract/orders/loads';
 import type {
   OrderEvent,
@@ -6,13 +5,14 @@ import type {
 } from '@kwian/core/contract/orders/orders';
 import { toIso } from '@kwian/core/format/time';
 import type { OrderState } from '@kwian/core/rules/orders/orderStates';
+import type { Actor } from '../platform/actor';
 import type { QueryContext, WriteContext } from '../platform/context';
 import type { OrderRow } from './orderRows';
 
-/** Who changes which order, and when. A null `actorId` is the market's clock. */
+/** Who changes which order, and when. A null `actor` is the market's clock. */
 export interface EventSource {
   row: OrderRow;
-  actorId: string | null;
+  actor: Actor | null;
   nowMs: number;
 }
 
@@ -20,22 +20,23 @@ interface EventRow {
   state: OrderState;
   event: OrderEvent | null;
   created_at: number;
-  role: Role | null;
+  actor_role: TimelineEntry['by'];
   load_entry: string | null;
 }
 
 export function recordEvent(
   { store }: WriteContext,
-  { row, actorId, nowMs }: EventSource,
+  { row, actor, nowMs }: EventSource,
   event: OrderEvent | null,
   load?: LoadEntry,
 ): void {
   store.run(
-    `INSERT INTO order_events (order_number, state, event, created_at, actor_id, load_entry)
-     SELECT number, state, ?, ?, ?, ? FROM orders WHERE number = ?`,
+    `INSERT INTO order_events (order_number, state, event, created_at, actor_role, actor_id, load_entry)
+     SELECT number, state, ?, ?, ?, ?, ? FROM orders WHERE number = ?`,
     event,
     nowMs,
-    actorId,
+    actor?.role ?? 'market',
+    actor?.userId,
     load && JSON.stringify(load),
     row.number,
   );
@@ -62,14 +63,13 @@ export const getTimeline = (
   { state: 'awaiting_delivery', at: toIso(order.created_at), by: 'market' },
   ...store
     .all<EventRow>(
-      `SELECT e.*, u.role FROM order_events e LEFT JOIN users u ON u.id = e.actor_id
-       WHERE e.order_number = ? ORDER BY e.seq`,
+      'SELECT * FROM order_events WHERE order_number = ? ORDER BY seq',
       order.number,
     )
     .map((row): TimelineEntry => ({
       state: row.state,
       at: toIso(row.created_at),
-      by: row.role ?? 'market',
+      by: row.actor_role,
       ...(row.event && { event: row.event }),
       ...(row.load_entry && { load: JSON.parse(row.load_entry) as LoadEntry }),
     })),
