@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BuyerStatusBadge } from '../../../components/buyer/BuyerStatusBadge';
 import { ProfileAlerts } from '../../../components/buyer/ProfileAlerts';
+import { TradingLimitRow } from '../../../components/buyer/TradingLimitRow';
 import { AppText } from '../../../components/display/AppText';
 import { Badge } from '../../../components/display/Badge';
 import { DetailBlock } from '../../../components/display/DetailBlock';
@@ -36,6 +37,7 @@ function ProfileFacts({ profile }: { profile: Profile }): ReactElement {
         value={(profile.approvedDetails ?? profile).contactName}
         hint={formatPhone(profile.phone)}
       />
+      <TradingLimitRow limitTHB={profile.limitTHB} />
       <DetailBlock label={t('profile.field.address')} value={profile.address} />
     </Card>
   );
