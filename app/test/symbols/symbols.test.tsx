@@ -128,6 +128,20 @@ describe('a revision', () => {
     ]);
   });
 
+  test('is based on the version that it opened with', async () => {
+    const app = await showScreen(<ReviseSymbolScreen route={route} />, 'admin');
+    await settle(() =>
+      fireEvent.changeText(screen.getByLabelText('Grade'), 'B'),
+    );
+    app.api.answer(symbolRoutes.get, { ...CASSAVA, version: 4 });
+    await app.emit('data:changed', { areas: ['symbols'] });
+    for (let step = 0; step < 3; step++) await press('Next');
+    await press(/Save as version/);
+    expect(app.api.callsTo(symbolRoutes.revise)).toMatchObject([
+      { body: { version: 3 } },
+    ]);
+  });
+
   test('warns an admin who renames offered goods', async () => {
     await showScreen(<ReviseSymbolScreen route={route} />, 'admin');
     await settle(() =>

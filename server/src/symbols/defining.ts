@@ -89,11 +89,7 @@ export function reviseSymbol(
     refuseForbiddenRevision(context, author, row, definition);
     refuseDuplicate(context, definition, id);
 
-    saveVersion(
-      context,
-      { id, code, version: version + 1, definition },
-      author,
-    );
+    saveVersion(context, { id, version: version + 1, definition }, author);
     recordAdminAction(context, author, {
       action: 'symbol_revised',
       refId: id,

@@ -6,7 +6,6 @@ import { newId } from '../platform/database/ids';
 
 interface NewVersion {
   id: string;
-  code: string;
   version: number;
   definition: Definition;
 }
@@ -14,7 +13,7 @@ interface NewVersion {
 /** Adds a version and makes it the symbol's current one. */
 export function saveVersion(
   context: WriteContext,
-  { id, code, version, definition }: NewVersion,
+  { id, version, definition }: NewVersion,
   author?: Actor,
 ): void {
   context.store.run(
@@ -50,6 +49,6 @@ export function saveSymbol(
     definition.commodity,
     author?.cooperativeId,
   );
-  saveVersion(context, { id, code, version: 1, definition }, author);
+  saveVersion(context, { id, version: 1, definition }, author);
   return id;
 }

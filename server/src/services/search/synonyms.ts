@@ -4,14 +4,11 @@ import { TRADE_NAMES } from './tradeNames';
 import { getPhrasesAt, splitWords } from './words';
 
 /** Maps each name, written without spaces, to the index term that its synonyms share. */
-export const SYNONYM_TERMS: SearchableMap<string> = SearchableMap.from(
-  [...TRADE_NAMES, ...PROVINCE_NAMES].flatMap((names, index) =>
-    names.map((name): [string, string] => [
-      splitWords(name).join(''),
-      `#${index}`,
-    ]),
-  ),
-);
+export const SYNONYM_TERMS = new SearchableMap<string>();
+for (const [index, names] of [...TRADE_NAMES, ...PROVINCE_NAMES].entries()) {
+  for (const name of names)
+    SYNONYM_TERMS.set(splitWords(name).join(''), `#${index}`);
+}
 
 /** Takes the longest name at each position, so that ขาวดอกมะลิ is Hom Mali and not white rice. */
 export function findSynonymTerms(words: string[]): string[] {
