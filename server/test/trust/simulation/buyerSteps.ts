@@ -82,8 +82,8 @@ export async function eraseBuyer(world: World) {
   const isHeld =
     orders.some(order => openMoves(order).length > 0) ||
     model.auctions.some(
-      ({ isOver, standing }) =>
-        !isOver && standing.some(bid => bid.buyer === buyer),
+      ({ isOver, standing, autoBids }) =>
+        !isOver && [...standing, ...autoBids].some(bid => bid.buyer === buyer),
     );
 
   const { companyName, taxId } = await world.ask(profileRoutes.get, { by });
