@@ -7,6 +7,10 @@ ALTER TABLE buyer_profiles ADD COLUMN in_queue INTEGER
 
 CREATE INDEX buyers_in_queue ON buyer_profiles (submitted_at, user_id) WHERE in_queue;
 
+-- With the search key here, a search reads only the profiles that match.
+DROP INDEX buyers_by_submission;
+CREATE INDEX buyers_by_submission ON buyer_profiles (submitted_at, user_id, search_key);
+
 -- Details that were changed after the last approval go back to awaiting review.
 UPDATE buyer_profiles AS p
 SET pending_change = json_object('companyName', company_name, 'taxId', tax_id,

@@ -60,8 +60,9 @@ export function listUndatedCommodities(holder: LicenceHolder): Commodity[] {
   return [...new Set(licensed)].filter(commodity => !dated.includes(commodity));
 }
 
+/** Runs for every bid, where the date library would cost more than the rest of the check. */
 export const hasExpired = ({ expiresOn }: Licence, nowMs: number): boolean =>
-  nowMs >= bangkokDayStartMs(expiresOn) + DAY_MS;
+  nowMs > Date.parse(`${expiresOn}T23:59:59.999+07:00`);
 
 /** A licence that runs out on or before this Bangkok day needs renewing. */
 export const getRenewalCutoff = (nowMs: number): string =>

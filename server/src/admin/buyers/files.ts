@@ -19,15 +19,15 @@ interface FileRow extends ProfileRow {
   licence_expiring: 0 | 1;
 }
 
-const HAS_LICENCE_DUE =
-  'EXISTS (SELECT 1 FROM licence_expiries WHERE user_id = p.user_id AND expires_on <= @cutoff)';
+const SELECT_LICENCES_DUE =
+  'SELECT user_id FROM licence_expiries WHERE expires_on <= @cutoff';
 
 const SELECT_FILES = `
-  SELECT p.*, u.email, ${HAS_LICENCE_DUE} AS licence_expiring
+  SELECT p.*, u.email, EXISTS (${SELECT_LICENCES_DUE} AND user_id = p.user_id) AS licence_expiring
   FROM buyer_profiles p JOIN users u ON u.id = p.user_id`;
 
 const MATCHES_SEARCH = `(instr(p.search_key, @key) OR instr(p.search_key, @phone)
-  OR instr(replace(u.email, '-', ''), @key))`;
+  OR p.user_id IN (SELECT id FROM users WHERE instr(replace(email, '-', ''), @key)))`;
 
 const toFile = (
   context: QueryContext,
@@ -64,7 +64,7 @@ export function listBuyerFiles(
     '(p.submitted_at, p.user_id) > (@afterAt, @afterId)',
     status && (status === 'pending' ? 'p.in_queue' : 'p.status = @status'),
     search && MATCHES_SEARCH,
-    licenceExpiring && HAS_LICENCE_DUE,
+    licenceExpiring && `p.user_id IN (${SELECT_LICENCES_DUE})`,
   ].filter(Boolean);
   const rows = context.store.all<FileRow>(
     `${SELECT_FILES} WHERE ${conditions.join(' AND ')}

@@ -12,7 +12,7 @@ import {
 } from './reading';
 
 const MAX_DUPLICATES = 10;
-const INDEX_BATCH_SIZE = 50;
+const INDEX_BATCH_SIZE = 20;
 
 export function rememberIdentifiers(
   context: WriteContext,
@@ -69,40 +69,53 @@ export function indexStoredNames(context: WriteContext): void {
   });
 }
 
-// Thousands of accounts may share one value, so their list is never read to its end: the
-// suspended are sought among the suspended, and of the rest the first few are enough.
-// A common phone or contact name must not crowd out an account of the same business.
-const SELECT_DUPLICATES = `
-  WITH shared AS NOT MATERIALIZED (
-    SELECT theirs.user_id, kind
-    FROM buyer_identifiers mine CROSS JOIN buyer_identifiers theirs USING (kind, value)
-    WHERE mine.user_id = @userId AND theirs.user_id <> @userId
-  ), suspended AS (
-    SELECT user_id FROM buyer_profiles p
-    WHERE status = 'suspended' AND EXISTS (SELECT 1 FROM shared WHERE user_id = p.user_id)
-    LIMIT iif((SELECT count(*) FROM first_few) < @limit, 0, @limit)
-  ), same_business AS (
-    SELECT DISTINCT user_id FROM shared WHERE kind IN ('taxId', 'companyName') LIMIT @limit
-  ), first_few AS (SELECT DISTINCT user_id FROM shared LIMIT @limit)
-  SELECT user_id AS userId, company_name AS companyName, status, (
-    SELECT json_group_array(DISTINCT kind ORDER BY kind DESC) FROM shared WHERE user_id = p.user_id
-  ) AS shares
-  FROM buyer_profiles p
-  WHERE user_id IN (
-    SELECT * FROM suspended UNION SELECT * FROM same_business UNION SELECT * FROM first_few)
-  ORDER BY status = 'suspended' DESC, user_id IN same_business DESC, submitted_at LIMIT @limit`;
+const SHARED_IDENTIFIERS = `
+  buyer_identifiers mine CROSS JOIN buyer_identifiers theirs USING (kind, value)
+  WHERE mine.user_id = @userId AND theirs.user_id <> @userId`;
 
-/** The other accounts that share an identifier with a buyer, suspended ones first. */
-export const duplicatesOf = (
+const IS_SAME_BUSINESS = "kind IN ('taxId', 'companyName')";
+
+/** Thousands of accounts may share one value, so their list is never read to its end. */
+function listMatchingIds({ store }: QueryContext, userId: string): string[] {
+  const selectIds = (sql: string): string[] =>
+    store
+      .all<{ user_id: string }>(`${sql} LIMIT ${MAX_DUPLICATES}`, { userId })
+      .map(row => row.user_id);
+  const selectMatches = `SELECT DISTINCT theirs.user_id FROM ${SHARED_IDENTIFIERS}`;
+  const firstIds = selectIds(selectMatches);
+  if (firstIds.length < MAX_DUPLICATES) return firstIds;
+
+  // A common phone must not crowd out the same business or a suspended account.
+  return [
+    ...firstIds,
+    ...selectIds(`${selectMatches} AND ${IS_SAME_BUSINESS}`),
+    ...selectIds(
+      `SELECT user_id FROM buyer_profiles p WHERE status = 'suspended'
+       AND EXISTS (SELECT 1 FROM ${SHARED_IDENTIFIERS} AND theirs.user_id = p.user_id)`,
+    ),
+  ];
+}
+
+/** The other accounts that share an identifier with a buyer: suspended ones, then the same business. */
+export function duplicatesOf(
   context: QueryContext,
   userId: string,
-): Duplicate[] =>
-  context.store
-    .all<Omit<Duplicate, 'shares'> & { shares: string }>(SELECT_DUPLICATES, {
-      userId,
-      limit: MAX_DUPLICATES,
-    })
+): Duplicate[] {
+  const ids = listMatchingIds(context, userId);
+  if (ids.length === 0) return [];
+  const sharedWithAccount = `${SHARED_IDENTIFIERS} AND theirs.user_id = p.user_id`;
+  return context.store
+    .all<Omit<Duplicate, 'shares'> & { shares: string }>(
+      `SELECT user_id AS userId, company_name AS companyName, status,
+         (SELECT json_group_array(DISTINCT kind ORDER BY kind DESC) FROM ${sharedWithAccount}) AS shares
+       FROM buyer_profiles p WHERE user_id IN (SELECT value FROM json_each(@ids))
+       ORDER BY status = 'suspended' DESC,
+         EXISTS (SELECT 1 FROM ${sharedWithAccount} AND ${IS_SAME_BUSINESS}) DESC, submitted_at
+       LIMIT ${MAX_DUPLICATES}`,
+      { userId, ids: JSON.stringify(ids) },
+    )
     .map(row => ({
       ...row,
       shares: JSON.parse(row.shares) as IdentifierKind[],
     }));
+}

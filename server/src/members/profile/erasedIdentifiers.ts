@@ -20,9 +20,9 @@ const hashIdentifiers = (
   store
     .all<{ kind: IdentifierKind; value: string }>(
       `SELECT kind, value FROM buyer_identifiers
-       WHERE user_id = ? AND kind IN ('taxId', 'phone', 'document') ORDER BY kind DESC LIMIT ?`,
+       WHERE user_id = ? AND kind IN ('taxId', 'phone', 'document') ORDER BY kind DESC
+       LIMIT ${MAX_HASHES_PER_BUYER}`,
       userId,
-      MAX_HASHES_PER_BUYER,
     )
     .map(({ kind, value }) => ({
       kind,

@@ -7,9 +7,9 @@ import { sendLicenceNotices } from './licences';
 export const profileJobs: Job[] = [
   {
     name: 'send-licence-notices',
-    everyMs: 5 * SECOND_MS,
+    everyMs: 2 * SECOND_MS,
     run: sendLicenceNotices,
   },
-  { name: 'index-stored-names', everyMs: 5 * SECOND_MS, run: indexStoredNames },
+  { name: 'index-stored-names', everyMs: 2 * SECOND_MS, run: indexStoredNames },
   { name: 'delete-expired-hashes', everyMs: HOUR_MS, run: deleteExpiredHashes },
 ];

@@ -11,7 +11,7 @@ import { notify } from '../../services/notifications/notify';
 import { getSubmittedDetails, profileRow } from './reading';
 
 // Most licences end on 31 December, so their notices fall due together.
-const NOTICE_BATCH_SIZE = 50;
+const NOTICE_BATCH_SIZE = 20;
 
 /** A licence whose last day stays keeps its row, so an edit repeats no notice. */
 export function trackLicences(
