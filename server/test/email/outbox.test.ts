@@ -1,4 +1,5 @@
 import { accountRoutes } from '@kwian/core/contract/admin/account';
+import { autoBidRoutes } from '@kwian/core/contract/auctions/autoBids';
 import { emailRoutes } from '@kwian/core/contract/members/email';
 import { profileRoutes } from '@kwian/core/contract/members/profile';
 import { notificationRoutes } from '@kwian/core/contract/services/notifications';
@@ -169,6 +170,19 @@ describe('an outbid', () => {
     await act(scene);
     await market.advance(OUTBID_DELAY_MS);
     expect(getHeadlines(scene.buyer)).toEqual([]);
+  });
+
+  it('is not mailed on top of a passed maximum', async () => {
+    const auction = await market.offer((await market.cooperative()).seller);
+    const [rival, buyer] = [await market.buyer(), await createConfirmedBuyer()];
+    await buyer.call(autoBidRoutes.setAutoBid, {
+      params: auction,
+      body: { qtyT: 50, maxPriceTHB: 16_000 },
+    });
+    await market.bid(rival, auction, 50, 17_000);
+    await market.runJobs();
+    await market.advance(OUTBID_DELAY_MS);
+    expect(getHeadlines(buyer)).toEqual(['Your maximum was passed']);
   });
 
   it('is mailed although an earlier one on that lot was read', async () => {

@@ -54,7 +54,7 @@ it('does not state the maximum that was passed', () => {
     maxPriceTHB: 16_789,
     highBidTHB: 16_789,
   });
-  expect(mail.subject).toBe('Lot 142: Bidding has passed your maximum');
+  expect(mail.subject).toBe('Lot 142: Your maximum was passed');
   expect(mail.text).not.toContain('789');
 });
 

@@ -13,14 +13,19 @@ const ACCOUNT_NEWS: Localized = {
 };
 
 /** Each holds for every reader, and whatever the notice's facts are. */
-const SPECIFIC_HEADLINES: Partial<
-  Record<Notice['type'] | 'maximum_passed', Localized>
-> = {
+const SPECIFIC_HEADLINES: Partial<Record<Notice['type'], Localized>> = {
   outbid: { en: 'You were outbid', th: 'คุณถูกแซงราคา' },
   maximum_passed: {
-    en: 'Bidding has passed your maximum',
-    th: 'ราคาประมูลเกินเพดานที่คุณตั้งไว้แล้ว',
+    en: 'Your maximum was passed',
+    th: 'ราคาเกินเพดานของคุณแล้ว',
   },
+  auto_bid_ended: {
+    en: 'Your automatic bid has ended',
+    th: 'การประมูลแทนสิ้นสุดแล้ว',
+  },
+  bid_voided: { en: 'Your bid was voided', th: 'ข้อเสนอของคุณถูกยกเลิก' },
+  auction_held: { en: 'The auction was put on hold', th: 'พักการประมูล' },
+  auction_resumed: { en: 'Bidding has resumed', th: 'เปิดประมูลต่อแล้ว' },
   auction_result: { en: 'Your auction has closed', th: 'ล็อตของคุณปิดประมูลแล้ว' },
   won: { en: 'You won', th: 'คุณชนะการประมูล' },
   delivery_due: { en: 'Delivery is due soon', th: 'ใกล้ครบกำหนดส่งมอบ' },

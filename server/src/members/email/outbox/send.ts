@@ -28,10 +28,11 @@ function recordSuccess(
   const { store, clock } = context;
   store.transaction(() => {
     dequeueMail(context, notificationId);
-    if (type !== 'outbid') return;
+    // A passed maximum also tells the buyer that they were outbid.
+    if (type !== 'outbid' && type !== 'maximum_passed') return;
     // The user may have been erased during the send.
     store.run(
-      `INSERT INTO mailed_outbids (user_id, auction_id, created_at)
+      `INSERT OR IGNORE INTO mailed_outbids (user_id, auction_id, created_at)
        SELECT id, ?, ? FROM users WHERE id = ? AND removed_at IS NULL`,
       refId,
       clock.now(),
