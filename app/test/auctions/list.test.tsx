@@ -33,6 +33,8 @@ const quote = (changes: Partial<Quote>): Quote[] => [
     endsAt: live.endsAt,
     highBidTHB: 15_300,
     coveredT: 50,
+    heldAt: null,
+    lowestWinningTHB: null,
     proceedsTHB: 765_000,
     bidCount: 3,
     extensions: 0,
