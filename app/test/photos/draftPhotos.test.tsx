@@ -1,11 +1,12 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { disputeInput } from '@kwian/core/contract/orders/orders';
+import { photoUrls } from '@kwian/core/contract/common/fields';
 import {
   UNATTACHED_UPLOAD_TTL_MS,
   uploadRoutes,
 } from '@kwian/core/contract/services/uploads';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { z } from 'zod';
 import { Refused, Unreachable } from '../../src/domain/api';
 import { Button } from '../../src/presentation/components/controls/Button';
 import { SubmitButton } from '../../src/presentation/components/form/SubmitButton';
@@ -15,6 +16,7 @@ import { FormPhotoField } from '../../src/presentation/components/photo/PhotoFie
 import { deferred } from '../support/deferred';
 import { settle, TestApp } from '../support/TestApp';
 
+const evidenceSchema = z.object({ reason: z.string(), photoUrls });
 const onSend = jest.fn();
 const QUOTA_REFUSAL = new Refused(409, {
   code: 'too_many_uploads',
@@ -22,7 +24,7 @@ const QUOTA_REFUSAL = new Refused(409, {
 });
 
 function EvidenceForm({ onClose }: { onClose: () => void }) {
-  const form = useSchemaForm(disputeInput, {
+  const form = useSchemaForm(evidenceSchema, {
     reason: 'Wet and short',
     photoUrls: [],
   });
@@ -31,8 +33,8 @@ function EvidenceForm({ onClose }: { onClose: () => void }) {
     discardDraft();
     onClose();
   }
-  const send = form.submit(({ photoUrls }) => {
-    onSend(photoUrls);
+  const send = form.submit(values => {
+    onSend(values.photoUrls);
     discard();
   });
   return (

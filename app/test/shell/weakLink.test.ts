@@ -7,6 +7,7 @@ import {
   jest,
 } from '@jest/globals';
 import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import { autoBidRoutes } from '@kwian/core/contract/auctions/autoBids';
 import {
   CHOSEN_UPLOAD_ID,
   getUploadId,
@@ -122,6 +123,17 @@ describe('a bid', () => {
       body: { idempotencyKey: 'key' },
     });
     expect(await client.listInFlight()).toEqual([`${BID}/resolve`]);
+  });
+
+  it('that is automatic goes ahead too', async () => {
+    const client = createClient();
+    client.loadPhoto('a');
+    await advance();
+    void client.api.call(autoBidRoutes.setAutoBid, {
+      params: { id: 'lot' },
+      body: { maxPriceTHB: 16_000, qtyT: 5 },
+    });
+    expect(await client.listInFlight()).toEqual(['put /auctions/lot/auto-bid']);
   });
 
   it('defers a read until its answer', async () => {

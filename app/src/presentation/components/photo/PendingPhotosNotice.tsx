@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/connection/useOnline';
 import { useDraftPhotos, useOutboxState } from '../../photos/usePhotos';
+import { makeStyles } from '../../theme/theme';
 import { Button } from '../controls/Button';
 import { Callout } from '../display/Callout';
 import { Row } from '../layout/Stack';
@@ -20,6 +21,7 @@ function FailedPhotosNotice({
   onRemove,
 }: PendingPhotosNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { outbox, references } = useDraftPhotos();
   const [isAsking, setAsking] = useState(false);
 
@@ -35,7 +37,7 @@ function FailedPhotosNotice({
         tone="warning"
         message={t('photo.pending.failed', { total: urls.length })}
       >
-        <Row wrap>
+        <Row wrap gap="none" style={styles.actions}>
           <Button
             variant="link"
             label={t('photo.pending.retry')}
@@ -84,3 +86,7 @@ export function PendingPhotosNotice(
     />
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  actions: { marginHorizontal: -space.sm, marginBottom: -space.sm },
+}));

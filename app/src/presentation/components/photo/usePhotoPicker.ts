@@ -22,14 +22,6 @@ interface Options extends PhotoHolder {
   onAdd: (urls: string[]) => void;
 }
 
-/** True while any photo is being sent. */
-export const useIsUploadingPhoto = (): boolean =>
-  useOutboxState(photos =>
-    Object.values(photos).some(
-      ({ status }) => status === 'uploading' || status === 'preparing',
-    ),
-  );
-
 /** Connects a field to the outbox. `onAdd` gets the URLs of new photos before they are uploaded. */
 export function usePhotoPicker({
   urls,

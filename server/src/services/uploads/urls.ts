@@ -1,1 +1,0 @@
-export { getUploadId as idOfUpload } from '@kwian/core/contract/services/uploads';
