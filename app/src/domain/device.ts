@@ -1,5 +1,6 @@
 import type { Language } from '@kwian/core/language';
 import type { ComponentType, ReactNode } from 'react';
+import type { Alerts } from './alerts';
 import type { Photos } from './photos';
 import type { Sharing } from './sharing';
 
@@ -29,37 +30,6 @@ export type LocateResult =
 
 export interface Locator {
   locate(): Promise<LocateResult>;
-}
-
-/** What tapping an alert opens: a notification's type and refId. */
-export interface AlertSubject {
-  type: string;
-  refId: string;
-}
-
-export interface Alert {
-  /** An alert replaces an earlier one with the same id. */
-  id: string;
-  title: string;
-  body: string;
-  subject: AlertSubject;
-}
-
-export interface Reminder extends Alert {
-  /** Counted from now, since the phone's clock may be wrong. */
-  dueInMs: number;
-}
-
-export interface Alerts {
-  /** Asks for permission where needed. `channelName` is what Android's settings show. */
-  enable(channelName: string): Promise<boolean>;
-  show(alert: Alert): Promise<void>;
-  /** Makes these the only pending reminders. */
-  setReminders(reminders: Reminder[]): Promise<void>;
-  /** Removes every shown alert and pending reminder. */
-  clear(): Promise<void>;
-  /** Also reports the tap that started the app, once. */
-  onOpen(listener: (subject: AlertSubject) => void): Unsubscribe;
 }
 
 export interface Network {

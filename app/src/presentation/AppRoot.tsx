@@ -9,7 +9,7 @@ import {
 import type { Services } from '../domain/services';
 import { ErrorBoundary } from './components/states/ErrorBoundary';
 import { useObservable } from './hooks/app/useObservable';
-import { useRunningServices } from './hooks/app/useRunningServices';
+import { useRetainedRuntime } from './hooks/app/useRuntime';
 import { ServicesContext, useServices } from './hooks/app/useServices';
 import { PhotoScope } from './photos/PhotoScope';
 import { Splash } from './screens/auth/components/Splash';
@@ -56,7 +56,7 @@ export function AppRoot({
   children,
 }: AppProps & { children: ReactNode }): ReactElement {
   const { dark } = useTheme();
-  useRunningServices(services);
+  useRetainedRuntime(services);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

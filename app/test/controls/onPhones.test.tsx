@@ -6,13 +6,14 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import { AppState, Modal, type AppStateStatus } from 'react-native';
+import { Modal } from 'react-native';
 import { AppText } from '../../src/presentation/components/display/AppText';
 import { ReasonDialog } from '../../src/presentation/components/form/ReasonDialog';
 import { FieldError } from '../../src/presentation/components/inputs/Field';
 import { Screen } from '../../src/presentation/components/layout/Screen';
 import { Sheet } from '../../src/presentation/components/overlays/Sheet';
 import { useIsInFront } from '../../src/presentation/hooks/app/useIsInFront';
+import { emitAppState } from '../support/appState';
 import { settle, TestApp } from '../support/TestApp';
 
 const footer = <AppText>Confirm</AppText>;
@@ -28,13 +29,6 @@ it.each([
 });
 
 const Probe = () => <AppText>{useIsInFront() ? 'awake' : 'asleep'}</AppText>;
-
-const emitAppState = (state: AppStateStatus) =>
-  settle(() =>
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.forEach(([, listener]) => listener(state)),
-  );
 
 it('stays in the foreground while iOS reports "inactive"', async () => {
   await new TestApp().show(<Probe />);

@@ -2,9 +2,8 @@ import { jest } from '@jest/globals';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import type { Alert, Alerts, AlertSubject } from '../../src/domain/alerts';
 import type {
-  Alerts,
-  AlertSubject,
   DateTimePickerProps,
   Device,
   KeyValueStorage,
@@ -37,6 +36,8 @@ const BlankMap = (props: MapProps): ReactElement => (
 export class FakeDevice implements Device {
   secret: string | null = null;
   readonly stored = new Map<string, string>();
+  /** The alerts that the phone is showing, by id. */
+  readonly tray = new Map<string, Alert>();
   readonly hasNetwork = createStore<boolean>(() => true);
   private onAlertOpen: ((subject: AlertSubject) => void) | null = null;
   private launchingTaps: AlertSubject[] = [];
@@ -76,7 +77,16 @@ export class FakeDevice implements Device {
 
   readonly alerts = {
     enable: jest.fn<Alerts['enable']>().mockResolvedValue(true),
-    show: jest.fn<Alerts['show']>(done),
+    getPermissions: jest
+      .fn<Alerts['getPermissions']>()
+      .mockResolvedValue({ canAlert: true, canScheduleExactly: true }),
+    openAlarmSettings: jest.fn<Alerts['openAlarmSettings']>(done),
+    show: jest.fn<Alerts['show']>(alert =>
+      Promise.resolve(void this.tray.set(alert.id, alert)),
+    ),
+    dismiss: (ids: string[]) =>
+      Promise.resolve(ids.forEach(id => this.tray.delete(id))),
+    foregroundService: null as Alerts['foregroundService'],
     setReminders: jest.fn<Alerts['setReminders']>(done),
     clear: jest.fn<Alerts['clear']>(done),
     onOpen: (listener: (subject: AlertSubject) => void) => {

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '../../domain/device';
-import { createAlerts } from './alerts';
+import { createAlerts } from './alerts/createAlerts';
 import { GoogleMap } from './GoogleMap';
 import { createLocator } from './locator';
 import { createNetwork } from './network';

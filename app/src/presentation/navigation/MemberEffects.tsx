@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useProfileLanguage } from '../screens/account/hooks/useProfileLanguage';
 import { useAlerts } from '../screens/notifications/hooks/useAlerts';
-import { useReminders } from '../screens/notifications/hooks/useReminders';
+import { useTrackedLots } from '../screens/notifications/hooks/useTrackedLots';
 
 /** What goes on in the background for as long as the tabs exist. */
 export function MemberEffects({
@@ -10,7 +10,7 @@ export function MemberEffects({
   children: ReactNode;
 }): ReactElement {
   useAlerts();
-  useReminders();
+  useTrackedLots();
   useProfileLanguage();
   return <>{children}</>;
 }

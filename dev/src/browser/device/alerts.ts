@@ -2,9 +2,10 @@ import type {
   Alert,
   Alerts,
   AlertSubject,
+  ForegroundService,
   Reminder,
-} from '@kwian/app/src/domain/device';
-import { currentConditions, handset } from '../handset';
+} from '@kwian/app/src/domain/alerts';
+import { currentConditions, handset, openSettings } from '../handset';
 
 // A longer delay overflows, and the timer fires at once.
 const MAX_TIMER_MS = 2 ** 31 - 1;
@@ -20,6 +21,12 @@ const alertsOtherThan = (id: string): Alert[] =>
 function show(alert: Alert): void {
   if (!isAllowed()) return;
   handset.setState({ alerts: [...alertsOtherThan(alert.id), alert] });
+}
+
+function dismiss(ids: string[]): void {
+  handset.setState(({ alerts }) => ({
+    alerts: alerts.filter(({ id }) => !ids.includes(id)),
+  }));
 }
 
 function setReminders(reminders: Reminder[]): void {
@@ -42,14 +49,38 @@ export function tapAlert(id: string): void {
   for (const listener of openListeners) listener(tapped.subject);
 }
 
+/** A page keeps running anyway, so this only shows the status among the alerts. */
+function createForegroundService(): ForegroundService {
+  let statusId = '';
+  return {
+    show(status) {
+      statusId = status.id;
+      return Promise.resolve(show(status));
+    },
+    stop: () => Promise.resolve(dismiss([statusId])),
+    onStopPress: () => () => undefined,
+  };
+}
+
 /** Alerts collect in the panel beside the phone. */
 export const browserAlerts: Alerts = {
   enable: () => Promise.resolve(isAllowed()),
+  getPermissions: () =>
+    Promise.resolve({
+      canAlert: isAllowed(),
+      canScheduleExactly: currentConditions().alarms === 'allowed',
+    }),
+  openAlarmSettings: openSettings,
   show: alert => Promise.resolve(show(alert)),
+  dismiss: ids => Promise.resolve(dismiss(ids)),
   setReminders: reminders => Promise.resolve(setReminders(reminders)),
   clear: () => Promise.resolve(clear()),
   onOpen(listener) {
     openListeners.add(listener);
     return () => void openListeners.delete(listener);
   },
+  foregroundService:
+    currentConditions().platform === 'android'
+      ? createForegroundService()
+      : null,
 };

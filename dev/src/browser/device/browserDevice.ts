@@ -5,7 +5,7 @@ import type {
   System,
 } from '@kwian/app/src/domain/device';
 import type { AppName } from '../../preview/pages';
-import { currentConditions, handset } from '../handset';
+import { currentConditions, handset, openSettings } from '../handset';
 import { storagePrefix, vaultKey } from '../handsetState';
 import { browserAlerts } from './alerts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -40,10 +40,7 @@ const network: Network = {
 
 const system: System = {
   language: () => (navigator.language.startsWith('th') ? 'th' : 'en'),
-  openSettings() {
-    handset.setState(state => ({ settingsOpened: state.settingsOpened + 1 }));
-    return Promise.resolve();
-  },
+  openSettings,
   dial(phone) {
     handset.setState(({ dialled }) => ({ dialled: [...dialled, phone] }));
     return Promise.resolve();

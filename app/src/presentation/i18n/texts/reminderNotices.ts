@@ -1,12 +1,19 @@
 export const reminderNotices = {
-  reminder: {
+  openingSoon: {
     title: {
-      en: '{{symbolCode}} is due to open at {{time}}',
-      th: '{{symbolCode}} มีกำหนดเปิดประมูล {{time}}',
+      en: 'Due to open at {{time}}',
+      th: 'มีกำหนดเปิดประมูล {{time}}',
+    },
+    body: { en: '{{volumeT}} on offer.', th: 'ปริมาณที่ขาย {{volumeT}}' },
+  },
+  closingSoon: {
+    title: {
+      en: 'Closing soon, at {{time}}',
+      th: 'ใกล้ปิดประมูล เวลา {{time}}',
     },
     body: {
-      en: '{{volumeT}} from {{cooperative}}.',
-      th: '{{volumeT}} จาก {{cooperative}}',
+      en: 'Open it to see where your bid stands.',
+      th: 'เปิดดูว่าราคาของคุณนำอยู่หรือไม่',
     },
   },
 } as const;

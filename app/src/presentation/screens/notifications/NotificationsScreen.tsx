@@ -13,20 +13,20 @@ import { useApiList } from '../../hooks/api/useApiList';
 import { useApiMutation } from '../../hooks/api/useApiMutation';
 import { useOnline } from '../../hooks/connection/useOnline';
 import { useServerNow } from '../../hooks/connection/useServerNow';
-import { useEdition } from '../../hooks/session/useEdition';
+import { useUser } from '../../hooks/session/useUser';
 import { errorMessage } from '../../i18n/errorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import { isKnownType } from '../../notices/noticeKinds';
 import { makeStyles } from '../../theme/theme';
-import { ConfirmEmailPrompt } from '../account/components/ConfirmEmailPrompt';
 import { NotificationRow } from './components/NotificationRow';
+import { SetupPrompt } from './components/SetupPrompt';
 import { useUnreadCount } from './hooks/useUnreadCount';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const edition = useEdition();
+  const { role } = useUser();
   const online = useOnline();
   const nowMs = useServerNow(MINUTE_MS);
   const list = useApiList(notificationRoutes.list, {});
@@ -57,7 +57,7 @@ export function NotificationsScreen(): ReactElement {
           />
         </View>
       )}
-      <ConfirmEmailPrompt style={styles.callout} />
+      <SetupPrompt style={styles.callout} />
       <PagedList
         layout="rows"
         list={{
@@ -73,7 +73,7 @@ export function NotificationsScreen(): ReactElement {
           <EmptyState
             icon={Bell}
             title={t('notifications.empty.title')}
-            message={t(`notifications.empty.${edition}`)}
+            message={t(`notifications.empty.${role}`)}
           />
         }
       />

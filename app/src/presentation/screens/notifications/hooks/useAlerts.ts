@@ -1,49 +1,48 @@
-import {
-  notificationRoutes,
-  type Notification,
-} from '@kwian/core/contract/services/notifications';
+import { notificationRoutes } from '@kwian/core/contract/services/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import type { AlertSubject } from '../../../../domain/device';
+import type { AlertSubject } from '../../../../domain/alerts';
+import { toAuctionSubject } from '../../../alerts/alertContent';
 import { useApiMutation } from '../../../hooks/api/useApiMutation';
+import { useRuntime } from '../../../hooks/app/useRuntime';
 import { useServices } from '../../../hooks/app/useServices';
 import { useSentBids } from '../../../hooks/auctions/useSentBids';
-import { useUser } from '../../../hooks/session/useUser';
-import { currentLanguage } from '../../../i18n/i18n';
+import { useFormat } from '../../../i18n/useFormat';
 import { isKnownType } from '../../../notices/noticeKinds';
 import type { SentBid } from '../../../store/SentBids';
-import { alertFor, alertForBid } from '../alerts';
+import { wordSentBid } from '../../auctions/bidding/wordSentBid';
 import { useOpenSubject } from './useOpenSubject';
 
 /**
- * Raises notifications and the late outcomes of bids as the phone's own alerts, and answers
- * a tap on one. Failures pass in silence: the same news is in the app.
+ * The part of the alerts that needs the screens: asks for permission, tells the runtime which
+ * auction is visible, reports the late outcome of a bid, and opens the subject of a tap.
  */
 export function useAlerts(): void {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
+  const runtime = useRuntime();
   const {
     api,
-    realtime,
     device: { alerts },
   } = useServices();
-  const { role } = useUser();
   const sentBids = useSentBids();
   const openSubject = useOpenSubject();
   const markRead = useApiMutation(notificationRoutes.markRead);
 
-  function isWatching(auctionId: string): boolean {
+  const isAuctionVisible = useEffectEvent((auctionId: string): boolean => {
     const params: { auctionId?: string } | undefined = navigation
       .getState()
       ?.routes.at(-1)?.params;
     return (
       AppState.currentState !== 'background' && params?.auctionId === auctionId
     );
-  }
+  });
 
   async function markSubjectRead({ type, refId }: AlertSubject): Promise<void> {
+    if (!isKnownType(type)) return;
     const { items } = await api.call(notificationRoutes.list, {});
     const tapped = items.find(
       item => item.type === type && item.refId === refId,
@@ -51,27 +50,30 @@ export function useAlerts(): void {
     if (tapped && !tapped.read) markRead.mutate({ params: { id: tapped.id } });
   }
 
-  const raise = useEffectEvent((notice: Notification) => {
-    if (!isKnownType(notice.type) || isWatching(notice.refId)) return;
-    alerts.show(alertFor(notice, role, currentLanguage())).catch(() => null);
+  const reportBid = useEffectEvent((bid: SentBid) => {
+    if (isAuctionVisible(bid.auctionId)) return;
+    alerts
+      .show({
+        // An id of its own, so that it cannot replace the news of being outbid since.
+        id: `bid:${bid.auctionId}`,
+        subject: toAuctionSubject(bid.auctionId),
+        ...wordSentBid(bid, format),
+      })
+      .catch(() => null);
   });
-  const report = useEffectEvent((bid: SentBid) => {
-    if (isWatching(bid.auctionId)) return;
-    alerts.show(alertForBid(bid, currentLanguage())).catch(() => null);
-  });
-  const open = useEffectEvent((subject: AlertSubject) => {
+  const openAlert = useEffectEvent((subject: AlertSubject) => {
     openSubject(subject);
     markSubjectRead(subject).catch(() => null);
   });
 
   const channelName = t('notifications.channel');
   useEffect(() => {
-    if (role !== 'admin') alerts.enable(channelName).catch(() => null);
-  }, [alerts, channelName, role]);
+    alerts.enable(channelName).catch(() => null);
+  }, [alerts, channelName]);
   useEffect(
-    () => realtime.on('notification:new', notice => raise(notice)),
-    [realtime],
+    () => runtime.setVisibilityCheck(id => isAuctionVisible(id)),
+    [runtime],
   );
-  useEffect(() => sentBids.onSettled(bid => report(bid)), [sentBids]);
-  useEffect(() => alerts.onOpen(subject => open(subject)), [alerts]);
+  useEffect(() => sentBids.onSettled(bid => reportBid(bid)), [sentBids]);
+  useEffect(() => alerts.onOpen(subject => openAlert(subject)), [alerts]);
 }

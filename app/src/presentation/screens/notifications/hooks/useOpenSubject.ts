@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { AlertSubject } from '../../../../domain/device';
+import type { AlertSubject } from '../../../../domain/alerts';
+import { AUCTION_SUBJECT_TYPE } from '../../../alerts/alertContent';
 import { useEdition } from '../../../hooks/session/useEdition';
 import { isKnownType, NOTICE_KINDS } from '../../../notices/noticeKinds';
 
@@ -12,18 +13,20 @@ export function useOpenSubject(): (subject: AlertSubject) => void {
   const edition = useEdition();
   return useCallback(
     ({ type, refId }) => {
-      if (!isKnownType(type)) return;
       // Pushed, since navigating would hand another subject to a screen with a sheet open.
       const push = <Name extends keyof Screens>(
         name: Name,
         params: Screens[Name],
       ): void => navigation.dispatch(StackActions.push(name, params));
-      switch (NOTICE_KINDS[type].about) {
-        case 'auction':
+      switch (isKnownType(type) ? NOTICE_KINDS[type].about : type) {
+        case AUCTION_SUBJECT_TYPE:
           // A bidder hops between lots on one screen, so that Back still leads to the list.
           return edition === 'coop'
             ? push('Lot', { auctionId: refId })
-            : navigation.navigate('AuctionDetail', { auctionId: refId });
+            : navigation.navigate('AuctionDetail', {
+                auctionId: refId,
+                ...(type === 'maximum_passed' && { opensAutoBid: true }),
+              });
         case 'cooperative':
           return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
         case 'order':

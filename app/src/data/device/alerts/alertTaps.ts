@@ -1,16 +1,10 @@
-import notifee, {
-  EventType,
-  type Event,
-  type Notification,
-} from '@notifee/react-native';
+import notifee, { EventType, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { Alerts, AlertSubject } from '../../domain/device';
+import type { Alerts, AlertSubject } from '../../../domain/alerts';
+import type { SubscribeToEvents } from './notifeeEvents';
 
-/**
- * Hears taps from start-up on, as notifee requires, and holds the latest one
- * until the app has a screen ready to open it.
- */
-export function watchAlertTaps(): Alerts['onOpen'] {
+/** Holds the latest tap until the app has a screen ready to open it. */
+export function watchAlertTaps(subscribe: SubscribeToEvents): Alerts['onOpen'] {
   const listeners = new Set<(subject: AlertSubject) => void>();
   let unopened: AlertSubject | undefined;
 
@@ -26,12 +20,9 @@ export function watchAlertTaps(): Alerts['onOpen'] {
     }
   }
 
-  function onEvent({ type, detail }: Event): void {
+  subscribe(({ type, detail }) => {
     if (type === EventType.PRESS) onTap(detail.notification);
-  }
-
-  notifee.onForegroundEvent(onEvent);
-  notifee.onBackgroundEvent(event => Promise.resolve(onEvent(event)));
+  });
   // iOS reports the tap that started the app as an event too.
   if (Platform.OS === 'android') {
     void notifee
