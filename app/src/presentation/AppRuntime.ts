@@ -1,6 +1,6 @@
 import type { User } from '@kwian/core/contract/members/auth';
 import type { Unsubscribe } from '../domain/device';
-import { followValue } from '../domain/observable';
+import { followValue } from '../domain/followValue';
 import type { Services } from '../domain/services';
 import type { SessionState } from '../domain/session';
 import { createAlertSettings } from './alerts/alertSettings';

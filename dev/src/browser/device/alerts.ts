@@ -5,7 +5,8 @@ import type {
   ForegroundService,
   Reminder,
 } from '@kwian/app/src/domain/alerts';
-import { currentConditions, handset, openSettings } from '../handset';
+import { currentConditions, handset } from '../handset';
+import { openSettings } from './openSettings';
 
 // A longer delay overflows, and the timer fires at once.
 const MAX_TIMER_MS = 2 ** 31 - 1;

@@ -5,11 +5,12 @@ import type {
   System,
 } from '@kwian/app/src/domain/device';
 import type { AppName } from '../../preview/pages';
-import { currentConditions, handset, openSettings } from '../handset';
+import { currentConditions, handset } from '../handset';
 import { storagePrefix, vaultKey } from '../handsetState';
 import { browserAlerts } from './alerts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { DrawnMap } from './DrawnMap';
+import { openSettings } from './openSettings';
 import { browserPhotos } from './photos';
 import { browserSharing } from './sharing';
 import { tabStorage, tabVault } from './storage';

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { followValue } from '../../../domain/observable';
+import { followValue } from '../../../domain/followValue';
 import type { Services } from '../../../domain/services';
 import { AppRuntime } from '../../AppRuntime';
 import { useEdition, type Edition } from '../session/useEdition';
