@@ -12,6 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SectionBand } from '../../components/layout/SectionBand';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useUser } from '../../hooks/session/useUser';
+import { AlertSettingsRow } from '../notifications/components/AlertSettingsRow';
 import { EmailRows } from './components/EmailRows';
 import { Identity } from './components/Identity';
 import { LanguageRow } from './components/LanguageRow';
@@ -43,6 +44,7 @@ export function AccountScreen(): ReactElement {
 
       <SectionBand title={t('account.settings')} />
       <LanguageRow />
+      {profile && <AlertSettingsRow />}
       <EmailRows />
       <ListRow
         icon={KeyRound}
