@@ -121,6 +121,8 @@ describe('the admin', () => {
     userId: id,
     email: `${id}@example.com`,
     organisation: null,
+    buyerStatus: 'verified',
+    suspendReason: null,
     state: 'open',
     createdAt: fromNow(-91 * DAY_MS),
     dueAt: fromNow(-DAY_MS),

@@ -1,11 +1,8 @@
-import { systemRoutes } from '@kwian/core/contract/services/system';
 import { formatPhone } from '@kwian/core/format/identity';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../hooks/api/useApiQuery';
-import { useServices } from '../../hooks/app/useServices';
 import { ListRow } from '../controls/ListRow';
+import { useCallMarket } from './useCallMarket';
 
 /** Shows nothing where the operator has set no number. */
 export function CallMarket({
@@ -13,17 +10,15 @@ export function CallMarket({
 }: {
   flush?: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
-  const { device } = useServices();
-  const phone = useApiQuery(systemRoutes.contact, {}).data?.phone;
-  if (!phone) return null;
+  const call = useCallMarket();
+  if (!call) return null;
   return (
     <ListRow
       flush={flush}
       icon={Phone}
-      title={t('account.callMarket')}
-      subtitle={formatPhone(phone)}
-      onPress={() => void device.system.dial(phone)}
+      title={call.label}
+      subtitle={formatPhone(call.phone)}
+      onPress={call.onPress}
     />
   );
 }

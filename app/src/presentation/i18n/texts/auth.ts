@@ -56,7 +56,7 @@ export const auth = {
     haveCode: { en: 'I already have a code', th: 'มีรหัสยืนยันแล้ว' },
     askAgain: { en: 'Ask for a new code', th: 'ขอรหัสยืนยันใหม่' },
     sent: {
-      en: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes. If none arrives, call the market.',
+      en: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes. If none arrives, ask the market.',
       th: 'หาก {{email}} มีบัญชีอยู่ เรากำลังส่งรหัสยืนยันให้ รหัสใช้ได้ {{minutes}} นาที ถ้าไม่ได้รับ ขอรหัสจากผู้ดูแลตลาดได้',
     },
     noMail: {

@@ -15,7 +15,7 @@ export const email = {
     },
     seller: {
       en: 'Results, deliveries and disputes',
-      th: 'ผลประมูล การส่งมอบ และข้อพิพาท',
+      th: 'ผลประมูล การส่งมอบ และการแจ้งปัญหา',
     },
     admin: { en: 'Auctions put on hold', th: 'เมื่อมีการพักประมูล' },
   },

@@ -29,11 +29,24 @@ const SPECIFIC_HEADLINES: Partial<Record<Notice['type'], Localized>> = {
   auction_result: { en: 'Your auction has closed', th: 'ล็อตของคุณปิดประมูลแล้ว' },
   won: { en: 'You won', th: 'คุณชนะการประมูล' },
   delivery_due: { en: 'Delivery is due soon', th: 'ใกล้ครบกำหนดส่งมอบ' },
-  delivered: { en: 'A delivery was recorded', th: 'สหกรณ์แจ้งส่งมอบสินค้าแล้ว' },
+  load_recorded: { en: 'A load was recorded', th: 'สหกรณ์บันทึกเที่ยวส่งมอบแล้ว' },
+  load_changed: {
+    en: 'The record of a load was changed',
+    th: 'มีการแก้ไขรายการเที่ยวส่งมอบ',
+  },
+  delivered: {
+    en: 'Your order was marked delivered',
+    th: 'สหกรณ์แจ้งส่งมอบสินค้าแล้ว',
+  },
   late: { en: 'Delivery is late', th: 'เลยกำหนดส่งมอบแล้ว' },
-  disputed: { en: 'A dispute was raised', th: 'มีการแจ้งข้อพิพาท' },
-  dispute_answered: { en: 'A dispute has an answer', th: 'มีคำชี้แจงข้อพิพาทแล้ว' },
-  dispute_resolved: { en: 'A dispute was decided', th: 'ตัดสินข้อพิพาทแล้ว' },
+  receipt_due: { en: 'Have the goods arrived?', th: 'ได้รับสินค้าแล้วหรือยัง' },
+  order_declined: {
+    en: 'A small order was declined',
+    th: 'อีกฝ่ายขอยกเลิกคำสั่งซื้อ',
+  },
+  disputed: { en: 'A dispute was raised', th: 'มีการแจ้งปัญหา' },
+  dispute_answered: { en: 'A dispute has an answer', th: 'อีกฝ่ายชี้แจงปัญหาแล้ว' },
+  dispute_resolved: { en: 'A dispute was decided', th: 'ผู้ดูแลตลาดตัดสินแล้ว' },
   verified: { en: 'You are verified', th: 'ยืนยันตัวตนเรียบร้อยแล้ว' },
   rejected: { en: 'Your profile needs changes', th: 'การยืนยันตัวตนยังไม่ผ่าน' },
   change_approved: {

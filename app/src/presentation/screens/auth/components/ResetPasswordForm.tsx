@@ -5,12 +5,12 @@ import {
 } from '@kwian/core/contract/members/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CallMarket } from '../../../components/account/CallMarket';
 import {
   CodeField,
   EmailField,
   NewPasswordField,
 } from '../../../components/account/credentialFields';
+import { useCallMarket } from '../../../components/account/useCallMarket';
 import { Button } from '../../../components/controls/Button';
 import { Callout } from '../../../components/display/Callout';
 import { SubmitButton } from '../../../components/form/SubmitButton';
@@ -32,6 +32,7 @@ export function ResetPasswordForm({
 }: ResetPasswordFormProps): ReactElement {
   const { t } = useTranslation();
   const { api, session } = useServices();
+  const callMarket = useCallMarket();
   const { control, submit } = useSchemaForm(passwordResetSchema, {
     email,
     code: '',
@@ -44,6 +45,7 @@ export function ResetPasswordForm({
     <>
       {isSent ? (
         <Callout
+          action={callMarket}
           message={t('auth.reset.sent', {
             email,
             minutes: RESET_CODE_MINUTES,
@@ -72,7 +74,6 @@ export function ResetPasswordForm({
             onPress={onAskAgain}
           />
         )}
-        {isSent && <CallMarket flush />}
       </Stack>
     </>
   );
