@@ -5,11 +5,11 @@ import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { isSameValue } from '@kwian/core/rules/common/merge';
 import { measurementRefusal } from '@kwian/core/rules/symbols/quality';
-import { getLot } from '../auctions/queries/lot';
 import type { AuctionRow } from '../auctions/queries/reading';
 import type { Seller } from '../platform/actor';
 import type { QueryContext, WriteContext } from '../platform/context';
 import { attachPhotos, releasePhotos } from '../services/uploads/attach';
+import { getLot } from '../symbols/lot';
 import { toTradeTerms, type LotTerms } from './publishing/lotTerms';
 
 /** Everything that an edit of one offer can change, by the request's field names. */

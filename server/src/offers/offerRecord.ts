@@ -1,10 +1,10 @@
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import type { OfferRecord } from '@kwian/core/contract/offers/offers';
 import { kgToTonnes } from '@kwian/core/rules/common/money';
-import { getLot } from '../auctions/queries/lot';
 import { toAuction, type AuctionRow } from '../auctions/queries/reading';
 import type { QueryContext } from '../platform/context';
 import { getRevision } from '../platform/database/revisions';
+import { getLot } from '../symbols/lot';
 import { currentRow } from '../symbols/versions';
 import { findCommitment } from './publishing/commitments';
 import { canRestore } from './schedules/restore';

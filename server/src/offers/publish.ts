@@ -4,7 +4,6 @@ import type { SymbolVersion } from '@kwian/core/contract/symbols/definition';
 import { durationMinOf, startRefusal } from '@kwian/core/rules/offers/offers';
 import { pickSaleTerms } from '@kwian/core/rules/offers/saleTerms';
 import type { AuctionContext } from '../auctions/context';
-import { getLot } from '../auctions/queries/lot';
 import {
   findAuction,
   toAuction,
@@ -15,6 +14,7 @@ import {
 import { insertAuction } from '../auctions/terms';
 import type { Seller } from '../platform/actor';
 import type { QueryContext } from '../platform/context';
+import { getLot } from '../symbols/lot';
 import { offerableSymbol, symbolVersion } from '../symbols/versions';
 import { saveEvidence, saveLot } from './lots';
 import { notifyLotAnnounced } from './publishing/announcements';

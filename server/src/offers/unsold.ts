@@ -2,6 +2,7 @@ import { SMALLEST_LOT_T } from '@kwian/core/contract/offers/offerTerms';
 import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import { kgToTonnes } from '@kwian/core/rules/common/money';
 import type { AuctionRow } from '../auctions/queries/reading';
+import { getReleasedKg } from '../orders/releasedTonnes';
 import type { QueryContext } from '../platform/context';
 
 /** The lots that offer `sourceId`'s unsold tonnes, oldest first. Cancelling one frees its tonnes. */
@@ -32,7 +33,7 @@ export function getReofferableT(
   editedId?: string,
 ): number {
   if (source.status !== 'closed') return 0;
-  const soldKg = source.covered_kg;
+  const soldKg = source.covered_kg - getReleasedKg(context, source.id);
   const reofferedKg = findReoffers(context, source.id)
     .filter(({ id }) => id !== editedId)
     .reduce((sum, row) => sum + row.volume_kg, 0);

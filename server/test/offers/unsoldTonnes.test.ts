@@ -1,4 +1,5 @@
 import { offerRoutes } from '@kwian/core/contract/offers/offers';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startMarket, type TestMarket } from '../support/testMarket';
@@ -72,6 +73,20 @@ it('counts tonnes that go unsold twice under the second lot only', async () => {
   await market.close(second);
   expect((await fetchRecord(source)).reofferableT).toBe(15);
   expect((await fetchRecord(second)).reofferableT).toBe(25);
+});
+
+it('adds the tonnes of a declined order', async () => {
+  const { publishOffer, fetchRecord } = await createOfferFixture(market);
+  const source = await publishOffer({ minBidT: 15 });
+  const partialWinner = await market.buyer();
+  await market.bid(partialWinner, source, 15, 15_000);
+  await market.bid(await market.buyer(), source, 45, 15_100);
+  await market.close(source);
+  expect((await fetchRecord(source)).reofferableT).toBe(0);
+
+  const { items } = await partialWinner.call(orderRoutes.list);
+  await partialWinner.call(orderRoutes.decline, at(items[0]));
+  expect((await fetchRecord(source)).reofferableT).toBe(5);
 });
 
 describe('an edit of unsold tonnes', () => {

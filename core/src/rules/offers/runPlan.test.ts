@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { formatBangkok, toIso } from '../../format/time';
+import { bangkokDay, formatBangkok, toIso } from '../../format/time';
+import { DAY_MS } from '../../limits';
 import { bangkokInstantMs, type RunPattern } from './runDays';
 import {
   planRuns,
@@ -114,6 +115,13 @@ describe('planRuns', () => {
         ],
       }),
     ).toEqual(['Wed 3 Feb holiday', 'Wed 10 Feb']);
+  });
+
+  it('adds no run more than 90 days ahead', () => {
+    const runs = Array.from({ length: 12 }, (_, week) =>
+      createRun(bangkokDay(MONDAY_AT_NINE + (2 + 7 * week) * DAY_MS), 'final'),
+    );
+    expect(describePlan({ runs })).toEqual(['Wed 28 Apr']);
   });
 
   it('expires when the next run opens', () => {

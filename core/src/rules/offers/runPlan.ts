@@ -2,6 +2,7 @@ import type {
   AuctionStatus,
   CancelCause,
 } from '../../contract/auctions/auctions';
+import { MAX_DAYS_AHEAD } from '../../contract/offers/offers';
 import { bangkokDay } from '../../format/time';
 import { DAY_MS } from '../../limits';
 import {
@@ -13,8 +14,10 @@ import {
 } from './runDays';
 
 /** A schedule announces this many runs, and every run within the horizon. */
-export const MIN_ANNOUNCED_RUNS = 4;
+const MIN_ANNOUNCED_RUNS = 4;
 const HORIZON_MS = 7 * DAY_MS;
+/** Each skip adds a later run, so this bounds how many a schedule can have. */
+const MAX_LEAD_MS = MAX_DAYS_AHEAD * DAY_MS;
 
 const STOP_CAUSES = ['paused', 'ended', 'cooperative_suspended'] as const;
 const PLAN_CAUSES = [...STOP_CAUSES, 'moved', 'holiday'] as const;
@@ -106,8 +109,10 @@ function planNewDays<Run extends ExistingRun>(
     const earlierStarts = [...existingDays, ...days]
       .filter(earlier => earlier.day < day && takesPlace(earlier))
       .map(earlier => earlier.startsAtMs);
-    const dueAtMs = planned.startsAtMs - HORIZON_MS;
-    if (earlierStarts.length >= MIN_ANNOUNCED_RUNS && dueAtMs > nowMs) {
+    const leadMs =
+      earlierStarts.length < MIN_ANNOUNCED_RUNS ? MAX_LEAD_MS : HORIZON_MS;
+    const dueAtMs = planned.startsAtMs - leadMs;
+    if (dueAtMs > nowMs) {
       return { days, expiresAtMs: Math.min(dueAtMs, ...earlierStarts) };
     }
     days.push(planned);

@@ -5,7 +5,7 @@ import type {
   ScheduleDetail,
   SchedulesQuery,
 } from '@kwian/core/contract/offers/schedules';
-import { toIsoOrNull } from '@kwian/core/format/time';
+import { bangkokDay, toIsoOrNull } from '@kwian/core/format/time';
 import { toAuction } from '../../auctions/queries/reading';
 import type { Seller } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
@@ -15,13 +15,22 @@ import { currentRow, symbolSummary } from '../../symbols/versions';
 import { findCommitment } from '../publishing/commitments';
 import { findHoliday } from './holidayCalendar';
 import { getScheduleTerms, patternOf, type ScheduleRow } from './rows';
-import { findNextRun, findRuns, planSchedule, type Run } from './runs';
+import { findRuns, planSchedule, type Run } from './runs';
 
-const toSchedule = (
-  context: QueryContext,
-  row: ScheduleRow,
-  runs: Run[],
-): Schedule => ({
+const findNextStartMs = (
+  { store, clock }: QueryContext,
+  scheduleId: string,
+): number | null =>
+  store.get<{ starts_at: number }>(
+    `SELECT a.starts_at FROM schedule_runs r CROSS JOIN auctions a ON a.id = r.auction_id
+     WHERE r.schedule_id = ? AND r.day >= ? AND a.status = 'scheduled' AND a.starts_at > ?
+     ORDER BY r.day LIMIT 1`,
+    scheduleId,
+    bangkokDay(clock.now()),
+    clock.now(),
+  )?.starts_at ?? null;
+
+const toSchedule = (context: QueryContext, row: ScheduleRow): Schedule => ({
   id: row.id,
   cooperativeId: row.cooperative_id,
   symbolId: row.symbol_id,
@@ -31,7 +40,7 @@ const toSchedule = (
   state: row.state,
   ...patternOf(row),
   ...getScheduleTerms(row),
-  nextRunAt: toIsoOrNull(findNextRun(runs)?.startsAtMs ?? null),
+  nextRunAt: toIsoOrNull(findNextStartMs(context, row.id)),
 });
 
 export function toScheduleDetail(
@@ -46,7 +55,7 @@ export function toScheduleDetail(
     run.state !== 'suspended' || holidays.some(({ day }) => day === run.day);
   const toRunAuction = (run: Run): Auction => toAuction(context, run.row);
   return {
-    ...toSchedule(context, row, runs),
+    ...toSchedule(context, row),
     revision: getRevision(context, row.id),
     commitment: findCommitment(context, row.commitment_id),
     runs: runs.filter(isListed).map(toRunAuction),
@@ -75,6 +84,6 @@ export function listSchedules(
     rows,
     limit,
     row => [row.in_use, row.created_at, row.id],
-    row => toSchedule(context, row, findRuns(context, row.id)),
+    row => toSchedule(context, row),
   );
 }

@@ -123,12 +123,12 @@ export const coop = {
     title: { en: 'Result', th: 'ผลประมูล' },
     proceeds: { en: 'Proceeds', th: 'ยอดขาย' },
     averagePrice: { en: 'Average price', th: 'ราคาประมูลเฉลี่ย' },
-    gain: { en: 'Gain over minimum', th: 'ขายได้สูงกว่าราคาขั้นต่ำรวม' },
+    gain: { en: 'Gain over minimum', th: 'ขายได้สูงกว่า\nราคาขั้นต่ำรวม' },
     winners: { en: 'Winners', th: 'ผู้ชนะประมูล' },
     contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
     address: {
-      delivered: { en: 'Delivery address', th: 'ที่อยู่ส่งมอบ' },
-      collected: {
+      cooperative: { en: 'Delivery address', th: 'ที่อยู่ส่งมอบ' },
+      buyer: {
         en: 'Address (collects at the cooperative)',
         th: 'ที่อยู่ (ผู้ซื้อมารับเองที่สหกรณ์)',
       },

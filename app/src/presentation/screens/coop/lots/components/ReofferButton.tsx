@@ -14,6 +14,7 @@ import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { Card } from '../../../../components/layout/Card';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { describeCommitment } from '../../../../components/saleTerms/describeSaleTerms';
+import { newIdempotencyKey } from '../../../../hooks/api/newIdempotencyKey';
 import { useApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useFormat } from '../../../../i18n/useFormat';
@@ -34,6 +35,8 @@ function ReofferSheet({
   const format = useFormat();
   const lot = useLotFormat(auction.symbol);
   const online = useOnline();
+  // One key a sheet: a later offer of freed tonnes is a new command, and the count prevents duplicates.
+  const [idempotencyKey] = useState(newIdempotencyKey);
   const reoffer = useApiMutation(offerRoutes.reoffer);
   const form = useSchemaForm(offerRoutes.reoffer.body, {
     commitsToDelivery: false,
@@ -43,6 +46,7 @@ function ReofferSheet({
     const { id } = await reoffer.mutateAsync({
       params: { id: auction.id },
       body,
+      idempotencyKey,
     });
     onClose();
     navigation.navigate('Lot', { auctionId: id });

@@ -18,12 +18,7 @@ import { useApiList } from '../../../../hooks/api/useApiList';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
 
-interface WinnerCardProps {
-  order: Order;
-  addressLabel: string;
-}
-
-function WinnerCard({ order, addressLabel }: WinnerCardProps): ReactElement {
+function WinnerCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -47,9 +42,14 @@ function WinnerCard({ order, addressLabel }: WinnerCardProps): ReactElement {
           value={`${contactName}\n${formatPhone(phone)}`}
         />
       ) : null}
-      {address ? <Figure label={addressLabel} value={address} /> : null}
+      {address ? (
+        <Figure
+          label={t(`coop.result.address.${order.haulage.hauler}`)}
+          value={address}
+        />
+      ) : null}
       <Row justify="space-between" wrap>
-        <OrderStateBadge state={order.state} />
+        <OrderStateBadge {...order} />
         <AppText variant="label" color="primary">
           {t('coop.result.openOrder')}
         </AppText>
@@ -63,20 +63,11 @@ export function Winners({ auction }: { auction: AuctionDetail }): ReactElement {
   const orders = useApiList(orderRoutes.list, {
     query: { auctionId: auction.id },
   });
-  const addressLabel = t(
-    `coop.result.address.${auction.definition.deliveryTerms}`,
-  );
   return (
     <Section title={t('coop.result.winners')}>
       <QueryView query={orders}>
         {() =>
-          orders.items.map(order => (
-            <WinnerCard
-              key={order.id}
-              order={order}
-              addressLabel={addressLabel}
-            />
-          ))
+          orders.items.map(order => <WinnerCard key={order.id} order={order} />)
         }
       </QueryView>
       {orders.hasNextPage && (

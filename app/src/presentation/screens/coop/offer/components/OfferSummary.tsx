@@ -37,9 +37,12 @@ function useLines({ symbol, terms, timing }: Offer): Line[] {
       part: 'price',
       value: format.join(
         units.price(terms.minPriceTHB),
-        `${t('offer.price.tick')} ${format.baht(terms.tickTHB)}`,
+        units.perKg(terms.minPriceTHB),
       ),
-      hint: `${t('offer.price.proceeds')} ${format.baht(totalTHB(terms.volumeT, terms.minPriceTHB))}`,
+      hint: [
+        `${t('offer.price.tick')} ${format.baht(terms.tickTHB)}`,
+        `${t('offer.price.proceeds')} ${format.baht(totalTHB(terms.volumeT, terms.minPriceTHB))}`,
+      ].join('\n'),
     },
     {
       part: 'timing',

@@ -1,4 +1,5 @@
 import type { Schedule } from '@kwian/core/contract/offers/schedules';
+import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { MINUTE_MS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,8 @@ import { PriceRow } from '../../../../components/auction/PriceRow';
 import { DetailRow } from '../../../../components/display/DetailRow';
 import { Card } from '../../../../components/layout/Card';
 import { Divider } from '../../../../components/layout/Divider';
+import { SaleTermsRows } from '../../../../components/saleTerms/SaleTermsRows';
+import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
 import { ScheduleHeading } from './ScheduleHeading';
@@ -18,6 +21,9 @@ export function ScheduleTerms({
   const { t } = useTranslation();
   const format = useFormat();
   const lot = useLotFormat(schedule.symbol);
+  const definition = useApiQuery(symbolRoutes.get, {
+    params: { id: schedule.symbolId },
+  }).data;
   return (
     <Card>
       <ScheduleHeading schedule={schedule} />
@@ -43,6 +49,7 @@ export function ScheduleTerms({
             : 'coop.schedule.runsOnHolidays',
         )}
       />
+      {definition && <SaleTermsRows terms={schedule} definition={definition} />}
     </Card>
   );
 }
