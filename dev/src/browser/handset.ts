@@ -15,6 +15,8 @@ export const handset = createStore<HandsetState>(() => ({
     gallery: 'allowed',
     location: 'allowed',
     alerts: 'allowed',
+    alarms: 'allowed',
+    platform: 'android',
     map: 'up',
     ...savedConditions,
   },

@@ -1,4 +1,4 @@
-import type { Alert, Reminder } from '@kwian/app/src/domain/device';
+import type { Alert, Reminder } from '@kwian/app/src/domain/alerts';
 import type { SharedFile } from '@kwian/app/src/domain/sharing';
 
 /** How the pretend phone behaves. */
@@ -7,7 +7,9 @@ export const CONDITIONS = {
   gallery: ['allowed', 'denied'],
   location: ['allowed', 'denied', 'unavailable'],
   alerts: ['allowed', 'denied'],
-  // A Maps key is part of a build, so `keyless` takes effect when the page loads.
+  alarms: ['allowed', 'denied'],
+  // These are part of a build, so `ios` and `keyless` take effect when the page loads.
+  platform: ['android', 'ios'],
   map: ['up', 'down', 'keyless'],
 } as const;
 
