@@ -1,8 +1,9 @@
+import type { SaleTerms } from '@kwian/core/contract/auctions/saleTerms';
 import type { CooperativeKey } from './cast';
 import type { Goods } from './drawings';
 
 /** What a cooperative usually has for sale under one symbol. */
-export interface UsualLot {
+export interface UsualLot extends Partial<SaleTerms> {
   cooperative: CooperativeKey;
   goods: Goods;
   volumeT: number;
@@ -26,6 +27,7 @@ export const LOTS = {
       chalky: 2.1,
       grain_length: 7.2,
     },
+    paymentDueDays: 7,
     note: 'Milled to order and packed in new 50 kg bags.',
   },
   'RUB-RSS-3': {
@@ -35,6 +37,7 @@ export const LOTS = {
     minPriceTHB: 82_000,
     tickTHB: 50,
     measured: {},
+    outbidRule: 'lowest',
     note: 'Smoked for four days and sorted sheet by sheet.',
   },
   'RICE-PADDY-WH': {
@@ -61,6 +64,9 @@ export const LOTS = {
     minPriceTHB: 14_700,
     tickTHB: 50,
     measured: { moisture: 14.5 },
+    paymentDueDays: 0,
+    deliveryRadiusKm: 150,
+    moistureDeductionKgPerT: 15,
     note: 'Sun-dried, from 46 members’ fields.',
   },
   'RICE-GL-10': {

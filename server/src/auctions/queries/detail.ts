@@ -9,6 +9,7 @@ import { byRank } from '@kwian/core/rules/auctions/allocation';
 import { deliveryRecord } from '../../members/cooperatives/deliveryRecord';
 import type { Actor } from '../../platform/actor';
 import { clearingPrices } from '../../symbols/clearingPrices';
+import { getLot } from '../../symbols/lot';
 import { symbolVersion } from '../../symbols/versions';
 import type { AuctionQueryContext } from '../context';
 import {
@@ -21,7 +22,6 @@ import {
   winningFills,
 } from './bidRows';
 import { listIncidents } from './incidents';
-import { getLot } from './lot';
 import { findOwnAutoBid, findPosition } from './positions';
 import { toAuction, visibleAuction, type AuctionRow } from './reading';
 
