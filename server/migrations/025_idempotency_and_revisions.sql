@@ -22,6 +22,8 @@ INSERT INTO idempotency_keys
 SELECT cooperative_id, idempotency_key, request_hash, published_id, unixepoch() * 1000
 FROM publications;
 
+DROP TABLE publications;
+
 -- The revisions that an edit replaced: enough to tell which fields a later edit changes.
 CREATE TABLE superseded_revisions (
   subject_id TEXT NOT NULL,

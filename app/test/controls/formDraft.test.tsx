@@ -148,6 +148,13 @@ describe("a colleague's save during an edit", () => {
     expect(await submitForm()).toEqual({ name: 'Malee', address: 'New Road' });
   });
 
+  it('is no conflict if it differs only in how it was typed', async () => {
+    await openForm();
+    await type('Name', ' Malee\u200B');
+    await settle(() => server.setState({ name: 'Malee' }));
+    expect(screen.queryByText(CONFLICT_TITLE)).toBeNull();
+  });
+
   it('does not become part of the draft', async () => {
     const device = await editBeside({ address: 'New Road' });
     await restart(device, { address: 'Newest Road' });

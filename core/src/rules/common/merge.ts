@@ -13,7 +13,7 @@ interface Versions<Values> {
   readonly groups?: FieldGroups<Values>;
 }
 
-interface Merge<Values> {
+export interface Merge<Values> {
   /** Has my value in each conflicting field. */
   readonly merged: Values;
   readonly conflicts: FieldName<Values>[];

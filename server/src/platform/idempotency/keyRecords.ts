@@ -1,9 +1,9 @@
 import { IDEMPOTENCY_KEY_LIFETIME_MS } from '@kwian/core/contract/common/route';
-import { MINUTE_MS } from '@kwian/core/limits';
+import { SECOND_MS } from '@kwian/core/limits';
 import type { QueryContext, WriteContext } from '../context';
 import type { Job } from '../jobs/job';
 
-const DELETE_BATCH_SIZE = 200;
+const DELETE_BATCH_SIZE = 50;
 
 export interface ScopedKey {
   readonly scopeId: string;
@@ -55,7 +55,7 @@ function deleteExpiredKeys({ store, clock }: WriteContext): void {
 export const idempotencyJobs: Job[] = [
   {
     name: 'delete expired idempotency keys',
-    everyMs: MINUTE_MS,
+    everyMs: 10 * SECOND_MS,
     run: deleteExpiredKeys,
   },
 ];

@@ -1,18 +1,16 @@
 import {
   isSameValue,
   mergeChanges,
+  pickFields,
   type FieldName,
+  type Merge,
 } from '@kwian/core/rules/common/merge';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import {
-  useFormState,
-  useWatch,
-  type FieldValues,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useFormState, useWatch, type FieldValues } from 'react-hook-form';
 import { useDraft } from '../../hooks/session/useDraft';
 import { ConflictSheet, type MergedField } from './ConflictSheet';
 import { readStoredDraft, type StoredDraft } from './formDraft';
+import type { SchemaForm } from './useSchemaForm';
 
 const KEEP_SUBMIT_STATE = {
   keepErrors: true,
@@ -21,7 +19,7 @@ const KEEP_SUBMIT_STATE = {
 };
 
 interface EditMergerProps<Values extends FieldValues, Output> {
-  form: UseFormReturn<Values, unknown, Output>;
+  form: SchemaForm<Values, Output>;
   draftKey: string;
   /** The server's latest values, as the form holds them. Send their `revision` with the edit. */
   saved: NoInfer<Values>;
@@ -49,14 +47,37 @@ export function EditMerger<Values extends FieldValues, Output>({
   const mine = useWatch({ control: form.control }) as Values;
   const groups = fields.map(({ names }) => names);
 
+  /** After a lost answer, `saved` holds the user's own input as the app prints it: no conflict. */
+  function mergeWithSaved(
+    base: Values | undefined,
+    edited: Values,
+  ): Merge<Values> {
+    const { merged, conflicts } = mergeChanges({
+      base,
+      mine: edited,
+      theirs: saved,
+      groups,
+    });
+    const parsed = form.schema.safeParse(merged).data;
+    const equivalent = conflicts.filter(name => {
+      const { data } = form.schema.safeParse({
+        ...merged,
+        [name]: saved[name],
+      });
+      return data !== undefined && isSameValue(data, parsed);
+    });
+    return {
+      merged: { ...merged, ...pickFields(saved, equivalent) },
+      conflicts: conflicts.filter(name => !equivalent.includes(name)),
+    };
+  }
+
   function findDraftConflicts(): FieldName<Values>[] {
     if (!draft) return [];
     const { base, changes } = readStoredDraft<Values>(draft);
-    return mergeChanges({
-      base: base && { ...saved, ...base },
-      mine: { ...saved, ...changes },
-      theirs: saved,
-      groups,
+    return mergeWithSaved(base && { ...saved, ...base }, {
+      ...saved,
+      ...changes,
     }).conflicts;
   }
 
@@ -71,7 +92,7 @@ export function EditMerger<Values extends FieldValues, Output>({
     control: form.control,
   });
   if (!isSubmitting && !isSubmitSuccessful && !isSameValue(base, saved)) {
-    const merge = mergeChanges({ base, mine, theirs: saved, groups });
+    const merge = mergeWithSaved(base, mine);
     setRebase({
       base: saved,
       merged: merge.merged,

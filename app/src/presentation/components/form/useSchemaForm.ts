@@ -17,6 +17,7 @@ export interface SchemaForm<
   Input extends FieldValues,
   Output,
 > extends UseFormReturn<Input, unknown, Output> {
+  schema: z.ZodType<Output, Input>;
   /**
    * Makes a press handler that validates and then runs `save`, one run at a time.
    * What `save` throws is shown by its field, or else by the form's FormError.
@@ -69,5 +70,5 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     }
   }
 
-  return { ...form, submit: save => () => void run(save) };
+  return { ...form, schema, submit: save => () => void run(save) };
 }

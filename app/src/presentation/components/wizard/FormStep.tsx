@@ -11,15 +11,12 @@ interface FormStepProps<Input extends FieldValues, Output> extends Omit<
   'footer'
 > {
   form: SchemaForm<Input, Output>;
-  /** Holds the step, as while a photo uploads. */
-  busy?: boolean;
   onNext: (answers: Output) => void;
 }
 
 /** A step that moves on once its form is sound. */
 export function FormStep<Input extends FieldValues, Output>({
   form,
-  busy,
   onNext,
   ...step
 }: FormStepProps<Input, Output>): ReactElement {
@@ -32,11 +29,7 @@ export function FormStep<Input extends FieldValues, Output>({
       footer={
         <>
           {hasFaults && <FieldError message={t('offer.checkFields')} />}
-          <Button
-            label={t('common.next')}
-            loading={busy}
-            onPress={form.submit(onNext)}
-          />
+          <Button label={t('common.next')} onPress={form.submit(onNext)} />
         </>
       }
     />

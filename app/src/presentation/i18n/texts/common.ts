@@ -66,7 +66,7 @@ export const common = {
   },
   draft: {
     restored: {
-      en: 'This is the draft that you left unfinished.',
+      en: 'This is the draft you left.',
       th: 'นี่คือฉบับร่างที่คุณกรอกค้างไว้',
     },
     keep: { en: 'Save the draft and close', th: 'เก็บฉบับร่างแล้วปิด' },
