@@ -14,6 +14,7 @@ import {
 } from './platform/guardedClock';
 import { createApi } from './platform/http/api';
 import { createEndpoint, type Endpoint } from './platform/http/endpoint';
+import { ReadScheduler } from './platform/http/readScheduler';
 import { JobRunner } from './platform/jobs/jobRunner';
 import { Publisher } from './platform/realtime/publisher';
 import { createSockets, ownOutlet } from './platform/realtime/sockets';
@@ -52,6 +53,7 @@ export function createServer(parts: ServerParts): MarketServer {
     ...commandContext,
     limiter,
     mailer,
+    readScheduler: new ReadScheduler(),
     tokens: new Tokens(store, clock, signingKey(settings)),
     engine: new AuctionEngine(commandContext, clock),
     attemptLog: new AttemptLog(store),

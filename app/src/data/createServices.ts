@@ -46,7 +46,7 @@ export function createServices({ apiUrl, device }: Surroundings): Services {
     const stops = [
       session.state.subscribe(followSession),
       link.connection.subscribe(askTime),
-      online.subscribe(isOnline => isOnline && link.hurry()),
+      online.subscribe(isOnline => isOnline && link.reconnectNow()),
       online.subscribe(isOnline => isOnline && session.sendPendingLogouts()),
       device.network.onChange(hasNetwork => hasNetwork || link.drop()),
       reachability.watch(device.network, askTime),

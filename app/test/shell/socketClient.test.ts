@@ -11,7 +11,7 @@ import { authRoutes } from '@kwian/core/contract/members/auth';
 import { waitFor } from '@testing-library/react-native';
 import { Server } from 'socket.io';
 import { createServices } from '../../src/data/createServices';
-import { retryDelayMs } from '../../src/data/network/marketSocket';
+import { getRetryDelayMs } from '../../src/domain/reconnection';
 import { FakeDevice } from '../support/FakeDevice';
 import { fromNow, sampleSession } from '../support/fixtures';
 
@@ -147,7 +147,7 @@ it('disconnects at sign-out', async () => {
 
 it('waits longer after each failure, up to eight seconds', () => {
   const random = jest.spyOn(Math, 'random').mockReturnValue(1);
-  const delays = [0, 1, 2, 5000].map(retryDelayMs);
+  const delays = [0, 1, 2, 5000].map(getRetryDelayMs);
   random.mockRestore();
   expect(delays).toEqual([500, 1000, 2000, 8000]);
 });

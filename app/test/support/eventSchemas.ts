@@ -44,6 +44,17 @@ export const eventSchemas: {
   'auction:closed': sequenced.extend({ result: auctionResultSchema }),
   'auction:changed': sequenced,
   'market:quotes': z.array(quoteSchema),
+  'market:prices': z.array(
+    z.tuple([
+      auction.lotNumber,
+      auction.seq,
+      auction.bidCount,
+      auction.highBidTHB,
+      auction.lowestWinningTHB,
+      auction.coveredT,
+      auction.proceedsTHB,
+    ]),
+  ),
   'market:auctions': z.array(auctionSchema),
   'notifications:unread': z.object({ count: z.number().int() }),
   'position:changed': z.object({

@@ -52,6 +52,17 @@ export type Quote = Sequenced &
     | 'result'
   >;
 
+/** What a bid changes in a list row, in a seventh of a quote's bytes. */
+export type PriceUpdate = [
+  lotNumber: number,
+  seq: number,
+  bidCount: number,
+  highBidTHB: number | null,
+  lowestWinningTHB: number | null,
+  coveredT: number,
+  proceedsTHB: number,
+];
+
 /** A buyer's own part in one auction. */
 export interface PositionUpdate extends Pick<
   AuctionDetail,
@@ -83,9 +94,13 @@ export interface ServerEvents extends AuctionEvents, UserEvents {
   'auction:batch': { auctionId: string; events: AuctionEvent[] };
   /** A bid's quote goes to the market room; that of a close or an incident to every socket. */
   'market:quotes': Quote[];
+  /** In place of a bid's quote, for a client that joined the market with `compact`. */
+  'market:prices': PriceUpdate[];
   /** Lots that were published, edited, opened or cancelled, with `myPosition` and `myAutoBid` null. */
   'market:auctions': Auction[];
 }
+
+export const marketRoomSchema = z.object({ compact: z.boolean() });
 
 export const auctionRoomSchema = z.object({
   auctionId: id,
@@ -106,6 +121,9 @@ export type ServerToClientEvents = {
 export interface ClientToServerEvents {
   'auction:join': (room: AuctionRoom, acknowledge: Acknowledge) => void;
   'auction:leave': (room: AuctionRoom, acknowledge: Acknowledge) => void;
-  'market:join': (acknowledge: Acknowledge) => void;
+  'market:join': (
+    room: z.output<typeof marketRoomSchema>,
+    acknowledge: Acknowledge,
+  ) => void;
   'market:leave': (acknowledge: Acknowledge) => void;
 }

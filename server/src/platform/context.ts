@@ -3,6 +3,7 @@ import { RateLimiter } from './access/rateLimiter';
 import { Tokens } from './access/tokens';
 import type { Clock } from './clock';
 import { Store, type ReadStore } from './database/store';
+import { ReadScheduler } from './http/readScheduler';
 import type { Mailer } from './mail/mailer';
 import { Publisher } from './realtime/publisher';
 import type { Settings } from './settings';
@@ -29,6 +30,7 @@ export interface CommandContext extends WriteContext {
 export interface ServerContext extends CommandContext {
   readonly tokens: Tokens;
   readonly limiter: RateLimiter;
+  readonly readScheduler: ReadScheduler;
   /** Undefined if SMTP_URL is not set. */
   readonly mailer: Mailer | undefined;
 }

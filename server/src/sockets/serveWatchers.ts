@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { parseOrRefuse } from '@kwian/core/contract/common/issues';
 import {
   commonRefusals,
@@ -6,6 +5,7 @@ import {
 } from '@kwian/core/contract/common/refusal';
 import {
   auctionRoomSchema,
+  marketRoomSchema,
   type Acknowledgement,
   type ClientToServerEvents,
 } from '@kwian/core/contract/events';
@@ -15,17 +15,17 @@ import type { RateLimiter } from '../platform/access/rateLimiter';
 import { asRefusal } from '../platform/http/asRefusal';
 import { preferredLanguage } from '../platform/http/language';
 import {
-  addSections,
   auctionRoom,
   audienceRoom,
   batchedRoom,
+  COMPACT_MARKET_ROOM,
   MARKET_ROOM,
   ownRooms,
-  sectionRoom,
-  SECTIONS,
+  SECTIONED_ROOMS,
 } from '../platform/realtime/rooms';
 import type { Sockets, Watcher } from '../platform/realtime/sockets';
 import type { Admission } from './admission';
+import { joinWithSection, leaveWithSection } from './sections';
 
 export const MAX_AUCTIONS_PER_SOCKET = 64;
 const MAX_SOCKETS_PER_ACCOUNT = 50;
@@ -74,20 +74,8 @@ async function admit(
 function createRequestHandlers(
   socket: Watcher,
   admission: Admission,
-  section: number,
 ): Requests {
   const watching = new Set<string>();
-
-  function roomsOf(auctionId: string, batched = false): string[] {
-    const room = batchedRoom(auctionId);
-    return batched
-      ? [room, sectionRoom(room, section)]
-      : [auctionRoom(auctionId)];
-  }
-
-  async function leave(auctionId: string, batched: boolean): Promise<void> {
-    for (const room of roomsOf(auctionId, batched)) await socket.leave(room);
-  }
 
   return {
     async 'auction:join'(payload) {
@@ -100,9 +88,12 @@ function createRequestHandlers(
       }
       await admission.allowWatching(socket.data.actor, auctionId);
       watching.add(auctionId);
-      await leave(auctionId, !batched);
-      await socket.join(roomsOf(auctionId, batched));
-      if (!batched) return undefined;
+      if (!batched) {
+        await leaveWithSection(socket, batchedRoom(auctionId));
+        return socket.join(auctionRoom(auctionId));
+      }
+      await socket.leave(auctionRoom(auctionId));
+      await joinWithSection(socket, batchedRoom(auctionId));
       // Read after the join, as a gateway may have passed on events in between.
       return {
         seq: await admission.allowWatching(socket.data.actor, auctionId),
@@ -111,27 +102,27 @@ function createRequestHandlers(
     async 'auction:leave'(payload) {
       const { auctionId } = parseOrRefuse(auctionRoomSchema, payload);
       watching.delete(auctionId);
-      await leave(auctionId, false);
-      await leave(auctionId, true);
+      await socket.leave(auctionRoom(auctionId));
+      await leaveWithSection(socket, batchedRoom(auctionId));
     },
-    'market:join'() {
+    'market:join'(payload) {
       // Quotes cover every cooperative's lots, and a seller sees only its own.
       if (socket.data.actor.role === 'seller') throw commonRefusals.forbidden();
-      return socket.join(addSections([MARKET_ROOM], section));
+      const isCompact = marketRoomSchema.safeParse(payload).data?.compact;
+      return joinWithSection(
+        socket,
+        isCompact ? COMPACT_MARKET_ROOM : MARKET_ROOM,
+      );
     },
     async 'market:leave'() {
-      for (const room of addSections([MARKET_ROOM], section))
-        await socket.leave(room);
+      await leaveWithSection(socket, MARKET_ROOM);
+      await leaveWithSection(socket, COMPACT_MARKET_ROOM);
     },
   };
 }
 
-function answerRequests(
-  socket: Watcher,
-  context: SocketContext,
-  section: number,
-): void {
-  const requests = createRequestHandlers(socket, context.admission, section);
+function answerRequests(socket: Watcher, context: SocketContext): void {
+  const requests = createRequestHandlers(socket, context.admission);
 
   async function answer(
     name: keyof Requests,
@@ -172,9 +163,12 @@ export function serveWatchers(sockets: Sockets, context: SocketContext): void {
   });
 
   sockets.on('connection', socket => {
-    const section = randomInt(SECTIONS);
-    void socket.join(addSections(ownRooms(socket.data.actor), section));
-    answerRequests(socket, context, section);
+    for (const room of ownRooms(socket.data.actor)) {
+      void (SECTIONED_ROOMS.includes(room)
+        ? joinWithSection(socket, room)
+        : socket.join(room));
+    }
+    answerRequests(socket, context);
     // A session that ended during the handshake found no socket in its room to disconnect.
     context.admission
       .identify(tokenOf(socket))

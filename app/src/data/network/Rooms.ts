@@ -1,6 +1,7 @@
 import type { Acknowledgement } from '@kwian/core/contract/events';
 import type { Unsubscribe } from '../../domain/device';
-import { retryDelayMs, type MarketSocket } from './marketSocket';
+import { getRetryDelayMs } from '../../domain/reconnection';
+import type { MarketSocket } from './marketSocket';
 
 export interface RoomRequests {
   join(): Promise<Acknowledgement>;
@@ -67,7 +68,7 @@ export class Rooms {
     } else if (!answer || !FINAL_REFUSALS.includes(answer.code)) {
       room.retry = setTimeout(
         () => void this.joinWithRetry(room, failureCount + 1),
-        retryDelayMs(failureCount),
+        getRetryDelayMs(failureCount),
       );
     }
   }

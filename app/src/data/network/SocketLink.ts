@@ -2,8 +2,9 @@ import type { Session as Grant } from '@kwian/core/contract/members/auth';
 import { SECOND_MS } from '@kwian/core/limits';
 import { createStore } from 'zustand/vanilla';
 import type { Connection } from '../../domain/realtime';
+import { getRetryDelayMs } from '../../domain/reconnection';
 import type { TokenSession } from '../session/TokenSession';
-import { retryDelayMs, type MarketSocket } from './marketSocket';
+import type { MarketSocket } from './marketSocket';
 
 /** How long saved prices may show at start-up before the screen says that it is not connected. */
 const FIRST_ATTEMPT_GRACE_MS = 2 * SECOND_MS;
@@ -12,7 +13,7 @@ const FIRST_ATTEMPT_GRACE_MS = 2 * SECOND_MS;
 export class SocketLink {
   readonly connection = createStore<Connection>(() => 'connecting');
   private isOpen = false;
-  private failures = 0;
+  private failureCount = 0;
   private nextAttempt: ReturnType<typeof setTimeout> | undefined;
   private grace: ReturnType<typeof setTimeout> | undefined;
   private presented: Grant | null = null;
@@ -27,7 +28,7 @@ export class SocketLink {
     };
     socket.on('connect', () => {
       clearTimeout(this.grace);
-      this.failures = 0;
+      this.failureCount = 0;
       this.connection.setState('live');
     });
     socket.on('disconnect', () => this.retryLater());
@@ -45,7 +46,7 @@ export class SocketLink {
 
   close(): void {
     this.isOpen = false;
-    this.failures = 0;
+    this.failureCount = 0;
     clearTimeout(this.grace);
     this.cancelRetry();
     this.socket.disconnect();
@@ -59,7 +60,7 @@ export class SocketLink {
   }
 
   /** Tries now, in place of a wait or of an attempt that began while the link was dead. */
-  hurry(): void {
+  reconnectNow(): void {
     if (!this.isOpen || this.socket.connected) return;
     this.socket.disconnect();
     this.attempt();
@@ -71,16 +72,16 @@ export class SocketLink {
   }
 
   private async recoverFrom(error: Error): Promise<void> {
-    const isFirstFailure = this.failures <= 1;
+    const isFirstFailure = this.failureCount <= 1;
     this.retryLater();
     if (error.message !== 'unauthorized' || !this.presented) return;
     const renewed = await this.session.renew(this.presented).catch(() => null);
-    if (renewed && isFirstFailure) this.hurry();
+    if (renewed && isFirstFailure) this.reconnectNow();
   }
 
   private retryLater(): void {
     if (!this.isOpen || this.nextAttempt !== undefined) return;
-    const delayMs = retryDelayMs(this.failures++);
+    const delayMs = getRetryDelayMs(this.failureCount++);
     this.nextAttempt = setTimeout(() => this.attempt(), delayMs);
     this.connection.setState('reconnecting');
   }

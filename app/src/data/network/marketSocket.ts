@@ -8,13 +8,6 @@ import { io, type Manager, type Socket } from 'socket.io-client';
 export type MarketSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 export const ANSWER_TIMEOUT_MS = 8 * SECOND_MS;
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 8 * SECOND_MS;
-
-/** Doubles with each failure, and is spread out so that a restarted server is not met by every phone at once. */
-export const retryDelayMs = (failures: number): number =>
-  Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) *
-  (0.5 + Math.random() / 2);
 
 export function createMarketSocket(apiUrl: string): MarketSocket {
   const socket = io(apiUrl, {

@@ -12,7 +12,7 @@ export function createSocketRealtime(
     socket.timeout(ANSWER_TIMEOUT_MS);
 
   const marketRequests: RoomRequests = {
-    join: () => asking().emitWithAck('market:join'),
+    join: () => asking().emitWithAck('market:join', { compact: true }),
     leave: () => asking().emitWithAck('market:leave'),
   };
   const auctionRequests = (auctionId: string): RoomRequests => ({

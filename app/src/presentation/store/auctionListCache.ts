@@ -4,7 +4,9 @@ import {
   type AuctionDetail,
   type AuctionPage,
 } from '@kwian/core/contract/auctions/auctions';
+import type { PriceUpdate } from '@kwian/core/contract/events';
 import {
+  applyPrices,
   compareListed,
   matchesFilter,
   type ListFilter,
@@ -115,5 +117,29 @@ export function updateAuctionLists(
     });
     if (pages === previousPages) return list;
     return 'pages' in list ? { ...list, pages } : (pages[0] ?? list);
+  });
+}
+
+/** Prices move no row, so every list is updated in place. */
+export function updateListPrices(
+  client: QueryClient,
+  updates: readonly PriceUpdate[],
+): void {
+  const updatesByLot = new Map(updates.map(update => [update[0], update]));
+  const updatePage = (page: AuctionPage): AuctionPage => ({
+    ...page,
+    items: page.items.map(row => {
+      const update = updatesByLot.get(row.lotNumber);
+      return update ? applyPrices(row, update) : row;
+    }),
+  });
+  foldIntoQueries<CachedList>(client, auctionRoutes.list, list => {
+    const isAffected = getPages(list).some(page =>
+      page.items.some(row => updatesByLot.has(row.lotNumber)),
+    );
+    if (!isAffected) return list;
+    return 'pages' in list
+      ? { ...list, pages: list.pages.map(updatePage) }
+      : updatePage(list);
   });
 }

@@ -11,7 +11,6 @@ import {
   notificationRoutes,
   type Notification,
 } from '@kwian/core/contract/services/notifications';
-import { SECOND_MS } from '@kwian/core/limits';
 import {
   applyListing,
   applyPosition,
@@ -21,17 +20,14 @@ import { applyOwnUpdate } from '@kwian/core/rules/auctions/liveAuction';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../domain/device';
 import type { Realtime } from '../../domain/realtime';
-import { updateAuctionLists } from './auctionListCache';
+import { getBackgroundRefetchDelayMs } from '../../domain/reconnection';
+import { updateAuctionLists, updateListPrices } from './auctionListCache';
 import { foldIntoQueries } from './foldIntoQueries';
 import {
   invalidateQueries,
   isOnScreen,
   refetchQueries,
 } from './invalidateQueries';
-
-// After a restart every phone reconnects at once, so what is not on screen waits its turn.
-const BACKGROUND_DELAY_MS = 3 * SECOND_MS;
-const BACKGROUND_SPREAD_MS = 9 * SECOND_MS;
 
 function foldPositions(
   client: QueryClient,
@@ -100,7 +96,7 @@ function refetchAfterReconnection(
   );
   const timer = setTimeout(
     () => void refetchQueries(client, query => query.state.isInvalidated),
-    BACKGROUND_DELAY_MS + Math.random() * BACKGROUND_SPREAD_MS,
+    getBackgroundRefetchDelayMs(),
   );
   return () => clearTimeout(timer);
 }
@@ -128,6 +124,7 @@ export function followServer(
         });
       }
     }),
+    realtime.on('market:prices', updates => updateListPrices(client, updates)),
     realtime.on('market:auctions', listings => {
       for (const listing of listings) {
         updateAuctionLists(client, {

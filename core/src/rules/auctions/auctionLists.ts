@@ -4,7 +4,7 @@ import type {
   AuctionQuery,
   AuctionStatus,
 } from '../../contract/auctions/auctions';
-import type { PositionUpdate, Quote } from '../../contract/events';
+import type { PositionUpdate, PriceUpdate, Quote } from '../../contract/events';
 import { bangkokDay, bangkokDayStartMs, toIso } from '../../format/time';
 import { DAY_MS } from '../../limits';
 import { deliveryDeadlineMs } from '../orders/orderStates';
@@ -68,25 +68,56 @@ export const toEnding = (
   deliverBy: toIso(deliveryDeadlineMs(Date.parse(endsAt))),
 });
 
-/** A row with a quote applied, if the quote is for it and is newer. */
+const pickPrices = ({
+  seq,
+  bidCount,
+  highBidTHB,
+  lowestWinningTHB,
+  coveredT,
+  proceedsTHB,
+}: Auction): Partial<Auction> => ({
+  seq,
+  bidCount,
+  highBidTHB,
+  lowestWinningTHB,
+  coveredT,
+  proceedsTHB,
+});
+
+const getProgress = ({ status }: Pick<Auction, 'status'>): number =>
+  isFinished(status) ? 2 : Number(status === 'live');
+
+/** Prices are throttled apart and can overtake an opening or a later end, which still applies. */
+function mergeRows<Row extends Auction>(row: Row, pushed: Row): Row {
+  if (pushed.seq >= row.seq) return pushed;
+  const isAhead =
+    getProgress(pushed) > getProgress(row) ||
+    (pushed.status === 'live' &&
+      row.status === 'live' &&
+      pushed.endsAt > row.endsAt);
+  return isAhead ? { ...pushed, ...pickPrices(row) } : row;
+}
+
 export const applyQuote = <Row extends Auction>(
   row: Row,
   { auctionId, ...quote }: Quote,
 ): Row =>
-  auctionId === row.id && quote.seq > row.seq
-    ? { ...row, ...quote, ...toEnding(quote.endsAt) }
+  auctionId === row.id
+    ? mergeRows(row, { ...row, ...quote, ...toEnding(quote.endsAt) })
     : row;
 
 /** A pushed row is the same for every reader, so the reader's own fields are kept. */
-export function applyListing(
+export const applyListing = (
   row: Auction | undefined,
   listing: Auction,
-): Auction {
-  if (!row) return listing;
-  return listing.seq < row.seq
-    ? row
-    : { ...listing, myPosition: row.myPosition, myAutoBid: row.myAutoBid };
-}
+): Auction =>
+  row
+    ? mergeRows(row, {
+        ...listing,
+        myPosition: row.myPosition,
+        myAutoBid: row.myAutoBid,
+      })
+    : listing;
 
 export const applyPosition = (
   row: Auction,
@@ -96,3 +127,19 @@ export const applyPosition = (
   myPosition,
   myAutoBid,
 });
+
+export function applyPrices(row: Auction, update: PriceUpdate): Auction {
+  const [, seq, bidCount, highBidTHB, lowestWinningTHB, coveredT, proceedsTHB] =
+    update;
+  return seq > row.seq
+    ? {
+        ...row,
+        seq,
+        bidCount,
+        highBidTHB,
+        lowestWinningTHB,
+        coveredT,
+        proceedsTHB,
+      }
+    : row;
+}

@@ -1,6 +1,10 @@
 import assert from 'node:assert';
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
-import type { AuctionUpdate, Quote } from '@kwian/core/contract/events';
+import type {
+  AuctionUpdate,
+  PriceUpdate,
+  Quote,
+} from '@kwian/core/contract/events';
 import { toIso, toIsoOrNull } from '@kwian/core/format/time';
 import { getEntryPrice } from '@kwian/core/rules/auctions/bidding';
 import type { EngineEvent } from '@kwian/core/rules/auctions/engine/events';
@@ -8,9 +12,13 @@ import {
   getParticipantIds,
   type LiveAuctionState,
 } from '@kwian/core/rules/auctions/engine/state';
-import { kgToTonnes } from '@kwian/core/rules/common/money';
+import { kgToTonnes, satangToBaht } from '@kwian/core/rules/common/money';
 import type { CommandContext } from '../../platform/context';
-import { audienceRoom, MARKET_ROOM } from '../../platform/realtime/rooms';
+import {
+  audienceRoom,
+  COMPACT_MARKET_ROOM,
+  MARKET_ROOM,
+} from '../../platform/realtime/rooms';
 import type { AuctionQueryContext } from '../context';
 import { getBidTotals } from '../queries/exposure';
 import { listIncidents } from '../queries/incidents';
@@ -134,6 +142,27 @@ function publishQuote(
   }
 }
 
+const toPriceUpdate = (row: AuctionRow): PriceUpdate => [
+  row.lot_number,
+  row.seq,
+  row.bid_count,
+  row.high_bid_thb,
+  row.margin_price_thb,
+  kgToTonnes(row.covered_kg),
+  satangToBaht(row.proceeds_satang),
+];
+
+function publishPrices(context: PublishContext, row: AuctionRow): void {
+  publishQuote(context, row, MARKET_ROOM);
+  context.publisher.publishLatest(
+    COMPACT_MARKET_ROOM,
+    'market:prices',
+    row.id,
+    auctionIds =>
+      auctionIds.map(id => toPriceUpdate(getCurrentRow(context, id))),
+  );
+}
+
 const LISTING_EVENTS = new Set<EngineEvent['type']>([
   'opened',
   'revised',
@@ -191,7 +220,7 @@ export function publishEvents(
     publishListing(context, row);
   else if (events.some(({ type }) => TIMING_EVENTS.has(type)))
     publishQuote(context, row, audienceRoom('traders'));
-  else if (row.seq !== before.seq) publishQuote(context, row, MARKET_ROOM);
+  else if (row.seq !== before.seq) publishPrices(context, row);
 
   for (const userId of buyerIds) {
     context.publisher.publishLatest(

@@ -73,11 +73,15 @@ async function answer<Context extends ServerContext>(
     recordKey: ignoreKey,
     language: preferredLanguage(request.headers['accept-language']),
   };
-  // The session may have ended while the body was still arriving.
-  if (actor && !context.tokens.actorOf(actor.sessionId)) {
-    throw commonRefusals.unauthorized();
+  function runHandler(): unknown {
+    // The session may have ended while the body was arriving, or the read was waiting.
+    if (actor && !context.tokens.actorOf(actor.sessionId))
+      throw commonRefusals.unauthorized();
+    return runOnce(context, handler, call);
   }
-  return runOnce(context, handler, call);
+  return limit === 'reads'
+    ? context.readScheduler.schedule(caller, runHandler)
+    : runHandler();
 }
 
 function refuse(

@@ -9,6 +9,7 @@ export type Audience =
   | 'everyone';
 
 export const MARKET_ROOM = 'market';
+export const COMPACT_MARKET_ROOM = 'market-compact';
 
 export const auctionRoom = (auctionId: string): string =>
   `auction:${auctionId}`;
@@ -20,7 +21,12 @@ export const batchedRoom = (auctionId: string): string =>
 export const SECTIONS = 16;
 
 /** Rooms that may hold every socket. Like batched rooms, they have sections. */
-export const SECTIONED_ROOMS = [MARKET_ROOM, 'traders', 'everyone'];
+export const SECTIONED_ROOMS = [
+  MARKET_ROOM,
+  COMPACT_MARKET_ROOM,
+  'traders',
+  'everyone',
+];
 
 /**
  * A large room is written to a section at a time. Writing to thousands of sockets in
@@ -49,9 +55,3 @@ export function ownRooms(actor: Actor): string[] {
   }
   return [sessionRoom(actor.sessionId), ...audiences.map(audienceRoom)];
 }
-
-/** The rooms, and the socket's section of each that has sections. */
-export const addSections = (rooms: string[], section: number): string[] =>
-  rooms.flatMap(room =>
-    SECTIONED_ROOMS.includes(room) ? [room, sectionRoom(room, section)] : room,
-  );

@@ -5,7 +5,7 @@ export const QUESTIONS_CHANNEL = 'kwian:questions';
 
 /** What a gateway, which has no database and no key, asks the book. */
 export type Question =
-  | { readonly kind: 'pulse' }
+  | { readonly kind: 'heartbeat' }
   | { readonly kind: 'identify'; readonly token: string }
   | {
       readonly kind: 'watch';

@@ -67,7 +67,7 @@ export class Relay implements Outlet {
         return admission.identify(question.token);
       case 'watch':
         return admission.allowWatching(question.actor, question.auctionId);
-      case 'pulse':
+      case 'heartbeat':
         // Until it has read one entry, a gateway has no place in the stream to resume from.
         return this.sockets.to('nobody').emit('data:changed', { areas: [] });
     }

@@ -12,15 +12,15 @@ import {
 } from './questions';
 import type { RedisLink } from './redis';
 
-const PULSE_MS = 500;
-const PATIENCE_MS = 3 * SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = 500;
+const REPLY_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** The book as a gateway sees it. Calls `onGap` whenever events may have been missed. */
 export class RemoteBook implements Admission {
   private readonly replyTo = `kwian:replies:${newId()}`;
   private readonly waiting = new Map<number, (reply: Reply) => void>();
-  private readonly pulse: NodeJS.Timeout;
-  private readonly silence: NodeJS.Timeout;
+  private readonly heartbeatTimer: NodeJS.Timeout;
+  private readonly timeoutTimer: NodeJS.Timeout;
   private asked = 0;
   private epoch: string | undefined;
 
@@ -28,11 +28,17 @@ export class RemoteBook implements Admission {
     private readonly link: RedisLink,
     private readonly onGap: () => void,
   ) {
-    this.pulse = setInterval(() => this.send({ kind: 'pulse' }), PULSE_MS);
-    this.silence = setTimeout(() => this.enter(undefined), PATIENCE_MS);
+    this.heartbeatTimer = setInterval(
+      () => this.send({ kind: 'heartbeat' }),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    this.timeoutTimer = setTimeout(
+      () => this.enter(undefined),
+      REPLY_TIMEOUT_MS,
+    );
     link.redis.on('close', () => this.enter(undefined));
     link.hear(this.replyTo, (reply: Reply) => {
-      this.silence.refresh();
+      this.timeoutTimer.refresh();
       this.enter(reply.epoch);
       this.waiting.get(reply.id)?.(reply);
     });
@@ -51,8 +57,8 @@ export class RemoteBook implements Admission {
   }
 
   close(): void {
-    clearInterval(this.pulse);
-    clearTimeout(this.silence);
+    clearInterval(this.heartbeatTimer);
+    clearTimeout(this.timeoutTimer);
     this.epoch = undefined;
     this.link.close();
   }
@@ -78,7 +84,7 @@ export class RemoteBook implements Admission {
     let deadline: NodeJS.Timeout | undefined;
     const reply = await new Promise<Reply | undefined>(resolve => {
       this.waiting.set(id, resolve);
-      deadline = setTimeout(() => resolve(undefined), PATIENCE_MS);
+      deadline = setTimeout(() => resolve(undefined), REPLY_TIMEOUT_MS);
     });
     clearTimeout(deadline);
     this.waiting.delete(id);

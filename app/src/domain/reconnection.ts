@@ -1,0 +1,15 @@
+import { SECOND_MS } from '@kwian/core/limits';
+
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 8 * SECOND_MS;
+
+// After a restart every phone returns at once, so both delays are spread at random.
+
+/** Doubles with each failure. */
+export const getRetryDelayMs = (failureCount: number): number =>
+  Math.min(FIRST_RETRY_MS * 2 ** failureCount, LONGEST_RETRY_MS) *
+  (0.5 + Math.random() / 2);
+
+/** For the answers that are not on screen. */
+export const getBackgroundRefetchDelayMs = (): number =>
+  (4 + 10 * Math.random()) * SECOND_MS;
