@@ -2,6 +2,9 @@ import { AccountDriver } from './drivers/account';
 import { test } from './support/badLinkTest';
 import { expect } from './support/test';
 
+// A position is current once its list is refetched, which each connection delays at random.
+const AFTER_REFETCH = { timeout: 40_000 };
+
 test('an outbid during a link drop raises its alert, and the result replaces it', async ({
   market,
   openPhone,
@@ -20,14 +23,14 @@ test('an outbid during a link drop raises its alert, and the result replaces it'
       ]),
     );
   await expect
-    .poll(readTray)
+    .poll(readTray, AFTER_REFETCH)
     .toEqual({ watch: expect.stringMatching(/^Winning 30 t/) });
 
   link.cut();
   await expect(troubleBanner).toBeVisible();
   await market.bid(rival, lot, 30, 15_500);
   link.mend();
-  await expect.poll(readTray).toEqual({
+  await expect.poll(readTray, AFTER_REFETCH).toEqual({
     watch: expect.stringMatching(/^Winning 20 of 30 t/),
     outbid: expect.stringContaining('outbid'),
   });

@@ -36,6 +36,8 @@ export interface ForegroundService {
   /** Starts the service or updates its status. Android allows a start only in the foreground. */
   show(status: ServiceStatus): Promise<void>;
   stop(): Promise<void>;
+  /** How long the app has been in the background, sleep included. Android limits it. */
+  getBackgroundDurationMs(): number;
   onStopPress(listener: () => void): Unsubscribe;
 }
 

@@ -35,6 +35,7 @@ class FakeForegroundService {
   pressStop: () => void;
   show = jest.fn(async (status: ServiceStatus) => void (this.status = status));
   stop = async () => void (this.status = null);
+  getBackgroundDurationMs = jest.fn(() => 0);
   onStopPress(listener: () => void) {
     this.pressStop = listener;
     return () => undefined;

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import {
   AppRegistry,
+  AppState,
   DeviceEventEmitter,
   NativeModules,
   Platform,
@@ -189,6 +190,19 @@ describe('the foreground service', () => {
     await foregroundService.show(status);
     await foregroundService.stop();
     await expect(startRunner()).resolves.toBeUndefined();
+  });
+
+  it('counts the time since the app left the foreground', () => {
+    const { foregroundService } = createAlerts();
+    const [, onAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+    const now = jest.spyOn(Date, 'now').mockReturnValue(1_000);
+    onAppState('background');
+    now.mockReturnValue(61_000);
+    const inBackgroundMs = foregroundService.getBackgroundDurationMs();
+    now.mockRestore();
+    onAppState('active');
+    expect(inBackgroundMs).toBe(60_000);
+    expect(foregroundService.getBackgroundDurationMs()).toBe(0);
   });
 
   it('reports a press of its Stop action in the background', async () => {

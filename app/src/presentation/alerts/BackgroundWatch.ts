@@ -34,8 +34,6 @@ export class BackgroundWatch {
   private shownKey: string | null = null;
   private throttleTimer: ReturnType<typeof setTimeout> | undefined;
   private graceTimer: ReturnType<typeof setTimeout> | undefined;
-  // By the wall clock, since the monotonic one may stop while the phone sleeps.
-  private lastForegroundAtMs = Date.now();
   /** The lots that were watched when the buyer last pressed Stop. */
   private stoppedLotIds: string[] = [];
 
@@ -81,8 +79,6 @@ export class BackgroundWatch {
   private updateService(): void {
     const { services, lots, settings } = this.dependencies;
     const isInForeground = AppState.currentState !== 'background';
-    if (isInForeground) this.lastForegroundAtMs = Date.now();
-
     const closingLots = this.listClosingLots();
     if (closingLots.length === 0 && this.release && !isInForeground) {
       this.graceTimer ??= setTimeout(() => this.stopService(), RESULT_GRACE_MS);
@@ -93,7 +89,7 @@ export class BackgroundWatch {
     const shouldRun =
       settings.getState().isWatchEnabled &&
       closingLots.some(({ id }) => !this.stoppedLotIds.includes(id)) &&
-      Date.now() - this.lastForegroundAtMs < MAX_BACKGROUND_MS;
+      this.service.getBackgroundDurationMs() < MAX_BACKGROUND_MS;
     const isCurrent =
       services.realtime.connection.getState() === 'live' &&
       !lots.getState().isStale;

@@ -59,6 +59,7 @@ function createForegroundService(): ForegroundService {
       return Promise.resolve(show(status));
     },
     stop: () => Promise.resolve(dismiss([statusId])),
+    getBackgroundDurationMs: () => 0,
     onStopPress: () => () => undefined,
   };
 }

@@ -3,6 +3,7 @@ import notifee, {
   AndroidImportance,
   EventType,
 } from '@notifee/react-native';
+import { AppState } from 'react-native';
 import type { ForegroundService, ServiceStatus } from '../../../domain/alerts';
 import type { SubscribeToEvents } from './notifeeEvents';
 import { createTaskQueue } from './taskQueue';
@@ -42,7 +43,12 @@ export function createForegroundService(
   const enqueue = createTaskQueue();
   let isRunning = false;
   let finishRunner: (() => void) | undefined;
+  let backgroundedAtMs: number | null = null;
 
+  // By the wall clock, since the monotonic one may stop while the phone sleeps.
+  AppState.addEventListener('change', state => {
+    backgroundedAtMs = state === 'background' ? Date.now() : null;
+  });
   // React Native runs timers in the background only while this promise is pending.
   notifee.registerForegroundService(async () => {
     // The service may have been stopped before Android called its runner.
@@ -64,6 +70,8 @@ export function createForegroundService(
         finishRunner?.();
         return notifee.stopForegroundService();
       }),
+    getBackgroundDurationMs: () =>
+      backgroundedAtMs === null ? 0 : Date.now() - backgroundedAtMs,
     onStopPress: listener =>
       subscribe(({ type, detail }) => {
         const isStopAction = detail.pressAction?.id === STOP_ACTION_ID;
