@@ -110,6 +110,34 @@ test('Acceptance check 9: a sixth photo is refused, and the dispute runs through
   }
 });
 
+test("a 90 t order arrives by the truckload, and the buyer's weighing counts", async ({
+  market,
+  openPhone,
+}) => {
+  const scene = await OrderScene.in(market);
+  await scene.addLoad(await scene.won(90), { netT: 30.08 });
+  const [buyer, seller] = await Promise.all(
+    [scene.buyer, scene.seller].map(
+      async user => new OrdersDriver(await openPhone({ user })),
+    ),
+  );
+  await buyer.open();
+  await seller.open();
+
+  await seller.button('Record a load').click();
+  await seller.page.getByRole('radio', { name: 'Gross and tare' }).click();
+  await seller.page.getByRole('textbox', { name: 'Gross' }).fill('48,560');
+  await seller.page.getByRole('textbox', { name: 'Tare' }).fill('18,440');
+  await seller.button('Save load').click();
+  await expect(buyer.status).toContainText(/Awaiting delivery.*60.2 of 90 t/);
+
+  await buyer.button('Enter my weighing: Load 2').click();
+  await buyer.page.getByRole('textbox', { name: 'Weighed' }).fill('29.92');
+  await buyer.button('Save my weighing').click();
+  await expect(seller.status).toContainText('60 of 90 t');
+  await expect(seller.page.getByText('Delivered value฿960,000')).toBeVisible();
+});
+
 test('a buyer filters orders, calls the cooperative and keeps the books', async ({
   market,
   openPhone,

@@ -90,6 +90,26 @@ describe('a load', () => {
     expect(screen.getByText(/tare must be less/)).toBeTruthy();
   });
 
+  it("takes in a colleague's correction while its plate is being edited", async () => {
+    const app = sellerApp();
+    app.api.answer(orderRoutes.get, createDeliveredOrder(3.01));
+    await app.show(
+      <RecordLoadScreen
+        route={{ params: { ...route.params, loadId: 'load-1' } }}
+      />,
+    );
+    await type('Truck or weighbridge reference', '81-2345');
+    app.api.answer(orderRoutes.get, {
+      ...createDeliveredOrder(30.1),
+      revision: 2,
+    });
+    await app.emit('data:changed', { areas: ['orders'] });
+    await tap('Save load');
+    expect(app.api.callsTo(orderRoutes.correctLoad)).toMatchObject([
+      { body: { netT: 30.1, transportReference: '81-2345', revision: 2 } },
+    ]);
+  });
+
   it('is resent with its key after a lost answer, though the order shows it by then', async () => {
     const app = await openLoad();
     app.api.timeOut(orderRoutes.addLoad);

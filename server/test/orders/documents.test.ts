@@ -146,7 +146,7 @@ describe('the trade confirmation', () => {
 });
 
 it('continues a long table on further pages', async () => {
-  const rows = Array.from({ length: 100 }, (_, index) => [String(index)]);
+  const rows = Array.from({ length: 110 }, (_, index) => [String(index)]);
   const blocks = [
     { kind: 'table', columns: [{ heading: 'Bid', width: 1 }], rows },
   ];

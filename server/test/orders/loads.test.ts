@@ -228,6 +228,20 @@ describe('corrections', () => {
     expect(deliveredT).toBe(0);
   });
 
+  it('by two clerks merge, unless both change one field', async () => {
+    const { order, params } = await createLoadedOrder();
+    const correct = body =>
+      scene.seller.call(orderRoutes.correctLoad, {
+        params,
+        body: { ...body, revision: order.revision },
+      });
+    await correct({ netT: 29 });
+    expect(
+      (await correct({ netT: 30.1, transportReference: '81-2345' })).loads,
+    ).toMatchObject([{ netT: 29, transportReference: '81-2345' }]);
+    await expect(correct({ netT: 31 })).rejects.toThrow('edit_conflict');
+  });
+
   it('void a confirmation of the earlier figures', async () => {
     const { order, params } = await createLoadedOrder();
     await scene.attempt(order, 'delivered');

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { UNITS } from '../../rules/common/units';
 import { tonnes, typedNumber } from '../common/amounts';
-import { id, instant, optional, photoUrls, text } from '../common/fields';
+import {
+  baseRevision,
+  id,
+  instant,
+  optional,
+  photoUrls,
+  text,
+} from '../common/fields';
 
 export const MAX_LOADS = 100;
 /** Entries, corrections and removals together, which bounds an order's timeline. */
@@ -60,6 +67,10 @@ export const loadInput = readingInput.extend({
   photoUrls: photoUrls.default([]),
 });
 export type LoadInput = z.output<typeof loadInput>;
+
+/** With the order's `revision`, a colleague's changes to other fields are kept. */
+export const loadEditInput = loadInput.extend({ revision: baseRevision });
+export type LoadEditInput = z.output<typeof loadEditInput>;
 
 export const deliveryInput = loadInput.omit({ netT: true }).extend({
   /** The net weight of a last or only load, which the other fields then describe. */

@@ -13,6 +13,7 @@ import {
 import { decisionSchema, disputeInput, disputeSchema, side } from './dispute';
 import {
   deliveryInput,
+  loadEditInput,
   loadEntrySchema,
   loadInput,
   loadSchema,
@@ -251,7 +252,7 @@ export const orderRoutes = defineRoutes('orders', {
     path: '/coop/orders/:id/loads/:loadId',
     summary: 'Replace the figures, reference and photos of a load',
     access: ['seller'],
-    body: loadInput,
+    body: loadEditInput,
     response: orderDetailSchema,
   },
   removeLoad: {

@@ -1,6 +1,7 @@
 import type { OrderDetail } from '../../contract/orders/orders';
 import { DAY_MS } from '../../limits';
 import { tonnesToKg } from '../common/money';
+import { wasEndedByDecision } from './orderValue';
 import { sumCountedKg } from './weighing';
 
 /** A delivery that nobody has confirmed or disputed for this long counts as made. */
@@ -51,8 +52,7 @@ export function getDeliveryResult(
   if (deliveredAt === null) return null;
   const isSettled =
     order.receivedAt !== null ||
-    (order.decision?.outcome === 'seller' &&
-      order.decision.remedy?.kind !== 'extend') ||
+    wasEndedByDecision(order) ||
     (state === 'delivered' &&
       nowMs >= Date.parse(deliveredAt) + CONFIRMATION_PERIOD_MS);
   if (!isSettled) return null;

@@ -9,14 +9,24 @@ type ValuedOrder = Pick<
   | 'priceTHB'
   | 'weighedT'
   | 'deliveredAt'
+  | 'decision'
   | 'cancelledBy'
   | 'reductionTHB'
 >;
 
+/** Stays true while a later dispute, such as one over payment, is open. */
+export const wasEndedByDecision = ({
+  decision,
+}: Pick<Order, 'decision'>): boolean =>
+  decision !== null && decision.remedy?.kind !== 'extend';
+
 /** The weighed quantity once delivery is over, and the contract's until then or without a weighing. */
 export function getFinalKg(order: ValuedOrder): number {
   if (order.cancelledBy) return 0;
-  const isDeliveryOver = order.deliveredAt !== null || isFinished(order.state);
+  const isDeliveryOver =
+    order.deliveredAt !== null ||
+    isFinished(order.state) ||
+    wasEndedByDecision(order);
   return tonnesToKg((isDeliveryOver ? order.weighedT : null) ?? order.qtyT);
 }
 

@@ -144,7 +144,7 @@ function buildOutcome(order: OrderDetail, language: Language): PdfBlock[] {
         ],
         [
           { en: 'Reduction', th: 'ลดยอดตามคำตัดสิน' },
-          reductionTHB > 0 && formatBaht(reductionTHB),
+          reductionTHB > 0 && formatBaht(-reductionTHB),
         ],
         [
           { en: 'Final value', th: 'ยอดสุทธิ' },

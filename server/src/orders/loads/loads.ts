@@ -2,11 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   loadEntrySchema,
   MAX_LOADS,
+  type LoadEditInput,
   type LoadEntry,
   type LoadInput,
 } from '@kwian/core/contract/orders/loads';
 import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import { orderRefusals } from '@kwian/core/contract/refusals/orders';
+import { mergeOrRefuse } from '@kwian/core/rules/common/merge';
 import { getWeightRefusal } from '@kwian/core/rules/orders/weighing';
 import type { Seller } from '../../platform/actor';
 import type { CommandContext, WriteContext } from '../../platform/context';
@@ -83,17 +85,36 @@ export const addLoad = (
     insertLoad(context, seller, change, input),
   );
 
+function findEntryAt(
+  { timeline }: OrderDetail,
+  revision: number,
+  loadNumber: number,
+): LoadEntry | undefined {
+  return timeline
+    .filter(({ load }) => load)
+    .slice(0, revision - 1)
+    .findLast(({ by, load }) => by === 'seller' && load?.number === loadNumber)
+    ?.load;
+}
+
 export const correctLoad = (
   context: CommandContext,
   seller: Seller,
   { id, loadId }: LoadParams,
-  input: LoadInput,
+  { revision, ...input }: LoadEditInput,
 ): OrderDetail =>
   changeLoads(context, seller, id, 'load_changed', change => {
     const load = findLoad(change.order, loadId);
-    const entry = toLoadEntry(load.number, input);
-    if (isDeepStrictEqual(entry, loadEntrySchema.parse(load))) return undefined;
-    const refusal = getWeightRefusal(change.order, input, { loadId });
+    const current = loadEntrySchema.parse(load);
+    const entry = mergeOrRefuse({
+      base: revision
+        ? findEntryAt(change.order, revision, load.number)
+        : current,
+      mine: toLoadEntry(load.number, input),
+      theirs: current,
+    });
+    if (isDeepStrictEqual(entry, current)) return undefined;
+    const refusal = getWeightRefusal(change.order, entry, { loadId });
     if (refusal) throw refusal;
     saveLoad(context, seller, change, 'load_corrected', entry);
     return load.number;

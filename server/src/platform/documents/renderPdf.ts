@@ -22,7 +22,7 @@ const HEADER_FILL = '#E9EEFF';
 // In points.
 const MARGIN = 44;
 const CELL_PADDING_X = 5;
-const CELL_PADDING_Y = 2.5;
+const CELL_PADDING_Y = 1.5;
 const BLOCK_GAP = 9;
 /** A heading moves to the next page unless this much fits, so that it never ends a page. */
 const MIN_SECTION_HEIGHT = 90;

@@ -21,7 +21,7 @@ export class ModelOrder {
   isLate = false;
 
   isWeekUndisputed = false;
-  isUpheld = false;
+  wasEndedByDecision = false;
   hasLostDispute = false;
 
   constructor(
@@ -49,7 +49,7 @@ export class ModelOrder {
 
   get finalSatang() {
     if (this.isCancelled) return 0;
-    const isOver = this.deliveredAt || this.isFinished;
+    const isOver = this.deliveredAt || this.wasEndedByDecision;
     const kg = (isOver && this.weighedKg) || this.qtyKg;
     return Math.max(0, satangFor(kg, this.bid.priceTHB) - this.reductionSatang);
   }
@@ -57,7 +57,7 @@ export class ModelOrder {
   get deliveryResult() {
     if (this.isLate || this.hasLostDispute) return 'failed';
     const isSettled =
-      this.wasReceived || this.isUpheld || this.isWeekUndisputed;
+      this.wasReceived || this.wasEndedByDecision || this.isWeekUndisputed;
     if (!this.deliveredAt || !isSettled) return null;
     const timelyKg = sum(
       this.loads

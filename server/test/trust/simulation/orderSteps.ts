@@ -145,7 +145,7 @@ const decide: OrderStep = async (world, order) => {
   order.move('resolved');
   order.notify('dispute_resolved', 'buyer', 'seller');
   order.hasLostDispute ||= outcome === 'buyer';
-  order.isUpheld = outcome === 'seller' && !isExtension;
+  order.wasEndedByDecision = !isExtension;
   if (outcome === 'seller' && !order.states.includes('delivered'))
     order.isLate = false;
   order.isCancelled = remedy?.kind === 'cancel';

@@ -1,5 +1,5 @@
 import type { OrderDetail } from '@kwian/core/contract/orders/orders';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { LotDetails } from '../auction/LotDetails';
 import { DeliverySection } from './DeliverySection';
 import { DisputeSection } from './DisputeSection';
@@ -7,8 +7,17 @@ import { HandoverSection } from './HandoverSection';
 import { OrderTerms } from './OrderTerms';
 import { OrderTimeline } from './OrderTimeline';
 
+interface OrderRecordProps {
+  order: OrderDetail;
+  /** Follows the other side's contact. */
+  children?: ReactNode;
+}
+
 /** All that is known of an order, as its buyer, its cooperative and an admin read it. */
-export function OrderRecord({ order }: { order: OrderDetail }): ReactElement {
+export function OrderRecord({
+  order,
+  children,
+}: OrderRecordProps): ReactElement {
   return (
     <>
       {[...order.disputes].reverse().map(dispute => (
@@ -17,8 +26,9 @@ export function OrderRecord({ order }: { order: OrderDetail }): ReactElement {
       <OrderTerms order={order} />
       <DeliverySection order={order} />
       <HandoverSection order={order} />
-      <OrderTimeline order={order} />
+      {children}
       <LotDetails definition={order.definition} lot={order.lot} />
+      <OrderTimeline order={order} />
     </>
   );
 }

@@ -10,10 +10,7 @@ interface WeightRowsProps {
   weighedT: number;
 }
 
-export function DifferenceRow({
-  order,
-  weighedT,
-}: WeightRowsProps): ReactElement {
+function DifferenceRow({ order, weighedT }: WeightRowsProps): ReactElement {
   const { t } = useTranslation();
   const lot = useLotFormat(order.symbol);
   const label = t('orders.delivery.difference');

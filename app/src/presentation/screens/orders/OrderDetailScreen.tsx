@@ -18,7 +18,7 @@ import { useSide } from '../../hooks/orders/useSide';
 import { DeclineNotice } from './components/DeclineNotice';
 import { OrderActions } from './components/OrderActions';
 
-/** Seldom needed, so it ends the page and leaves the footer to deliveries. */
+/** Seldom needed, so it leaves the footer to deliveries. */
 function SellerDisputeButton({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,8 +56,9 @@ export function OrderDetailScreen({
             <ScreenBody>
               <OrderStatus order={order} />
               <DeclineNotice order={order} />
-              <OrderRecord order={order} />
-              {side === 'seller' && <SellerDisputeButton order={order} />}
+              <OrderRecord order={order}>
+                {side === 'seller' && <SellerDisputeButton order={order} />}
+              </OrderRecord>
               <Button
                 variant="link"
                 label={t('orders.seeAuction')}

@@ -41,7 +41,7 @@ function ReadingForm({
     loadId,
     draftKey: `reading:${loadId}`,
     // Many buyers only weigh. Without the cooperative's DRC, their wet weight would count as dry.
-    initial: load?.reading ?? {
+    saved: load?.reading ?? {
       drcPercent: load?.drcPercent,
       moisturePercent: load?.moisturePercent,
     },

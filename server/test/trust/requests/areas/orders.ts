@@ -76,7 +76,7 @@ export const examples: Record<string, Maker> = {
   ),
   'orders.get': on(stage => stage.order('awaiting_delivery')),
   'orders.deliver': on(stage => stage.order('awaiting_delivery'), {}),
-  'orders.receive': on(stage => stage.order('delivered')),
+  'orders.receive': on(stage => stage.order('delivered'), {}),
   'orders.dispute': on(stage => stage.order('delivered'), { reason }),
   'orders.answerDispute': on(stage => stage.order('disputed'), { reason }),
 };

@@ -16,7 +16,7 @@ import {
 
 interface Options extends WeighingRules {
   draftKey: string;
-  initial?: Partial<LoadEntry>;
+  saved?: Partial<LoadEntry>;
 }
 
 export interface WeighingForm extends SchemaForm<
@@ -37,23 +37,26 @@ export const toLoadInput = ({
   ...input
 }: DeliveryInput): LoadInput => ({ ...input, netT: weighedT });
 
+export const toWeighingValues = (
+  saved: Partial<LoadEntry> = {},
+): WeighingValues => ({
+  entry: 'net',
+  weighedT: String(saved.netT ?? ''),
+  grossKg: '',
+  tareKg: '',
+  drcPercent: String(saved.drcPercent ?? ''),
+  moisturePercent: String(saved.moisturePercent ?? ''),
+  transportReference: saved.transportReference ?? '',
+  photoUrls: saved.photoUrls ?? [],
+});
+
 /** The form of a load, a last load or a buyer's reading, with its draft. */
 export function useWeighingForm(currentOptions: Options): WeighingForm {
   const navigation = useNavigation();
   const [options] = useState(currentOptions);
   const [schema] = useState(() => createWeighingSchema(options));
-  const { draftKey, initial = {} } = options;
-  const form = useSchemaForm(schema, {
-    entry: 'net',
-    weighedT: String(initial.netT ?? ''),
-    grossKg: '',
-    tareKg: '',
-    drcPercent: String(initial.drcPercent ?? ''),
-    moisturePercent: String(initial.moisturePercent ?? ''),
-    transportReference: initial.transportReference ?? '',
-    photoUrls: initial.photoUrls ?? [],
-  });
-  const discardDraft = useFormDraft(draftKey, form);
+  const form = useSchemaForm(schema, toWeighingValues(options.saved));
+  const discardDraft = useFormDraft(options.draftKey, form);
 
   // Leaving waits one render, in which the form's DiscardGuard unmounts.
   const [isClosed, setClosed] = useState(false);

@@ -7,7 +7,7 @@ import { bangkokDayStartMs, toIso } from '@kwian/core/format/time';
 import { DAY_MS, MINUTE_MS } from '@kwian/core/limits';
 import { z } from 'zod';
 
-export const REMEDY_CHOICES = ['none', 'extend', 'reduce', 'cancel'] as const;
+export const REMEDY_CHOICES = ['none', 'cancel', 'reduce', 'extend'] as const;
 
 const endOfDay = calendarDay.transform(day =>
   toIso(bangkokDayStartMs(day) + DAY_MS - MINUTE_MS),

@@ -16,6 +16,7 @@ import {
 import { useOnline } from '../../../hooks/connection/useOnline';
 import { useOrderCommand } from '../../../hooks/orders/useOrderCommand';
 import { LoadFields } from './components/LoadFields';
+import { LoadMerger } from './components/LoadMerger';
 
 function LoadForm({
   order,
@@ -35,13 +36,16 @@ function LoadForm({
     order,
     loadId,
     draftKey: `load:${id}:${loadId ?? 'new'}`,
-    initial: load,
+    saved: load,
   });
 
   const save = form.submit(async values => {
     const body = toLoadInput(values);
     await (loadId
-      ? correct.mutateAsync({ params: { id, loadId }, body })
+      ? correct.mutateAsync({
+          params: { id, loadId },
+          body: { ...body, revision: order.revision },
+        })
       : add.mutateAsync({ params: { id }, body }));
     form.close();
   });
@@ -70,6 +74,7 @@ function LoadForm({
           onPress={save}
         />
       </ScreenFooter>
+      {load && <LoadMerger form={form} load={load} />}
     </>
   );
 }
