@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNITS } from '../../rules/common/units';
 import { typedNumber } from '../common/amounts';
 import { instant } from '../common/fields';
 import { defineRoutes } from '../common/route';
@@ -13,7 +14,12 @@ export type Rate = z.output<typeof rateSchema>;
 
 // The range catches a slipped decimal point, or dollars per baht.
 export const rateInputSchema = z.object({
-  thbPerUsd: typedNumber({ decimals: 4, min: 10, max: 100 }),
+  thbPerUsd: typedNumber({
+    decimals: 4,
+    min: 10,
+    max: 100,
+    unit: UNITS.bahtPerUsd,
+  }),
 });
 
 export const rateRoutes = defineRoutes('rate', {
