@@ -14,7 +14,7 @@ type Request = Sending & { path: string; query: string };
 export type Spoiler = (example: Example) => Partial<Request>;
 
 // Sound first items, so that spoiling one field of a list leaves the rest acceptable.
-const withFirstItems = body => ({
+const withFirstItems = (body = {}) => ({
   measurements: [{ parameter: 'moisture', value: 13 }],
   documents: [{ kind: 'rice_licence', url: body.idDocUrl }],
   ...body,
