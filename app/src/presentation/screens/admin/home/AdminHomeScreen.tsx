@@ -14,6 +14,7 @@ import { errorMessage } from '../../../i18n/errorMessage';
 import { CountTile } from './CountTile';
 import { FirstSteps } from './FirstSteps';
 import { MarketTools } from './MarketTools';
+import { OrderTiles } from './OrderTiles';
 
 const QUEUES = [
   {
@@ -68,6 +69,7 @@ export function AdminHomeScreen(): ReactElement {
             onPress={() => navigation.navigate(screen)}
           />
         ))}
+        <OrderTiles />
       </Row>
       {counts && counts.expiringLicences > 0 && (
         <Callout

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Gavel from 'lucide-react-native/icons/gavel';
+import Package from 'lucide-react-native/icons/package';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
@@ -17,6 +18,7 @@ import { useFormat } from '../../../i18n/useFormat';
 const TOOLS = [
   { screen: 'AdminBuyers', label: 'admin.buyers.title', icon: Users },
   { screen: 'AdminAuctions', label: 'adminMarket.auctions.title', icon: Gavel },
+  { screen: 'AdminOrders', label: 'orders.title', icon: Package },
   {
     screen: 'AdminCooperatives',
     label: 'adminMarket.cooperatives.title',
