@@ -7,14 +7,12 @@ import { MINUTE_MS } from '@kwian/core/limits';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { Client } from '../support/client';
 import { startMarket, type TestMarket } from '../support/testMarket';
-import { Desk, edit } from './desk';
+import { edit } from './desk';
 
 let market: TestMarket;
-let desk: Desk;
 let seller: Client;
 beforeAll(async () => {
   market = await startMarket();
-  desk = new Desk(market);
   ({ seller } = await market.cooperative());
 });
 afterAll(() => market.stop());

@@ -190,7 +190,7 @@ test('a suspended match is not crowded out by many others', async () => {
   expect(duplicates[0]).toMatchObject({ userId, status: 'suspended' });
 });
 
-describe('the admin record', () => {
+describe('the audit log', () => {
   test("holds each action and document view, as the buyer's history", async () => {
     const buyer = await market.pendingBuyer();
     await market.buyer();
@@ -222,6 +222,7 @@ describe('the admin record', () => {
       'DELETE FROM audit_log',
       "UPDATE audit_log SET action = 'buyer_approved'",
       "UPDATE audit_log SET note = 'Something else'",
+      'UPDATE audit_log SET actor_id = buyer_id',
       'UPDATE audit_log SET note = NULL',
       'INSERT OR REPLACE INTO audit_log SELECT * FROM audit_log',
     ]) {

@@ -3,7 +3,7 @@ import { newId } from '../../platform/database/ids';
 
 /**
  * Files a deletion request for each removed staff account whose address is `email`, since
- * they can no longer sign in to file one. Returns false if the admin record has no such address.
+ * they can no longer sign in to file one. Returns false if the audit log has no such address.
  */
 export function requestStaffErasure(
   { store, clock }: WriteContext,

@@ -21,6 +21,7 @@ function runAndResume(
   });
 }
 
+/** The profile routes that can accept terms. They need the engine, which `members` cannot import. */
 export const consentHandlers: Handler<AuctionContext>[] = [
   handle(profileRoutes.save, (context, { actor: { userId }, body, language }) =>
     runAndResume(context, userId, () =>

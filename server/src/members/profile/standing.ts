@@ -1,5 +1,5 @@
 import type { Commodity } from '@kwian/core/contract/common/fields';
-import { Refusal } from '@kwian/core/contract/common/refusal';
+import type { Refusal } from '@kwian/core/contract/common/refusal';
 import {
   TERMS_VERSION,
   type ReviewedDetails,

@@ -40,7 +40,7 @@ export function recordAdminAction(
   );
 }
 
-/** The record's triggers allow this only once the buyer's profile is gone. */
+/** The audit log's triggers allow this only once the buyer's profile is gone. */
 export function redactNotesAbout(context: WriteContext, buyerId: string): void {
   context.store.run(
     'UPDATE audit_log SET note = NULL WHERE buyer_id = ?',
