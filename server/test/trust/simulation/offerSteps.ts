@@ -77,11 +77,13 @@ const lockOn = ({ isOver, status }: ModelAuction) =>
 export async function editOffer(world: World) {
   const auction = world.someAuction(world.dice.pick(['scheduled', 'live']));
   const terms = inventTerms(world, auction.terms.symbol);
+  const growsRetiredLot =
+    terms.symbol.retired && terms.volumeKg > auction.terms.volumeKg;
   const edited = await world.ask(offerRoutes.edit, {
     by: auction.sellerId,
     params: { id: auction.id },
     body: { ...termsBody(terms), startsAt: new Date(auction.startsAt) },
-    refusal: lockOn(auction),
+    refusal: lockOn(auction) || (growsRetiredLot && 'retired_lot_cannot_grow'),
   });
   if (edited) auction.terms = terms;
 }
