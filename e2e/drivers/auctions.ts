@@ -11,6 +11,7 @@ export class AuctionsDriver {
   readonly position: Locator;
   readonly highBid: Locator;
   readonly myBids: Locator;
+  readonly winningBids: Locator;
   readonly ladder: Locator;
   readonly countdown: Locator;
 
@@ -21,7 +22,7 @@ export class AuctionsDriver {
       exact: true,
     });
     this.bidButton = page.getByRole('button', {
-      name: /^(Bid$|Bid ฿|Raise to ฿)/,
+      name: /^(Bid$|Bid placed|Bid ฿|Raise to ฿)/,
     });
     this.sheet = page.getByRole('dialog');
     this.confirmButton = this.sheet.getByRole('button', { name: /^Confirm ฿/ });
@@ -30,6 +31,9 @@ export class AuctionsDriver {
     this.myBids = page
       .getByRole('list', { name: 'My bids' })
       .getByRole('listitem');
+    this.winningBids = page
+      .getByRole('table', { name: 'Winning now' })
+      .getByRole('row');
     this.ladder = page.getByRole('table', { name: 'Latest bids' });
     this.countdown = page.getByRole('timer').first();
   }
@@ -65,6 +69,20 @@ export class AuctionsDriver {
   async bid(qtyT: number, priceTHB: number): Promise<void> {
     await this.review(qtyT, priceTHB);
     await this.confirm();
+  }
+
+  async setAutoBid(qtyT: number, maxPrice: number | string): Promise<void> {
+    await this.page
+      .getByRole('button', { name: /^(Bid for me|My maximum)/ })
+      .click();
+    await this.sheet
+      .getByRole('textbox', { name: 'Quantity' })
+      .fill(String(qtyT));
+    await this.sheet
+      .getByRole('textbox', { name: 'Maximum' })
+      .fill(String(maxPrice));
+    await this.sheet.getByRole('button', { name: /^Bid up to/ }).click();
+    await expect(this.sheet).toBeHidden();
   }
 
   async secondsLeft(): Promise<number> {

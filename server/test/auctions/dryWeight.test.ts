@@ -23,11 +23,11 @@ await market.bid(buyer, await market.offer(seller), 5, 15_000);
 
 test.each([
   [{ qtyT: 51, priceTHB: 59_000 }, 'from 1 to 50 dry t'],
-  [{ qtyT: 10, priceTHB: 57_900 }, 'is ฿58,000 per dry tonne'],
-  [{ qtyT: 10, priceTHB: 58_100 }, 'at least ฿58,200 per dry tonne'],
+  [{ qtyT: 10, priceTHB: 57_900 }, 'is ฿58.00 per dry kg'],
+  [{ qtyT: 10, priceTHB: 58_100 }, 'at least ฿58.20 per dry kg'],
   [
     { qtyT: 10, priceTHB: 59_000, replacesBidId: standing.id },
-    '฿58,000 per dry tonne and at least the 20 dry t',
+    '(฿58,000 per dry tonne) and at least the 20 dry t',
   ],
 ])('the refusal of %j says "%s"', async (body, words) => {
   const params = { id: latex.id };

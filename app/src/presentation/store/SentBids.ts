@@ -2,9 +2,9 @@ import {
   auctionRoutes,
   type AuctionDetail,
 } from '@kwian/core/contract/auctions/auctions';
-import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
-import type { SymbolSummary } from '@kwian/core/contract/symbols/definition';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import { SECOND_MS } from '@kwian/core/limits';
+import { getActiveAutoBid } from '@kwian/core/rules/auctions/bidPreview';
 import { withMyBid } from '@kwian/core/rules/auctions/liveAuction';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
@@ -13,163 +13,226 @@ import { Refused } from '../../domain/api';
 import type { Unsubscribe } from '../../domain/device';
 import type { Services } from '../../domain/services';
 import type { UserStorage } from '../../domain/session';
+import {
+  resolveAttempt,
+  sendAttempt,
+  type Attempt,
+  type AttemptOutcome,
+} from './bidAttempts';
 import { invalidateQueries } from './invalidateQueries';
 import { queryKeyOf } from './queryKeys';
 
-const ASK_AGAIN_MS = 2 * SECOND_MS;
+const RESOLVE_INTERVAL_MS = 2 * SECOND_MS;
 
-/** What the buyer is asked to confirm. Its key makes any number of sends one bid. */
-export interface Attempt {
-  auctionId: string;
-  symbol: SymbolSummary;
-  request: BidRequest;
-  idempotencyKey: string;
+export type SentBid = Attempt &
+  Pick<AttemptOutcome, 'refusal'> & {
+    /** "unknown" means that no answer came, so it may or may not have been applied. */
+    status: 'sending' | 'unknown' | 'placed' | 'not_placed';
+    /** Whether the phone had a network when the request went unanswered. */
+    hadNetwork?: boolean;
+  };
+
+interface StoredState {
+  /** At most one for each auction, kept on the phone until the buyer has seen its outcome. */
+  unacknowledgedBids: SentBid[];
 }
 
-export interface SentBid extends Attempt {
-  /** "unknown" means that no answer came, so the bid may or may not stand. */
-  fate: 'sending' | 'unknown' | 'placed' | 'not_placed';
-}
-
-interface State {
-  /** Kept on the phone until the buyer has been told the outcome. */
-  untold: SentBid[];
+interface State extends StoredState {
   /** By auction. */
   lastPlaced: Record<string, Bid>;
 }
 
-export const isUnsettled = ({ fate }: SentBid): boolean =>
-  fate === 'sending' || fate === 'unknown';
+interface Version0State {
+  untold: (Omit<Attempt & { kind: 'bid' }, 'kind'> & {
+    fate: SentBid['status'];
+  })[];
+}
+
+const migrateVersion0 = (stored: unknown): StoredState => ({
+  unacknowledgedBids: (stored as Version0State).untold.map(
+    ({ fate, ...attempt }) => ({ ...attempt, kind: 'bid', status: fate }),
+  ),
+});
+
+export const isUnsettled = ({ status }: SentBid): boolean =>
+  status === 'sending' || status === 'unknown';
 
 /** Any other 5xx may have occurred after the commit, so its outcome is unknown. */
 const isDefiniteRefusal = (error: unknown): error is Refused =>
   error instanceof Refused &&
   (error.status < 500 || error.body.code === 'bid_not_saved');
 
-/** Sends each bid once, and learns what became of it whichever screen is open, also after a restart. */
+/** The socket may be late with the same news, or may already have brought newer. */
+function applyOutcome(
+  auction: AuctionDetail,
+  { kind }: Attempt,
+  { isApplied, bid, autoBid }: AttemptOutcome,
+): AuctionDetail {
+  if (bid) return withMyBid(auction, bid);
+  if (autoBid && autoBid.setAt > (auction.myAutoBid?.setAt ?? ''))
+    return { ...auction, myAutoBid: autoBid };
+  const stopped =
+    kind === 'stop_auto_bid' && isApplied && getActiveAutoBid(auction);
+  return stopped
+    ? {
+        ...auction,
+        myAutoBid: autoBid ?? {
+          ...stopped,
+          state: 'ended',
+          endCause: 'stopped',
+        },
+      }
+    : auction;
+}
+
+/**
+ * Sends each bid, and each change to an automatic bid, once. It learns the outcome whichever
+ * screen is open, also after a restart.
+ */
 export class SentBids {
   readonly state;
-  private isAsking = false;
+  private isResolving = false;
+  private hasNetwork = true;
 
   constructor(
-    private readonly services: Pick<Services, 'api' | 'online' | 'realtime'>,
+    private readonly services: Pick<
+      Services,
+      'api' | 'online' | 'realtime' | 'device'
+    >,
     private readonly client: QueryClient,
     storage: UserStorage,
   ) {
     this.state = createStore<State>()(
-      persist((): State => ({ untold: [], lastPlaced: {} }), {
+      persist((): State => ({ unacknowledgedBids: [], lastPlaced: {} }), {
         name: 'bids',
+        version: 1,
+        migrate: migrateVersion0,
         storage: createJSONStorage(() => storage),
         skipHydration: true,
-        // If the app dies while a bid is on its way, the answer dies with it.
-        partialize: ({ untold }) => ({
-          untold: untold.map(bid =>
-            isUnsettled(bid) ? { ...bid, fate: 'unknown' } : bid,
+        // No answer can arrive after a restart.
+        partialize: ({ unacknowledgedBids }): StoredState => ({
+          unacknowledgedBids: unacknowledgedBids.map(bid =>
+            isUnsettled(bid) ? { ...bid, status: 'unknown' } : bid,
           ),
         }),
       }),
     );
   }
 
-  /** Resolves to null if no answer came. Whoever tells the buyer the outcome then calls `dismiss`. */
-  async send(attempt: Attempt): Promise<Bid | Refused | null> {
-    const { auctionId, request, idempotencyKey } = attempt;
-    this.record(attempt, 'sending');
+  /**
+   * Resolves to null if no answer came, or if nothing was sent because the auction's last request
+   * is unsettled. Whoever shows the buyer the outcome then calls `dismiss`.
+   */
+  async send(attempt: Attempt): Promise<AttemptOutcome | Refused | null> {
+    if (this.hasUnsettled(attempt.auctionId)) return null;
+    await this.save({ ...attempt, status: 'sending' });
     try {
-      const bid = await this.services.api.call(auctionRoutes.bid, {
-        params: { id: auctionId },
-        body: request,
-        idempotencyKey,
-      });
-      this.settle(attempt, bid);
-      return bid;
+      const outcome = await sendAttempt(this.services.api, attempt);
+      this.settle(attempt, outcome);
+      return outcome;
     } catch (error) {
       if (isDefiniteRefusal(error)) {
-        this.settle(attempt, null);
+        const { code, message } = error.body;
+        this.settle(attempt, { isApplied: false, refusal: { code, message } });
         return error;
       }
-      this.record(attempt, 'unknown');
-      void this.askAboutUnknown();
+      void this.save({
+        ...attempt,
+        status: 'unknown',
+        hadNetwork: this.hasNetwork,
+      });
+      void this.resolveUnknown();
       return null;
     }
   }
 
-  isSending(auctionId: string): boolean {
-    return this.untold.some(
-      bid => bid.auctionId === auctionId && bid.fate === 'sending',
+  hasUnsettled(auctionId: string): boolean {
+    return this.bids.some(
+      bid => bid.auctionId === auctionId && isUnsettled(bid),
     );
   }
 
-  dismiss({ auctionId }: Attempt): void {
-    this.state.setState({ untold: this.besides(auctionId) });
+  dismiss({ idempotencyKey }: Attempt): void {
+    void this.write({
+      unacknowledgedBids: this.bids.filter(
+        bid => bid.idempotencyKey !== idempotencyKey,
+      ),
+    });
   }
 
   onSettled(listener: (bid: SentBid) => void): Unsubscribe {
-    return this.state.subscribe(({ untold }, before) =>
-      untold
-        .filter(bid => !isUnsettled(bid) && !before.untold.includes(bid))
+    return this.state.subscribe(({ unacknowledgedBids }, before) =>
+      unacknowledgedBids
+        .filter(
+          bid => !isUnsettled(bid) && !before.unacknowledgedBids.includes(bid),
+        )
         .forEach(bid => listener(bid)),
     );
   }
 
   /** Keeps asking about unanswered bids. Asking never places one. */
   keepAsking(): Unsubscribe {
-    const ask = (): void => void this.askAboutUnknown();
-    const timer = setInterval(ask, ASK_AGAIN_MS);
-    const stopListening = this.services.online.subscribe(ask);
-    ask();
+    const { online, device } = this.services;
+    const resolve = (): void => void this.resolveUnknown();
+    const timer = setInterval(resolve, RESOLVE_INTERVAL_MS);
+    const subscriptions = [
+      online.subscribe(resolve),
+      device.network.onChange(hasNetwork => (this.hasNetwork = hasNetwork)),
+    ];
+    resolve();
     return () => {
       clearInterval(timer);
-      stopListening();
+      subscriptions.forEach(unsubscribe => unsubscribe());
     };
   }
 
-  private get untold(): SentBid[] {
-    return this.state.getState().untold;
+  private get bids(): SentBid[] {
+    return this.state.getState().unacknowledgedBids;
   }
 
-  private besides(auctionId: string): SentBid[] {
-    return this.untold.filter(bid => bid.auctionId !== auctionId);
-  }
-
-  private async askAboutUnknown(): Promise<void> {
+  private async resolveUnknown(): Promise<void> {
     const { api, online } = this.services;
-    if (this.isAsking || !online.getState()) return;
-    this.isAsking = true;
+    if (this.isResolving || !online.getState()) return;
+    this.isResolving = true;
     await Promise.allSettled(
-      this.untold
-        .filter(({ fate }) => fate === 'unknown')
-        .map(async attempt => {
-          const { bid } = await api.call(auctionRoutes.resolveBid, {
-            params: { id: attempt.auctionId },
-            body: { idempotencyKey: attempt.idempotencyKey },
-          });
-          this.settle(attempt, bid);
-        }),
+      this.bids
+        .filter(({ status }) => status === 'unknown')
+        .map(async bid => this.settle(bid, await resolveAttempt(api, bid))),
     );
-    this.isAsking = false;
+    this.isResolving = false;
   }
 
-  private settle(attempt: Attempt, bid: Bid | null): void {
-    if (bid) {
-      this.client.setQueryData<AuctionDetail>(
-        queryKeyOf(auctionRoutes.get, { params: { id: bid.auctionId } }),
-        auction => auction && withMyBid(auction, bid),
-      );
-      this.state.setState(({ lastPlaced }) => ({
-        lastPlaced: { ...lastPlaced, [bid.auctionId]: bid },
-      }));
-    }
-    this.record(attempt, bid ? 'placed' : 'not_placed');
+  private settle(attempt: Attempt, outcome: AttemptOutcome): void {
+    const { auctionId } = attempt;
+    const { isApplied, bid, refusal } = outcome;
+    this.client.setQueryData<AuctionDetail>(
+      queryKeyOf(auctionRoutes.get, { params: { id: auctionId } }),
+      auction => auction && applyOutcome(auction, attempt, outcome),
+    );
+    if (bid)
+      void this.write({
+        lastPlaced: { ...this.state.getState().lastPlaced, [auctionId]: bid },
+      });
+    void this.save({
+      ...attempt,
+      status: isApplied ? 'placed' : 'not_placed',
+      refusal,
+    });
     // With the socket up, the outcome arrives as events.
     if (this.services.realtime.connection.getState() !== 'live') {
       void invalidateQueries(this.client, { areas: ['auctions', 'bids'] });
     }
   }
 
-  private record(attempt: Attempt, fate: SentBid['fate']): void {
-    this.state.setState({
-      untold: [...this.besides(attempt.auctionId), { ...attempt, fate }],
-    });
+  private save(bid: SentBid): Promise<unknown> {
+    const others = this.bids.filter(
+      ({ auctionId }) => auctionId !== bid.auctionId,
+    );
+    return this.write({ unacknowledgedBids: [...others, bid] });
+  }
+
+  /** Resolves once stored. A phone whose storage is full can still bid, with the keys in memory. */
+  private write(changes: Partial<State>): Promise<unknown> {
+    return Promise.allSettled([this.state.setState(changes)]);
   }
 }

@@ -8,6 +8,7 @@ import {
 } from '../members/cooperatives';
 import { clearingPriceSchema } from '../symbols/clearingPrice';
 import {
+  measurementSchema,
   symbolSummarySchema,
   symbolVersionSchema,
 } from '../symbols/definition';
@@ -64,6 +65,8 @@ export const auctionSchema = z.object({
   cooperativeId: id,
   symbol: symbolSummarySchema,
   cooperative: cooperativeSummarySchema,
+  /** The lot's DRC, moisture or first measurement. Absent if it has none. */
+  keyMeasurement: measurementSchema.extend({ unit: z.string() }).optional(),
   status: auctionStatus,
   startsAt: instant,
   endsAt: instant,

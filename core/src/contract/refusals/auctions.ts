@@ -1,6 +1,10 @@
 import { formatBaht, formatNumber } from '../../format/numbers';
+import {
+  describePrice,
+  describeTonnes,
+  type LotUnits,
+} from '../../format/prices';
 import { formatBangkok } from '../../format/time';
-import type { Localized } from '../../language';
 import { defineRefusals, type RefusalReason } from '../common/refusal';
 import type { WeightBasis } from '../symbols/definition';
 
@@ -8,20 +12,6 @@ interface RaisedBid {
   priceTHB: number;
   winningT: number;
 }
-
-const perTonne = (priceTHB: number, basis?: WeightBasis): Localized => {
-  const price = formatBaht(priceTHB);
-  return basis === 'dry'
-    ? { en: `${price} per dry tonne`, th: `ตันแห้งละ ${price}` }
-    : { en: `${price} per tonne`, th: `ตันละ ${price}` };
-};
-
-const inTonnes = (qtyT: number, basis?: WeightBasis): Localized => {
-  const figure = formatNumber(qtyT);
-  return basis === 'dry'
-    ? { en: `${figure} dry t`, th: `${figure} ตันแห้ง` }
-    : { en: `${figure} t`, th: `${figure} ตัน` };
-};
 
 const NOTHING_TO_RAISE: RefusalReason = {
   status: 409,
@@ -31,18 +21,18 @@ const NOTHING_TO_RAISE: RefusalReason = {
 
 function tooSmallARaise(
   { priceTHB, winningT }: RaisedBid,
-  basis?: WeightBasis,
+  units?: LotUnits,
 ): RefusalReason {
-  const price = perTonne(priceTHB, basis);
-  const tonnes = inTonnes(winningT, basis);
+  const price = describePrice(priceTHB, units);
+  const tonnes = describeTonnes(winningT, units?.weightBasis);
   const en = `A raise needs a price above ${price.en}`;
-  const th = `การเพิ่มราคาต้องเสนอสูงกว่า${price.th}`;
+  const th = `การเพิ่มราคาต้องเสนอสูงกว่า ${price.th}`;
   return winningT === 0
     ? { status: 409, en, th }
     : {
         status: 409,
         en: `${en} and at least the ${tonnes.en} that you are winning`,
-        th: `${th} และไม่น้อยกว่า ${tonnes.th}ที่คุณนำอยู่`,
+        th: `${th} และไม่น้อยกว่า ${tonnes.th} ที่คุณนำอยู่`,
       };
 }
 
@@ -97,24 +87,24 @@ export const auctionRefusals = defineRefusals({
     status: 422,
     field: 'qtyT',
     details: { minT, maxT },
-    en: `The quantity must be from ${formatNumber(minT)} to ${inTonnes(maxT, basis).en}`,
-    th: `ปริมาณต้องอยู่ระหว่าง ${formatNumber(minT)} ถึง ${inTonnes(maxT, basis).th}`,
+    en: `The quantity must be from ${formatNumber(minT)} to ${describeTonnes(maxT, basis).en}`,
+    th: `ปริมาณต้องอยู่ระหว่าง ${formatNumber(minT)} ถึง ${describeTonnes(maxT, basis).th}`,
   }),
-  below_minimum: (minPriceTHB: number, basis?: WeightBasis) => ({
+  below_minimum: (minPriceTHB: number, units?: LotUnits) => ({
     status: 422,
     field: 'priceTHB',
     details: { minPriceTHB },
-    en: `The minimum price is ${perTonne(minPriceTHB, basis).en}`,
-    th: `ราคาขั้นต่ำคือ${perTonne(minPriceTHB, basis).th}`,
+    en: `The minimum price is ${describePrice(minPriceTHB, units).en}`,
+    th: `ราคาขั้นต่ำ ${describePrice(minPriceTHB, units).th}`,
   }),
-  invalid_raise: (raised?: RaisedBid, basis?: WeightBasis) =>
-    raised ? tooSmallARaise(raised, basis) : NOTHING_TO_RAISE,
-  price_too_low: (neededTHB: number, basis?: WeightBasis) => ({
+  invalid_raise: (raised?: RaisedBid, units?: LotUnits) =>
+    raised ? tooSmallARaise(raised, units) : NOTHING_TO_RAISE,
+  price_too_low: (neededTHB: number, units?: LotUnits) => ({
     status: 409,
     field: 'priceTHB',
     details: { neededTHB },
-    en: `Bid at least ${perTonne(neededTHB, basis).en} to win this quantity`,
-    th: `ต้องเสนออย่างน้อย${perTonne(neededTHB, basis).th} จึงจะได้ปริมาณนี้`,
+    en: `Bid at least ${describePrice(neededTHB, units).en} to win this quantity`,
+    th: `ต้องเสนออย่างน้อย ${describePrice(neededTHB, units).th} จึงจะได้ปริมาณนี้`,
   }),
   bid_abandoned: () => ({
     status: 409,

@@ -1,41 +1,84 @@
-import type { AuctionDetail } from '../../contract/auctions/auctions';
-import type { Bid, BidRequest } from '../../contract/auctions/bids';
+import type { Auction, AuctionDetail } from '../../contract/auctions/auctions';
+import type { AutoBid, AutoBidRequest } from '../../contract/auctions/autoBids';
+import type {
+  BidRequest,
+  BidTotals,
+  Position,
+} from '../../contract/auctions/bids';
 import { Refusal } from '../../contract/common/refusal';
+import { auctionRefusals } from '../../contract/refusals/auctions';
+import type { PriceUnit } from '../../format/prices';
 import {
   kgToTonnes,
   satangToBaht,
   tonnesToKg,
+  totalSatang,
   totalTHB,
 } from '../common/money';
-import { allocate, byRank, valueSatang, type RankedBid } from './allocation';
-import { judgeBid, lowestPriceToWin, type BiddingTerms } from './bidding';
+import { allocate, valueSatang, type Fill, type RankedBid } from './allocation';
+import {
+  judgeAutoBid,
+  judgeBid,
+  lowestPriceToWin,
+  type BiddingTerms,
+} from './bidding';
+import type { Book } from './book';
 import { toBook, toRanked } from './liveAuction';
 import { isStanding } from './ownBids';
+import {
+  getBidWarning,
+  getMaximumWarning,
+  type PriceWarning,
+} from './priceWarning';
 
-export const SECOND_LOOK_PERCENT = 20;
-
-export interface BidPreview {
+export interface CommitmentPreview {
   /** What the server would say to this price and quantity, as the book stands. */
   refusal?: Refusal;
+  warning?: PriceWarning;
+  /** What the buyer would owe in this lot if every rival were withdrawn. */
+  mostOwedTHB: number;
+  /** How much more of the trading limit this takes. Negative if it frees some. */
+  addedExposureTHB: number;
+}
+
+export type Holding = Pick<Position, 'winningT' | 'winningTHB'>;
+
+export interface BidPreview extends CommitmentPreview {
+  /** What this bid gets before any automatic bid answers it. */
   winsT: number;
   /** The whole quantity at this price. */
   totalTHB: number;
-  /** This bid and the buyer's other standing ones, if every rival were withdrawn. */
-  mostOwedTHB: number;
-  goingPriceTHB: number;
-  farAboveGoing: boolean;
+  before: Holding;
+  after: Holding;
+  /** The tonnes that it takes from the buyer's other bids. */
+  displacedOwnT: number;
 }
 
-export const getTerms = (auction: AuctionDetail): BiddingTerms => ({
+export const getTerms = (
+  auction: AuctionDetail,
+  priceUnit?: PriceUnit,
+): BiddingTerms => ({
   minBidKg: tonnesToKg(auction.minBidT),
   minPriceTHB: auction.minPriceTHB,
   tickTHB: auction.tickTHB,
   outbidRule: auction.outbidRule,
   commodity: auction.symbol.commodity,
   weightBasis: auction.symbol.weightBasis,
+  priceUnit,
 });
 
-function raisedBid(
+export const getActiveAutoBid = ({
+  myAutoBid,
+}: Pick<Auction, 'myAutoBid'>): AutoBid | undefined =>
+  myAutoBid && myAutoBid.state !== 'ended' ? myAutoBid : undefined;
+
+/** The price to beat under the lot's outbid rule, or the minimum before there is one. */
+const getGoingPrice = (auction: Auction): number =>
+  (auction.outbidRule === 'lowest'
+    ? auction.lowestWinningTHB
+    : auction.highBidTHB) ?? auction.minPriceTHB;
+
+function findRaisedBid(
   auction: AuctionDetail,
   replacesBidId: string | undefined,
 ): RankedBid | null | undefined {
@@ -44,37 +87,50 @@ function raisedBid(
   return bid && isStanding(bid) ? toRanked(bid) : null;
 }
 
-/** The high bid, or the minimum before there is one. */
-export const goingPrice = (auction: AuctionDetail): number =>
-  auction.highBidTHB ?? auction.minPriceTHB;
+const getOwnBids = (auction: AuctionDetail): RankedBid[] =>
+  auction.myBids.filter(isStanding).map(toRanked);
 
-export function previewBid(
+const getFills = (book: Book, bids: RankedBid[]): Fill[] =>
+  bids.map(bid => ({ bid, filledKg: book.fillKg(bid) }));
+
+const sumFilledKg = (fills: Fill[]): number =>
+  fills.reduce((kg, fill) => kg + fill.filledKg, 0);
+
+const toHolding = (fills: Fill[]): Holding => ({
+  winningT: kgToTonnes(sumFilledKg(fills)),
+  winningTHB: satangToBaht(valueSatang(fills)),
+});
+
+/** An automatic bid replaces the standing bid, so the two never add up. */
+const getMostOwedSatang = (
+  auction: Auction,
+  bids: RankedBid[],
+  autoBid?: AutoBidRequest,
+): number =>
+  Math.max(
+    valueSatang(allocate(bids, tonnesToKg(auction.volumeT))),
+    autoBid ? totalSatang(tonnesToKg(autoBid.qtyT), autoBid.maxPriceTHB) : 0,
+  );
+
+function previewExposure(
   auction: AuctionDetail,
-  { priceTHB, qtyT, replacesBidId }: BidRequest,
-): BidPreview {
-  const book = toBook(auction);
-  const bid = { seq: auction.seq + 1, priceTHB, qtyKg: tonnesToKg(qtyT) };
-  const raises = raisedBid(auction, replacesBidId);
-  const verdict = judgeBid(getTerms(auction), book, { ...bid, raises });
-  const others = auction.myBids
-    .filter(other => isStanding(other) && other.id !== replacesBidId)
-    .map(toRanked);
-  const goingPriceTHB = goingPrice(auction);
+  bids: RankedBid[],
+  autoBid?: AutoBidRequest,
+): Pick<CommitmentPreview, 'mostOwedTHB' | 'addedExposureTHB'> {
+  const beforeSatang = getMostOwedSatang(
+    auction,
+    getOwnBids(auction),
+    getActiveAutoBid(auction),
+  );
+  const afterSatang = getMostOwedSatang(auction, bids, autoBid);
   return {
-    ...(verdict instanceof Refusal
-      ? { refusal: verdict, winsT: 0 }
-      : { winsT: kgToTonnes(verdict) }),
-    totalTHB: totalTHB(qtyT, priceTHB),
-    mostOwedTHB: satangToBaht(
-      valueSatang(allocate([...others, bid], book.volumeKg)),
-    ),
-    goingPriceTHB,
-    farAboveGoing: priceTHB * 100 > goingPriceTHB * (100 + SECOND_LOOK_PERCENT),
+    mostOwedTHB: satangToBaht(afterSatang),
+    addedExposureTHB: satangToBaht(afterSatang - beforeSatang),
   };
 }
 
-/** The lowest price at which the reader wins the whole of `qtyT`. */
-export const lowestWinningPrice = (
+/** The lowest price at which a bid of the reader's gets the whole of `qtyT`. */
+export const getNeededPrice = (
   auction: AuctionDetail,
   qtyT: number,
   replacesBidId?: string,
@@ -83,19 +139,100 @@ export const lowestWinningPrice = (
     getTerms(auction),
     toBook(auction),
     tonnesToKg(qtyT),
-    raisedBid(auction, replacesBidId) ?? undefined,
+    findRaisedBid(auction, replacesBidId) ?? undefined,
   );
 
-/** The bid that the app raises by default: the reader's weakest, which is outbid first. */
-export const bidToRaise = (auction: AuctionDetail): Bid | undefined =>
-  auction.myBids.filter(isStanding).sort(byRank).pop();
-
-/** What the bid box opens at: the whole lot or the raised bid's quantity, at the lowest price that wins it. */
-export function suggestBid(auction: AuctionDetail, raised?: Bid): BidRequest {
-  const qtyT = raised?.qtyT ?? auction.volumeT;
-  return {
-    priceTHB: lowestWinningPrice(auction, qtyT, raised?.id),
-    qtyT,
-    replacesBidId: raised?.id,
+export function previewBid(
+  auction: AuctionDetail,
+  request: BidRequest,
+  priceUnit?: PriceUnit,
+): BidPreview {
+  const { priceTHB, qtyT, replacesBidId } = request;
+  const book = toBook(auction);
+  const bid = { seq: auction.seq + 1, priceTHB, qtyKg: tonnesToKg(qtyT) };
+  const raises = findRaisedBid(auction, replacesBidId);
+  const verdict = judgeBid(getTerms(auction, priceUnit), book, {
+    ...bid,
+    raises,
+  });
+  const ownBids = getOwnBids(auction);
+  const otherBids = ownBids.filter(({ seq }) => seq !== raises?.seq);
+  const before = toHolding(getFills(book, ownBids));
+  const amounts = {
+    ...previewExposure(auction, [...otherBids, bid]),
+    totalTHB: totalTHB(qtyT, priceTHB),
+    before,
   };
+  if (verdict instanceof Refusal)
+    return {
+      ...amounts,
+      refusal: verdict,
+      winsT: 0,
+      after: before,
+      displacedOwnT: 0,
+    };
+
+  // The app's book holds winners only, so an outbid bid is not there to be removed.
+  const nextBook = book.replaceBids(
+    raises && book.fillKg(raises) > 0 ? [raises] : [],
+    [bid],
+  );
+  return {
+    ...amounts,
+    warning: getBidWarning(request, {
+      neededTHB: getNeededPrice(auction, qtyT, replacesBidId),
+      tickTHB: auction.tickTHB,
+    }),
+    winsT: kgToTonnes(verdict),
+    after: toHolding(getFills(nextBook, [...otherBids, bid])),
+    displacedOwnT: kgToTonnes(
+      sumFilledKg(getFills(book, otherBids)) -
+        sumFilledKg(getFills(nextBook, otherBids)),
+    ),
+  };
+}
+
+export function previewAutoBid(
+  auction: AuctionDetail,
+  request: AutoBidRequest,
+  priceUnit?: PriceUnit,
+): CommitmentPreview {
+  const { maxPriceTHB, qtyT } = request;
+  const standingBids = getOwnBids(auction);
+  const refusal = judgeAutoBid(getTerms(auction, priceUnit), toBook(auction), {
+    maxPriceTHB,
+    qtyKg: tonnesToKg(qtyT),
+    standingBids,
+  });
+  return {
+    ...previewExposure(auction, standingBids, request),
+    refusal,
+    warning: refusal
+      ? undefined
+      : getMaximumWarning(
+          { priceTHB: maxPriceTHB, qtyT },
+          getGoingPrice(auction),
+        ),
+  };
+}
+
+/** What the commitment leaves of the trading limit. Undefined without one. */
+export function getHeadroomAfter(
+  { addedExposureTHB }: CommitmentPreview,
+  totals: BidTotals | undefined,
+): number | undefined {
+  const headroomTHB = totals?.headroomTHB ?? null;
+  return headroomTHB === null ? undefined : headroomTHB - addedExposureTHB;
+}
+
+/** The server's refusal of a commitment that does not fit the trading limit. */
+export function checkHeadroom(
+  { addedExposureTHB }: CommitmentPreview,
+  totals: BidTotals | undefined,
+): Refusal | undefined {
+  const { headroomTHB = null, limitTHB = null } = totals ?? {};
+  if (headroomTHB === null || limitTHB === null) return undefined;
+  return addedExposureTHB > Math.max(0, headroomTHB)
+    ? auctionRefusals.over_limit(headroomTHB, limitTHB)
+    : undefined;
 }

@@ -1,20 +1,17 @@
 import type { OutbidRule } from '../../contract/auctions/saleTerms';
-import type { Commodity } from '../../contract/common/fields';
 import type { Refusal } from '../../contract/common/refusal';
 import { auctionRefusals } from '../../contract/refusals/auctions';
-import type { WeightBasis } from '../../contract/symbols/definition';
+import type { LotUnits } from '../../format/prices';
 import { kgToTonnes } from '../common/money';
 import type { RankedBid } from './allocation';
 import type { Book } from './book';
 
-export interface BiddingTerms {
+/** The units are those of the refusals' messages. */
+export interface BiddingTerms extends LotUnits {
   readonly minBidKg: number;
   readonly minPriceTHB: number;
   readonly tickTHB: number;
   readonly outbidRule: OutbidRule;
-  /** These two give the units in refusals. */
-  readonly weightBasis?: WeightBasis;
-  readonly commodity?: Commodity;
 }
 
 interface Proposal {
@@ -49,7 +46,7 @@ export function checkLotLimits(
     );
   }
   if (priceTHB < terms.minPriceTHB) {
-    return auctionRefusals.below_minimum(terms.minPriceTHB, terms.weightBasis);
+    return auctionRefusals.below_minimum(terms.minPriceTHB, terms);
   }
   return undefined;
 }
@@ -65,7 +62,7 @@ function checkRaise(
         priceTHB: raises.priceTHB,
         winningT: kgToTonnes(book.fillKg(raises)),
       },
-      terms.weightBasis,
+      terms,
     );
   }
   return undefined;
@@ -92,7 +89,7 @@ export function judgeBid(
   const weakest = book.findWeakestWinner(raises);
   const displaces = weakest !== undefined && priceTHB > weakest.priceTHB;
   return displaces || availableKg === 0
-    ? auctionRefusals.price_too_low(neededTHB, terms.weightBasis)
+    ? auctionRefusals.price_too_low(neededTHB, terms)
     : availableKg;
 }
 
@@ -130,6 +127,6 @@ export function judgeAutoBid(
   if (refusal) return refusal;
   const neededTHB = getEntryPrice(terms, book);
   return getFreeKg(book, standing) === 0 && maxPriceTHB < neededTHB
-    ? auctionRefusals.price_too_low(neededTHB, terms.weightBasis)
+    ? auctionRefusals.price_too_low(neededTHB, terms)
     : undefined;
 }

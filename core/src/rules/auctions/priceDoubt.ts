@@ -7,7 +7,7 @@ const LEAST_LIKELY_THB = 1000;
 const FAR_FROM_MARKET = 2;
 
 /** A price as typed, per tonne or per kilogram. */
-export const priceFigure = typedNumber({
+const priceFigure = typedNumber({
   ...PRICE_RULES,
   decimals: 3,
   min: 0.001,
@@ -33,16 +33,4 @@ export function priceDoubt(
   if (figure > lastPriceTHB * FAR_FROM_MARKET)
     return { kind: 'far_above', lastPriceTHB };
   return undefined;
-}
-
-/** The price per tonne that a bidder means, if their figure is near the going price only when read per kilogram. */
-export function readAsPerKg(
-  typed: unknown,
-  goingPriceTHB: number,
-): number | undefined {
-  const doubt = priceDoubt(typed, goingPriceTHB);
-  return doubt?.kind === 'per_kg' &&
-    !priceDoubt(doubt.perTonneTHB, goingPriceTHB)
-    ? doubt.perTonneTHB
-    : undefined;
 }

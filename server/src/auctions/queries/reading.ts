@@ -17,12 +17,14 @@ import { toIso, toIsoOrNull } from '@kwian/core/format/time';
 import type { Margin } from '@kwian/core/rules/auctions/allocation';
 import type { AuctionTiming } from '@kwian/core/rules/auctions/auctionTime';
 import type { BiddingTerms } from '@kwian/core/rules/auctions/bidding';
+import { findKeyMeasurement } from '@kwian/core/rules/auctions/keyMeasurement';
 import { kgToTonnes, satangToBaht } from '@kwian/core/rules/common/money';
 import { deliveryDeadlineMs } from '@kwian/core/rules/orders/orderStates';
 import { cooperativeSummary } from '../../members/cooperatives/reading';
 import type { Actor } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
-import { symbolSummary } from '../../symbols/versions';
+import { getLot } from '../../symbols/lot';
+import { symbolSummary, symbolVersion } from '../../symbols/versions';
 import type { AuctionQueryContext } from '../context';
 
 export interface SaleTermsRow {
@@ -171,6 +173,10 @@ export const toAuction = (context: QueryContext, row: AuctionRow): Auction => ({
   cooperativeId: row.cooperative_id,
   symbol: symbolOf(context, row),
   cooperative: cooperativeSummary(context, row.cooperative_id),
+  keyMeasurement: findKeyMeasurement(
+    getLot(context, row.id).measurements,
+    symbolVersion(context, row.symbol_id, row.symbol_version).limits,
+  ),
   startsAt: toIso(row.starts_at),
   deliverBy: toIso(deliveryDeadlineMs(row.ends_at)),
   volumeT: kgToTonnes(row.volume_kg),

@@ -1,11 +1,12 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import type { FilledBid } from '@kwian/core/contract/auctions/bids';
-import { formatBahtPerKg } from '@kwian/core/format/numbers';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
+import { i18n } from '../../i18n/i18n';
 import { useFormat, type Format } from '../../i18n/useFormat';
-import { useLotFormat } from '../../i18n/useLotFormat';
+import type { LotFormat } from '../../i18n/useLotFormat';
 import type { ColorName } from '../../theme/colors';
 import { makeStyles } from '../../theme/theme';
 import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
@@ -27,14 +28,14 @@ interface LadderRowProps {
   bid: FilledBid;
   /** What to call the bidder, if it is the reader. */
   ownName: string | undefined;
-  showsPricePerKg: boolean;
+  lot: LotFormat;
   format: Format;
 }
 
 const LadderRow = memo(function LadderRow({
   bid,
   ownName,
-  showsPricePerKg,
+  lot,
   format,
 }: LadderRowProps): ReactElement {
   const styles = useStyles();
@@ -57,16 +58,18 @@ const LadderRow = memo(function LadderRow({
         {ownName ?? bid.bidderCode}
       </AppText>
       <AppText {...CELL} color={fillColor(bid)} style={styles.fill}>
-        {`${format.number(bid.filledT)} / ${format.number(bid.qtyT)}`}
+        {bid.isVoided
+          ? i18n.t('auctions.position.voided')
+          : `${format.number(bid.filledT)} / ${format.number(bid.qtyT)}`}
       </AppText>
-      <AppText {...CELL} variant="label" color={color} style={styles.price}>
-        {format.baht(bid.priceTHB)}
+      <AppText
+        {...CELL}
+        variant="label"
+        color={color}
+        style={[styles.price, bid.isVoided && styles.voided]}
+      >
+        {lot.amount(bid.priceTHB)}
       </AppText>
-      {showsPricePerKg && (
-        <AppText {...CELL} color={color} style={styles.pricePerKg}>
-          {formatBahtPerKg(bid.priceTHB)}
-        </AppText>
-      )}
     </View>
   );
 });
@@ -80,11 +83,10 @@ export const BidLadder = memo(function BidLadder({
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { unit } = useLotFormat(auction.symbol);
+  const lot = useQuoteFormat(auction.symbol);
   if (auction.ladder.length === 0)
     return <AppText color="muted">{t('auctions.ladder.empty')}</AppText>;
 
-  const showsPricePerKg = auction.symbol.commodity === 'rubber';
   const you = t('auctions.ladder.you');
   return (
     <View role="table" aria-label={t('auctions.ladder.title')}>
@@ -96,14 +98,11 @@ export const BidLadder = memo(function BidLadder({
           {t('auctions.ladder.bidder')}
         </AppText>
         <AppText {...HEADING} style={styles.fill}>
-          {t('auctions.ladder.fill', { unit })}
+          {t('auctions.ladder.fill', { unit: lot.unit })}
         </AppText>
-        <AppText {...HEADING} style={styles.price}>{`฿/${unit}`}</AppText>
-        {showsPricePerKg && (
-          <AppText {...HEADING} style={styles.pricePerKg}>
-            {t('auctions.ladder.pricePerKg')}
-          </AppText>
-        )}
+        <AppText {...HEADING} style={styles.price}>
+          {lot.formatPriceUnit()}
+        </AppText>
       </View>
       {/* Keyed by index: in a burst, updating the rows costs less than remounting them. */}
       {auction.ladder.map((bid, index) => (
@@ -111,7 +110,7 @@ export const BidLadder = memo(function BidLadder({
           key={index}
           bid={bid}
           ownName={bid.bidderCode === auction.myBidderCode ? you : undefined}
-          showsPricePerKg={showsPricePerKg}
+          lot={lot}
           format={format}
         />
       ))}
@@ -133,6 +132,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
   time: { minWidth: 62, paddingRight: space.xs },
   bidder: { minWidth: 44 },
   fill: { flex: 1, textAlign: 'right' },
-  price: { minWidth: 64, paddingLeft: space.xs, textAlign: 'right' },
-  pricePerKg: { minWidth: 52, paddingLeft: space.xs, textAlign: 'right' },
+  price: { minWidth: 80, paddingLeft: space.xs, textAlign: 'right' },
+  voided: { textDecorationLine: 'line-through' },
 }));

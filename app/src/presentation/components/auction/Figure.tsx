@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../display/AppText';
 
@@ -9,7 +9,11 @@ interface FigureProps {
 }
 
 /** A small label over its value. */
-export function Figure({ label, value, hint }: FigureProps): ReactElement {
+export const Figure = memo(function Figure({
+  label,
+  value,
+  hint,
+}: FigureProps): ReactElement {
   return (
     <View>
       <AppText variant="caption" color="muted">
@@ -23,4 +27,4 @@ export function Figure({ label, value, hint }: FigureProps): ReactElement {
       ) : null}
     </View>
   );
-}
+});

@@ -1,4 +1,3 @@
-import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { EXTENSION_MS } from '@kwian/core/rules/auctions/auctionTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,23 +6,25 @@ import { useServerTime } from '../../hooks/connection/useServerNow';
 import { makeStyles } from '../../theme/theme';
 import { Countdown } from '../data/Countdown';
 import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
-import { usePhase } from './usePhase';
+import { usePhase, type Timing } from './usePhase';
 
 /** The countdown sits in the header, so it stays in view while scrolling and typing. */
 export function HeaderClock({
   auction,
 }: {
-  auction: Auction;
+  auction: Timing;
 }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const phase = usePhase(auction);
   const isLastMinute = useServerTime(
-    nowMs => Date.parse(auction.endsAt) - nowMs <= EXTENSION_MS,
+    nowMs =>
+      !auction.heldAt && Date.parse(auction.endsAt) - nowMs <= EXTENSION_MS,
   );
   if (phase === 'closed' || phase === 'cancelled') return null;
 
   const hasOpened = auction.status === 'live';
+  const runningLabel = hasOpened ? 'auctions.closesIn' : 'auctions.opensIn';
   const text = {
     color: isLastMinute ? 'danger' : 'onGradient',
     align: 'center',
@@ -32,11 +33,12 @@ export function HeaderClock({
   return (
     <View accessible style={[styles.clock, isLastMinute && styles.urgent]}>
       <AppText {...text} variant="caption">
-        {t(hasOpened ? 'auctions.closesIn' : 'auctions.opensIn')}
+        {t(auction.heldAt ? 'auctions.clockStopped' : runningLabel)}
       </AppText>
       <Countdown
         {...text}
         to={hasOpened ? auction.endsAt : auction.startsAt}
+        stoppedAt={auction.heldAt}
         variant="header"
         style={styles.digits}
       />

@@ -1,46 +1,32 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { Bid } from '@kwian/core/contract/auctions/bids';
 import { formatBaht } from '@kwian/core/format/numbers';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLotFormat } from '../../i18n/useLotFormat';
+import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
-import { Row } from '../layout/Stack';
-import {
-  asLastKnown,
-  describePosition,
-  type PositionLook,
-} from './describePosition';
+import { Row, Stack } from '../layout/Stack';
+import { asLastKnown } from './describePosition';
+import { describeStanding, type StandingLook } from './describeStanding';
 
-interface MyPositionProps extends Pick<Auction, 'symbol' | 'myPosition'> {
-  isLive: boolean;
-}
-
-/** Where the buyer stands in a running auction. */
-export const MyPosition = memo(function MyPosition({
-  symbol,
-  myPosition,
-  isLive,
-}: MyPositionProps): ReactElement {
+const PositionLine = memo(function PositionLine({
+  label,
+  detail,
+  tone,
+  icon,
+  winningTHB,
+}: StandingLook & { winningTHB: number }): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
-  const lot = useLotFormat(symbol);
-
-  function look(): PositionLook {
-    if (!myPosition)
-      return {
-        label: t('auctions.position.none'),
-        tone: 'neutral',
-        icon: CircleDashed,
-      };
-    const known = describePosition(myPosition, 'live', lot);
-    return isLive ? known : asLastKnown(known);
-  }
-
-  const { label, tone, icon } = look();
+  const total = winningTHB > 0 && (
+    <AppText variant="label" tone={tone}>
+      {formatBaht(winningTHB)}
+    </AppText>
+  );
   return (
     <Row
       role="status"
@@ -48,28 +34,65 @@ export const MyPosition = memo(function MyPosition({
       style={[styles.position, { backgroundColor: tones[tone].fill }]}
     >
       <Icon icon={icon} tone={tone} />
-      <AppText
-        variant="strong"
-        tone={tone}
-        aria-live="polite"
-        style={styles.words}
-      >
-        {label}
-      </AppText>
-      {isLive && myPosition && myPosition.winningT > 0 && (
-        <AppText variant="label" tone={tone}>
-          {formatBaht(myPosition.winningTHB)}
+      <Stack gap="none" fill>
+        <AppText variant="strong" tone={tone} aria-live="polite">
+          {label}
         </AppText>
-      )}
+        {detail ? (
+          <Row justify="space-between" wrap style={styles.detail}>
+            <AppText variant="caption" tone={tone} style={styles.shrinking}>
+              {detail}
+            </AppText>
+            {total}
+          </Row>
+        ) : null}
+      </Stack>
+      {!detail && total}
     </Row>
   );
 });
 
+interface MyPositionProps {
+  /** A list row has no `myBids`. */
+  auction: Auction & { myBids?: Bid[] };
+  isLive: boolean;
+}
+
+/** Where the buyer stands in an announced or running auction. */
+export function MyPosition({
+  auction,
+  isLive,
+}: MyPositionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const standing = describeStanding(auction, useQuoteFormat(auction.symbol));
+  const { status, myBids, myPosition } = auction;
+  if (standing) {
+    return isLive ? (
+      <PositionLine {...standing} winningTHB={myPosition?.winningTHB ?? 0} />
+    ) : (
+      <PositionLine {...standing} {...asLastKnown(standing)} winningTHB={0} />
+    );
+  }
+  if (status !== 'live' || !myBids) return null;
+
+  const [latestBid] = myBids;
+  const removal = latestBid?.isVoided ? 'ownVoided' : 'ownWithdrawn';
+  return (
+    <PositionLine
+      label={t(`auctions.position.${latestBid ? removal : 'none'}`)}
+      tone="neutral"
+      icon={CircleDashed}
+      winningTHB={0}
+    />
+  );
+}
+
 const useStyles = makeStyles(({ space, radius }) => ({
   position: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.card,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.small,
   },
-  words: { flex: 1 },
+  detail: { rowGap: 0, marginTop: -space.xs },
+  shrinking: { flexShrink: 1 },
 }));

@@ -1,9 +1,11 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
-import { formatBaht } from '@kwian/core/format/numbers';
-import { memo, type ReactElement } from 'react';
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
 import { useUser } from '../../hooks/session/useUser';
-import { useLotFormat } from '../../i18n/useLotFormat';
+import { useFormat } from '../../i18n/useFormat';
+import { makeStyles } from '../../theme/theme';
 import { AppText } from '../display/AppText';
 import { PricePill } from '../display/PricePill';
 import { Card } from '../layout/Card';
@@ -12,79 +14,78 @@ import { Figure } from './Figure';
 import { MyPosition } from './MyPosition';
 
 interface PriceCardProps {
-  auction: AuctionDetail;
+  auction: Auction;
   isLive: boolean;
 }
 
-function HighBid({ auction, isLive }: PriceCardProps): ReactElement {
+/** The high bid may be for one tonne, so the lowest winning price leads. */
+function Headline({ auction, isLive }: PriceCardProps): ReactElement {
   const { t } = useTranslation();
-  const lot = useLotFormat(auction.symbol);
-  const { highBidTHB } = auction;
-  const label = t(isLive ? 'auctions.highBid' : 'auctions.lastKnownHighBid');
+  const format = useFormat();
+  const styles = useStyles();
+  const lot = useQuoteFormat(auction.symbol);
+  const { lowestWinningTHB, minPriceTHB } = auction;
+  const label = t(
+    lowestWinningTHB === null
+      ? 'auctions.startingPrice'
+      : 'auctions.lowestWinning',
+  );
   return (
     <Row role="group" aria-label={label}>
       <Stack gap="none" fill>
         <AppText variant="title">{label}</AppText>
-        <AppText variant="caption" color="muted">
-          {(highBidTHB !== null && lot.perKg(highBidTHB)) ||
-            t(`auctions.perTonne.${auction.symbol.weightBasis}`)}
+        <AppText variant="caption" color="muted" style={styles.units}>
+          {format.join(auction.symbol.code, lot.formatPriceUnit())}
         </AppText>
       </Stack>
-      {highBidTHB === null ? (
-        <AppText variant="title" color="muted">
-          {t('auctions.noBids')}
-        </AppText>
-      ) : (
-        <PricePill amountTHB={highBidTHB} large faded={!isLive} />
-      )}
+      <PricePill
+        label={lot.amount(lowestWinningTHB ?? minPriceTHB)}
+        large
+        faded={!isLive}
+      />
     </Row>
   );
 }
 
-const LotFigures = memo(function LotFigures({
-  symbol,
-  volumeT,
-  minPriceTHB,
-  tickTHB,
-}: Pick<
-  AuctionDetail,
-  'symbol' | 'volumeT' | 'minPriceTHB' | 'tickTHB'
->): ReactElement {
-  const { t } = useTranslation();
-  const lot = useLotFormat(symbol);
-  return (
-    <Row justify="space-between" align="flex-start" wrap>
-      <Figure label={t('auctions.volume')} value={lot.tonnes(volumeT)} />
-      <Figure
-        label={t('auctions.minimum')}
-        value={lot.price(minPriceTHB)}
-        hint={lot.perKg(minPriceTHB)}
-      />
-      <Figure label={t('auctions.tick')} value={formatBaht(tickTHB)} />
-    </Row>
-  );
-});
-
-/** What a bidder needs without scrolling: the price to beat, where they stand, and the lot. */
+/** What a bidder needs without scrolling. A list row is enough to draw it. */
 export function PriceCard({ auction, isLive }: PriceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const lot = useQuoteFormat(auction.symbol);
   const isBuyer = useUser().role === 'buyer';
-  const hasOpened = auction.status === 'live';
+  const { highBidTHB } = auction;
+  const highBidLabel = t(
+    isLive ? 'auctions.highBid' : 'auctions.lastKnownHighBid',
+  );
   return (
-    <Card variant="raised">
-      {hasOpened && <HighBid auction={auction} isLive={isLive} />}
-      {hasOpened && isBuyer && (
-        <MyPosition
-          symbol={auction.symbol}
-          myPosition={auction.myPosition}
-          isLive={isLive}
+    <Card variant="raised" style={styles.card}>
+      <Headline auction={auction} isLive={isLive} />
+      <Row justify="space-between" align="flex-start" wrap>
+        <Figure
+          label={t('auctions.volume')}
+          value={lot.tonnes(auction.volumeT)}
         />
-      )}
-      <LotFigures
-        symbol={auction.symbol}
-        volumeT={auction.volumeT}
-        minPriceTHB={auction.minPriceTHB}
-        tickTHB={auction.tickTHB}
-      />
+        <Figure
+          label={t('auctions.minimum')}
+          value={lot.amount(auction.minPriceTHB)}
+        />
+        <View role="group" aria-label={highBidLabel}>
+          <Figure
+            label={highBidLabel}
+            value={
+              highBidTHB === null
+                ? t('auctions.noBids')
+                : lot.amount(highBidTHB)
+            }
+          />
+        </View>
+      </Row>
+      {isBuyer && <MyPosition auction={auction} isLive={isLive} />}
     </Card>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10 },
+  units: { marginTop: -space.xs },
+}));

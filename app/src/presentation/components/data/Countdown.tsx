@@ -18,13 +18,22 @@ function clockFace(ms: number): string {
 interface CountdownProps extends Omit<AppTextProps, 'children'> {
   /** An ISO time. */
   to: string;
+  /** An ISO time at which the countdown was stopped. */
+  stoppedAt?: string | null;
 }
 
 /** The time left by the server's clock. It rounds down, so it never promises a second that is gone. */
-export function Countdown({ to, ...text }: CountdownProps): ReactElement {
+export function Countdown({
+  to,
+  stoppedAt,
+  ...text
+}: CountdownProps): ReactElement {
   const format = useFormat();
   const left = useServerTime(nowMs => {
-    const ms = Math.max(0, Date.parse(to) - nowMs);
+    const ms = Math.max(
+      0,
+      Date.parse(to) - (stoppedAt ? Date.parse(stoppedAt) : nowMs),
+    );
     return ms < DAY_MS ? clockFace(ms) : format.duration(ms);
   });
   return (

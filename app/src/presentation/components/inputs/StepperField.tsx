@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
 import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
 import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
 import { InputBox, type InputProps } from './InputBox';
 
@@ -16,6 +17,9 @@ interface StepperFieldProps extends InputProps {
   invalid?: boolean;
   /** Keep it stable, and typing does not redraw the buttons. */
   onStep: (direction: 1 | -1) => void;
+  /** A link opposite the label. */
+  shortcutLabel?: string;
+  onShortcut?: () => void;
 }
 
 const StepButton = memo(function StepButton({
@@ -43,26 +47,42 @@ export function StepperField({
   label,
   unit,
   onStep,
+  shortcutLabel,
+  onShortcut,
   ...input
 }: StepperFieldProps): ReactElement {
   const styles = useStyles();
   return (
     <View>
-      <View style={styles.heading}>
-        <AppText
-          variant="label"
-          color="label"
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        >
-          {label}
-        </AppText>
-        <AppText
-          variant="caption"
-          color="muted"
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        >
-          {unit}
-        </AppText>
+      <View style={styles.top}>
+        <View style={styles.heading}>
+          <AppText
+            variant="label"
+            color="label"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
+            {label}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
+            {unit}
+          </AppText>
+        </View>
+        {shortcutLabel ? (
+          <Touchable onPress={onShortcut} style={styles.shortcut}>
+            <AppText
+              variant="label"
+              weight="heavy"
+              color="primary"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
+              {shortcutLabel}
+            </AppText>
+          </Touchable>
+        ) : null}
       </View>
       <InputBox
         aria-label={label}
@@ -80,11 +100,21 @@ export function StepperField({
 }
 
 const useStyles = makeStyles(({ fonts, space }) => ({
+  top: { flexDirection: 'row', alignItems: 'flex-end' },
+  // Its touch target reaches into the gap above the field.
+  shortcut: {
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    marginTop: -space.md,
+    paddingRight: space.xs,
+    paddingBottom: 2,
+  },
   heading: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.sm,
-    paddingHorizontal: space.xs,
+    columnGap: space.xs,
+    paddingLeft: space.xs,
     paddingBottom: 2,
   },
   figure: {

@@ -67,7 +67,8 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-function Panel({
+/** For a `SheetFrame` whose content is replaced while it is open. */
+export function SheetPanel({
   title,
   aside,
   onClose,
@@ -85,11 +86,12 @@ function Panel({
         <Pressable
           aria-hidden
           tabIndex={-1}
+          disabled={busy}
           onPress={onClose}
           style={styles.outside}
         />
         <Animated.View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={busy ? undefined : onClose}
           style={[
             styles.sheet,
             { paddingBottom: insets.bottom, transform: [{ translateY }] },
@@ -128,19 +130,33 @@ function Panel({
   );
 }
 
-/** Open for as long as it is mounted, so that every opening starts afresh. */
-export function Sheet({ onClose, ...panel }: SheetProps): ReactElement {
+/** The modal and its scrim, around a `SheetPanel`. */
+export function SheetFrame({
+  title,
+  onClose,
+  busy,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   // The scrim answers the tap at once; the panel, which costs more, follows it.
   const hasDimmed = useDeferredValue(true, false);
   const close = (): void => {
-    if (!panel.busy) onClose();
+    if (!busy) onClose();
   };
   return (
-    <ScreenModal transparent aria-label={panel.title} onRequestClose={close}>
+    <ScreenModal transparent aria-label={title} onRequestClose={close}>
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
-      {hasDimmed && <Panel {...panel} onClose={close} />}
+      {hasDimmed && children}
     </ScreenModal>
+  );
+}
+
+/** Open for as long as it is mounted, so that every opening starts afresh. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <SheetFrame {...props}>
+      <SheetPanel {...props} />
+    </SheetFrame>
   );
 }
 

@@ -1,20 +1,33 @@
+import { incidents } from './incidents';
+
 export const auctions = {
+  incidents,
   title: { en: 'Auctions', th: 'การประมูล' },
   auction: { en: 'Auction', th: 'การประมูล' },
   bangkokTime: { en: 'Bangkok time', th: 'เวลาประเทศไทย' },
   volume: { en: 'Volume', th: 'ปริมาณ' },
   minimum: { en: 'Minimum', th: 'ราคาขั้นต่ำ' },
-  tick: { en: 'Tick', th: 'ช่วงราคา' },
+  tick: { en: 'Tick', th: 'เพิ่มราคาขั้นต่ำครั้งละ' },
+  minimumOf: { en: 'Min {{price}}', th: 'ขั้นต่ำ {{price}}' },
+  startingPrice: { en: 'Starting price', th: 'ราคาเริ่มต้น' },
+  lowestWinning: { en: 'Lowest winning bid', th: 'ราคาต่ำสุดที่ได้ของ' },
   highBid: { en: 'High bid', th: 'ราคาสูงสุด' },
   lastKnownHighBid: { en: 'Last known high bid', th: 'ราคาสูงสุดที่ทราบล่าสุด' },
-  clearingPrice: { en: 'Clearing price', th: 'ราคาปิด' },
+  clearingPrice: { en: 'Clearing price', th: 'ราคาประมูลเฉลี่ย' },
   noBids: { en: 'No bids yet', th: 'ยังไม่มีผู้เสนอ' },
   unsold: { en: 'Unsold', th: 'ไม่มีการซื้อขาย' },
   bidCount_one: { en: '{{count}} bid', th: '{{count}} ข้อเสนอ' },
   bidCount_other: { en: '{{count}} bids', th: '{{count}} ข้อเสนอ' },
-  perTonne: {
-    as_weighed: { en: 'per tonne', th: 'ต่อตัน' },
-    dry: { en: 'per dry tonne', th: 'ต่อตันแห้ง' },
+  search: {
+    open: { en: 'Search auctions', th: 'ค้นหาการประมูล' },
+    hint: {
+      en: 'Goods, seller, province or lot',
+      th: 'สินค้า สหกรณ์ จังหวัด หรือเลขล็อต',
+    },
+    none: {
+      en: 'No auction matches “{{search}}”.',
+      th: 'ไม่พบการประมูลที่ตรงกับ “{{search}}”',
+    },
   },
   filter: {
     mine: { en: 'My bids', th: 'ที่ฉันเสนอ' },
@@ -25,6 +38,8 @@ export const auctions = {
     live: { en: 'Live now', th: 'กำลังประมูล' },
     upcoming: { en: 'Upcoming', th: 'กำลังจะเริ่ม' },
     closed: { en: 'Closed today', th: 'ปิดแล้ววันนี้' },
+    closedRecently: { en: 'Closed since yesterday', th: 'ปิดแล้วตั้งแต่เมื่อวาน' },
+    cancelled: { en: 'Cancelled', th: 'ยกเลิกแล้ว' },
   },
   empty: {
     all: {
@@ -32,13 +47,25 @@ export const auctions = {
       th: 'ยังไม่มีกำหนดการประมูล ติดตามสินค้าเพื่อรับการแจ้งเตือน',
     },
     mine: {
-      en: 'Auctions that you bid in today appear here.',
-      th: 'การประมูลที่คุณเสนอราคาวันนี้จะแสดงที่นี่',
+      en: 'Auctions that you bid in appear here.',
+      th: 'การประมูลที่คุณเสนอราคาจะแสดงที่นี่',
     },
     admin: { en: 'No auctions scheduled.', th: 'ยังไม่มีกำหนดการประมูล' },
     browse: { en: 'Browse symbols', th: 'ดูรายการสินค้า' },
   },
   totals: {
+    autoBids_one: {
+      en: '{{count}} automatic bid can cost up to {{total}}',
+      th: 'ประมูลแทน {{count}} ล็อต จ่ายสูงสุดไม่เกิน {{total}}',
+    },
+    autoBids_other: {
+      en: '{{count}} automatic bids can cost up to {{total}}',
+      th: 'ประมูลแทน {{count}} ล็อต จ่ายสูงสุดไม่เกิน {{total}}',
+    },
+    headroom: {
+      en: '{{total}} of your limit is left',
+      th: 'วงเงินคงเหลือ {{total}}',
+    },
     none: { en: 'Not winning in any live auction', th: 'ยังไม่ได้นำในการประมูลใด' },
     winning_one: {
       en: 'Winning in {{count}} live auction',
@@ -53,6 +80,7 @@ export const auctions = {
     upcoming: { en: 'Scheduled', th: 'รอเปิด' },
     opening: { en: 'Opening', th: 'กำลังเปิด' },
     live: { en: 'Live', th: 'กำลังประมูล' },
+    held: { en: 'On hold', th: 'พักการประมูล' },
     closing: { en: 'Awaiting result', th: 'รอผล' },
     closed: { en: 'Closed', th: 'ปิดแล้ว' },
     cancelled: { en: 'Cancelled', th: 'ยกเลิกแล้ว' },
@@ -61,6 +89,9 @@ export const auctions = {
   notLive: { en: 'Prices may be old', th: 'ราคาอาจไม่เป็นปัจจุบัน' },
   opensIn: { en: 'Opens in', th: 'เปิดในอีก' },
   closesIn: { en: 'Closes in', th: 'ปิดในอีก' },
+  clockStopped: { en: 'Stopped', th: 'หยุดเวลา' },
+  heldSince: { en: 'Since {{time}}', th: 'ตั้งแต่ {{time}}' },
+  closeMoved: { en: 'Close moved to {{time}}', th: 'เลื่อนไปปิด {{time}}' },
   extension: {
     en: 'Extension {{used}} of {{most}}',
     th: 'ต่อเวลาครั้งที่ {{used}} จาก {{most}}',
@@ -81,10 +112,23 @@ export const auctions = {
     },
     lost: { en: 'Not won', th: 'ประมูลไม่ได้' },
     withdrawn: { en: 'Withdrawn', th: 'ถูกถอน' },
+    voided: { en: 'Voided', th: 'ถูกยกเลิก' },
+    ownWithdrawn: { en: 'Your bid was withdrawn', th: 'ข้อเสนอของคุณถูกถอน' },
+    ownVoided: { en: 'Your bid was voided', th: 'ข้อเสนอของคุณถูกยกเลิก' },
     void: { en: 'Your bid is void', th: 'ข้อเสนอเป็นโมฆะ' },
     lastKnown: {
       en: 'Last known: {{position}}',
       th: 'ที่ทราบล่าสุด: {{position}}',
+    },
+  },
+  winners: {
+    title: { en: 'Winning now', th: 'ผู้ที่นำอยู่' },
+    lastKnownTitle: { en: 'Last known winners', th: 'ผู้ที่นำ เท่าที่ทราบล่าสุด' },
+    closedTitle: { en: 'Winners', th: 'ผู้ประมูลได้' },
+    free: { en: 'Still free', th: 'ยังว่าง' },
+    showMore: {
+      en: 'Show {{hiddenCount}} more',
+      th: 'ดูอีก {{hiddenCount}} ราย',
     },
   },
   coverage: {
@@ -99,7 +143,6 @@ export const auctions = {
     open: { en: 'Uncovered', th: 'ยังว่าง' },
   },
   ladder: {
-    pricePerKg: { en: '฿/kg', th: '฿/กก.' },
     title: { en: 'Latest bids', th: 'ข้อเสนอล่าสุด' },
     empty: { en: 'Nobody has bid on this lot.', th: 'ยังไม่มีผู้เสนอราคาล็อตนี้' },
     time: { en: 'Time', th: 'เวลา' },
@@ -109,7 +152,7 @@ export const auctions = {
   },
   myBids: {
     title: { en: 'My bids', th: 'ข้อเสนอของฉัน' },
-    terms: { en: '{{tonnes}} at {{price}}', th: '{{tonnes}} ที่ {{price}}' },
+    terms: { en: '{{tonnes}} at {{price}}', th: '{{tonnes}} {{price}}' },
   },
   result: {
     won: { en: 'You won {{tonnes}}', th: 'คุณประมูลได้ {{tonnes}}' },
@@ -153,7 +196,7 @@ export const auctions = {
       th: '{{days}} วันหลังปิดประมูล',
     },
     smallestBid: { en: 'Smallest bid', th: 'เสนอซื้อขั้นต่ำ' },
-    lastClearing: { en: 'Last clearing price', th: 'ราคาปิดครั้งล่าสุด' },
+    lastClearing: { en: 'Last clearing price', th: 'ราคาประมูลเฉลี่ยล่าสุด' },
     noTrades: { en: 'No trades yet', th: 'ยังไม่เคยซื้อขาย' },
     rules: {
       en: 'The highest prices fill the lot first, and each winner pays their own price. A bid in the last minute adds a minute, up to {{most}} times.',

@@ -1,11 +1,31 @@
+import { autoBids } from './autoBids';
+import { bidOutcomes } from './bidOutcomes';
+
 export const bidding = {
+  auto: autoBids,
+  outcome: bidOutcomes,
   price: { en: 'Price', th: 'ราคา' },
   quantity: { en: 'Quantity', th: 'ปริมาณ' },
   bid: { en: 'Bid', th: 'เสนอราคา' },
   bidAt: { en: 'Bid {{price}}', th: 'เสนอราคา {{price}}' },
-  raiseTo: { en: 'Raise to {{price}}', th: 'เพิ่มราคาเป็น {{price}}' },
+  raiseTo: { en: 'Raise to {{price}}', th: 'เพิ่มเป็น {{price}}' },
   totalOf: { en: 'Total {{total}}', th: 'รวม {{total}}' },
-  raiseMine: { en: 'Raise my {{price}} bid', th: 'เพิ่มราคาจาก {{price}}' },
+  wholeLot: { en: 'All', th: 'ยกล็อต' },
+  switchTo: {
+    kg: { en: 'per kg', th: 'ต่อ กก.' },
+    tonne: { en: 'per t', th: 'ต่อตัน' },
+  },
+  placed: { en: 'Bid placed', th: 'เสนอราคาแล้ว' },
+  editToRaise: { en: 'Edit above to raise it', th: 'แก้ตัวเลขด้านบนเพื่อเพิ่ม' },
+  raiseThis: { en: 'Raise', th: 'เพิ่มราคา' },
+  extraBid: {
+    en: 'An extra bid, on top of your others',
+    th: 'เสนอซื้อเพิ่มจากข้อเสนอเดิม',
+  },
+  onlyOutbidsOwn: {
+    en: 'That would only outbid your own bid. Raise it instead.',
+    th: 'จะเป็นการแซงข้อเสนอของคุณเอง ควรเพิ่มราคาข้อเสนอเดิมแทน',
+  },
   addAnother: { en: 'Add a bid', th: 'เสนอซื้อเพิ่ม' },
   changeTo: { en: 'Change to {{price}}', th: 'เปลี่ยนเป็น {{price}}' },
   blocked: {
@@ -18,6 +38,11 @@ export const bidding = {
       en: 'You cannot bid while offline.',
       th: 'เสนอราคาไม่ได้ขณะออฟไลน์',
     },
+    noAnswer: {
+      en: 'Your phone is online, but the market is not answering.',
+      th: 'โทรศัพท์ออนไลน์อยู่ แต่ตลาดไม่ตอบกลับ',
+    },
+    held: { en: 'This auction is on hold.', th: 'พักการประมูลอยู่' },
     closing: {
       en: 'Time is up. Waiting for the result.',
       th: 'หมดเวลาแล้ว กำลังรอผลการประมูล',
@@ -35,43 +60,57 @@ export const bidding = {
     raise: { en: 'Confirm your raise', th: 'ยืนยันการเพิ่มราคา' },
     additional: { en: 'Confirm an extra bid', th: 'ยืนยันการเสนอซื้อเพิ่ม' },
     total: { en: 'Total', th: 'ยอดรวม' },
-    wins: { en: 'Would win now', th: 'หากปิดตอนนี้จะได้' },
-    winsAll: { en: 'All {{tonnes}}', th: 'ครบ {{tonnes}}' },
+    before: { en: 'Winning now', th: 'ตอนนี้นำอยู่' },
+    after: { en: 'After this, at best', th: 'เสนอแล้วได้ไม่เกิน' },
+    displacesOwn: {
+      en: '{{tonnes}} of this comes out of your own bid.',
+      th: 'ข้อเสนอนี้แย่งของจากข้อเสนอเดิมของคุณเอง {{tonnes}}',
+    },
+    endsAutoBid: {
+      en: 'This bid ends your automatic bid.',
+      th: 'เมื่อเสนอเอง ระบบจะหยุดประมูลแทน',
+    },
+    headroom: { en: 'Limit left after this', th: 'วงเงินจะเหลือ' },
     winsPart: {
       en: 'Only {{part}} of {{tonnes}}',
       th: 'เพียง {{part}} จาก {{tonnes}}',
     },
-    winsNothing: { en: 'Nothing', th: 'ไม่ได้เลย' },
     mostOwed: { en: 'Most you can owe', th: 'อาจต้องจ่ายสูงสุด' },
     withOthers: { en: 'with your other bids here', th: 'รวมข้อเสนออื่นในล็อตนี้' },
     replaces: { en: 'replaces your {{price}}', th: 'แทนราคาเดิม {{price}}' },
     binding: {
-      en: 'A bid stands until the close, even if outbid, and may be filled in part. It cannot be taken back.',
-      th: 'ข้อเสนอมีผลจนปิดประมูลแม้ถูกแซงราคา อาจได้สินค้าเพียงบางส่วน และถอนไม่ได้',
+      en: 'An automatic bid may beat it at once. It stands until the close, may be filled in part, and cannot be taken back.',
+      th: 'อาจถูกผู้ที่ตั้งประมูลแทนแซงทันที ข้อเสนอมีผลจนปิดประมูล อาจได้ของเพียงบางส่วน และถอนไม่ได้',
     },
-    secondLook: {
-      en: 'That is over {{percent}}% above the going price of {{price}}.',
-      th: 'ราคานี้สูงกว่าราคาปัจจุบัน {{price}} เกิน {{percent}}%',
-    },
-    meantIt: { en: 'Yes, I mean {{price}}', th: 'ใช่ ฉันตั้งใจเสนอ {{price}}' },
     notLive: {
       en: 'Prices may have moved. The market checks your bid when it arrives.',
       th: 'ราคาอาจเปลี่ยนไปแล้ว ตลาดจะตรวจสอบเมื่อได้รับข้อเสนอของคุณ',
     },
     submit: { en: 'Confirm {{price}}', th: 'ยืนยัน {{price}}' },
   },
-  receipt: { en: 'Bid placed: {{terms}}', th: 'เสนอแล้ว {{terms}}' },
-  fate: {
-    sending: { en: 'Sending your bid', th: 'กำลังส่งข้อเสนอ' },
-    unknown: {
-      en: 'Checking whether your bid arrived',
-      th: 'กำลังตรวจสอบผลการส่งข้อเสนอ',
+  warning: {
+    bid: {
+      title: {
+        en: '{{excess}} more than needed',
+        th: 'แพงเกินจำเป็น {{excess}}',
+      },
+      message: {
+        en: 'You typed {{price}}, and {{reference}} is enough now.',
+        th: 'คุณใส่ {{price}} แต่ตอนนี้เสนอ {{reference}} ก็พอ',
+      },
     },
-    placed: { en: 'Your bid was placed', th: 'เสนอราคาสำเร็จ' },
-    not_placed: { en: 'Your bid was not placed', th: 'เสนอราคาไม่สำเร็จ' },
-  },
-  neverResent: {
-    en: '{{bid}}. It will not be sent again.',
-    th: '{{bid}} ระบบจะไม่ส่งซ้ำ',
+    auto_bid: {
+      title: {
+        en: 'Up to {{excess}} over the going price',
+        th: 'อาจจ่ายเกินราคาปัจจุบันถึง {{excess}}',
+      },
+      message: {
+        en: 'You typed {{price}}, and the going price is {{reference}}.',
+        th: 'คุณใส่ {{price}} ส่วนราคาปัจจุบันคือ {{reference}}',
+      },
+    },
+    meantIt: { en: 'Yes, I mean {{price}}', th: 'ใช่ ตั้งใจใส่ {{price}}' },
+    retype: { en: 'Type the price again', th: 'พิมพ์ราคาอีกครั้ง' },
+    mismatch: { en: 'The two prices differ', th: 'ราคาไม่ตรงกับที่ใส่ครั้งแรก' },
   },
 } as const;

@@ -13,9 +13,9 @@ import { BidNews } from '../../auctions/bidding/BidNews';
 function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { session } = useServices();
-  const hasUnansweredBid = useObservable(useSentBids().state).untold.some(
-    isUnsettled,
-  );
+  const hasUnansweredBid = useObservable(
+    useSentBids().state,
+  ).unacknowledgedBids.some(isUnsettled);
   const texts = hasUnansweredBid
     ? 'account.signOut.unansweredBid'
     : 'account.signOut';

@@ -1,122 +1,160 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
-import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
+import { bidRoutes, type Bid } from '@kwian/core/contract/auctions/bids';
 import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
-import { bidToRaise } from '@kwian/core/rules/auctions/bidPreview';
-import { isStanding } from '@kwian/core/rules/auctions/ownBids';
-import { useState, type ReactElement } from 'react';
+import { getActiveAutoBid } from '@kwian/core/rules/auctions/bidPreview';
+import {
+  suggestAutoBid,
+  suggestQuantity,
+} from '@kwian/core/rules/auctions/bidSuggestions';
+import type { BidTerms } from '@kwian/core/rules/auctions/priceWarning';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Callout } from '../../../components/display/Callout';
 import { ScreenFooter } from '../../../components/layout/Screen';
+import { Row } from '../../../components/layout/Stack';
+import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { useObservable } from '../../../hooks/app/useObservable';
 import { useSentBids } from '../../../hooks/auctions/useSentBids';
 import { useUsdRate } from '../../../hooks/auctions/useUsdRate';
-import { useLotFormat } from '../../../i18n/useLotFormat';
+import { useUser } from '../../../hooks/session/useUser';
 import type { Freshness } from '../../../store/AuctionFeed';
 import { isUnsettled } from '../../../store/SentBids';
+import { AutoBidButton } from './AutoBidButton';
+import { BeatenNotice } from './BeatenNotice';
 import { BidBox } from './BidBox';
-import { BidModeChips } from './BidModeChips';
-import { BidNews } from './BidNews';
-import { ConfirmBidSheet } from './ConfirmBidSheet';
+import { BidNews, useBidNews } from './BidNews';
+import { BidSheet } from './BidSheet';
+import { useButtonRowStyles } from './buttonRowStyles';
 import { useBidBarrier } from './useBidBarrier';
-import { usePlaceBid } from './usePlaceBid';
-
-interface RaiseOrAddProps {
-  auction: AuctionDetail;
-  disabled: boolean;
-  onReview: (request: BidRequest) => void;
-}
-
-/** Raises a standing bid unless the buyer chooses to add one, so that nobody buys twice by accident. */
-function RaiseOrAdd({ auction, ...box }: RaiseOrAddProps): ReactElement {
-  const [chosenId, setChosenId] = useState<string | null>();
-  const standing = auction.myBids.filter(isStanding);
-  const raised =
-    chosenId === null
-      ? undefined
-      : (standing.find(({ id }) => id === chosenId) ?? bidToRaise(auction));
-  return (
-    <BidBox key={raised?.id} {...box} auction={auction} raised={raised}>
-      {standing.length > 0 && (
-        <BidModeChips
-          standing={standing}
-          raised={raised}
-          onChoose={setChosenId}
-        />
-      )}
-    </BidBox>
-  );
-}
+import { useBidSheet } from './useBidSheet';
+import type { BidTarget } from './useBidTarget';
 
 const hasReached = ({ seq, myBids }: AuctionDetail, bid: Bid): boolean =>
   seq >= bid.seq && myBids.some(own => own.seq >= bid.seq);
 
-interface BidBarProps {
+export interface BidBarProps {
   auction: AuctionDetail;
   freshness: Freshness;
+  target: BidTarget;
+  /** Opens the automatic bid's sheet as soon as the prices are current. */
+  opensAutoBid: boolean;
+  onAutoBidOpened: () => void;
 }
 
-/** The sticky bar under an auction, and the sheet that confirms its bids. */
-export function BidBar({ auction, freshness }: BidBarProps): ReactElement {
+/** The sticky bar under an auction, and the sheet that it opens. */
+export function BidBar({
+  auction,
+  freshness,
+  target,
+  opensAutoBid,
+  onAutoBidOpened,
+}: BidBarProps): ReactElement {
   const { t } = useTranslation();
-  const lot = useLotFormat(auction.symbol);
-  const barrier = useBidBarrier(auction, freshness);
-  const { progress, review, confirm, dismiss } = usePlaceBid(auction);
-  const { untold, lastPlaced } = useObservable(useSentBids().state);
-  // Asked for here, so that the sheet opens complete.
+  const styles = useButtonRowStyles();
+  const barriers = useBidBarrier(auction, freshness);
+  const sheet = useBidSheet(auction);
+  const news = useBidNews(auction.id);
+  const placed = useObservable(useSentBids().state).lastPlaced[auction.id];
+  // These two are requested here, so that the sheet opens complete.
   const thbPerUsd = useUsdRate();
+  const totals = useApiQuery(
+    bidRoutes.totals,
+    {},
+    { enabled: useUser().role === 'buyer' },
+  ).data;
 
+  const { lastQtyT } = sheet;
   const isRunning = !isFinished(auction.status);
-  const confirmation = 'attempt' in progress ? progress : undefined;
-  const isInDoubt = untold.some(
+  const isUnresolved = news.some(
     bid => bid.auctionId === auction.id && isUnsettled(bid),
   );
-  const placed = lastPlaced[auction.id];
-  // Until the auction shows the new bid, a further one would not know to replace it.
-  const isCatchingUp = placed !== undefined && !hasReached(auction, placed);
+  // A running automatic bid can be stopped even where it cannot be changed.
+  const canOpenAutoBid =
+    isRunning &&
+    !isUnresolved &&
+    (!barriers.auto_bid || getActiveAutoBid(auction) !== undefined);
 
+  function openAutoBid(
+    draft: BidTerms = {
+      priceTHB: auction.minPriceTHB,
+      qtyT: suggestQuantity(auction, { raised: target.raised, lastQtyT }),
+    },
+  ): void {
+    sheet.open({ kind: 'auto_bid', request: suggestAutoBid(auction, draft) });
+  }
+
+  const openRequestedSheet = useEffectEvent(() => {
+    if (canOpenAutoBid) openAutoBid();
+    onAutoBidOpened();
+  });
+  const isSheetDue =
+    opensAutoBid && freshness !== 'saved' && !barriers.auto_bid?.isPassing;
+  useEffect(() => {
+    if (isSheetDue) openRequestedSheet();
+  }, [isSheetDue]);
+
+  const renderAutoBidButton = (draft?: BidTerms): ReactElement => (
+    <AutoBidButton
+      auction={auction}
+      disabled={!canOpenAutoBid}
+      onPress={() => openAutoBid(draft)}
+    />
+  );
+
+  const barrier = barriers.bid;
   const controls =
     barrier && !barrier.isPassing ? (
-      <Button label={t('bidding.bid')} disabled />
+      <Row align="stretch">
+        {renderAutoBidButton()}
+        <Button
+          label={t('bidding.bid')}
+          disabled
+          style={auction.status === 'scheduled' ? styles.side : styles.main}
+        />
+      </Row>
     ) : (
-      // Each new bid of the buyer's starts the box afresh, set to raise.
-      <RaiseOrAdd
-        key={auction.myBids[0]?.id}
+      // The box starts afresh after each of its bids, and for each choice of what to raise.
+      <BidBox
+        key={`${placed?.id} ${target.chosenId}`}
         auction={auction}
-        disabled={barrier !== undefined || isInDoubt || isCatchingUp}
-        onReview={request => {
-          Keyboard.dismiss();
-          review(request);
-        }}
+        target={target}
+        lastQtyT={lastQtyT}
+        disabled={barrier !== undefined || isUnresolved}
+        isCatchingUp={placed !== undefined && !hasReached(auction, placed)}
+        onReview={request => sheet.open({ kind: 'bid', request })}
+        renderAutoBidButton={renderAutoBidButton}
       />
     );
 
   return (
     <>
-      {(isRunning || untold.length > 0) && (
+      {(isRunning || news.length > 0) && (
         <ScreenFooter>
-          <BidNews exceptKey={confirmation?.attempt.idempotencyKey} />
-          {progress.step === 'placed' && (
-            <Callout
-              tone="success"
-              message={t('bidding.receipt', { terms: lot.terms(progress.bid) })}
+          {!sheet.sendingKind && <BidNews auctionId={auction.id} />}
+          {sheet.beatenBid && (
+            <BeatenNotice
+              bid={sheet.beatenBid}
+              goods={auction.symbol}
+              onDismiss={sheet.close}
             />
           )}
-          {isRunning && barrier && !isInDoubt && <Callout {...barrier} />}
+          {isRunning &&
+            barrier &&
+            !isUnresolved &&
+            !barrier.isShownElsewhere && <Callout {...barrier} />}
           {isRunning && controls}
         </ScreenFooter>
       )}
-      {confirmation && (
-        <ConfirmBidSheet
+      {sheet.content && (
+        <BidSheet
           auction={auction}
-          progress={confirmation}
-          barrier={barrier}
+          content={sheet.content}
+          sheet={sheet}
+          barrier={barriers[sheet.content.kind]}
           isLive={freshness === 'live'}
           thbPerUsd={thbPerUsd}
-          onRevise={review}
-          onConfirm={confirm}
-          onClose={dismiss}
+          totals={totals}
         />
       )}
     </>

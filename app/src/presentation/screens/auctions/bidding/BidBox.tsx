@@ -1,106 +1,105 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
-import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
-import { MAX_PRICE_THB } from '@kwian/core/limits';
-import { tonnesToKg, totalTHB } from '@kwian/core/rules/common/money';
-import type { ReactElement, ReactNode } from 'react';
+import type { BidRequest } from '@kwian/core/contract/auctions/bids';
+import type { BidTerms } from '@kwian/core/rules/auctions/priceWarning';
+import { totalTHB } from '@kwian/core/rules/common/money';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/controls/Button';
+import { Button, type ButtonProps } from '../../../components/controls/Button';
+import { Callout } from '../../../components/display/Callout';
 import { Row } from '../../../components/layout/Stack';
+import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
 import { useFormat } from '../../../i18n/useFormat';
-import { useLotFormat } from '../../../i18n/useLotFormat';
-import { BidField } from './BidField';
 import { BidRefusal } from './BidRefusal';
+import { useButtonRowStyles } from './buttonRowStyles';
+import { TermsFields } from './TermsFields';
 import { useBidForm } from './useBidForm';
+import type { BidTarget } from './useBidTarget';
 
 interface BidBoxProps {
   auction: AuctionDetail;
-  /** The standing bid that this one replaces, if any. */
-  raised: Bid | undefined;
+  target: BidTarget;
+  lastQtyT: number | undefined;
   disabled: boolean;
+  /** The buyer's last bid is placed, but `auction` does not show it yet. */
+  isCatchingUp: boolean;
   onReview: (request: BidRequest) => void;
-  /** Sits between the refusal and the fields. */
-  children: ReactNode;
+  renderAutoBidButton: (draft: BidTerms) => ReactElement;
 }
 
 export function BidBox({
   auction,
-  raised,
+  target,
+  lastQtyT,
   disabled,
+  isCatchingUp,
   onReview,
-  children,
+  renderAutoBidButton,
 }: BidBoxProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const lot = useLotFormat(auction.symbol);
+  const styles = useButtonRowStyles();
+  const lot = useQuoteFormat(auction.symbol);
+  const { raised } = target;
   const {
-    fields,
-    claimPrice,
-    request,
-    isPerKg,
-    fault,
+    form,
+    draft,
+    error,
+    hasBid,
+    touchField,
     setPressed,
     submit,
     submitAt,
-  } = useBidForm(auction, raised, onReview);
-  const shownFault = disabled ? undefined : fault;
-  const isLeading = raised !== undefined && raised.filledT === raised.qtyT;
+  } = useBidForm(auction, { raised, lastQtyT, onReview });
+  const canSubmit = hasBid && !disabled && !isCatchingUp;
+  const shownError = canSubmit ? error : undefined;
 
-  const priceUnit = isPerKg
-    ? format.kgUnit(auction.symbol.weightBasis)
-    : lot.unit;
-  const unitsPerTonne = isPerKg ? tonnesToKg(1) : 1;
-
-  const wording = request && {
-    label: t(raised ? 'bidding.raiseTo' : 'bidding.bidAt', {
-      price: lot.price(request.priceTHB),
-    }),
-    detail: format.join(
-      lot.perKg(request.priceTHB),
-      t('bidding.totalOf', {
-        total: format.baht(totalTHB(request.qtyT, request.priceTHB)),
+  function getWording(): Pick<ButtonProps, 'label' | 'detail'> {
+    if (isCatchingUp) return { label: t('bidding.placed') };
+    if (!hasBid && raised)
+      return { label: t('bidding.placed'), detail: t('bidding.editToRaise') };
+    if (!hasBid || !form.terms) return { label: t('bidding.bid') };
+    const { priceTHB, qtyT } = form.terms;
+    return {
+      label: t(raised ? 'bidding.raiseTo' : 'bidding.bidAt', {
+        price: lot.amount(priceTHB),
       }),
-    ),
-  };
+      detail: t('bidding.totalOf', {
+        total: format.baht(totalTHB(qtyT, priceTHB)),
+      }),
+    };
+  }
 
   // Whatever comes and goes is at the top, so that no control moves under a finger.
   return (
     <>
-      {shownFault && (
-        <BidRefusal {...shownFault} lot={lot} onChangePrice={submitAt} />
+      {shownError && (
+        <BidRefusal {...shownError} lot={lot} onChangePrice={submitAt} />
       )}
-      {children}
-      <Row align="flex-end">
-        <BidField
-          {...fields}
-          name="priceTHB"
-          label={t('bidding.price')}
-          unit={`฿/${priceUnit}`}
-          invalid={shownFault?.field === 'priceTHB'}
-          step={auction.tickTHB / unitsPerTonne}
-          least={auction.minPriceTHB / unitsPerTonne}
-          most={MAX_PRICE_THB / unitsPerTonne}
-          onTouch={claimPrice}
+      {target.chosenId === null && !shownError && (
+        <Callout
+          tone={hasBid ? 'info' : 'warning'}
+          message={t(hasBid ? 'bidding.extraBid' : 'bidding.onlyOutbidsOwn')}
+          onDismiss={() => target.choose(undefined)}
         />
-        <BidField
-          {...fields}
-          name="qtyT"
-          label={t('bidding.quantity')}
-          unit={lot.unit}
-          invalid={shownFault?.field === 'qtyT'}
-          step={1}
-          least={auction.minBidT}
-          most={auction.volumeT}
+      )}
+      <TermsFields
+        form={form}
+        goods={auction.symbol}
+        priceLabel={t('bidding.price')}
+        invalidField={shownError?.field}
+        onTouch={touchField}
+      />
+      <Row align="stretch">
+        {renderAutoBidButton(draft)}
+        <Button
+          {...getWording()}
+          disabled={!canSubmit}
+          onPressIn={() => setPressed(true)}
+          onPressOut={() => setPressed(false)}
+          onPress={submit}
+          style={styles.main}
         />
       </Row>
-      <Button
-        label={t('bidding.bid')}
-        {...wording}
-        variant={isLeading ? 'secondary' : 'primary'}
-        disabled={disabled}
-        onPressIn={() => setPressed(true)}
-        onPressOut={() => setPressed(false)}
-        onPress={submit}
-      />
     </>
   );
 }

@@ -1,57 +1,105 @@
-import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { SECOND_MS } from '@kwian/core/limits';
+import { memo, useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Callout } from '../../../components/display/Callout';
 import { Stack } from '../../../components/layout/Stack';
+import { useIsInFront } from '../../../hooks/app/useIsInFront';
 import { useObservable } from '../../../hooks/app/useObservable';
+import { usePriceUnit } from '../../../hooks/auctions/useQuoteFormat';
 import { useSentBids } from '../../../hooks/auctions/useSentBids';
 import { useFormat } from '../../../i18n/useFormat';
 import { isUnsettled, type SentBid } from '../../../store/SentBids';
 import type { Tone } from '../../../theme/colors';
 import { wordSentBid } from './wordSentBid';
 
-const TONES: Record<SentBid['fate'], Tone> = {
+/** How long the news that a bid was placed stays on screen. */
+export const RECEIPT_SHOWN_MS = 8 * SECOND_MS;
+
+/** Most urgent first. */
+const STATUSES: SentBid['status'][] = [
+  'not_placed',
+  'unknown',
+  'sending',
+  'placed',
+];
+
+// A placed bid may have been outbid since, so it is never green.
+const TONES: Record<SentBid['status'], Tone> = {
   sending: 'neutral',
   unknown: 'warning',
-  placed: 'success',
+  placed: 'info',
   not_placed: 'danger',
 };
 
+function SentBidNotice({
+  bid,
+  noticeCount,
+}: {
+  bid: SentBid;
+  noticeCount: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const sentBids = useSentBids();
+  const { title, body } = wordSentBid(
+    bid,
+    useFormat(),
+    usePriceUnit(bid.symbol).priceUnit,
+  );
+
+  useEffect(() => {
+    if (bid.status !== 'placed') return;
+    const timer = setTimeout(() => sentBids.dismiss(bid), RECEIPT_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [bid, sentBids]);
+
+  return (
+    <Callout
+      tone={TONES[bid.status]}
+      title={
+        noticeCount > 1
+          ? t('bidding.outcome.oneOfSeveral', { title, total: noticeCount })
+          : title
+      }
+      message={body}
+      onDismiss={
+        isUnsettled(bid) ? undefined : (): void => sentBids.dismiss(bid)
+      }
+    />
+  );
+}
+
+/** On an auction's screen its own bid comes first, and the chips speak for bids placed elsewhere. */
+export function useBidNews(auctionId?: string): SentBid[] {
+  const getPriority = (bid: SentBid): number =>
+    bid.auctionId === auctionId ? -1 : STATUSES.indexOf(bid.status);
+  return useObservable(useSentBids().state)
+    .unacknowledgedBids.filter(
+      bid =>
+        !auctionId || bid.auctionId === auctionId || bid.status !== 'placed',
+    )
+    .sort((a, b) => getPriority(a) - getPriority(b));
+}
+
 interface BidNewsProps {
-  /** The key of the bid that an open confirm sheet speaks for. */
-  exceptKey?: string;
+  /** The auction whose screen this is. */
+  auctionId?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** What became of bids, in any auction, that were not answered while the buyer waited. */
+/** The outcomes of requests that were not answered while the buyer waited, one at a time. */
 export const BidNews = memo(function BidNews({
-  exceptKey,
+  auctionId,
   style,
 }: BidNewsProps): ReactElement | null {
-  const format = useFormat();
-  const sentBids = useSentBids();
-  const bids = useObservable(sentBids.state).untold.filter(
-    bid => bid.idempotencyKey !== exceptKey,
-  );
-  // A covered screen would have a screen reader say it twice.
-  const isFocused = useIsFocused();
-  if (!isFocused || bids.length === 0) return null;
+  const bids = useBidNews(auctionId);
+  const [bid] = bids;
+  // A covered screen would announce it twice, and dismiss it unseen.
+  const isInFront = useIsInFront();
+  if (!isInFront || !bid) return null;
   return (
-    <Stack gap="sm" aria-live="polite" style={style}>
-      {bids.map(bid => {
-        const { title, body } = wordSentBid(bid, format);
-        return (
-          <Callout
-            key={bid.idempotencyKey}
-            tone={TONES[bid.fate]}
-            title={title}
-            message={body}
-            onDismiss={
-              isUnsettled(bid) ? undefined : (): void => sentBids.dismiss(bid)
-            }
-          />
-        );
-      })}
+    <Stack aria-live="polite" style={style}>
+      <SentBidNotice bid={bid} noticeCount={bids.length} />
     </Stack>
   );
 });

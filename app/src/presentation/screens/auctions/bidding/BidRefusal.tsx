@@ -6,24 +6,24 @@ import type { LotFormat } from '../../../i18n/useLotFormat';
 interface BidRefusalProps {
   message: string;
   /** Offered as the way out. Taking it leads to a fresh confirmation, never straight to a bid. */
-  winningPriceTHB?: number;
+  neededTHB?: number;
   lot: LotFormat;
   onChangePrice: (priceTHB: number) => void;
 }
 
 export function BidRefusal({
   message,
-  winningPriceTHB,
+  neededTHB,
   lot,
   onChangePrice,
 }: BidRefusalProps): ReactElement {
   const { t } = useTranslation();
   const action =
-    winningPriceTHB === undefined
+    neededTHB === undefined
       ? undefined
       : {
-          label: t('bidding.changeTo', { price: lot.price(winningPriceTHB) }),
-          onPress: () => onChangePrice(winningPriceTHB),
+          label: t('bidding.changeTo', { price: lot.price(neededTHB) }),
+          onPress: () => onChangePrice(neededTHB),
         };
   return <Callout tone="danger" message={message} action={action} />;
 }

@@ -1,58 +1,108 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import type { BidRequest } from '@kwian/core/contract/auctions/bids';
-import type { BidPreview } from '@kwian/core/rules/auctions/bidPreview';
+import {
+  getActiveAutoBid,
+  type BidPreview,
+  type Holding,
+} from '@kwian/core/rules/auctions/bidPreview';
+import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/display/AppText';
+import { Callout } from '../../../components/display/Callout';
 import { DetailRow } from '../../../components/display/DetailRow';
 import { Card } from '../../../components/layout/Card';
-import { Row, Stack } from '../../../components/layout/Stack';
+import { Stack } from '../../../components/layout/Stack';
+import { HaulageNotice } from '../../../components/saleTerms/HaulageNotice';
+import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
 import { useFormat } from '../../../i18n/useFormat';
-import { useLotFormat } from '../../../i18n/useLotFormat';
+import { HeadroomRow, LotName, TotalRow } from './CommitmentParts';
+import type { PanelProps } from './usePanelNotice';
 
-const WINS = {
-  winsAll: 'success',
-  winsPart: 'warning',
-  winsNothing: 'danger',
-} as const;
-
-function winsKind(winsT: number, qtyT: number): keyof typeof WINS {
-  if (winsT === 0) return 'winsNothing';
-  return winsT < qtyT ? 'winsPart' : 'winsAll';
-}
-
-interface BidSummaryProps {
-  auction: AuctionDetail;
+interface BidSummaryProps extends PanelProps {
   request: BidRequest;
   preview: BidPreview;
-  thbPerUsd: number | null;
+  /** False while the bid cannot be placed, as after the close. */
+  showsFill: boolean;
 }
 
-/** What a bid commits its buyer to. */
-export function BidSummary({
+/** The buyer's whole position in the lot, before and after the bid. */
+function PositionChange({
   auction,
   request,
   preview,
-  thbPerUsd,
 }: BidSummaryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const lot = useLotFormat(auction.symbol);
-  const { winsT, totalTHB, mostOwedTHB } = preview;
-  const wins = winsKind(winsT, request.qtyT);
+  const lot = useQuoteFormat(auction.symbol);
+  const { before, after, winsT, displacedOwnT } = preview;
+  const isPartial = winsT < request.qtyT;
+  const hasPosition = auction.myPosition !== null;
+  const formatHolding = ({ winningT, winningTHB }: Holding): string =>
+    format.join(
+      lot.tonnes(winningT),
+      before.winningT > 0 ? format.baht(winningTHB) : null,
+    );
+  return (
+    <>
+      {hasPosition && (
+        <DetailRow
+          label={t('bidding.confirm.before')}
+          value={formatHolding(before)}
+        />
+      )}
+      <DetailRow
+        label={t('bidding.confirm.after')}
+        tone={
+          isPartial || after.winningT <= before.winningT ? 'warning' : undefined
+        }
+        value={formatHolding(after)}
+        hint={
+          isPartial
+            ? t('bidding.confirm.winsPart', {
+                part: format.number(winsT),
+                tonnes: lot.tonnes(request.qtyT),
+              })
+            : undefined
+        }
+      />
+      {displacedOwnT > 0 && (
+        <Callout
+          tone="warning"
+          message={t('bidding.confirm.displacesOwn', {
+            tonnes: lot.tonnes(displacedOwnT),
+          })}
+        />
+      )}
+      {getActiveAutoBid(auction) && (
+        <Callout
+          tone="warning"
+          icon={ZapOff}
+          message={t('bidding.confirm.endsAutoBid')}
+        />
+      )}
+    </>
+  );
+}
+
+/** What a bid commits its buyer to. */
+export function BidSummary(props: BidSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { auction, request, preview, totals, thbPerUsd, sheet, showsFill } =
+    props;
+  const lot = useQuoteFormat(auction.symbol);
+  const { totalTHB, mostOwedTHB } = preview;
   const raised = auction.myBids.find(({ id }) => id === request.replacesBidId);
   const priceNotes = format.join(
-    lot.perKg(request.priceTHB),
+    lot.otherPrice(request.priceTHB),
     raised &&
-      t('bidding.confirm.replaces', { price: format.baht(raised.priceTHB) }),
+      t('bidding.confirm.replaces', { price: lot.amount(raised.priceTHB) }),
   );
   return (
     <Stack gap="sm">
       <Card variant="filled">
         <Stack gap="none">
-          <AppText variant="caption" color="muted" numberOfLines={1}>
-            {format.join(auction.symbol.code, auction.cooperative.name)}
-          </AppText>
+          <LotName auction={auction} />
           <AppText variant="section">{lot.terms(request)}</AppText>
           {priceNotes ? (
             <AppText variant="caption" color="muted">
@@ -60,35 +110,22 @@ export function BidSummary({
             </AppText>
           ) : null}
         </Stack>
-        <Row justify="space-between" wrap>
-          <Stack gap="none">
-            <AppText variant="strong">{t('bidding.confirm.total')}</AppText>
-            {thbPerUsd !== null && (
-              <AppText variant="caption" color="muted">
-                {format.approxUsd(totalTHB, thbPerUsd)}
-              </AppText>
-            )}
-          </Stack>
-          <AppText variant="hero" color="primary">
-            {format.baht(totalTHB)}
-          </AppText>
-        </Row>
+        <TotalRow
+          label={t('bidding.confirm.total')}
+          totalTHB={totalTHB}
+          thbPerUsd={thbPerUsd}
+        />
       </Card>
-      <DetailRow
-        label={t('bidding.confirm.wins')}
-        tone={WINS[wins]}
-        value={t(`bidding.confirm.${wins}`, {
-          part: format.number(winsT),
-          tonnes: lot.tonnes(request.qtyT),
-        })}
-      />
-      <DetailRow
-        label={t('bidding.confirm.mostOwed')}
-        value={format.baht(mostOwedTHB)}
-        hint={
-          mostOwedTHB > totalTHB ? t('bidding.confirm.withOthers') : undefined
-        }
-      />
+      {showsFill && <PositionChange {...props} />}
+      {mostOwedTHB > totalTHB && (
+        <DetailRow
+          label={t('bidding.confirm.mostOwed')}
+          value={format.baht(mostOwedTHB)}
+          hint={t('bidding.confirm.withOthers')}
+        />
+      )}
+      {showsFill && <HeadroomRow preview={preview} totals={totals} />}
+      <HaulageNotice auction={auction} onLeave={sheet.close} />
       <AppText variant="caption" color="muted">
         {t('bidding.confirm.binding')}
       </AppText>

@@ -1,147 +1,130 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
+import type { Refusal } from '@kwian/core/contract/common/refusal';
 import {
-  bidRequestSchema,
-  type Bid,
-  type BidRequest,
-} from '@kwian/core/contract/auctions/bids';
-import { tonnes } from '@kwian/core/contract/common/amounts';
-import { formatNumber } from '@kwian/core/format/numbers';
-import {
-  goingPrice,
-  lowestWinningPrice,
+  getNeededPrice,
   previewBid,
-  suggestBid,
 } from '@kwian/core/rules/auctions/bidPreview';
-import { readAsPerKg } from '@kwian/core/rules/auctions/priceDoubt';
-import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import {
-  useSchemaForm,
-  type SchemaForm,
-} from '../../../components/form/useSchemaForm';
+  suggestBid,
+  suggestQuantity,
+} from '@kwian/core/rules/auctions/bidSuggestions';
+import type { BidTerms } from '@kwian/core/rules/auctions/priceWarning';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { usePriceUnit } from '../../../hooks/auctions/useQuoteFormat';
 import { useLanguage } from '../../../i18n/i18n';
+import { useTermsForm, type TermName, type TermsForm } from './useTermsForm';
 
-type TypedBid = z.input<typeof bidRequestSchema>;
-export type BidFields = Pick<
-  SchemaForm<TypedBid, BidRequest>,
-  'control' | 'getValues'
->;
-
-interface Fault {
+interface BidError {
   message: string;
   field?: string;
   /** The price that would do instead, if one would. */
-  winningPriceTHB?: number;
+  neededTHB?: number;
+}
+
+interface BidFormOptions {
+  raised: Bid | undefined;
+  lastQtyT: number | undefined;
+  onReview: (request: BidRequest) => void;
 }
 
 interface BidForm {
-  fields: BidFields;
-  /** What is typed, if it reads as a bid. */
-  request: BidRequest | undefined;
-  /** The price is typed per kilogram. `request` has it per tonne. */
-  isPerKg: boolean;
-  fault: Fault | undefined;
-  /** The buyer has touched the price, so it stops following the market. */
-  claimPrice: () => void;
-  /** Holds the suggested price still while a finger is on the bid button. */
+  form: TermsForm;
+  /** What is typed, or else what the box suggests. */
+  draft: BidTerms;
+  error: BidError | undefined;
+  /** False while no bid would add tonnes and the buyer has not chosen a price. */
+  hasBid: boolean;
+  /** The field stops following the market. */
+  touchField: (name: TermName) => void;
+  /** Holds the suggestions still while a finger is on the bid button. */
   setPressed: (isPressed: boolean) => void;
   submit: () => void;
   submitAt: (priceTHB: number) => void;
 }
 
-/** An extra bid opens at the tonnes not yet asked for: the whole lot would outbid its own buyer. */
-function openingBid(
+/** Without a bid to suggest, the box shows the standing one. */
+const getShownPrice = (
   auction: AuctionDetail,
+  qtyT: number,
   raised: Bid | undefined,
-): BidRequest {
-  if (raised || !auction.myPosition) return suggestBid(auction, raised);
-  const qtyT = Math.max(
-    auction.minBidT,
-    auction.volumeT - auction.myPosition.askedT,
-  );
-  return { qtyT, priceTHB: lowestWinningPrice(auction, qtyT) };
-}
+): number =>
+  (suggestBid(auction, qtyT, raised) ?? raised)?.priceTHB ??
+  getNeededPrice(auction, qtyT);
 
-/** Rubber traders quote per kilogram, so for rubber 61.25 reads as 61,250 a tonne. */
-const rubberBidSchema = (
-  goingPriceTHB: number,
-): z.ZodType<BidRequest, TypedBid> =>
-  z
-    .transform((typed: TypedBid): TypedBid => ({
-      ...typed,
-      priceTHB: readAsPerKg(typed.priceTHB, goingPriceTHB) ?? typed.priceTHB,
-    }))
-    .pipe(bidRequestSchema);
-
-/** The bid box's form. The price follows the lowest one that wins, until the buyer touches it. */
+/** The bid box's form. Each field follows its suggestion until the buyer touches it. */
 export function useBidForm(
   auction: AuctionDetail,
-  raised: Bid | undefined,
-  onReview: (request: BidRequest) => void,
+  { raised, lastQtyT, onReview }: BidFormOptions,
 ): BidForm {
   const language = useLanguage();
-  const [opening] = useState(() => openingBid(auction, raised));
-  const isRubber = auction.symbol.commodity === 'rubber';
-  const goingTHB = goingPrice(auction);
-  const schema = useMemo(
-    () => (isRubber ? rubberBidSchema(goingTHB) : bidRequestSchema),
-    [isRubber, goingTHB],
-  );
-  const { control, getValues, setValue, formState, submit } = useSchemaForm(
-    schema,
-    {
-      ...opening,
-      priceTHB: formatNumber(opening.priceTHB),
-      qtyT: formatNumber(opening.qtyT),
-    },
-  );
-  const { errors, isSubmitted } = formState;
-  const typed = useWatch({ control });
-  const [isPriceOwn, setPriceOwn] = useState(false);
+  const { priceUnit } = usePriceUnit(auction.symbol);
+  const [touched, setTouched] = useState({ priceTHB: false, qtyT: false });
   const [isPressed, setPressed] = useState(false);
 
-  const qtyT = tonnes.safeParse(typed.qtyT).data ?? opening.qtyT;
-  const lowestTHB = lowestWinningPrice(auction, qtyT, raised?.id);
+  const suggestedQtyT = suggestQuantity(auction, { raised, lastQtyT });
+  const [initial] = useState(() => ({
+    priceTHB: getShownPrice(auction, suggestedQtyT, raised),
+    qtyT: suggestedQtyT,
+  }));
+  const form = useTermsForm(auction, initial);
+  const { terms, qtyT = suggestedQtyT, setPrice, setQuantity } = form;
+  const suggestion = suggestBid(auction, qtyT, raised);
+  const suggestedTHB =
+    suggestion?.priceTHB ?? getShownPrice(auction, qtyT, raised);
+
   useLayoutEffect(() => {
-    if (!isPriceOwn && !isPressed)
-      setValue('priceTHB', formatNumber(lowestTHB));
-  }, [isPriceOwn, isPressed, lowestTHB, setValue]);
+    if (!touched.qtyT && !isPressed) setQuantity(suggestedQtyT);
+  }, [touched.qtyT, isPressed, suggestedQtyT, setQuantity]);
+  useLayoutEffect(() => {
+    if (!touched.priceTHB && !isPressed) setPrice(suggestedTHB);
+  }, [touched.priceTHB, isPressed, suggestedTHB, setPrice]);
 
-  const request = schema.safeParse(typed).data;
+  const toRequest = (typed: BidTerms): BidRequest => ({
+    ...typed,
+    replacesBidId: raised?.id,
+  });
+  const findRefusal = (typed: BidTerms): Refusal | undefined =>
+    previewBid(auction, toRequest(typed), priceUnit).refusal;
 
-  function fault(): Fault | undefined {
-    for (const field of ['priceTHB', 'qtyT'] as const) {
-      const message = errors[field]?.message;
-      if (message) return { field, message };
-    }
-    const refusal = request && previewBid(auction, request).refusal;
-    if (!refusal) return undefined;
-    const told = {
+  function getError(): BidError | undefined {
+    const refusal = terms && findRefusal(terms);
+    if (!refusal) return form.inputError;
+    const error = {
       field: refusal.reason.field,
       message: refusal.reason[language],
     };
-    // Half-typed figures are not nagged about, but a price that the market has passed is.
-    if (refusal.code !== 'price_too_low') return isSubmitted ? told : undefined;
-    return isPriceOwn ? { ...told, winningPriceTHB: lowestTHB } : undefined;
+    // A half-typed figure shows no error, but a price that the market has passed does.
+    if (refusal.code !== 'price_too_low')
+      return form.isSubmitted ? error : undefined;
+    return touched.priceTHB
+      ? { ...error, neededTHB: suggestion?.priceTHB }
+      : undefined;
   }
 
+  const hasBid = suggestion !== undefined || touched.priceTHB;
   return {
-    fields: { control, getValues },
-    request,
-    isPerKg: isRubber && readAsPerKg(typed.priceTHB, goingTHB) !== undefined,
-    fault: fault(),
-    claimPrice: useCallback(() => setPriceOwn(true), []),
+    form,
+    draft: terms ?? { priceTHB: suggestedTHB, qtyT },
+    error: hasBid ? getError() : undefined,
+    hasBid,
+    touchField: useCallback(
+      name =>
+        setTouched(fields =>
+          fields[name] ? fields : { ...fields, [name]: true },
+        ),
+      [],
+    ),
     setPressed,
-    submit: submit(bid => {
-      const code = previewBid(auction, bid).refusal?.code;
+    submit: form.submit(typed => {
+      const code = findRefusal(typed)?.code;
       // A suggestion that was passed during the tap goes on: the sheet offers the new price.
-      if (code === undefined || (code === 'price_too_low' && !isPriceOwn))
-        onReview(bid);
+      if (code === undefined || (code === 'price_too_low' && !touched.priceTHB))
+        onReview(toRequest(typed));
     }),
-    submitAt: priceTHB => {
-      setPriceOwn(false);
-      if (request) onReview({ ...request, priceTHB });
+    submitAt(priceTHB) {
+      setTouched({ ...touched, priceTHB: false });
+      onReview(toRequest({ priceTHB, qtyT }));
     },
   };
 }

@@ -1,19 +1,49 @@
-import { lotFormatFor } from '../../../i18n/useLotFormat';
+import { formatLotName } from '@kwian/core/format/lotName';
+import { formatAutoBidTerms } from '../../../components/auction/describeStanding';
+import { formatRefusalCode } from '../../../components/auction/formatRefusalCode';
+import { getDefaultPriceUnit } from '../../../hooks/auctions/useQuoteFormat';
 import { i18n } from '../../../i18n/i18n';
 import type { Format } from '../../../i18n/useFormat';
+import { lotFormatFor, type LotFormat } from '../../../i18n/useLotFormat';
 import type { SentBid } from '../../../store/SentBids';
 
-export function wordSentBid(
-  { fate, symbol, request }: SentBid,
-  format: Format,
-): { title: string; body: string } {
-  const t = i18n.getFixedT(format.language);
-  const bid = format.join(
-    symbol.code,
-    lotFormatFor(symbol, format).terms(request),
+function formatTerms(bid: SentBid, lot: LotFormat): string | undefined {
+  if (bid.kind === 'stop_auto_bid') return undefined;
+  return bid.kind === 'bid'
+    ? lot.terms(bid.request)
+    : formatAutoBidTerms(bid.request, lot);
+}
+
+function formatFailure({ refusal, hadNetwork }: SentBid): string {
+  if (refusal) return refusal.message ?? formatRefusalCode(refusal.code);
+  if (hadNetwork === undefined)
+    return i18n.t('bidding.outcome.cause.unrecorded');
+  return i18n.t(
+    `bidding.outcome.cause.${hadNetwork ? 'noAnswer' : 'noSignal'}`,
   );
+}
+
+/** The body names the lot, then the terms and the time, then any reason. */
+export function wordSentBid(
+  bid: SentBid,
+  format: Format,
+  priceUnit = getDefaultPriceUnit(bid.symbol),
+): { title: string; body: string } {
+  const { kind, status, symbol, lot } = bid;
+  const time = bid.refusal?.refusedAt ?? bid.sentAt;
+  const lines = [
+    lot
+      ? formatLotName(lot, format.language)
+      : format.join(format.localized(symbol.name), symbol.code),
+    format.join(
+      formatTerms(bid, lotFormatFor(symbol, format, priceUnit)),
+      time && format.time(time, 'timeWithSeconds'),
+    ),
+    status === 'unknown' && i18n.t('bidding.outcome.neverResent'),
+    status === 'not_placed' && formatFailure(bid),
+  ];
   return {
-    title: t(`bidding.fate.${fate}`),
-    body: fate === 'unknown' ? t('bidding.neverResent', { bid }) : bid,
+    title: i18n.t(`bidding.outcome.${kind}.${status}`),
+    body: lines.filter(Boolean).join('\n'),
   };
 }

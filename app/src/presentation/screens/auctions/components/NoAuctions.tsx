@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Gavel from 'lucide-react-native/icons/gavel';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/states/EmptyState';
@@ -8,10 +9,15 @@ import type { AuctionFilter } from './AuctionFilters';
 
 interface NoAuctionsProps {
   filter: AuctionFilter;
+  search: string | undefined;
   onClear: () => void;
 }
 
-export function NoAuctions({ filter, onClear }: NoAuctionsProps): ReactElement {
+export function NoAuctions({
+  filter,
+  search,
+  onClear,
+}: NoAuctionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unfiltered = useUser().role === 'admin' ? 'admin' : 'all';
@@ -20,6 +26,14 @@ export function NoAuctions({ filter, onClear }: NoAuctionsProps): ReactElement {
     label: t('auctions.empty.browse'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Symbols' }),
   };
+  if (search)
+    return (
+      <EmptyState
+        icon={Search}
+        message={t('auctions.search.none', { search })}
+        action={showAll}
+      />
+    );
   return (
     <EmptyState
       icon={Gavel}

@@ -2,16 +2,17 @@ import {
   auctionRoutes,
   type Auction,
 } from '@kwian/core/contract/auctions/auctions';
+import { formatLotName, toLotFacts } from '@kwian/core/format/lotName';
 import { MINUTE_MS } from '@kwian/core/limits';
+import { getActiveAutoBid } from '@kwian/core/rules/auctions/bidPreview';
 import { useNavigation } from '@react-navigation/native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import {
-  asLastKnown,
-  describePosition,
-} from '../../../components/auction/describePosition';
+import { asLastKnown } from '../../../components/auction/describePosition';
+import { describeStanding } from '../../../components/auction/describeStanding';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Countdown } from '../../../components/data/Countdown';
 import {
@@ -22,11 +23,11 @@ import { Gradient } from '../../../components/display/Gradient';
 import { Icon } from '../../../components/display/Icon';
 import { Row } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
-import { useMarketQuotes } from '../../../hooks/auctions/useMarketQuotes';
+import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
 import { useIsLinked } from '../../../hooks/connection/useIsLinked';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useUser } from '../../../hooks/session/useUser';
-import { useLotFormat } from '../../../i18n/useLotFormat';
+import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles, useTheme } from '../../../theme/theme';
 
 const MY_LOTS = { mine: true, closedToday: true, limit: 10 } as const;
@@ -36,12 +37,12 @@ function LotSummary({ auction }: { auction: Auction }): ReactElement | null {
   const navigation = useNavigation();
   const { tones } = useTheme();
   const styles = useStyles();
-  const lot = useLotFormat(auction.symbol);
+  const { language } = useFormat();
+  const known = describeStanding(auction, useQuoteFormat(auction.symbol));
   const isLinked = useIsLinked();
-  const { id, status, myPosition } = auction;
-  if (!myPosition) return null;
+  const { id, status, heldAt } = auction;
+  if (!known) return null;
 
-  const known = describePosition(myPosition, status, lot);
   const isRunning = status === 'live';
   const { label, tone, icon } =
     isRunning && !isLinked ? asLastKnown(known) : known;
@@ -54,17 +55,24 @@ function LotSummary({ auction }: { auction: Auction }): ReactElement | null {
       onPress={() => navigation.navigate('AuctionDetail', { auctionId: id })}
       style={[styles.lot, { backgroundColor: tones[tone].fill }]}
     >
-      <Row justify="space-between">
-        <AppText {...text} weight="heavy">
-          {auction.symbol.code}
-        </AppText>
-        {isRunning && <Countdown {...text} to={auction.endsAt} />}
-      </Row>
-      <Row gap="xs">
+      <AppText {...text} weight="heavy" numberOfLines={1}>
+        {formatLotName(toLotFacts(auction), language)}
+      </AppText>
+      <Row gap="xs" style={styles.standing}>
         <Icon icon={icon} size={14} tone={tone} />
-        <AppText {...text} tone={tone} aria-live="polite">
+        <AppText
+          {...text}
+          tone={tone}
+          numberOfLines={1}
+          aria-live="polite"
+          style={styles.label}
+        >
           {label}
         </AppText>
+        {isRunning && heldAt && <Icon icon={CirclePause} size={14} />}
+        {isRunning && (
+          <Countdown {...text} to={auction.endsAt} stoppedAt={heldAt} />
+        )}
       </Row>
     </Touchable>
   );
@@ -74,18 +82,17 @@ const LotButton = memo(LotSummary, (before, after) =>
   shallow(before.auction, after.auction),
 );
 
-const isLosing = ({ status, myPosition }: Auction): boolean =>
+const needsBid = ({ status, myPosition, myAutoBid }: Auction): boolean =>
   status === 'live' &&
-  myPosition !== null &&
-  myPosition.winningT < myPosition.askedT;
+  (myAutoBid?.state === 'passed' ||
+    (myPosition !== null && myPosition.winningT < myPosition.askedT));
 
 function LotRow({ auctions }: { auctions: Auction[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  useMarketQuotes();
-  // Only two fit on a small phone, so those that need a bid come first.
-  const quoted = [...auctions].sort(
-    (a, b) => Number(isLosing(b)) - Number(isLosing(a)),
+  // Few fit on a small phone, so those that need a bid come first.
+  const sorted = [...auctions].sort(
+    (a, b) => Number(needsBid(b)) - Number(needsBid(a)),
   );
   return (
     <Gradient role="navigation" aria-label={t('auctions.otherLots')}>
@@ -95,7 +102,7 @@ function LotRow({ auctions }: { auctions: Auction[] }): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
-        {quoted.map(auction => (
+        {sorted.map(auction => (
           <LotButton key={auction.id} auction={auction} />
         ))}
       </ScrollView>
@@ -103,7 +110,7 @@ function LotRow({ auctions }: { auctions: Auction[] }): ReactElement {
   );
 }
 
-/** Where the buyer stands in their other auctions, each one tap away. */
+/** Where the buyer stands in their other auctions. It shows no prices, so it needs no market room. */
 export const OtherLots = memo(function OtherLots({
   besidesId,
 }: {
@@ -119,8 +126,11 @@ export const OtherLots = memo(function OtherLots({
   const others = useMemo(
     () =>
       data?.items.filter(
-        ({ id, myPosition, endsAt }) =>
-          id !== besidesId && myPosition && Date.parse(endsAt) > endedAfterMs,
+        ({ id, status, myPosition, myAutoBid, endsAt }) =>
+          id !== besidesId &&
+          (myPosition ??
+            (status === 'live' && getActiveAutoBid({ myAutoBid }))) &&
+          Date.parse(endsAt) > endedAfterMs,
       ),
     [data, besidesId, endedAfterMs],
   );
@@ -131,12 +141,15 @@ const useStyles = makeStyles(({ space, radius }) => ({
   row: {
     gap: space.sm,
     paddingHorizontal: space.gutter,
-    paddingBottom: space.sm,
+    paddingBottom: space.xs,
   },
   lot: {
     justifyContent: 'center',
+    maxWidth: 260,
     paddingHorizontal: space.md,
     paddingVertical: 2,
     borderRadius: radius.card,
   },
+  standing: { marginTop: -2 },
+  label: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -6,14 +6,13 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PriceRangeRow } from '../../../components/auction/PriceRangeRow';
 import { Button } from '../../../components/controls/Button';
 import { Callout } from '../../../components/display/Callout';
 import { DetailRow } from '../../../components/display/DetailRow';
 import { Card } from '../../../components/layout/Card';
 import { Outcome, type OutcomeProps } from '../../../components/states/Outcome';
+import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
 import { useFormat } from '../../../i18n/useFormat';
-import { useLotFormat } from '../../../i18n/useLotFormat';
 
 interface ResultProps {
   auction: AuctionDetail;
@@ -22,7 +21,7 @@ interface ResultProps {
 function useHeadline(auction: AuctionDetail): OutcomeProps {
   const { t } = useTranslation();
   const format = useFormat();
-  const lot = useLotFormat(auction.symbol);
+  const lot = useQuoteFormat(auction.symbol);
   const mine = auction.myPosition;
   if (auction.status === 'cancelled')
     return {
@@ -67,7 +66,7 @@ function useHeadline(auction: AuctionDetail): OutcomeProps {
 function OrderLinks({ auction }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lot = useLotFormat(auction.symbol);
+  const lot = useQuoteFormat(auction.symbol);
   const orders = auction.myBids.flatMap(({ orderId, priceTHB, filledT }) =>
     orderId === null
       ? []
@@ -93,7 +92,7 @@ function OrderLinks({ auction }: ResultProps): ReactElement {
 function Figures({ auction }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const lot = useLotFormat(auction.symbol);
+  const lot = useQuoteFormat(auction.symbol);
   const { soldT = 0, clearingPriceTHB = null } = auction.result ?? {};
   return (
     <Card variant="filled">
@@ -102,10 +101,9 @@ function Figures({ auction }: ResultProps): ReactElement {
           strong
           label={t('auctions.clearingPrice')}
           value={lot.price(clearingPriceTHB)}
-          hint={lot.perKg(clearingPriceTHB)}
+          hint={lot.otherPrice(clearingPriceTHB)}
         />
       )}
-      <PriceRangeRow result={auction.result} />
       <DetailRow
         label={t('auctions.result.sold')}
         value={t('auctions.result.soldOf', {

@@ -1,38 +1,57 @@
-import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
+import { describeTonnes } from '@kwian/core/format/prices';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
 import { MAX_EXTENSIONS } from '@kwian/core/rules/auctions/auctionTime';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  compareAuctionFields,
+  type AuctionFields,
+} from '../../../components/auction/compareAuctionFields';
 import { Button } from '../../../components/controls/Button';
 import { Callout } from '../../../components/display/Callout';
 import { DetailRow } from '../../../components/display/DetailRow';
 import { Section } from '../../../components/layout/Section';
+import { HaulageNotice } from '../../../components/saleTerms/HaulageNotice';
+import { SaleTermsRows } from '../../../components/saleTerms/SaleTermsRows';
+import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
 import { useFormat } from '../../../i18n/useFormat';
-import { useLotFormat } from '../../../i18n/useLotFormat';
 
-type TermsSectionProps = Pick<
-  AuctionDetail,
-  | 'symbol'
-  | 'startsAt'
-  | 'endsAt'
-  | 'deliverBy'
-  | 'minBidT'
-  | 'lastClearingPrice'
->;
+const FIELDS = [
+  'symbol',
+  'definition',
+  'cooperative',
+  'startsAt',
+  'endsAt',
+  'deliverBy',
+  'minPriceTHB',
+  'tickTHB',
+  'minBidT',
+  'lastClearingPrice',
+  'outbidRule',
+  'paymentDueDays',
+  'deliveryRadiusKm',
+  'moistureDeductionKgPerT',
+] as const;
 
 export const TermsSection = memo(function TermsSection({
-  symbol,
-  startsAt,
-  endsAt,
-  deliverBy,
-  minBidT,
-  lastClearingPrice: last,
-}: TermsSectionProps): ReactElement {
+  auction,
+}: {
+  auction: AuctionFields<typeof FIELDS>;
+}): ReactElement {
+  const {
+    symbol,
+    startsAt,
+    endsAt,
+    deliverBy,
+    minPriceTHB,
+    minBidT,
+    lastClearingPrice: last,
+  } = auction;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const lot = useLotFormat(symbol);
+  const lot = useQuoteFormat(symbol);
   return (
     <Section
       title={t('auctions.terms.title')}
@@ -47,22 +66,33 @@ export const TermsSection = memo(function TermsSection({
         />
       }
     >
+      <HaulageNotice auction={auction} />
       <DetailRow
         label={t('auctions.terms.lastClearing')}
         value={last ? lot.price(last.priceTHB) : t('auctions.terms.noTrades')}
         hint={
           last
             ? format.join(
-                lot.perKg(last.priceTHB),
+                lot.otherPrice(last.priceTHB),
                 format.time(last.closedAt, 'date'),
               )
             : undefined
         }
       />
       <DetailRow
-        label={t('auctions.terms.smallestBid')}
-        value={lot.tonnes(minBidT)}
+        label={t('auctions.minimum')}
+        value={lot.price(minPriceTHB)}
+        hint={lot.otherPrice(minPriceTHB)}
       />
+      <DetailRow
+        label={t('auctions.tick')}
+        value={lot.price(auction.tickTHB)}
+      />
+      <DetailRow
+        label={t('auctions.terms.smallestBid')}
+        value={format.localized(describeTonnes(minBidT, symbol.weightBasis))}
+      />
+      <SaleTermsRows terms={auction} definition={auction.definition} />
       <DetailRow
         label={t('auctions.terms.opens')}
         value={format.time(startsAt, 'dateTime')}
@@ -83,4 +113,4 @@ export const TermsSection = memo(function TermsSection({
       />
     </Section>
   );
-});
+}, compareAuctionFields(FIELDS));

@@ -38,6 +38,21 @@ export function WinningTotals(): ReactElement | null {
           {format.baht(totals.winningTHB)}
         </AppText>
       </Row>
+      {totals.autoBidCount > 0 && (
+        <AppText variant="label" color="onGradient">
+          {t('auctions.totals.autoBids', {
+            count: totals.autoBidCount,
+            total: format.baht(totals.autoBidsTHB),
+          })}
+        </AppText>
+      )}
+      {totals.headroomTHB !== null && (
+        <AppText variant="label" color="onGradient">
+          {t('auctions.totals.headroom', {
+            total: format.baht(totals.headroomTHB),
+          })}
+        </AppText>
+      )}
     </Gradient>
   );
 }
@@ -45,9 +60,9 @@ export function WinningTotals(): ReactElement | null {
 const useStyles = makeStyles(({ space, radius }) => ({
   totals: {
     marginHorizontal: space.gutter,
-    marginBottom: space.md,
+    marginBottom: space.sm,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.section,
   },
 }));

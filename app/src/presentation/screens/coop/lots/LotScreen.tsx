@@ -8,6 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { BidLadder } from '../../../components/auction/BidLadder';
 import { CoverageBar } from '../../../components/auction/CoverageBar';
 import { HeaderClock } from '../../../components/auction/HeaderClock';
+import {
+  HoldNotice,
+  IncidentList,
+} from '../../../components/auction/Incidents';
 import { LotDetails } from '../../../components/auction/LotDetails';
 import {
   CARD_OVERLAP,
@@ -45,16 +49,11 @@ function LotView({ auction, isLive }: LotViewProps): ReactElement {
   return (
     <>
       <ScreenBody padded={false}>
-        <StatusStrip
-          status={status}
-          startsAt={auction.startsAt}
-          endsAt={auction.endsAt}
-          extensions={auction.extensions}
-          isLive={isLive}
-        />
+        <StatusStrip auction={auction} isLive={isLive} />
         <Stack gap="xl" style={styles.sections}>
           <Stack>
             <SalesCard auction={auction} stale={!isLive} />
+            <HoldNotice auction={auction} />
             <LotAdvice auction={auction} record={record} />
           </Stack>
           {isSold && <Winners auction={auction} />}
@@ -71,6 +70,7 @@ function LotView({ auction, isLive }: LotViewProps): ReactElement {
               <BidLadder auction={auction} />
             </Section>
           )}
+          <IncidentList auction={auction} />
           <LotTerms auction={auction} commitment={record?.commitment} />
           <LotDetails definition={auction.definition} lot={auction.lot} />
           {canOfferAgain && !isFinished(status) && (

@@ -1,0 +1,76 @@
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import type { AutoBid } from '@kwian/core/contract/auctions/autoBids';
+import { formatNumber } from '@kwian/core/format/numbers';
+import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
+import { getActiveAutoBid } from '@kwian/core/rules/auctions/bidPreview';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { i18n } from '../../i18n/i18n';
+import type { LotFormat } from '../../i18n/useLotFormat';
+import { describePosition, type PositionLook } from './describePosition';
+
+const AUTO_BID_LOOKS = {
+  waiting: { tone: 'info', icon: Zap },
+  winning: { tone: 'success', icon: Zap },
+  partlyWinning: { tone: 'warning', icon: Zap },
+  partlyPassed: { tone: 'warning', icon: TrendingDown },
+  passed: { tone: 'danger', icon: TrendingDown },
+} as const;
+
+export interface StandingLook extends PositionLook {
+  /** An automatic bid's terms, or why it ended. */
+  detail?: string;
+}
+
+function getAutoBidKind(
+  { state, qtyT }: AutoBid,
+  winningT: number,
+): keyof typeof AUTO_BID_LOOKS {
+  if (state === 'waiting') return state;
+  if (winningT >= qtyT) return 'winning';
+  if (state !== 'passed') return 'partlyWinning';
+  return winningT > 0 ? 'partlyPassed' : 'passed';
+}
+
+/** "30 t, up to ฿16,000/t" */
+export const formatAutoBidTerms = (
+  { qtyT, maxPriceTHB }: Pick<AutoBid, 'qtyT' | 'maxPriceTHB'>,
+  lot: LotFormat,
+): string =>
+  i18n.t('bidding.auto.terms', {
+    tonnes: lot.tonnes(qtyT),
+    price: lot.price(maxPriceTHB),
+  });
+
+/** The reader's bids and automatic bid together. Undefined if they have neither. */
+export function describeStanding(
+  auction: Pick<Auction, 'status' | 'myPosition' | 'myAutoBid'>,
+  lot: LotFormat,
+): StandingLook | undefined {
+  const { status, myPosition, myAutoBid } = auction;
+  const autoBid = isFinished(status) ? undefined : getActiveAutoBid(auction);
+  if (autoBid) {
+    const winningT = myPosition?.winningT ?? 0;
+    const kind = getAutoBidKind(autoBid, winningT);
+    return {
+      ...AUTO_BID_LOOKS[kind],
+      label: i18n.t(`bidding.auto.state.${kind}`, {
+        part: formatNumber(winningT),
+        tonnes: lot.tonnes(autoBid.qtyT),
+      }),
+      detail: formatAutoBidTerms(autoBid, lot),
+    };
+  }
+
+  const endCause = myAutoBid?.endCause;
+  const ending = endCause
+    ? i18n.t(`bidding.auto.ended.${endCause}`)
+    : undefined;
+  if (myPosition)
+    return {
+      ...describePosition(myPosition, status, lot),
+      detail: isFinished(status) ? undefined : ending,
+    };
+  return ending ? { label: ending, tone: 'neutral', icon: ZapOff } : undefined;
+}

@@ -1,0 +1,101 @@
+import type { BidRequest } from '@kwian/core/contract/auctions/bids';
+import {
+  previewAutoBid,
+  previewBid,
+} from '@kwian/core/rules/auctions/bidPreview';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/controls/Button';
+import { Row } from '../../../components/layout/Stack';
+import { SheetPanel } from '../../../components/overlays/Sheet';
+import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
+import { BidSummary } from './BidSummary';
+import { useButtonRowStyles } from './buttonRowStyles';
+import { PriceWarningNotice } from './PriceWarningNotice';
+import { usePanelNotice, type PanelProps } from './usePanelNotice';
+
+/** What the bid would get follows the market. Its price changes only by the buyer's own tap. */
+export function ConfirmBidPanel({
+  request,
+  ...panel
+}: PanelProps & { request: BidRequest }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useButtonRowStyles();
+  const { auction, sheet, heading } = panel;
+  const lot = useQuoteFormat(auction.symbol);
+  const [isRetyped, setRetyped] = useState(false);
+  const preview = previewBid(auction, request, lot.priceUnit);
+  const changePrice = (priceTHB: number): void =>
+    sheet.open({ kind: 'bid', request: { ...request, priceTHB } });
+  const { notice, isBlocked } = usePanelNotice(panel, {
+    preview,
+    serverRefusal: sheet.refusal,
+    onChangePrice: changePrice,
+  });
+  const warning = isBlocked ? undefined : preview.warning;
+
+  const asMaximum = { maxPriceTHB: request.priceTHB, qtyT: request.qtyT };
+  // An automatic bid would take over the standing bid, not add to it.
+  const isExtraBid = auction.myPosition !== null && !request.replacesBidId;
+  const offersAutoBid =
+    warning && !isExtraBid && !previewAutoBid(auction, asMaximum).refusal;
+
+  // With a warning, the cheaper bid takes the place where a thumb expects Confirm.
+  const footer = (
+    <>
+      {notice}
+      <Row align="stretch">
+        {offersAutoBid && (
+          <Button
+            small
+            variant="secondary"
+            label={t('bidding.auto.open')}
+            disabled={heading.busy}
+            onPress={() => sheet.open({ kind: 'auto_bid', request: asMaximum })}
+            style={styles.side}
+          />
+        )}
+        <Button
+          small={warning !== undefined}
+          variant={warning ? 'danger' : 'primary'}
+          label={t('bidding.confirm.submit', {
+            price: lot.price(request.priceTHB),
+          })}
+          disabled={isBlocked || (warning?.needsRetyping && !isRetyped)}
+          loading={heading.busy}
+          onPress={() => sheet.send({ kind: 'bid', request })}
+          style={styles.main}
+        />
+      </Row>
+      {warning && (
+        <Button
+          label={t('bidding.changeTo', {
+            price: lot.price(warning.referenceTHB),
+          })}
+          disabled={heading.busy}
+          onPress={() => changePrice(warning.referenceTHB)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <SheetPanel {...heading} footer={footer}>
+      {warning && (
+        <PriceWarningNotice
+          kind="bid"
+          auction={auction}
+          priceTHB={request.priceTHB}
+          warning={warning}
+          onRetyped={setRetyped}
+        />
+      )}
+      <BidSummary
+        {...panel}
+        request={request}
+        preview={preview}
+        showsFill={!isBlocked}
+      />
+    </SheetPanel>
+  );
+}
