@@ -16,7 +16,7 @@ import { lotFactsSchema } from '../notices/defineNotice';
 export const MAX_SEARCH_LENGTH = 120;
 const MAX_LIMIT_THB = 100_000_000_000;
 
-const identifierKind = z.enum([
+export const identifierKind = z.enum([
   'taxId',
   'phone',
   'document',

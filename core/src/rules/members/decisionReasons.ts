@@ -30,6 +30,20 @@ export const READY_REASONS = {
     { en: 'The cooperative asked for it', th: 'สหกรณ์ขอยกเลิก' },
     { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
   ],
+  holdAuction: [
+    { en: 'A bid is being checked', th: 'กำลังตรวจสอบข้อเสนอ' },
+    { en: 'The goods are being checked', th: 'กำลังตรวจสอบสินค้า' },
+    { en: 'Bidders cannot connect', th: 'ผู้ซื้อเข้าระบบไม่ได้' },
+  ],
+  holdMarket: [
+    { en: 'Bidders cannot connect', th: 'ผู้ซื้อเข้าระบบไม่ได้' },
+    { en: 'Urgent maintenance', th: 'ปรับปรุงระบบเร่งด่วน' },
+  ],
+  voidBid: [
+    { en: 'Mistyped price', th: 'พิมพ์ราคาผิด' },
+    { en: 'Mistyped quantity', th: 'พิมพ์ปริมาณผิด' },
+    { en: 'Suspected bid rigging', th: 'สงสัยว่าฮั้วประมูล' },
+  ],
   withdraw: [
     { en: 'The goods are not ready', th: 'สินค้ายังไม่พร้อม' },
     { en: 'The offer has a mistake', th: 'ข้อมูลในประกาศผิด' },
