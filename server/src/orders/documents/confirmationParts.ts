@@ -37,7 +37,7 @@ export const formatTime = (
 
 export function formatTonnes(
   qtyT: number,
-  { symbol }: Order,
+  { symbol }: Pick<Order, 'symbol'>,
   language: Language,
 ): string {
   const dryUnit = {

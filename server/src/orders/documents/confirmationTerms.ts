@@ -21,11 +21,18 @@ import {
   formatTime,
   formatTonnes,
   toLines,
+  type Fact,
 } from './confirmationParts';
 import { HAULER_NAMES, LABELS } from './labels';
 
+/** What an order has in common with its auction. */
+type LotTerms = Pick<
+  OrderDetail,
+  'symbol' | 'definition' | 'lot' | 'paymentDueDays' | 'moistureDeductionKgPerT'
+>;
+
 const formatMeasurements = (
-  { lot, definition }: OrderDetail,
+  { lot, definition }: LotTerms,
   language: Language,
 ): string =>
   lot.measurements
@@ -39,7 +46,7 @@ const formatMeasurements = (
 
 /** A declared figure takes the place of "measured per lot". */
 function formatLimits(
-  { lot, definition }: OrderDetail,
+  { lot, definition }: LotTerms,
   language: Language,
 ): string {
   const declared = lot.measurements.map(({ parameter }) => parameter);
@@ -49,8 +56,8 @@ function formatLimits(
   return formatSpecs({ ...definition, limits }, language);
 }
 
-function formatPrice(
-  { priceTHB, symbol }: OrderDetail,
+export function formatPrice(
+  { priceTHB, symbol }: Pick<OrderDetail, 'priceTHB' | 'symbol'>,
   language: Language,
 ): string {
   const price = formatBaht(priceTHB);
@@ -81,7 +88,7 @@ function formatHaulage(order: OrderDetail, language: Language): string[] {
 }
 
 function formatPaymentDue(
-  { paymentDueDays: days }: OrderDetail,
+  { paymentDueDays: days }: LotTerms,
   language: Language,
 ): string | null {
   if (days === null) return null;
@@ -93,7 +100,7 @@ function formatPaymentDue(
 }
 
 function formatDeduction(
-  { moistureDeductionKgPerT: kg, definition }: OrderDetail,
+  { moistureDeductionKgPerT: kg, definition }: LotTerms,
   language: Language,
 ): string | null {
   if (kg === null) return null;
@@ -104,32 +111,46 @@ function formatDeduction(
   }[language];
 }
 
+export function listGoodsFacts(terms: LotTerms, language: Language): Fact[] {
+  const { symbol, lot, definition } = terms;
+  const version = { en: 'version', th: 'ฉบับที่' }[language];
+  return [
+    [
+      LABELS.goods,
+      `${symbol.name[language]} (${symbol.code} ${version} ${symbol.version})`,
+    ],
+    [{ en: 'Specification', th: 'เกณฑ์คุณภาพ' }, formatLimits(terms, language)],
+    [
+      { en: 'Declared quality', th: 'คุณภาพที่สหกรณ์แจ้ง' },
+      formatMeasurements(terms, language),
+    ],
+    [{ en: 'Crop year', th: 'ปีการผลิต' }, lot.cropYear],
+    [{ en: 'Seller’s note', th: 'หมายเหตุของสหกรณ์' }, lot.note],
+    [
+      { en: 'Packaging', th: 'การบรรจุ' },
+      formatPackaging(definition.packaging, language),
+    ],
+  ];
+}
+
+export const listSettlementFacts = (
+  terms: LotTerms,
+  language: Language,
+): Fact[] => [
+  [{ en: 'Payment', th: 'การชำระเงิน' }, formatPaymentDue(terms, language)],
+  [
+    { en: 'Moisture deduction', th: 'หักความชื้น' },
+    formatDeduction(terms, language),
+  ],
+];
+
 /** What was bid on. */
 export function buildTerms(order: OrderDetail, language: Language): PdfBlock[] {
-  const { symbol, lot, definition } = order;
-  const version = { en: 'version', th: 'ฉบับที่' }[language];
   return [
     buildHeading({ en: 'Goods and terms', th: 'สินค้าและเงื่อนไข' }, language),
     buildFacts(
       [
-        [
-          LABELS.goods,
-          `${symbol.name[language]} (${symbol.code} ${version} ${symbol.version})`,
-        ],
-        [
-          { en: 'Specification', th: 'เกณฑ์คุณภาพ' },
-          formatLimits(order, language),
-        ],
-        [
-          { en: 'Declared quality', th: 'คุณภาพที่สหกรณ์แจ้ง' },
-          formatMeasurements(order, language),
-        ],
-        [{ en: 'Crop year', th: 'ปีการผลิต' }, lot.cropYear],
-        [{ en: 'Seller’s note', th: 'หมายเหตุของสหกรณ์' }, lot.note],
-        [
-          { en: 'Packaging', th: 'การบรรจุ' },
-          formatPackaging(definition.packaging, language),
-        ],
+        ...listGoodsFacts(order, language),
         [
           { en: 'Quantity', th: 'ปริมาณ' },
           formatTonnes(order.qtyT, order, language),
@@ -141,14 +162,7 @@ export function buildTerms(order: OrderDetail, language: Language): PdfBlock[] {
         ],
         [LABELS.deliverBy, formatTime(order.deliverBy, language)],
         [LABELS.haulage, formatHaulage(order, language)],
-        [
-          { en: 'Payment', th: 'การชำระเงิน' },
-          formatPaymentDue(order, language),
-        ],
-        [
-          { en: 'Moisture deduction', th: 'หักความชื้น' },
-          formatDeduction(order, language),
-        ],
+        ...listSettlementFacts(order, language),
       ],
       language,
     ),
