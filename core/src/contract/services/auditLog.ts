@@ -24,6 +24,7 @@ const adminAction = z.enum([
   'holiday_removed',
   'auction_cancelled',
   'dispute_resolved',
+  'deletion_requested',
   'deletion_completed',
   'deletion_withdrawn',
   'enquiry_removed',

@@ -1,5 +1,6 @@
 import type { WriteContext } from '../../platform/context';
 import { newId } from '../../platform/database/ids';
+import { recordAdminAction } from '../../services/auditLog/auditLog';
 
 /**
  * Files a deletion request for each removed staff account whose address is `email`, since
@@ -21,6 +22,11 @@ export function requestStaffErasure(
       userId,
       clock.now(),
     );
+    recordAdminAction({ store, clock }, 'command_line', {
+      action: 'deletion_requested',
+      buyerId: userId,
+      note: email,
+    });
   }
   return removedStaff.length > 0;
 }

@@ -33,6 +33,7 @@ export const auditLog = {
     holiday_removed: { en: 'Holiday removed', th: 'นำวันหยุดออก' },
     auction_cancelled: { en: 'Auction cancelled', th: 'ยกเลิกการประมูล' },
     dispute_resolved: { en: 'Dispute resolved', th: 'ตัดสินข้อพิพาท' },
+    deletion_requested: { en: 'Deletion request filed', th: 'ยื่นคำขอลบข้อมูล' },
     deletion_completed: {
       en: 'Data deleted on request',
       th: 'ลบข้อมูลตามคำขอ',
