@@ -47,6 +47,11 @@ export const auctionRefusals = defineRefusals({
     en: 'Auction closed',
     th: 'ปิดประมูลแล้ว',
   }),
+  auction_not_closed: () => ({
+    status: 409,
+    en: 'Only a closed auction has a result sheet',
+    th: 'ออกใบสรุปผลได้เฉพาะล็อตที่ปิดประมูลแล้ว',
+  }),
   auction_on_hold: () => ({
     status: 409,
     en: 'This auction is on hold. Your bids stand, and you will be told when it resumes.',
