@@ -17,6 +17,10 @@ export interface ModelBuyer {
   readonly follows: Set<ModelSymbol>;
   /** Empty while the profile waits for review. */
   approvedFor: string[];
+  /** The end of the approved rice licence. */
+  licenceEndsAt: number;
+  hasLicenceEnded(): boolean;
+  pendingChange?: { companyName: string; licenceEndsAt: number };
   suspended: boolean;
   erased: boolean;
 }
@@ -117,9 +121,11 @@ export class ModelAuction {
 
   getRightsRefusal(buyer: ModelBuyer) {
     if (buyer.suspended) return 'suspended';
-    return buyer.approvedFor.includes(this.terms.symbol.commodity)
-      ? undefined
-      : 'not_verified';
+    const { commodity } = this.terms.symbol;
+    if (!buyer.approvedFor.includes(commodity)) return 'not_verified';
+    return commodity === 'rice' && buyer.hasLicenceEnded()
+      ? 'licence_expired'
+      : undefined;
   }
 
   private getLotRefusal(priceTHB: number, qtyKg: number) {

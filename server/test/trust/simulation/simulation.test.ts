@@ -36,6 +36,7 @@ const STEPS = [
   often(2, autoBids.stopRandomAutoBid, clock.restart),
   often(4, offers.offer, schedules.switchHoliday, buyers.switchSuspension),
   often(3, offers.cancelOffer, schedules.switchSchedule, buyers.eraseBuyer),
+  often(4, buyers.submitOrDecideChange),
   often(2, offers.editOffer, schedules.publishSchedule, schedules.editSchedule),
   often(
     2,
@@ -72,7 +73,7 @@ const MUST_HAPPEN = [
   ),
   outcomes(
     'auctions.bid',
-    'done suspended not_verified auction_not_started auction_closed auction_on_hold quantity_out_of_range below_minimum invalid_raise price_too_low',
+    'done suspended not_verified licence_expired auction_not_started auction_closed auction_on_hold quantity_out_of_range below_minimum invalid_raise price_too_low',
   ),
   outcomes(
     'notice',
@@ -81,7 +82,7 @@ const MUST_HAPPEN = [
   outcomes('offers.edit', 'done auction_locked'),
   outcomes('offers.cancel', 'done offer_has_bids'),
   outcomes('account.completeDeletion', 'deletion_held'),
-  'offers.skip symbols.revise symbols.retire buyers.reinstate buyers.approve schedules.edit schedules.pause schedules.resume schedules.end'
+  'offers.skip symbols.revise symbols.retire buyers.reinstate buyers.approve buyers.reject account.withdrawDeletion schedules.edit schedules.pause schedules.resume schedules.end'
     .split(' ')
     .map(name => `${name}: done`),
 ].flat();
