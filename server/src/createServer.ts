@@ -1,3 +1,4 @@
+import { addStorageGauges } from './admin/operations/storageStatus';
 import { AttemptLog } from './auctions/attemptLog';
 import type { AuctionContext } from './auctions/context';
 import { AuctionEngine } from './auctions/engine/auctionEngine';
@@ -63,9 +64,10 @@ export function createServer(parts: ServerParts): MarketServer {
   const admission = admissionTo(context);
   serveWatchers(sockets, { admission, limiter, log });
   const jobs = new JobRunner(context, allJobs);
-  const endpoint = createEndpoint(context, sockets, metrics =>
-    createApi(context, allHandlers, metrics),
-  );
+  const endpoint = createEndpoint(context, sockets, metrics => {
+    if (metrics) addStorageGauges(context, metrics);
+    return createApi(context, allHandlers, metrics);
+  });
 
   return {
     context,

@@ -2,6 +2,7 @@ import { accountHandlers } from './admin/account/handlers';
 import { buyerHandlers } from './admin/buyers/handlers';
 import { deskHandlers } from './admin/dashboard/handlers';
 import { enquiryHandlers } from './admin/enquiries/handlers';
+import { operationHandlers } from './admin/operations/handlers';
 import { rateHandlers } from './admin/rate/handlers';
 import type { AuctionContext } from './auctions/context';
 import { auctionHandlers } from './auctions/handlers';
@@ -34,6 +35,7 @@ export const allHandlers: readonly Handler<AuctionContext>[] = [
   ...holidayHandlers,
   ...notificationHandlers,
   ...offerHandlers,
+  ...operationHandlers,
   ...orderHandlers,
   ...profileHandlers,
   ...rateHandlers,

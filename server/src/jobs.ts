@@ -8,6 +8,7 @@ import { scheduleJobs } from './offers/schedules/jobs';
 import { orderJobs } from './orders/jobs';
 import { idempotencyJobs } from './platform/idempotency/keyRecords';
 import type { Job } from './platform/jobs/job';
+import { externalChangeJobs } from './platform/realtime/externalChanges';
 import { notificationJobs } from './services/notifications/jobs';
 import { searchJobs } from './services/search/jobs';
 import { uploadJobs } from './services/uploads/jobs';
@@ -25,4 +26,5 @@ export const allJobs: readonly Job<AuctionContext>[] = [
   ...accountJobs,
   ...searchJobs,
   ...idempotencyJobs,
+  ...externalChangeJobs,
 ];

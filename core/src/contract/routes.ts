@@ -2,6 +2,7 @@ import { accountRoutes } from './admin/account';
 import { buyerRoutes } from './admin/buyers';
 import { deskRoutes } from './admin/desk';
 import { enquiryRoutes } from './admin/enquiries';
+import { operationRoutes } from './admin/operations';
 import { rateRoutes } from './admin/rate';
 import { auctionRoutes } from './auctions/auctions';
 import { autoBidRoutes } from './auctions/autoBids';
@@ -40,6 +41,7 @@ export const allRoutes: readonly Route[] = [
   interventionRoutes,
   notificationRoutes,
   offerRoutes,
+  operationRoutes,
   orderRoutes,
   profileRoutes,
   rateRoutes,

@@ -1,141 +1,117 @@
-import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import { rateInputSchema } from '@kwian/core/contract/admin/rate';
 import { parseOrRefuse } from '@kwian/core/contract/common/issues';
-import {
-  RESET_CODE_MINUTES,
-  resetRequestSchema,
-} from '@kwian/core/contract/members/auth';
-import { requestStaffErasure } from '../admin/account/removedStaff';
-import { storeRate } from '../admin/rate/rate';
-import { createAdmin } from '../members/auth/createAdmin';
-import { removeAdmin } from '../members/auth/removeAdmin';
-import { issueResetCode } from '../members/auth/resetPassword';
-import { systemClock } from '../platform/clock';
-import type { WriteContext } from '../platform/context';
-import { openStore } from '../platform/database/openStore';
-import { databasePath } from '../platform/paths';
+import { setRate } from '../admin/rate/rate';
 import { SetupError, type Settings } from '../platform/settings';
 import { openApiDocument } from '../platform/system/openApi';
-import { backUp, restore, type PhotoCount } from './backup';
-import { readPassword } from './readPassword';
-import { verifyOrders } from './verify';
+import { runCreate, runEraseStaff, runRemove, runResetCode } from './accounts';
+import { backUpContinuously, backUpOnce } from './backup/continuousBackup';
+import { backUpToFolder } from './backup/folderBackup';
+import { restoreMarket } from './backup/restore';
+import { withMarket, type CliContext } from './openMarket';
+import { verifyMarket } from './verify';
 
-// A busy server leaves few gaps between its writes, and a command can afford to wait.
-const LOCK_WAIT_MS = 60_000;
+const OPTIONS = {
+  once: { type: 'boolean' },
+  snapshot: { type: 'string' },
+  'allow-missing-photos': { type: 'boolean' },
+} as const;
+
+interface Options {
+  readonly once?: boolean;
+  readonly snapshot?: string;
+  readonly 'allow-missing-photos'?: boolean;
+}
+
+/** What a command prints. */
+type Output = string | Promise<string>;
 
 interface Command {
   /** The name, then its argument if it takes one. */
   readonly usage: string;
+  readonly options?: readonly (keyof Options)[];
   readonly summary: string;
-  /** Returns what to print. */
-  run(dataDir: string, argument: string): string | Promise<string>;
+  readonly run: (
+    settings: Settings,
+    argument: string,
+    options: Options,
+  ) => Output;
 }
 
-type Work = (records: WriteContext) => string | Promise<string>;
+const onMarket =
+  (run: (context: CliContext, argument: string) => Output): Command['run'] =>
+  (settings, argument) =>
+    withMarket(settings, context => run(context, argument));
 
-async function withRecords(dataDir: string, work: Work): Promise<string> {
-  const store = openStore(dataDir, LOCK_WAIT_MS);
-  try {
-    return await work({ store, clock: systemClock });
-  } finally {
-    store.db.close();
-  }
+function runRate(context: CliContext, argument: string): string {
+  const { thbPerUsd } = parseOrRefuse(rateInputSchema, { thbPerUsd: argument });
+  setRate(context, 'command_line', thbPerUsd);
+  return `One US dollar is now ${thbPerUsd} baht.`;
 }
-
-/** A mistyped DATA_DIR must not pass for an empty market, least of all in a backup. */
-function withMarket(dataDir: string, work: Work): Promise<string> {
-  if (existsSync(databasePath(dataDir))) return withRecords(dataDir, work);
-  throw new SetupError(`There is no market in ${dataDir}. Check DATA_DIR.`);
-}
-
-const describeCopy = (
-  { copied, missing }: PhotoCount,
-  folder: string,
-): string =>
-  `Copied the market to ${folder}. Photos: ${copied}.` +
-  (missing > 0 ? ` Warning: photos without a file: ${missing}.` : '');
-
-const parseEmail = (argument: string): string =>
-  parseOrRefuse(resetRequestSchema, { email: argument }).email;
 
 const COMMANDS: Command[] = [
   {
     usage: 'create EMAIL',
     summary: 'Make an admin; asks for the password, or reads it from a pipe',
-    run: (dataDir, email) =>
-      withRecords(dataDir, async records => {
-        const password = await readPassword();
-        const admin = await createAdmin(records, { email, password });
-        return `Made the admin ${admin.email}.`;
-      }),
+    run: onMarket(runCreate),
   },
   {
     usage: 'remove EMAIL',
     summary: 'Remove an admin, and sign them out everywhere',
-    run: (dataDir, argument) =>
-      withMarket(dataDir, records => {
-        const email = parseEmail(argument);
-        if (!removeAdmin(records, email)) {
-          throw new SetupError(`No admin has the address ${email}.`);
-        }
-        return `Removed the admin ${email}.`;
-      }),
+    run: onMarket(runRemove),
   },
   {
     usage: 'reset-code EMAIL',
     summary: 'Issue the code for a forgotten password',
-    run: (dataDir, argument) =>
-      withMarket(dataDir, async records => {
-        const email = parseEmail(argument);
-        const code = await issueResetCode(records, email);
-        if (!code) throw new SetupError(`No account has the address ${email}.`);
-        return `${code} is the code for ${email}, good once and for ${RESET_CODE_MINUTES} minutes.`;
-      }),
+    run: onMarket(runResetCode),
   },
   {
     usage: 'erase-staff EMAIL',
     summary: 'File a deletion request for a removed member of staff',
-    run: (dataDir, argument) =>
-      withMarket(dataDir, records => {
-        const email = parseEmail(argument);
-        if (!requestStaffErasure(records, email)) {
-          throw new SetupError(
-            `No removed member of staff has the address ${email}.`,
-          );
-        }
-        return `Filed a deletion request for ${email}. An admin completes it in the app.`;
-      }),
+    run: onMarket(runEraseStaff),
   },
   {
     usage: 'rate THB_PER_USD',
     summary: 'Set the reference rate for US dollars',
-    run: (dataDir, typed) =>
-      withMarket(dataDir, records => {
-        const rate = parseOrRefuse(rateInputSchema, { thbPerUsd: typed });
-        storeRate(records, rate.thbPerUsd);
-        return `One US dollar is now ${rate.thbPerUsd} baht.`;
-      }),
+    run: onMarket(runRate),
+  },
+  {
+    usage: 'backup',
+    options: ['once'],
+    summary: 'Send encrypted snapshots to RESTIC_REPOSITORY until stopped',
+    run: (settings, _argument, { once }) =>
+      withMarket(settings, once ? backUpOnce : backUpContinuously),
   },
   {
     usage: 'backup FOLDER',
-    summary:
-      'Copy the database and photos to a new folder; the server may be running',
-    run: (dataDir, folder) =>
-      withMarket(dataDir, async ({ store }) =>
-        describeCopy(await backUp(store.db, dataDir, resolve(folder)), folder),
-      ),
+    summary: 'Copy the database and photos, unencrypted, to a new folder',
+    run: onMarket(backUpToFolder),
+  },
+  {
+    usage: 'restore',
+    options: ['snapshot', 'allow-missing-photos'],
+    summary: 'Fill an empty DATA_DIR from RESTIC_REPOSITORY',
+    run: (settings, _argument, options) =>
+      restoreMarket(settings, {
+        snapshotId: options.snapshot,
+        allowsMissingPhotos: options['allow-missing-photos'],
+      }),
   },
   {
     usage: 'restore FOLDER',
-    summary: 'Fill an empty DATA_DIR from a backup',
-    run: async (dataDir, folder) =>
-      describeCopy(await restore(folder, dataDir), dataDir),
+    options: ['allow-missing-photos'],
+    summary: 'Fill an empty DATA_DIR from a folder',
+    run: (settings, folder, options) =>
+      restoreMarket(settings, {
+        folder,
+        allowsMissingPhotos: options['allow-missing-photos'],
+      }),
   },
   {
     usage: 'verify',
-    summary: 'Replay every closed auction, and report any order that differs',
-    run: dataDir => withMarket(dataDir, verifyOrders),
+    summary:
+      'Check the database file, and replay every closed auction against its orders',
+    run: onMarket(verifyMarket),
   },
   {
     usage: 'openapi',
@@ -144,20 +120,41 @@ const COMMANDS: Command[] = [
   },
 ];
 
+function describeCommand({ usage, options = [], summary }: Command): string {
+  const flags = options.map(name =>
+    OPTIONS[name].type === 'string' ? `[--${name} ID]` : `[--${name}]`,
+  );
+  return `  ${[usage, ...flags].join(' ')}\n      ${summary}`;
+}
+
 const USAGE = [
   'Usage: npm run admin -- COMMAND',
-  ...COMMANDS.map(({ usage, summary }) => `  ${usage.padEnd(19)}${summary}`),
+  ...COMMANDS.map(describeCommand),
 ].join('\n');
 
-export function runCommand(
-  { DATA_DIR }: Settings,
-  words: string[],
-): string | Promise<string> {
+function parseWords(args: string[]): {
+  positionals: string[];
+  values: Options;
+} {
+  try {
+    return parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  } catch {
+    throw new SetupError(USAGE);
+  }
+}
+
+export function runCommand(settings: Settings, words: string[]): Output {
   if (words[0] === 'help' || words[0] === '--help') return USAGE;
-  const command = COMMANDS.find(({ usage }) => {
+  const { positionals, values } = parseWords(words);
+  const command = COMMANDS.find(({ usage, options = [] }) => {
     const expected = usage.split(' ');
-    return expected[0] === words[0] && expected.length === words.length;
+    return (
+      expected[0] === positionals[0] &&
+      expected.length === positionals.length &&
+      Object.keys(values).every(name => options.includes(name as keyof Options))
+    );
   });
-  if (!command) throw new SetupError(USAGE);
-  return command.run(DATA_DIR, words[1] ?? '');
+  // An unset shell variable gives an empty argument, which as a folder would mean the current one.
+  if (!command || positionals.includes('')) throw new SetupError(USAGE);
+  return command.run(settings, positionals[1] ?? '', values);
 }

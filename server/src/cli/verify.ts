@@ -3,8 +3,15 @@ import {
   type OrderDifference,
   type OrderTerms,
 } from '../auctions/queries/verify';
-import type { WriteContext } from '../platform/context';
+import type { ReadStore } from '../platform/database/store';
 import { SetupError } from '../platform/settings';
+import {
+  checkIntegrity,
+  countMissingPhotos,
+  describeMissingPhotos,
+  listUploadIds,
+} from './integrity';
+import type { CliContext } from './openMarket';
 
 function faultOf({ orderId, expected, found }: OrderDifference): string {
   if (!found) return 'the fill has no order';
@@ -16,15 +23,25 @@ function faultOf({ orderId, expected, found }: OrderDifference): string {
 }
 
 /** Fails, with a line for each, if any order differs from its auction's replay. */
-export function verifyOrders({ store }: WriteContext): string {
+function checkOrders(store: ReadStore): void {
   const lines = verifyClosedAuctions(store).map(
     difference =>
       `  auction ${difference.auctionId}, bid ${difference.bidId}: ${faultOf(difference)}`,
   );
-  if (lines.length === 0) return 'Every order agrees with its bids.';
+  if (lines.length === 0) return;
   throw new SetupError(
     [`Orders that differ from their bids: ${lines.length}`, ...lines].join(
       '\n',
     ),
   );
+}
+
+export function verifyMarket({ store, settings }: CliContext): string {
+  checkIntegrity(store.db.name);
+  checkOrders(store);
+  const missingCount = countMissingPhotos(
+    listUploadIds(store),
+    settings.DATA_DIR,
+  );
+  return `Every order agrees with its bids.${describeMissingPhotos(missingCount)}`;
 }

@@ -1,9 +1,19 @@
-import { existsSync, rmSync, truncateSync } from 'node:fs';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
+import { deskRoutes } from '@kwian/core/contract/admin/desk';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { runCommand } from '../../src/cli/commands';
+import { signingKey } from '../../src/platform/access/signingKey';
 import { databasePath, photosDir } from '../../src/platform/paths';
 import { readSettings } from '../../src/platform/settings';
+import { foundOnDisk } from '../support/disk';
 import { runAdmin } from '../support/program';
 import { ADMIN_LOGIN } from '../support/scenario';
 import { startMarket, type TestMarket } from '../support/testMarket';
@@ -60,6 +70,7 @@ it('restores a whole market from a backup taken amid bids and uploads', async ()
   for (const { id } of uploads) {
     expect((await returning.request('GET', `/uploads/${id}`)).status).toBe(200);
   }
+  await market.resumeAuction(auction);
   await market.close(auction);
   expect((await market.auction(auction)).result).toMatchObject({ soldT: 50 });
   expect(await admin(market.dataDir, 'verify')).toContain('Every order agrees');
@@ -95,4 +106,49 @@ it('still backs up, with a warning, when photo files have been lost', async () =
   expect(
     await admin(market.dataDir, 'backup', join(scratchDir(), 'backup')),
   ).toContain('Warning: photos without a file: 1');
+});
+
+it('audits a backup', async () => {
+  const folder = join(scratchDir(), 'backup');
+  await admin(market.dataDir, 'backup', folder);
+
+  const { items } = await market.admin.call(deskRoutes.auditLog, {});
+  expect(items[0]).toMatchObject({ action: 'backup_made', note: folder });
+});
+
+it('puts no session or signing key in an unencrypted folder', async () => {
+  const folder = join(scratchDir(), 'backup');
+  await admin(market.dataDir, 'backup', folder);
+
+  const { id } = market.store.get<{ id: string }>('SELECT id FROM sessions');
+  const key = signingKey(market.server.context.settings);
+  expect(foundOnDisk(folder, [id, key])).toEqual([]);
+});
+
+/** Leaves a file that opens and answers queries, but whose index disagrees with its table. */
+function corruptIndex(dataDir: string) {
+  const bytes = readFileSync(databasePath(dataDir));
+  bytes.write('zzzzz', bytes.indexOf(ADMIN_LOGIN.email));
+  writeFileSync(databasePath(dataDir), bytes);
+}
+
+it('fails `verify` on a corrupt file', async () => {
+  await market.halt();
+  corruptIndex(market.dataDir);
+
+  await expect(admin(market.dataDir, 'verify')).rejects.toThrow(
+    /is damaged: .* index/,
+  );
+});
+
+it.each([
+  ['a corrupt index', corruptIndex],
+  ['an empty file', (folder: string) => truncateSync(databasePath(folder))],
+])('restores nothing from a backup with %s', async (_fault, damage) => {
+  const [folder, target] = [join(scratchDir(), 'backup'), scratchDir()];
+  await admin(market.dataDir, 'backup', folder);
+  damage(folder);
+
+  await expect(admin(target, 'restore', folder)).rejects.toThrow('is damaged');
+  expect(readdirSync(target)).toEqual(['server.lock']);
 });

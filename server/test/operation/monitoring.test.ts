@@ -2,6 +2,7 @@ import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
 import { rateRoutes } from '@kwian/core/contract/admin/rate';
 import { authRoutes } from '@kwian/core/contract/members/auth';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { writeBackupRecord } from '../../src/platform/backup/backupRecord';
 import { createLog } from '../../src/platform/system/log';
 import { PASSWORD, taxIdNumber } from '../support/samples';
 import { startMarket, type TestMarket } from '../support/testMarket';
@@ -85,4 +86,17 @@ it('serves metrics on a loopback port of their own, and not to the public', asyn
   );
   expect(metrics).toMatch(/^kwian_sockets [1-9]/m);
   expect((await market.admin.request('GET', '/metrics')).status).toBe(404);
+});
+
+it('reports the age of the last backup, which is infinite without one', async () => {
+  const [{ metricsUrl }] = logged('listening');
+  const getMetrics = async () => (await fetch(metricsUrl)).text();
+  expect(await getMetrics()).toMatch(/^kwian_backup_age_seconds \+Inf$/m);
+
+  const nowMs = market.clock.now();
+  writeBackupRecord(market.dataDir, {
+    upToDateAt: nowMs - 42_000,
+    pruneDueAt: nowMs,
+  });
+  expect(await getMetrics()).toMatch(/^kwian_backup_age_seconds 42$/m);
 });

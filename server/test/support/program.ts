@@ -97,13 +97,13 @@ export async function startProduction(
   dataDir: string,
   environment: Environment = {},
 ): Promise<{ server: Program; market: Scenario }> {
-  await runAdmin(dataDir, ['create', ADMIN_LOGIN.email], ADMIN_LOGIN.password);
   const server = await Program.start('main', {
     DATA_DIR: dataDir,
     RATE_LIMIT_SCALE: '100000',
     ...environment,
   });
   const market = new Scenario(await server.url(), systemClock);
+  await runAdmin(dataDir, ['create', ADMIN_LOGIN.email], ADMIN_LOGIN.password);
   await market.admin.signIn(ADMIN_LOGIN);
   return { server, market };
 }

@@ -9,7 +9,8 @@ export const systemRoutes = defineRoutes('system', {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Answers 200 once the server is ready and its database responds',
+    summary:
+      'Answers 200 once the server is ready, and 503 while it cannot save data',
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   },

@@ -1,9 +1,11 @@
 import type { Rate } from '@kwian/core/contract/admin/rate';
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import { toIso } from '@kwian/core/format/time';
-import type { Admin } from '../../platform/actor';
 import type { QueryContext, WriteContext } from '../../platform/context';
-import { recordAdminAction } from '../../services/auditLog/auditLog';
+import {
+  recordAdminAction,
+  type AuditActor,
+} from '../../services/auditLog/auditLog';
 
 export function currentRate({ store }: QueryContext): Rate {
   const row = store.get<{ thb_per_unit: number; set_at: number }>(
@@ -17,10 +19,7 @@ export function currentRate({ store }: QueryContext): Rate {
   };
 }
 
-export function storeRate(
-  { store, clock }: WriteContext,
-  thbPerUsd: number,
-): void {
+function storeRate({ store, clock }: WriteContext, thbPerUsd: number): void {
   store.run(
     "INSERT OR REPLACE INTO exchange_rates (base, thb_per_unit, set_at) VALUES ('USD', ?, ?)",
     thbPerUsd,
@@ -30,12 +29,12 @@ export function storeRate(
 
 export const setRate = (
   context: WriteContext,
-  admin: Admin,
+  actor: AuditActor,
   thbPerUsd: number,
 ): Rate =>
   context.store.transaction(() => {
     storeRate(context, thbPerUsd);
     const note = String(thbPerUsd);
-    recordAdminAction(context, admin, { action: 'rate_set', note });
+    recordAdminAction(context, actor, { action: 'rate_set', note });
     return currentRate(context);
   });

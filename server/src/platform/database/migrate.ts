@@ -24,9 +24,12 @@ export function refuseNewerDatabase(db: Database): void {
   );
 }
 
+export const isMigrated = (db: Database): boolean =>
+  versionOf(db) >= latestVersion();
+
 /** Applies the missing migrations, all or none. */
 export function migrate(db: Database): void {
-  if (versionOf(db) === latestVersion()) return;
+  if (isMigrated(db)) return;
   db.transaction(() => {
     const current = versionOf(db);
     for (const { file, version } of migrations()) {

@@ -1,10 +1,12 @@
 import assert from 'node:assert';
-import type { Database, Statement } from 'better-sqlite3';
+import Sqlite, { type Database, type Statement } from 'better-sqlite3';
 
 export type ReadStore = Pick<Store, 'get' | 'all' | 'afterCommit'>;
 
 /** Bound SQL on cached statements, and transactions whose effects wait for the commit. */
 export class Store {
+  /** Set when SQLite fails a transaction. The health check clears it once a write succeeds. */
+  hasFailedWrite = false;
   private readonly statements = new Map<string, Statement>();
   private effects: (() => void)[] = [];
   private rollbackHooks: (() => void)[] = [];
@@ -46,6 +48,7 @@ export class Store {
     try {
       result = this.atomically(work);
     } catch (error) {
+      if (error instanceof Sqlite.SqliteError) this.hasFailedWrite = true;
       this.effects.length = effectCount;
       for (const hook of this.rollbackHooks.splice(hookCount).reverse()) hook();
       throw error;

@@ -18,7 +18,10 @@ export class Metrics {
 
   private readonly server: Server = createServer((_request, response) => {
     response.setHeader('Content-Type', this.registry.contentType);
-    void this.registry.metrics().then(text => response.end(text));
+    this.registry.metrics().then(
+      text => response.end(text),
+      (error: unknown) => response.writeHead(500).end(String(error)),
+    );
   });
 
   constructor(
@@ -26,11 +29,24 @@ export class Metrics {
     sockets: Sockets,
   ) {
     collectDefaultMetrics({ register: this.registry });
-    const connected: Gauge = new Gauge({
-      name: 'kwian_sockets',
-      help: 'Sockets connected to this process',
+    this.addGauge(
+      'kwian_sockets',
+      'Sockets connected to this process',
+      () => sockets.of('/').sockets.size,
+    );
+  }
+
+  /** `getValue` runs at each scrape. */
+  addGauge(
+    name: string,
+    help: string,
+    getValue: () => number | Promise<number>,
+  ): void {
+    const gauge: Gauge = new Gauge({
+      name,
+      help,
       registers: [this.registry],
-      collect: () => connected.set(sockets.of('/').sockets.size),
+      collect: async () => gauge.set(await getValue()),
     });
   }
 

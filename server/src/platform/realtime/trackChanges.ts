@@ -9,14 +9,17 @@ const OPERATIONS = [
   { name: 'DELETE', rowAlias: 'OLD' },
 ];
 
+/** Returns the statement that handles one change, given its room, area and id as SQL values. */
+type BuildStatement = (values: string) => string;
+
 function buildTriggers(
   { table, columns, targets }: ChangeRule,
   index: number,
+  buildStatement: BuildStatement,
 ): string[] {
   const body = targets
-    .map(
-      ([room, area, id = 'NULL']) =>
-        `SELECT publish_change(${room}, '${area}', ${id});`,
+    .map(([room, area, id = 'NULL']) =>
+      buildStatement(`${room}, '${area}', ${id}`),
     )
     .join(' ');
   return OPERATIONS.filter(({ name }) => !columns || name === 'UPDATE').map(
@@ -25,6 +28,16 @@ function buildTriggers(
        AFTER ${name} ${columns ? `OF ${columns}` : ''} ON ${table}
        BEGIN ${body.replaceAll('row.', `${rowAlias}.`)} END`,
   );
+}
+
+export function createChangeTriggers(
+  store: Store,
+  buildStatement: BuildStatement,
+): void {
+  const triggers = CHANGE_RULES.flatMap((rule, index) =>
+    buildTriggers(rule, index, buildStatement),
+  );
+  store.db.exec(triggers.join(';'));
 }
 
 /**
@@ -38,5 +51,5 @@ export function trackChanges(store: Store, publisher: Publisher): void {
       id: (id as string | null) ?? undefined,
     }),
   );
-  store.db.exec(CHANGE_RULES.flatMap(buildTriggers).join(';'));
+  createChangeTriggers(store, values => `SELECT publish_change(${values});`);
 }

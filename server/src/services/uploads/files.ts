@@ -1,6 +1,7 @@
 import { existsSync, rmSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import { runBetweenSnapshots } from '../../platform/backup/staging';
 import type { CommandContext } from '../../platform/context';
 import { photoPath, photosDir } from '../../platform/paths';
 import { thumbnailCache } from './thumbnails';
@@ -44,8 +45,8 @@ export function removePhotoFile(context: CommandContext, id: string): void {
   thumbnailCache.delete(pathOf(context, id));
 }
 
-/** A file leaves the list only if its removal succeeded, so any failure is tried again. */
-export function removeStrayFiles(context: CommandContext): void {
+/** Requires the snapshot lock. A file leaves the list only if its removal succeeded. */
+export function removeDueFiles(context: CommandContext): void {
   context.store.transaction(() => {
     const strays = context.store.runReturning<{ id: string }>(
       `DELETE FROM stray_files
@@ -56,4 +57,9 @@ export function removeStrayFiles(context: CommandContext): void {
     );
     for (const { id } of strays) removePhotoFile(context, id);
   });
+}
+
+/** Does nothing during a snapshot, whose copy of the database may still name the files. */
+export function removeStrayFiles(context: CommandContext): void {
+  runBetweenSnapshots(context.settings.DATA_DIR, () => removeDueFiles(context));
 }

@@ -8,6 +8,7 @@ import * as interventions from './interventionSteps';
 import * as bidding from './biddingSteps';
 import * as buyers from './buyerSteps';
 import * as clock from './clockSteps';
+import { checkErasedBytes } from './erasedBytes';
 import { checkRecords, checkView } from './invariants';
 import * as offers from './offerSteps';
 import * as orders from './orderSteps';
@@ -61,7 +62,7 @@ const MUST_HAPPEN = [
   ['raise', 'bid resent', 'extension', 'no eleventh extension', 'partial fill'],
   ['run sold', 'run lost to a holiday', 'run back from a holiday'],
   ['bids cancelled', 'delivery at the deadline', 'winner erased'],
-  ['restart', 'clock stepped back'],
+  ['restart', 'clock stepped back', 'erased bytes checked'],
   ['automatic bid under highest', 'automatic bid under lowest'],
   outcomes(
     'auctions.setAutoBid',
@@ -122,6 +123,7 @@ it.each(seeds)(
         await step(world);
         await world.runJobs();
         checkRecords(world);
+        checkErasedBytes(world);
         await checkView(world);
         saw('step');
       } catch (cause) {

@@ -20,6 +20,8 @@ export class World {
   readonly model: MarketModel;
   readonly users = new Map<string, Client>();
   readonly sellerIds: string[] = [];
+  /** Erased, and not yet searched for on disk. */
+  readonly erasedDetails: string[] = [];
 
   constructor(
     readonly market: TestMarket,

@@ -13,6 +13,8 @@ interface Options {
   enabled?: boolean;
   /** How long an answer serves newly opened screens without being asked for again. */
   staleTime?: number;
+  /** For an answer that changes without an event. */
+  refetchInterval?: number;
   /** Keeps the answer current while its screen is hidden. */
   isBackground?: boolean;
 }

@@ -2,6 +2,7 @@ import { account } from './account';
 import { admin } from './admin';
 import { adminMarket } from './adminMarket';
 import { adminRequests } from './adminRequests';
+import { adminStorage } from './adminStorage';
 import { auctions } from './auctions';
 import { auditLog } from './auditLog';
 import { auth } from './auth';
@@ -23,6 +24,7 @@ export const texts = {
   admin,
   adminMarket,
   adminRequests,
+  adminStorage,
   auctions,
   auditLog,
   auth,
