@@ -57,6 +57,7 @@ function recordRevision(
   context: WriteContext,
   userId: string,
   details: ProfileDetails,
+  fingerprints: string[],
 ): void {
   context.store.run(
     `INSERT INTO profile_revisions (user_id, revision, details, created_at)
@@ -68,7 +69,7 @@ function recordRevision(
     taxId: [details.taxId],
     // Without its extension.
     phone: details.phone.split(';', 1),
-    document: holdPapers(context, userId, details),
+    document: fingerprints,
   });
 }
 
@@ -78,6 +79,7 @@ export function insertProfile(
   details: ProfileDetails,
   settings: { language: Language; termsVersion: number },
 ): void {
+  const fingerprints = holdPapers(context, userId, details);
   context.store.run(
     `INSERT INTO buyer_profiles (
        user_id, revision, company_name, tax_id, branch_number, business_kind, commodities,
@@ -94,7 +96,7 @@ export function insertProfile(
       now: context.clock.now(),
     },
   );
-  recordRevision(context, userId, details);
+  recordRevision(context, userId, details, fingerprints);
   indexNames(context, userId, [details]);
   trackLicences(context, userId, details);
 }
@@ -105,6 +107,7 @@ export function addRevision(
   details: ProfileDetails,
 ): void {
   const userId = row.user_id;
+  const fingerprints = holdPapers(context, userId, details);
   const inForce = hasBeenApproved(row) ? getDetailsInForce(row) : details;
   updateDetails(context, userId, details, inForce);
   context.store.run(
@@ -112,6 +115,6 @@ export function addRevision(
     context.clock.now(),
     userId,
   );
-  recordRevision(context, userId, details);
+  recordRevision(context, userId, details, fingerprints);
   releasePapers(context, toProfile(row));
 }
