@@ -22,8 +22,6 @@ export const sampleOrder: OrderDetail = {
   },
   buyer: {
     companyName: 'Thong Dee Mill',
-    taxId: null,
-    branchNumber: null,
     contactName: null,
     phone: null,
     address: null,

@@ -68,7 +68,6 @@ describe('the workbook', () => {
       {
         'Closed (Bangkok time)': new Date('2027-02-01T09:02Z'),
         Buyer: COMPANY,
-        'Tax ID': '0105536112014',
         'Total (THB)': 702_000,
         'Final value (THB)': 0,
       },

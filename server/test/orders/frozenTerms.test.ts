@@ -1,5 +1,6 @@
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { findOrder } from '../../src/orders/orderRows';
 import { startMarket, type TestMarket } from '../support/testMarket';
 import { OrderScene } from './orderScene';
 
@@ -55,5 +56,5 @@ it("keeps the seller's name and location, and follows its phone number", async (
 
 it("never copies a person's citizen ID onto an order", async () => {
   const scene = await OrderScene.in(market, { taxId: '3100600445635' });
-  expect((await scene.won()).buyer.taxId).toBeNull();
+  expect(findOrder(market, (await scene.won()).id).buyer_tax_id).toBeNull();
 });

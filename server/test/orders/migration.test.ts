@@ -61,12 +61,11 @@ it('keeps the evidence of a delivery without a weight', () => {
 it('fills in the parties, with the tax ID of the close', () => {
   expect(read('weighed')).toMatchObject({
     cooperative: { name: 'Songkhla Growers', lat: 7.2 },
-    buyer: {
-      companyName: 'Old Mill',
-      taxId: '0105536112014',
-      branchNumber: '00000',
-    },
     haulage: { hauler: 'buyer' },
+  });
+  expect(findOrder(context, 'weighed')).toMatchObject({
+    buyer_tax_id: '0105536112014',
+    buyer_branch_number: '00000',
   });
 });
 

@@ -48,9 +48,6 @@ export const orderSchema = z.object({
     .object({
       ...contact,
       companyName: z.string(),
-      /** Null for a person, whose tax ID is their citizen ID. */
-      taxId: z.string().nullable(),
-      branchNumber: z.string().nullable(),
       lat: z.number().nullable(),
       lng: z.number().nullable(),
     })

@@ -91,8 +91,6 @@ export const ORDER_COLUMNS: Column<Order>[] = [
     order => order.decision?.note,
   ],
   LOT_NUMBER,
-  [LABELS.taxId, 'text', order => order.buyer?.taxId],
-  [LABELS.branch, 'text', order => order.buyer?.branchNumber],
   [
     LABELS.haulage,
     'text',

@@ -30,12 +30,21 @@ import { LABELS } from './labels';
 
 const HEAD_OFFICE = '00000';
 
+/** A seller sees the buyer's tax ID on this document only. */
+interface ConfirmedOrder extends OrderDetail {
+  taxId: string | null;
+  branchNumber: string | null;
+}
+
 const formatBranch = (branchNumber: string, language: Language): string =>
   branchNumber === HEAD_OFFICE
     ? `${{ en: 'Head office', th: 'สำนักงานใหญ่' }[language]} (${HEAD_OFFICE})`
     : `${LABELS.branch[language]} ${branchNumber}`;
 
-function formatBuyer({ buyer, buyerId }: Order, language: Language): string[] {
+function formatBuyer(
+  { buyer, buyerId, taxId, branchNumber }: ConfirmedOrder,
+  language: Language,
+): string[] {
   if (!buyer) {
     return [
       { en: `Former buyer ${buyerId}`, th: `ผู้ซื้อที่ลบบัญชีแล้ว ${buyerId}` }[
@@ -45,14 +54,14 @@ function formatBuyer({ buyer, buyerId }: Order, language: Language): string[] {
   }
   return toLines(
     buyer.companyName,
-    buyer.taxId && `${LABELS.taxId[language]} ${formatTaxId(buyer.taxId)}`,
-    buyer.branchNumber && formatBranch(buyer.branchNumber, language),
+    taxId && `${LABELS.taxId[language]} ${formatTaxId(taxId)}`,
+    branchNumber && formatBranch(branchNumber, language),
     buyer.address,
     buyer.phone && formatPhone(buyer.phone),
   );
 }
 
-function buildParties(order: Order, language: Language): PdfBlock[] {
+function buildParties(order: ConfirmedOrder, language: Language): PdfBlock[] {
   const { name, address, province, phone } = order.cooperative;
   return [
     buildHeading({ en: 'Parties', th: 'คู่สัญญา' }, language),
@@ -162,7 +171,12 @@ export const tradeConfirmation: DocumentDefinition<{
 }> = {
   name: 'confirmation.pdf',
   build(context, { orderId, language }) {
-    const order = toOrderDetail(context, findOrder(context, orderId));
+    const row = findOrder(context, orderId);
+    const order: ConfirmedOrder = {
+      ...toOrderDetail(context, row),
+      taxId: row.buyer_tax_id,
+      branchNumber: row.buyer_branch_number,
+    };
     const title = { en: 'Trade confirmation', th: 'ใบยืนยันการซื้อขาย' }[language];
     const cancelled =
       order.cancelledBy && `(${formatOrderState(order, language)})`;

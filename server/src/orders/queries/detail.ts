@@ -33,8 +33,6 @@ const toParties = (
       ? null
       : {
           companyName: row.buyer_company,
-          taxId: row.buyer_tax_id,
-          branchNumber: row.buyer_branch_number,
           contactName: row.buyer_contact,
           phone: row.buyer_phone,
           address: row.buyer_address,

@@ -29,28 +29,37 @@ const MATCHES_ANY_FIELD = `o.number = @orderNumber OR a.lot_number = @lotNumber
   OR ${buildContainsKey("concat_ws('|', o.buyer_company, o.buyer_code, o.cooperative_name, o.transport_reference)")}
   OR EXISTS (SELECT 1 FROM loads l WHERE l.order_number = o.number AND ${buildContainsKey('l.transport_reference')})`;
 
-function buildMatch(context: QueryContext, search: string): OrderCondition {
+interface SearchPlan {
+  /** Narrows the scan through an index, where the text names one order or one lot. */
+  indexSql: string;
+  matchSql: string;
+  values: Record<string, unknown>;
+}
+
+function planSearch(context: QueryContext, search: string): SearchPlan {
   const key = searchKey(search);
+  const orderNumber = parseOrderReference(key);
   const [, lotWord, lotNumber] = /^(lot|ล็อต)?(\d{1,9})$/.exec(key) ?? [];
   const values = {
     key,
-    orderNumber: parseOrderReference(key),
+    orderNumber,
     lotNumber: lotNumber && Number(lotNumber),
   };
-  if (key === '') return { sql: 'TRUE', values };
-  if (lotWord) return { sql: 'a.lot_number = @lotNumber', values };
+  const plan = { indexSql: 'TRUE', matchSql: 'TRUE', values };
+  if (key === '') return plan;
+  if (orderNumber && key.startsWith('kw'))
+    return { ...plan, indexSql: 'o.number = @orderNumber' };
+  if (lotWord)
+    return {
+      ...plan,
+      indexSql:
+        'o.number IN (SELECT number FROM orders JOIN auctions a ON a.id = auction_id WHERE lot_number = @lotNumber)',
+    };
   return {
-    sql: MATCHES_ANY_FIELD,
+    ...plan,
+    matchSql: MATCHES_ANY_FIELD,
     values: { ...values, ...searchLots(context, search).values },
   };
-}
-
-/** "KW-100-042" names one order, which needs no scan. */
-function narrowScope(scope: OrderCondition, search: string): OrderCondition {
-  const key = searchKey(search);
-  return key.startsWith('kw') && parseOrderReference(key)
-    ? { ...scope, sql: `o.number = @orderNumber AND ${scope.sql}` }
-    : scope;
 }
 
 /** Pages the orders in `scope` that match `search`, newest first. */
@@ -60,10 +69,10 @@ export async function searchOrders(
   { search = '', cursor, limit }: PageQuery & { search?: string },
 ): Promise<Page<Order>> {
   const { store } = context;
-  const match = buildMatch(context, search);
+  const plan = planSearch(context, search);
   const selectSlice = `
-    SELECT o.number, (${match.sql}) AS is_match
-    FROM (SELECT number FROM orders o WHERE ${narrowScope(scope, search).sql} AND o.number < @before
+    SELECT o.number, (${plan.matchSql}) AS is_match
+    FROM (SELECT number FROM orders o WHERE ${scope.sql} AND ${plan.indexSql} AND o.number < @before
           ORDER BY number DESC LIMIT ${ORDERS_PER_SLICE}) slice
     CROSS JOIN orders o ON o.number = slice.number
     CROSS JOIN auctions a ON a.id = o.auction_id
@@ -74,7 +83,7 @@ export async function searchOrders(
     Number.MAX_SAFE_INTEGER,
   ])[0];
   while (before !== undefined && numbers.length <= limit) {
-    const values: object = { ...scope.values, ...match.values, before };
+    const values: object = { ...scope.values, ...plan.values, before };
     const slice = await sliceQueue(async () => {
       await nextTurn();
       return store.all<{ number: number; is_match: number | null }>(

@@ -8,6 +8,9 @@ const MIN_COLUMN_WIDTH = 12;
 const MAX_COLUMN_WIDTH = 45;
 const COLUMN_PADDING = 3;
 
+/** The default height clips Thai tone marks in bold. */
+const HEADER_HEIGHT_PT = 22;
+
 function toCsvCell(cell: Cell, type: CellType): Cell {
   if (cell === null || cell === undefined) return null;
   if (type === 'time') return bangkokStamp(cell);
@@ -64,7 +67,12 @@ const getColumnWidths = ({ columns, rows }: Sheet): { width: number }[] =>
   });
 
 const toExcelRows = ({ columns, rows, emptyMessage }: Sheet): ExcelCell[][] => [
-  columns.map(({ heading }) => ({ value: heading, fontWeight: 'bold' })),
+  columns.map(({ heading, type }) => ({
+    value: heading,
+    fontWeight: 'bold',
+    align: type === 'text' ? 'left' : 'right',
+    height: HEADER_HEIGHT_PT,
+  })),
   ...rows.map(row =>
     columns.map(({ type }, index) => toExcelCell(row[index], type)),
   ),
