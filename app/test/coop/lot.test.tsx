@@ -46,7 +46,7 @@ describe('a lot', () => {
 
   it('says since when it is on hold', async () => {
     await openLot(sellerOf({ ...liveLot, heldAt: '2027-02-01T01:55:00.000Z' }));
-    expect(await screen.findByText('On hold since 08:55')).toBeOnTheScreen();
+    expect(await screen.findByText('Since 08:55')).toBeOnTheScreen();
   });
 
   it('cannot be cancelled from the first bid, and says why', async () => {

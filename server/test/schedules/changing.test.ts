@@ -146,6 +146,13 @@ describe('editing all future runs', () => {
     expect(await upcoming()).toEqual(listWeeklyStarts('2027-02-03'));
   });
 
+  it("does not carry a run's own volume over to other goods", async () => {
+    const { seller, run, edit } = await scheduleScene();
+    await seller.call(offerRoutes.edit, editOf(run(0), { volumeT: 12 }));
+    const { runs } = await edit({ symbolId: (await ownSymbol(seller)).id });
+    expect(runs[0]?.volumeT).toBe(50);
+  });
+
   it('does not pass photos and measurements off as those of other goods', async () => {
     const { market, seller, run, edit } = await scheduleScene();
     const { id: symbolId } = await ownSymbol(seller);

@@ -33,7 +33,6 @@ const findNextStartMs = (
 const toSchedule = (context: QueryContext, row: ScheduleRow): Schedule => ({
   id: row.id,
   cooperativeId: row.cooperative_id,
-  symbolId: row.symbol_id,
   symbol: symbolSummary(context, row.symbol_id, row.symbol_version),
   symbolWasRevised:
     currentRow(context, row.symbol_id).version > row.symbol_version,

@@ -8,7 +8,7 @@ import type { AuctionContext } from '../../auctions/context';
 import { reviseAuction, updateAuctionTerms } from '../../auctions/terms';
 import { supersedeRevision } from '../../platform/database/revisions';
 import { getOfferValues, hasLotChanged, refitEvidence, saveLot } from '../lots';
-import { toAuctionTerms, type LotTerms } from '../publishing/lotTerms';
+import { toAuctionTerms } from '../publishing/lotTerms';
 import {
   getScheduleSymbol,
   getScheduleTerms,
@@ -37,7 +37,7 @@ function reviseRun(
     context.store.run('DELETE FROM schedule_runs WHERE auction_id = ?', row.id);
     return;
   }
-  const terms = getEditedRunTerms<LotTerms>(
+  const terms = getEditedRunTerms(
     current,
     getScheduleTerms(before),
     getScheduleTerms(after),
@@ -62,8 +62,8 @@ export function reviseRuns(context: AuctionContext, edit: ScheduleEdit): void {
     ...run,
     startsAtMs: getEditedRunStartMs(run, patternOf(before), patternOf(after)),
   }));
-  for (const { run, cancelCause } of planSchedule(context, after, movedRuns)
-    .days) {
+  const { days } = planSchedule(context, after, movedRuns);
+  for (const { run, cancelCause } of days) {
     if (!run) continue;
     if (cancelCause && run.state === 'announced') {
       // Cancelled first, since a start that moves into the past would open the run.

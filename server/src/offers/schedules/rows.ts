@@ -67,7 +67,10 @@ export const getScheduleSymbol = (
   row: ScheduleRow,
 ): SymbolVersion => symbolVersion(context, row.symbol_id, row.symbol_version);
 
-export const getScheduleTerms = (row: ScheduleRow): LotTerms => ({
+export const getScheduleTerms = (
+  row: ScheduleRow,
+): LotTerms & { symbolId: string } => ({
+  symbolId: row.symbol_id,
   ...toTradeTerms(row),
   durationMin: row.duration_min,
   cropYear: row.crop_year,

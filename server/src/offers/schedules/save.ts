@@ -163,7 +163,6 @@ export function editSchedule(
       current: {
         ...getScheduleTerms(before),
         ...patternOf(before),
-        symbolId: before.symbol_id,
       },
       edited: toScheduleValues(input, symbol, previousTerms),
       groups: [['recurrence', 'weekday']],

@@ -57,10 +57,11 @@ export class ModelSchedule {
 
   /** Runs take the symbol's version and what changed, and keep their other terms. */
   edit(terms: Terms, pattern: Pattern, now: number) {
-    const changes = Object.entries(terms).filter(
-      ([name, value]) => name === 'version' || this.terms[name] !== value,
-    );
     const hasOtherGoods = terms.symbol !== this.terms.symbol;
+    const changes = Object.entries(terms).filter(
+      ([name, value]) =>
+        hasOtherGoods || name === 'version' || this.terms[name] !== value,
+    );
     if (hasOtherGoods)
       tellFollowers(this.model, 'schedule_called_off', this.nextRun());
     if (hasOtherGoods || !isDeepStrictEqual(pattern, this.pattern))

@@ -66,11 +66,6 @@ export const coop = {
       en: 'Buyers have bid, so only the market can cancel this auction now.',
       th: 'มีผู้เสนอราคาแล้ว หากจำเป็นต้องยกเลิก กรุณาติดต่อผู้ดูแลตลาด',
     },
-    held: { en: 'On hold since {{time}}', th: 'พักการประมูลตั้งแต่ {{time}}' },
-    heldHint: {
-      en: 'The bids so far stand. No bid is taken, and the lot does not close, until the market resumes it.',
-      th: 'ราคาที่เสนอไว้ยังมีผล ระหว่างนี้ไม่รับราคาใหม่และยังไม่ปิดประมูล จนกว่าผู้ดูแลตลาดจะเปิดต่อ',
-    },
     noEvidence: {
       en: 'Buyers see no photos or measured quality for this lot. Add them before it opens.',
       th: 'ล็อตนี้ยังไม่มีรูปหรือผลตรวจคุณภาพให้ผู้ซื้อดู กดแก้ไขเพื่อเพิ่มก่อนเปิดประมูล',

@@ -48,9 +48,10 @@ export interface PreviewInput {
 }
 
 function pickRunTerms(source: OfferTerms, durationMin: number): RunTerms {
-  const { volumeT, minBidT, minPriceTHB, tickTHB } = source;
+  const { symbolId, volumeT, minBidT, minPriceTHB, tickTHB } = source;
   return {
     ...pickSaleTerms(source),
+    symbolId,
     volumeT,
     minBidT,
     minPriceTHB,

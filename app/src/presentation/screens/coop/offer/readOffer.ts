@@ -18,6 +18,7 @@ import {
 import type { OfferDraft, Purpose } from './offerDraft';
 
 export interface OfferTerms extends SaleTerms {
+  symbolId: string;
   volumeT: number;
   minBidT: number;
   minPriceTHB: number;
@@ -88,7 +89,14 @@ export function readOffer(
   const saleTerms = resolveSaleTerms(price.data, symbol);
   return {
     symbol,
-    terms: { ...saleTerms, volumeT, minBidT, minPriceTHB, tickTHB },
+    terms: {
+      ...saleTerms,
+      symbolId: symbol.id,
+      volumeT,
+      minBidT,
+      minPriceTHB,
+      tickTHB,
+    },
     lot: toLot(lot.data),
     timing: timing.data,
   };

@@ -5,11 +5,9 @@ import { hasEvidence } from '@kwian/core/rules/offers/offers';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
-import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../../components/display/Callout';
-import { useFormat } from '../../../../i18n/useFormat';
 
 interface LotAdviceProps {
   auction: AuctionDetail;
@@ -23,7 +21,6 @@ export function LotAdvice({
 }: LotAdviceProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
   const { status, bidCount, lot } = auction;
   const auctionId = record?.reofferedAsId;
 
@@ -51,17 +48,7 @@ export function LotAdvice({
       />
     );
   }
-  if (status === 'live' && auction.heldAt !== null) {
-    return (
-      <Callout
-        tone="warning"
-        icon={Pause}
-        title={t('coop.lot.held', { time: format.time(auction.heldAt) })}
-        message={t('coop.lot.heldHint')}
-      />
-    );
-  }
-  if (status === 'live') {
+  if (status === 'live' && auction.heldAt === null) {
     return (
       <Callout
         tone="neutral"

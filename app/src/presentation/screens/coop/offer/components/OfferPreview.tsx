@@ -52,7 +52,6 @@ export function OfferPreview({
         endsAt: run.endsAt,
         deliverBy: toIso(deliveryDeadlineMs(Date.parse(run.endsAt))),
         symbol,
-        symbolId: symbol.id,
         cooperative,
         cooperativeId: cooperative.id,
       }}

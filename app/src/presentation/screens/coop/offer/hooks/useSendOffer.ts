@@ -44,7 +44,6 @@ export function useSendOffer({
     const offered = {
       ...terms,
       ...lot,
-      symbolId: symbol.id,
       symbolVersion: symbol.version,
       durationMin,
       commitsToDelivery: true,
