@@ -29,8 +29,11 @@ CREATE TABLE auto_bid_requests (
   idempotency_key TEXT NOT NULL,
   max_price_thb INTEGER,
   qty_kg INTEGER,
+  created_at INTEGER NOT NULL,
   PRIMARY KEY (buyer_id, auction_id, idempotency_key)
 ) STRICT, WITHOUT ROWID;
+
+CREATE INDEX auto_bid_requests_by_age ON auto_bid_requests (created_at);
 
 CREATE TABLE auction_incidents (
   auction_id TEXT NOT NULL REFERENCES auctions (id),

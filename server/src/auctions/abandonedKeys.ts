@@ -38,3 +38,17 @@ export function checkNotAbandoned(
   );
   return abandoned ? auctionRefusals.bid_abandoned() : undefined;
 }
+
+/** A refused key is judged afresh, so a delayed copy of one could otherwise undo a stop. */
+export function abandonRefusedMaximums(
+  store: Store,
+  { auctionId, buyerId }: RequestKey,
+): void {
+  store.run(
+    `INSERT OR IGNORE INTO abandoned_bids (auction_id, buyer_id, idempotency_key)
+     SELECT auction_id, buyer_id, idempotency_key FROM bid_attempts
+     WHERE buyer_id = ? AND auction_id = ? AND kind = 'auto_bid' AND code IS NOT NULL AND idempotency_key IS NOT NULL`,
+    buyerId,
+    auctionId,
+  );
+}

@@ -6,11 +6,14 @@ import {
 } from '@kwian/core/contract/auctions/autoBids';
 import { commonRefusals, Refusal } from '@kwian/core/contract/common/refusal';
 import type { RouteOutput } from '@kwian/core/contract/common/route';
+import { DAY_MS } from '@kwian/core/limits';
 import type { AuctionCommand } from '@kwian/core/rules/auctions/engine/commands';
 import { tonnesToKg } from '@kwian/core/rules/common/money';
+import type { WriteContext } from '../platform/context';
 import type { ReadStore } from '../platform/database/store';
 import {
   abandonKey,
+  abandonRefusedMaximums,
   checkNotAbandoned,
   type RequestKey,
 } from './abandonedKeys';
@@ -19,6 +22,9 @@ import type { AuctionContext } from './context';
 import { enqueueRequest } from './enqueueRequest';
 import { findOwnAutoBid } from './queries/positions';
 import { getCurrentRow } from './queries/reading';
+
+// Outlasts any lot: it is announced at most 90 days ahead.
+const KEY_RETENTION_MS = 120 * DAY_MS;
 
 /** Both are null for a request that stopped the automatic bid. */
 interface RequestValues {
@@ -38,7 +44,7 @@ const findAppliedRequest = (
 
 /** A repeated key changes nothing, so a delayed copy cannot undo a later request. */
 function executeOnce(
-  { store, engine }: AuctionContext,
+  { store, engine, clock }: AuctionContext,
   key: RequestKey,
   values: RequestValues,
   command: AuctionCommand,
@@ -55,9 +61,9 @@ function executeOnce(
   if (outcome instanceof Refusal) return outcome;
   if (key.idempotencyKey !== undefined) {
     store.run(
-      `INSERT INTO auto_bid_requests (buyer_id, auction_id, idempotency_key, max_price_thb, qty_kg)
-       VALUES (@buyerId, @auctionId, @idempotencyKey, @maxPriceTHB, @qtyKg)`,
-      { ...key, ...values },
+      `INSERT INTO auto_bid_requests (buyer_id, auction_id, idempotency_key, max_price_thb, qty_kg, created_at)
+       VALUES (@buyerId, @auctionId, @idempotencyKey, @maxPriceTHB, @qtyKg, @nowMs)`,
+      { ...key, ...values, nowMs: clock.now() },
     );
   }
   return 'applied';
@@ -98,6 +104,8 @@ export async function stopAutoBid(
   key: RequestKey,
 ): Promise<void> {
   const values = { maxPriceTHB: null, qtyKg: null };
+  context.attemptLog.flush();
+  abandonRefusedMaximums(context.store, key);
   const result = await enqueueRequest(context, () =>
     executeOnce(context, key, values, {
       type: 'stop_auto_bid',
@@ -116,4 +124,11 @@ export function resolveAutoBidRequest(
   const isApplied = findAppliedRequest(context.store, key) !== undefined;
   if (!isApplied) abandonKey(context.store, row, key);
   return { isApplied, autoBid: findOwnAutoBid(context, row.id, key.buyerId) };
+}
+
+export function pruneAutoBidRequests({ store, clock }: WriteContext): void {
+  store.run(
+    'DELETE FROM auto_bid_requests WHERE created_at < ? LIMIT 500',
+    clock.now() - KEY_RETENTION_MS,
+  );
 }

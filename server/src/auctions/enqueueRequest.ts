@@ -1,7 +1,7 @@
 import { Refusal } from '@kwian/core/contract/common/refusal';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
 import Database from 'better-sqlite3';
-import { isAmbiguousCommit } from '../platform/http/asRefusal';
+import { isAmbiguousCommit, isStorageFault } from '../platform/http/asRefusal';
 import type { AuctionContext } from './context';
 
 /** Runs a buyer's request in the engine's queue. A failed write becomes a truthful refusal. */
@@ -10,6 +10,7 @@ export const enqueueRequest = <Result>(
   work: () => Result | Refusal,
 ): Promise<Result | Refusal> =>
   context.engine.enqueue(work).catch((error: unknown) => {
+    if (isStorageFault(error)) context.engine.reportOutage();
     if (!(error instanceof Database.SqliteError) || isAmbiguousCommit(error))
       throw error;
     context.log.error({ err: error }, 'A bid could not be saved');

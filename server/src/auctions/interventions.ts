@@ -54,8 +54,8 @@ export const runAsAdmin = (
     return row;
   });
 
-function listLiveAuctions({ store, clock }: QueryContext): AuctionRow[] {
-  const nowMs = clock.now();
+function listLiveAuctions({ store, engine }: AuctionContext): AuctionRow[] {
+  const nowMs = engine.readClock();
   return listStartedAuctions(store, nowMs).filter(
     row => statusDue(timingOf(row), nowMs) === 'live',
   );

@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import type { Job } from '../platform/jobs/job';
 import { deliverFollowerNotices } from '../services/notifications/followerNotices';
 import { pruneAttempts } from './attemptLog';
+import { pruneAutoBidRequests } from './autoBids';
 import type { AuctionContext } from './context';
 import { saveHeartbeat } from './engine/serviceState';
 
@@ -52,4 +53,9 @@ export const auctionJobs: Job<AuctionContext>[] = [
     run: ({ attemptLog }) => attemptLog.flush(),
   },
   { name: 'prune bid attempts', everyMs: MINUTE_MS, run: pruneAttempts },
+  {
+    name: 'prune automatic bid keys',
+    everyMs: MINUTE_MS,
+    run: pruneAutoBidRequests,
+  },
 ];

@@ -28,7 +28,8 @@ export class GuardedClock implements Clock {
   private lastMonotonicMs: number;
   private wallOffsetMs: number;
   private pendingStepMs = 0;
-  private steadyAtMonotonicMs: number | undefined;
+  private isStepReported = false;
+  private steppedAtMonotonicMs: number | undefined;
   private timer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -41,7 +42,7 @@ export class GuardedClock implements Clock {
   }
 
   get isSteady(): boolean {
-    return this.steadyAtMonotonicMs === undefined;
+    return this.steppedAtMonotonicMs === undefined;
   }
 
   /** Samples the clocks while the server is idle, so that any long gap is a stall. */
@@ -86,19 +87,26 @@ export class GuardedClock implements Clock {
     if (Math.abs(stepMs) > MAX_DRIFT_MS) {
       this.log.error({ stepMs }, 'the system clock stepped');
       this.pendingStepMs += stepMs;
-      this.steadyAtMonotonicMs = monotonicMs + STEADY_AFTER_MS;
+      this.steppedAtMonotonicMs = monotonicMs;
       return true;
     }
-    if (monotonicMs >= (this.steadyAtMonotonicMs ?? Infinity))
-      this.acceptStep();
+    if (this.steppedAtMonotonicMs !== undefined)
+      this.followStep(monotonicMs - this.steppedAtMonotonicMs);
     return false;
   }
 
-  private acceptStep(): void {
-    // Nobody could bid in the time that a forward step skips.
-    if (this.pendingStepMs > MAX_STALL_MS)
+  /** A step that is not undone at once is an outage, so no auction runs out while none may close. */
+  private followStep(steadyForMs: number): void {
+    const isAccepted = steadyForMs >= STEADY_AFTER_MS;
+    const isLasting =
+      steadyForMs > MAX_STALL_MS && Math.abs(this.pendingStepMs) > MAX_DRIFT_MS;
+    // It is reported again on acceptance, when the market's time makes the jump.
+    if (isLasting && (isAccepted || !this.isStepReported)) {
       this.reportOutage(this.source.now() - this.pendingStepMs);
+    }
+    this.isStepReported = isLasting && !isAccepted;
+    if (!isAccepted) return;
     this.pendingStepMs = 0;
-    this.steadyAtMonotonicMs = undefined;
+    this.steppedAtMonotonicMs = undefined;
   }
 }

@@ -206,6 +206,20 @@ describe('on a bad link', () => {
     );
   });
 
+  test('nor does a delayed copy of a request that was refused', async () => {
+    const auction = await offer();
+    await market.holdAuction(auction);
+    await expect(
+      market.setAutoBid(a, auction, 50, 16_000, 'refused'),
+    ).rejects.toThrow('auction_on_hold');
+    await market.resumeAuction(auction);
+    await stopAutoBid(a, auction);
+
+    await expect(
+      market.setAutoBid(a, auction, 50, 16_000, 'refused'),
+    ).rejects.toThrow('bid_abandoned');
+  });
+
   test('a delayed copy of a stop does not end a later maximum', async () => {
     const auction = await offer();
     await stopAutoBid(a, auction, 'stop');

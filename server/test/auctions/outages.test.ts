@@ -75,6 +75,17 @@ describe('a freeze over the close', () => {
   });
 });
 
+test('a disk that cannot save a bid is an outage', async () => {
+  await b.renew();
+  market.store.db.pragma('query_only = ON');
+  await expect(market.bid(b, auction, 50, 17_000)).rejects.toThrow(
+    'bid_not_saved',
+  );
+  market.store.db.pragma('query_only = OFF');
+  await market.advance(MINUTE_MS);
+  expect(await getMsLeft()).toBe(5 * MINUTE_MS);
+});
+
 test('a stall of 3 s is no outage', async () => {
   hostClocks.stall(3 * SECOND_MS);
   await market.runJobs();
@@ -142,6 +153,16 @@ describe('a step of the system clock', () => {
       status: 'closed',
       endsAt: auction.endsAt,
     });
+  });
+
+  test('that lasts lets no auction run out before the clock is steady', async () => {
+    hostClocks.stepWallClock(-HOUR_MS);
+    await runFor(5);
+    expect(
+      Date.parse((await market.auction(auction)).endsAt) -
+        market.server.context.clock.now(),
+    ).toBe(5 * MINUTE_MS);
+    await runFor(60);
   });
 
   test('that stays, and skips the rest of an auction, counts as an outage', async () => {

@@ -133,6 +133,8 @@ it('rests between bursts, and is prompt again after a quiet spell', async () => 
 });
 
 it('lets other work in between bursts that take long to send', async () => {
+  // Lets the time slices of earlier tests finish.
+  await new Promise(resolve => setTimeout(resolve, 20));
   vi.useFakeTimers({ toFake: ['performance'] });
   onTestFinished(() => void vi.useRealTimers());
   const done: string[] = [];

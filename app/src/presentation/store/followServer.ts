@@ -89,13 +89,22 @@ function refetchAfterReconnection(
   const isApiQuery = ({ queryKey: [area] }: Query): boolean =>
     AREAS.includes(area as Area);
 
+  // An answer in flight may predate the connection, yet would clear the stale mark.
+  const inFlight = client
+    .getQueryCache()
+    .findAll({ predicate: isApiQuery, fetchStatus: 'fetching' })
+    .filter(query => !isOnScreen(query));
   void client.invalidateQueries({ predicate: isApiQuery, refetchType: 'none' });
   void refetchQueries(
     client,
     query => isApiQuery(query) && isOnScreen(query) && !hasRoom(query),
   );
   const timer = setTimeout(
-    () => void refetchQueries(client, query => query.state.isInvalidated),
+    () =>
+      void refetchQueries(
+        client,
+        query => query.state.isInvalidated || inFlight.includes(query),
+      ),
     getBackgroundRefetchDelayMs(),
   );
   return () => clearTimeout(timer);

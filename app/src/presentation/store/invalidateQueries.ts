@@ -25,7 +25,10 @@ export async function refetchQueries(
     .getQueryCache()
     .findAll({ predicate, fetchStatus: 'fetching' });
   const options = { cancelRefetch: false };
-  await client.invalidateQueries({ predicate }, options);
+  await Promise.allSettled([
+    client.invalidateQueries({ predicate }, options),
+    ...inFlight.map(query => Promise.resolve(query.promise)),
+  ]);
   await client.invalidateQueries(
     { predicate: query => inFlight.includes(query) },
     options,

@@ -66,7 +66,12 @@ function limitOwnBids(newestFirst: Bid[]): Bid[] {
 
 /** Derives the states of the reader's bids, and their position, from the bids' fills. */
 function withMyBids(auction: AuctionDetail, bids: Bid[]): AuctionDetail {
-  const standing = bids.filter(isStanding).map(toFill);
+  // `bids` is bounded, so the book may hold further winners of the reader's.
+  const unlisted = auction.book.filter(
+    ({ bidderCode, seq }) =>
+      bidderCode === auction.myBidderCode && bids.every(bid => bid.seq !== seq),
+  );
+  const standing = [...bids.filter(isStanding), ...unlisted].map(toFill);
   return {
     ...auction,
     myBids: bids.map(bid =>

@@ -107,7 +107,7 @@ export class AuctionEngine {
   /** Requires an open transaction, which may be shared, so a refusal is returned and not thrown. */
   execute(auctionId: string, command: AuctionCommand): Outcome | Refusal {
     const nowMs = this.readClock();
-    const stored = this.findAuction(auctionId);
+    const stored = this.findOrLoad(auctionId);
     if (!stored) return commonRefusals.not_found();
     // Not waiting for the job makes "Auction closed" final, even if the clock then steps back.
     const auction = this.advanceAuction(stored, nowMs);
@@ -147,6 +147,11 @@ export class AuctionEngine {
     this.execute(auctionId, { type: 'advance' });
   }
 
+  /** For a fault that keeps bids out while the process runs. */
+  reportOutage(): void {
+    this.clock.reportOutage(this.clock.now());
+  }
+
   /** The auctions to open, close or cancel now, after dealing with any outage. */
   findDueAuctionIds(): string[] {
     const nowMs = this.readClock();
@@ -155,7 +160,7 @@ export class AuctionEngine {
       : [];
   }
 
-  private findAuction(auctionId: string): LoadedAuction | undefined {
+  private findOrLoad(auctionId: string): LoadedAuction | undefined {
     const cached = this.cache.find(auctionId);
     if (cached) return cached;
     const row = auctionById(this.context, auctionId);
@@ -163,7 +168,7 @@ export class AuctionEngine {
   }
 
   /** Returns the time, having first given back what an outage took from the live auctions. */
-  private readClock(): number {
+  readClock(): number {
     const nowMs = this.clock.now();
     const startedAt = this.clock.outageStartedAt;
     if (startedAt === undefined) return nowMs;

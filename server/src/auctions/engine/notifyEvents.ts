@@ -148,13 +148,15 @@ export function notifyEvent(
       if (cause === 'lot_changed')
         notify(context, buyerId, { type: 'auto_bid_ended', refId, facts: lot });
       // An owner who has bid is told with the other bidders.
-      if (cause === 'lot_cancelled' && !state.bidsByBuyer.has(buyerId)) {
+      if (state.bidsByBuyer.has(buyerId)) return;
+      if (cause === 'lot_cancelled')
         notify(context, buyerId, {
           type: 'auction_cancelled',
           refId,
           facts: lot,
         });
-      }
+      if (cause === 'closed')
+        notify(context, buyerId, { type: 'lost', refId, facts: lot });
       return;
     }
     case 'incident':

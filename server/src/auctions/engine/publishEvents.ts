@@ -8,6 +8,7 @@ import type {
 import { toIso, toIsoOrNull } from '@kwian/core/format/time';
 import { getEntryPrice } from '@kwian/core/rules/auctions/bidding';
 import type { EngineEvent } from '@kwian/core/rules/auctions/engine/events';
+import { isMaximumPassed } from '@kwian/core/rules/auctions/engine/positionEvents';
 import {
   getParticipantIds,
   type LiveAuctionState,
@@ -175,7 +176,7 @@ const TIMING_EVENTS = new Set<EngineEvent['type']>([
   'closed',
 ]);
 
-function findAffectedBuyers(
+function getEventBuyerIds(
   { state }: LoadedAuction,
   event: EngineEvent,
 ): Iterable<string> {
@@ -190,13 +191,16 @@ function findCrossedMaximums(
   before: LiveAuctionState,
   after: LiveAuctionState,
 ): string[] {
-  const beforeTHB = getEntryPrice(before.terms, before.book);
-  const afterTHB = getEntryPrice(after.terms, after.book);
+  if (after.autoBids.size === 0) return [];
+  const lowestEntryTHB = Math.min(
+    getEntryPrice(before.terms, before.book),
+    getEntryPrice(after.terms, after.book),
+  );
   return [...after.autoBids.values()]
     .filter(
-      ({ maxPriceTHB }) =>
-        maxPriceTHB >= Math.min(beforeTHB, afterTHB) &&
-        maxPriceTHB < Math.max(beforeTHB, afterTHB),
+      autoBid =>
+        autoBid.maxPriceTHB >= lowestEntryTHB &&
+        isMaximumPassed(before, autoBid) !== isMaximumPassed(after, autoBid),
     )
     .map(autoBid => autoBid.buyerId);
 }
@@ -212,15 +216,18 @@ export function publishEvents(
   const buyerIds = new Set(findCrossedMaximums(before, auction.state));
   for (const event of events) {
     publishToRoom(context, auction, event);
-    for (const buyerId of findAffectedBuyers(auction, event))
+    for (const buyerId of getEventBuyerIds(auction, event))
       buyerIds.add(buyerId);
   }
 
-  if (events.some(({ type }) => LISTING_EVENTS.has(type)))
+  if (events.some(({ type }) => LISTING_EVENTS.has(type))) {
     publishListing(context, row);
-  else if (events.some(({ type }) => TIMING_EVENTS.has(type)))
+    publishQuote(context, row, MARKET_ROOM);
+  } else if (events.some(({ type }) => TIMING_EVENTS.has(type))) {
     publishQuote(context, row, audienceRoom('traders'));
-  else if (row.seq !== before.seq) publishPrices(context, row);
+  } else if (row.seq !== before.seq) {
+    publishPrices(context, row);
+  }
 
   for (const userId of buyerIds) {
     context.publisher.publishLatest(

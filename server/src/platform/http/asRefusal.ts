@@ -9,6 +9,9 @@ const AMBIGUOUS_COMMIT_FAULT = /^SQLITE_IOERR_(FSYNC|DIR_FSYNC|SHM)/;
 const hasCode = (error: unknown, pattern: RegExp): boolean =>
   error instanceof Error && 'code' in error && pattern.test(String(error.code));
 
+export const isStorageFault = (error: unknown): boolean =>
+  hasCode(error, STORAGE_FAULT);
+
 /** Whether the transaction that threw `error` may have committed nevertheless. */
 export const isAmbiguousCommit = (error: unknown): boolean =>
   hasCode(error, AMBIGUOUS_COMMIT_FAULT);
@@ -24,7 +27,7 @@ export function asRefusal(
   if (error instanceof URIError) return systemRefusals.malformed_request();
   log.error({ err: error, during }, 'request failed');
   // A 503 promises that nothing was saved, and a 500 promises nothing.
-  return hasCode(error, STORAGE_FAULT) && !isAmbiguousCommit(error)
+  return isStorageFault(error) && !isAmbiguousCommit(error)
     ? systemRefusals.unavailable()
     : systemRefusals.server_error();
 }

@@ -1,4 +1,5 @@
-const TIME_SLICE_MS = 2;
+import { runInTimeSlices } from '../timeSlices';
+
 const SLOW_READ_MS = 5;
 const MAX_COOLDOWN_MS = 500;
 /** After a slow read, its account waits this many times as long as it took. */
@@ -11,7 +12,6 @@ const COOLDOWN_FACTOR = 4;
 export class ReadScheduler {
   private readonly queuesByAccount = new Map<string, (() => void)[]>();
   private readonly readyAccountIds: string[] = [];
-  private isSliceScheduled = false;
 
   schedule(accountId: string, read: () => unknown): Promise<unknown> {
     return new Promise(resolve => {
@@ -32,28 +32,14 @@ export class ReadScheduler {
     if (this.queuesByAccount.get(accountId)?.length)
       this.readyAccountIds.push(accountId);
     else this.queuesByAccount.delete(accountId);
-    this.scheduleSlice();
+    runInTimeSlices(this.serveNextAccount);
   }
 
-  private scheduleSlice(): void {
-    if (this.isSliceScheduled || this.readyAccountIds.length === 0) return;
-    this.isSliceScheduled = true;
-    setImmediate(() => this.runSlice());
-  }
-
-  private runSlice(): void {
-    const deadlineMs = performance.now() + TIME_SLICE_MS;
-    for (
-      let id = this.readyAccountIds.shift();
-      id;
-      id = this.readyAccountIds.shift()
-    ) {
-      this.runNextRead(id);
-      if (performance.now() >= deadlineMs) break;
-    }
-    this.isSliceScheduled = false;
-    this.scheduleSlice();
-  }
+  private readonly serveNextAccount = (): boolean => {
+    const accountId = this.readyAccountIds.shift();
+    if (accountId !== undefined) this.runNextRead(accountId);
+    return this.readyAccountIds.length > 0;
+  };
 
   private runNextRead(accountId: string): void {
     const startMs = performance.now();

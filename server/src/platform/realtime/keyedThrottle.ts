@@ -1,5 +1,4 @@
-// A longer slice delays incoming bids; a shorter one spends more of the core on commits.
-const TIME_SLICE_MS = 2;
+import { runInTimeSlices } from '../timeSlices';
 
 /**
  * Sends a key's first items at once, and those added within `intervalMs` of a send as one
@@ -20,8 +19,7 @@ export class KeyedThrottle<Item> {
       items.push(item);
     } else {
       this.pendingItems.set(key, [item]);
-      if (this.dueKeys.push(key) === 1)
-        queueMicrotask(() => this.sendDueKeys());
+      this.markDue(key);
     }
   }
 
@@ -29,14 +27,11 @@ export class KeyedThrottle<Item> {
     for (const key of this.pendingItems.keys()) this.flushKey(key);
   }
 
-  private sendDueKeys(): void {
-    const deadlineMs = performance.now() + TIME_SLICE_MS;
-    for (let key = this.dueKeys.shift(); key; key = this.dueKeys.shift()) {
-      this.flushKey(key);
-      if (performance.now() >= deadlineMs) break;
-    }
-    if (this.dueKeys.length > 0) setImmediate(() => this.sendDueKeys());
-  }
+  private readonly sendNextKey = (): boolean => {
+    const key = this.dueKeys.shift();
+    if (key !== undefined) this.flushKey(key);
+    return this.dueKeys.length > 0;
+  };
 
   private flushKey(key: string): void {
     const items = this.pendingItems.get(key)?.splice(0);
@@ -49,6 +44,7 @@ export class KeyedThrottle<Item> {
   }
 
   private markDue(key: string): void {
-    if (this.dueKeys.push(key) === 1) setImmediate(() => this.sendDueKeys());
+    this.dueKeys.push(key);
+    runInTimeSlices(this.sendNextKey);
   }
 }

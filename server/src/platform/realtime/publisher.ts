@@ -79,7 +79,7 @@ export class Publisher {
   /** Tells a room that cached data is stale. `trackChanges` calls it for every write. */
   publishChange(room: string, change: DataChange): void {
     this.store.afterCommit(() => {
-      if (this.isHeard(room)) this.changes.add(room, change);
+      if (this.hasSubscribers(room)) this.changes.add(room, change);
     });
   }
 
@@ -93,7 +93,7 @@ export class Publisher {
     id: string,
     buildPayload: (ids: string[]) => ServerEvents[Name],
   ): void {
-    if (!this.isHeard(room)) return;
+    if (!this.hasSubscribers(room)) return;
     const send = (ids: string[]): void =>
       this.emit(room, name, buildPayload(ids));
     this.store.afterCommit(() =>
@@ -119,7 +119,7 @@ export class Publisher {
     for (const writer of this.writers) writer.flush();
   }
 
-  private isHeard(room: string): boolean {
+  private hasSubscribers(room: string): boolean {
     return this.outlets.some(outlet => outlet.reaches(room));
   }
 

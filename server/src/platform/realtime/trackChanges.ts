@@ -22,10 +22,14 @@ function buildTriggers(
       buildStatement(`${room}, '${area}', ${id}`),
     )
     .join(' ');
+  const hasChanged = columns
+    ?.split(', ')
+    .map(column => `OLD.${column} IS NOT NEW.${column}`)
+    .join(' OR ');
   return OPERATIONS.filter(({ name }) => !columns || name === 'UPDATE').map(
     ({ name, rowAlias }) =>
       `CREATE TEMP TRIGGER track_${index}_${name}
-       AFTER ${name} ${columns ? `OF ${columns}` : ''} ON ${table}
+       AFTER ${name} ${columns ? `OF ${columns}` : ''} ON ${table} WHEN ${hasChanged ?? 'TRUE'}
        BEGIN ${body.replaceAll('row.', `${rowAlias}.`)} END`,
   );
 }

@@ -14,7 +14,7 @@ const healthApi = (book: RemoteBook): Express =>
   express()
     .disable('x-powered-by')
     .get(systemRoutes.health.path, (_request, response) =>
-      book.isInTouch
+      book.isConnected
         ? sendAnswer(response, systemRoutes.health, { status: 'ok' })
         : sendRefusal(response, systemRefusals.unavailable(), 'en'),
     );

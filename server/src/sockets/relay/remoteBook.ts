@@ -44,7 +44,7 @@ export class RemoteBook implements Admission {
     });
   }
 
-  get isInTouch(): boolean {
+  get isConnected(): boolean {
     return this.epoch !== undefined;
   }
 
@@ -64,7 +64,7 @@ export class RemoteBook implements Admission {
   }
 
   private enter(epoch: string | undefined): void {
-    if (this.isInTouch && epoch !== this.epoch) this.onGap();
+    if (this.isConnected && epoch !== this.epoch) this.onGap();
     this.epoch = epoch;
   }
 
@@ -79,7 +79,7 @@ export class RemoteBook implements Admission {
   }
 
   private async ask(question: Question): Promise<unknown> {
-    if (!this.isInTouch) throw systemRefusals.unavailable();
+    if (!this.isConnected) throw systemRefusals.unavailable();
     const id = this.send(question);
     let deadline: NodeJS.Timeout | undefined;
     const reply = await new Promise<Reply | undefined>(resolve => {

@@ -111,8 +111,12 @@ export function reviewAutoBids(model: MarketModel, auction: ModelAuction) {
     endModelAutoBid(auction, buyer);
     if (!auction.isOver) model.tell(buyer.id, 'auto_bid_ended', auction.id);
     const hasBid = auction.bids.some(bid => bid.buyer === buyer);
-    if (auction.status === 'cancelled' && !hasBid)
-      model.tell(buyer.id, 'auction_cancelled', auction.id);
+    if (auction.isOver && !hasBid)
+      model.tell(
+        buyer.id,
+        auction.status === 'closed' ? 'lost' : 'auction_cancelled',
+        auction.id,
+      );
   }
   if (auction.autoBids.length > 0) changeAuction(model, auction);
 }

@@ -1,18 +1,18 @@
-import { expect, it, onTestFinished } from 'vitest';
-import { verifyClosedAuctions } from '../../../src/auctions/queries/verify';
-import { startMarket } from '../../support/testMarket';
-import { Dice } from '../dice';
-import { DAY } from './auctionModel';
 import * as autoBids from './autoBidSteps';
 import * as interventions from './interventionSteps';
 import * as bidding from './biddingSteps';
 import * as buyers from './buyerSteps';
 import * as clock from './clockSteps';
-import { checkErasedBytes } from './erasedBytes';
-import { checkRecords, checkView } from './invariants';
 import * as offers from './offerSteps';
 import * as orders from './orderSteps';
 import * as schedules from './scheduleSteps';
+import { expect, it, onTestFinished } from 'vitest';
+import { verifyClosedAuctions } from '../../../src/auctions/queries/verify';
+import { startMarket } from '../../support/testMarket';
+import { Dice } from '../dice';
+import { DAY, MINUTE } from './auctionModel';
+import { checkErasedBytes } from './erasedBytes';
+import { checkRecords, checkView } from './invariants';
 import { World, type Step } from './world';
 
 const { SEED, SEEDS = 2 } = process.env;
@@ -112,34 +112,48 @@ async function foundWorld(seed: number) {
   return world;
 }
 
+async function simulateTwoWeeks(seed: number) {
+  const world = await foundWorld(seed);
+  const endsAt = world.model.now + 14 * DAY;
+  for (let count = 1; world.model.now < endsAt; count++) {
+    const step = world.dice.pick(STEPS);
+    try {
+      await step(world);
+      await world.runJobs();
+      checkRecords(world);
+      checkErasedBytes(world);
+      await checkView(world);
+      saw('step');
+    } catch (cause) {
+      throw new Error(
+        `Step ${count}, ${step.name}. Replay: SEED=${seed} npm run test:simulation`,
+        { cause },
+      );
+    }
+  }
+  expect(verifyClosedAuctions(world.market.store)).toEqual([]);
+}
+
 it.each(seeds)(
   'agrees with the model after each step of two weeks (replay with SEED=%i)',
-  async seed => {
-    const world = await foundWorld(seed);
-    const endsAt = world.model.now + 14 * DAY;
-    for (let count = 1; world.model.now < endsAt; count++) {
-      const step = world.dice.pick(STEPS);
-      try {
-        await step(world);
-        await world.runJobs();
-        checkRecords(world);
-        checkErasedBytes(world);
-        await checkView(world);
-        saw('step');
-      } catch (cause) {
-        throw new Error(
-          `Step ${count}, ${step.name}. Replay: SEED=${seed} npm run test:simulation`,
-          { cause },
-        );
-      }
-    }
-    expect(verifyClosedAuctions(world.market.store)).toEqual([]);
-  },
+  simulateTwoWeeks,
 );
 
-it.skipIf(SEED)('saw every kind of step take effect', async ({ annotate }) => {
-  expect(MUST_HAPPEN.filter(event => !happened.has(event))).toEqual([]);
-  await annotate(
-    `${happened.get('step')} steps, ${happened.get('auctions.bid: done')} bids, ${happened.get('notice: won')} orders`,
-  );
-});
+it.skipIf(SEED)(
+  'saw every kind of step take effect',
+  { timeout: 5 * MINUTE },
+  async ({ annotate }) => {
+    const listMissing = () => MUST_HAPPEN.filter(event => !happened.has(event));
+    // Any new step changes what each seed draws, so further seeds make up for a rare event.
+    for (
+      let seed = seeds.length + 1;
+      seed <= 10 && listMissing().length > 0;
+      seed++
+    )
+      await simulateTwoWeeks(seed);
+    expect(listMissing()).toEqual([]);
+    await annotate(
+      `${happened.get('step')} steps, ${happened.get('auctions.bid: done')} bids, ${happened.get('notice: won')} orders`,
+    );
+  },
+);

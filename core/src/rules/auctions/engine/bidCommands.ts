@@ -47,13 +47,13 @@ export function placeManualBid(
   return addPositionEvents(state, transition, { exceptBuyerId: buyerId });
 }
 
-/** For a suspension. An auction whose time is up closes with the buyer's bids. */
+/** For a suspension. A closed auction keeps the buyer's bids. */
 export function withdrawBuyer(
   state: LiveAuctionState,
   buyerId: string,
   inputs: CommandInputs,
 ): Transition {
-  if (isFinished(statusDue(state, inputs.nowMs))) return keepState(state);
+  if (isFinished(state.status)) return keepState(state);
   const ended = endAutoBids(state, [buyerId], 'suspended');
   const bids = getStandingBids(state, buyerId);
   if (bids.length === 0) return ended;

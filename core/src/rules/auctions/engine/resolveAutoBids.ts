@@ -13,7 +13,7 @@ import {
 /** An automatic bid does not pay more on all its tonnes to regain the last tenth. */
 export const SATISFIED_PERCENT = 90;
 
-export const isShortOf = (winningKg: number, targetKg: number): boolean =>
+const isShortOf = (winningKg: number, targetKg: number): boolean =>
   winningKg * 100 < targetKg * SATISFIED_PERCENT;
 
 const byPriority = (a: ActiveAutoBid, b: ActiveAutoBid): number =>

@@ -1,0 +1,51 @@
+import { setImmediate } from 'node:timers/promises';
+
+// A longer slice delays incoming bids; a shorter one spends more of the core on commits.
+const TIME_SLICE_MS = 2;
+/** An event-loop iteration that is shorter than this found no I/O to serve. */
+const IDLE_ITERATION_MS = 0.04;
+
+/** Does one small piece of work, and returns true if there is more. */
+type Step = () => boolean;
+
+// The process has one event loop, so all deferrable work shares one budget.
+const pendingSteps = new Set<Step>();
+let budgetMs = TIME_SLICE_MS;
+let isRefilling = false;
+
+/** Node accepts one connection an iteration, so a single iteration between slices would starve them. */
+async function waitForPendingIo(): Promise<void> {
+  const deadlineMs = performance.now() + TIME_SLICE_MS;
+  for (let previousMs = performance.now(); previousMs < deadlineMs;) {
+    await setImmediate();
+    const nowMs = performance.now();
+    if (nowMs - previousMs < IDLE_ITERATION_MS) return;
+    previousMs = nowMs;
+  }
+}
+
+async function refillBudget(): Promise<void> {
+  isRefilling = true;
+  await (pendingSteps.size > 0 ? waitForPendingIo() : setImmediate());
+  isRefilling = false;
+  budgetMs = TIME_SLICE_MS;
+  if (pendingSteps.size > 0) runSlice();
+}
+
+function runSlice(): void {
+  const deadlineMs = performance.now() + budgetMs;
+  for (const step of pendingSteps) {
+    if (performance.now() >= deadlineMs) break;
+    // Adding it again moves it to the end, so the steps take turns.
+    pendingSteps.delete(step);
+    if (step()) pendingSteps.add(step);
+  }
+  budgetMs = deadlineMs - performance.now();
+  if (!isRefilling) void refillBudget();
+}
+
+/** Calls `step` until it returns false, in time slices with bids and connections served in between. */
+export function runInTimeSlices(step: Step): void {
+  if (pendingSteps.size === 0) queueMicrotask(runSlice);
+  pendingSteps.add(step);
+}
