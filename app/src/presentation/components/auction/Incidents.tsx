@@ -1,4 +1,6 @@
 import type { Incident } from '@kwian/core/contract/auctions/incidents';
+import type { Language } from '@kwian/core/language';
+import { decisionReasonIn } from '@kwian/core/rules/members/decisionReasons';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,20 +22,33 @@ interface IncidentProps {
   auction: AuctionFields<typeof FIELDS>;
 }
 
-const getReason = ({ reason, holdCause }: Incident): string | null =>
-  reason ?? (holdCause && i18n.t(`auctions.incidents.holdCause.${holdCause}`));
+export function formatIncidentReason(
+  { reason, holdCause }: Incident,
+  language: Language,
+): string | null {
+  if (reason !== null) return decisionReasonIn(reason, language);
+  return holdCause && i18n.t(`auctions.incidents.holdCause.${holdCause}`);
+}
+
+export const findCurrentHold = ({
+  heldAt,
+  incidents,
+}: IncidentProps['auction']): Incident | undefined =>
+  heldAt ? incidents.filter(({ kind }) => kind === 'held').pop() : undefined;
 
 /** Why the lot is on hold. Renders nothing unless it is. */
 export function HoldNotice({ auction }: IncidentProps): ReactElement | null {
   const { t } = useTranslation();
+  const { language } = useFormat();
   if (auction.status !== 'live' || !auction.heldAt) return null;
-  const hold = auction.incidents.filter(({ kind }) => kind === 'held').pop();
+  const hold = findCurrentHold(auction);
   return (
     <Callout
       tone="warning"
       icon={CirclePause}
       title={
-        (hold && getReason(hold)) ?? t('auctions.incidents.holdCause.admin')
+        (hold && formatIncidentReason(hold, language)) ??
+        t('auctions.incidents.holdCause.admin')
       }
       message={t('auctions.incidents.holdEffect')}
     />
@@ -64,7 +79,7 @@ export const IncidentList = memo(function IncidentList({
             <AppText variant="caption" color="muted">
               {format.join(
                 format.time(incident.createdAt, 'dayTime'),
-                getReason(incident),
+                formatIncidentReason(incident, format.language),
               )}
             </AppText>
           </Stack>
