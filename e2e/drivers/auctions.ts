@@ -73,7 +73,7 @@ export class AuctionsDriver {
 
   async setAutoBid(qtyT: number, maxPrice: number | string): Promise<void> {
     await this.page
-      .getByRole('button', { name: /^(Bid for me|My maximum)/ })
+      .getByRole('button', { name: /^(Bid for me|My max)/ })
       .click();
     await this.sheet
       .getByRole('textbox', { name: 'Quantity' })

@@ -6,26 +6,39 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AuctionDetailScreen } from '../../src/presentation/screens/auctions/AuctionDetailScreen';
 import { settle, TestApp } from '../support/TestApp';
 
-export async function showAuction(auction: AuctionDetail, app = new TestApp()) {
+export async function showAuction(
+  auction: AuctionDetail,
+  app = new TestApp(),
+  opensAutoBid = false,
+) {
   // The answer is held back until `settle`, so that what it sets off happens inside `act`.
   let release: (auction: AuctionDetail) => void;
   const answer = new Promise<AuctionDetail>(resolve => (release = resolve));
   app.api.respond(auctionRoutes.get, () => answer);
   await app.show(
-    <AuctionDetailScreen route={{ params: { auctionId: auction.id } }} />,
+    <AuctionDetailScreen
+      route={{ params: { auctionId: auction.id, opensAutoBid } }}
+    />,
   );
   await settle(() => release(auction));
   return app;
 }
 
-export const bidButton = () => screen.getByText(/^(Bid$|Bid ฿|Raise to ฿)/);
+export const bidButton = () =>
+  screen.getByText(/^(Bid$|Bid placed|Bid ฿|Raise to ฿)/);
 export const confirmButton = () => screen.getByText(/^Confirm ฿/);
+
+export const position = () => screen.getByLabelText('My position');
 
 export const tap = (target: ReturnType<typeof bidButton>) =>
   settle(() => fireEvent.press(target));
 
+/** An open sheet's field comes after the bid box's. */
+export const field = (label: string) =>
+  screen.getAllByLabelText(label).slice(-1)[0];
+
 export const type = (label: string, text: string) =>
-  settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  settle(() => fireEvent.changeText(field(label), text));
 
 export const sentBids = (app: TestApp) =>
   app.api.callsTo(auctionRoutes.bid).map(({ body }) => body);

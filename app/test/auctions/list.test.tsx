@@ -15,7 +15,7 @@ import {
   sampleTotals,
 } from '../support/fixtures';
 import { TestApp } from '../support/TestApp';
-import { tap } from './detailDriver';
+import { tap, type } from './detailDriver';
 
 const live = sampleAuction({ seq: 5, highBidTHB: 15_200 });
 const upcoming = sampleAuction({
@@ -138,4 +138,84 @@ test('the "My bids" total is marked as last known while offline', async () => {
   expect(
     screen.getByText('Last known: Winning in 2 live auctions'),
   ).toBeOnTheScreen();
+});
+
+test('a row names the lot, and shows its measurement, province and winning prices', async () => {
+  await showList([
+    {
+      ...live,
+      lowestWinningTHB: 15_000,
+      keyMeasurement: { parameter: 'moisture', value: 13.5, unit: '%' },
+    },
+  ]);
+
+  for (const text of [
+    'Lot 101 · Thung Kula Cooperative',
+    'Roi Et',
+    'RICE-HM-A',
+    '50 t · Moisture 13.5%',
+    'Min ฿15,000/t',
+    '฿15,000–15,200',
+    '08:30 – 09:30',
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('a held lot has no running countdown', async () => {
+  const app = await showList([live]);
+
+  await app.emit('market:quotes', quote({ heldAt: fromNow(0) }));
+
+  expect(screen.getByText('On hold')).toBeOnTheScreen();
+  expect(screen.queryByRole('timer')).toBeNull();
+});
+
+test('a search asks the server, and says when nothing matches', async () => {
+  const app = await showList([live]);
+  app.api.answer(auctionRoutes.list, page([]));
+  await tap(screen.getByLabelText('Search auctions'));
+
+  await type('Search auctions', ' latex ');
+
+  expect(
+    await screen.findByText('No auction matches “latex”.'),
+  ).toBeOnTheScreen();
+  expect(app.api.callsTo(auctionRoutes.list).pop()?.query).toMatchObject({
+    search: 'latex',
+  });
+});
+
+test('"My bids" shows automatic bids with the most that they can cost, and keeps a cancelled lot', async () => {
+  const myAutoBid = {
+    qtyT: 30,
+    maxPriceTHB: 16_000,
+    state: 'waiting',
+    endCause: null,
+    setAt: fromNow(0),
+  } as const;
+  const app = await showList([]);
+  app.api.answer(
+    auctionRoutes.list,
+    page([
+      { ...upcoming, myAutoBid },
+      {
+        ...live,
+        status: 'cancelled',
+        myAutoBid: { ...myAutoBid, state: 'ended', endCause: 'lot_cancelled' },
+      },
+    ]),
+  );
+  app.api.answer(
+    bidRoutes.totals,
+    sampleTotals({ autoBidCount: 1, autoBidsTHB: 480_000 }),
+  );
+
+  await tap(screen.getByText('My bids'));
+
+  for (const text of [
+    '1 automatic bid can cost up to ฿480,000',
+    'Auto: waiting for the opening',
+    'Auto ended: the lot was cancelled',
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@kwian/core/limits';
 import type { BuyerKey } from './cast';
 import { unlessRefused, type Floor } from './floor';
 
-// They leave the last minute alone, so a person can always have the last word.
+// Those who bid by hand leave the last minute alone, so that a person can have the last word.
 const HOLD_BACK_MS = 70 * SECOND_MS;
 
 interface Rival {
@@ -12,12 +12,14 @@ interface Rival {
   share: number;
   /** The most that it pays, in ticks over the minimum price. */
   limitTicks: number;
+  /** Sets its limit as a maximum once, and leaves the bidding to the market. */
+  isAutomatic?: boolean;
 }
 
 export const RIVALS: readonly Rival[] = [
-  { key: 'dealer', share: 0.3, limitTicks: 4 },
+  { key: 'dealer', share: 0.3, limitTicks: 4, isAutomatic: true },
   { key: 'wholesaler', share: 0.5, limitTicks: 6 },
-  { key: 'processor', share: 0.4, limitTicks: 8 },
+  { key: 'processor', share: 0.4, limitTicks: 8, isAutomatic: true },
   { key: 'exporter', share: 0.6, limitTicks: 12 },
 ];
 
@@ -39,23 +41,43 @@ function nextPriceTHB(
   return priceTHB <= minPriceTHB + ticks * tickTHB ? priceTHB : undefined;
 }
 
-export async function rivalBids(floor: Floor, rival: Rival): Promise<void> {
-  const client = floor.trader(rival.key);
-  for (const auction of await floor.auctions(client, 'live')) {
-    const priceTHB = nextPriceTHB(rival, auction, floor.clock.now());
-    if (priceTHB === undefined) continue;
+const getQuantityT = (rival: Rival, auction: Auction): number =>
+  Math.max(auction.minBidT, Math.floor(auction.volumeT * rival.share));
 
-    const qtyT = Math.max(
-      auction.minBidT,
-      Math.floor(auction.volumeT * rival.share),
-    );
-    const [standing] = auction.myPosition
-      ? (await floor.auction(auction, client)).myBids
-      : [];
-    await unlessRefused(
-      floor.bid(client, auction, qtyT, priceTHB, {
-        replacesBidId: standing?.id,
-      }),
-    );
-  }
+async function placeManualBid(
+  floor: Floor,
+  rival: Rival,
+  auction: Auction,
+): Promise<void> {
+  const priceTHB = nextPriceTHB(rival, auction, floor.clock.now());
+  if (priceTHB === undefined) return;
+  const client = floor.trader(rival.key);
+  const [standing] = auction.myPosition
+    ? (await floor.auction(auction, client)).myBids
+    : [];
+  await floor.bid(client, auction, getQuantityT(rival, auction), priceTHB, {
+    replacesBidId: standing?.id,
+  });
+}
+
+async function setMaximum(
+  floor: Floor,
+  rival: Rival,
+  auction: Auction,
+): Promise<void> {
+  const { myAutoBid, highBidTHB, minPriceTHB, tickTHB } = auction;
+  const maxPriceTHB = minPriceTHB + rival.limitTicks * tickTHB;
+  if (myAutoBid || (highBidTHB ?? 0) + tickTHB > maxPriceTHB) return;
+  await floor.setAutoBid(
+    floor.trader(rival.key),
+    auction,
+    getQuantityT(rival, auction),
+    maxPriceTHB,
+  );
+}
+
+export async function rivalBids(floor: Floor, rival: Rival): Promise<void> {
+  const takeTurn = rival.isAutomatic ? setMaximum : placeManualBid;
+  for (const auction of await floor.auctions(floor.trader(rival.key), 'live'))
+    if (!auction.heldAt) await unlessRefused(takeTurn(floor, rival, auction));
 }

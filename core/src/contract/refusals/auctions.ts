@@ -5,6 +5,8 @@ import {
   type LotUnits,
 } from '../../format/prices';
 import { formatBangkok } from '../../format/time';
+import type { Localized } from '../../language';
+import type { OutbidRule } from '../auctions/saleTerms';
 import { defineRefusals, type RefusalReason } from '../common/refusal';
 import type { WeightBasis } from '../symbols/definition';
 
@@ -12,6 +14,14 @@ interface RaisedBid {
   priceTHB: number;
   winningT: number;
 }
+
+const ENTRY_PRICE_PURPOSES: Record<OutbidRule, Localized> = {
+  highest: { en: 'to win this quantity', th: 'จึงจะได้ปริมาณนี้' },
+  lowest: {
+    en: 'to beat the lowest winning bid',
+    th: 'จึงจะแซงราคาต่ำสุดที่ได้ของอยู่',
+  },
+};
 
 const NOTHING_TO_RAISE: RefusalReason = {
   status: 409,
@@ -104,13 +114,20 @@ export const auctionRefusals = defineRefusals({
   }),
   invalid_raise: (raised?: RaisedBid, units?: LotUnits) =>
     raised ? tooSmallARaise(raised, units) : NOTHING_TO_RAISE,
-  price_too_low: (neededTHB: number, units?: LotUnits) => ({
-    status: 409,
-    field: 'priceTHB',
-    details: { neededTHB },
-    en: `Bid at least ${describePrice(neededTHB, units).en} to win this quantity`,
-    th: `ต้องเสนออย่างน้อย ${describePrice(neededTHB, units).th} จึงจะได้ปริมาณนี้`,
-  }),
+  price_too_low: (
+    neededTHB: number,
+    terms?: LotUnits & { outbidRule: OutbidRule },
+  ) => {
+    const price = describePrice(neededTHB, terms);
+    const purpose = ENTRY_PRICE_PURPOSES[terms?.outbidRule ?? 'highest'];
+    return {
+      status: 409,
+      field: 'priceTHB',
+      details: { neededTHB },
+      en: `Bid at least ${price.en} ${purpose.en}`,
+      th: `ต้องเสนออย่างน้อย ${price.th} ${purpose.th}`,
+    };
+  },
   bid_abandoned: () => ({
     status: 409,
     en: 'This bid arrived too late and was not placed. Bid again if you still want it.',

@@ -177,10 +177,15 @@ export function previewBid(
     raises && book.fillKg(raises) > 0 ? [raises] : [],
     [bid],
   );
+  // A bid that is winning all of these tonnes needs no raise at all.
+  const neededTHB =
+    raises && book.fillKg(raises) >= bid.qtyKg
+      ? raises.priceTHB
+      : getNeededPrice(auction, qtyT, replacesBidId);
   return {
     ...amounts,
     warning: getBidWarning(request, {
-      neededTHB: getNeededPrice(auction, qtyT, replacesBidId),
+      neededTHB,
       tickTHB: auction.tickTHB,
     }),
     winsT: kgToTonnes(verdict),

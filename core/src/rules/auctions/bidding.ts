@@ -85,12 +85,29 @@ export function judgeBid(
 
   const availableKg = getFreeKg(book, raises);
   const neededTHB = getEntryPrice(terms, book);
-  if (qtyKg <= availableKg || priceTHB >= neededTHB) return qtyKg;
+  if (qtyKg <= availableKg) return qtyKg;
+  // Under `lowest`, higher bids may keep a part of the lot.
+  if (priceTHB >= neededTHB)
+    return Math.min(qtyKg, book.getKgAvailableAt({ seq: Infinity, priceTHB }));
   const weakest = book.findWeakestWinner(raises);
   const displaces = weakest !== undefined && priceTHB > weakest.priceTHB;
   return displaces || availableKg === 0
     ? auctionRefusals.price_too_low(neededTHB, terms)
     : availableKg;
+}
+
+/** The price of the best bid that must give way for `qtyKg` to be filled. */
+function findPriceToBeat(
+  book: Book,
+  qtyKg: number,
+  raises: RankedBid | undefined,
+): number {
+  let spareKg = book.volumeKg - qtyKg;
+  for (const { bid, filledKg } of book.fills()) {
+    if (bid.seq !== raises?.seq) spareKg -= filledKg;
+    if (spareKg < 0) return bid.priceTHB;
+  }
+  return 0;
 }
 
 /** The lowest price at which a bid wins the whole of `qtyKg`. */
@@ -100,8 +117,13 @@ export function lowestPriceToWin(
   qtyKg: number,
   raises?: RankedBid,
 ): number {
-  if (qtyKg > getFreeKg(book, raises)) return getEntryPrice(terms, book);
-  return raises ? raises.priceTHB + 1 : terms.minPriceTHB;
+  const lowestValidTHB = raises ? raises.priceTHB + 1 : terms.minPriceTHB;
+  if (qtyKg <= getFreeKg(book, raises)) return lowestValidTHB;
+  return Math.max(
+    lowestValidTHB,
+    getEntryPrice(terms, book),
+    findPriceToBeat(book, qtyKg, raises) + 1,
+  );
 }
 
 interface AutoBidProposal {

@@ -15,9 +15,9 @@ import { Icon } from '../display/Icon';
 import { PricePill } from '../display/PricePill';
 import { Row } from '../layout/Stack';
 import { asLastKnown } from './describePosition';
-import { describeStanding } from './describeStanding';
 import { useHours } from './useHours';
 import { usePhase } from './usePhase';
+import { useStanding } from './useStanding';
 
 const MUTED = { variant: 'caption', color: 'muted' } as const;
 
@@ -69,7 +69,7 @@ function TimeLeft({ auction }: { auction: Auction }): ReactElement {
       </AppText>
     );
   return (
-    <Row wrap style={styles.wrapping}>
+    <Row style={styles.shrinking}>
       {phase === 'live' ? (
         <Countdown
           to={auction.endsAt}
@@ -91,7 +91,7 @@ function TimeLeft({ auction }: { auction: Auction }): ReactElement {
 
 function Standing({ auction, mayBeOld }: PartProps): ReactElement | null {
   const format = useFormat();
-  const standing = describeStanding(auction, useQuoteFormat(auction.symbol));
+  const standing = useStanding(auction);
   if (!standing) return null;
   const { label, tone, icon } = mayBeOld ? asLastKnown(standing) : standing;
   const ending = auction.myAutoBid?.state === 'ended' ? standing.detail : null;
@@ -140,7 +140,7 @@ export function AuctionSummary({
         </AppText>
         <WinningPrices auction={auction} mayBeOld={mayBeOld} />
       </Row>
-      <Row justify="space-between" wrap style={styles.wrapping}>
+      <Row justify="space-between" gap="none" wrap>
         <AppText variant="label" style={styles.shrinking}>
           {format.join(
             lot.tonnes(auction.volumeT),
@@ -163,7 +163,7 @@ export function AuctionSummary({
           {cooperative.province}
         </AppText>
       </Row>
-      <Row justify="space-between" wrap style={styles.wrapping}>
+      <Row justify="space-between" gap="none" wrap>
         <TimeLeft auction={auction} />
         <AppText {...MUTED}>{symbol.code}</AppText>
       </Row>
@@ -175,6 +175,5 @@ export function AuctionSummary({
 const styles = StyleSheet.create({
   filling: { flex: 1 },
   shrinking: { flexShrink: 1 },
-  wrapping: { flexShrink: 1, rowGap: 0 },
   province: { maxWidth: '40%' },
 });

@@ -4,13 +4,12 @@ import { formatBaht } from '@kwian/core/format/numbers';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Row, Stack } from '../layout/Stack';
 import { asLastKnown } from './describePosition';
-import { describeStanding, type StandingLook } from './describeStanding';
+import { useStanding, type StandingLook } from './useStanding';
 
 const PositionLine = memo(function PositionLine({
   label,
@@ -39,7 +38,7 @@ const PositionLine = memo(function PositionLine({
           {label}
         </AppText>
         {detail ? (
-          <Row justify="space-between" wrap style={styles.detail}>
+          <Row justify="space-between" gap="none" wrap style={styles.detail}>
             <AppText variant="caption" tone={tone} style={styles.shrinking}>
               {detail}
             </AppText>
@@ -64,7 +63,7 @@ export function MyPosition({
   isLive,
 }: MyPositionProps): ReactElement | null {
   const { t } = useTranslation();
-  const standing = describeStanding(auction, useQuoteFormat(auction.symbol));
+  const standing = useStanding(auction);
   const { status, myBids, myPosition } = auction;
   if (standing) {
     return isLive ? (
@@ -93,6 +92,6 @@ const useStyles = makeStyles(({ space, radius }) => ({
     paddingVertical: space.xs,
     borderRadius: radius.small,
   },
-  detail: { rowGap: 0, marginTop: -space.xs },
+  detail: { marginTop: -space.xs },
   shrinking: { flexShrink: 1 },
 }));

@@ -65,7 +65,6 @@ export function WinningBids({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const lot = useQuoteFormat(auction.symbol);
   const [isExpanded, setExpanded] = useState(false);
   const { status, book, myBidderCode, volumeT, coveredT } = auction;
@@ -87,7 +86,7 @@ export function WinningBids({
   });
   return (
     <View>
-      <Row justify="space-between" wrap style={styles.heading}>
+      <Row justify="space-between" gap="none" wrap>
         <AppText variant="strong" weight="heavy" role="heading">
           {title}
         </AppText>
@@ -133,7 +132,6 @@ export function WinningBids({
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  heading: { rowGap: 0 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -143,7 +141,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   },
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRadius: 6 },
   own: { backgroundColor: colors.tint },
-  rival: { backgroundColor: colors.surface },
+  rival: { backgroundColor: colors.border, opacity: 0.5 },
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.border },
   name: { flex: 1 },
   price: { minWidth: 80, textAlign: 'right' },

@@ -7,6 +7,7 @@ import { makeStyles } from '../../theme/theme';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
+import { Icon, type IconShape } from '../display/Icon';
 import { InputBox, type InputProps } from './InputBox';
 
 interface StepperFieldProps extends InputProps {
@@ -19,6 +20,8 @@ interface StepperFieldProps extends InputProps {
   onStep: (direction: 1 | -1) => void;
   /** A link opposite the label. */
   shortcutLabel?: string;
+  /** Shown in place of `shortcutLabel`. */
+  shortcutIcon?: IconShape;
   onShortcut?: () => void;
 }
 
@@ -48,6 +51,7 @@ export function StepperField({
   unit,
   onStep,
   shortcutLabel,
+  shortcutIcon,
   onShortcut,
   ...input
 }: StepperFieldProps): ReactElement {
@@ -72,15 +76,23 @@ export function StepperField({
           </AppText>
         </View>
         {shortcutLabel ? (
-          <Touchable onPress={onShortcut} style={styles.shortcut}>
-            <AppText
-              variant="label"
-              weight="heavy"
-              color="primary"
-              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            >
-              {shortcutLabel}
-            </AppText>
+          <Touchable
+            aria-label={shortcutLabel}
+            onPress={onShortcut}
+            style={styles.shortcut}
+          >
+            {shortcutIcon ? (
+              <Icon icon={shortcutIcon} size={18} color="primary" />
+            ) : (
+              <AppText
+                variant="label"
+                weight="heavy"
+                color="primary"
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              >
+                {shortcutLabel}
+              </AppText>
+            )}
           </Touchable>
         ) : null}
       </View>

@@ -1,7 +1,7 @@
 export const autoBids = {
   title: { en: 'Bid for me', th: 'ให้ระบบประมูลแทน' },
   open: { en: 'Bid for me', th: 'ประมูลแทน' },
-  change: { en: 'My maximum', th: 'เพดานราคา' },
+  change: { en: 'My max', th: 'เพดานราคา' },
   maximum: { en: 'Maximum', th: 'เพดาน' },
   terms: {
     en: '{{tonnes}}, up to {{price}}',
@@ -41,8 +41,12 @@ export const autoBids = {
       th: 'ประมูลแทน: นำ {{part}} จาก {{tonnes}}',
     },
     partlyPassed: {
-      en: 'Maximum passed: {{part}} of {{tonnes}}',
-      th: 'เกินเพดาน: เหลือ {{part}} จาก {{tonnes}}',
+      en: 'Max passed: {{part}} of {{tonnes}}',
+      th: 'เกินเพดาน: นำ {{part}} จาก {{tonnes}}',
+    },
+    paused: {
+      en: 'Auto paused: winning {{part}} of {{tonnes}}',
+      th: 'พักประมูลแทน: นำ {{part}} จาก {{tonnes}}',
     },
     passed: { en: 'Maximum passed', th: 'ราคาเกินเพดานแล้ว' },
   },

@@ -12,8 +12,8 @@ export const bidding = {
   totalOf: { en: 'Total {{total}}', th: 'รวม {{total}}' },
   wholeLot: { en: 'All', th: 'ยกล็อต' },
   switchTo: {
-    kg: { en: 'per kg', th: 'ต่อ กก.' },
-    tonne: { en: 'per t', th: 'ต่อตัน' },
+    kg: { en: 'Show prices per kg', th: 'แสดงราคาต่อกิโลกรัม' },
+    tonne: { en: 'Show prices per tonne', th: 'แสดงราคาต่อตัน' },
   },
   placed: { en: 'Bid placed', th: 'เสนอราคาแล้ว' },
   editToRaise: { en: 'Edit above to raise it', th: 'แก้ตัวเลขด้านบนเพื่อเพิ่ม' },
@@ -109,6 +109,7 @@ export const bidding = {
         th: 'คุณใส่ {{price}} ส่วนราคาปัจจุบันคือ {{reference}}',
       },
     },
+    keepBid: { en: 'Keep my bid as it is', th: 'คงข้อเสนอเดิมไว้' },
     meantIt: { en: 'Yes, I mean {{price}}', th: 'ใช่ ตั้งใจใส่ {{price}}' },
     retype: { en: 'Type the price again', th: 'พิมพ์ราคาอีกครั้ง' },
     mismatch: { en: 'The two prices differ', th: 'ราคาไม่ตรงกับที่ใส่ครั้งแรก' },

@@ -43,9 +43,8 @@ export function AuctionsScreen(): ReactElement {
   /** Null while the search field is closed. */
   const [typedSearch, setTypedSearch] = useState<string | null>(null);
   const search = useDebounced(typedSearch?.trim()) || undefined;
-  const list = useApiList(auctionRoutes.list, {
-    query: { ...filter, search, closedToday: true },
-  });
+  const query = { ...filter, search, closedToday: true };
+  const list = useApiList(auctionRoutes.list, { query });
   useMarketQuotes();
   const open = useCallback(
     (auctionId: string) => navigation.navigate('AuctionDetail', { auctionId }),
@@ -86,7 +85,9 @@ export function AuctionsScreen(): ReactElement {
       <AuctionFilters filter={filter} onChange={setFilter} />
       <BidNews style={styles.news} />
       {filter.mine && <WinningTotals />}
+      {/* Keyed, so that another list starts at its top. */}
       <PagedList
+        key={JSON.stringify(query)}
         list={list}
         layout="rows"
         keyOf={auction => auction.id}

@@ -3,9 +3,11 @@ import {
   previewAutoBid,
   previewBid,
 } from '@kwian/core/rules/auctions/bidPreview';
+import { suggestBid } from '@kwian/core/rules/auctions/bidSuggestions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
+import type { Action } from '../../../components/display/Callout';
 import { Row } from '../../../components/layout/Stack';
 import { SheetPanel } from '../../../components/overlays/Sheet';
 import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
@@ -40,7 +42,19 @@ export function ConfirmBidPanel({
   const offersAutoBid =
     warning && !isExtraBid && !previewAutoBid(auction, asMaximum).refusal;
 
-  // With a warning, the cheaper bid takes the place where a thumb expects Confirm.
+  const getSafeAction = (neededTHB: number): Action =>
+    suggestBid(
+      auction,
+      request.qtyT,
+      auction.myBids.find(({ id }) => id === request.replacesBidId),
+    )
+      ? {
+          label: t('bidding.changeTo', { price: lot.price(neededTHB) }),
+          onPress: () => changePrice(neededTHB),
+        }
+      : { label: t('bidding.warning.keepBid'), onPress: sheet.close };
+
+  // With a warning, the safe choice takes the place where a thumb expects Confirm.
   const footer = (
     <>
       {notice}
@@ -69,11 +83,8 @@ export function ConfirmBidPanel({
       </Row>
       {warning && (
         <Button
-          label={t('bidding.changeTo', {
-            price: lot.price(warning.referenceTHB),
-          })}
+          {...getSafeAction(warning.referenceTHB)}
           disabled={heading.busy}
-          onPress={() => changePrice(warning.referenceTHB)}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import { getOtherUnit, isQuotedPerKg } from '@kwian/core/format/prices';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import {
   memo,
   useCallback,
@@ -87,6 +88,7 @@ export function TermsFields({
             ? t(`bidding.switchTo.${getOtherUnit(lot.priceUnit)}`)
             : undefined
         }
+        shortcutIcon={ArrowLeftRight}
         onShortcut={form.switchUnit}
         onStep={form.stepPrice}
         onTouch={onTouch}

@@ -1,6 +1,6 @@
 import { formatLotName } from '@kwian/core/format/lotName';
-import { formatAutoBidTerms } from '../../../components/auction/describeStanding';
 import { formatRefusalCode } from '../../../components/auction/formatRefusalCode';
+import { formatAutoBidTerms } from '../../../components/auction/useStanding';
 import { getDefaultPriceUnit } from '../../../hooks/auctions/useQuoteFormat';
 import { i18n } from '../../../i18n/i18n';
 import type { Format } from '../../../i18n/useFormat';

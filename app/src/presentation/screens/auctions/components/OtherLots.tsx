@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { asLastKnown } from '../../../components/auction/describePosition';
-import { describeStanding } from '../../../components/auction/describeStanding';
+import { useStanding } from '../../../components/auction/useStanding';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Countdown } from '../../../components/data/Countdown';
 import {
@@ -23,7 +23,6 @@ import { Gradient } from '../../../components/display/Gradient';
 import { Icon } from '../../../components/display/Icon';
 import { Row } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
-import { useQuoteFormat } from '../../../hooks/auctions/useQuoteFormat';
 import { useIsLinked } from '../../../hooks/connection/useIsLinked';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useUser } from '../../../hooks/session/useUser';
@@ -38,7 +37,7 @@ function LotSummary({ auction }: { auction: Auction }): ReactElement | null {
   const { tones } = useTheme();
   const styles = useStyles();
   const { language } = useFormat();
-  const known = describeStanding(auction, useQuoteFormat(auction.symbol));
+  const known = useStanding(auction);
   const isLinked = useIsLinked();
   const { id, status, heldAt } = auction;
   if (!known) return null;
@@ -145,7 +144,7 @@ const useStyles = makeStyles(({ space, radius }) => ({
   },
   lot: {
     justifyContent: 'center',
-    maxWidth: 260,
+    maxWidth: 280,
     paddingHorizontal: space.md,
     paddingVertical: 2,
     borderRadius: radius.card,

@@ -1,11 +1,16 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type { AutoBid } from '@kwian/core/contract/auctions/autoBids';
 import { formatNumber } from '@kwian/core/format/numbers';
+import { HOUR_MS } from '@kwian/core/limits';
 import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
 import { getActiveAutoBid } from '@kwian/core/rules/auctions/bidPreview';
+import { biddingRefusal } from '@kwian/core/rules/members/verification';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
+import { useServerNow } from '../../hooks/connection/useServerNow';
+import { useProfile } from '../../hooks/session/useProfile';
 import { i18n } from '../../i18n/i18n';
 import type { LotFormat } from '../../i18n/useLotFormat';
 import { describePosition, type PositionLook } from './describePosition';
@@ -15,6 +20,7 @@ const AUTO_BID_LOOKS = {
   winning: { tone: 'success', icon: Zap },
   partlyWinning: { tone: 'warning', icon: Zap },
   partlyPassed: { tone: 'warning', icon: TrendingDown },
+  paused: { tone: 'warning', icon: ZapOff },
   passed: { tone: 'danger', icon: TrendingDown },
 } as const;
 
@@ -43,16 +49,16 @@ export const formatAutoBidTerms = (
     price: lot.price(maxPriceTHB),
   });
 
-/** The reader's bids and automatic bid together. Undefined if they have neither. */
-export function describeStanding(
+function describeStanding(
   auction: Pick<Auction, 'status' | 'myPosition' | 'myAutoBid'>,
   lot: LotFormat,
+  canBid: boolean,
 ): StandingLook | undefined {
   const { status, myPosition, myAutoBid } = auction;
   const autoBid = isFinished(status) ? undefined : getActiveAutoBid(auction);
   if (autoBid) {
     const winningT = myPosition?.winningT ?? 0;
-    const kind = getAutoBidKind(autoBid, winningT);
+    const kind = canBid ? getAutoBidKind(autoBid, winningT) : 'paused';
     return {
       ...AUTO_BID_LOOKS[kind],
       label: i18n.t(`bidding.auto.state.${kind}`, {
@@ -73,4 +79,14 @@ export function describeStanding(
       detail: isFinished(status) ? undefined : ending,
     };
   return ending ? { label: ending, tone: 'neutral', icon: ZapOff } : undefined;
+}
+
+/** The reader's bids and automatic bid together. Undefined if they have neither. */
+export function useStanding(auction: Auction): StandingLook | undefined {
+  const lot = useQuoteFormat(auction.symbol);
+  const profile = useProfile().data;
+  const nowMs = useServerNow(HOUR_MS);
+  const canBid =
+    !profile || !biddingRefusal(profile, auction.symbol.commodity, nowMs);
+  return describeStanding(auction, lot, canBid);
 }
