@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { adminAuctionRoutes } from '@kwian/core/contract/admin/auctions';
 import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
 import { enquiryRoutes } from '@kwian/core/contract/admin/enquiries';
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
@@ -44,6 +45,16 @@ function itLooksLikeAWorkingMarket() {
     expect(soonest.bidCount).toBeGreaterThan(0);
     expect(soonest.lot.photoUrls).not.toEqual([]);
     expect(await floor.auctions(buyer, 'scheduled')).not.toEqual([]);
+  });
+
+  it('has one lot on hold, flagged for its small top bid', async () => {
+    const { items } = await floor.admin.call(adminAuctionRoutes.held);
+    const query = { lotNumbers: items.map(lot => lot.lotNumber).join() };
+
+    expect(items).toHaveLength(1);
+    expect(
+      (await floor.admin.call(adminAuctionRoutes.flags, { query })).lots,
+    ).toMatchObject([{ shelter: { topT: items[0].minBidT } }]);
   });
 
   it('has sold every kind of lot, and missed no scheduled run', async () => {

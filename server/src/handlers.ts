@@ -1,4 +1,5 @@
 import { accountHandlers } from './admin/account/handlers';
+import { adminAuctionHandlers } from './admin/auctions/handlers';
 import { buyerHandlers } from './admin/buyers/handlers';
 import { deskHandlers } from './admin/dashboard/handlers';
 import { enquiryHandlers } from './admin/enquiries/handlers';
@@ -6,6 +7,7 @@ import { operationHandlers } from './admin/operations/handlers';
 import { rateHandlers } from './admin/rate/handlers';
 import type { AuctionContext } from './auctions/context';
 import { auctionHandlers } from './auctions/handlers';
+import { resultSheetHandlers } from './auctions/resultSheet/handlers';
 import { authHandlers } from './members/auth/handlers';
 import { cooperativeHandlers } from './members/cooperatives/handlers';
 import { emailHandlers } from './members/email/handlers';
@@ -25,6 +27,7 @@ import { symbolHandlers } from './symbols/handlers';
 export const allHandlers: readonly Handler<AuctionContext>[] = [
   ...auctionHandlers,
   ...accountHandlers,
+  ...adminAuctionHandlers,
   ...authHandlers,
   ...buyerHandlers,
   ...cooperativeHandlers,
@@ -39,6 +42,7 @@ export const allHandlers: readonly Handler<AuctionContext>[] = [
   ...orderHandlers,
   ...profileHandlers,
   ...rateHandlers,
+  ...resultSheetHandlers,
   ...scheduleHandlers,
   ...symbolHandlers,
   ...systemHandlers,

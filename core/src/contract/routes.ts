@@ -1,4 +1,5 @@
 import { accountRoutes } from './admin/account';
+import { adminAuctionRoutes, adminBidRoutes } from './admin/auctions';
 import { buyerRoutes } from './admin/buyers';
 import { deskRoutes } from './admin/desk';
 import { enquiryRoutes } from './admin/enquiries';
@@ -8,6 +9,7 @@ import { auctionRoutes } from './auctions/auctions';
 import { autoBidRoutes } from './auctions/autoBids';
 import { bidRoutes } from './auctions/bids';
 import { interventionRoutes } from './auctions/interventions';
+import { resultSheetRoutes } from './auctions/resultSheet';
 import type { Route } from './common/route';
 import { authRoutes } from './members/auth';
 import { cooperativeRoutes } from './members/cooperatives';
@@ -26,6 +28,8 @@ import { symbolRoutes } from './symbols/symbols';
 
 export const allRoutes: readonly Route[] = [
   accountRoutes,
+  adminAuctionRoutes,
+  adminBidRoutes,
   adminOrderRoutes,
   auctionRoutes,
   authRoutes,
@@ -45,6 +49,7 @@ export const allRoutes: readonly Route[] = [
   orderRoutes,
   profileRoutes,
   rateRoutes,
+  resultSheetRoutes,
   scheduleRoutes,
   symbolRoutes,
   systemRoutes,

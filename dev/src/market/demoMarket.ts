@@ -18,6 +18,7 @@ import { moveGoods } from './deliveries';
 import { Floor, unlessRefused } from './floor';
 import { addLatestArrivals, foundMarket } from './founding';
 import { HISTORY_DAYS, historyBetween } from './history';
+import { keepLotOnHold, resumeExpiringHolds } from './holds';
 import { restock } from './offers';
 import { rivalBids, RIVALS } from './rivals';
 
@@ -52,6 +53,7 @@ async function catchUp(
   { clock, jobs }: DevServer,
   present: Clock,
 ): Promise<void> {
+  await resumeExpiringHolds(floor, present.now());
   const steps = await historyBetween(floor, clock.now(), present.now());
   for (const { atMs, act } of steps) {
     clock.set(Math.max(atMs, clock.now()));
@@ -61,6 +63,7 @@ async function catchUp(
   clock.set(present.now());
   await jobs.runAll();
   await restock(floor);
+  await keepLotOnHold(floor);
   const body = { thbPerUsd: THB_PER_USD };
   await unlessRefused(floor.admin.call(rateRoutes.set, { body }));
 }
@@ -101,6 +104,7 @@ export async function openDemoMarket(
           await rivalBids(floor, rival);
         }
         await restock(floor);
+        await keepLotOnHold(floor);
         await moveGoods(floor);
         bookmark();
       }

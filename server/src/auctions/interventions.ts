@@ -103,7 +103,7 @@ export function repairAsAdmin(
   return runAsAdmin(context, admin, auctionId, { type: 'repair' });
 }
 
-function findBidRow(
+export function findBidRow(
   { store }: QueryContext,
   id: string,
 ): { auctionId: string; bid: BidRow } {

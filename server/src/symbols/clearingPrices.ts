@@ -28,13 +28,15 @@ export const clearingPrices = (
   context: QueryContext,
   symbolId: string,
   count: number,
+  beforeMs = Number.MAX_SAFE_INTEGER,
 ): ClearingPrice[] =>
   context.store
     .all<SaleRow>(
       `SELECT id, symbol_version, ends_at, clearing_price_satang, margin_price_thb, high_bid_thb, covered_kg
-       FROM auctions WHERE symbol_id = ? AND clearing_price_satang IS NOT NULL
+       FROM auctions WHERE symbol_id = ? AND clearing_price_satang IS NOT NULL AND ends_at < ?
        ORDER BY ends_at DESC, id DESC LIMIT ?`,
       symbolId,
+      beforeMs,
       count,
     )
     .map(toClearingPrice);

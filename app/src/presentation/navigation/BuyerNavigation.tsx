@@ -5,13 +5,12 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { adminAuctionScreens } from '../screens/admin/auctions';
 import { adminBuyerScreens } from '../screens/admin/buyers';
 import { adminDisputeScreens } from '../screens/admin/disputes';
 import { AdminHomeScreen } from '../screens/admin/home/AdminHomeScreen';
 import { adminMarketScreens } from '../screens/admin/market';
 import { adminRequestScreens } from '../screens/admin/requests';
-import { auctionScreens } from '../screens/auctions';
-import { AuctionsScreen } from '../screens/auctions/AuctionsScreen';
 import { LoadingProfileScreen } from '../screens/auth/LoadingProfileScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { orderScreens } from '../screens/orders';
@@ -21,6 +20,7 @@ import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import { symbolScreens } from '../screens/symbols';
 import { SymbolsScreen } from '../screens/symbols/SymbolsScreen';
 import { AfterProfileSetup } from './AfterProfileSetup';
+import { AuctionDetailRoute, AuctionsRoute } from './screensByRole';
 import { sharedGroups, stackDefaults, tabDefaults } from './shared';
 import { atStage, useIsAdmin, useIsBuyer } from './stage';
 
@@ -28,7 +28,7 @@ const Tabs = createBottomTabNavigator({
   ...tabDefaults,
   screens: {
     Admin: { if: useIsAdmin, screen: AdminHomeScreen },
-    Auctions: AuctionsScreen,
+    Auctions: AuctionsRoute,
     Symbols: SymbolsScreen,
     Orders: { if: useIsBuyer, screen: OrdersScreen },
     Notifications: NotificationsScreen,
@@ -48,7 +48,7 @@ const Stack = createNativeStackNavigator({
       if: atStage('member'),
       screens: {
         Tabs,
-        ...auctionScreens,
+        AuctionDetail: AuctionDetailRoute,
         ...symbolScreens,
         ...orderScreens,
         ...profileScreens,
@@ -57,6 +57,7 @@ const Stack = createNativeStackNavigator({
     Admin: {
       if: useIsAdmin,
       screens: {
+        ...adminAuctionScreens,
         ...adminBuyerScreens,
         ...adminDisputeScreens,
         ...adminMarketScreens,

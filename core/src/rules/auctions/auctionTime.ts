@@ -50,6 +50,9 @@ export function timingRefusal(
   return timing.heldAt === null ? undefined : auctionRefusals.auction_on_hold();
 }
 
+export const getTimeLeftOnResume = (endsAt: number, heldAt: number): number =>
+  Math.max(endsAt - heldAt, RECOVERY_MS);
+
 /** The new end of an auction that accepts a bid at `nowMs`, if the bid extends it. */
 export function extension(
   { endsAt, extensions }: AuctionTiming,

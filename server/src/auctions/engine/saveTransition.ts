@@ -118,6 +118,14 @@ function saveEvent(
         event.buyerId,
       );
       break;
+    case 'extended':
+      // An extension directly follows the bid that caused it.
+      store.run(
+        `INSERT INTO auction_extensions (auction_id, number, bid_seq, ends_at)
+         VALUES (@auctionId, @extensions, @seq - 1, @endsAt)`,
+        { ...event, auctionId },
+      );
+      break;
     case 'incident':
       saveIncident(store, auctionId, event, nowMs);
       break;

@@ -88,6 +88,20 @@ export const everyBid = (store: ReadStore, auctionId: string): BidRow[] =>
 export const latestBids = (store: ReadStore, auctionId: string): BidRow[] =>
   store.all(LATEST, auctionId);
 
+/** Newest first. */
+export const listBidsBefore = (
+  store: ReadStore,
+  auctionId: string,
+  beforeSeq: number,
+  limit: number,
+): BidRow[] =>
+  store.all(
+    `${OF_AUCTION} AND seq < ? ORDER BY seq DESC LIMIT ?`,
+    auctionId,
+    beforeSeq,
+    limit,
+  );
+
 /** Best first. */
 export const winningFills = (
   store: ReadStore,

@@ -34,7 +34,7 @@ function dropRepeats<Item>(items: Item[]): Item[] {
 export function useApiList<R extends ListRoute>(
   route: R,
   input: RouteInput<R>,
-  options: { enabled?: boolean } = {},
+  options: { enabled?: boolean; staleTime?: number } = {},
 ): ApiList<ItemOf<R>, RouteOutput<R> & Page<ItemOf<R>>> {
   const { api } = useServices();
   const query = useInfiniteQuery({

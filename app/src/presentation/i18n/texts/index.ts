@@ -1,5 +1,6 @@
 import { account } from './account';
 import { admin } from './admin';
+import { adminAuctions } from './adminAuctions';
 import { adminMarket } from './adminMarket';
 import { adminRequests } from './adminRequests';
 import { adminStorage } from './adminStorage';
@@ -22,6 +23,7 @@ import { symbols } from './symbols';
 export const texts = {
   account,
   admin,
+  adminAuctions,
   adminMarket,
   adminRequests,
   adminStorage,

@@ -1,6 +1,7 @@
 import { Refusal } from '../../../contract/common/refusal';
 import { auctionRefusals } from '../../../contract/refusals/auctions';
 import {
+  getTimeLeftOnResume,
   isFinished,
   LONG_OUTAGE_MS,
   RECOVERY_MS,
@@ -58,7 +59,7 @@ export function resumeAuction(
   if (state.heldAt === null) return auctionRefusals.auction_not_held();
   const endsAt = Math.max(
     state.endsAt,
-    inputs.nowMs + Math.max(state.endsAt - state.heldAt, RECOVERY_MS),
+    inputs.nowMs + getTimeLeftOnResume(state.endsAt, state.heldAt),
   );
   const transition = chainTransitions(
     recordIncident({ ...state, heldAt: null, endsAt }, { kind: 'resumed' }),

@@ -15,6 +15,7 @@ import { CountTile } from './CountTile';
 import { FirstSteps } from './FirstSteps';
 import { MarketTools } from './MarketTools';
 import { OrderTiles } from './OrderTiles';
+import { WaitingLots } from './WaitingLots';
 
 const QUEUES = [
   {
@@ -59,6 +60,7 @@ export function AdminHomeScreen(): ReactElement {
         />
       )}
       {counts?.cooperatives === 0 && <FirstSteps />}
+      <WaitingLots />
       <Row wrap gap="md" align="stretch">
         {QUEUES.map(({ screen, label, icon, count }) => (
           <CountTile

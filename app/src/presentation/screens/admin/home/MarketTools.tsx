@@ -17,7 +17,7 @@ import { useFormat } from '../../../i18n/useFormat';
 
 const TOOLS = [
   { screen: 'AdminBuyers', label: 'admin.buyers.title', icon: Users },
-  { screen: 'AdminAuctions', label: 'adminMarket.auctions.title', icon: Gavel },
+  { screen: 'AdminAuctions', label: 'adminAuctions.title', icon: Gavel },
   { screen: 'AdminOrders', label: 'orders.title', icon: Package },
   {
     screen: 'AdminCooperatives',

@@ -1,4 +1,3 @@
-import { AdminAuctionsScreen } from './AdminAuctionsScreen';
 import { AdminCooperativeScreen } from './AdminCooperativeScreen';
 import { AdminCooperativesScreen } from './AdminCooperativesScreen';
 import { AdminEditCooperativeScreen } from './AdminEditCooperativeScreen';
@@ -7,7 +6,6 @@ import { AdminRegisterCooperativeScreen } from './AdminRegisterCooperativeScreen
 import { AdminSymbolsScreen } from './AdminSymbolsScreen';
 
 export const adminMarketScreens = {
-  AdminAuctions: AdminAuctionsScreen,
   AdminCooperative: AdminCooperativeScreen,
   AdminCooperatives: AdminCooperativesScreen,
   AdminEditCooperative: AdminEditCooperativeScreen,
