@@ -1,15 +1,15 @@
 import { expect, test } from '@jest/globals';
 import { operationRoutes } from '@kwian/core/contract/admin/operations';
 import { operationRefusals } from '@kwian/core/contract/refusals/operations';
-import { toIso } from '@kwian/core/format/time';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { screen } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
+import { fromNow } from '../support/fixtures';
 import { TestApp } from '../support/TestApp';
 import { tap } from '../verification/hands';
 
 const createBackup = (ageMinutes: number, flags = {}) => ({
-  upToDateAt: toIso(Date.now() - ageMinutes * MINUTE_MS),
+  upToDateAt: fromNow(-ageMinutes * MINUTE_MS),
   ageSeconds: ageMinutes * 60,
   isStale: false,
   isPruneOverdue: false,
@@ -29,9 +29,9 @@ const OVERDUE = {
   isBlocked: false,
 };
 
-async function openAdminHome(getOverrides = () => ({})) {
+async function openAdminHome(overrides = {}) {
   const app = new TestApp({ role: 'admin' });
-  app.api.answer(operationRoutes.storageStatus, createStatus(getOverrides()));
+  app.api.answer(operationRoutes.storageStatus, createStatus(overrides));
   await app.launch(BuyerApp);
   return app;
 }
@@ -43,37 +43,34 @@ test('a fresh backup shows its age and no warning', async () => {
 });
 
 test('a stale backup shows its age and one warning', async () => {
-  await openAdminHome(() => ({
+  await openAdminHome({
     backup: createBackup(90, { isStale: true, isPruneOverdue: true }),
-  }));
+  });
   expect(screen.getByText('1 h 30 min ago')).toBeOnTheScreen();
   expect(screen.getByText('Backups have stopped')).toBeOnTheScreen();
   expect(screen.getAllByText(/whoever runs/)).toHaveLength(1);
 });
 
 test.each([
-  ['The market has no backup', () => ({ backup: null })],
-  [
-    'The disk is almost full',
-    () => ({ disk: { freeBytes: 1e8, isLow: true } }),
-  ],
+  ['The market has no backup', { backup: null }],
+  ['The disk is almost full', { disk: { freeBytes: 1e8, isLow: true } }],
   [
     'Old backups are not being deleted',
-    () => ({ backup: createBackup(0, { isPruneOverdue: true }) }),
+    { backup: createBackup(0, { isPruneOverdue: true }) },
   ],
-])('the home warns "%s"', async (title, getOverrides) => {
-  await openAdminHome(getOverrides);
+])('the home warns "%s"', async (title, overrides) => {
+  await openAdminHome(overrides);
   expect(screen.getByText(title)).toBeOnTheScreen();
 });
 
 test('a blocked rewrite says what to do in place of its button', async () => {
-  await openAdminHome(() => ({ rewrite: { ...OVERDUE, isBlocked: true } }));
+  await openAdminHome({ rewrite: { ...OVERDUE, isBlocked: true } });
   expect(screen.getByText(/hold every live lot/)).toBeOnTheScreen();
   expect(screen.queryByText('Clear now')).toBeNull();
 });
 
 test('a confirmed rewrite removes the warning', async () => {
-  const app = await openAdminHome(() => ({ rewrite: OVERDUE }));
+  const app = await openAdminHome({ rewrite: OVERDUE });
   await tap('Clear now');
   expect(app.api.callsTo(operationRoutes.rewriteDatabase)).toEqual([]);
 
@@ -85,7 +82,7 @@ test('a confirmed rewrite removes the warning', async () => {
 });
 
 test('a refused rewrite says why', async () => {
-  const app = await openAdminHome(() => ({ rewrite: OVERDUE }));
+  const app = await openAdminHome({ rewrite: OVERDUE });
   app.api.refuse(
     operationRoutes.rewriteDatabase,
     operationRefusals.database_in_use(),

@@ -6,6 +6,7 @@ import { signingKey } from '../../platform/access/signingKey';
 import {
   readBackupRecord,
   writeBackupRecord,
+  type BackupRecord,
 } from '../../platform/backup/backupRecord';
 import { getStagingDir, removeStagingDir } from '../../platform/backup/staging';
 import { makePrivateDir } from '../../platform/database/openStore';
@@ -18,7 +19,7 @@ import {
   getLineage,
   WrongMarketError,
 } from './lineage';
-import { ResticRepository } from './restic';
+import type { ResticRepository } from './restic';
 import { takeSnapshot, withSnapshotLock } from './snapshot';
 
 // restic counts retention back from the newest snapshot, so an idle market must send some too.
@@ -33,7 +34,6 @@ const getInode = (dataDir: string): number | undefined =>
 
 /** Keeps the restic repository up to date with one market. */
 export class BackupSender {
-  private readonly repository: ResticRepository;
   private readonly dataDir: string;
   private readonly inode: number | undefined;
   private isRepositoryChecked = false;
@@ -42,10 +42,10 @@ export class BackupSender {
 
   constructor(
     private readonly context: CliContext,
+    private readonly repository: ResticRepository,
     private readonly log: Logger,
     private readonly signal?: AbortSignal,
   ) {
-    this.repository = new ResticRepository(signal);
     this.dataDir = context.settings.DATA_DIR;
     this.inode = getInode(this.dataDir);
   }
@@ -75,8 +75,12 @@ export class BackupSender {
         'snapshot sent',
       );
     }
-    const pruneDueAt = readBackupRecord(this.dataDir)?.pruneDueAt ?? upToDateAt;
-    writeBackupRecord(this.dataDir, { upToDateAt, pruneDueAt });
+    const pruneDueAt = this.readRecord()?.pruneDueAt ?? upToDateAt;
+    writeBackupRecord(this.dataDir, {
+      upToDateAt,
+      pruneDueAt,
+      addressHash: this.repository.addressHash,
+    });
     if (!lastSent) {
       recordAdminAction(this.context, 'command_line', {
         action: 'backup_made',
@@ -87,7 +91,7 @@ export class BackupSender {
 
   async pruneIfDue(): Promise<void> {
     const nowMs = this.context.clock.now();
-    const record = readBackupRecord(this.dataDir);
+    const record = this.readRecord();
     const delayMs = isMarketIdle(this.context) ? 0 : MAX_PRUNE_DELAY_MS;
     if (
       !record ||
@@ -105,8 +109,19 @@ export class BackupSender {
     this.log.info('old snapshots pruned');
   }
 
+  /** Undefined until this market has been sent to this repository. */
+  private readRecord(): BackupRecord | undefined {
+    const record = readBackupRecord(this.dataDir);
+    return record?.addressHash === this.repository.addressHash
+      ? record
+      : undefined;
+  }
+
   private async checkRepository(): Promise<void> {
-    const snapshots = await this.repository.listOrInitialise();
+    // A repository that has vanished, as under a lost mount, must not be replaced by a local one.
+    const snapshots = this.readRecord()
+      ? await this.repository.listSnapshots()
+      : await this.repository.listOrInitialise();
     checkLineage(getLineage(this.context.store), snapshots);
     await this.repository.removeStaleLocks();
   }

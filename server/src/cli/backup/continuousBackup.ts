@@ -6,10 +6,11 @@ import { createLog } from '../../platform/system/log';
 import type { CliContext } from '../openMarket';
 import { BackupSender } from './backupSender';
 import { WrongMarketError } from './lineage';
+import { ResticRepository } from './restic';
 
-export const SNAPSHOT_INTERVAL_MS = 30 * SECOND_MS;
+const SNAPSHOT_INTERVAL_MS = 30 * SECOND_MS;
 /** However slow a snapshot is, the server gets this long to sweep erased data before the next. */
-export const MIN_PAUSE_MS = 3 * SECOND_MS;
+const MIN_PAUSE_MS = 3 * SECOND_MS;
 
 /** Bids get the processor first. restic inherits the priority. */
 function lowerPriority(): void {
@@ -19,7 +20,11 @@ function lowerPriority(): void {
 }
 
 export async function backUpOnce(context: CliContext): Promise<string> {
-  const sender = new BackupSender(context, createLog('silent'));
+  const sender = new BackupSender(
+    context,
+    new ResticRepository(),
+    createLog('silent'),
+  );
   lowerPriority();
   await sender.sendChanges();
   await sender.pruneIfDue();
@@ -30,7 +35,8 @@ export async function backUpOnce(context: CliContext): Promise<string> {
 export async function backUpContinuously(context: CliContext): Promise<string> {
   const log = createLog(context.settings.LOG_LEVEL);
   const controller = new AbortController();
-  const sender = new BackupSender(context, log, controller.signal);
+  const repository = new ResticRepository(controller.signal);
+  const sender = new BackupSender(context, repository, log, controller.signal);
   const stopped = stopSignal().then(() => controller.abort());
   lowerPriority();
 

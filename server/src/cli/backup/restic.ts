@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { HOUR_MS } from '@kwian/core/limits';
@@ -28,11 +29,16 @@ export type ResticSnapshot = z.output<typeof snapshotSchema>;
 
 /** The repository that the environment names. restic reads its address and credentials from there. */
 export class ResticRepository {
+  readonly addressHash: string;
+
   constructor(private readonly signal?: AbortSignal) {
-    if (process.env.RESTIC_REPOSITORY) return;
-    throw new SetupError(
-      'Set RESTIC_REPOSITORY and RESTIC_PASSWORD_FILE, or use "backup FOLDER" or "restore FOLDER".',
-    );
+    const address = process.env.RESTIC_REPOSITORY;
+    if (!address) {
+      throw new SetupError(
+        'Set RESTIC_REPOSITORY and RESTIC_PASSWORD_FILE, or use "backup FOLDER" or "restore FOLDER".',
+      );
+    }
+    this.addressHash = createHash('sha256').update(address).digest('hex');
   }
 
   async listSnapshots(): Promise<ResticSnapshot[]> {

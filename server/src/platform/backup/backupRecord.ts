@@ -6,6 +6,8 @@ export interface BackupRecord {
   /** The repository holds every commit made before this time. */
   readonly upToDateAt: number;
   readonly pruneDueAt: number;
+  /** Identifies the repository. Its address itself may hold a password. */
+  readonly addressHash: string;
 }
 
 const getRecordPath = (dataDir: string): string => join(dataDir, 'backup.json');
