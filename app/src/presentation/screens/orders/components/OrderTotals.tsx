@@ -37,5 +37,5 @@ export function OrderTotals(): ReactElement | null {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  totals: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  totals: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
 }));
