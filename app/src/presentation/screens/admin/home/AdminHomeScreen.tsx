@@ -11,6 +11,9 @@ import { Screen } from '../../../components/layout/Screen';
 import { Row } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { errorMessage } from '../../../i18n/errorMessage';
+import { StorageSection } from '../storage/StorageSection';
+import { StorageWarnings } from '../storage/StorageWarnings';
+import { useStorageStatus } from '../storage/useStorageStatus';
 import { CountTile } from './CountTile';
 import { FirstSteps } from './FirstSteps';
 import { MarketTools } from './MarketTools';
@@ -49,6 +52,7 @@ export function AdminHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: counts, error, refetch } = useApiQuery(deskRoutes.counts, {});
+  const storage = useStorageStatus();
 
   return (
     <Screen title={t('admin.home.title')}>
@@ -59,6 +63,7 @@ export function AdminHomeScreen(): ReactElement {
           action={{ label: t('common.retry'), onPress: () => void refetch() }}
         />
       )}
+      {storage && <StorageWarnings {...storage} />}
       {counts?.cooperatives === 0 && <FirstSteps />}
       <WaitingLots />
       <Row wrap gap="md" align="stretch">
@@ -85,6 +90,7 @@ export function AdminHomeScreen(): ReactElement {
         />
       )}
       <MarketTools counts={counts} />
+      {storage && <StorageSection {...storage} />}
     </Screen>
   );
 }
