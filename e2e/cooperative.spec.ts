@@ -176,12 +176,14 @@ test('An admin keeps holidays, cancels an auction, retires a symbol and removes 
 
   await admin.tap('Manage auctions');
   await admin.tap(name);
+  await admin.tap('Cancel auction');
   await admin.fill({ Reason: 'The warehouse flooded' });
   await admin.confirm('Cancel auction');
-  await expect(page.getByText('No auction is live')).toBeVisible();
+  await expect(page.getByText('Auction cancelled')).toBeVisible();
   expect((await market.auction(auction)).cancelReason).toBe(
     'The warehouse flooded',
   );
+  await admin.tap(/^Back$/);
   await admin.tap(/^Back$/);
 
   await admin.tap('Manage symbols');

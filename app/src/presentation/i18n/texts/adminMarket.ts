@@ -121,21 +121,4 @@ export const adminMarket = {
       th: 'ตารางประมูลจะเปิดรอบในวันที่ {{date}} ตามปกติ',
     },
   },
-  auctions: {
-    title: { en: 'Manage auctions', th: 'จัดการการประมูล' },
-    empty: {
-      live: { en: 'No auction is live.', th: 'ขณะนี้ไม่มีการประมูลที่เปิดอยู่' },
-      scheduled: {
-        en: 'No auction is waiting to open.',
-        th: 'ไม่มีการประมูลที่รอเปิด',
-      },
-    },
-    choose: { en: 'Choose the one to cancel', th: 'เลือกรายการที่ต้องการยกเลิก' },
-    cancel: { en: 'Cancel auction', th: 'ยกเลิกการประมูล' },
-    cancelTitle: { en: 'Cancel this auction?', th: 'ยกเลิกการประมูลนี้หรือไม่' },
-    cancelMessage: {
-      en: 'Every bid becomes void. The bidders and the cooperative are told, and see your reason.',
-      th: 'ทุกข้อเสนอจะเป็นโมฆะ ผู้เสนอราคาและสหกรณ์จะได้รับแจ้งและเห็นเหตุผลที่ระบุ',
-    },
-  },
 } as const;

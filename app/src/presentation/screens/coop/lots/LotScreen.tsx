@@ -13,6 +13,7 @@ import {
   IncidentList,
 } from '../../../components/auction/Incidents';
 import { LotDetails } from '../../../components/auction/LotDetails';
+import { ShareResultSheet } from '../../../components/auction/ShareResultSheet';
 import {
   CARD_OVERLAP,
   StatusStrip,
@@ -57,6 +58,7 @@ function LotView({ auction, isLive }: LotViewProps): ReactElement {
             <LotAdvice auction={auction} record={record} />
           </Stack>
           {isSold && <Winners auction={auction} />}
+          {status === 'closed' && <ShareResultSheet auctionId={id} />}
           {status === 'live' && (
             <Section title={t('auctions.coverage.title')}>
               <CoverageBar auction={auction} />
