@@ -23,8 +23,9 @@ SET pending_change = json_object('companyName', company_name, 'taxId', tax_id,
   search_key = search_key || char(10) || lower(replace(replace(r.details ->> 'companyName', ' ', ''), '-', '')),
   submitted_at = iif(review = 'verified', updated_at, submitted_at)
 FROM profile_revisions r
-WHERE r.user_id = p.user_id AND r.revision = p.decided_revision AND approved_commodities <> '[]'
-  AND (review = 'pending'
+WHERE r.user_id = p.user_id
+  AND r.revision = (SELECT max(facts ->> 'revision') FROM audit_log WHERE buyer_id = p.user_id AND action = 'buyer_approved')
+  AND (review <> 'verified'
     OR (company_name, contact_name) <> (r.details ->> 'companyName', r.details ->> 'contactName'));
 
 -- A rejection used to clear the commodities of the last approval.
@@ -33,7 +34,7 @@ SET approved_commodities = coalesce((
   SELECT facts ->> 'commodities' FROM audit_log
   WHERE buyer_id = user_id AND action = 'buyer_approved' ORDER BY seq DESC LIMIT 1
 ), '[]')
-WHERE review = 'rejected';
+WHERE approved_commodities = '[]';
 
 ALTER TABLE buyer_identifiers RENAME TO old_buyer_identifiers;
 
@@ -85,10 +86,13 @@ DROP TABLE old_licence_expiries;
 CREATE INDEX licence_expiries_by_day ON licence_expiries (expires_on);
 CREATE INDEX licence_expiries_by_notice ON licence_expiries (next_notice_at) WHERE next_notice_at IS NOT NULL;
 
--- Erasure reads every reason that was typed for a lot.
+-- Erasure reads every reason that was typed for a lot, a buyer or a cooperative.
 CREATE INDEX auctions_with_reason ON auctions (id, cancel_reason) WHERE cancel_reason IS NOT NULL;
 CREATE INDEX audit_log_lot_reasons ON audit_log (ref_id, note, action)
 WHERE action IN ('auction_cancelled', 'auction_held', 'bid_voided') AND note IS NOT NULL;
+CREATE INDEX audit_log_decision_reasons ON audit_log (action)
+WHERE action IN ('buyer_rejected', 'change_rejected', 'buyer_suspended', 'buyer_reinstated', 'cooperative_suspended')
+  AND note IS NOT NULL;
 
 DROP TRIGGER audit_log_keep_facts;
 CREATE TRIGGER audit_log_keep_facts

@@ -2,8 +2,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buyerRoutes } from '@kwian/core/contract/admin/buyers';
 import Database from 'better-sqlite3';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createAdmin } from '../../src/members/auth/createAdmin';
+import {
+  getDetailsInForce,
+  profileRow,
+} from '../../src/members/profile/reading';
 import { databasePath, MIGRATIONS_DIR } from '../../src/platform/paths';
 import { ADMIN_LOGIN } from '../support/scenario';
 import { TestMarket } from '../support/testMarket';
@@ -37,6 +41,8 @@ const APPROVED = {
     },
   ],
 };
+
+const REJECTED = { contactName: 'Anan Sook', idDocUrl: '/uploads/blurred' };
 
 /** Stores a buyer as the first release did: approved for rice at revision 1, and edited since. */
 function insertBuyer(
@@ -83,7 +89,11 @@ beforeAll(async () => {
   insertBuyer(db, 'moved', 'verified', { address: 'Surin' });
   insertBuyer(db, 'renamed', 'verified', { companyName: 'Golden Light' });
   insertBuyer(db, 'pending', 'pending', { taxId: '0994000617721' });
-  insertBuyer(db, 'rejected', 'rejected', { idDocUrl: '/uploads/blurred' });
+  insertBuyer(db, 'rejected', 'rejected', REJECTED);
+  insertBuyer(db, 'resubmitted', 'rejected', REJECTED);
+  db.exec(
+    "UPDATE buyer_profiles SET review = 'pending', reject_reason = NULL WHERE user_id = 'resubmitted'",
+  );
   db.close();
 
   await market.start();
@@ -125,8 +135,19 @@ test('a pending profile shows what was submitted', async () => {
   });
 });
 
-test('a rejected profile regains the commodities of its last approval', async () => {
-  expect((await getFile('rejected')).approvedCommodities).toEqual(['rice']);
+describe.each(['rejected', 'resubmitted'])('a %s profile', userId => {
+  test('regains the commodities of its last approval', async () => {
+    expect((await getFile(userId)).approvedCommodities).toEqual(['rice']);
+  });
+
+  test('shows what was submitted', async () => {
+    expect(await getFile(userId)).toMatchObject(REJECTED);
+  });
+
+  test('has its approved details in force, for its orders', () => {
+    const { contactName } = getDetailsInForce(profileRow(market, userId));
+    expect(contactName).toBe(APPROVED.contactName);
+  });
 });
 
 test('stored names are matched along with stored identifiers', async () => {
