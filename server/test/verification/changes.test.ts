@@ -203,3 +203,10 @@ describe('approved commodities', () => {
     ]);
   });
 });
+
+test('approving a change without naming commodities adds none', async () => {
+  const buyer = await market.pendingBuyer();
+  await desk.approve(buyer, { commodities: ['rice'] });
+  await edit(buyer, CHANGED);
+  expect((await desk.approve(buyer, {})).approvedCommodities).toEqual(['rice']);
+});

@@ -145,7 +145,8 @@ export const buyerRoutes = defineRoutes('buyers', {
   approve: {
     method: 'POST',
     path: '/admin/buyers/:userId/approve',
-    summary: 'Approve a revision, for all commodities unless some are named',
+    summary:
+      'Approve a revision; unless commodities are named, a profile gets all and a change adds none',
     access: ['admin'],
     body: approvalInput,
     response: buyerFileSchema,

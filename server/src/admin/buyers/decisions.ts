@@ -31,13 +31,15 @@ export function approve(
   context: AuctionContext,
   admin: Admin,
   buyerId: string,
-  { revision, limitTHB, commodities = [...COMMODITIES] }: Approval,
+  approval: Approval,
 ): void {
+  const { revision, limitTHB } = approval;
   context.store.transaction(() => {
     const row = profileRow(context, buyerId);
     if (row.revision !== revision) throw buyerRefusals.profile_changed();
     if (limitTHB !== undefined) setLimit(context, admin, buyerId, limitTHB);
 
+    const commodities = approval.commodities ?? getDefaultCommodities(row);
     const isRepeat =
       row.review === 'verified' &&
       row.decided_revision === revision &&
@@ -62,6 +64,10 @@ export function approve(
     resumeAutoBids(context, buyerId);
   });
 }
+
+/** Approving a new name or a renewal must not open further commodities. */
+const getDefaultCommodities = (row: ProfileRow): Commodity[] =>
+  hasPendingChange(row) ? toProfile(row).approvedCommodities : [...COMMODITIES];
 
 /** Rejects the pending change of a verified buyer, or else the profile. */
 export function reject(
