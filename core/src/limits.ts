@@ -9,6 +9,11 @@ export const MAX_VOLUME_T = 100_000;
 
 export const DELIVERY_DAYS = 3;
 
+// The privacy notice states these, so changing one needs a new TERMS_VERSION.
+export const BID_ATTEMPT_RETENTION_DAYS = 30;
+export const NOTICE_RETENTION_DAYS = 180;
+export const BACKUP_RETENTION_DAYS = 28;
+
 export const MAX_PHOTO_EDGE_PX = 1600;
 export const MAX_PHOTO_BYTES = 1_000_000;
 export const MAX_PHOTOS = 5;

@@ -1,15 +1,15 @@
 import type { BidAttempt } from '@kwian/core/contract/auctions/bids';
 import { toIso } from '@kwian/core/format/time';
-import { DAY_MS } from '@kwian/core/limits';
+import { BID_ATTEMPT_RETENTION_DAYS, DAY_MS } from '@kwian/core/limits';
 import type { WriteContext } from '../platform/context';
-import { Store } from '../platform/database/store';
+import type { Store } from '../platform/database/store';
 import type { RequestKey } from './abandonedKeys';
 import type { AuctionContext } from './context';
 import { auctionById } from './queries/reading';
 
 const MAX_PER_BUYER_AND_AUCTION = 200;
 const MAX_BUFFERED = 10_000;
-const RETENTION_MS = 30 * DAY_MS;
+const RETENTION_MS = BID_ATTEMPT_RETENTION_DAYS * DAY_MS;
 const PRUNE_BATCH_SIZE = 500;
 
 export interface LoggedAttempt {

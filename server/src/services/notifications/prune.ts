@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
-import { DAY_MS } from '@kwian/core/limits';
+import { DAY_MS, NOTICE_RETENTION_DAYS } from '@kwian/core/limits';
 import type { WriteContext } from '../../platform/context';
 
-export const NOTICE_RETENTION_MS = 180 * DAY_MS;
+export const NOTICE_RETENTION_MS = NOTICE_RETENTION_DAYS * DAY_MS;
 export const PRUNE_SLICE_SIZE = 50;
 // Bounds one run, which a shutdown waits for. A longer backlog is left to later runs.
 const MAX_SLICE_COUNT = 200;

@@ -1,4 +1,17 @@
+import {
+  DELETION_DUE_DAYS,
+  ERASED_IDENTIFIER_YEARS,
+} from '@kwian/core/contract/admin/account';
+import { UNATTACHED_UPLOAD_TTL_MS } from '@kwian/core/contract/services/uploads';
+import {
+  BACKUP_RETENTION_DAYS,
+  BID_ATTEMPT_RETENTION_DAYS,
+  DAY_MS,
+  NOTICE_RETENTION_DAYS,
+} from '@kwian/core/limits';
 import type { Clause } from './clause';
+
+const UNUSED_PHOTO_DAYS = UNATTACHED_UPLOAD_TTL_MS / DAY_MS;
 
 export const PRIVACY_NOTICE: Clause[] = [
   {
@@ -39,15 +52,15 @@ export const PRIVACY_NOTICE: Clause[] = [
   {
     heading: { en: 'How long we keep it', th: 'ระยะเวลาเก็บข้อมูล' },
     body: {
-      en: 'Each attempt to bid, accepted or refused, is kept for 30 days. Backups are encrypted and kept for at most 28 days. If your account is deleted while suspended, we keep keyed hashes (one-way codes) of your tax ID, phone and document images for 2 years, only to flag another account that uses them.',
-      th: 'บันทึกการส่งราคาทุกครั้ง ทั้งที่สำเร็จและถูกปฏิเสธ เก็บไว้ 30 วัน ข้อมูลสำรองถูกเข้ารหัสและเก็บไม่เกิน 28 วัน หากลบบัญชีขณะถูกระงับ เราจะเก็บรหัสทางเดียว (keyed hash) ของเลขผู้เสียภาษี เบอร์โทร และรูปเอกสารไว้ 2 ปี เพื่อตรวจบัญชีอื่นที่ใช้ข้อมูลเดียวกันเท่านั้น',
+      en: `Your profile and automatic bids are kept until your account is deleted. Refused bids are kept for ${BID_ATTEMPT_RETENTION_DAYS} days, unused photos for ${UNUSED_PHOTO_DAYS} days and notices for ${NOTICE_RETENTION_DAYS} days. Backups are kept for at most ${BACKUP_RETENTION_DAYS} days, and encrypted when stored elsewhere. If your account is deleted while suspended, we keep keyed hashes (one-way codes) of your tax ID, phone and document images for ${ERASED_IDENTIFIER_YEARS} years, only to flag another account that uses them.`,
+      th: `ข้อมูลผู้ซื้อและการเสนอราคาอัตโนมัติเก็บไว้จนกว่าจะลบบัญชี ราคาที่ถูกปฏิเสธเก็บไว้ ${BID_ATTEMPT_RETENTION_DAYS} วัน รูปที่ไม่ได้ใช้ ${UNUSED_PHOTO_DAYS} วัน และการแจ้งเตือน ${NOTICE_RETENTION_DAYS} วัน ข้อมูลสำรองเก็บไม่เกิน ${BACKUP_RETENTION_DAYS} วัน และเข้ารหัสเมื่อเก็บไว้นอกระบบ หากลบบัญชีขณะถูกระงับ เราจะเก็บรหัสทางเดียว (keyed hash) ของเลขผู้เสียภาษี เบอร์โทร และรูปเอกสารไว้ ${ERASED_IDENTIFIER_YEARS} ปี เพื่อตรวจบัญชีอื่นที่ใช้ข้อมูลเดียวกันเท่านั้น`,
     },
   },
   {
     heading: { en: 'Your rights', th: 'สิทธิ์ของคุณ' },
     body: {
-      en: 'Correct your profile or request deletion under Account, where you can also withdraw the request. Deletion removes your profile, documents and photos within 90 days. Bids and orders stay on record under an anonymous code.',
-      th: 'แก้ไขข้อมูล ขอลบข้อมูล หรือถอนคำขอได้ที่หน้าบัญชี เราจะลบข้อมูลผู้ซื้อ เอกสาร และรูปของคุณภายใน 90 วัน ส่วนราคาที่เสนอและคำสั่งซื้อจะเก็บเป็นหลักฐานโดยใช้รหัสที่ไม่ระบุตัวตน',
+      en: `Correct your profile or request deletion under Account, where you can also withdraw the request. Deletion removes your profile, documents and photos within ${DELETION_DUE_DAYS} days. Bids and orders stay on record under an anonymous code.`,
+      th: `แก้ไขข้อมูล ขอลบข้อมูล หรือถอนคำขอได้ที่หน้าบัญชี เราจะลบข้อมูลผู้ซื้อ เอกสาร และรูปของคุณภายใน ${DELETION_DUE_DAYS} วัน ส่วนราคาที่เสนอและคำสั่งซื้อจะเก็บเป็นหลักฐานโดยใช้รหัสที่ไม่ระบุตัวตน`,
     },
   },
 ];
