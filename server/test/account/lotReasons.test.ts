@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import type { Client } from '../support/client';
 import { foundOnDisk } from '../support/disk';
 import { startMarket, type TestMarket } from '../support/testMarket';
-import { Desk } from '../verification/desk';
+import { Desk, edit } from '../verification/desk';
 
 let market: TestMarket;
 let desk: Desk;
@@ -74,4 +74,13 @@ it('erases nothing for a name that was never approved', async () => {
   const lot = await createCancelledLot('The road is closed');
   await desk.erase(await market.pendingBuyer({ companyName: 'The road' }));
   expect((await market.auction(lot)).cancelReason).toBe('The road is closed');
+});
+
+it('erases a reason that has a name under which they formerly traded', async () => {
+  const buyer = await market.buyer({ companyName: 'Nokkrachok Mill' });
+  await createCancelledLot('Sold directly to Nokkrachok Mill');
+  await edit(buyer, { companyName: 'Nok Insee Trading' });
+  await desk.approve(buyer, {});
+  await desk.erase(buyer);
+  expect(foundOnDisk(market.dataDir, ['Nokkrachok'])).toEqual([]);
 });

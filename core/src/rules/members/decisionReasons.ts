@@ -50,10 +50,16 @@ export const READY_REASONS = {
   ],
 } satisfies Record<string, Localized[]>;
 
+/** Replaces a reason that named an erased buyer, where the decision still stands. */
+export const ERASED_REASON: Localized = {
+  en: 'The reason was removed because it named a deleted account',
+  th: 'เหตุผลถูกลบออก เพราะมีชื่อของบัญชีที่ลบไปแล้ว',
+};
+
 export const findReadyReason = (reason: string): Localized | undefined =>
-  Object.values(READY_REASONS)
-    .flat()
-    .find(ready => ready.en === reason || ready.th === reason);
+  [...Object.values(READY_REASONS).flat(), ERASED_REASON].find(
+    ready => ready.en === reason || ready.th === reason,
+  );
 
 /** A ready-made reason in its reader's language. A typed one stays as it was typed. */
 export const decisionReasonIn = (reason: string, language: Language): string =>

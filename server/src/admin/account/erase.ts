@@ -10,11 +10,27 @@ import { findProfileRow } from '../../members/profile/reading';
 import { closeAccount } from '../../members/users/closeAccount';
 import { anonymiseOrders } from '../../orders/anonymise';
 import type { Admin } from '../../platform/actor';
+import type { WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { eraseUploads } from '../../services/uploads/erase';
+import { eraseDecisionReasons } from './decisionReasons';
 import { eraseReasonsNaming } from './lotReasons';
 import { findRequest } from './requests';
 import { sweepErasedData } from './sweep';
+
+/** Reads former addresses from the audit log, so call it before the user's notes are redacted. */
+function eraseEnquiries(
+  { store }: WriteContext,
+  userId: string,
+  email: string | null,
+): void {
+  store.run(
+    `DELETE FROM enquiries WHERE lower(contact) = ? OR lower(contact) IN (
+       SELECT note FROM audit_log WHERE buyer_id = ? AND action IN ('email_changed', 'staff_removed'))`,
+    email,
+    userId,
+  );
+}
 
 export function completeDeletion(
   context: AuctionContext,
@@ -28,13 +44,15 @@ export function completeDeletion(
     if (isHeld(holds)) throw accountRefusals.deletion_held(holds);
 
     closeAccount(context, userId);
-    const profile = findProfileRow(context, userId);
-    if (profile) eraseReasonsNaming(context, profile);
+    eraseEnquiries(context, userId, email);
+    if (findProfileRow(context, userId)) {
+      eraseReasonsNaming(context, userId);
+      eraseDecisionReasons(context, userId);
+    }
     eraseBiddingData(context, userId);
     eraseProfile(context, userId);
     eraseUploads(context, userId, anonymiseOrders(context, userId));
     store.run('DELETE FROM follows WHERE buyer_id = ?', userId);
-    store.run('DELETE FROM enquiries WHERE lower(contact) = ?', email);
 
     store.run(
       "UPDATE deletion_requests SET state = 'done', completed_at = ? WHERE id = ?",

@@ -1,14 +1,7 @@
 import { findReadyReason } from '@kwian/core/rules/members/decisionReasons';
-import { toNameKey } from '@kwian/core/rules/members/names';
 import { eraseLotReasons } from '../../auctions/erase';
-import {
-  hasBeenApproved,
-  type ProfileRow,
-} from '../../members/profile/reading';
 import type { QueryContext, WriteContext } from '../../platform/context';
-
-/** A shorter name turns up inside unrelated words. */
-const MIN_NAME_KEY_LENGTH = 4;
+import { createNameMatcher } from './nameMatcher';
 
 const IS_LOT_REASON =
   "action IN ('auction_cancelled', 'auction_held', 'bid_voided') AND note IS NOT NULL";
@@ -35,29 +28,19 @@ const listLotReasons = (
     { buyerId },
   );
 
-/** Unapproved names are left out, or anyone could pick one that erases other people's reasons. */
-const listApprovedNameKeys = (profile: ProfileRow): string[] =>
-  (hasBeenApproved(profile) ? [profile.company_name, profile.contact_name] : [])
-    .map(toNameKey)
-    .filter(key => key.length >= MIN_NAME_KEY_LENGTH);
-
 /**
  * Erases the typed reasons for cancellations, holds and voids that may name a buyer. On a lot
  * where they bid that is all of them, as a reason can use a nickname. Requires a removed login.
  */
 export function eraseReasonsNaming(
   context: WriteContext,
-  profile: ProfileRow,
+  buyerId: string,
 ): void {
-  const nameKeys = listApprovedNameKeys(profile);
-  const reasons = listLotReasons(context, profile.user_id);
-  const matches = reasons.filter(({ text, isBidder }) => {
-    const textKey = toNameKey(text);
-    return (
-      (isBidder || nameKeys.some(key => textKey.includes(key))) &&
-      !findReadyReason(text)
-    );
-  });
+  const hasBuyerName = createNameMatcher(context, buyerId);
+  const reasons = listLotReasons(context, buyerId);
+  const matches = reasons.filter(({ text, isBidder }) =>
+    isBidder ? !findReadyReason(text) : hasBuyerName(text),
+  );
   // Holding every live lot copies one reason to each.
   const holdTexts = new Set(
     matches.filter(match => match.isHold).map(match => match.text),

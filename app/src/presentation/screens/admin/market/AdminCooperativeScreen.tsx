@@ -3,6 +3,7 @@ import {
   type Cooperative,
 } from '@kwian/core/contract/members/cooperatives';
 import { formatPhone } from '@kwian/core/format/identity';
+import { decisionReasonIn } from '@kwian/core/rules/members/decisionReasons';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -92,7 +93,10 @@ export function AdminCooperativeScreen({
                   title={t('adminMarket.suspension.since', {
                     date: format.time(cooperative.suspension.since, 'date'),
                   })}
-                  message={cooperative.suspension.reason}
+                  message={decisionReasonIn(
+                    cooperative.suspension.reason,
+                    format.language,
+                  )}
                 />
               )}
               <Details cooperative={cooperative} />
