@@ -11,7 +11,6 @@ import { QueryView } from '../../../../components/data/QueryView';
 import { Screen } from '../../../../components/layout/Screen';
 import type { ApiList } from '../../../../hooks/api/useApiList';
 import { useApiQuery } from '../../../../hooks/api/useApiQuery';
-import { useServices } from '../../../../hooks/app/useServices';
 import { useFormat } from '../../../../i18n/useFormat';
 
 interface LotRecordScreenProps {
@@ -31,8 +30,6 @@ export function LotRecordScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const query = useApiQuery(auctionRoutes.get, { params: { id: auctionId } });
-  const { clock } = useServices();
-  const fetchedAt = clock.now() - (Date.now() - list.dataUpdatedAt);
   return (
     <Screen
       scroll={false}
@@ -41,7 +38,7 @@ export function LotRecordScreen({
         query.data && formatLotNumber(query.data.lotNumber, format.language),
         list.data &&
           t('adminAuctions.bids.asOf', {
-            time: format.time(fetchedAt),
+            time: format.time(list.dataUpdatedAt),
           }),
       )}
       actions={
