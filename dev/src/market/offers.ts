@@ -87,7 +87,8 @@ export async function restock(floor: Floor): Promise<void> {
     .sort((a, b) => a.rank - b.rank)
     .map(({ code }) => code);
 
-  const gaps = gapsOnBoard(live, upcoming, floor.clock.now());
+  const running = live.filter(auction => auction.heldAt === null);
+  const gaps = gapsOnBoard(running, upcoming, floor.clock.now());
   for (const code of choices) {
     const [timing] = gaps;
     if (!timing) return;
