@@ -27,6 +27,7 @@ const adminAction = z.enum([
   'deletion_requested',
   'deletion_completed',
   'deletion_withdrawn',
+  'email_changed',
   'enquiry_removed',
   'rate_set',
   'cooperative_suspended',

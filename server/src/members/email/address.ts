@@ -2,7 +2,9 @@ import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import type { EmailChange } from '@kwian/core/contract/members/email';
 import { authRefusals } from '@kwian/core/contract/refusals/auth';
 import type { Language } from '@kwian/core/language';
+import type { Actor } from '../../platform/actor';
 import type { ServerContext, WriteContext } from '../../platform/context';
+import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { matchesHash } from '../auth/passwords';
 import { accountByEmail, getAccount, isUnchanged } from '../users/users';
 import { composeAddressChangedMail } from './addressMails';
@@ -16,11 +18,18 @@ import { getEmailSettings } from './emailSettings';
 /** Call it inside a transaction. */
 function replaceAddress(
   context: WriteContext,
-  userId: string,
+  actor: Actor,
   email: string,
 ): void {
   const { store } = context;
+  const { userId } = actor;
   if (accountByEmail(context, email)) throw authRefusals.email_taken();
+  // Audit entries and commitments show their author's current address.
+  recordAdminAction(context, actor, {
+    action: 'email_changed',
+    buyerId: actor.role === 'admin' ? undefined : userId,
+    note: getAccount(context, userId).email,
+  });
   store.run(
     'UPDATE users SET email = ?, email_confirmed_at = NULL WHERE id = ?',
     email,
@@ -33,10 +42,11 @@ function replaceAddress(
 /** With SMTP the current address stays the login until the new one is confirmed, so a typo locks nobody out. */
 export async function changeAddress(
   context: ServerContext,
-  userId: string,
+  actor: Actor,
   { email, currentPassword }: EmailChange,
   language: Language,
 ): Promise<void> {
+  const { userId } = actor;
   await context.limiter.spend('passwordGuesses', userId);
   const account = getAccount(context, userId);
   if (!(await matchesHash(currentPassword, account.passwordHash))) {
@@ -49,7 +59,7 @@ export async function changeAddress(
   if (holder) throw authRefusals.email_taken();
   if (context.mailer)
     return mailConfirmationCode(context, account, email, language);
-  context.store.transaction(() => replaceAddress(context, userId, email));
+  context.store.transaction(() => replaceAddress(context, actor, email));
 }
 
 export async function sendCode(
@@ -70,16 +80,17 @@ export async function sendCode(
 /** Notices are mailed in `language` from now on. */
 export function confirmAddress(
   context: ServerContext,
-  userId: string,
+  actor: Actor,
   code: string,
   language: Language,
 ): void {
+  const { userId } = actor;
   const { store, clock, mailer, log } = context;
   const email = checkConfirmationCode(context, userId, code);
   const former = getEmailSettings(context, userId);
   const isChange = email !== former.email;
   store.transaction(() => {
-    if (isChange) replaceAddress(context, userId, email);
+    if (isChange) replaceAddress(context, actor, email);
     store.run(
       'UPDATE users SET email_confirmed_at = ?, mail_language = ? WHERE id = ?',
       clock.now(),

@@ -9,7 +9,7 @@ export const emailHandlers: Handler[] = [
     getEmailSettings(context, actor.userId),
   ),
   handle(emailRoutes.change, async (context, { actor, body, language }) => {
-    await changeAddress(context, actor.userId, body, language);
+    await changeAddress(context, actor, body, language);
     return getEmailSettings(context, actor.userId);
   }),
   handle(emailRoutes.sendCode, async (context, { actor, language }) => {
@@ -21,7 +21,7 @@ export const emailHandlers: Handler[] = [
     return getEmailSettings(context, actor.userId);
   }),
   handle(emailRoutes.confirm, (context, { actor, body, language }) => {
-    confirmAddress(context, actor.userId, body.code, language);
+    confirmAddress(context, actor, body.code, language);
     return getEmailSettings(context, actor.userId);
   }),
   handle(emailRoutes.setPreferences, (context, { actor, body }) => {

@@ -42,6 +42,7 @@ export const auditLog = {
       en: 'Deletion request withdrawn',
       th: 'ถอนคำขอลบข้อมูล',
     },
+    email_changed: { en: 'E-mail changed from', th: 'เปลี่ยนอีเมล จากเดิม' },
     enquiry_removed: { en: 'Enquiry removed', th: 'นำข้อความของผู้สนใจออก' },
     rate_set: { en: 'Exchange rate set', th: 'ตั้งอัตราแลกเปลี่ยน' },
     cooperative_suspended: { en: 'Cooperative suspended', th: 'ระงับสหกรณ์' },
