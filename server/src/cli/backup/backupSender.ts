@@ -20,7 +20,7 @@ import {
   WrongMarketError,
 } from './lineage';
 import type { ResticRepository } from './restic';
-import { takeSnapshot, withSnapshotLock } from './snapshot';
+import { removeSnapshot, takeSnapshot, withSnapshotLock } from './snapshot';
 
 // restic counts retention back from the newest snapshot, so an idle market must send some too.
 const MAX_SNAPSHOT_AGE_MS = HOUR_MS;
@@ -137,6 +137,7 @@ export class BackupSender {
   private async stageAndSend(): Promise<void> {
     const { context, dataDir } = this;
     const stagingDir = getStagingDir(dataDir);
+    // Unlinked, not truncated: the restic of a killed run may still be reading it.
     removeStagingDir(dataDir);
     try {
       await takeSnapshot(context, stagingDir, this.signal);
@@ -154,7 +155,7 @@ export class BackupSender {
         buildLineageTags(getLineage(context.store)),
       );
     } finally {
-      removeStagingDir(dataDir);
+      await removeSnapshot(stagingDir);
     }
   }
 }

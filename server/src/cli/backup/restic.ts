@@ -100,15 +100,15 @@ export class ResticRepository {
       signal: this.signal,
       timeout: timeoutMs,
     });
-    const [output, errorOutput] = await Promise.all([
-      text(child.stdout),
-      text(child.stderr),
-      once(child, 'close'),
-    ]).catch((error: NodeJS.ErrnoException) => {
+    const outputs = Promise.all([text(child.stdout), text(child.stderr)]);
+    await once(child, 'close').catch(async (error: NodeJS.ErrnoException) => {
+      // An aborted restic must have stopped reading before the caller removes its input.
+      await outputs;
       throw error.code === 'ENOENT'
         ? new SetupError('restic is not on the PATH. Install it first.')
         : error;
     });
+    const [output, errorOutput] = await outputs;
     if (child.exitCode === 0 && !child.killed) return output;
     const cause = child.killed
       ? `no result after ${timeoutMs} ms`

@@ -3,8 +3,12 @@ import {
   copyFileSync,
   existsSync,
   fdatasyncSync,
+  fstatSync,
+  ftruncateSync,
   openSync,
+  rmSync,
 } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { tryLockSnapshot } from '../../platform/backup/staging';
 import { makePrivateDir } from '../../platform/database/openStore';
@@ -15,6 +19,8 @@ import { listUploadIds } from '../integrity';
 import { LOCK_TIMEOUT_MS, type CliContext } from '../openMarket';
 
 const PAGES_PER_STEP = 1024;
+const TRUNCATE_STEP_BYTES = 4_000_000;
+const TRUNCATE_PAUSE_MS = 10;
 
 interface Snapshot {
   /** The copy holds every commit made before this time. */
@@ -96,6 +102,27 @@ export async function takeSnapshot(
   } finally {
     copy.db.close();
   }
+}
+
+/** Shrinks the copy in steps first: freeing a large file at once also delays a bid's sync. */
+export async function removeSnapshot(folder: string): Promise<void> {
+  if (existsSync(databasePath(folder))) {
+    const file = openSync(databasePath(folder), 'r+');
+    try {
+      for (
+        let { size } = fstatSync(file);
+        size > 0;
+        size -= TRUNCATE_STEP_BYTES
+      ) {
+        ftruncateSync(file, size);
+        fdatasyncSync(file);
+        await sleep(TRUNCATE_PAUSE_MS);
+      }
+    } finally {
+      closeSync(file);
+    }
+  }
+  rmSync(folder, { recursive: true, force: true });
 }
 
 /** Copies each photo that has a file, and returns how many did. A stored photo never changes. */
