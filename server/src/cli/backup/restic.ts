@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { HOUR_MS } from '@kwian/core/limits';
+import { BACKUP_RETENTION_DAYS, HOUR_MS } from '@kwian/core/limits';
 import { z } from 'zod';
 import { SetupError } from '../../platform/settings';
 
@@ -12,11 +12,11 @@ const TAG = 'kwian';
 const TIMEOUT_MS = HOUR_MS;
 const NO_TIMEOUT = 0;
 
-// With a prune at least daily, 26 days of snapshots keep nothing for 28.
+// Two days of margin, as a snapshot outlives its period until the next daily prune.
 const RETENTION = [
   '--keep-within=2h',
   '--keep-within-hourly=2d',
-  '--keep-within-daily=26d',
+  `--keep-within-daily=${BACKUP_RETENTION_DAYS - 2}d`,
 ];
 
 const snapshotSchema = z.object({
