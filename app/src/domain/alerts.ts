@@ -49,7 +49,7 @@ export interface Alerts {
   show(alert: Alert): Promise<void>;
   /** Removes these alerts if they are shown. A pending reminder stays. */
   dismiss(ids: string[]): Promise<void>;
-  /** Makes these the only pending reminders. */
+  /** Makes these the only pending reminders. An overdue one is shown now if it is still pending. */
   setReminders(reminders: Reminder[]): Promise<void>;
   /** Removes every shown alert and pending reminder. */
   clear(): Promise<void>;

@@ -1,4 +1,4 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { MINUTE_MS } from '@kwian/core/limits';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -7,6 +7,9 @@ import { emitAppState } from '../support/appState';
 import { fromNow, sampleAuction } from '../support/fixtures';
 import { settle } from '../support/TestApp';
 import { Bidder, createBidLot, OUTBID } from './bidder';
+import { RUNNING_FAKE_TIMERS } from './timers';
+
+jest.useFakeTimers(RUNNING_FAKE_TIMERS);
 
 const createUpcomingLot = (startsInMinutes: number) =>
   sampleAuction({
@@ -31,14 +34,18 @@ it("reminds of followed starts by the server's clock", async () => {
   ]);
 });
 
-it('reminds five minutes before a lot with a bid closes, unless that moment has passed', async () => {
-  const app = await new Bidder([
-    createBidLot(1, 4),
-    createBidLot(2, 30),
-  ]).open();
+it('reminds five minutes before a lot with a bid closes', async () => {
+  const app = await new Bidder([createBidLot(1, 30)]).open();
   expect(app.reminders).toMatchObject([
     { dueInMs: 25 * MINUTE_MS, title: 'Closing soon, at 09:30' },
   ]);
+});
+
+it('passes a closing reminder again once it is overdue', async () => {
+  const app = await new Bidder([createBidLot(1, 6)]).open();
+  app.nowMs += 2 * MINUTE_MS;
+  await settle(() => jest.advanceTimersByTime(2 * MINUTE_MS));
+  expect(app.reminders).toMatchObject([{ dueInMs: -MINUTE_MS }]);
 });
 
 it('opens the lot from its reminder', async () => {

@@ -120,6 +120,15 @@ describe('reminders', () => {
     expect(scheduled()).toEqual(['in 5']);
   });
 
+  it('shows an overdue one only if its alarm has not fired', async () => {
+    native.getTriggerNotificationIds.mockResolvedValue(['in -1']);
+    await createAlerts().setReminders([dueIn(-2), dueIn(-1)]);
+    expect(native.displayNotification.mock.calls).toMatchObject([
+      [{ id: 'in -1' }],
+    ]);
+    expect(getCancelledIds()).toEqual(['in -1']);
+  });
+
   it('keeps the soonest when there are more than the system holds', async () => {
     await createAlerts().setReminders(
       Array.from({ length: 70 }, (_, n) => dueIn(70 - n)),

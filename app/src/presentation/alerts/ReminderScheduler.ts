@@ -1,14 +1,19 @@
+import { DAY_MS, SECOND_MS } from '@kwian/core/limits';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../../domain/device';
 import type { Services } from '../../domain/services';
-import { planReminders, toReminder } from './reminders';
+import { planReminders, toReminder, type PlannedReminder } from './reminders';
 import type { TrackedLotsStore } from './trackedLots';
+
+/** Long enough for an exact alarm to have fired. */
+const ALARM_GRACE_MS = 2 * SECOND_MS;
 
 /** Keeps the phone's pending reminders in step with the tracked lots. They need no connection to fire. */
 export class ReminderScheduler {
   private clockSync: Promise<void> | null = null;
   /** What the phone holds, serialized, so that a bid which moves no reminder reschedules none. */
   private scheduledKey: string | null = null;
+  private overdueTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly services: Services,
@@ -30,6 +35,7 @@ export class ReminderScheduler {
       language.subscribe(update),
       online.subscribe(update),
       (): void => appStateListener.remove(),
+      (): void => clearTimeout(this.overdueTimer),
     ];
     return () => stops.forEach(stop => stop());
   }
@@ -50,9 +56,15 @@ export class ReminderScheduler {
     if (!followedLots || !bidLots) return;
 
     const plan = planReminders(followedLots, bidLots, clock.now());
+    this.scheduleOverdueCheck(plan);
     const key = JSON.stringify([
       language,
-      plan.map(({ lot, eventAt }) => [lot.id, lot.volumeT, eventAt]),
+      plan.map(({ lot, eventAt, dueInMs }) => [
+        lot.id,
+        lot.volumeT,
+        eventAt,
+        dueInMs > 0,
+      ]),
     ]);
     if (key === this.scheduledKey) return;
     this.scheduledKey = key;
@@ -61,5 +73,18 @@ export class ReminderScheduler {
       .catch(() => {
         this.scheduledKey = null;
       });
+  }
+
+  /** An inexact alarm can be deferred past a lot's close, so a running app does not wait for it. */
+  private scheduleOverdueCheck(plan: PlannedReminder[]): void {
+    clearTimeout(this.overdueTimer);
+    const delaysMs = plan
+      .filter(({ kind, dueInMs }) => kind === 'closing' && dueInMs > 0)
+      .map(({ dueInMs }) => dueInMs + ALARM_GRACE_MS);
+    if (delaysMs.length === 0) return;
+    this.overdueTimer = setTimeout(
+      () => void this.updateReminders(),
+      Math.min(DAY_MS, ...delaysMs),
+    );
   }
 }

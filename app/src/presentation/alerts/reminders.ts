@@ -10,7 +10,7 @@ import { hasOpenBid } from './trackedLots';
 
 const LEAD_MS = 5 * MINUTE_MS;
 
-interface PlannedReminder {
+export interface PlannedReminder {
   kind: 'opening' | 'closing';
   lot: Auction;
   eventAt: string;
@@ -29,6 +29,7 @@ function planClosing(lot: Auction, nowMs: number): PlannedReminder {
   return { kind: 'closing', lot, eventAt: lot.endsAt, dueInMs };
 }
 
+/** Includes overdue reminders until their event, because an inexact alarm may not have fired yet. */
 export const planReminders = (
   followedLots: Auction[],
   bidLots: Auction[],
@@ -39,7 +40,7 @@ export const planReminders = (
     ...bidLots
       .filter(lot => hasOpenBid(lot) && lot.heldAt === null)
       .map(lot => planClosing(lot, nowMs)),
-  ].filter(({ dueInMs }) => dueInMs > 0);
+  ].filter(({ eventAt }) => Date.parse(eventAt) > nowMs);
 
 export function toReminder(
   { kind, lot, eventAt, dueInMs }: PlannedReminder,

@@ -30,7 +30,9 @@ function dismiss(ids: string[]): void {
   }));
 }
 
-function setReminders(reminders: Reminder[]): void {
+function setReminders(requested: Reminder[]): void {
+  // A page's timers are exact, so an overdue reminder has been shown.
+  const reminders = requested.filter(({ dueInMs }) => dueInMs > 0);
   for (const timer of reminderTimers) window.clearTimeout(timer);
   reminderTimers = reminders.map(({ dueInMs, ...alert }) =>
     window.setTimeout(() => show(alert), Math.min(dueInMs, MAX_TIMER_MS)),

@@ -31,6 +31,14 @@ export async function cancelTriggersExcept(keptIds: string[]): Promise<void> {
   if (staleIds.length > 0) await notifee.cancelTriggerNotifications(staleIds);
 }
 
+/** notifee deletes a trigger when it fires, so one that is still pending was deferred. */
+async function displayIfPending(reminder: Reminder): Promise<void> {
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  if (!pendingIds.includes(reminder.id)) return;
+  await notifee.cancelTriggerNotifications([reminder.id]);
+  await notifee.displayNotification(toNotification(reminder));
+}
+
 /** Each `dueInMs` counts from `requestedAtMs`. A trigger overwrites a pending one with its id. */
 export async function replaceTriggers(
   reminders: Reminder[],
@@ -46,6 +54,7 @@ export async function replaceTriggers(
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   for (const reminder of soonest) {
+    if (reminder.dueInMs <= 0) await displayIfPending(reminder);
     const timestamp = requestedAtMs + reminder.dueInMs;
     // notifee throws on a time that has passed.
     if (timestamp < Date.now() + SECOND_MS) continue;
