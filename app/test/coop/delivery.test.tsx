@@ -42,6 +42,15 @@ it('offers to record a short delivery as one load of several', async () => {
   expect(app.visits).toEqual(['back']);
 });
 
+it('does not deliver a load whose answer was lost, also after the sheet is reopened', async () => {
+  const app = await openDelivery();
+  app.api.timeOut(orderRoutes.addLoad);
+  await type('Weighed tonnes', '10');
+  await tap('Confirm delivery', 'Only record this load');
+  await tap('Cancel', 'Confirm delivery');
+  expect(screen.getByRole('button', { name: 'Yes, delivered' })).toBeDisabled();
+});
+
 it('keeps a failed delivery open when a colleague marks the order meanwhile', async () => {
   const app = await openDelivery();
   app.api.timeOut(orderRoutes.deliver);

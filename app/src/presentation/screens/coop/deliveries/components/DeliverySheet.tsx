@@ -17,12 +17,15 @@ import { Callout } from '../../../../components/display/Callout';
 import { toLoadInput } from '../../../../components/order/weighing/useWeighingForm';
 import { WeightRows } from '../../../../components/order/WeightRows';
 import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
+import type { ApiMutation } from '../../../../hooks/api/useApiMutation';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useOrderCommand } from '../../../../hooks/orders/useOrderCommand';
 
 interface DeliverySheetProps {
   order: OrderDetail;
   delivery: DeliveryInput;
+  /** The form's, so that a lost answer is still known when the sheet is reopened. */
+  addLoad: ApiMutation<typeof orderRoutes.addLoad>;
   onSaved: () => void;
   onClose: () => void;
 }
@@ -39,15 +42,19 @@ const getTotalT = (
 export function DeliverySheet({
   order,
   delivery,
+  addLoad,
   onSaved,
   onClose,
 }: DeliverySheetProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const deliver = useOrderCommand(orderRoutes.deliver);
-  const addLoad = useOrderCommand(orderRoutes.addLoad);
+  const hasLoad = delivery.weighedT !== undefined;
+  const isLoadUnanswered = hasLoad && addLoad.error instanceof OutcomeUnknown;
   // Fixed, or a load whose answer was lost would be counted twice.
-  const [totalT] = useState(() => getTotalT(order, delivery));
+  const [totalT] = useState(() =>
+    isLoadUnanswered ? null : getTotalT(order, delivery),
+  );
   const params = { id: order.id };
 
   const isShort =
@@ -55,15 +62,18 @@ export function DeliverySheet({
   const wasOvertaken = isRefusedWith(deliver.error, 409) && canEditLoads(order);
   // After a lost answer only the same command is safe, as the other would add the load again.
   const canSaveAsLoad =
-    delivery.weighedT !== undefined &&
-    (wasOvertaken || (isShort && !deliver.error && isDeliveryDue(order.state)));
+    hasLoad &&
+    (isLoadUnanswered ||
+      addLoad.isPending ||
+      wasOvertaken ||
+      (isShort && !deliver.error && isDeliveryDue(order.state)));
 
   return (
     <ConfirmSheet
       title={t('orders.delivery.sureTitle')}
       message={t('orders.delivery.sureMessage')}
       confirmLabel={t('orders.delivery.sure')}
-      disabled={!online || addLoad.error instanceof OutcomeUnknown}
+      disabled={!online || isLoadUnanswered}
       busy={deliver.isPending || addLoad.isPending}
       error={addLoad.error ?? deliver.error}
       onConfirm={() =>
