@@ -79,6 +79,8 @@ describe('figures as people type them', () => {
   it.each([
     ['12,5', tonnes, /ambiguous/],
     ['0,500', tonnes, /ambiguous/],
+    ['15.000', price, /ambiguous/],
+    ['12.000 กก.', tonnes, /ambiguous/],
     ['1.2345', tonnes, /at most 3 decimals/],
     ['15.100', price, /whole baht/],
     [15100.5, price, /whole baht/],

@@ -18,8 +18,8 @@ const FAULTS: Record<Exclude<NumberFault, 'too_fine'>, Localized> = {
   empty: REQUIRED,
   not_a_number: { en: 'Enter a number', th: 'กรุณากรอกเป็นตัวเลข' },
   ambiguous: {
-    en: 'The comma or space is ambiguous. Use a point for decimals (12.5) and commas only for thousands (1,250).',
-    th: 'จุลภาคหรือเว้นวรรคทำให้อ่านได้หลายแบบ ใช้จุดสำหรับทศนิยม (12.5) และจุลภาคคั่นหลักพันเท่านั้น (1,250)',
+    en: 'The comma, point or space is ambiguous. Use a point for decimals (12.5) and commas only for thousands (1,250).',
+    th: 'จุด จุลภาค หรือเว้นวรรคทำให้อ่านได้หลายแบบ ใช้จุดสำหรับทศนิยม (12.5) และจุลภาคคั่นหลักพันเท่านั้น (1,250)',
   },
 };
 

@@ -107,6 +107,10 @@ test.each([
   ['สำนักงานใหญ่ (00000)', '00000'],
   ['สนญ.', '00000'],
   ['Head office', '00000'],
+  ['สำนักงานใหญ่ (Head Office)', '00000'],
+  ['สำนักงานใหญ่/Head Office', '00000'],
+  ['สาขาขอนแก่น (00002)', '00002'],
+  ['สาขา/Branch 00001', '00001'],
   ['สาขาที่ 1', '00001'],
   ['สาขา ๐๐๐๑๒', '00012'],
   ['สาขาที่ 00002 (ขอนแก่น)', '00002'],
@@ -116,12 +120,16 @@ test.each([
   expect(branchNumber.parse(typed)).toBe(expected);
 });
 
-test.each(['สาขาพระราม 2', 'สาขาขอนแก่น', 'สาขา', 'สำนักงานใหญ่ 00001', '()'])(
-  'the branch %s has no certain number',
-  typed => {
-    expect(() => parseOrRefuse(branchNumber, typed)).toThrow('5 digits');
-  },
-);
+test.each([
+  'สาขาพระราม 2',
+  'สาขาขอนแก่น',
+  'สาขาขอนแก่น 40000',
+  'สาขา',
+  'สำนักงานใหญ่ 00001',
+  '()',
+])('the branch %s has no certain number', typed => {
+  expect(() => parseOrRefuse(branchNumber, typed)).toThrow('5 digits');
+});
 
 test('an extension is dialled after a pause', () => {
   expect(toTelUrl('+6621234567;ext=12')).toBe('tel:+6621234567,12');

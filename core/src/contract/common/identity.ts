@@ -40,16 +40,20 @@ export const taxId = typedDigits
   );
 
 const HEAD_OFFICE =
-  /^(?:สาขา)?(?:0+)?(?:สำนักงานใหญ่|สนงใหญ่|สนญ|headoffice|headquarters?|hq|ho)0*$/;
+  /^(?:สาขา)?(?:0+)?(?:สำนักงานใหญ่|สนงใหญ่|สนญ|headoffice|headquarters?|hq|ho)+0*$/;
 const NUMBERED_BRANCH =
-  /^(?:(?:เลขที่|รหัส)?สาขา(?:ลำดับ|เลข)?(?:ที่)?(?:ออกใบกำกับภาษี(?:คือ)?(?:สาขาที่)?)?|branch(?:no|number|code|id)?)(?:(\d+)|(\d{5})\D+)$/;
+  /^(?:(?:เลขที่|รหัส)?สาขา(?:ลำดับ|เลข)?(?:ที่)?(?:ออกใบกำกับภาษี(?:คือ)?(?:สาขาที่)?)?|branch(?:no|number|code|id)?)(\d+$|\d{5}(?=\D+$))/;
+/** Five digits with a leading zero, unlike a postcode, are the number whatever words surround them, as in "สาขาขอนแก่น (00002)". */
+const FIVE_DIGITS_IN_WORDS = /^(\D*)(0\d{4})(\D*)$/;
 
 /** A figure in a branch's name, as in "สาขาพระราม 2", is not its number. */
 function readBranchDigits(typed: string): string {
-  const text = searchKey(typed).replace(/[():#]/g, '');
+  const text = searchKey(typed).replace(/[():#/]/g, '');
   if (HEAD_OFFICE.test(text)) return '0';
-  const [, digits, digitsBeforeName] = NUMBERED_BRANCH.exec(text) ?? [];
-  return digits ?? digitsBeforeName ?? typed;
+  const [, before = '', digits, after = ''] =
+    FIVE_DIGITS_IN_WORDS.exec(text) ?? [];
+  if (digits && !HEAD_OFFICE.test(before + after)) return digits;
+  return NUMBERED_BRANCH.exec(text)?.[1] ?? typed;
 }
 
 /** Five digits, or the branch as an invoice prints it; 00000 is the head office. */

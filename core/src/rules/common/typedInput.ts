@@ -29,6 +29,8 @@ export type NumberFault = 'empty' | 'not_a_number' | 'ambiguous' | 'too_fine';
 
 const NUMBER = /^(-?)([\d,\s]*)(?:\.(\d*))?$/;
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}(?:[,\s]\d{3})+)$/;
+/** "15.000". In a field with fewer than three decimals, the point may be a mistyped comma. */
+const POINT_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}\.\d{3}$/;
 
 /**
  * Reads a number as people type it, times 10 to the power of `exponent`. A separator that does
@@ -48,5 +50,7 @@ export function readNumber(
   const keptLength = Math.max(0, wholeDigits.length + exponent + maxDecimals);
   if (/[1-9]/.test((wholeDigits + fraction).slice(keptLength)))
     return 'too_fine';
+  if (maxDecimals + exponent < 3 && POINT_BEFORE_THREE_DIGITS.test(text))
+    return 'ambiguous';
   return Number(`${sign}0${wholeDigits}.${fraction}e${exponent}`);
 }
