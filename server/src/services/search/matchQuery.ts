@@ -20,33 +20,12 @@ interface PhraseMatch {
 }
 
 /** Words that people add to a query, and that a name may or may not contain. */
-const STOP_WORDS = new Set([
-  ...[
-    'grade',
-    'class',
-    'no',
-    'thai',
-    'province',
-    'the',
-    'of',
-    'in',
-    'from',
-    'and',
-  ],
-  ...[
-    'เกรด',
-    'ชั้น',
-    'เบอร์',
-    'พันธุ์',
-    'ไทย',
-    'จังหวัด',
-    'จ',
-    'จำกัด',
-    'ที่',
-    'จาก',
-    'ของ',
-  ],
-]);
+const STOP_WORDS = new Set(
+  [
+    'grade class no thai province percent price the of in from and',
+    'เกรด ชั้น เบอร์ พันธุ์ ไทย จังหวัด จ อำเภอ อ เปอร์เซ็นต์ ราคา จำกัด ที่ จาก ของ',
+  ].flatMap(splitWords),
+);
 const MIN_SYNONYM_PREFIX_LENGTH = 3;
 const NO_SCORES: Scores = new Map();
 

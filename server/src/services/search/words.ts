@@ -7,6 +7,8 @@ const RUN = /\p{sc=Thai}+|\d+(?:\.\d+)?%?|[^\P{L}\p{sc=Thai}]+/gu;
 const IGNORED_MARKS = /[ฯๆ]|['’]s\b/g;
 /** A letter under a thanthakhat is not pronounced, so people omit or mistake it. */
 const SILENT_LETTER = /(?<=.)[ก-ฮ][\u0E34\u0E38]?\u0E4C/g;
+/** The segmenter would split เกรดบี in the middle of this word. */
+const GRADE_WORD = /เกรด/g;
 const GRADE_OR_NUMBER = /^(?:\d.*|([a-z])\1*|[ivx]+)$/;
 
 const segmentRun = (run: string): string[] =>
@@ -16,7 +18,11 @@ const segmentRun = (run: string): string[] =>
 
 /** The normalised words of a text or a query, in order. */
 export function splitWords(text: string): string[] {
-  const runs = plainDigits(text).replace(IGNORED_MARKS, ' ').match(RUN) ?? [];
+  const runs =
+    plainDigits(text)
+      .replace(IGNORED_MARKS, ' ')
+      .replace(GRADE_WORD, ' $& ')
+      .match(RUN) ?? [];
   return runs
     .map(searchKey)
     .flatMap(segmentRun)
