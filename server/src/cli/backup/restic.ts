@@ -86,7 +86,11 @@ export class ResticRepository {
 
   /** Recreates the snapshot's absolute paths under `targetDir`. */
   async restoreSnapshot(id: string, targetDir: string): Promise<void> {
-    await this.run(['restore', id, `--target=${targetDir}`], NO_TIMEOUT);
+    // A host that was lost during a prune has left an exclusive lock.
+    await this.run(
+      ['restore', id, '--no-lock', `--target=${targetDir}`],
+      NO_TIMEOUT,
+    );
   }
 
   private async run(

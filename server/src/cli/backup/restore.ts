@@ -80,6 +80,8 @@ function prepareBackup(
     }
     const photoCount = copyPhotos(uploadIds, backup.photosParentDir, dataDir);
     const takenAt = markRestored({ store, clock: systemClock }, backup.name);
+    // Only the main file is moved, and `close` does not report a checkpoint that fails.
+    store.db.pragma('wal_checkpoint(TRUNCATE)');
     return `Restored ${backup.name} of ${bangkokStamp(takenAt)} (Bangkok) to ${dataDir}. Photos: ${photoCount}.${describeMissingPhotos(missingCount)}`;
   } finally {
     store.db.close();
