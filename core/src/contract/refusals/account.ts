@@ -5,7 +5,7 @@ import { defineRefusals } from '../common/refusal';
 const HOLD_NAMES: [keyof DeletionHolds, Localized][] = [
   ['standingBids', { en: 'standing bids', th: 'ราคาที่เสนอค้างอยู่' }],
   ['unfinishedOrders', { en: 'unfinished orders', th: 'คำสั่งซื้อที่ยังไม่เสร็จสิ้น' }],
-  ['openDisputes', { en: 'open disputes', th: 'ข้อพิพาทที่ยังไม่ยุติ' }],
+  ['openDisputes', { en: 'open disputes', th: 'ปัญหาที่รอตัดสิน' }],
 ];
 
 const nameHolds = (holds: DeletionHolds, language: Language): string =>

@@ -69,7 +69,7 @@ export const account = {
       title: { en: 'When', th: 'ระยะเวลาดำเนินการ' },
       message: {
         en: 'Within {{days}} days, once your bids, orders and disputes are finished.',
-        th: 'ภายใน {{days}} วัน เมื่อไม่มีราคาที่เสนอ คำสั่งซื้อ หรือข้อพิพาทค้างอยู่',
+        th: 'ภายใน {{days}} วัน เมื่อไม่มีราคาที่เสนอ คำสั่งซื้อ หรือปัญหาการซื้อขายค้างอยู่',
       },
     },
     question: {

@@ -194,9 +194,9 @@ export const admin = {
     orders: { en: 'Orders', th: 'คำสั่งซื้อ' },
     unfinishedOrders: { en: 'Unfinished orders', th: 'คำสั่งซื้อที่ยังไม่เสร็จ' },
     voidedBids: { en: 'Voided bids', th: 'ข้อเสนอที่ถูกยกเลิก' },
-    disputesWon: { en: 'Disputes won', th: 'ข้อพิพาทที่ชนะ' },
-    disputesLost: { en: 'Disputes lost', th: 'ข้อพิพาทที่แพ้' },
-    openDisputes: { en: 'Open disputes', th: 'ข้อพิพาทที่ยังไม่ยุติ' },
+    disputesWon: { en: 'Disputes won', th: 'ปัญหาที่ตัดสินให้ผู้ซื้อ' },
+    disputesLost: { en: 'Disputes lost', th: 'ปัญหาที่ตัดสินให้สหกรณ์' },
+    openDisputes: { en: 'Open disputes', th: 'ปัญหาที่รอตัดสิน' },
     standingBidCount: { en: 'Standing bids', th: 'ข้อเสนอที่ยังมีผล' },
     moreBids: { en: 'and {{total}} more', th: 'และอีก {{total}} รายการ' },
     committed: { en: 'Committed now', th: 'ยอดผูกพันตอนนี้' },
@@ -207,6 +207,6 @@ export const admin = {
   },
   disputeDecided: {
     en: 'This dispute has been decided, and both sides have been told.',
-    th: 'ข้อพิพาทนี้ตัดสินแล้ว และแจ้งทั้งสองฝ่ายแล้ว',
+    th: 'เรื่องนี้ตัดสินแล้ว และแจ้งทั้งสองฝ่ายแล้ว',
   },
 } as const;

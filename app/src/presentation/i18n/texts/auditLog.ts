@@ -32,7 +32,7 @@ export const auditLog = {
     holiday_added: { en: 'Holiday added', th: 'เพิ่มวันหยุด' },
     holiday_removed: { en: 'Holiday removed', th: 'นำวันหยุดออก' },
     auction_cancelled: { en: 'Auction cancelled', th: 'ยกเลิกการประมูล' },
-    dispute_resolved: { en: 'Dispute resolved', th: 'ตัดสินข้อพิพาท' },
+    dispute_resolved: { en: 'Dispute resolved', th: 'ตัดสินปัญหาการซื้อขาย' },
     deletion_requested: { en: 'Deletion request filed', th: 'ยื่นคำขอลบข้อมูล' },
     deletion_completed: {
       en: 'Data deleted on request',

@@ -15,7 +15,7 @@ export const notifications = {
     },
     seller: {
       en: 'Auction results, delivery deadlines and disputes will show here.',
-      th: 'ผลการประมูล กำหนดส่งมอบ และข้อพิพาทจะแสดงที่นี่',
+      th: 'ผลการประมูล กำหนดส่งมอบ และปัญหาการซื้อขายจะแสดงที่นี่',
     },
   },
   settings: { en: 'Alerts on this phone', th: 'การแจ้งเตือนบนเครื่องนี้' },

@@ -72,10 +72,10 @@ export const MARKET_TERMS: Clause[] = [
     },
   },
   {
-    heading: { en: 'Disputes', th: 'ข้อพิพาท' },
+    heading: { en: 'Disputes', th: 'การแจ้งปัญหา' },
     body: {
       en: "If goods are late or not as defined, raise a dispute before you confirm receipt. The cooperative may raise one over payment, collection or weight until 30 days after receipt. The market's admin decides, and may cancel the order, reduce its value or extend its deadline.",
-      th: 'หากส่งมอบล่าช้าหรือสินค้าไม่ตรงตามที่กำหนด ให้แจ้งข้อพิพาทก่อนยืนยันรับสินค้า สหกรณ์แจ้งข้อพิพาทเรื่องการชำระเงิน การมารับสินค้า หรือน้ำหนักได้ภายใน 30 วันหลังรับสินค้า ผู้ดูแลตลาดเป็นผู้ตัดสิน และอาจยกเลิกคำสั่งซื้อ ลดยอดเงิน หรือขยายกำหนดส่งมอบ',
+      th: 'หากส่งมอบล่าช้าหรือสินค้าไม่ตรงตามที่กำหนด ให้แจ้งปัญหาก่อนยืนยันรับสินค้า สหกรณ์แจ้งปัญหาเรื่องการชำระเงิน การมารับสินค้า หรือน้ำหนักได้ภายใน 30 วันหลังรับสินค้า ผู้ดูแลตลาดเป็นผู้ตัดสิน และอาจยกเลิกคำสั่งซื้อ ลดยอดเงิน หรือขยายกำหนดส่งมอบ',
     },
   },
   {
@@ -102,7 +102,7 @@ export const LATEST_CHANGES: Localized[] = [
   },
   {
     en: 'Deliveries are valued by weighed loads, and either side can dispute',
-    th: 'คิดมูลค่าตามน้ำหนักชั่งจริง และแจ้งข้อพิพาทได้ทั้งสองฝ่าย',
+    th: 'คิดมูลค่าตามน้ำหนักชั่งจริง และแจ้งปัญหาได้ทั้งสองฝ่าย',
   },
   {
     en: 'A trading limit or an ended licence can stop a bid',

@@ -18,14 +18,14 @@ export const PRIVACY_NOTICE: Clause[] = [
     heading: { en: 'What we keep', th: 'ข้อมูลที่เราเก็บ' },
     body: {
       en: 'Your e-mail, business and contact details, ID and documents, bids, orders and dispute photos. Your location is read only when you ask, to place your delivery pin.',
-      th: 'อีเมล ข้อมูลกิจการและผู้ติดต่อ เอกสารยืนยันตัวตนและเอกสารประกอบ ราคาที่เสนอ คำสั่งซื้อ และรูปในข้อพิพาท แอปอ่านตำแหน่งของคุณเฉพาะเมื่อคุณกดใช้เพื่อปักหมุดที่ส่งมอบ',
+      th: 'อีเมล ข้อมูลกิจการและผู้ติดต่อ เอกสารยืนยันตัวตนและเอกสารประกอบ ราคาที่เสนอ คำสั่งซื้อ และรูปประกอบการแจ้งปัญหา แอปอ่านตำแหน่งของคุณเฉพาะเมื่อคุณกดใช้เพื่อปักหมุดที่ส่งมอบ',
     },
   },
   {
     heading: { en: 'Why', th: 'วัตถุประสงค์' },
     body: {
       en: 'To verify traders, notice duplicate accounts, run auctions, and see orders through delivery and disputes. We do not need your religion or blood group, so cover them on your ID.',
-      th: 'เพื่อยืนยันตัวตนผู้ค้า ตรวจบัญชีซ้ำ จัดการประมูล และติดตามการส่งมอบกับข้อพิพาท เราไม่ต้องการข้อมูลศาสนาหรือหมู่เลือด กรุณาปิดไว้ก่อนถ่ายบัตร',
+      th: 'เพื่อยืนยันตัวตนผู้ค้า ตรวจบัญชีซ้ำ จัดการประมูล และติดตามการส่งมอบกับปัญหาการซื้อขาย เราไม่ต้องการข้อมูลศาสนาหรือหมู่เลือด กรุณาปิดไว้ก่อนถ่ายบัตร',
     },
   },
   {
