@@ -7,6 +7,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { CoopApp } from '../../src/presentation/CoopApp';
+import { deferred } from '../support/deferred';
 import { fromNow } from '../support/fixtures';
 import { settle, type TestApp } from '../support/TestApp';
 import {
@@ -79,6 +80,26 @@ it("starts from the cooperative's last terms, as far as they fit the goods", asy
   await publish();
   expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([
     { body: { ...lastTerms, moistureDeductionKgPerT: null } },
+  ]);
+});
+
+it('holds Publish back until a photo has been uploaded', async () => {
+  const app = sellerApp();
+  const upload = deferred<void>();
+  jest.spyOn(app.api, 'uploadPhoto').mockReturnValue(upload.promise);
+  await openWizard(app);
+  await tap('Rice', 'RICE-HM-A', 'Sell under this symbol', 'Take photo');
+  await type('Volume', '20');
+  await tap('Next');
+  await type('Minimum price', '15,000');
+  await tap('Next', 'Now', 'Next');
+  expect(screen.getByText('Sending photos: 1 to go')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+
+  await settle(() => upload.resolve());
+  await publish();
+  expect(app.api.callsTo(offerRoutes.publish)).toMatchObject([
+    { body: { photoUrls: [expect.any(String)] } },
   ]);
 });
 
