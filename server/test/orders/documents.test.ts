@@ -139,6 +139,19 @@ describe('the trade confirmation', () => {
     expect(getText('en')).not.toContain('measured per lot');
   });
 
+  it('shows the photos that were bid on', async () => {
+    const other = await OrderScene.in(market);
+    const photoUrls = [
+      await market.photo(other.seller),
+      await market.photo(other.seller),
+    ];
+    const { id } = await other.won(30, 16_000, { photoUrls });
+    const { body } = await other.buyer.send(orderRoutes.confirmation, {
+      params: { id },
+    });
+    expect(body.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(2);
+  });
+
   it("is in the reader's language", () => {
     expect(getText('th')).toContain('ตัดสินให้ผู้ซื้อ · ยกเลิกการซื้อขาย');
   });
@@ -151,13 +164,16 @@ it('continues a long table on further pages', async () => {
   ];
   expect(
     countPages(
-      await renderPdf({
-        format: 'pdf',
-        language: 'en',
-        title: 'Bids',
-        subtitle: 'Lot 101',
-        blocks,
-      }),
+      await renderPdf(
+        {
+          format: 'pdf',
+          language: 'en',
+          title: 'Bids',
+          subtitle: 'Lot 101',
+          blocks,
+        },
+        market.dataDir,
+      ),
     ),
   ).toBe(3);
 });

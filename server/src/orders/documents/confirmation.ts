@@ -1,5 +1,6 @@
 import { getDecisions } from '@kwian/core/contract/orders/dispute';
 import type { Order, OrderDetail } from '@kwian/core/contract/orders/orders';
+import { getUploadId } from '@kwian/core/contract/services/uploads';
 import { formatPhone, formatTaxId } from '@kwian/core/format/identity';
 import { formatLotName, toLotFacts } from '@kwian/core/format/lotName';
 import { formatBaht } from '@kwian/core/format/numbers';
@@ -80,6 +81,11 @@ function buildParties(order: ConfirmedOrder, language: Language): PdfBlock[] {
     },
   ];
 }
+
+const buildLotPhotos = ({ lot }: OrderDetail): PdfBlock[] =>
+  lot.photoUrls.length > 0
+    ? [{ kind: 'photos', uploadIds: lot.photoUrls.map(getUploadId) }]
+    : [];
 
 function buildLoads(order: Order, language: Language): PdfBlock[] {
   if (order.weighedT === null) return [];
@@ -191,9 +197,13 @@ export const tradeConfirmation: DocumentDefinition<{
       title: toLines(title, order.reference, cancelled).join(' '),
       subtitle: formatLotName(toLotFacts(order), language),
       blocks: [
-        ...[buildParties, buildTerms, buildLoads, buildOutcome].flatMap(build =>
-          build(order, language),
-        ),
+        ...[
+          buildParties,
+          buildTerms,
+          buildLotPhotos,
+          buildLoads,
+          buildOutcome,
+        ].flatMap(build => build(order, language)),
         { kind: 'note', text: note[language] },
       ],
     };

@@ -14,6 +14,7 @@ export interface PdfColumn {
 export type PdfBlock =
   | { kind: 'heading' | 'note'; text: string }
   | { kind: 'facts'; rows: [label: string, value: PdfText][] }
+  | { kind: 'photos'; uploadIds: string[] }
   | {
       kind: 'table';
       columns: PdfColumn[];

@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { MAX_PHOTOS } from '@kwian/core/limits';
 import PDFDocument from 'pdfkit';
-import { PACKAGE_DIR } from '../paths';
+import sharp from 'sharp';
+import { PACKAGE_DIR, photoPath } from '../paths';
 import type { PdfBlock, PdfColumn, PdfContent, PdfText } from './content';
 
 type Pdf = PDFKit.PDFDocument;
@@ -26,6 +28,9 @@ const CELL_PADDING_Y = 1.5;
 const BLOCK_GAP = 9;
 /** A heading moves to the next page unless this much fits, so that it never ends a page. */
 const MIN_SECTION_HEIGHT = 90;
+
+/** Over 300 dpi in print, at a fraction of a stored photo's bytes. */
+const PHOTO_EDGE_PX = 480;
 
 const FACT_COLUMNS = [{ width: 1, style: 'muted' }, { width: 3 }] as const;
 
@@ -131,7 +136,29 @@ function drawRows(pdf: Pdf, rows: Row[], header?: Row): void {
   }
 }
 
-function drawBlock(pdf: Pdf, block: PdfBlock): void {
+/** Draws up to `MAX_PHOTOS` in one row, uncropped. */
+async function drawPhotos(pdf: Pdf, paths: string[]): Promise<void> {
+  const cellWidth = getContentWidth(pdf) / MAX_PHOTOS;
+  const edge = cellWidth - 2 * CELL_PADDING_X;
+  pdf.y += BLOCK_GAP;
+  if (!hasRoomFor(pdf, edge)) pdf.addPage();
+  const top = pdf.y;
+  for (const [index, path] of paths.entries()) {
+    const jpeg = await sharp(path)
+      .resize(PHOTO_EDGE_PX, PHOTO_EDGE_PX, { fit: 'inside' })
+      .toBuffer();
+    pdf.image(jpeg, MARGIN + CELL_PADDING_X + index * cellWidth, top, {
+      fit: [edge, edge],
+    });
+  }
+  pdf.y = top + edge;
+}
+
+async function drawBlock(
+  pdf: Pdf,
+  block: PdfBlock,
+  dataDir: string,
+): Promise<void> {
   switch (block.kind) {
     case 'heading':
       pdf.y += BLOCK_GAP;
@@ -144,6 +171,11 @@ function drawBlock(pdf: Pdf, block: PdfBlock): void {
       return drawRows(
         pdf,
         block.rows.map(texts => layOutRow(pdf, FACT_COLUMNS, texts, 'body')),
+      );
+    case 'photos':
+      return drawPhotos(
+        pdf,
+        block.uploadIds.map(id => photoPath(dataDir, id)),
       );
     case 'table': {
       const { columns, totalRow } = block;
@@ -179,7 +211,10 @@ function drawFooters(pdf: Pdf, { subtitle, language }: PdfContent): void {
   }
 }
 
-export function renderPdf(content: PdfContent): Promise<Buffer> {
+export async function renderPdf(
+  content: PdfContent,
+  dataDir: string,
+): Promise<Buffer> {
   const { title, subtitle, language, blocks } = content;
   const pdf = new PDFDocument({
     size: 'A4',
@@ -193,7 +228,7 @@ export function renderPdf(content: PdfContent): Promise<Buffer> {
   }
   drawParagraph(pdf, title, 'title');
   drawParagraph(pdf, subtitle, 'muted');
-  for (const block of blocks) drawBlock(pdf, block);
+  for (const block of blocks) await drawBlock(pdf, block, dataDir);
   drawFooters(pdf, content);
   pdf.end();
   return buffer(pdf);

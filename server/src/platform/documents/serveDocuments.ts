@@ -25,10 +25,13 @@ function buildContent(
   }
 }
 
-async function renderContent(content: DocumentContent): Promise<Buffer> {
+async function renderContent(
+  content: DocumentContent,
+  dataDir: string,
+): Promise<Buffer> {
   switch (content.format) {
     case 'pdf':
-      return renderPdf(content);
+      return renderPdf(content, dataDir);
     case 'xlsx':
       return renderWorkbook(content.sheets);
     case 'csv':
@@ -41,7 +44,8 @@ async function answerRequest(
   request: DocumentRequest,
 ): Promise<DocumentReply> {
   try {
-    return { bytes: await renderContent(buildContent(definitions, request)) };
+    const content = buildContent(definitions, request);
+    return { bytes: await renderContent(content, request.dataDir) };
   } catch (error) {
     return error instanceof Refusal
       ? { refusal: { code: error.code, reason: error.reason } }
