@@ -57,12 +57,13 @@ CREATE TABLE loads (
   number INTEGER NOT NULL,
   id TEXT NOT NULL,
   created_at INTEGER NOT NULL,
-  -- Each is { netT, drcPercent, moisturePercent }: the cooperative's, and any of the buyer's.
-  weighing TEXT NOT NULL CHECK (weighing ->> 'netT' > 0),
+  -- Each is { netT, drcPercent, moisturePercent }: the cooperative's and the buyer's.
+  weighing TEXT CHECK (weighing ->> 'netT' > 0),
   reading TEXT CHECK (reading ->> 'netT' > 0),
   transport_reference TEXT,
   photo_urls TEXT NOT NULL CHECK (json_array_length(photo_urls) <= 5),
-  PRIMARY KEY (order_number, number)
+  PRIMARY KEY (order_number, number),
+  CHECK (coalesce(weighing, reading) IS NOT NULL)
 ) STRICT, WITHOUT ROWID;
 
 INSERT INTO loads (order_number, number, id, created_at, weighing, transport_reference, photo_urls)

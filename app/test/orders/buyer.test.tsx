@@ -52,6 +52,32 @@ it("starts a buyer's weighing of dry goods from the cooperative's DRC", async ()
   expect(screen.getByText('9.3 dry t')).toBeTruthy();
 });
 
+it('lets the buyer weigh a delivery that has no weight', async () => {
+  const app = new TestApp();
+  app.api.answer(orderRoutes.get, { ...createDeliveredOrder(30), loads: [] });
+  await app.show(<WeighLoadScreen route={route} />);
+  await type('Weighed tonnes', '27');
+  await tap('Save my weighing');
+  expect(app.api.callsTo(orderRoutes.weighDelivery)).toMatchObject([
+    { body: { netT: 27 } },
+  ]);
+});
+
+it('shows a clash with a weighing that was saved on another phone', async () => {
+  const app = new TestApp();
+  app.api.answer(orderRoutes.get, createDeliveredOrder(30));
+  await app.show(
+    <WeighLoadScreen
+      route={{ params: { ...route.params, loadId: 'load-1' } }}
+    />,
+  );
+  await type('Weighed tonnes', '27');
+  const reading = { netT: 28.9, drcPercent: null, moisturePercent: null };
+  app.api.answer(orderRoutes.get, createDeliveredOrder(30, { reading }));
+  await app.emit('data:changed', { areas: ['orders'] });
+  expect(screen.getByText(/28\.9 t/)).toBeTruthy();
+});
+
 it('says that the photos of a deleted buyer were removed', async () => {
   await openOrder({ ...createDeliveredOrder(30), buyer: null });
   expect(screen.getByText(/photos were removed/)).toBeTruthy();

@@ -6,7 +6,7 @@ import { confirmReceipt, markDelivered } from './delivery';
 import { answerDispute, raiseDispute } from './disputes/statements';
 import { orderDocumentHandlers } from './documents/handlers';
 import { addLoad, correctLoad, removeLoad } from './loads/loads';
-import { setReading } from './loads/readings';
+import { removeReading, saveReading, weighDelivery } from './loads/readings';
 import { findVisibleOrder } from './orderRows';
 import { countOrders, listAllOrders } from './queries/adminList';
 import { toOrderDetail } from './queries/detail';
@@ -42,11 +42,14 @@ export const orderHandlers: Handler[] = [
   handle(orderRoutes.removeLoad, (context, { actor, params }) =>
     removeLoad(context, actor, params),
   ),
+  handle(orderRoutes.weighDelivery, (context, { actor, params, body }) =>
+    weighDelivery(context, actor, params.id, body),
+  ),
   handle(orderRoutes.saveReading, (context, { actor, params, body }) =>
-    setReading(context, actor, params, body),
+    saveReading(context, actor, params, body),
   ),
   handle(orderRoutes.removeReading, (context, { actor, params }) =>
-    setReading(context, actor, params, null),
+    removeReading(context, actor, params),
   ),
   handle(orderRoutes.deliver, (context, { actor, params, body }) =>
     markDelivered(context, actor, params.id, body),

@@ -189,6 +189,57 @@ describe("the buyer's reading", () => {
   });
 });
 
+describe('a delivery without a weight', () => {
+  const weigh = ({ id }) =>
+    scene.buyer.call(orderRoutes.weighDelivery, {
+      params: { id },
+      body: { netT: 27 },
+    });
+
+  async function createWeighedOrder() {
+    const order = await weigh(await scene.orderIn('delivered'));
+    return { order, params: { id: order.id, loadId: order.loads[0].id } };
+  }
+
+  it('counts as the buyer weighs it', async () => {
+    expect((await createWeighedOrder()).order).toMatchObject({
+      loads: [{ netT: null, reading: { netT: 27 } }],
+      deliveredT: 27,
+      finalValueTHB: 432_000,
+    });
+  });
+
+  it('cannot be weighed before it is made', async () => {
+    await expect(weigh(await scene.won())).rejects.toThrow(
+      'invalid_order_move',
+    );
+  });
+
+  it('is counted twice by neither side', async () => {
+    const { order } = await createWeighedOrder();
+    await expect(weigh(order)).rejects.toThrow('delivery_has_weight');
+    await expect(scene.addLoad(order, { netT: 30 })).rejects.toThrow(
+      'delivery_has_weight',
+    );
+  });
+
+  it("takes the cooperative's figure beside the buyer's", async () => {
+    const { order, params } = await createWeighedOrder();
+    const body = { netT: 30, revision: order.revision };
+    expect(
+      (await scene.seller.call(orderRoutes.correctLoad, { params, body }))
+        .loads,
+    ).toMatchObject([{ netT: 30, countedT: 27 }]);
+  });
+
+  it('has none again once the buyer withdraws theirs', async () => {
+    const { params } = await createWeighedOrder();
+    expect(
+      await scene.buyer.call(orderRoutes.removeReading, { params }),
+    ).toMatchObject({ loads: [], deliveredT: null, finalValueTHB: 480_000 });
+  });
+});
+
 describe('corrections', () => {
   it('leave the earlier entries in the timeline', async () => {
     const photo = await market.photo(scene.seller);
@@ -240,6 +291,18 @@ describe('corrections', () => {
       (await correct({ netT: 30.1, transportReference: '81-2345' })).loads,
     ).toMatchObject([{ netT: 29, transportReference: '81-2345' }]);
     await expect(correct({ netT: 31 })).rejects.toThrow('edit_conflict');
+  });
+
+  it('of a reading on two phones merge, unless both change one field', async () => {
+    const { params } = await createLoadedOrder();
+    const save = body =>
+      scene.buyer.call(orderRoutes.saveReading, { params, body });
+    const { revision } = await save({ netT: 29.8 });
+    await save({ netT: 28.9, revision });
+    expect(
+      (await save({ netT: 29.8, moisturePercent: 16, revision })).loads,
+    ).toMatchObject([{ reading: { netT: 28.9, moisturePercent: 16 } }]);
+    await expect(save({ netT: 30, revision })).rejects.toThrow('edit_conflict');
   });
 
   it('void a confirmation of the earlier figures', async () => {

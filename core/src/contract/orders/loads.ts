@@ -33,6 +33,8 @@ export const loadSchema = weighingSchema.extend({
   /** From 1 in each order. That of a removed load is not reused. */
   number: z.number().int(),
   createdAt: instant,
+  /** Null where only the buyer weighed a delivery. */
+  netT: z.number().nullable(),
   ...evidence,
   /** The buyer's own weighing. */
   reading: weighingSchema.nullable(),
@@ -61,6 +63,10 @@ const transportReference = optional(text(1, 80));
 
 export const readingInput = z.object({ netT: tonnes, ...qualityFields });
 export type ReadingInput = z.output<typeof readingInput>;
+
+/** With the order's `revision`, changes made to other fields on another phone are kept. */
+export const readingEditInput = readingInput.extend({ revision: baseRevision });
+export type ReadingEditInput = z.output<typeof readingEditInput>;
 
 export const loadInput = readingInput.extend({
   transportReference,

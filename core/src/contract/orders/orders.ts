@@ -17,6 +17,7 @@ import {
   loadEntrySchema,
   loadInput,
   loadSchema,
+  readingEditInput,
   readingInput,
 } from './loads';
 import { exportQuery, periodTotalSchema } from './reports';
@@ -195,12 +196,22 @@ export const orderRoutes = defineRoutes('orders', {
     access: SIDES,
     response: orderDetailSchema,
   },
+  weighDelivery: {
+    method: 'POST',
+    path: '/orders/:id/reading',
+    summary:
+      'Enter my own weighing of a whole delivery that has no weight, as its only load',
+    access: ['buyer'],
+    body: readingInput,
+    response: orderDetailSchema,
+    creates: true,
+  },
   saveReading: {
     method: 'PUT',
     path: '/orders/:id/loads/:loadId/reading',
     summary: 'Enter or correct my own weighing of a load, which then counts',
     access: ['buyer'],
-    body: readingInput,
+    body: readingEditInput,
     response: orderDetailSchema,
   },
   removeReading: {

@@ -77,6 +77,11 @@ export const orderRefusals = defineRefusals({
     en: 'The buyer has weighed this load, so it cannot be removed',
     th: 'ผู้ซื้อชั่งเที่ยวนี้แล้ว จึงลบไม่ได้',
   }),
+  delivery_has_weight: () => ({
+    status: 409,
+    en: 'This delivery has been weighed already. Go back and enter your figures on its load.',
+    th: 'การส่งมอบนี้มีผลชั่งแล้ว กรุณาย้อนกลับไปกรอกตัวเลขของคุณในเที่ยวที่บันทึกไว้',
+  }),
   figures_changed: () => ({
     status: 409,
     en: 'The weights have changed. Check them again before you confirm.',

@@ -2,11 +2,12 @@ import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import {
   MAX_LOAD_CHANGES_PER_SIDE,
   type Load,
+  type LoadEntry,
 } from '@kwian/core/contract/orders/loads';
 import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import { orderRefusals } from '@kwian/core/contract/refusals/orders';
 import { canEditLoads } from '@kwian/core/rules/orders/orderActions';
-import { getOtherSide } from '@kwian/core/rules/orders/orderStates';
+import { getOtherSide, type Side } from '@kwian/core/rules/orders/orderStates';
 import type { CommandContext } from '../../platform/context';
 import { notifySide } from '../announce';
 import { changeOrder, getStateRefusal, type OrderChange } from '../changeOrder';
@@ -22,6 +23,23 @@ export function findLoad({ loads }: OrderDetail, loadId: string): Load {
   const load = loads.find(({ id }) => id === loadId);
   if (!load) throw commonRefusals.not_found();
   return load;
+}
+
+export const getNextLoadNumber = ({ timeline }: OrderDetail): number =>
+  Math.max(0, ...timeline.map(({ load }) => load?.number ?? 0)) + 1;
+
+/** What `side` had entered for a load when the order had `revision`, if anything. */
+export function findEntryAt(
+  { timeline }: OrderDetail,
+  revision: number,
+  side: Side,
+  loadNumber: number,
+): LoadEntry | undefined {
+  const entry = timeline
+    .filter(({ load }) => load)
+    .slice(0, revision - 1)
+    .findLast(({ by, load }) => by === side && load?.number === loadNumber);
+  return entry?.event === 'reading_removed' ? undefined : entry?.load;
 }
 
 /**

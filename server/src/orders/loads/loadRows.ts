@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type { Load } from '@kwian/core/contract/orders/loads';
 import { toIso } from '@kwian/core/format/time';
 import { kgToTonnes } from '@kwian/core/rules/common/money';
@@ -6,15 +7,17 @@ import {
   type Weighing,
   type WeighingTerms,
 } from '@kwian/core/rules/orders/weighing';
-import type { QueryContext } from '../../platform/context';
+import type { QueryContext, WriteContext } from '../../platform/context';
 
 type StoredWeighing = Required<Weighing>;
+
+const NOT_WEIGHED = { netT: null, drcPercent: null, moisturePercent: null };
 
 interface LoadRow {
   id: string;
   number: number;
   created_at: number;
-  weighing: string;
+  weighing: string | null;
   reading: string | null;
   transport_reference: string | null;
   photo_urls: string;
@@ -26,18 +29,23 @@ export const toStoredWeighing = ({
   moisturePercent = null,
 }: Weighing): StoredWeighing => ({ netT, drcPercent, moisturePercent });
 
+const parseWeighing = (json: string | null): StoredWeighing | null =>
+  JSON.parse(json ?? 'null') as StoredWeighing | null;
+
 function toLoad(row: LoadRow, terms: WeighingTerms): Load {
-  const weighing = JSON.parse(row.weighing) as StoredWeighing;
-  const reading = JSON.parse(row.reading ?? 'null') as StoredWeighing | null;
+  const weighing = parseWeighing(row.weighing);
+  const reading = parseWeighing(row.reading);
+  const counted = reading ?? weighing;
+  assert(counted, `Load ${row.id} has neither a weighing nor a reading`);
   return {
     id: row.id,
     number: row.number,
     createdAt: toIso(row.created_at),
-    ...weighing,
+    ...(weighing ?? NOT_WEIGHED),
     transportReference: row.transport_reference,
     photoUrls: JSON.parse(row.photo_urls) as string[],
     reading,
-    countedT: kgToTonnes(getCountedKg(terms, reading ?? weighing)),
+    countedT: kgToTonnes(getCountedKg(terms, counted)),
   };
 }
 
@@ -52,3 +60,15 @@ export const getLoads = (
       orderNumber,
     )
     .map(row => toLoad(row, terms));
+
+export function deleteLoad(
+  { store }: WriteContext,
+  orderNumber: number,
+  loadNumber: number,
+): void {
+  store.run(
+    'DELETE FROM loads WHERE order_number = ? AND number = ?',
+    orderNumber,
+    loadNumber,
+  );
+}

@@ -16,8 +16,14 @@ import { newId } from '../../platform/database/ids';
 import type { OrderChange } from '../changeOrder';
 import { attachOrderPhotos } from '../photos';
 import { recordEvent } from '../timeline';
-import { changeLoads, findLoad, type LoadParams } from './changeLoads';
-import { toStoredWeighing } from './loadRows';
+import {
+  changeLoads,
+  findEntryAt,
+  findLoad,
+  getNextLoadNumber,
+  type LoadParams,
+} from './changeLoads';
+import { deleteLoad, toStoredWeighing } from './loadRows';
 
 const toLoadEntry = (number: number, input: LoadInput): LoadEntry => ({
   number,
@@ -63,8 +69,7 @@ export function insertLoad(
     throw orderRefusals.too_many_loads(MAX_LOADS);
   const refusal = getWeightRefusal(order, input, { field: weightField });
   if (refusal) throw refusal;
-  const number =
-    order.timeline.filter(({ event }) => event === 'load_recorded').length + 1;
+  const number = getNextLoadNumber(order);
   saveLoad(
     context,
     seller,
@@ -81,21 +86,14 @@ export const addLoad = (
   orderId: string,
   input: LoadInput,
 ): OrderDetail =>
-  changeLoads(context, seller, orderId, 'load_recorded', change =>
-    insertLoad(context, seller, change, input),
-  );
-
-function findEntryAt(
-  { timeline }: OrderDetail,
-  revision: number,
-  loadNumber: number,
-): LoadEntry | undefined {
-  return timeline
-    .filter(({ load }) => load)
-    .slice(0, revision - 1)
-    .findLast(({ by, load }) => by === 'seller' && load?.number === loadNumber)
-    ?.load;
-}
+  changeLoads(context, seller, orderId, 'load_recorded', change => {
+    const { deliveredAt, loads } = change.order;
+    // The buyer has weighed the whole delivery, so a new load would count its goods twice.
+    if (deliveredAt && loads.at(-1)?.netT === null) {
+      throw orderRefusals.delivery_has_weight();
+    }
+    return insertLoad(context, seller, change, input);
+  });
 
 export const correctLoad = (
   context: CommandContext,
@@ -105,14 +103,16 @@ export const correctLoad = (
 ): OrderDetail =>
   changeLoads(context, seller, id, 'load_changed', change => {
     const load = findLoad(change.order, loadId);
-    const current = loadEntrySchema.parse(load);
-    const entry = mergeOrRefuse({
-      base: revision
-        ? findEntryAt(change.order, revision, load.number)
-        : current,
-      mine: toLoadEntry(load.number, input),
-      theirs: current,
-    });
+    const edited = toLoadEntry(load.number, input);
+    const current = load.netT === null ? null : loadEntrySchema.parse(load);
+    const entry =
+      current && revision
+        ? mergeOrRefuse({
+            base: findEntryAt(change.order, revision, 'seller', load.number),
+            mine: edited,
+            theirs: current,
+          })
+        : edited;
     if (isDeepStrictEqual(entry, current)) return undefined;
     const refusal = getWeightRefusal(change.order, entry, { loadId });
     if (refusal) throw refusal;
@@ -128,11 +128,7 @@ export const removeLoad = (
   changeLoads(context, seller, id, 'load_changed', change => {
     const load = findLoad(change.order, loadId);
     if (load.reading) throw orderRefusals.load_has_reading();
-    context.store.run(
-      'DELETE FROM loads WHERE order_number = ? AND number = ?',
-      change.row.number,
-      load.number,
-    );
+    deleteLoad(context, change.row.number, load.number);
     // Its photos stay with the entry that added them.
     const entry = { ...loadEntrySchema.parse(load), photoUrls: [] };
     recordEvent(context, change, 'load_removed', entry);

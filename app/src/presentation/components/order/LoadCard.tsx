@@ -26,7 +26,7 @@ export function WeighingRow({
   weighing,
 }: {
   label: string;
-  weighing: Weighing;
+  weighing: Weighing | Load;
 }): ReactElement {
   const format = useFormat();
   return (

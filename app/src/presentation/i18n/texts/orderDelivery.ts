@@ -65,12 +65,16 @@ export const orderDelivery = {
       en: 'Both figures will show, and yours counts.',
       th: 'ทั้งสองฝ่ายจะเห็นตัวเลขทั้งคู่ โดยคิดเงินตามผลชั่งของคุณ',
     },
+    wholeDelivery: {
+      en: 'The cooperative recorded no weight, so yours counts. Enter the total of all trucks.',
+      th: 'สหกรณ์ไม่ได้บันทึกน้ำหนัก จึงคิดเงินตามผลชั่งของคุณ กรุณากรอกน้ำหนักรวมทุกเที่ยว',
+    },
     save: { en: 'Save my weighing', th: 'บันทึกผลชั่ง' },
     remove: { en: 'Withdraw my weighing', th: 'ลบผลชั่งของคุณ' },
     removeQuestion: { en: 'Withdraw your weighing?', th: 'ลบผลชั่งของคุณใช่ไหม' },
     removeMessage: {
-      en: 'The cooperative’s figures will count again.',
-      th: 'จะกลับไปคิดเงินตามผลชั่งของสหกรณ์',
+      en: 'The cooperative’s figures will count again, or the contract’s if it gave none.',
+      th: 'จะกลับไปคิดเงินตามผลชั่งของสหกรณ์ หรือตามสัญญาหากสหกรณ์ไม่ได้ชั่ง',
     },
   },
   weighing: {

@@ -7,6 +7,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/display/AppText';
+import { Callout } from '../../components/display/Callout';
 import { ConfirmButton } from '../../components/form/ConfirmButton';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Card } from '../../components/layout/Card';
@@ -18,6 +19,7 @@ import {
   useWeighingForm,
 } from '../../components/order/weighing/useWeighingForm';
 import { WeighingFields } from '../../components/order/weighing/WeighingFields';
+import { WeighingMerger } from '../../components/order/weighing/WeighingMerger';
 import { useOnline } from '../../hooks/connection/useOnline';
 import { useOrderCommand } from '../../hooks/orders/useOrderCommand';
 import { useFormat } from '../../i18n/useFormat';
@@ -27,19 +29,20 @@ function ReadingForm({
   loadId,
 }: {
   order: OrderDetail;
-  loadId: string;
+  loadId?: string;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const weighDelivery = useOrderCommand(orderRoutes.weighDelivery);
   const saveReading = useOrderCommand(orderRoutes.saveReading);
   const removeReading = useOrderCommand(orderRoutes.removeReading);
-  const params = { id: order.id, loadId };
+  const { id } = order;
   const load = order.loads.find(each => each.id === loadId);
   const form = useWeighingForm({
     order,
     loadId,
-    draftKey: `reading:${loadId}`,
+    draftKey: `reading:${loadId ?? id}`,
     // Many buyers only weigh. Without the cooperative's DRC, their wet weight would count as dry.
     saved: load?.reading ?? {
       drcPercent: load?.drcPercent,
@@ -48,16 +51,22 @@ function ReadingForm({
   });
 
   const save = form.submit(async values => {
-    await saveReading.mutateAsync({
-      params,
-      body: readingInput.parse(toLoadInput(values)),
-    });
+    const body = readingInput.parse(toLoadInput(values));
+    await (loadId
+      ? saveReading.mutateAsync({
+          params: { id, loadId },
+          body: { ...body, revision: order.revision },
+        })
+      : weighDelivery.mutateAsync({ params: { id }, body }));
     form.close();
   });
 
   return (
     <>
       <ScreenBody>
+        {loadId === undefined && (
+          <Callout message={t('orders.delivery.reading.wholeDelivery')} />
+        )}
         {load && (
           <Card variant="filled">
             <AppText variant="strong" color="label">
@@ -85,7 +94,9 @@ function ReadingForm({
             question={t('orders.delivery.reading.removeQuestion')}
             message={t('orders.delivery.reading.removeMessage')}
             onConfirm={() =>
-              removeReading.mutateAsync({ params }).then(form.close)
+              removeReading
+                .mutateAsync({ params: { id, loadId: load.id } })
+                .then(form.close)
             }
           />
         )}
@@ -98,14 +109,15 @@ function ReadingForm({
           onPress={save}
         />
       </ScreenFooter>
+      <WeighingMerger form={form} saved={load?.reading ?? form.options.saved} />
     </>
   );
 }
 
-/** The buyer's own weighing of one load. */
+/** The buyer's own weighing of one load or, without `loadId`, of a delivery that has no weight. */
 export function WeighLoadScreen({
   route,
-}: StaticScreenProps<{ orderId: string; loadId: string }>): ReactElement {
+}: StaticScreenProps<{ orderId: string; loadId?: string }>): ReactElement {
   const { t } = useTranslation();
   const { orderId, loadId } = route.params;
   return (

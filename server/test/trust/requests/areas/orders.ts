@@ -11,6 +11,7 @@ nobody  buyer  otherBuyer  seller  otherSeller  admin  route
 401     ok     404         ok      404          403    GET /orders/:id
 401     ok     404         ok      404          ok     GET /orders/:id/confirmation.pdf
 401     ok     404         ok      404          403    POST /orders/:id/decline
+401     ok     404         403     403          403    POST /orders/:id/reading
 401     ok     404         403     403          403    PUT /orders/:id/loads/:loadId/reading
 401     ok     404         403     403          403    DELETE /orders/:id/loads/:loadId/reading
 401     ok     404         403     403          403    POST /orders/:id/answer
@@ -66,6 +67,7 @@ export const examples: Record<string, Maker> = {
   'orders.addLoad': on(stage => stage.order('awaiting_delivery'), load),
   'orders.correctLoad': onLoad(load),
   'orders.removeLoad': onLoad(),
+  'orders.weighDelivery': on(stage => stage.order('delivered'), weighing),
   'orders.saveReading': onLoad(weighing),
   'orders.removeReading': onLoad(),
   'orders.disputeAsSeller': on(stage => stage.order('received'), { reason }),

@@ -1,6 +1,6 @@
 import type {
   DeliveryInput,
-  LoadEntry,
+  Load,
   LoadInput,
 } from '@kwian/core/contract/orders/loads';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +16,7 @@ import {
 
 interface Options extends WeighingRules {
   draftKey: string;
-  saved?: Partial<LoadEntry>;
+  saved?: Partial<Load>;
 }
 
 export interface WeighingForm extends SchemaForm<
@@ -38,7 +38,7 @@ export const toLoadInput = ({
 }: DeliveryInput): LoadInput => ({ ...input, netT: weighedT });
 
 export const toWeighingValues = (
-  saved: Partial<LoadEntry> = {},
+  saved: Partial<Load> = {},
 ): WeighingValues => ({
   entry: 'net',
   weighedT: String(saved.netT ?? ''),

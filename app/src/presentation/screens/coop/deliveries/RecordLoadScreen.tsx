@@ -13,10 +13,10 @@ import {
   toLoadInput,
   useWeighingForm,
 } from '../../../components/order/weighing/useWeighingForm';
+import { WeighingMerger } from '../../../components/order/weighing/WeighingMerger';
 import { useOnline } from '../../../hooks/connection/useOnline';
 import { useOrderCommand } from '../../../hooks/orders/useOrderCommand';
 import { LoadFields } from './components/LoadFields';
-import { LoadMerger } from './components/LoadMerger';
 
 function LoadForm({
   order,
@@ -74,7 +74,7 @@ function LoadForm({
           onPress={save}
         />
       </ScreenFooter>
-      {load && <LoadMerger form={form} load={load} />}
+      {load && <WeighingMerger form={form} saved={load} />}
     </>
   );
 }

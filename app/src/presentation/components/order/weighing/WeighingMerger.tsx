@@ -1,20 +1,17 @@
 import type { Load } from '@kwian/core/contract/orders/loads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EditMerger } from '../../../../components/form/EditMerger';
-import {
-  toWeighingValues,
-  type WeighingForm,
-} from '../../../../components/order/weighing/useWeighingForm';
-import { useFormat } from '../../../../i18n/useFormat';
+import { useFormat } from '../../../i18n/useFormat';
+import { EditMerger } from '../../form/EditMerger';
+import { toWeighingValues, type WeighingForm } from './useWeighingForm';
 
-/** Brings a colleague's correction of the same load into the form. */
-export function LoadMerger({
+/** Brings a colleague's correction of the same load or reading into the form. */
+export function WeighingMerger({
   form,
-  load,
+  saved,
 }: {
   form: WeighingForm;
-  load: Load;
+  saved?: Partial<Load>;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -22,7 +19,7 @@ export function LoadMerger({
     <EditMerger
       form={form}
       draftKey={form.options.draftKey}
-      saved={toWeighingValues(load)}
+      saved={toWeighingValues(saved)}
       fields={[
         {
           names: ['entry', 'weighedT', 'grossKg', 'tareKg'],
