@@ -67,7 +67,7 @@ test('A cooperative goes from its invitation to a delivery that the buyer confir
   await test.step('the run opens, and a bid shows without its bidder', async () => {
     await market.advanceTo('2027-02-03T10:00:00+07:00');
     await buyer.open('No bids yet');
-    await expect(buyerPhone.page.getByText('13.2%')).toBeVisible();
+    await expect(buyerPhone.page.getByText('This lot: 13.2%')).toBeVisible();
     await expect(
       buyerPhone.page.getByRole('button', { name: 'Photo 1 of 1' }),
     ).toBeVisible();

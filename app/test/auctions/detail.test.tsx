@@ -54,6 +54,21 @@ test('offline, nothing passes for live, bidding is off, and what was typed stays
   expect(screen.getByText('Raise to ฿15,750')).toBeEnabled();
 });
 
+test.each([
+  [true, 'Your phone is online, but the market is not answering.'],
+  [false, 'You cannot bid while offline.'],
+])(
+  'with no answer and hasNetwork %s, the bar says "%s"',
+  async (hasNetwork, text) => {
+    const app = await showAuction(openLot);
+
+    await settle(() => app.device.hasNetwork.setState(hasNetwork));
+    await app.setOnline(false);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
+
 test('after the phone has slept, prices are not live until the market has answered again', async () => {
   const app = await showAuction(openLot);
   await settle(() => focusManager.setFocused(false));

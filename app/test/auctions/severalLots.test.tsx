@@ -124,3 +124,22 @@ test('a tapped row shows its price and time at once, marked as not live', async 
   expect(screen.getByText('Closes in')).toBeOnTheScreen();
   expect(screen.getByText('Prices may be old')).toBeOnTheScreen();
 });
+
+test('the outcomes of several unanswered bids show one at a time', async () => {
+  const { app, lots, tapAlertOf } = await startTrading();
+  app.api.timeOut(auctionRoutes.bid);
+  app.api.answer(auctionRoutes.resolveBid, { bid: null });
+  for (const lot of [openLot, lots.paddy]) {
+    await tapAlertOf(lot);
+    await type('Price', '15,100');
+    await tap(bidButton());
+    await tap(confirmButton());
+  }
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /not placed \(1 of 2\)30 t at/,
+  );
+
+  await tap(screen.getByLabelText('Close'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/not placedLot 101/);
+});

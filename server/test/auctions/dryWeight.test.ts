@@ -16,6 +16,7 @@ const latex = await market.offer(seller, {
   symbolId: rubbers.find(({ weightBasis }) => weightBasis === 'dry')?.id,
   minPriceTHB: 58_000,
   durationMin: 10,
+  measurements: [{ parameter: 'drc', value: 34.5 }],
 });
 const standing = await market.bid(buyer, latex, 30, 58_000);
 await market.bid(rival, latex, 30, 58_100);
@@ -33,6 +34,15 @@ test.each([
   const params = { id: latex.id };
   const { message } = await buyer.refusal(auctionRoutes.bid, { params, body });
   expect(message).toContain(words);
+});
+
+test('a list row carries the lot’s DRC', async () => {
+  const { items } = await buyer.call(auctionRoutes.list, {
+    query: { commodity: 'rubber' },
+  });
+  expect(items).toMatchObject([
+    { keyMeasurement: { parameter: 'drc', value: 34.5, unit: '%' } },
+  ]);
 });
 
 test('totals keep dry tonnes apart, and at the close the winner is told that they changed', async () => {

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { getDetailAfter, withAutoBid } from '../../../test/auctionDetail';
 import type { BidTotals } from '../../contract/auctions/bids';
-import { checkHeadroom, previewAutoBid, previewBid } from './bidPreview';
+import { previewAutoBid, previewBid } from './bidPreview';
+import { checkHeadroom } from './headroom';
 
 describe('previewBid', () => {
   it('shows an extra bid that takes its tonnes from the buyer’s own', () => {

@@ -1,12 +1,7 @@
 import type { Auction, AuctionDetail } from '../../contract/auctions/auctions';
 import type { AutoBid, AutoBidRequest } from '../../contract/auctions/autoBids';
-import type {
-  BidRequest,
-  BidTotals,
-  Position,
-} from '../../contract/auctions/bids';
+import type { BidRequest, Position } from '../../contract/auctions/bids';
 import { Refusal } from '../../contract/common/refusal';
-import { auctionRefusals } from '../../contract/refusals/auctions';
 import type { PriceUnit } from '../../format/prices';
 import {
   kgToTonnes,
@@ -17,6 +12,7 @@ import {
 } from '../common/money';
 import { allocate, valueSatang, type Fill, type RankedBid } from './allocation';
 import {
+  getEntryPrice,
   judgeAutoBid,
   judgeBid,
   lowestPriceToWin,
@@ -30,6 +26,9 @@ import {
   getMaximumWarning,
   type PriceWarning,
 } from './priceWarning';
+
+/** Nobody wants to pay more on 49 t to gain 1. */
+const SUFFICIENT_SHARE = 0.9;
 
 export interface CommitmentPreview {
   /** What the server would say to this price and quantity, as the book stands. */
@@ -129,18 +128,22 @@ function previewExposure(
   };
 }
 
-/** The lowest price at which a bid of the reader's gets the whole of `qtyT`. */
-export const getNeededPrice = (
+/** The lowest price that gets `qtyT`, except for a last tenth that costs more than the entry price. */
+export function getNeededPrice(
   auction: AuctionDetail,
   qtyT: number,
   replacesBidId?: string,
-): number =>
-  lowestPriceToWin(
-    getTerms(auction),
-    toBook(auction),
-    tonnesToKg(qtyT),
-    findRaisedBid(auction, replacesBidId) ?? undefined,
+): number {
+  const terms = getTerms(auction);
+  const book = toBook(auction);
+  const raises = findRaisedBid(auction, replacesBidId) ?? undefined;
+  const getPrice = (share: number): number =>
+    lowestPriceToWin(terms, book, Math.ceil(tonnesToKg(qtyT) * share), raises);
+  return Math.min(
+    getPrice(1),
+    Math.max(getEntryPrice(terms, book), getPrice(SUFFICIENT_SHARE)),
   );
+}
 
 export function previewBid(
   auction: AuctionDetail,
@@ -219,25 +222,4 @@ export function previewAutoBid(
           getGoingPrice(auction),
         ),
   };
-}
-
-/** What the commitment leaves of the trading limit. Undefined without one. */
-export function getHeadroomAfter(
-  { addedExposureTHB }: CommitmentPreview,
-  totals: BidTotals | undefined,
-): number | undefined {
-  const headroomTHB = totals?.headroomTHB ?? null;
-  return headroomTHB === null ? undefined : headroomTHB - addedExposureTHB;
-}
-
-/** The server's refusal of a commitment that does not fit the trading limit. */
-export function checkHeadroom(
-  { addedExposureTHB }: CommitmentPreview,
-  totals: BidTotals | undefined,
-): Refusal | undefined {
-  const { headroomTHB = null, limitTHB = null } = totals ?? {};
-  if (headroomTHB === null || limitTHB === null) return undefined;
-  return addedExposureTHB > Math.max(0, headroomTHB)
-    ? auctionRefusals.over_limit(headroomTHB, limitTHB)
-    : undefined;
 }

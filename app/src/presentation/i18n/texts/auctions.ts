@@ -50,7 +50,6 @@ export const auctions = {
       en: 'Auctions that you bid in appear here.',
       th: 'การประมูลที่คุณเสนอราคาจะแสดงที่นี่',
     },
-    admin: { en: 'No auctions scheduled.', th: 'ยังไม่มีกำหนดการประมูล' },
     browse: { en: 'Browse symbols', th: 'ดูรายการสินค้า' },
   },
   totals: {
@@ -175,10 +174,6 @@ export const auctions = {
     cancelledMessage: {
       en: 'No bid counts and nothing is owed.',
       th: 'ทุกข้อเสนอเป็นโมฆะและไม่มียอดต้องชำระ',
-    },
-    missed: {
-      en: 'The market was unavailable while it was due to run.',
-      th: 'ระบบตลาดขัดข้องตลอดช่วงเวลาประมูล',
     },
     sold: { en: 'Sold', th: 'ขายได้' },
     soldOf: { en: '{{part}} of {{tonnes}}', th: '{{part}} จาก {{tonnes}}' },

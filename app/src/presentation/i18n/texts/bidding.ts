@@ -29,10 +29,6 @@ export const bidding = {
   addAnother: { en: 'Add a bid', th: 'เสนอซื้อเพิ่ม' },
   changeTo: { en: 'Change to {{price}}', th: 'เปลี่ยนเป็น {{price}}' },
   blocked: {
-    admin: {
-      en: 'Administrators can watch an auction but cannot bid.',
-      th: 'ผู้ดูแลตลาดดูการประมูลได้ แต่เสนอราคาไม่ได้',
-    },
     upcoming: { en: 'Bidding opens: {{time}}', th: 'เปิดให้เสนอราคา {{time}}' },
     offline: {
       en: 'You cannot bid while offline.',

@@ -17,7 +17,6 @@ import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { useObservable } from '../../../hooks/app/useObservable';
 import { useSentBids } from '../../../hooks/auctions/useSentBids';
 import { useUsdRate } from '../../../hooks/auctions/useUsdRate';
-import { useUser } from '../../../hooks/session/useUser';
 import type { Freshness } from '../../../store/AuctionFeed';
 import { isUnsettled } from '../../../store/SentBids';
 import { AutoBidButton } from './AutoBidButton';
@@ -58,11 +57,7 @@ export function BidBar({
   const placed = useObservable(useSentBids().state).lastPlaced[auction.id];
   // These two are requested here, so that the sheet opens complete.
   const thbPerUsd = useUsdRate();
-  const totals = useApiQuery(
-    bidRoutes.totals,
-    {},
-    { enabled: useUser().role === 'buyer' },
-  ).data;
+  const totals = useApiQuery(bidRoutes.totals, {}).data;
 
   const { lastQtyT } = sheet;
   const isRunning = !isFinished(auction.status);

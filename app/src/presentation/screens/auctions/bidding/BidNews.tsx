@@ -32,20 +32,24 @@ const TONES: Record<SentBid['status'], Tone> = {
   not_placed: 'danger',
 };
 
+interface SentBidNoticeProps {
+  bid: SentBid;
+  noticeCount: number;
+  omitsLot: boolean;
+}
+
 function SentBidNotice({
   bid,
   noticeCount,
-}: {
-  bid: SentBid;
-  noticeCount: number;
-}): ReactElement {
+  omitsLot,
+}: SentBidNoticeProps): ReactElement {
   const { t } = useTranslation();
   const sentBids = useSentBids();
-  const { title, body } = wordSentBid(
-    bid,
-    useFormat(),
-    usePriceUnit(bid.symbol).priceUnit,
-  );
+  const { priceUnit } = usePriceUnit(bid.symbol);
+  const { title, body } = wordSentBid(bid, useFormat(), {
+    priceUnit,
+    omitsLot,
+  });
 
   useEffect(() => {
     if (bid.status !== 'placed') return;
@@ -99,7 +103,11 @@ export const BidNews = memo(function BidNews({
   if (!isInFront || !bid) return null;
   return (
     <Stack aria-live="polite" style={style}>
-      <SentBidNotice bid={bid} noticeCount={bids.length} />
+      <SentBidNotice
+        bid={bid}
+        noticeCount={bids.length}
+        omitsLot={bid.auctionId === auctionId}
+      />
     </Stack>
   );
 });

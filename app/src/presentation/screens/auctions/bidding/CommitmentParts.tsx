@@ -1,10 +1,8 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type { BidTotals } from '@kwian/core/contract/auctions/bids';
 import { formatLotName, toLotFacts } from '@kwian/core/format/lotName';
-import {
-  getHeadroomAfter,
-  type CommitmentPreview,
-} from '@kwian/core/rules/auctions/bidPreview';
+import type { CommitmentPreview } from '@kwian/core/rules/auctions/bidPreview';
+import { getHeadroomAfter } from '@kwian/core/rules/auctions/headroom';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/display/AppText';

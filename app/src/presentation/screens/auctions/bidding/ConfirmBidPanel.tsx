@@ -90,8 +90,13 @@ export function ConfirmBidPanel({
     </>
   );
 
+  // Keyed, so that the double-tap shield returns when the market moves the buttons.
   return (
-    <SheetPanel {...heading} footer={footer}>
+    <SheetPanel
+      key={warning ? 'warning' : 'plain'}
+      {...heading}
+      footer={footer}
+    >
       {warning && (
         <PriceWarningNotice
           kind="bid"

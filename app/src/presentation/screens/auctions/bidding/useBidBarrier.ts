@@ -8,7 +8,6 @@ import { useOnline } from '../../../hooks/connection/useOnline';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useBiddingRefusal } from '../../../hooks/session/useBiddingRefusal';
 import { useProfile } from '../../../hooks/session/useProfile';
-import { useUser } from '../../../hooks/session/useUser';
 import { useFormat } from '../../../i18n/useFormat';
 import type { Freshness } from '../../../store/AuctionFeed';
 import type { Tone } from '../../../theme/colors';
@@ -26,11 +25,8 @@ export interface BidBarrier {
 
 function useStandingBarrier({ symbol }: Auction): BidBarrier | undefined {
   const { t } = useTranslation();
-  const { role } = useUser();
   const { data: profile } = useProfile();
   const refusal = useBiddingRefusal(symbol.commodity);
-  if (role !== 'buyer')
-    return { tone: 'neutral', message: t('bidding.blocked.admin') };
   if (profile === undefined)
     return {
       tone: 'neutral',

@@ -1,10 +1,8 @@
 import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import type { BidTotals } from '@kwian/core/contract/auctions/bids';
 import type { RefusalBody } from '@kwian/core/contract/common/refusal';
-import {
-  checkHeadroom,
-  type CommitmentPreview,
-} from '@kwian/core/rules/auctions/bidPreview';
+import type { CommitmentPreview } from '@kwian/core/rules/auctions/bidPreview';
+import { checkHeadroom } from '@kwian/core/rules/auctions/headroom';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/display/Callout';

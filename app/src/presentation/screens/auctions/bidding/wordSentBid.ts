@@ -1,4 +1,5 @@
 import { formatLotName } from '@kwian/core/format/lotName';
+import type { PriceUnit } from '@kwian/core/format/prices';
 import { formatRefusalCode } from '../../../components/auction/formatRefusalCode';
 import { formatAutoBidTerms } from '../../../components/auction/useStanding';
 import { getDefaultPriceUnit } from '../../../hooks/auctions/useQuoteFormat';
@@ -23,18 +24,30 @@ function formatFailure({ refusal, hadNetwork }: SentBid): string {
   );
 }
 
+const formatName = ({ lot, symbol }: SentBid, format: Format): string =>
+  lot
+    ? formatLotName(lot, format.language)
+    : format.join(format.localized(symbol.name), symbol.code);
+
+interface WordingOptions {
+  priceUnit?: PriceUnit;
+  /** For the lot's own screen, whose header names it. */
+  omitsLot?: boolean;
+}
+
 /** The body names the lot, then the terms and the time, then any reason. */
 export function wordSentBid(
   bid: SentBid,
   format: Format,
-  priceUnit = getDefaultPriceUnit(bid.symbol),
+  {
+    priceUnit = getDefaultPriceUnit(bid.symbol),
+    omitsLot,
+  }: WordingOptions = {},
 ): { title: string; body: string } {
-  const { kind, status, symbol, lot } = bid;
+  const { kind, status, symbol } = bid;
   const time = bid.refusal?.refusedAt ?? bid.sentAt;
   const lines = [
-    lot
-      ? formatLotName(lot, format.language)
-      : format.join(format.localized(symbol.name), symbol.code),
+    !omitsLot && formatName(bid, format),
     format.join(
       formatTerms(bid, lotFormatFor(symbol, format, priceUnit)),
       time && format.time(time, 'timeWithSeconds'),

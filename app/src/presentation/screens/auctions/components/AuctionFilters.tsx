@@ -3,7 +3,6 @@ import { COMMODITIES } from '@kwian/core/contract/common/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/controls/Chip';
-import { useUser } from '../../../hooks/session/useUser';
 
 export type AuctionFilter = Pick<
   AuctionQuery,
@@ -12,7 +11,7 @@ export type AuctionFilter = Pick<
 
 export const NO_FILTER: AuctionFilter = {};
 
-const BUYER_SWITCHES = ['mine', 'followed'] as const;
+const SWITCHES = ['mine', 'followed'] as const;
 
 interface AuctionFiltersProps {
   filter: AuctionFilter;
@@ -25,21 +24,19 @@ export function AuctionFilters({
   onChange,
 }: AuctionFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const isBuyer = useUser().role === 'buyer';
   return (
     <ChipRow>
-      {isBuyer &&
-        BUYER_SWITCHES.map(name => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={t(`auctions.filter.${name}`)}
-            selected={filter[name]}
-            onPress={() =>
-              onChange({ ...filter, [name]: filter[name] ? undefined : true })
-            }
-          />
-        ))}
+      {SWITCHES.map(name => (
+        <Chip
+          key={name}
+          role="checkbox"
+          label={t(`auctions.filter.${name}`)}
+          selected={filter[name]}
+          onPress={() =>
+            onChange({ ...filter, [name]: filter[name] ? undefined : true })
+          }
+        />
+      ))}
       {COMMODITIES.map(commodity => (
         <Chip
           key={commodity}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { BidLadder } from '../../../components/auction/BidLadder';
 import { AppText } from '../../../components/display/AppText';
 import { Section } from '../../../components/layout/Section';
-import { useUser } from '../../../hooks/session/useUser';
 import { OwnAttempts } from './OwnAttempts';
 
 export function BidHistory({
@@ -13,7 +12,6 @@ export function BidHistory({
   auction: AuctionDetail;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const isBuyer = useUser().role === 'buyer';
   // The ladder is the costly part of a redraw, so it gives way to typing and taps.
   const deferredAuction = useDeferredValue(auction);
   if (auction.status === 'scheduled' || auction.status === 'cancelled')
@@ -28,7 +26,7 @@ export function BidHistory({
       }
     >
       <BidLadder auction={deferredAuction} />
-      {isBuyer && <OwnAttempts auctionId={auction.id} goods={auction.symbol} />}
+      <OwnAttempts auctionId={auction.id} goods={auction.symbol} />
     </Section>
   );
 }

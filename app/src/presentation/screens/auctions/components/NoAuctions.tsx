@@ -4,7 +4,6 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useUser } from '../../../hooks/session/useUser';
 import type { AuctionFilter } from './AuctionFilters';
 
 interface NoAuctionsProps {
@@ -20,7 +19,6 @@ export function NoAuctions({
 }: NoAuctionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unfiltered = useUser().role === 'admin' ? 'admin' : 'all';
   const showAll = { label: t('auctions.filter.clear'), onPress: onClear };
   const browse = {
     label: t('auctions.empty.browse'),
@@ -37,7 +35,7 @@ export function NoAuctions({
   return (
     <EmptyState
       icon={Gavel}
-      message={t(`auctions.empty.${filter.mine ? 'mine' : unfiltered}`)}
+      message={t(`auctions.empty.${filter.mine ? 'mine' : 'all'}`)}
       action={filter.mine || filter.commodity ? showAll : browse}
     />
   );

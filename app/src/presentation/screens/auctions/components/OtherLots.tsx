@@ -25,7 +25,6 @@ import { Row } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
 import { useIsLinked } from '../../../hooks/connection/useIsLinked';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
-import { useUser } from '../../../hooks/session/useUser';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles, useTheme } from '../../../theme/theme';
 
@@ -115,12 +114,7 @@ export const OtherLots = memo(function OtherLots({
 }: {
   besidesId: string;
 }): ReactElement | null {
-  const enabled = useUser().role === 'buyer';
-  const { data } = useApiQuery(
-    auctionRoutes.list,
-    { query: MY_LOTS },
-    { enabled },
-  );
+  const { data } = useApiQuery(auctionRoutes.list, { query: MY_LOTS });
   const endedAfterMs = useServerNow(MINUTE_MS) - RESULT_KEPT_MS;
   const others = useMemo(
     () =>

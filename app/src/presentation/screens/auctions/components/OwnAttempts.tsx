@@ -37,7 +37,7 @@ function AttemptRow({
       </AppText>
       <AppText variant="caption" color={code === null ? 'muted' : 'danger'}>
         {format.join(
-          format.time(createdAt, 'timeWithSeconds'),
+          `${format.time(createdAt, 'day')} ${format.time(createdAt, 'timeWithSeconds')}`,
           code === null
             ? t('bidding.outcome.attempts.accepted')
             : formatRefusalCode(code),

@@ -34,14 +34,14 @@ export const MARKET_TERMS: Clause[] = [
     heading: { en: 'Outbidding', th: 'การแซงราคา' },
     body: {
       en: 'A bid that displaces another must be at least one tick above the highest bid. Where the lot says so, one tick above the lowest winning bid is enough.',
-      th: 'การแซงข้อเสนออื่นต้องเสนอสูงกว่าราคาสูงสุดอย่างน้อยหนึ่งช่วงราคา เว้นแต่ล็อตนั้นระบุว่าเสนอสูงกว่าราคาต่ำสุดที่ชนะอยู่หนึ่งช่วงราคาก็พอ',
+      th: 'การแซงข้อเสนออื่นต้องเสนอสูงกว่าราคาสูงสุดอย่างน้อยหนึ่งขั้นของการเพิ่มราคา เว้นแต่ล็อตนั้นระบุว่าเสนอสูงกว่าราคาต่ำสุดที่ชนะอยู่หนึ่งขั้นของการเพิ่มราคาก็พอ',
     },
   },
   {
     heading: { en: 'Automatic bids', th: 'การเสนอราคาอัตโนมัติ' },
     body: {
       en: 'The market bids for you up to your maximum, which stays secret until the close. These bids bind you as your own do, and stopping takes none back. Automatic bids made together count as simultaneous, which makes three exceptions:\n• They may be less than a tick apart.\n• At one price they rank by the higher maximum and then the earlier set, after older bids and before the bid that set them off.\n• One may be recorded though it wins nothing.',
-      th: 'ตลาดจะเสนอราคาแทนคุณจนถึงราคาสูงสุดที่ตั้งไว้ ซึ่งเป็นความลับจนปิดประมูล ราคาเหล่านี้ผูกพันเหมือนคุณเสนอเอง และการหยุดไม่ถอนราคาที่เสนอไปแล้ว ราคาอัตโนมัติที่เกิดในคราวเดียวกันถือว่าเสนอพร้อมกัน จึงมีข้อยกเว้นสามข้อ\n• อาจห่างกันไม่ถึงหนึ่งช่วงราคา\n• หากราคาเท่ากันจะเรียงตามราคาสูงสุดที่ตั้งไว้แล้วตามผู้ตั้งก่อน โดยอยู่หลังข้อเสนอเดิมและก่อนข้อเสนอที่ทำให้เกิดการเสนออัตโนมัตินั้น\n• อาจถูกบันทึกแม้ไม่ชนะเลย',
+      th: 'ตลาดจะเสนอราคาแทนคุณจนถึงราคาสูงสุดที่ตั้งไว้ ซึ่งเป็นความลับจนปิดประมูล ราคาเหล่านี้ผูกพันเหมือนคุณเสนอเอง และการหยุดไม่ถอนราคาที่เสนอไปแล้ว ราคาอัตโนมัติที่เกิดในคราวเดียวกันถือว่าเสนอพร้อมกัน จึงมีข้อยกเว้นสามข้อ\n• อาจห่างกันไม่ถึงหนึ่งขั้นของการเพิ่มราคา\n• หากราคาเท่ากันจะเรียงตามราคาสูงสุดที่ตั้งไว้แล้วตามผู้ตั้งก่อน โดยอยู่หลังข้อเสนอเดิมและก่อนข้อเสนอที่ทำให้เกิดการเสนออัตโนมัตินั้น\n• อาจถูกบันทึกแม้ไม่ชนะเลย',
     },
   },
   {

@@ -1,6 +1,7 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { toIso } from '@kwian/core/format/time';
+import { findKeyMeasurement } from '@kwian/core/rules/auctions/keyMeasurement';
 import { deliveryDeadlineMs } from '@kwian/core/rules/orders/orderStates';
 import type { ReactElement } from 'react';
 import { AuctionCard } from '../../../../components/auction/AuctionCard';
@@ -31,7 +32,7 @@ const UNPUBLISHED = {
 
 /** The offer, or its first run, on the very card that buyers get in their list. */
 export function OfferPreview({
-  offer: { symbol, terms },
+  offer: { symbol, terms, lot },
   run,
 }: {
   offer: Offer;
@@ -41,7 +42,7 @@ export function OfferPreview({
     cooperativeRoutes.mine,
     {},
   );
-  if (!cooperative || !run) return isFetching ? <Bone height={180} /> : null;
+  if (!cooperative || !run) return isFetching ? <Bone height={112} /> : null;
   return (
     <AuctionCard
       auction={{
@@ -52,6 +53,7 @@ export function OfferPreview({
         endsAt: run.endsAt,
         deliverBy: toIso(deliveryDeadlineMs(Date.parse(run.endsAt))),
         symbol,
+        keyMeasurement: findKeyMeasurement(lot.measurements, symbol.limits),
         cooperative,
         cooperativeId: cooperative.id,
       }}

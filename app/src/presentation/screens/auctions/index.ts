@@ -1,3 +1,0 @@
-import { AuctionDetailScreen } from './AuctionDetailScreen';
-
-export const auctionScreens = { AuctionDetail: AuctionDetailScreen };
