@@ -8,10 +8,10 @@ import type {
   ServerToClientEvents,
 } from '@kwian/core/contract/events';
 import { authRoutes } from '@kwian/core/contract/members/auth';
+import { getRetryDelayMs } from '@kwian/core/rules/common/reconnection';
 import { waitFor } from '@testing-library/react-native';
 import { Server } from 'socket.io';
 import { createServices } from '../../src/data/createServices';
-import { getRetryDelayMs } from '../../src/domain/reconnection';
 import { FakeDevice } from '../support/FakeDevice';
 import { fromNow, sampleSession } from '../support/fixtures';
 

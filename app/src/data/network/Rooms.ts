@@ -1,6 +1,6 @@
 import type { Acknowledgement } from '@kwian/core/contract/events';
+import { getRetryDelayMs } from '@kwian/core/rules/common/reconnection';
 import type { Unsubscribe } from '../../domain/device';
-import { getRetryDelayMs } from '../../domain/reconnection';
 import type { MarketSocket } from './marketSocket';
 
 export interface RoomRequests {

@@ -1,8 +1,8 @@
 import type { Session as Grant } from '@kwian/core/contract/members/auth';
 import { SECOND_MS } from '@kwian/core/limits';
+import { getRetryDelayMs } from '@kwian/core/rules/common/reconnection';
 import { createStore } from 'zustand/vanilla';
 import type { Connection } from '../../domain/realtime';
-import { getRetryDelayMs } from '../../domain/reconnection';
 import type { TokenSession } from '../session/TokenSession';
 import type { MarketSocket } from './marketSocket';
 

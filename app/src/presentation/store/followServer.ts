@@ -17,10 +17,10 @@ import {
   applyQuote,
 } from '@kwian/core/rules/auctions/auctionLists';
 import { applyOwnUpdate } from '@kwian/core/rules/auctions/liveAuction';
+import { getBackgroundRefetchDelayMs } from '@kwian/core/rules/common/reconnection';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../domain/device';
 import type { Realtime } from '../../domain/realtime';
-import { getBackgroundRefetchDelayMs } from '../../domain/reconnection';
 import { updateAuctionLists, updateListPrices } from './auctionListCache';
 import { foldIntoQueries } from './foldIntoQueries';
 import {

@@ -9,7 +9,7 @@ export function useUsdRate(): number | null {
   const { data: rate } = useApiQuery(
     rateRoutes.get,
     {},
-    { notFoundAsNull: true, staleTime: 10 * MINUTE_MS },
+    { notFoundAsNull: true, staleTime: 10 * MINUTE_MS, isBackground: true },
   );
   return useServerTime(nowMs =>
     rate && isRateCurrent(rate, nowMs) ? rate.thbPerUsd : null,

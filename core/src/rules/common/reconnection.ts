@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@kwian/core/limits';
+import { SECOND_MS } from '../../limits';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 8 * SECOND_MS;
