@@ -116,6 +116,7 @@ test.each([
   ['สาขาที่ 00002 (ขอนแก่น)', '00002'],
   ['สาขาที่ออกใบกำกับภาษี: 00003', '00003'],
   ['Branch No. 3', '00003'],
+  ['000 15', '00015'],
 ])('the branch %s is read as %s', (typed, expected) => {
   expect(branchNumber.parse(typed)).toBe(expected);
 });
@@ -127,6 +128,9 @@ test.each([
   'สาขา',
   'สำนักงานใหญ่ 00001',
   '()',
+  '1.5',
+  '1 5',
+  'สาขาที่ 1-5',
 ])('the branch %s has no certain number', typed => {
   expect(() => parseOrRefuse(branchNumber, typed)).toThrow('5 digits');
 });

@@ -45,6 +45,8 @@ const NUMBERED_BRANCH =
   /^(?:(?:เลขที่|รหัส)?สาขา(?:ลำดับ|เลข)?(?:ที่)?(?:ออกใบกำกับภาษี(?:คือ)?(?:สาขาที่)?)?|branch(?:no|number|code|id)?)(\d+$|\d{5}(?=\D+$))/;
 /** Five digits with a leading zero, unlike a postcode, are the number whatever words surround them, as in "สาขาขอนแก่น (00002)". */
 const FIVE_DIGITS_IN_WORDS = /^(\D*)(0\d{4})(\D*)$/;
+/** These are never padded, because "1.5" and "1-5" do not mean branch 15. */
+const SEPARATED_DIGITS = new RegExp(`\\d${SEPARATORS.source}+\\d`, 'u');
 
 /** A figure in a branch's name, as in "สาขาพระราม 2", is not its number. */
 function readBranchDigits(typed: string): string {
@@ -57,8 +59,13 @@ function readBranchDigits(typed: string): string {
 }
 
 /** Five digits, or the branch as an invoice prints it; 00000 is the head office. */
-export const branchNumber = typedDigits
-  .overwrite(typed => readBranchDigits(typed).padStart(BRANCH_DIGITS, '0'))
+export const branchNumber = typedText
+  .overwrite(typed => {
+    const digits = readBranchDigits(removeSeparators(typed));
+    return SEPARATED_DIGITS.test(typed)
+      ? digits
+      : digits.padStart(BRANCH_DIGITS, '0');
+  })
   .refine(
     digits => /^\d{5}$/.test(digits),
     saying({
