@@ -42,13 +42,20 @@ it('offers to record a short delivery as one load of several', async () => {
   expect(app.visits).toEqual(['back']);
 });
 
-it('does not deliver a load whose answer was lost, also after the sheet is reopened', async () => {
+it('does not deliver a load whose answer was lost, also after a restart', async () => {
   const app = await openDelivery();
   app.api.timeOut(orderRoutes.addLoad);
   await type('Weighed tonnes', '10');
   await tap('Confirm delivery', 'Only record this load');
-  await tap('Cancel', 'Confirm delivery');
+  screen.unmount();
+
+  const restarted = await openDelivery(app.device);
+  await tap('Confirm delivery');
   expect(screen.getByRole('button', { name: 'Yes, delivered' })).toBeDisabled();
+  await tap('Only record this load');
+  expect(restarted.api.callsTo(orderRoutes.addLoad)).toEqual(
+    app.api.callsTo(orderRoutes.addLoad),
+  );
 });
 
 it('keeps a failed delivery open when a colleague marks the order meanwhile', async () => {
@@ -70,8 +77,8 @@ it('keeps a failed delivery open when a colleague marks the order meanwhile', as
 });
 
 describe('a load', () => {
-  async function openLoad() {
-    const app = sellerApp();
+  async function openLoad(device?: FakeDevice) {
+    const app = sellerApp({ device });
     app.api.answer(orderRoutes.get, order);
     app.api.answer(orderRoutes.addLoad, order);
     await app.show(<RecordLoadScreen route={route} />);
@@ -117,6 +124,22 @@ describe('a load', () => {
     expect(app.api.callsTo(orderRoutes.correctLoad)).toMatchObject([
       { body: { netT: 30.1, transportReference: '81-2345', revision: 2 } },
     ]);
+  });
+
+  it('is a new one, though of the same weight, once its unanswered draft is discarded', async () => {
+    const app = await openLoad();
+    app.api.timeOut(orderRoutes.addLoad);
+    await type('Weighed tonnes', '10');
+    await tap('Save load');
+    screen.unmount();
+
+    const restarted = await openLoad(app.device);
+    await tap(/^Discard/);
+    await type('Weighed tonnes', '10');
+    await tap('Save load');
+    const [first] = app.api.callsTo(orderRoutes.addLoad);
+    const [second] = restarted.api.callsTo(orderRoutes.addLoad);
+    expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
   });
 
   it('is resent with its key after a lost answer, though the order shows it by then', async () => {

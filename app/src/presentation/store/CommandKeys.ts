@@ -11,7 +11,7 @@ import { newIdempotencyKey } from '../hooks/api/newIdempotencyKey';
 /** A later tap on a button such as Pause is a new command, not a retry. */
 const BODILESS_KEY_LIFETIME_MS = 10 * MINUTE_MS;
 
-interface OpenKey {
+export interface OpenKey {
   readonly routeName: string;
   readonly key: string;
   readonly expiresAtMs: number;
@@ -28,11 +28,16 @@ const getSlot = (route: Route, params: Params): string =>
     ? fillPath(route, params)
     : [route.area, ...Object.values(params)].join('/');
 
+/** The store's entry for the keys of one draft's commands or, without `draftKey`, of all others. */
+export const getKeysEntryName = (draftKey?: string): string =>
+  draftKey ? `commandKeys:${draftKey}` : 'commandKeys';
+
 /** The Idempotency-Keys of commands that have not succeeded yet, stored beside the drafts. */
 export class CommandKeys {
   constructor(
     private readonly store: StoreApi<Record<string, unknown>>,
     private readonly clock: ServerClock,
+    private readonly draftKey?: string,
   ) {}
 
   /** Resolves to the key of the command's earlier attempt, or to a new one once it is stored. */
@@ -62,7 +67,8 @@ export class CommandKeys {
   }
 
   private readKeys(): Map<string, OpenKey> {
-    const { commandKeys = {} } = this.store.getState();
+    const commandKeys =
+      this.store.getState()[getKeysEntryName(this.draftKey)] ?? {};
     return new Map(
       Object.entries(commandKeys as Record<string, OpenKey>).filter(
         ([, { expiresAtMs }]) => expiresAtMs > this.clock.now(),
@@ -73,7 +79,7 @@ export class CommandKeys {
   /** A phone whose storage is full can still send commands, with the keys in memory. */
   private async writeKeys(openKeys: Map<string, OpenKey>): Promise<void> {
     const stored: unknown = this.store.setState({
-      commandKeys: Object.fromEntries(openKeys),
+      [getKeysEntryName(this.draftKey)]: Object.fromEntries(openKeys),
     });
     await Promise.allSettled([stored]);
   }

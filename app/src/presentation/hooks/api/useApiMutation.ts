@@ -16,6 +16,8 @@ import { useServices } from '../app/useServices';
 import { useSendCommand } from './useSendCommand';
 
 interface Options<R extends Route> {
+  /** Discarding this draft ends the command's retries, so that equal values are then a new command. */
+  draftKey?: string;
   /** Runs even if the screen has closed meanwhile. The command is pending until it settles. */
   onSuccess?: (answer: RouteOutput<R>, input: RouteInput<R>) => unknown;
 }
@@ -39,10 +41,10 @@ export type ApiMutation<R extends Route> = Omit<
  */
 export function useApiMutation<R extends Route>(
   route: R,
-  { onSuccess }: Options<R> = {},
+  { draftKey, onSuccess }: Options<R> = {},
 ): ApiMutation<R> {
   const { realtime } = useServices();
-  const sendCommand = useSendCommand();
+  const sendCommand = useSendCommand(draftKey);
   const client = useQueryClient();
   const mutation = useMutation({
     mutationFn: (input: RouteInput<R>) => sendCommand(route, input),

@@ -16,9 +16,14 @@ import {
   EarlierAttemptApplied,
   OutcomeUnknown,
 } from '../../../domain/commandErrors';
-import { CommandKeys } from '../../store/CommandKeys';
+import {
+  CommandKeys,
+  getKeysEntryName,
+  type OpenKey,
+} from '../../store/CommandKeys';
 import { DraftContext } from '../../store/draftStore';
 import { useServices } from '../app/useServices';
+import { useDraft } from '../session/useDraft';
 
 const hasCode = (error: unknown, code: string): boolean =>
   error instanceof Refused && error.body.code === code;
@@ -61,15 +66,23 @@ function createSender(api: Api, keys: CommandKeys): Api['call'] {
 }
 
 /** `api.call` for commands: adds an Idempotency-Key, unless the input has its own. */
-export function useSendCommand(): Api['call'] {
+export function useSendCommand(draftKey?: string): Api['call'] {
   const { api, clock } = useServices();
   const drafts = use(DraftContext);
   // Before sign-in nothing is stored, so the keys last as long as the screen.
   const [send] = useState(() =>
     createSender(
       api,
-      new CommandKeys(drafts ?? createStore(() => ({})), clock),
+      new CommandKeys(drafts ?? createStore(() => ({})), clock, draftKey),
     ),
   );
   return send;
+}
+
+/** Whether the draft has been sent to `route` without a known success, also before a restart. */
+export function useWasDraftSent(draftKey: string, route: Route): boolean {
+  const { draft: openKeys = {} } = useDraft<Record<string, OpenKey>>(
+    getKeysEntryName(draftKey),
+  );
+  return Object.values(openKeys).some(key => key.routeName === route.name);
 }

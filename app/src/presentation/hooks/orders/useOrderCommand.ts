@@ -13,9 +13,11 @@ type OrderCommand = Route & { response: typeof orderDetailSchema };
 /** Shows the changed order at once, so that on a slow link its old buttons are not offered again. */
 export function useOrderCommand<R extends OrderCommand>(
   route: R,
+  draftKey?: string,
 ): ApiMutation<R> {
   const client = useQueryClient();
   return useApiMutation(route, {
+    draftKey,
     onSuccess: answer => {
       const order = answer as OrderDetail;
       client.setQueryData(

@@ -1,5 +1,6 @@
 import { use, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { getKeysEntryName } from '../../store/CommandKeys';
 import { DraftContext } from '../../store/draftStore';
 
 interface Draft<Value> {
@@ -16,7 +17,11 @@ export function useDraft<Value>(name: string): Draft<Value> {
   const actions = useMemo(
     () => ({
       saveDraft: (value: Value): void => void store.setState({ [name]: value }),
-      discardDraft: (): void => void store.setState({ [name]: undefined }),
+      discardDraft: (): void =>
+        void store.setState({
+          [name]: undefined,
+          [getKeysEntryName(name)]: undefined,
+        }),
     }),
     [store, name],
   );

@@ -39,6 +39,10 @@ export const orderDelivery = {
     en: 'Your figures were not saved. Are they of another truck?',
     th: 'ยังไม่ได้บันทึกตัวเลขของคุณ เป็นของรถอีกเที่ยวใช่ไหม',
   },
+  maybeSaved: {
+    en: 'This load may be saved already. Record it again first: it will count only once.',
+    th: 'เที่ยวนี้อาจบันทึกไปแล้ว กรุณากดบันทึกอีกครั้งก่อน รายการจะไม่ซ้ำ',
+  },
   saveAsLoad: { en: 'Only record this load', th: 'บันทึกเฉพาะเที่ยวนี้' },
   load: {
     named: { en: 'Load {{number}}', th: 'เที่ยวที่ {{number}}' },

@@ -1,24 +1,18 @@
 import type { DeliveryInput } from '@kwian/core/contract/orders/loads';
-import {
-  orderRoutes,
-  type OrderDetail,
-} from '@kwian/core/contract/orders/orders';
+import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OutcomeUnknown } from '../../../../domain/commandErrors';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { ScreenBody, ScreenFooter } from '../../../components/layout/Screen';
 import { OrderScreen } from '../../../components/order/OrderScreen';
 import { useWeighingForm } from '../../../components/order/weighing/useWeighingForm';
-import { useOrderCommand } from '../../../hooks/orders/useOrderCommand';
 import { DeliverySheet } from './components/DeliverySheet';
 import { LoadFields } from './components/LoadFields';
 
 function DeliveryForm({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const [checked, setChecked] = useState<DeliveryInput | null>(null);
-  const addLoad = useOrderCommand(orderRoutes.addLoad);
   const form = useWeighingForm({
     order,
     draftKey: `delivery:${order.id}`,
@@ -27,8 +21,6 @@ function DeliveryForm({ order }: { order: OrderDetail }): ReactElement {
 
   function keepEditing(): void {
     setChecked(null);
-    if (addLoad.error && !(addLoad.error instanceof OutcomeUnknown))
-      addLoad.reset();
     // Nothing was sent, so the form counts as unsaved again.
     form.reset(undefined, { keepValues: true, keepDirty: true });
   }
@@ -57,7 +49,7 @@ function DeliveryForm({ order }: { order: OrderDetail }): ReactElement {
         <DeliverySheet
           order={order}
           delivery={checked}
-          addLoad={addLoad}
+          draftKey={form.options.draftKey}
           onSaved={form.close}
           onClose={keepEditing}
         />

@@ -27,15 +27,16 @@ function LoadForm({
 }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const add = useOrderCommand(orderRoutes.addLoad);
+  const { id } = order;
+  const draftKey = `load:${id}:${loadId ?? 'new'}`;
+  const add = useOrderCommand(orderRoutes.addLoad, draftKey);
   const correct = useOrderCommand(orderRoutes.correctLoad);
   const remove = useOrderCommand(orderRoutes.removeLoad);
-  const { id } = order;
   const load = order.loads.find(each => each.id === loadId);
   const form = useWeighingForm({
     order,
     loadId,
-    draftKey: `load:${id}:${loadId ?? 'new'}`,
+    draftKey,
     saved: load,
   });
 

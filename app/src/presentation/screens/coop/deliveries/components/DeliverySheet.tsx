@@ -11,21 +11,19 @@ import { previewDeliveredKg } from '@kwian/core/rules/orders/weighing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusedWith } from '../../../../../domain/api';
-import { OutcomeUnknown } from '../../../../../domain/commandErrors';
 import { Button } from '../../../../components/controls/Button';
 import { Callout } from '../../../../components/display/Callout';
 import { toLoadInput } from '../../../../components/order/weighing/useWeighingForm';
 import { WeightRows } from '../../../../components/order/WeightRows';
 import { ConfirmSheet } from '../../../../components/overlays/ConfirmSheet';
-import type { ApiMutation } from '../../../../hooks/api/useApiMutation';
+import { useWasDraftSent } from '../../../../hooks/api/useSendCommand';
 import { useOnline } from '../../../../hooks/connection/useOnline';
 import { useOrderCommand } from '../../../../hooks/orders/useOrderCommand';
 
 interface DeliverySheetProps {
   order: OrderDetail;
   delivery: DeliveryInput;
-  /** The form's, so that a lost answer is still known when the sheet is reopened. */
-  addLoad: ApiMutation<typeof orderRoutes.addLoad>;
+  draftKey: string;
   onSaved: () => void;
   onClose: () => void;
 }
@@ -42,15 +40,18 @@ const getTotalT = (
 export function DeliverySheet({
   order,
   delivery,
-  addLoad,
+  draftKey,
   onSaved,
   onClose,
 }: DeliverySheetProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const deliver = useOrderCommand(orderRoutes.deliver);
+  const deliver = useOrderCommand(orderRoutes.deliver, draftKey);
+  const addLoad = useOrderCommand(orderRoutes.addLoad, draftKey);
+  const wasDeliverySent = useWasDraftSent(draftKey, orderRoutes.deliver);
   const hasLoad = delivery.weighedT !== undefined;
-  const isLoadUnanswered = hasLoad && addLoad.error instanceof OutcomeUnknown;
+  const isLoadUnanswered =
+    useWasDraftSent(draftKey, orderRoutes.addLoad) && hasLoad;
   // Fixed, or a load whose answer was lost would be counted twice.
   const [totalT] = useState(() =>
     isLoadUnanswered ? null : getTotalT(order, delivery),
@@ -64,9 +65,9 @@ export function DeliverySheet({
   const canSaveAsLoad =
     hasLoad &&
     (isLoadUnanswered ||
-      addLoad.isPending ||
       wasOvertaken ||
-      (isShort && !deliver.error && isDeliveryDue(order.state)));
+      (isShort && !wasDeliverySent && isDeliveryDue(order.state)));
+  const loadPrompt = isShort ? 'moreToCome' : 'maybeSaved';
 
   return (
     <ConfirmSheet
@@ -85,9 +86,7 @@ export function DeliverySheet({
         <Callout
           tone="warning"
           message={t(
-            wasOvertaken
-              ? 'orders.delivery.notSaved'
-              : 'orders.delivery.moreToCome',
+            `orders.delivery.${wasOvertaken ? 'notSaved' : loadPrompt}`,
           )}
         >
           <Button
