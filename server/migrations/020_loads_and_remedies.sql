@@ -139,6 +139,9 @@ CREATE INDEX disputes_by_outcome ON disputes (outcome);
 CREATE INDEX disputes_by_order ON disputes (order_id);
 CREATE UNIQUE INDEX disputes_open ON disputes (order_id) WHERE outcome = 'open';
 
+UPDATE orders SET final_kg = 0, final_satang = 0
+WHERE delivered_at IS NULL AND id IN (SELECT order_id FROM disputes WHERE outcome = 'buyer');
+
 -- Unconfirmed deliveries are counted by the job that reminds their buyers.
 UPDATE orders AS o
 SET delivery_result = CASE

@@ -50,6 +50,12 @@ it('does not end an undelivered order by default', async () => {
   expect(app.api.callsTo(disputeRoutes.resolve)).toEqual([]);
 });
 
+it('says that an undelivered order ends at nothing if the buyer wins', async () => {
+  await openDecision();
+  await tap('Buyer');
+  expect(screen.getByText('The order ends as it stands, at ฿0')).toBeTruthy();
+});
+
 it('reads a new deadline as the end of its Bangkok day', () => {
   const remedy = { kind: 'extend', amountTHB: '', deliverBy: '2027-02-08' };
   expect(decisionForm.parse({ outcome: 'buyer', remedy }).remedy).toEqual({

@@ -20,16 +20,18 @@ INSERT INTO orders (number, id, state, weighed_kg, bid_id, auction_id, buyer_id,
   price_thb, total_satang, created_at, deliver_by, buyer_company, delivery_photos, transport_reference)
 SELECT *, column2, 'lot', 'buyer', 'coop', 30000, 30000, 50000, 150000000, 100, 500, 'Old Mill', '["/uploads/a"]', '0004512'
 FROM (VALUES (1, 'weighed', 'received', 29980), (2, 'short', 'received', 10000), (3, 'unweighed', 'delivered', NULL),
-  (4, 'lost', 'resolved', 30000), (5, 'late', 'delivered', 30000));
+  (4, 'lost', 'resolved', 30000), (5, 'late', 'delivered', 30000), (6, 'undelivered', 'resolved', NULL));
 
 INSERT INTO order_moves VALUES
   (1, 'delivered', 200, 'seller'), (1, 'received', 300, 'buyer'),
   (2, 'delivered', 200, 'seller'), (2, 'received', 300, 'buyer'),
   (3, 'delivered', 200, 'seller'),
   (4, 'delivered', 200, 'seller'), (4, 'disputed', 200, 'buyer'), (4, 'resolved', 400, 'admin'),
-  (5, 'late', 500, NULL), (5, 'delivered', 600, 'seller');
+  (5, 'late', 500, NULL), (5, 'delivered', 600, 'seller'),
+  (6, 'late', 500, NULL), (6, 'disputed', 600, 'buyer'), (6, 'resolved', 700, 'admin');
 
 INSERT INTO disputes (id, order_id, reason, photo_urls, created_at, answer, answered_at, outcome, note)
-VALUES ('dispute', 'lost', 'Nothing ever arrived', '[]', 200, 'It was sent', 300, 'buyer', 'The sale is void');
+VALUES ('dispute', 'lost', 'Nothing ever arrived', '[]', 200, 'It was sent', 300, 'buyer', 'The sale is void'),
+  ('unanswered', 'undelivered', 'No truck came', '[]', 600, NULL, NULL, 'buyer', NULL);
 
 INSERT INTO delivery_records VALUES ('coop', 4, 5);

@@ -88,7 +88,7 @@ it('keeps a dispute, and adds its answer to the timeline', () => {
   ]);
 });
 
-it.each(['weighed', 'short', 'unweighed', 'lost', 'late'])(
+it.each(['weighed', 'short', 'unweighed', 'lost', 'late', 'undelivered'])(
   'counts the %s order as the rule does',
   id => {
     expect(findOrder(context, id).delivery_result).toBe(
@@ -97,6 +97,14 @@ it.each(['weighed', 'short', 'unweighed', 'lost', 'late'])(
   },
 );
 
+it('values an undelivered order that the buyer won at nothing', () => {
+  const storedSatang = db
+    .prepare("SELECT final_satang FROM orders WHERE id = 'undelivered'")
+    .pluck()
+    .get();
+  expect([storedSatang, read('undelivered').finalValueTHB]).toEqual([0, 0]);
+});
+
 it('recounts the on-time record', () => {
-  expect(deliveryRecord(context, 'coop')).toEqual({ onTime: 1, total: 4 });
+  expect(deliveryRecord(context, 'coop')).toEqual({ onTime: 1, total: 5 });
 });

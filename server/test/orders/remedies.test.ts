@@ -108,6 +108,20 @@ describe('a decision', () => {
     );
   });
 
+  it.each([
+    ['buyer', 0],
+    ['seller', 480_000],
+  ] as const)(
+    'for the %s ends an undelivered order at ฿%i',
+    async (outcome, expectedTHB) => {
+      const order = await scene.orderIn('late');
+      await scene.attempt(order, 'disputed');
+      expect((await scene.decide(order, { outcome })).finalValueTHB).toBe(
+        expectedTHB,
+      );
+    },
+  );
+
   it("reduces the order's value, but never below zero", async () => {
     const order = await scene.orderIn('disputed');
     const reduce = amountTHB =>

@@ -5,7 +5,7 @@ import { orderRefusals } from '../../contract/refusals/orders';
 import { DAY_MS } from '../../limits';
 import { bahtToSatang, satangToBaht } from '../common/money';
 import { isFinished, type Side } from './orderStates';
-import { getFinalSatang } from './orderValue';
+import { previewFinalSatang } from './orderValue';
 
 const SELLER_DISPUTE_DAYS = 30;
 const MAX_EXTENSION_DAYS = 90;
@@ -67,7 +67,7 @@ export function getRemedyRefusal(
     case 'cancel':
       return undefined;
     case 'reduce': {
-      const valueSatang = getFinalSatang({ ...order, state: 'resolved' });
+      const valueSatang = previewFinalSatang(order);
       return bahtToSatang(remedy.amountTHB) > valueSatang
         ? orderRefusals.reduction_too_large(satangToBaht(valueSatang))
         : undefined;

@@ -18,6 +18,7 @@ export class ModelOrder {
   deliveredAt?: number;
   reductionSatang = 0;
   isCancelled = false;
+  hasEndedUndelivered = false;
   isLate = false;
 
   isWeekUndisputed = false;
@@ -48,7 +49,7 @@ export class ModelOrder {
   }
 
   get finalSatang() {
-    if (this.isCancelled) return 0;
+    if (this.isCancelled || this.hasEndedUndelivered) return 0;
     const isOver = this.deliveredAt || this.wasEndedByDecision;
     const kg = (isOver && this.weighedKg) || this.qtyKg;
     return Math.max(0, satangFor(kg, this.bid.priceTHB) - this.reductionSatang);

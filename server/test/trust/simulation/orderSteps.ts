@@ -149,6 +149,8 @@ const decide: OrderStep = async (world, order) => {
   if (outcome === 'seller' && !order.states.includes('delivered'))
     order.isLate = false;
   order.isCancelled = remedy?.kind === 'cancel';
+  order.hasEndedUndelivered =
+    outcome === 'buyer' && !remedy && !order.deliveredAt && !order.weighedKg;
   if (remedy?.kind === 'reduce') order.reductionSatang += 100;
   if (isExtension) {
     order.move('awaiting_delivery');

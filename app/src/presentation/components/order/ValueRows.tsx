@@ -13,7 +13,7 @@ function getValues(order: Order): [name: ValueName, amountTHB: number][] {
   if (order.loads.length > 0)
     values.push(['deliveredValue', deliveredValueTHB ?? 0]);
   if (reductionTHB > 0) values.push(['reduction', -reductionTHB]);
-  if (reductionTHB > 0 || order.cancelledBy)
+  if (reductionTHB > 0 || finalValueTHB === 0)
     values.push(['finalValue', finalValueTHB]);
   return values;
 }

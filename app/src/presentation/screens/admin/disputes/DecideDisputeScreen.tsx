@@ -5,7 +5,7 @@ import {
 import { formatDecision } from '@kwian/core/format/orderStates';
 import { satangToBaht } from '@kwian/core/rules/common/money';
 import { getOtherSide } from '@kwian/core/rules/orders/orderStates';
-import { getFinalSatang } from '@kwian/core/rules/orders/orderValue';
+import { previewFinalSatang } from '@kwian/core/rules/orders/orderValue';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -64,7 +64,10 @@ function DecisionForm({
       deliverBy: '',
     },
   });
-  const remedyKind = useWatch({ control, name: 'remedy.kind' });
+  const [outcome, remedyKind] = useWatch({
+    control,
+    name: ['outcome', 'remedy.kind'],
+  });
   const send = submit(async decision => {
     await decide.mutateAsync({
       params: { id: dispute.id },
@@ -72,9 +75,11 @@ function DecisionForm({
     });
     navigation.goBack();
   });
-  const value = format.baht(
-    satangToBaht(getFinalSatang({ ...order, state: 'resolved' })),
-  );
+
+  function formatValue(kind: typeof remedyKind): string {
+    const decision = kind === 'none' ? { outcome, remedy: null } : null;
+    return format.baht(satangToBaht(previewFinalSatang(order, decision)));
+  }
 
   return (
     <>
@@ -115,7 +120,9 @@ function DecisionForm({
           ).map(kind => ({
             value: kind,
             label: t(`orders.desk.remedy.${kind}.label`),
-            hint: t(`orders.desk.remedy.${kind}.hint`, { value }),
+            hint: t(`orders.desk.remedy.${kind}.hint`, {
+              value: formatValue(kind),
+            }),
           }))}
         />
         {remedyKind === 'reduce' && (
