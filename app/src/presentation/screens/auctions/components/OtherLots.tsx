@@ -11,6 +11,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { BID_LOTS_QUERY } from '../../../alerts/trackedLots';
 import { asLastKnown } from '../../../components/auction/describePosition';
 import { useStanding } from '../../../components/auction/useStanding';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -28,7 +29,6 @@ import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles, useTheme } from '../../../theme/theme';
 
-const MY_LOTS = { mine: true, closedToday: true, limit: 10 } as const;
 const RESULT_KEPT_MS = 10 * MINUTE_MS;
 
 function LotSummary({ auction }: { auction: Auction }): ReactElement | null {
@@ -114,7 +114,12 @@ export const OtherLots = memo(function OtherLots({
 }: {
   besidesId: string;
 }): ReactElement | null {
-  const { data } = useApiQuery(auctionRoutes.list, { query: MY_LOTS });
+  // The socket keeps this list current, so opening an auction need not fetch it.
+  const { data } = useApiQuery(
+    auctionRoutes.list,
+    { query: BID_LOTS_QUERY },
+    { staleTime: Infinity },
+  );
   const endedAfterMs = useServerNow(MINUTE_MS) - RESULT_KEPT_MS;
   const others = useMemo(
     () =>
