@@ -20,7 +20,7 @@ import { JobRunner } from './platform/jobs/jobRunner';
 import { Publisher } from './platform/realtime/publisher';
 import { createSockets, ownOutlet } from './platform/realtime/sockets';
 import { trackChanges } from './platform/realtime/trackChanges';
-import { admissionTo } from './sockets/admission';
+import { createAdmission } from './sockets/admission';
 import { Relay } from './sockets/relay/relay';
 import { serveWatchers } from './sockets/serveWatchers';
 import { stockStarterCatalogue } from './symbols/starterCatalogue';
@@ -61,7 +61,7 @@ export function createServer(parts: ServerParts): MarketServer {
   };
   trackChanges(store, publisher);
 
-  const admission = admissionTo(context);
+  const admission = createAdmission(context);
   serveWatchers(sockets, { admission, limiter, log });
   const jobs = new JobRunner(context, allJobs);
   const endpoint = createEndpoint(context, sockets, metrics => {

@@ -15,7 +15,7 @@ import { findHoldCause } from './queries/incidents';
 import {
   findAuction,
   getCurrentRow,
-  timingOf,
+  toTiming,
   type AuctionRow,
 } from './queries/reading';
 import { runCommand } from './runCommand';
@@ -57,7 +57,7 @@ export const runAsAdmin = (
 function listLiveAuctions({ store, engine }: AuctionContext): AuctionRow[] {
   const nowMs = engine.readClock();
   return listStartedAuctions(store, nowMs).filter(
-    row => statusDue(timingOf(row), nowMs) === 'live',
+    row => statusDue(toTiming(row), nowMs) === 'live',
   );
 }
 

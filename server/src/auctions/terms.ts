@@ -5,7 +5,7 @@ import { statusDue } from '@kwian/core/rules/auctions/auctionTime';
 import type { WriteContext } from '../platform/context';
 import type { AuctionContext } from './context';
 import { updateTermsRow } from './engine/saveTerms';
-import { findAuction, timingOf, type AuctionRow } from './queries/reading';
+import { findAuction, toTiming, type AuctionRow } from './queries/reading';
 import { runCommand } from './runCommand';
 
 /** Times are milliseconds since the epoch. */
@@ -58,7 +58,7 @@ export function reviseAuction(
   { hasLotChanged = false } = {},
 ): void {
   context.store.transaction(() => {
-    const timing = timingOf(findAuction(context, auctionId));
+    const timing = toTiming(findAuction(context, auctionId));
     if (statusDue(timing, context.clock.now()) !== 'scheduled')
       throw auctionRefusals.auction_locked();
     context.engine.reviseAuction(auctionId, terms, hasLotChanged);

@@ -6,7 +6,7 @@ import { cancelAsAdmin, cancelAuction } from '../auctions/cancel';
 import type { AuctionContext } from '../auctions/context';
 import {
   findAuction,
-  timingOf,
+  toTiming,
   visibleAuction,
   type AuctionRow,
 } from '../auctions/queries/reading';
@@ -16,7 +16,7 @@ import { notifyCalledOff } from './publishing/announcements';
 import { syncRuns } from './schedules/syncRuns';
 
 const statusNow = (context: QueryContext, row: AuctionRow): AuctionStatus =>
-  statusDue(timingOf(row), context.clock.now());
+  statusDue(toTiming(row), context.clock.now());
 
 export function findUnopenedAuction(
   context: QueryContext,

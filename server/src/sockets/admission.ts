@@ -10,7 +10,7 @@ export interface Admission {
   allowWatching(actor: Actor, auctionId: string): number | Promise<number>;
 }
 
-export const admissionTo = (context: ServerContext): Admission => ({
+export const createAdmission = (context: ServerContext): Admission => ({
   async identify(token) {
     const actor = await context.tokens.identify(token);
     if (!actor) throw commonRefusals.unauthorized();

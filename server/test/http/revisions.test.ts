@@ -18,7 +18,7 @@ function createSubject(current: Lot, subjectId = randomUUID()) {
     (current = mergeEdit(context, { subjectId, revision, current, edited }));
 }
 
-const conflictIn = (name: string) =>
+const createConflict = (name: string) =>
   expect.objectContaining({
     code: 'edit_conflict',
     reason: expect.objectContaining({ fields: { [name]: expect.anything() } }),
@@ -44,7 +44,7 @@ it('refuses a conflict and names only its field', () => {
   const edit = createSubject({ volumeT: 50 });
   edit(1, { volumeT: 30 });
   expect(() => edit(1, { volumeT: 40, note: 'Dry' })).toThrow(
-    conflictIn('volumeT'),
+    createConflict('volumeT'),
   );
 });
 
@@ -56,7 +56,7 @@ it('replaces every field if the edit has no revision', () => {
 
 it('overwrites nothing from an unknown revision', () => {
   const edit = createSubject({ volumeT: 50 });
-  expect(() => edit(9, { volumeT: 30 })).toThrow(conflictIn('volumeT'));
+  expect(() => edit(9, { volumeT: 30 })).toThrow(createConflict('volumeT'));
 });
 
 it('keeps 50 revisions and goes on counting', () => {

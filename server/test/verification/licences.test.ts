@@ -17,7 +17,7 @@ beforeAll(async () => {
 });
 afterAll(() => market.stop());
 
-const dayFromNow = (days: number) =>
+const getFutureDay = (days: number) =>
   bangkokDay(market.clock.now() + days * DAY_MS);
 
 const submitLicence = async (buyer: Client, expiresOn: string) =>
@@ -51,8 +51,8 @@ const listLicenceNotices = async (buyer: Client) =>
     .filter(type => type.startsWith('licence'));
 
 test('closes its own commodity at midnight in Bangkok, without waiting for a job', async () => {
-  const buyer = await createLicensedBuyer(dayFromNow(0));
-  await market.advanceTo(bangkokDayStartMs(dayFromNow(1)) - 1);
+  const buyer = await createLicensedBuyer(getFutureDay(0));
+  await market.advanceTo(bangkokDayStartMs(getFutureDay(1)) - 1);
   expect(await tryBid(buyer, 'rice')).toBe('active');
 
   market.clock.advance(1);
@@ -61,14 +61,14 @@ test('closes its own commodity at midnight in Bangkok, without waiting for a job
 });
 
 test('an early renewal does not stop bidding', async () => {
-  const buyer = await createLicensedBuyer(dayFromNow(5));
-  await submitLicence(buyer, dayFromNow(370));
+  const buyer = await createLicensedBuyer(getFutureDay(5));
+  await submitLicence(buyer, getFutureDay(370));
   expect(await tryBid(buyer, 'rice')).toBe('active');
 });
 
 test('a late renewal opens the commodity only once it is approved', async () => {
-  const buyer = await createLicensedBuyer(dayFromNow(-7));
-  await submitLicence(buyer, dayFromNow(358));
+  const buyer = await createLicensedBuyer(getFutureDay(-7));
+  await submitLicence(buyer, getFutureDay(358));
   expect(await tryBid(buyer, 'rice')).toBe('licence_expired');
 
   await market.approve(buyer);
@@ -76,19 +76,19 @@ test('a late renewal opens the commodity only once it is approved', async () => 
 });
 
 test('removing an ended licence does not open the commodity', async () => {
-  const buyer = await createLicensedBuyer(dayFromNow(-7));
+  const buyer = await createLicensedBuyer(getFutureDay(-7));
   await edit(buyer, { documents: [] });
   expect(await tryBid(buyer, 'rice')).toBe('licence_expired');
 });
 
 test('its holder is warned three times and told once that it ended, whatever they edit', async () => {
-  const buyer = await createLicensedBuyer(dayFromNow(31));
+  const buyer = await createLicensedBuyer(getFutureDay(31));
   await market.runJobs();
   expect(await listLicenceNotices(buyer)).toEqual([]);
 
   for (const days of [1, 1, 22, 6, 1, 1, 1]) {
     await market.advance(days * DAY_MS);
-    await edit(buyer, { address: `Moved on ${dayFromNow(0)}` });
+    await edit(buyer, { address: `Moved on ${getFutureDay(0)}` });
   }
   expect(await listLicenceNotices(buyer)).toEqual([
     'licence_expiring',
@@ -99,21 +99,21 @@ test('its holder is warned three times and told once that it ended, whatever the
 });
 
 test('its holder is not asked for a renewal that awaits review', async () => {
-  const buyer = await createLicensedBuyer(dayFromNow(31));
-  await submitLicence(buyer, dayFromNow(396));
+  const buyer = await createLicensedBuyer(getFutureDay(31));
+  await submitLicence(buyer, getFutureDay(396));
   await market.advance(DAY_MS);
   expect(await listLicenceNotices(buyer)).toEqual([]);
 });
 
 test('admins see a flag until the renewal is approved', async () => {
-  const buyer = await createLicensedBuyer(dayFromNow(30));
+  const buyer = await createLicensedBuyer(getFutureDay(30));
   const listFlagged = async () =>
     (
       await market.admin.call(buyerRoutes.list, {
         query: { licenceExpiring: true },
       })
     ).items.map(file => file.userId);
-  await submitLicence(buyer, dayFromNow(395));
+  await submitLicence(buyer, getFutureDay(395));
   expect(await listFlagged()).toContain(buyer.userId);
 
   await market.approve(buyer);

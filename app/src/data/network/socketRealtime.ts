@@ -15,7 +15,7 @@ export function createSocketRealtime(
     join: () => asking().emitWithAck('market:join', { compact: true }),
     leave: () => asking().emitWithAck('market:leave'),
   };
-  const auctionRequests = (auctionId: string): RoomRequests => ({
+  const createAuctionRequests = (auctionId: string): RoomRequests => ({
     join: () =>
       asking().emitWithAck('auction:join', { auctionId, batched: true }),
     leave: () => asking().emitWithAck('auction:leave', { auctionId }),
@@ -37,7 +37,11 @@ export function createSocketRealtime(
       return () => void registered.delete(listener);
     },
     joinAuction: (auctionId, onJoined) =>
-      rooms.join(`auction:${auctionId}`, auctionRequests(auctionId), onJoined),
+      rooms.join(
+        `auction:${auctionId}`,
+        createAuctionRequests(auctionId),
+        onJoined,
+      ),
     joinMarket: onJoined => rooms.join('market', marketRequests, onJoined),
   };
 }

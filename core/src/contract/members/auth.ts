@@ -14,7 +14,7 @@ export const password = z
   .max(MAX_PASSWORD_LENGTH)
   .refine(value => value !== '', { ...saying(REQUIRED), abort: true });
 
-export const newPassword = password.refine(
+const newPassword = password.refine(
   value => value.length >= MIN_PASSWORD_LENGTH,
   saying({
     en: `Use a password of at least ${MIN_PASSWORD_LENGTH} characters`,

@@ -79,7 +79,7 @@ const THAILAND_BOUNDS = {
 };
 
 /** From a map's pin, or typed where there is no map. The pin decides which buyers must collect. */
-const degreesInThailand = ({
+const createDegreesSchema = ({
   min,
   max,
 }: typeof THAILAND_BOUNDS.lat): z.ZodType<number, number | string> =>
@@ -99,8 +99,8 @@ const degreesInThailand = ({
 export const cooperativeInput = z.object({
   name: text(2, MAX_NAME_LENGTH),
   province: text(2, 60),
-  lat: degreesInThailand(THAILAND_BOUNDS.lat),
-  lng: degreesInThailand(THAILAND_BOUNDS.lng),
+  lat: createDegreesSchema(THAILAND_BOUNDS.lat),
+  lng: createDegreesSchema(THAILAND_BOUNDS.lng),
   contactName: optional(text(2, MAX_NAME_LENGTH)),
   phone: optional(phone),
   /** Where buyers collect their goods. */

@@ -57,7 +57,7 @@ const MAX_DELIVERY_RADIUS_KM = 2000;
 const MAX_MOISTURE_DEDUCTION_KG_PER_T = 100;
 
 /** Null or blank states no term. Absent differs only in an edit, which then keeps the current one. */
-const clearableTerm = (
+const createClearableTermSchema = (
   schema: z.ZodType<number, number | string>,
 ): z.ZodOptional<z.ZodType<number | null, number | string | null>> =>
   z
@@ -71,7 +71,7 @@ const clearableTerm = (
 export const saleTermsFields = z.object({
   outbidRule: optional(outbidRuleSchema),
   /** 0 means before unloading. */
-  paymentDueDays: clearableTerm(
+  paymentDueDays: createClearableTermSchema(
     typedNumber({
       decimals: 0,
       min: 0,
@@ -80,7 +80,7 @@ export const saleTermsFields = z.object({
     }),
   ),
   /** 0 means that every buyer collects. */
-  deliveryRadiusKm: clearableTerm(
+  deliveryRadiusKm: createClearableTermSchema(
     typedNumber({
       decimals: 0,
       min: 0,
@@ -88,7 +88,7 @@ export const saleTermsFields = z.object({
       unit: UNITS.km,
     }),
   ),
-  moistureDeductionKgPerT: clearableTerm(
+  moistureDeductionKgPerT: createClearableTermSchema(
     typedNumber({
       decimals: 0,
       min: 1,

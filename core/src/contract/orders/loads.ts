@@ -50,13 +50,13 @@ export const loadEntrySchema = weighingSchema.extend({
 });
 export type LoadEntry = z.output<typeof loadEntrySchema>;
 
-const percentFrom = (min: number): z.ZodType<number, number | string> =>
+const createPercentSchema = (min: number): z.ZodType<number, number | string> =>
   typedNumber({ decimals: 2, min, max: 100, unit: UNITS.percent });
 
 const qualityFields = {
   // From 1, which refuses a fraction such as 0.31.
-  drcPercent: optional(percentFrom(1)),
-  moisturePercent: optional(percentFrom(0)),
+  drcPercent: optional(createPercentSchema(1)),
+  moisturePercent: optional(createPercentSchema(0)),
 };
 
 const transportReference = optional(text(1, 80));

@@ -33,7 +33,7 @@ export function getEntryPrice(terms: BiddingTerms, book: Book): number {
 }
 
 /** Refuses a bid or a maximum that is outside the lot's own limits. */
-export function checkLotLimits(
+function checkLotLimits(
   terms: BiddingTerms,
   book: Book,
   { priceTHB, qtyKg }: Proposal,

@@ -11,7 +11,7 @@ import type { ReadStore } from '../../platform/database/store';
 import { getLotFacts } from '../../symbols/lotFacts';
 import type { BidRow } from '../queries/bidRows';
 import type { AutoBidRow } from '../queries/positions';
-import { getTerms, timingOf, type AuctionRow } from '../queries/reading';
+import { getTerms, toTiming, type AuctionRow } from '../queries/reading';
 
 /** An auction as the engine holds it. A command replaces it, and never modifies it. */
 export interface LoadedAuction {
@@ -80,7 +80,7 @@ export function loadAuction(
   return {
     row,
     state: {
-      ...timingOf(row),
+      ...toTiming(row),
       terms: {
         ...getTerms(row),
         weightBasis: lot.weightBasis,

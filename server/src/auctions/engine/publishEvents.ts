@@ -26,9 +26,9 @@ import { listIncidents } from '../queries/incidents';
 import { getPositionUpdate } from '../queries/positions';
 import {
   getCurrentRow,
-  resultOf,
   toAuction,
   toQuote,
+  toResult,
   type AuctionRow,
 } from '../queries/reading';
 import type { LoadedAuction } from './loadAuction';
@@ -74,7 +74,7 @@ function publishToRoom(
       return publisher.toAuction('auction:closed', {
         auctionId,
         seq: event.seq,
-        result: resultOf(row),
+        result: toResult(row),
       });
     case 'opened':
       return publisher.toAuction('auction:changed', {

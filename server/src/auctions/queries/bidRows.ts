@@ -15,7 +15,7 @@ import {
 import { bidId, standingState } from '@kwian/core/rules/auctions/ownBids';
 import { kgToTonnes } from '@kwian/core/rules/common/money';
 import type { ReadStore } from '../../platform/database/store';
-import { marginOf, type AuctionRow } from './reading';
+import { toMargin, type AuctionRow } from './reading';
 
 export interface BidRow extends RankedBid {
   readonly buyerId: string;
@@ -114,7 +114,7 @@ export const winningFills = (
 
 export const fillOf = (row: AuctionRow, bid: BidRow): Fill<BidRow> => ({
   bid,
-  filledKg: bid.endedAs ? 0 : fillKg(bid, marginOf(row)),
+  filledKg: bid.endedAs ? 0 : fillKg(bid, toMargin(row)),
 });
 
 export const toPublicBid = (bid: BidRow): PublicBid => ({
@@ -131,7 +131,7 @@ export const toFilledBid = ({ bid, filledKg }: Fill<BidRow>): FilledBid => ({
   ...toPublicBid(bid),
 });
 
-const orderIdOf = (store: ReadStore, id: string): string | null =>
+const findOrderId = (store: ReadStore, id: string): string | null =>
   store.get<{ id: string }>('SELECT id FROM orders WHERE bid_id = ?', id)?.id ??
   null;
 
@@ -144,7 +144,7 @@ export function toBid(store: ReadStore, row: AuctionRow, bid: BidRow): Bid {
     auctionId: row.id,
     buyerId: bid.buyerId,
     state: bid.endedAs ?? standingState(row.status, fill),
-    orderId: hasOrder ? orderIdOf(store, id) : null,
+    orderId: hasOrder ? findOrderId(store, id) : null,
     ...toFilledBid(fill),
   };
 }

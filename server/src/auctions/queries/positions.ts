@@ -16,7 +16,7 @@ import { kgToTonnes } from '@kwian/core/rules/common/money';
 import type { QueryContext } from '../../platform/context';
 import type { AuctionQueryContext } from '../context';
 import { BIDS_OF_BUYER } from './bidRows';
-import { getCurrentRow, marginOf, toQuote, type AuctionRow } from './reading';
+import { getCurrentRow, toMargin, toQuote, type AuctionRow } from './reading';
 
 export interface AutoBidRow {
   buyer_id: string;
@@ -35,7 +35,7 @@ export function findPosition(
 ): Position | null {
   const state = engine.findLoaded(row.id)?.state;
   if (state) return getPosition(state, buyerId);
-  const margin = marginOf(row);
+  const margin = toMargin(row);
   const fills = store
     .all<RankedBid>(
       `SELECT seq, price_thb AS priceTHB, qty_kg AS qtyKg FROM ${BIDS_OF_BUYER} AND auction_id = ? AND ended_as IS NULL`,

@@ -106,7 +106,7 @@ export function visibleAuction(
   return row;
 }
 
-export const timingOf = (row: AuctionRow): AuctionTiming => ({
+export const toTiming = (row: AuctionRow): AuctionTiming => ({
   status: row.status,
   startsAt: row.starts_at,
   endsAt: row.ends_at,
@@ -121,19 +121,19 @@ export const getTerms = (row: AuctionRow): BiddingTerms => ({
   outbidRule: row.outbid_rule,
 });
 
-export const marginOf = ({
+export const toMargin = ({
   margin_seq: seq,
   margin_price_thb: priceTHB,
   margin_filled_kg: filledKg,
 }: AuctionRow): Margin | undefined =>
   seq && priceTHB && filledKg ? { seq, priceTHB, filledKg } : undefined;
 
-export const symbolOf = (
+export const getAuctionSymbol = (
   context: QueryContext,
   row: AuctionRow,
 ): SymbolSummary => symbolSummary(context, row.symbol_id, row.symbol_version);
 
-export const resultOf = (row: AuctionRow): AuctionResult => ({
+export const toResult = (row: AuctionRow): AuctionResult => ({
   soldT: kgToTonnes(row.covered_kg),
   unsoldT: kgToTonnes(row.volume_kg - row.covered_kg),
   totalTHB: satangToBaht(row.proceeds_satang),
@@ -156,7 +156,7 @@ const quotedFields = (row: AuctionRow): Omit<Quote, 'auctionId'> => ({
   lowestWinningTHB: row.margin_price_thb,
   coveredT: kgToTonnes(row.covered_kg),
   proceedsTHB: satangToBaht(row.proceeds_satang),
-  result: row.status === 'closed' ? resultOf(row) : null,
+  result: row.status === 'closed' ? toResult(row) : null,
 });
 
 export const toQuote = (row: AuctionRow): Quote => ({
@@ -171,7 +171,7 @@ export const toAuction = (context: QueryContext, row: AuctionRow): Auction => ({
   scheduleId: row.schedule_id,
   symbolId: row.symbol_id,
   cooperativeId: row.cooperative_id,
-  symbol: symbolOf(context, row),
+  symbol: getAuctionSymbol(context, row),
   cooperative: cooperativeSummary(context, row.cooperative_id),
   keyMeasurement: findKeyMeasurement(
     getLot(context, row.id).measurements,

@@ -11,7 +11,7 @@ import { getLot } from '../../symbols/lot';
 import { symbolVersion } from '../../symbols/versions';
 import { everyBid, fillOf, type BidRow } from '../queries/bidRows';
 import { listIncidents } from '../queries/incidents';
-import { findAuction, resultOf, toAuction } from '../queries/reading';
+import { findAuction, toAuction, toResult } from '../queries/reading';
 
 export interface Extension {
   readonly number: number;
@@ -45,7 +45,7 @@ export function loadClosedLot(
   const eventCount = row.seq;
   return {
     ...toAuction(context, row),
-    result: resultOf(row),
+    result: toResult(row),
     definition: symbolVersion(context, row.symbol_id, row.symbol_version),
     lot: getLot(context, auctionId),
     incidents: listIncidents(store, auctionId, eventCount),

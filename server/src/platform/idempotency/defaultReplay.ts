@@ -1,7 +1,7 @@
 import type { Route } from '@kwian/core/contract/common/route';
 import type { AnyCall, Handler } from '../http/handler';
 
-const readsAnswerOf = (query: Route, command: Route): boolean =>
+const returnsSameResource = (query: Route, command: Route): boolean =>
   query.method === 'GET' &&
   query.response === command.response &&
   (query.access === 'public' ||
@@ -19,7 +19,9 @@ export function addDefaultReplay<Context>(
   const { route } = handler;
   if (handler.replay) return handler;
   if (!route.response) return { ...handler, replay: () => undefined };
-  const reader = handlers.find(other => readsAnswerOf(other.route, route));
+  const reader = handlers.find(other =>
+    returnsSameResource(other.route, route),
+  );
   if (!reader) return handler;
   return {
     ...handler,

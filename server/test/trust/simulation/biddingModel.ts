@@ -10,7 +10,7 @@ import {
 import { MarketModel } from './marketModel';
 
 /** Places the automatic bids that now move, then `manualBid`, and extends at most once. */
-export function placeModelBids(
+function placeModelBids(
   model: MarketModel,
   auction: ModelAuction,
   manualBid?: ModelBid,

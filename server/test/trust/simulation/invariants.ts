@@ -78,7 +78,7 @@ function stateOf(auction: ModelAuction, bid: ModelBid, filledKg: number) {
   return filledKg === bid.qtyKg ? 'won' : 'partial';
 }
 
-function resultOf(fills: Map<ModelBid, number>) {
+function getExpectedResult(fills: Map<ModelBid, number>) {
   const soldKg = sum(fills.values());
   const kgTimesBaht = sum([...fills].map(([bid, kg]) => kg * bid.priceTHB));
   return {
@@ -109,7 +109,7 @@ export async function checkView(world: World) {
     status,
     highBidTHB: highestTHB,
     definition: { version: terms.version },
-    result: status === 'closed' ? resultOf(fills) : null,
+    result: status === 'closed' ? getExpectedResult(fills) : null,
     ladder: bids
       .slice(-20)
       .reverse()

@@ -3,7 +3,7 @@ import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import { symbolRoutes } from '@kwian/core/contract/symbols/symbols';
 import { latexDefinition, riceDefinition } from '../../symbols/definitions';
 import { HOUR, ModelAuction, type Terms } from './auctionModel';
-import { tellFollowers } from './tellFollowers';
+import { notifyFollowers } from './notifyFollowers';
 import type { World } from './world';
 
 const DEFINITIONS = { rice: riceDefinition, rubber: latexDefinition };
@@ -68,7 +68,7 @@ export async function offer(
   auction.id = (await world.ask(offerRoutes.publish, { by, body })).id;
   model.auctions.push(auction);
   model.catchUp();
-  tellFollowers(model, 'lot_announced', auction);
+  notifyFollowers(model, 'lot_announced', auction);
 }
 
 const lockOn = ({ isOver, status }: ModelAuction) =>
@@ -89,7 +89,7 @@ export async function editOffer(world: World) {
 }
 
 function callOff({ model }: World, auction: ModelAuction) {
-  tellFollowers(model, 'lot_called_off', auction);
+  notifyFollowers(model, 'lot_called_off', auction);
   model.cancel(auction);
 }
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DAY, HOUR, ModelAuction, type Terms } from './auctionModel';
 import type { MarketModel } from './marketModel';
-import { tellFollowers } from './tellFollowers';
+import { notifyFollowers } from './notifyFollowers';
 
 export interface Pattern {
   /** Absent for every day. */
@@ -42,7 +42,7 @@ export class ModelSchedule {
 
     for (const [day, run] of this.unopened()) {
       if (!this.runsOn(day))
-        this.tellOfHoliday(run, 'run_on_holiday', 'lot_called_off');
+        this.notifyOfHoliday(run, 'run_on_holiday', 'lot_called_off');
     }
     this.suspendRuns(day => !this.runsOn(day));
     for (const [day, run] of this.suspendedRuns) {
@@ -50,7 +50,7 @@ export class ModelSchedule {
     }
     const addedRuns = this.state === 'active' ? this.addRuns(now) : [];
     if (!this.isAnnounced)
-      tellFollowers(this.model, 'schedule_announced', this.nextRun());
+      notifyFollowers(this.model, 'schedule_announced', this.nextRun());
     this.isAnnounced = true;
     return addedRuns;
   }
@@ -63,7 +63,7 @@ export class ModelSchedule {
         hasOtherGoods || name === 'version' || this.terms[name] !== value,
     );
     if (hasOtherGoods)
-      tellFollowers(this.model, 'schedule_called_off', this.nextRun());
+      notifyFollowers(this.model, 'schedule_called_off', this.nextRun());
     if (hasOtherGoods || !isDeepStrictEqual(pattern, this.pattern))
       this.isAnnounced = false;
     const hasOtherTime = pattern.startTime !== this.pattern.startTime;
@@ -79,7 +79,7 @@ export class ModelSchedule {
 
   moveTo(state: ModelSchedule['state']) {
     if (state === this.state) return;
-    tellFollowers(this.model, 'schedule_called_off', this.nextRun());
+    notifyFollowers(this.model, 'schedule_called_off', this.nextRun());
     this.suspendRuns(() => true);
     this.state = state;
     this.isAnnounced = false;
@@ -117,17 +117,17 @@ export class ModelSchedule {
     this.suspendedRuns.delete(day);
     this.runs.set(day, run);
     if (this.holidayRuns.delete(run))
-      this.tellOfHoliday(run, 'run_reinstated', 'lot_announced');
+      this.notifyOfHoliday(run, 'run_reinstated', 'lot_announced');
   }
 
-  private tellOfHoliday(
+  private notifyOfHoliday(
     run: ModelAuction,
     staffType: string,
     followerType: string,
   ) {
     if (!this.isAnnounced) return;
     this.model.tell(this.sellerId, staffType, this.id);
-    tellFollowers(this.model, followerType, run);
+    notifyFollowers(this.model, followerType, run);
   }
 
   private nextRun() {

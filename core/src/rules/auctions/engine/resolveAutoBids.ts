@@ -11,12 +11,12 @@ import {
 } from './state';
 
 /** An automatic bid does not pay more on all its tonnes to regain the last tenth. */
-export const SATISFIED_PERCENT = 90;
+const SATISFIED_PERCENT = 90;
 
 const isShortOf = (winningKg: number, targetKg: number): boolean =>
   winningKg * 100 < targetKg * SATISFIED_PERCENT;
 
-const byPriority = (a: ActiveAutoBid, b: ActiveAutoBid): number =>
+const compareByPriority = (a: ActiveAutoBid, b: ActiveAutoBid): number =>
   b.maxPriceTHB - a.maxPriceTHB || a.setOrder - b.setOrder;
 
 /** An automatic bid during one pass. */
@@ -99,7 +99,7 @@ class Resolution {
     const lowestUsefulTHB = this.book.freeKg > 0 ? 0 : entryTHB;
     return [...this.state.autoBids.values()]
       .filter(autoBid => autoBid.maxPriceTHB >= lowestUsefulTHB)
-      .sort(byPriority)
+      .sort(compareByPriority)
       .map(autoBid => ({
         autoBid,
         seq: ++this.lastSeq,

@@ -2,7 +2,7 @@ import type { ModelAuction } from './auctionModel';
 import type { MarketModel } from './marketModel';
 
 /** Tells the followers of the symbol that `auction` has now, if it is announced. */
-export function tellFollowers(
+export function notifyFollowers(
   model: MarketModel,
   type: string,
   auction?: ModelAuction,
