@@ -63,3 +63,15 @@ it('reads a new deadline as the end of its Bangkok day', () => {
     deliverBy: '2027-02-08T16:59:00.000Z',
   });
 });
+
+it('ignores a ticked option that the final choices hide', () => {
+  const remedy = { kind: 'none', amountTHB: '', deliverBy: '' };
+  expect(
+    decisionForm.parse({
+      outcome: 'buyer',
+      remedy,
+      discardReadings: true,
+      discardLoads: true,
+    }),
+  ).toMatchObject({ discardReadings: false, discardLoads: false });
+});

@@ -79,6 +79,59 @@ describe("a cooperative's dispute", () => {
   });
 });
 
+describe('a decision on weights', () => {
+  async function disputeWeight() {
+    const order = await scene.addLoad(await scene.won(), { netT: 30 });
+    await scene.attempt(order, 'delivered');
+    await scene.buyer.call(orderRoutes.saveReading, {
+      params: { id: order.id, loadId: order.loads[0].id },
+      body: { netT: 20 },
+    });
+    return scene.disputeAsSeller(order);
+  }
+
+  it.each([
+    [false, 320_000],
+    [true, 480_000],
+  ])(
+    'with discardReadings %s values the order at ฿%i',
+    async (discardReadings, expectedTHB) => {
+      const order = await scene.decide(await disputeWeight(), {
+        outcome: 'seller',
+        discardReadings,
+      });
+      expect(order.finalValueTHB).toBe(expectedTHB);
+    },
+  );
+
+  it("reduces the value of the cooperative's weights", async () => {
+    const order = await scene.decide(await disputeWeight(), {
+      outcome: 'seller',
+      discardReadings: true,
+      remedy: { kind: 'reduce', amountTHB: 400_000 },
+    });
+    expect(order.finalValueTHB).toBe(80_000);
+  });
+
+  it('counts only the new delivery after discardLoads', async () => {
+    const order = await scene.decide(await disputeWeight(), {
+      outcome: 'buyer',
+      discardLoads: true,
+      remedy: extendBy(5),
+    });
+    expect((await scene.addLoad(order, { netT: 30 })).deliveredT).toBe(30);
+  });
+
+  it('refuses discardLoads without a new deadline', async () => {
+    await expect(
+      scene.decide(await disputeWeight(), {
+        outcome: 'buyer',
+        discardLoads: true,
+      }),
+    ).rejects.toThrow('new_deadline_required');
+  });
+});
+
 describe('a decision', () => {
   it('is refused until an answer that arrived meanwhile has been read', async () => {
     const order = await scene.orderIn('disputed');

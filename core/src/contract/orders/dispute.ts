@@ -77,6 +77,10 @@ const remedyInput = z.discriminatedUnion('kind', [
 export const decisionInput = z.object({
   outcome: side,
   remedy: optional(remedyInput),
+  /** Removes the buyer's readings, so that the cooperative's weights count. */
+  discardReadings: optional(z.boolean()),
+  /** Removes every load, so that delivery starts again. Requires the remedy `extend`. */
+  discardLoads: optional(z.boolean()),
   note: optional(text(1, MAX_STATEMENT_LENGTH)),
   /** With false, the decision is refused if the dispute has an answer by now. */
   answerRead: optional(z.boolean()),

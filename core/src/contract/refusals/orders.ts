@@ -130,6 +130,12 @@ export const orderRefusals = defineRefusals({
     en: `Choose a deadline within the next ${maxDays} days, and not before the current one`,
     th: `กรุณาเลือกกำหนดส่งภายใน ${maxDays} วันข้างหน้า และไม่ก่อนกำหนดเดิม`,
   }),
+  new_deadline_required: () => ({
+    status: 422,
+    field: 'discardLoads',
+    en: 'Loads can be struck out only together with a new deadline',
+    th: 'ลบเที่ยวที่บันทึกไว้ได้เฉพาะเมื่อกำหนดวันส่งมอบใหม่',
+  }),
   cannot_decline: (cause: keyof typeof DECLINE_FAULTS) => ({
     status: 409,
     ...DECLINE_FAULTS[cause],

@@ -3,7 +3,7 @@ import type { Refusal } from '../../contract/common/refusal';
 import type { Order } from '../../contract/orders/orders';
 import { orderRefusals } from '../../contract/refusals/orders';
 import type { Definition } from '../../contract/symbols/definition';
-import { tonnesToKg } from '../common/money';
+import { kgToTonnes, tonnesToKg } from '../common/money';
 import { getPricedAtMoisture } from '../offers/saleTerms';
 
 const PARTS_PER_MILLION = 1_000_000;
@@ -84,3 +84,15 @@ export const getWeightRefusal = (
         field,
       )
     : undefined;
+
+/** The order's `weighedT` by the cooperative's figures alone. */
+export function getSellerWeighedT(
+  order: WeighingTerms & Pick<Order, 'loads'>,
+): number | null {
+  const countedKgs = order.loads.flatMap(({ netT, ...quality }) =>
+    netT === null ? [] : getCountedKg(order, { ...quality, netT }),
+  );
+  return countedKgs.length > 0
+    ? kgToTonnes(countedKgs.reduce((sum, kg) => sum + kg))
+    : null;
+}

@@ -13,6 +13,8 @@ import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { notifySide } from '../announce';
 import { markCancelled } from '../cancellation';
 import { changeOrder, type OrderChange } from '../changeOrder';
+import { discardLoads, discardReadings } from '../loads/discardEntries';
+import { toOrder } from '../queries/detail';
 import { scheduleDeliveryReminder } from '../reminders';
 import { moveOrder } from '../timeline';
 import { findDispute, getDisputeCase } from './cases';
@@ -23,7 +25,8 @@ function applyRemedy(
   change: OrderChange,
   remedy: Remedy,
 ): void {
-  const { order } = change;
+  // Read again, because discarded readings change the value that can be reduced.
+  const order = toOrder(context, change.row);
   const refusal = getRemedyRefusal(order, remedy, change.nowMs);
   if (refusal) throw refusal;
   if (remedy.kind === 'cancel') markCancelled(context, order.id, 'admin');
@@ -43,16 +46,21 @@ export function decideDispute(
   context: CommandContext,
   admin: Admin,
   disputeId: string,
-  { outcome, remedy, note, answerRead }: DecisionInput,
+  decision: DecisionInput,
 ): DisputeCase {
+  const { outcome, remedy, note, answerRead } = decision;
   const dispute = findDispute(context, disputeId);
   if (dispute.outcome !== 'open')
     throw orderRefusals.invalid_order_move('resolved');
   if (answerRead === false && dispute.answered_at !== null)
     throw orderRefusals.answer_unread();
+  if (decision.discardLoads && remedy?.kind !== 'extend')
+    throw orderRefusals.new_deadline_required();
 
   changeOrder(context, admin, dispute.order_id, change => {
     const { row, order, nowMs } = change;
+    if (decision.discardLoads) discardLoads(context, change);
+    else if (decision.discardReadings) discardReadings(context, change);
     moveOrder(context, change, 'resolved');
     if (remedy) applyRemedy(context, change, remedy);
     context.store.run(

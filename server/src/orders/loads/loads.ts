@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   loadEntrySchema,
   MAX_LOADS,
+  type Load,
   type LoadEditInput,
   type LoadEntry,
   type LoadInput,
@@ -120,6 +121,17 @@ export const correctLoad = (
     return load.number;
   });
 
+export function deleteRecordedLoad(
+  context: WriteContext,
+  change: OrderChange,
+  load: Load,
+): void {
+  deleteLoad(context, change.row.number, load.number);
+  // Its photos stay with the entry that added them.
+  const entry = { ...loadEntrySchema.parse(load), photoUrls: [] };
+  recordEvent(context, change, 'load_removed', entry);
+}
+
 export const removeLoad = (
   context: CommandContext,
   seller: Seller,
@@ -128,9 +140,6 @@ export const removeLoad = (
   changeLoads(context, seller, id, 'load_changed', change => {
     const load = findLoad(change.order, loadId);
     if (load.reading) throw orderRefusals.load_has_reading();
-    deleteLoad(context, change.row.number, load.number);
-    // Its photos stay with the entry that added them.
-    const entry = { ...loadEntrySchema.parse(load), photoUrls: [] };
-    recordEvent(context, change, 'load_removed', entry);
+    deleteRecordedLoad(context, change, load);
     return load.number;
   });

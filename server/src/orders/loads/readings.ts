@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type {
+  Load,
   ReadingEditInput,
   ReadingInput,
 } from '@kwian/core/contract/orders/loads';
@@ -109,17 +110,25 @@ export const saveReading = (
     return number;
   });
 
-/** A load that only the buyer weighed is removed with its reading. */
+/** A load that only the buyer weighed is deleted with its reading. */
+export function deleteReading(
+  context: WriteContext,
+  change: OrderChange,
+  { number, netT, reading }: Load,
+): void {
+  if (!reading) return;
+  if (netT === null) deleteLoad(context, change.row.number, number);
+  else updateReading(context, change, number, null);
+  recordReading(context, change, 'reading_removed', number, reading);
+}
+
 export const removeReading = (
   context: CommandContext,
   buyer: Buyer,
   { id, loadId }: LoadParams,
 ): OrderDetail =>
   changeLoads(context, buyer, id, 'load_changed', change => {
-    const { number, netT, reading } = findLoad(change.order, loadId);
-    if (!reading) return undefined;
-    if (netT === null) deleteLoad(context, change.row.number, number);
-    else updateReading(context, change, number, null);
-    recordReading(context, change, 'reading_removed', number, reading);
-    return number;
+    const load = findLoad(change.order, loadId);
+    deleteReading(context, change, load);
+    return load.reading ? load.number : undefined;
   });

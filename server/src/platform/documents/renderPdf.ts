@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { MAX_PHOTOS } from '@kwian/core/limits';
@@ -143,7 +144,8 @@ async function drawPhotos(pdf: Pdf, paths: string[]): Promise<void> {
   pdf.y += BLOCK_GAP;
   if (!hasRoomFor(pdf, edge)) pdf.addPage();
   const top = pdf.y;
-  for (const [index, path] of paths.entries()) {
+  // A restore with --allow-missing-photos can leave an upload without its file.
+  for (const [index, path] of paths.filter(existsSync).entries()) {
     const jpeg = await sharp(path)
       .resize(PHOTO_EDGE_PX, PHOTO_EDGE_PX, { fit: 'inside' })
       .toBuffer();

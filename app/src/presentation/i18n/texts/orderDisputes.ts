@@ -93,6 +93,14 @@ export const disputeDesk = {
     amount: { en: 'Reduce by', th: 'ยอดที่ลด' },
     day: { en: 'Deliver by the end of', th: 'ส่งมอบภายในวันที่' },
   },
+  discardReadings: {
+    en: 'Count the cooperative’s weights, not the buyer’s',
+    th: 'ใช้ผลชั่งของสหกรณ์แทนผลชั่งของผู้ซื้อ',
+  },
+  discardLoads: {
+    en: 'Strike out the loads recorded so far',
+    th: 'ไม่นับเที่ยวที่บันทึกไว้แล้ว และให้ส่งมอบใหม่ทั้งหมด',
+  },
   note: { en: 'Note to both sides', th: 'เหตุผลที่จะแจ้งทั้งสองฝ่าย' },
   final: {
     en: 'The decision is final, and both sides are told at once.',

@@ -33,7 +33,7 @@ export const orderTimeline = {
     th: '{{who}}แก้ผลชั่งเที่ยวที่ {{number}}',
   },
   reading_removed: {
-    en: '{{who}} withdrew their weighing of load {{number}}',
+    en: '{{who}} removed the weighing of load {{number}}',
     th: '{{who}}ลบผลชั่งเที่ยวที่ {{number}}',
   },
   who: {

@@ -6,6 +6,7 @@ import { formatDecision } from '@kwian/core/format/orderStates';
 import { satangToBaht } from '@kwian/core/rules/common/money';
 import { getOtherSide } from '@kwian/core/rules/orders/orderStates';
 import { previewFinalSatang } from '@kwian/core/rules/orders/orderValue';
+import { getSellerWeighedT } from '@kwian/core/rules/orders/weighing';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -19,6 +20,7 @@ import { QueryView } from '../../../components/data/QueryView';
 import { Callout } from '../../../components/display/Callout';
 import { DiscardGuard } from '../../../components/form/DiscardGuard';
 import {
+  FormCheckbox,
   FormChoiceField,
   FormDateTimeField,
   FormTextField,
@@ -64,10 +66,16 @@ function DecisionForm({
       deliverBy: '',
     },
   });
-  const [outcome, remedyKind] = useWatch({
+  const [outcome, remedyKind, discardReadings] = useWatch({
     control,
-    name: ['outcome', 'remedy.kind'],
+    name: ['outcome', 'remedy.kind', 'discardReadings'],
   });
+  const canDiscardReadings =
+    outcome === 'seller' && order.loads.some(({ reading }) => reading);
+  const weighedT =
+    canDiscardReadings && discardReadings
+      ? getSellerWeighedT(order)
+      : order.weighedT;
   const send = submit(async decision => {
     await decide.mutateAsync({
       params: { id: dispute.id },
@@ -78,7 +86,9 @@ function DecisionForm({
 
   function formatValue(kind: typeof remedyKind): string {
     const decision = kind === 'none' ? { outcome, remedy: null } : null;
-    return format.baht(satangToBaht(previewFinalSatang(order, decision)));
+    return format.baht(
+      satangToBaht(previewFinalSatang({ ...order, weighedT }, decision)),
+    );
   }
 
   return (
@@ -110,6 +120,13 @@ function DecisionForm({
             },
           ]}
         />
+        {canDiscardReadings && (
+          <FormCheckbox
+            control={control}
+            name="discardReadings"
+            label={t('orders.desk.discardReadings')}
+          />
+        )}
         <FormChoiceField
           control={control}
           name="remedy.kind"
@@ -140,6 +157,13 @@ function DecisionForm({
             name="remedy.deliverBy"
             mode="date"
             label={t('orders.desk.remedy.day')}
+          />
+        )}
+        {remedyKind === 'extend' && order.loads.length > 0 && (
+          <FormCheckbox
+            control={control}
+            name="discardLoads"
+            label={t('orders.desk.discardLoads')}
           />
         )}
         <FormTextField

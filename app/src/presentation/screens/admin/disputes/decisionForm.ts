@@ -31,4 +31,11 @@ const remedyField = z
   .transform(remedy => (remedy.kind === 'none' ? undefined : remedy));
 
 /** A decision as the form holds it: "no remedy" is a choice, and a deadline is a day. */
-export const decisionForm = decisionInput.extend({ remedy: remedyField });
+export const decisionForm = decisionInput
+  .extend({ remedy: remedyField })
+  // A checkbox keeps its value while another choice hides it.
+  .transform(decision => ({
+    ...decision,
+    discardReadings: decision.discardReadings && decision.outcome === 'seller',
+    discardLoads: decision.discardLoads && decision.remedy?.kind === 'extend',
+  }));
