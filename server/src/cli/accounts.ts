@@ -7,7 +7,7 @@ import { requestStaffErasure } from '../admin/account/removedStaff';
 import { createAdmin } from '../members/auth/createAdmin';
 import { removeAdmin } from '../members/auth/removeAdmin';
 import { issueResetCode } from '../members/auth/resetPassword';
-import { accountByEmail } from '../members/users/users';
+import { findAccountByEmail } from '../members/users/users';
 import type { WriteContext } from '../platform/context';
 import { SetupError } from '../platform/settings';
 import { recordAdminAction } from '../services/auditLog/auditLog';
@@ -51,7 +51,7 @@ export async function runResetCode(
   const email = parseEmail(argument);
   const code = await issueResetCode(context, email);
   return context.store.transaction(() => {
-    const account = accountByEmail(context, email);
+    const account = findAccountByEmail(context, email);
     if (!code || !account)
       throw new SetupError(`No account has the address ${email}.`);
     // Erasing an account redacts the notes filed under its id, whatever its role.

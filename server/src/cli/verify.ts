@@ -13,7 +13,11 @@ import {
 } from './integrity';
 import type { CliContext } from './openMarket';
 
-function faultOf({ orderId, expected, found }: OrderDifference): string {
+function describeDifference({
+  orderId,
+  expected,
+  found,
+}: OrderDifference): string {
   if (!found) return 'the fill has no order';
   if (!expected) return `no fill calls for order ${orderId}`;
   const faults = (Object.keys(expected) as (keyof OrderTerms)[])
@@ -26,7 +30,7 @@ function faultOf({ orderId, expected, found }: OrderDifference): string {
 function checkOrders(store: ReadStore): void {
   const lines = verifyClosedAuctions(store).map(
     difference =>
-      `  auction ${difference.auctionId}, bid ${difference.bidId}: ${faultOf(difference)}`,
+      `  auction ${difference.auctionId}, bid ${difference.bidId}: ${describeDifference(difference)}`,
   );
   if (lines.length === 0) return;
   throw new SetupError(

@@ -16,13 +16,13 @@ beforeAll(async () => {
 });
 afterAll(() => market.stop());
 
-const intervene = (route, { id }, reason: string) =>
+const callWithReason = (route, { id }, reason: string) =>
   market.admin.call(route, { params: { id }, body: { reason } });
 
 async function createCancelledLot(reason: string, bidder?: Client) {
   const lot = await market.offer(seller);
   if (bidder) await market.bid(bidder, lot, 10, 15_000);
-  await intervene(auctionRoutes.cancel, lot, reason);
+  await callWithReason(auctionRoutes.cancel, lot, reason);
   return lot;
 }
 
@@ -34,12 +34,20 @@ it("erases the reasons for a hold, a rival's void and a cancellation on a bidder
   ];
   await market.bid(buyer, lot, 10, 15_000);
   const rivalBid = await market.bid(await market.buyer(), lot, 10, 15_000);
-  await intervene(interventionRoutes.voidBid, rivalBid, 'Placed for Hia Zeng');
+  await callWithReason(
+    interventionRoutes.voidBid,
+    rivalBid,
+    'Placed for Hia Zeng',
+  );
   await market.admin.call(interventionRoutes.holdAll, {
     body: { reason: 'Calling Hia Zeng' },
   });
-  await intervene(auctionRoutes.cancel, lot, 'Hia Zeng rigged it');
-  await intervene(auctionRoutes.cancel, otherLot, 'The offer has a mistake');
+  await callWithReason(auctionRoutes.cancel, lot, 'Hia Zeng rigged it');
+  await callWithReason(
+    auctionRoutes.cancel,
+    otherLot,
+    'The offer has a mistake',
+  );
   expect(foundOnDisk(market.dataDir, ['Hia Zeng'])).toEqual(['Hia Zeng']);
 
   await desk.erase(buyer);

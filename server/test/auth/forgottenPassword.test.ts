@@ -19,7 +19,7 @@ afterAll(() => market.stop());
 const ask = (email: string) =>
   market.visitor().send(authRoutes.requestReset, { body: { email } });
 
-const reset = (email: string, code: string, password = newPassword) =>
+const resetPassword = (email: string, code: string, password = newPassword) =>
   market.visitor().call(authRoutes.resetPassword, {
     body: { email, code, newPassword: password },
   });
@@ -36,7 +36,10 @@ const otherThan = (code: string) =>
 it('sets a new password with the mailed code, typed in Thai numerals too', async () => {
   const { email, code } = await forgetful();
   const thai = code.replace(/\d/g, digit => '๐๑๒๓๔๕๖๗๘๙'.charAt(Number(digit)));
-  const { user } = await reset(email, `${thai.slice(0, 4)} ${thai.slice(4)}`);
+  const { user } = await resetPassword(
+    email,
+    `${thai.slice(0, 4)} ${thai.slice(4)}`,
+  );
   const again = await market.visitor().signIn({ email, password: newPassword });
   expect(again.userId).toBe(user.id);
 });
@@ -51,8 +54,8 @@ it("writes the mail in the asker's language", async () => {
 it('sets one password with a code, even when it comes twice at the same moment', async () => {
   const { email, code } = await forgetful();
   const outcomes = await Promise.allSettled([
-    reset(email, code),
-    reset(email, code, 'another password'),
+    resetPassword(email, code),
+    resetPassword(email, code, 'another password'),
   ]);
   expect(outcomes.map(({ status }) => status).sort()).toEqual([
     'fulfilled',
@@ -62,15 +65,15 @@ it('sets one password with a code, even when it comes twice at the same moment',
 
 it("refuses a code that has expired, was replaced, or is somebody else's", async () => {
   const [first, second] = [await forgetful(), await forgetful()];
-  await expect(reset(first.email, second.code)).rejects.toThrow(
+  await expect(resetPassword(first.email, second.code)).rejects.toThrow(
     'invalid_reset_code',
   );
   await ask(first.email);
-  await expect(reset(first.email, first.code)).rejects.toThrow(
+  await expect(resetPassword(first.email, first.code)).rejects.toThrow(
     'invalid_reset_code',
   );
   await market.advance(RESET_CODE_MINUTES * MINUTE_MS);
-  await expect(reset(second.email, second.code)).rejects.toThrow(
+  await expect(resetPassword(second.email, second.code)).rejects.toThrow(
     'invalid_reset_code',
   );
 });
@@ -83,9 +86,11 @@ it.each([
   async (guesses, outcome) => {
     const { email, code } = await forgetful();
     await Promise.allSettled(
-      Array.from({ length: guesses }, () => reset(email, otherThan(code))),
+      Array.from({ length: guesses }, () =>
+        resetPassword(email, otherThan(code)),
+      ),
     );
-    const [last] = await Promise.allSettled([reset(email, code)]);
+    const [last] = await Promise.allSettled([resetPassword(email, code)]);
     expect(last.status).toBe(outcome);
   },
 );
@@ -99,7 +104,7 @@ it('does not reveal who has an account, even while mail is failing', async () =>
 
   const answers = async (address: string) => [
     (await ask(address)).status,
-    await reset(address, otherThan(code)).catch(String),
+    await resetPassword(address, otherThan(code)).catch(String),
   ];
   expect(await answers(stranger)).toEqual(await answers(email));
   expect(market.mailbox.sent.map(({ to }) => to)).not.toContain(stranger);

@@ -30,7 +30,7 @@ describe('a repeated sign-up', () => {
       idempotencyKey,
     });
 
-  async function join(email: string, target = market) {
+  async function joinCooperative(email: string, target = market) {
     const body = {
       email,
       invitationCode: await target.invitation(await target.cooperative()),
@@ -39,12 +39,12 @@ describe('a repeated sign-up', () => {
   }
 
   it('signs in the clerk who used the invitation', async () => {
-    const { body, user } = await join('clerk@example.com');
+    const { body, user } = await joinCooperative('clerk@example.com');
     expect((await signUp(body)).user).toEqual(user);
   });
 
   it('still refuses a used invitation to anyone else', async () => {
-    const { body } = await join('first@example.com');
+    const { body } = await joinCooperative('first@example.com');
     await expect(
       signUp({ ...body, email: 'second@example.com' }),
     ).rejects.toThrow('invitation_used');
@@ -55,11 +55,11 @@ describe('a repeated sign-up', () => {
       environment: { RATE_LIMIT_SCALE: '0.1' },
     });
     onTestFinished(() => limited.stop());
-    const { body } = await join('clerk@example.com', limited);
-    const guess = () =>
+    const { body } = await joinCooperative('clerk@example.com', limited);
+    const guessPassword = () =>
       signUp({ ...body, password: 'a wrong guess' }, undefined, limited);
-    await expect(guess()).rejects.toThrow('email_taken');
-    await expect(guess()).rejects.toThrow('rate_limited');
+    await expect(guessPassword()).rejects.toThrow('email_taken');
+    await expect(guessPassword()).rejects.toThrow('rate_limited');
   });
 
   it('signs a buyer in under the same key, even at the same moment', async () => {
@@ -135,25 +135,25 @@ describe('a repeated reset', () => {
     const { email, userId } = await market.signUp();
     await market.visitor().call(authRoutes.requestReset, { body: { email } });
     const code = market.mailbox.getLatestCode(email);
-    const reset = (newPassword = NEW_PASSWORD) =>
+    const resetPassword = (newPassword = NEW_PASSWORD) =>
       market
         .visitor()
         .call(authRoutes.resetPassword, { body: { email, code, newPassword } });
-    return { email, userId, reset };
+    return { email, userId, resetPassword };
   }
 
   it("signs in, though the first came in the code's last minute", async () => {
-    const { userId, reset } = await requestReset();
+    const { userId, resetPassword } = await requestReset();
     market.clock.advance(RESET_CODE_MINUTES * MINUTE_MS - 1);
-    await reset();
+    await resetPassword();
     market.clock.advance(MINUTE_MS);
-    expect((await reset()).user.id).toBe(userId);
+    expect((await resetPassword()).user.id).toBe(userId);
   });
 
   it('sets no second password, and says that the first holds', async () => {
-    const { email, userId, reset } = await requestReset();
-    await reset();
-    await expect(reset('a third password')).rejects.toThrow(
+    const { email, userId, resetPassword } = await requestReset();
+    await resetPassword();
+    await expect(resetPassword('a third password')).rejects.toThrow(
       'already set a new password',
     );
     expect(

@@ -29,10 +29,13 @@ beforeAll(async () => {
 });
 afterAll(() => market.stop());
 
-const confirm = (user: Client, code: string) =>
+const confirmAddress = (user: Client, code: string) =>
   user.call(emailRoutes.confirm, { body: { code } });
-const change = (user: Client, email: string, currentPassword = PASSWORD) =>
-  user.call(emailRoutes.change, { body: { email, currentPassword } });
+const changeAddress = (
+  user: Client,
+  email: string,
+  currentPassword = PASSWORD,
+) => user.call(emailRoutes.change, { body: { email, currentPassword } });
 const signIn = (email: string) =>
   market.visitor().signIn({ email, password: PASSWORD });
 
@@ -44,7 +47,7 @@ async function requestCode() {
 
 async function beginChange(user: Client) {
   const newEmail = `new.${user.email}`;
-  await change(user, newEmail);
+  await changeAddress(user, newEmail);
   return { user, newEmail, code: market.mailbox.getLatestCode(newEmail) };
 }
 
@@ -63,9 +66,9 @@ describe('confirming an address', () => {
 
   it('takes the mailed code, and takes it again after a lost answer', async () => {
     const { user, code } = await requestCode();
-    const settings = await confirm(user, code);
+    const settings = await confirmAddress(user, code);
     expect(settings).toMatchObject({ isConfirmed: true, codeSentTo: null });
-    expect(await confirm(user, code)).toEqual(settings);
+    expect(await confirmAddress(user, code)).toEqual(settings);
   });
 
   it('mails the same code when asked twice', async () => {
@@ -77,7 +80,7 @@ describe('confirming an address', () => {
 
   it("refuses another user's code", async () => {
     const [{ user }, { code }] = [await requestCode(), await requestCode()];
-    await expect(confirm(user, code)).rejects.toThrow(
+    await expect(confirmAddress(user, code)).rejects.toThrow(
       'invalid_confirmation_code',
     );
   });
@@ -85,7 +88,7 @@ describe('confirming an address', () => {
   it('refuses an expired code', async () => {
     const { user, code } = await requestCode();
     market.clock.advance(CONFIRMATION_CODE_MINUTES * MINUTE_MS);
-    await expect(confirm(user, code)).rejects.toThrow(
+    await expect(confirmAddress(user, code)).rejects.toThrow(
       'invalid_confirmation_code',
     );
   });
@@ -98,7 +101,7 @@ describe('confirming an address', () => {
     async (length, status) => {
       const { user, code } = await requestCode();
       await Promise.allSettled(
-        Array.from({ length }, () => confirm(user, '00000000')),
+        Array.from({ length }, () => confirmAddress(user, '00000000')),
       );
       expect(
         await user.send(emailRoutes.confirm, { body: { code } }),
@@ -124,16 +127,16 @@ describe('confirming an address', () => {
     const { count } = RATE_LIMITS.confirmationMails;
     for (let index = 0; index < count; index++)
       await limited.admin.call(emailRoutes.sendCode);
-    await expect(change(limited.admin, 'other@example.com')).rejects.toThrow(
-      'rate_limited',
-    );
+    await expect(
+      changeAddress(limited.admin, 'other@example.com'),
+    ).rejects.toThrow('rate_limited');
   });
 });
 
 describe('changing an address', () => {
   it('needs the password', async () => {
     await expect(
-      change(await market.signUp(), 'x@example.com', 'a guess'),
+      changeAddress(await market.signUp(), 'x@example.com', 'a guess'),
     ).rejects.toThrow('wrong_password');
   });
 
@@ -149,7 +152,7 @@ describe('changing an address', () => {
 
   it('moves the login once confirmed', async () => {
     const { user, newEmail, code } = await beginChange(await market.signUp());
-    expect(await confirm(user, code)).toMatchObject({
+    expect(await confirmAddress(user, code)).toMatchObject({
       email: newEmail,
       isConfirmed: true,
     });
@@ -161,8 +164,8 @@ describe('changing an address', () => {
     const { user, code } = await beginChange(
       await confirmEmail(market, await market.signUp()),
     );
-    await confirm(user, code);
-    await confirm(user, code);
+    await confirmAddress(user, code);
+    await confirmAddress(user, code);
     expect(market.mailbox.getMailsTo(user.email)).toMatchObject([
       { subject: 'Your Kwian e-mail was changed' },
     ]);
@@ -176,7 +179,7 @@ describe('changing an address', () => {
       code: market.mailbox.getLatestCode(user.email),
       newPassword: 'taken over',
     };
-    await confirm(user, code);
+    await confirmAddress(user, code);
     await expect(user.call(authRoutes.resetPassword, { body })).rejects.toThrow(
       'invalid_reset_code',
     );
@@ -184,14 +187,14 @@ describe('changing an address', () => {
 
   it("refuses another account's address", async () => {
     await expect(
-      change(await market.signUp(), market.admin.email),
+      changeAddress(await market.signUp(), market.admin.email),
     ).rejects.toThrow('email_taken');
   });
 
   it('refuses an address that was taken while its code was awaited', async () => {
     const { user, newEmail, code } = await beginChange(await market.signUp());
     await market.signUp(newEmail);
-    await expect(confirm(user, code)).rejects.toThrow('email_taken');
+    await expect(confirmAddress(user, code)).rejects.toThrow('email_taken');
   });
 
   it.each([
@@ -208,7 +211,7 @@ describe('changing an address', () => {
   ])('is cancelled %s', async (_, route, body) => {
     const { user, code } = await beginChange(await market.signUp());
     await user.call(route, { body });
-    await expect(confirm(user, code)).rejects.toThrow(
+    await expect(confirmAddress(user, code)).rejects.toThrow(
       'invalid_confirmation_code',
     );
   });
@@ -223,12 +226,14 @@ describe('changing an address', () => {
   it('takes effect at once, and can be repeated, in a market without SMTP', async () => {
     const silent = await startMarket({ mail: false });
     onTestFinished(() => silent.stop());
-    const settings = await change(silent.admin, ' Desk@Example.com');
+    const settings = await changeAddress(silent.admin, ' Desk@Example.com');
     expect(settings).toMatchObject({
       email: 'desk@example.com',
       isConfirmed: false,
       marketSendsMail: false,
     });
-    expect(await change(silent.admin, 'desk@example.com')).toEqual(settings);
+    expect(await changeAddress(silent.admin, 'desk@example.com')).toEqual(
+      settings,
+    );
   });
 });

@@ -158,11 +158,11 @@ describe("an admin's rewrite", () => {
     await eraseBuyer();
     expect(await getRewriteStatus()).toMatchObject({ isBlocked: false });
 
-    const rewrite = () =>
+    const requestRewrite = () =>
       market.admin.call(operationRoutes.rewriteDatabase, {
         idempotencyKey: 'resent',
       });
-    expect([await rewrite(), await rewrite()]).toMatchObject([
+    expect([await requestRewrite(), await requestRewrite()]).toMatchObject([
       { rewrite: null },
       { rewrite: null },
     ]);

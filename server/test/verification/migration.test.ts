@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createAdmin } from '../../src/members/auth/createAdmin';
 import {
   getDetailsInForce,
-  profileRow,
+  getProfileRow,
 } from '../../src/members/profile/reading';
 import { databasePath, MIGRATIONS_DIR } from '../../src/platform/paths';
 import { ADMIN_LOGIN } from '../support/scenario';
@@ -145,7 +145,7 @@ describe.each(['rejected', 'resubmitted'])('a %s profile', userId => {
   });
 
   test('has its approved details in force, for its orders', () => {
-    const { contactName } = getDetailsInForce(profileRow(market, userId));
+    const { contactName } = getDetailsInForce(getProfileRow(market, userId));
     expect(contactName).toBe(APPROVED.contactName);
   });
 });

@@ -4,7 +4,7 @@ import {
 } from '@kwian/core/contract/members/profile';
 import type { AuctionContext } from '../../auctions/context';
 import { resumeAutoBids } from '../../auctions/withdraw';
-import { profileOf } from '../../members/profile/reading';
+import { getProfile } from '../../members/profile/reading';
 import { acceptTerms, saveProfile } from '../../members/profile/save';
 import { handle, type Handler } from '../../platform/http/handler';
 
@@ -17,7 +17,7 @@ function runAndResume(
   return context.store.transaction(() => {
     command();
     resumeAutoBids(context, buyerId);
-    return profileOf(context, buyerId);
+    return getProfile(context, buyerId);
   });
 }
 

@@ -10,9 +10,9 @@ import { resumeAutoBids } from '../../auctions/withdraw';
 import { holdPapers, releasePapers } from '../../members/profile/papers';
 import {
   getDetailsInForce,
+  getLastDecidedDetails,
+  getProfileRow,
   hasPendingChange,
-  lastDecidedDetails,
-  profileRow,
   toProfile,
   type ProfileRow,
 } from '../../members/profile/reading';
@@ -22,12 +22,12 @@ import type { CommandContext, WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { notify } from '../../services/notifications/notify';
 import { setLimit } from './limits';
-import { suspend } from './suspension';
+import { suspendBuyer } from './suspension';
 
 // A decision names the revision that the admin read. Sent twice, it is made once.
 
 /** Approves a profile or a change. A suspension stays as it is. */
-export function approve(
+export function approveBuyer(
   context: AuctionContext,
   admin: Admin,
   buyerId: string,
@@ -35,7 +35,7 @@ export function approve(
 ): void {
   const { revision, limitTHB } = approval;
   context.store.transaction(() => {
-    const row = profileRow(context, buyerId);
+    const row = getProfileRow(context, buyerId);
     if (row.revision !== revision) throw buyerRefusals.profile_changed();
     if (limitTHB !== undefined) setLimit(context, admin, buyerId, limitTHB);
 
@@ -70,7 +70,7 @@ const getDefaultCommodities = (row: ProfileRow): Commodity[] =>
   hasPendingChange(row) ? toProfile(row).approvedCommodities : [...COMMODITIES];
 
 /** Rejects the pending change of a verified buyer, or else the profile. */
-export function reject(
+export function rejectBuyer(
   context: AuctionContext,
   admin: Admin,
   buyerId: string,
@@ -78,7 +78,7 @@ export function reject(
 ): void {
   const { revision, reason } = rejection;
   context.store.transaction(() => {
-    const row = profileRow(context, buyerId);
+    const row = getProfileRow(context, buyerId);
     if (!isRepeatedRejection(row, rejection)) {
       if (row.revision !== revision) throw buyerRefusals.profile_changed();
       const isChange = hasPendingChange(row);
@@ -94,7 +94,7 @@ export function reject(
       notify(context, buyerId, { type, refId: buyerId, facts: {} });
     }
     if (rejection.suspend && row.status !== 'suspended')
-      suspend(context, admin, buyerId, reason);
+      suspendBuyer(context, admin, buyerId, reason);
   });
 }
 
@@ -126,7 +126,7 @@ function revertChange(
   reason: string,
 ): void {
   addRevision(context, row, { ...toProfile(row), ...getDetailsInForce(row) });
-  markDecided(context, profileRow(context, row.user_id));
+  markDecided(context, getProfileRow(context, row.user_id));
   context.store.run(
     'UPDATE buyer_profiles SET change_reject_reason = ? WHERE user_id = ?',
     reason,
@@ -135,7 +135,7 @@ function revertChange(
 }
 
 function markDecided(context: WriteContext, row: ProfileRow): void {
-  const decidedBefore = lastDecidedDetails(context, row);
+  const decidedBefore = getLastDecidedDetails(context, row);
   holdPapers(context, row.user_id, toProfile(row));
   if (decidedBefore) releasePapers(context, decidedBefore);
   context.store.run(
@@ -151,21 +151,26 @@ function notifyOfApproval(
   commodities: Commodity[],
 ): void {
   const { userId: refId, approvedCommodities, status } = toProfile(before);
-  const send = (notice: BuyerNotice): void => notify(context, refId, notice);
+  const notifyBuyer = (notice: BuyerNotice): void =>
+    notify(context, refId, notice);
   const added = commodities.filter(each => !approvedCommodities.includes(each));
   const removed = approvedCommodities.filter(
     each => !commodities.includes(each),
   );
 
   if (hasPendingChange(before))
-    send({ type: 'change_approved', refId, facts: {} });
+    notifyBuyer({ type: 'change_approved', refId, facts: {} });
   // These two say that bidding is open, so a suspended buyer gets neither.
   if (status === 'pending' || status === 'rejected')
-    send({ type: 'verified', refId, facts: { commodities } });
+    notifyBuyer({ type: 'verified', refId, facts: { commodities } });
   if (status === 'verified' && added.length > 0)
-    send({ type: 'commodities_added', refId, facts: { commodities: added } });
+    notifyBuyer({
+      type: 'commodities_added',
+      refId,
+      facts: { commodities: added },
+    });
   if (removed.length > 0)
-    send({
+    notifyBuyer({
       type: 'commodities_removed',
       refId,
       facts: { commodities: removed },

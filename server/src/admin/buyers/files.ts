@@ -2,14 +2,14 @@ import type { BuyerFile, BuyerQuery } from '@kwian/core/contract/admin/buyers';
 import type { Page } from '@kwian/core/contract/common/paging';
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import { getRenewalCutoff } from '@kwian/core/rules/members/licences';
-import { duplicatesOf } from '../../members/profile/duplicates';
+import { findDuplicates } from '../../members/profile/duplicates';
 import { findErasedMatch } from '../../members/profile/erasedIdentifiers';
 import {
-  lastDecidedDetails,
+  getLastDecidedDetails,
   toProfile,
   type ProfileRow,
 } from '../../members/profile/reading';
-import { soughtKeys } from '../../members/profile/searchKeys';
+import { buildSearchKeys } from '../../members/profile/searchKeys';
 import { signingKey } from '../../platform/access/signingKey';
 import type { CommandContext, QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
@@ -37,13 +37,16 @@ const toFile = (
   ...toProfile(row),
   email: row.email,
   review: row.review,
-  lastDecided: lastDecidedDetails(context, row),
-  duplicates: duplicatesOf(context, row.user_id),
+  lastDecided: getLastDecidedDetails(context, row),
+  duplicates: findDuplicates(context, row.user_id),
   erasedMatch: findErasedMatch(context, hashKey, row.user_id),
   licenceExpiring: row.licence_expiring === 1,
 });
 
-export function buyerFile(context: CommandContext, userId: string): BuyerFile {
+export function getBuyerFile(
+  context: CommandContext,
+  userId: string,
+): BuyerFile {
   const row = context.store.get<FileRow>(
     `${SELECT_FILES} WHERE p.user_id = @userId`,
     {
@@ -70,7 +73,7 @@ export function listBuyerFiles(
     `${SELECT_FILES} WHERE ${conditions.join(' AND ')}
      ORDER BY p.submitted_at, p.user_id LIMIT @limit + 1`,
     {
-      ...soughtKeys(search ?? ''),
+      ...buildSearchKeys(search ?? ''),
       cutoff: getRenewalCutoff(context.clock.now()),
       afterAt,
       afterId,

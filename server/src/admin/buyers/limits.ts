@@ -1,5 +1,5 @@
 import { bahtToSatang } from '@kwian/core/rules/common/money';
-import { profileRow } from '../../members/profile/reading';
+import { getProfileRow } from '../../members/profile/reading';
 import type { Admin } from '../../platform/actor';
 import type { CommandContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
@@ -14,7 +14,7 @@ export function setLimit(
 ): void {
   const limitSatang = limitTHB === null ? null : bahtToSatang(limitTHB);
   context.store.transaction(() => {
-    if (profileRow(context, buyerId).limit_satang === limitSatang) return;
+    if (getProfileRow(context, buyerId).limit_satang === limitSatang) return;
     context.store.run(
       'UPDATE buyer_profiles SET limit_satang = ? WHERE user_id = ?',
       limitSatang,

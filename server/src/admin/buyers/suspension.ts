@@ -1,20 +1,20 @@
 import { buyerRefusals } from '@kwian/core/contract/refusals/buyers';
 import type { AuctionContext } from '../../auctions/context';
 import { withdrawBids } from '../../auctions/withdraw';
-import { profileRow } from '../../members/profile/reading';
+import { getProfileRow } from '../../members/profile/reading';
 import type { Admin } from '../../platform/actor';
 import type { CommandContext, WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { notify } from '../../services/notifications/notify';
 
-export function suspend(
+export function suspendBuyer(
   context: AuctionContext,
   admin: Admin,
   buyerId: string,
   reason: string,
 ): void {
   context.store.transaction(() => {
-    if (profileRow(context, buyerId).status === 'suspended')
+    if (getProfileRow(context, buyerId).status === 'suspended')
       throw buyerRefusals.already_suspended();
     setSuspension(context, buyerId, reason);
     withdrawBids(context, buyerId);
@@ -28,14 +28,14 @@ export function suspend(
 }
 
 /** The buyer returns to wherever their review stands, which need not be verified. */
-export function reinstate(
+export function reinstateBuyer(
   context: CommandContext,
   admin: Admin,
   buyerId: string,
   reason: string,
 ): void {
   context.store.transaction(() => {
-    if (profileRow(context, buyerId).status !== 'suspended')
+    if (getProfileRow(context, buyerId).status !== 'suspended')
       throw buyerRefusals.not_suspended();
     setSuspension(context, buyerId, null);
     recordAdminAction(context, admin, {

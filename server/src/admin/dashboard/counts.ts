@@ -2,7 +2,7 @@ import type { DeskCounts } from '@kwian/core/contract/admin/desk';
 import { getRenewalCutoff } from '@kwian/core/rules/members/licences';
 import type { QueryContext } from '../../platform/context';
 
-export function deskCounts(context: QueryContext): DeskCounts {
+export function getDeskCounts(context: QueryContext): DeskCounts {
   const count = (rows: string, ...values: string[]): number =>
     context.store.get<{ total: number }>(
       `SELECT count(*) AS total FROM ${rows}`,

@@ -1,10 +1,10 @@
 import { deskRoutes } from '@kwian/core/contract/admin/desk';
 import { handle, type Handler } from '../../platform/http/handler';
 import { listAuditLog } from '../../services/auditLog/auditLog';
-import { deskCounts } from './counts';
+import { getDeskCounts } from './counts';
 
 export const deskHandlers: Handler[] = [
-  handle(deskRoutes.counts, deskCounts),
+  handle(deskRoutes.counts, getDeskCounts),
   handle(deskRoutes.auditLog, (context, { query }) =>
     listAuditLog(context, query),
   ),

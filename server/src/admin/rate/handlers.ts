@@ -1,9 +1,9 @@
 import { rateRoutes } from '@kwian/core/contract/admin/rate';
 import { handle, type Handler } from '../../platform/http/handler';
-import { currentRate, setRate } from './rate';
+import { getCurrentRate, setRate } from './rate';
 
 export const rateHandlers: Handler[] = [
-  handle(rateRoutes.get, currentRate),
+  handle(rateRoutes.get, getCurrentRate),
   handle(rateRoutes.set, (context, { actor, body }) =>
     setRate(context, actor, body.thbPerUsd),
   ),

@@ -7,7 +7,7 @@ import {
   type AuditActor,
 } from '../../services/auditLog/auditLog';
 
-export function currentRate({ store }: QueryContext): Rate {
+export function getCurrentRate({ store }: QueryContext): Rate {
   const row = store.get<{ thb_per_unit: number; set_at: number }>(
     "SELECT thb_per_unit, set_at FROM exchange_rates WHERE base = 'USD'",
   );
@@ -36,5 +36,5 @@ export const setRate = (
     storeRate(context, thbPerUsd);
     const note = String(thbPerUsd);
     recordAdminAction(context, actor, { action: 'rate_set', note });
-    return currentRate(context);
+    return getCurrentRate(context);
   });

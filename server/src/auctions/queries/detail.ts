@@ -6,7 +6,7 @@ import {
 import { MAX_LISTED_INCIDENTS } from '@kwian/core/contract/auctions/incidents';
 import { toIso } from '@kwian/core/format/time';
 import { byRank } from '@kwian/core/rules/auctions/allocation';
-import { deliveryRecord } from '../../members/cooperatives/deliveryRecord';
+import { getDeliveryRecord } from '../../members/cooperatives/deliveryRecord';
 import type { Actor } from '../../platform/actor';
 import { clearingPrices } from '../../symbols/clearingPrices';
 import { getLot } from '../../symbols/lot';
@@ -49,7 +49,7 @@ export function getAuctionDetail(
     ...toAuction(context, row),
     definition: symbolVersion(context, row.symbol_id, row.symbol_version),
     lot: getLot(context, auctionId),
-    deliveryRecord: deliveryRecord(context, row.cooperative_id),
+    deliveryRecord: getDeliveryRecord(context, row.cooperative_id),
     lastClearingPrice: clearingPrices(context, row.symbol_id, 1)[0] ?? null,
     ladder: latestBids(store, auctionId).map(bid =>
       toFilledBid(fillOf(row, bid)),

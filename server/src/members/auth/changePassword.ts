@@ -6,7 +6,7 @@ import type {
 import { authRefusals } from '@kwian/core/contract/refusals/auth';
 import type { Actor } from '../../platform/actor';
 import type { ServerContext } from '../../platform/context';
-import { endSessionsOf } from '../users/sessions';
+import { endUserSessions } from '../users/sessions';
 import { getAccount, isUnchanged } from '../users/users';
 import { hashSecret, matchesHash } from './passwords';
 import { openSession } from './signIn';
@@ -35,7 +35,7 @@ export function replacePassword(
     userId,
   );
   store.run('DELETE FROM email_confirmations WHERE user_id = ?', userId);
-  endSessionsOf(context, userId, keptSessionId);
+  endUserSessions(context, userId, keptSessionId);
 }
 
 /** A repeat under the same key changes nothing, and starts another session. */

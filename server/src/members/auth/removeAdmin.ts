@@ -1,12 +1,12 @@
 import type { ServerContext, WriteContext } from '../../platform/context';
 import { deleteLogin } from '../users/closeAccount';
-import { endSessionsOf } from '../users/sessions';
-import { accountByEmail } from '../users/users';
+import { endUserSessions } from '../users/sessions';
+import { findAccountByEmail } from '../users/users';
 
 /** Deletes an admin's login. Returns false if `email` is not an admin's. */
 export function removeAdmin(records: WriteContext, email: string): boolean {
   return records.store.transaction(() => {
-    const account = accountByEmail(records, email);
+    const account = findAccountByEmail(records, email);
     if (account?.role !== 'admin') return false;
     records.store.run(
       'UPDATE users SET former_email = email WHERE id = ?',
@@ -23,5 +23,5 @@ export function endRemovedAdminSessions(context: ServerContext): void {
     `SELECT id FROM users WHERE former_email IS NOT NULL
      AND EXISTS (SELECT 1 FROM sessions WHERE user_id = users.id)`,
   );
-  for (const { id } of removedAdmins) endSessionsOf(context, id);
+  for (const { id } of removedAdmins) endUserSessions(context, id);
 }

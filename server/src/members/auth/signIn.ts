@@ -3,7 +3,7 @@ import { authRefusals } from '@kwian/core/contract/refusals/auth';
 import type { ServerContext } from '../../platform/context';
 import type { Visitor } from '../../platform/http/visitor';
 import { commitSession, insertSession } from '../users/sessions';
-import { accountByEmail, isUnchanged } from '../users/users';
+import { findAccountByEmail, isUnchanged } from '../users/users';
 import { matchesHash } from './passwords';
 
 /** Resolves to undefined for wrong credentials. The caller limits the guesses. */
@@ -11,7 +11,7 @@ export async function openSession(
   context: ServerContext,
   { email, password }: Login,
 ): Promise<Session | undefined> {
-  const account = accountByEmail(context, email);
+  const account = findAccountByEmail(context, email);
   const matches = await matchesHash(password, account?.passwordHash);
   if (!account || !matches || !isUnchanged(context, account)) return undefined;
   return commitSession(context, () => insertSession(context, account));

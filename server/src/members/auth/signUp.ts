@@ -5,7 +5,7 @@ import type { QueryContext, ServerContext } from '../../platform/context';
 import type { Visitor } from '../../platform/http/visitor';
 import { redeemInvitation } from '../cooperatives/invitations';
 import { commitSession, insertSession } from '../users/sessions';
-import { accountByEmail, insertAccount } from '../users/users';
+import { findAccountByEmail, insertAccount } from '../users/users';
 import { hashSecret } from './passwords';
 import { signIn } from './signIn';
 
@@ -41,7 +41,7 @@ function mayBeRepeat(
   email: string,
   idempotencyKey: string | undefined,
 ): boolean {
-  const account = accountByEmail(context, email);
+  const account = findAccountByEmail(context, email);
   if (!account) return false;
   if (hasCode(error, 'invitation_used')) return account.role === 'seller';
   return (

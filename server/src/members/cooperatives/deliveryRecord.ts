@@ -7,7 +7,7 @@ interface DeliveryRecord {
 }
 
 /** Counts the orders that have a result by `getDeliveryResult`. */
-export const deliveryRecord = (
+export const getDeliveryRecord = (
   context: QueryContext,
   cooperativeId: string,
 ): DeliveryRecord =>
@@ -24,7 +24,7 @@ export function updateDeliveryRecord(
   current: DeliveryResult | null,
 ): void {
   if (current === previous) return;
-  const { onTime, total } = deliveryRecord(context, cooperativeId);
+  const { onTime, total } = getDeliveryRecord(context, cooperativeId);
   context.store.run(
     'INSERT OR REPLACE INTO delivery_records (cooperative_id, on_time, total) VALUES (?, ?, ?)',
     cooperativeId,

@@ -5,7 +5,7 @@ import {
 import type { QueryContext } from '../../platform/context';
 import { getRevision } from '../../platform/database/revisions';
 import { handle, type Handler } from '../../platform/http/handler';
-import { deliveryRecord } from './deliveryRecord';
+import { getDeliveryRecord } from './deliveryRecord';
 import {
   issueInvitation,
   openInvitations,
@@ -14,7 +14,7 @@ import {
 } from './invitations';
 import { findCooperative, listCooperatives } from './reading';
 import { registerCooperative, updateCooperative } from './register';
-import { removeStaff, staffOf } from './staff';
+import { listStaff, removeStaff } from './staff';
 
 const replayCooperative = (
   context: QueryContext,
@@ -25,7 +25,7 @@ const replayCooperative = (
 export const cooperativeHandlers: Handler[] = [
   handle(cooperativeRoutes.mine, (context, { actor }) => ({
     ...findCooperative(context, actor.cooperativeId),
-    deliveryRecord: deliveryRecord(context, actor.cooperativeId),
+    deliveryRecord: getDeliveryRecord(context, actor.cooperativeId),
   })),
   handle(cooperativeRoutes.list, (context, { query }) =>
     listCooperatives(context, query),
@@ -38,7 +38,7 @@ export const cooperativeHandlers: Handler[] = [
   handle(cooperativeRoutes.get, (context, { params }) => ({
     ...findCooperative(context, params.id),
     revision: getRevision(context, params.id),
-    staff: staffOf(context, params.id),
+    staff: listStaff(context, params.id),
     invitations: openInvitations(context, params.id),
   })),
   handle(

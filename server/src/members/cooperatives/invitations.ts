@@ -15,7 +15,7 @@ import type { QueryContext, WriteContext } from '../../platform/context';
 import { newId } from '../../platform/database/ids';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { findCooperative } from './reading';
-import { staffOf } from './staff';
+import { listStaff } from './staff';
 
 // Leaves out what looks alike (O and 0, I and 1) or rhymes over the phone (B, D, P, T, V).
 // Twelve of these carry 50 bits.
@@ -70,7 +70,7 @@ export function issueInvitation(
   return context.store.transaction(() => {
     const { name } = findCooperative(context, cooperativeId);
     const seats =
-      staffOf(context, cooperativeId).length +
+      listStaff(context, cooperativeId).length +
       openInvitations(context, cooperativeId).length;
     if (seats >= MAX_STAFF) throw cooperativeRefusals.too_many_staff(MAX_STAFF);
 

@@ -46,7 +46,7 @@ export function findCooperative(
   return toCooperative(row);
 }
 
-export function cooperativeSummary(
+export function getCooperativeSummary(
   context: QueryContext,
   id: string,
 ): CooperativeSummary {

@@ -6,7 +6,7 @@ import type { QueryContext, ServerContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { closeAccount } from '../users/closeAccount';
 
-export function staffOf(
+export function listStaff(
   context: QueryContext,
   cooperativeId: string,
 ): StaffMember[] {
@@ -30,7 +30,7 @@ export function removeStaff(
   userId: string,
 ): void {
   context.store.transaction(() => {
-    const member = staffOf(context, cooperativeId).find(
+    const member = listStaff(context, cooperativeId).find(
       each => each.userId === userId,
     );
     if (!member) throw commonRefusals.not_found();

@@ -6,7 +6,7 @@ import type { Actor } from '../../platform/actor';
 import type { ServerContext, WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { matchesHash } from '../auth/passwords';
-import { accountByEmail, getAccount, isUnchanged } from '../users/users';
+import { findAccountByEmail, getAccount, isUnchanged } from '../users/users';
 import { composeAddressChangedMail } from './addressMails';
 import {
   cancelConfirmation,
@@ -23,7 +23,7 @@ function replaceAddress(
 ): void {
   const { store } = context;
   const { userId } = actor;
-  if (accountByEmail(context, email)) throw authRefusals.email_taken();
+  if (findAccountByEmail(context, email)) throw authRefusals.email_taken();
   // Audit entries and commitments show their author's current address.
   recordAdminAction(context, actor, {
     action: 'email_changed',
@@ -54,7 +54,7 @@ export async function changeAddress(
   }
   if (!isUnchanged(context, account)) throw commonRefusals.unauthorized();
 
-  const holder = accountByEmail(context, email);
+  const holder = findAccountByEmail(context, email);
   if (holder?.id === userId) return cancelConfirmation(context, userId);
   if (holder) throw authRefusals.email_taken();
   if (context.mailer)

@@ -97,7 +97,7 @@ function listMatchingIds({ store }: QueryContext, userId: string): string[] {
 }
 
 /** The other accounts that share an identifier with a buyer: suspended ones, then the same business. */
-export function duplicatesOf(
+export function findDuplicates(
   context: QueryContext,
   userId: string,
 ): Duplicate[] {

@@ -8,7 +8,7 @@ import {
 } from '@kwian/core/rules/members/licences';
 import type { CommandContext, WriteContext } from '../../platform/context';
 import { notify } from '../../services/notifications/notify';
-import { getSubmittedDetails, profileRow } from './reading';
+import { getProfileRow, getSubmittedDetails } from './reading';
 
 // Most licences end on 31 December, so their notices fall due together.
 const NOTICE_BATCH_SIZE = 20;
@@ -49,7 +49,7 @@ function notifyHolder(
     notify(context, userId, { type: 'licence_expired', ...notice });
     return;
   }
-  const submitted = getSubmittedDetails(profileRow(context, userId));
+  const submitted = getSubmittedDetails(getProfileRow(context, userId));
   if (!isRenewalPending(submitted, licence))
     notify(context, userId, { type: 'licence_expiring', ...notice });
 }

@@ -99,14 +99,17 @@ export const findProfileRow = (
 ): ProfileRow | undefined =>
   context.store.get('SELECT * FROM buyer_profiles WHERE user_id = ?', userId);
 
-export function profileRow(context: QueryContext, userId: string): ProfileRow {
+export function getProfileRow(
+  context: QueryContext,
+  userId: string,
+): ProfileRow {
   const row = findProfileRow(context, userId);
   if (!row) throw commonRefusals.not_found();
   return row;
 }
 
-export const profileOf = (context: QueryContext, userId: string): Profile =>
-  toProfile(profileRow(context, userId));
+export const getProfile = (context: QueryContext, userId: string): Profile =>
+  toProfile(getProfileRow(context, userId));
 
 export function findRevision(
   context: QueryContext,
@@ -122,7 +125,7 @@ export function findRevision(
 }
 
 /** The details that the last approval or rejection was made on. */
-export const lastDecidedDetails = (
+export const getLastDecidedDetails = (
   context: QueryContext,
   profile: ProfileRow,
 ): ProfileDetails | null =>

@@ -16,7 +16,7 @@ import {
   toProfile,
   type ProfileRow,
 } from './reading';
-import { searchableText } from './searchKeys';
+import { buildSearchText } from './searchKeys';
 
 const toColumns = (
   submitted: ProfileDetails,
@@ -29,7 +29,7 @@ const toColumns = (
   pendingChange: needsReview(inForce, submitted)
     ? JSON.stringify(reviewedDetailsSchema.parse(submitted))
     : null,
-  searchKey: searchableText(submitted, inForce),
+  searchKey: buildSearchText(submitted, inForce),
 });
 
 /** Stores `submitted`. Where it differs from `inForce`, it is kept as a pending change. */

@@ -7,7 +7,7 @@ import { formatPhone } from '@kwian/core/format/identity';
 import { searchKey } from '@kwian/core/rules/common/typedInput';
 
 /** What a buyer is found by. No key holds a line break, so no match spans two details. */
-export function searchableText(
+export function buildSearchText(
   submitted: ProfileDetails,
   inForce: ReviewedDetails,
 ): string {
@@ -22,7 +22,7 @@ export function searchableText(
 }
 
 /** A search as typed, and as the phone number that it may be. */
-export const soughtKeys = (
+export const buildSearchKeys = (
   search: string,
 ): { key: string; phone: string | undefined } => ({
   key: searchKey(search),

@@ -1,5 +1,5 @@
 import type { ServerContext, WriteContext } from '../../platform/context';
-import { endSessionsOf } from './sessions';
+import { endUserSessions } from './sessions';
 
 // An outbox row holds only the id of a notification, and is dropped without it.
 const LOGIN_TABLES = [
@@ -30,6 +30,6 @@ export function deleteLogin(
 export function closeAccount(context: ServerContext, userId: string): void {
   context.store.transaction(() => {
     deleteLogin(context, userId);
-    endSessionsOf(context, userId);
+    endUserSessions(context, userId);
   });
 }

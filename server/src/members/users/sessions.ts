@@ -4,7 +4,7 @@ import type { Session, User } from '@kwian/core/contract/members/auth';
 import { DAY_MS } from '@kwian/core/limits';
 import type { ServerContext, WriteContext } from '../../platform/context';
 import { newId } from '../../platform/database/ids';
-import { accountById } from './users';
+import { findAccountById } from './users';
 
 /** A session ends after this long without a refresh. */
 export const SESSION_IDLE_MS = 60 * DAY_MS;
@@ -70,7 +70,7 @@ export async function refreshSession(
   await context.limiter.spend('refreshes', session.user_id);
 
   return commitSession(context, () => {
-    const user = accountById(context, session.user_id);
+    const user = findAccountById(context, session.user_id);
     const rotated = store.run(
       `UPDATE sessions
        SET refresh_hash = :next, previous_refresh_hash = :presented, expires_at = :now + :idleMs
@@ -107,7 +107,7 @@ export const endSession = (
     { presented: digest(refreshToken) },
   );
 
-export const endSessionsOf = (
+export const endUserSessions = (
   context: ServerContext,
   userId: string,
   keptSessionId?: string,

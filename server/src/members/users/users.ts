@@ -15,33 +15,34 @@ const SELECT_ACCOUNT = `
     password_request_key AS passwordRequestKey
   FROM users WHERE removed_at IS NULL`;
 
-export const accountByEmail = (
+export const findAccountByEmail = (
   { store }: QueryContext,
   email: string,
 ): Account | undefined => store.get(`${SELECT_ACCOUNT} AND email = ?`, email);
 
-export const accountById = (
+export const findAccountById = (
   { store }: QueryContext,
   userId: string,
 ): Account | undefined => store.get(`${SELECT_ACCOUNT} AND id = ?`, userId);
 
 /** The account of a signed-in user, which may have been closed since the request was authorised. */
 export function getAccount(context: QueryContext, userId: string): Account {
-  const account = accountById(context, userId);
+  const account = findAccountById(context, userId);
   if (!account) throw commonRefusals.unauthorized();
   return account;
 }
 
 /** False if the password changed, or the account closed, since `account` was read. */
 export const isUnchanged = (records: QueryContext, account: Account): boolean =>
-  accountById(records, account.id)?.passwordHash === account.passwordHash;
+  findAccountById(records, account.id)?.passwordHash === account.passwordHash;
 
 export function insertAccount(
   records: WriteContext,
   details: Omit<Account, 'id' | 'passwordRequestKey'>,
   passwordRequestKey: string | null = null,
 ): Account {
-  if (accountByEmail(records, details.email)) throw authRefusals.email_taken();
+  if (findAccountByEmail(records, details.email))
+    throw authRefusals.email_taken();
   const account = { id: newId(), passwordRequestKey, ...details };
   records.store.run(
     `INSERT INTO users (id, email, password_hash, password_request_key, role, cooperative_id, created_at)

@@ -8,7 +8,7 @@ import { thumbnailCache } from './thumbnails';
 
 const REMOVALS_AT_ONCE = 200;
 
-const pathOf = (context: CommandContext, id: string): string =>
+const getPhotoPath = (context: CommandContext, id: string): string =>
   photoPath(context.settings.DATA_DIR, id);
 
 export async function writePhotoFile(
@@ -20,8 +20,11 @@ export async function writePhotoFile(
     recursive: true,
     mode: 0o700,
   });
-  await writeFile(pathOf(context, id), jpeg, { mode: 0o600, flush: true });
-  thumbnailCache.delete(pathOf(context, id));
+  await writeFile(getPhotoPath(context, id), jpeg, {
+    mode: 0o600,
+    flush: true,
+  });
+  thumbnailCache.delete(getPhotoPath(context, id));
 }
 
 /** A photo can expire or be erased after its row was read. */
@@ -30,7 +33,7 @@ export async function readPhotoFile(
   id: string,
   size: 'full' | 'thumbnail',
 ): Promise<Buffer> {
-  const path = pathOf(context, id);
+  const path = getPhotoPath(context, id);
   try {
     return await (size === 'full'
       ? readFile(path)
@@ -41,8 +44,8 @@ export async function readPhotoFile(
 }
 
 export function removePhotoFile(context: CommandContext, id: string): void {
-  rmSync(pathOf(context, id), { force: true });
-  thumbnailCache.delete(pathOf(context, id));
+  rmSync(getPhotoPath(context, id), { force: true });
+  thumbnailCache.delete(getPhotoPath(context, id));
 }
 
 /** Requires the snapshot lock. A file leaves the list only if its removal succeeded. */
