@@ -20,7 +20,7 @@ import type { BiddingTerms } from '@kwian/core/rules/auctions/bidding';
 import { findKeyMeasurement } from '@kwian/core/rules/auctions/keyMeasurement';
 import { kgToTonnes, satangToBaht } from '@kwian/core/rules/common/money';
 import { deliveryDeadlineMs } from '@kwian/core/rules/orders/orderStates';
-import { cooperativeSummary } from '../../members/cooperatives/reading';
+import { getCooperativeSummary } from '../../members/cooperatives/reading';
 import type { Actor } from '../../platform/actor';
 import type { QueryContext } from '../../platform/context';
 import { getLot } from '../../symbols/lot';
@@ -172,7 +172,7 @@ export const toAuction = (context: QueryContext, row: AuctionRow): Auction => ({
   symbolId: row.symbol_id,
   cooperativeId: row.cooperative_id,
   symbol: getAuctionSymbol(context, row),
-  cooperative: cooperativeSummary(context, row.cooperative_id),
+  cooperative: getCooperativeSummary(context, row.cooperative_id),
   keyMeasurement: findKeyMeasurement(
     getLot(context, row.id).measurements,
     symbolVersion(context, row.symbol_id, row.symbol_version).limits,
