@@ -12,19 +12,19 @@ import { ORDER_STATES } from '@kwian/core/rules/orders/orderStates';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { MovableClock } from '../../server/test/support/movableClock';
 import { openDemoMarket, type DemoMarket } from '../src/market/demoMarket';
-import { Floor } from '../src/market/floor';
+import { DemoScenario } from '../src/market/demoScenario';
 import { LOT_CODES } from '../src/market/lots';
 import { rivalBids, RIVALS } from '../src/market/rivals';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'kwian-demo-'));
 const present = new MovableClock('2027-02-07T06:10:00+07:00', true);
 let market: DemoMarket;
-let floor: Floor;
+let scenario: DemoScenario;
 
 async function open() {
   market = await openDemoMarket(dataDir, '0', present);
-  floor = new Floor(market.url, present);
-  await floor.signEveryoneIn();
+  scenario = new DemoScenario(market.url, present);
+  await scenario.signEveryoneIn();
 }
 
 afterAll(async () => {
@@ -34,9 +34,9 @@ afterAll(async () => {
 
 function itLooksLikeAWorkingMarket() {
   it('has live lots with bids and photos, one closing within minutes, and more to come', async () => {
-    const buyer = floor.trader('buyer');
-    const live = await floor.auctions(buyer, 'live');
-    const soonest = await floor.auction(live[0], buyer);
+    const buyer = scenario.trader('buyer');
+    const live = await scenario.auctions(buyer, 'live');
+    const soonest = await scenario.auction(live[0], buyer);
 
     expect(live.length).toBeGreaterThanOrEqual(5);
     expect(Date.parse(soonest.endsAt) - present.now()).toBeLessThan(
@@ -44,33 +44,33 @@ function itLooksLikeAWorkingMarket() {
     );
     expect(soonest.bidCount).toBeGreaterThan(0);
     expect(soonest.lot.photoUrls).not.toEqual([]);
-    expect(await floor.auctions(buyer, 'scheduled')).not.toEqual([]);
+    expect(await scenario.auctions(buyer, 'scheduled')).not.toEqual([]);
   });
 
   it('has one lot on hold, flagged for its small top bid', async () => {
-    const { items } = await floor.admin.call(adminAuctionRoutes.held);
+    const { items } = await scenario.admin.call(adminAuctionRoutes.held);
     const query = { lotNumbers: items.map(lot => lot.lotNumber).join() };
 
     expect(items).toHaveLength(1);
     expect(
-      (await floor.admin.call(adminAuctionRoutes.flags, { query })).lots,
+      (await scenario.admin.call(adminAuctionRoutes.flags, { query })).lots,
     ).toMatchObject([{ shelter: { topT: items[0].minBidT } }]);
   });
 
   it('has sold every kind of lot, and missed no scheduled run', async () => {
-    const closed = await floor.auctions(floor.admin, 'closed');
+    const closed = await scenario.auctions(scenario.admin, 'closed');
     const sold = closed.filter(auction => auction.result?.soldT);
 
     expect(new Set(sold.map(auction => auction.symbol.code))).toEqual(
       new Set(LOT_CODES),
     );
-    expect(await floor.auctions(floor.admin, 'cancelled')).toEqual([]);
+    expect(await scenario.auctions(scenario.admin, 'cancelled')).toEqual([]);
   });
 
   it.each(['buyer', 'secondBuyer'] as const)(
     'gives %s an order in every state',
     async key => {
-      const { items } = await floor.trader(key).call(orderRoutes.list);
+      const { items } = await scenario.trader(key).call(orderRoutes.list);
       expect(new Set(items.map(order => order.state))).toEqual(
         new Set(ORDER_STATES),
       );
@@ -83,7 +83,7 @@ describe('a first start, at six on a Sunday morning', () => {
   itLooksLikeAWorkingMarket();
 
   it('leaves the admin a verification, a dispute and an enquiry', async () => {
-    const { admin } = floor;
+    const { admin } = scenario;
     const pending = await admin.call(buyerRoutes.list, {
       query: { status: 'pending' },
     });
@@ -98,16 +98,22 @@ describe('a first start, at six on a Sunday morning', () => {
   });
 
   it('has rivals who answer a bid and then give up', async () => {
-    const buyer = floor.trader('buyer');
-    const [lot] = await floor.auctions(buyer, 'live');
-    let seen = await floor.auction(lot, buyer);
+    const buyer = scenario.trader('buyer');
+    const [lot] = await scenario.auctions(buyer, 'live');
+    let seen = await scenario.auction(lot, buyer);
 
     while (seen.myPosition?.winningT !== lot.volumeT) {
-      await floor.bid(buyer, lot, lot.volumeT, seen.highBidTHB + lot.tickTHB, {
-        replacesBidId: seen.myBids[0]?.id,
-      });
-      for (const rival of RIVALS) await rivalBids(floor, rival);
-      seen = await floor.auction(lot, buyer);
+      await scenario.bid(
+        buyer,
+        lot,
+        lot.volumeT,
+        seen.highBidTHB + lot.tickTHB,
+        {
+          replacesBidId: seen.myBids[0]?.id,
+        },
+      );
+      for (const rival of RIVALS) await rivalBids(scenario, rival);
+      seen = await scenario.auction(lot, buyer);
     }
 
     expect(seen.myBids.length).toBeGreaterThan(1);
@@ -117,13 +123,13 @@ describe('a first start, at six on a Sunday morning', () => {
 
 describe('a start four days later, with a rival suspended and a seller removed', () => {
   beforeAll(async () => {
-    await floor.admin.call(buyerRoutes.suspend, {
-      params: { userId: floor.trader('dealer').userId },
+    await scenario.admin.call(buyerRoutes.suspend, {
+      params: { userId: scenario.trader('dealer').userId },
       body: { reason: 'Trying the admin screens' },
     });
     const { id: userId, cooperativeId: id } =
-      floor.staffOf('north').session.user;
-    await floor.admin.call(cooperativeRoutes.removeStaff, {
+      scenario.staffOf('north').session.user;
+    await scenario.admin.call(cooperativeRoutes.removeStaff, {
       params: { id, userId },
     });
     await market.stop();
@@ -135,7 +141,7 @@ describe('a start four days later, with a rival suspended and a seller removed',
   it('keeps what was done before', async () => {
     const query = { status: 'suspended' } as const;
     expect(
-      (await floor.admin.call(buyerRoutes.list, { query })).items,
+      (await scenario.admin.call(buyerRoutes.list, { query })).items,
     ).toHaveLength(1);
   });
 });

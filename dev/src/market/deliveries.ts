@@ -9,8 +9,8 @@ import { HOUR_MS, MAX_PAGE_SIZE, MINUTE_MS } from '@kwian/core/limits';
 import { kgToTonnes, tonnesToKg } from '@kwian/core/rules/common/money';
 import type { Client } from '../../../server/test/support/client';
 import { BUYERS, COOPERATIVES, TEST_COOPERATIVES } from './cast';
+import { unlessRefused, type DemoScenario } from './demoScenario';
 import { drawLorry } from './drawings';
-import { unlessRefused, type Floor } from './floor';
 import { RIVALS } from './rivals';
 
 // Soon enough that whoever has just won can go on to confirm receipt.
@@ -30,7 +30,7 @@ async function ordersIn(
 const TRAILER_T = 30;
 
 async function createLoad(
-  floor: Floor,
+  scenario: DemoScenario,
   seller: Client,
   order: OrderDetail,
   countedT: number,
@@ -42,26 +42,26 @@ async function createLoad(
     netT: kgToTonnes(Math.round((netKg * randomInt(995, 1005)) / 1000)),
     drcPercent,
     transportReference: `${randomInt(70, 90)}-${randomInt(1000, 10_000)}`,
-    photoUrls: await floor.album(seller, 'lorry', async () => [
+    photoUrls: await scenario.album(seller, 'lorry', async () => [
       await drawLorry(),
     ]),
   };
 }
 
 export async function deliverHalf(
-  floor: Floor,
+  scenario: DemoScenario,
   seller: Client,
   orderId: string,
 ): Promise<void> {
   const params = { id: orderId };
   const order = await seller.call(orderRoutes.get, { params });
-  const body = await createLoad(floor, seller, order, order.qtyT / 2);
+  const body = await createLoad(scenario, seller, order, order.qtyT / 2);
   await seller.call(orderRoutes.addLoad, { params, body });
 }
 
 /** Sends what is still owed in equal truckloads, and marks the order delivered. */
 export async function deliver(
-  floor: Floor,
+  scenario: DemoScenario,
   seller: Client,
   orderId: string,
 ): Promise<void> {
@@ -70,22 +70,27 @@ export async function deliver(
   const remainingT = order.qtyT - (order.deliveredT ?? 0);
   const loadCount = Math.ceil(remainingT / TRAILER_T);
   for (let count = 0; count < loadCount; count++) {
-    const body = await createLoad(floor, seller, order, remainingT / loadCount);
+    const body = await createLoad(
+      scenario,
+      seller,
+      order,
+      remainingT / loadCount,
+    );
     await seller.call(orderRoutes.addLoad, { params, body });
   }
   await seller.call(orderRoutes.deliver, { params, body: {} });
 }
 
 async function deliverWhatIsDue(
-  floor: Floor,
+  scenario: DemoScenario,
   seller: Client,
   toAPersonMs: number,
 ): Promise<void> {
   for (const order of await ordersIn('awaiting_delivery', seller)) {
     const isRivals = RIVAL_NAMES.includes(order.buyer?.companyName ?? '');
-    const ageMs = floor.clock.now() - Date.parse(order.createdAt);
+    const ageMs = scenario.clock.now() - Date.parse(order.createdAt);
     if (ageMs >= (isRivals ? TO_A_RIVAL_MS : toAPersonMs)) {
-      await deliver(floor, seller, order.id);
+      await deliver(scenario, seller, order.id);
     }
   }
 }
@@ -97,12 +102,14 @@ async function confirmReceipts(buyer: Client): Promise<void> {
 }
 
 /** Does the part of every seller and buyer that no person plays. */
-export async function moveGoods(floor: Floor): Promise<void> {
+export async function moveGoods(scenario: DemoScenario): Promise<void> {
   for (const [key, { email }] of Object.entries(COOPERATIVES)) {
     const waitMs = TEST_COOPERATIVES.includes(key) ? Infinity : TO_A_PERSON_MS;
-    await unlessRefused(deliverWhatIsDue(floor, floor.person(email), waitMs));
+    await unlessRefused(
+      deliverWhatIsDue(scenario, scenario.person(email), waitMs),
+    );
   }
   for (const { key } of RIVALS) {
-    await unlessRefused(confirmReceipts(floor.trader(key)));
+    await unlessRefused(confirmReceipts(scenario.trader(key)));
   }
 }

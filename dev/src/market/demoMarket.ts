@@ -15,7 +15,7 @@ import { lockDataDir } from '@kwian/server/platform/database/lock';
 import { lockPath } from '@kwian/server/platform/paths';
 import { startDevServer, type DevServer } from '../devServer';
 import { moveGoods } from './deliveries';
-import { Floor, unlessRefused } from './floor';
+import { DemoScenario, unlessRefused } from './demoScenario';
 import { addLatestArrivals, foundMarket } from './founding';
 import { HISTORY_DAYS, historyBetween } from './history';
 import { keepLotOnHold, resumeExpiringHolds } from './holds';
@@ -49,12 +49,12 @@ function discardUnfinishedStart(dataDir: string): void {
 
 /** Winds the server's clock forward to the present, trading on the way. */
 async function catchUp(
-  floor: Floor,
+  scenario: DemoScenario,
   { clock, jobs }: DevServer,
   present: Clock,
 ): Promise<void> {
-  await resumeExpiringHolds(floor, present.now());
-  const steps = await historyBetween(floor, clock.now(), present.now());
+  await resumeExpiringHolds(scenario, present.now());
+  const steps = await historyBetween(scenario, clock.now(), present.now());
   for (const { atMs, act } of steps) {
     clock.set(Math.max(atMs, clock.now()));
     await jobs.runAll();
@@ -62,10 +62,10 @@ async function catchUp(
   }
   clock.set(present.now());
   await jobs.runAll();
-  await restock(floor);
-  await keepLotOnHold(floor);
+  await restock(scenario);
+  await keepLotOnHold(scenario);
   const body = { thbPerUsd: THB_PER_USD };
-  await unlessRefused(floor.admin.call(rateRoutes.set, { body }));
+  await unlessRefused(scenario.admin.call(rateRoutes.set, { body }));
 }
 
 /** Starts the server on `dataDir`, as if its market had been trading all along. */
@@ -85,13 +85,15 @@ export async function openDemoMarket(
     port,
     tradedUntilMs ?? bangkokDayStartMs(firstDay),
   );
-  const floor = new Floor(server.url, server.clock);
+  const scenario = new DemoScenario(server.url, server.clock);
   const bookmark = (): void =>
     writeFileSync(bookmarkPath(dataDir), String(server.clock.now()));
 
-  await (isNew ? foundMarket(floor, server.context) : floor.signEveryoneIn());
-  await catchUp(floor, server, present);
-  if (isNew) await addLatestArrivals(floor);
+  await (isNew
+    ? foundMarket(scenario, server.context)
+    : scenario.signEveryoneIn());
+  await catchUp(scenario, server, present);
+  if (isNew) await addLatestArrivals(scenario);
   bookmark();
 
   return {
@@ -101,11 +103,11 @@ export async function openDemoMarket(
         for (const rival of RIVALS) {
           await sleep(BETWEEN_RIVALS_MS, null, { signal }).catch(() => null);
           if (signal.aborted) return;
-          await rivalBids(floor, rival);
+          await rivalBids(scenario, rival);
         }
-        await restock(floor);
-        await keepLotOnHold(floor);
-        await moveGoods(floor);
+        await restock(scenario);
+        await keepLotOnHold(scenario);
+        await moveGoods(scenario);
         bookmark();
       }
     },

@@ -11,8 +11,8 @@ import type { Client } from '../../../server/test/support/client';
 import { taxIdNumber } from '../../../server/test/support/samples';
 import { TEST_LOGINS, TEST_PASSWORD as password } from '../logins';
 import { APPLICANT, BUYERS, COOPERATIVES, ENQUIRY, type Firm } from './cast';
+import type { DemoScenario } from './demoScenario';
 import { drawDocument } from './drawings';
-import type { Floor } from './floor';
 import {
   DAILY_LOTS,
   LOTS,
@@ -25,15 +25,15 @@ import { submitProfileChange } from './profileChange';
 
 const FIRMS = [...Object.values(BUYERS), APPLICANT];
 
-async function apply(floor: Floor, firm: Firm): Promise<Client> {
+async function apply(scenario: DemoScenario, firm: Firm): Promise<Client> {
   const { email, ...details } = firm;
   const serial = FIRMS.indexOf(firm) + 1;
-  const buyer = await floor.person(email).signUp({ email, password });
+  const buyer = await scenario.person(email).signUp({ email, password });
   const scan = async (title: string): Promise<string> =>
-    floor.photo(buyer, await drawDocument(title));
+    scenario.photo(buyer, await drawDocument(title));
   const licence = {
     number: `${4400 + serial}`,
-    expiresOn: bangkokDay(floor.clock.now() + 700 * DAY_MS),
+    expiresOn: bangkokDay(scenario.clock.now() + 700 * DAY_MS),
   };
 
   await buyer.call(profileRoutes.save, {
@@ -62,13 +62,13 @@ async function apply(floor: Floor, firm: Firm): Promise<Client> {
 }
 
 async function schedule(
-  floor: Floor,
+  scenario: DemoScenario,
   code: LotCode,
   weekday?: number,
 ): Promise<void> {
-  await floor.staffOf(LOTS[code].cooperative).call(scheduleRoutes.publish, {
+  await scenario.staffOf(LOTS[code].cooperative).call(scheduleRoutes.publish, {
     body: {
-      ...(await usualTerms(floor, code)),
+      ...(await usualTerms(scenario, code)),
       ...MORNING_SESSION,
       recurrence: weekday === undefined ? 'daily' : 'weekly',
       weekday,
@@ -78,39 +78,42 @@ async function schedule(
 
 /** Gives an empty market its admin, cooperatives, verified buyers and schedules. */
 export async function foundMarket(
-  floor: Floor,
+  scenario: DemoScenario,
   records: WriteContext,
 ): Promise<void> {
   const adminLogin = { email: TEST_LOGINS.admin.email, password };
   await createAdmin(records, adminLogin);
-  await floor.admin.signIn(adminLogin);
+  await scenario.admin.signIn(adminLogin);
 
   await Promise.all([
     ...Object.values(COOPERATIVES).map(async ({ email, ...body }) => {
-      const cooperative = await floor.admin.call(cooperativeRoutes.register, {
-        body,
-      });
-      const invitationCode = await floor.invitation(cooperative);
-      await floor.person(email).signUp({ email, password, invitationCode });
+      const cooperative = await scenario.admin.call(
+        cooperativeRoutes.register,
+        {
+          body,
+        },
+      );
+      const invitationCode = await scenario.invitation(cooperative);
+      await scenario.person(email).signUp({ email, password, invitationCode });
     }),
     ...Object.values(BUYERS).map(async firm =>
-      floor.approve(await apply(floor, firm)),
+      scenario.approve(await apply(scenario, firm)),
     ),
   ]);
-  for (const code of DAILY_LOTS) await schedule(floor, code);
+  for (const code of DAILY_LOTS) await schedule(scenario, code);
   for (const { code, weekday } of WEEKLY_LOTS)
-    await schedule(floor, code, weekday);
+    await schedule(scenario, code, weekday);
 }
 
 /** What should be new on the first day: the admin's in-tray, and what the test buyer follows. */
-export async function addLatestArrivals(floor: Floor): Promise<void> {
-  await apply(floor, APPLICANT);
-  await submitProfileChange(floor);
-  await floor.visitor().call(enquiryRoutes.create, { body: ENQUIRY });
+export async function addLatestArrivals(scenario: DemoScenario): Promise<void> {
+  await apply(scenario, APPLICANT);
+  await submitProfileChange(scenario);
+  await scenario.visitor().call(enquiryRoutes.create, { body: ENQUIRY });
 
-  const buyer = floor.trader('buyer');
+  const buyer = scenario.trader('buyer');
   for (const code of DAILY_LOTS) {
-    const symbolId = await floor.symbolId(buyer, code);
+    const symbolId = await scenario.symbolId(buyer, code);
     await buyer.call(symbolRoutes.follow, { params: { symbolId } });
   }
 }

@@ -3,7 +3,7 @@ import { bangkokDay } from '@kwian/core/format/time';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import { bangkokInstantMs } from '@kwian/core/rules/offers/runDays';
 import { moveGoods } from './deliveries';
-import type { Floor } from './floor';
+import type { DemoScenario } from './demoScenario';
 import { DAILY_LOTS, LOT_CODES, MORNING_SESSION } from './lots';
 import { offerLot, restock, upcomingLots } from './offers';
 import { orderStories } from './orderStories';
@@ -18,17 +18,17 @@ const RESTOCKED_MINUTES_AGO = [58, 41, 27, 12, 1];
 
 /** Each rival takes one turn. `shift` changes who goes first, and with that the price. */
 const biddingRound = (
-  floor: Floor,
+  scenario: DemoScenario,
   fromMs: number,
   apartMs: number,
   shift = 0,
 ): Step[] =>
   RIVALS.map((rival, index) => ({
     atMs: fromMs + (((index + shift) % RIVALS.length) + 1) * apartMs,
-    act: () => rivalBids(floor, rival),
+    act: () => rivalBids(scenario, rival),
   }));
 
-function morningSession(floor: Floor, dayMs: number): Story {
+function morningSession(scenario: DemoScenario, dayMs: number): Story {
   const { startTime, durationMin } = MORNING_SESSION;
   const atMs = bangkokInstantMs(bangkokDay(dayMs), startTime);
   const dayNumber = Math.floor(atMs / DAY_MS);
@@ -36,46 +36,49 @@ function morningSession(floor: Floor, dayMs: number): Story {
     (_, index) => (dayNumber + index) % OCCASIONAL_EVERY_DAYS === 0,
   );
   return [
-    { atMs, act: () => moveGoods(floor) },
+    { atMs, act: () => moveGoods(scenario) },
     ...lots.map(code => ({
       atMs,
-      act: () => offerLot(floor, code, { durationMin }),
+      act: () => offerLot(scenario, code, { durationMin }),
     })),
-    ...biddingRound(floor, atMs, 11 * MINUTE_MS, dayNumber),
+    ...biddingRound(scenario, atMs, 11 * MINUTE_MS, dayNumber),
     pauseAt(atMs + (durationMin + 1) * MINUTE_MS),
   ];
 }
 
 /** Without a step inside its hours, the server would call the auction off as missed. */
-const sale = (floor: Floor, { startsAt, endsAt }: Auction): Step[] => [
-  ...biddingRound(floor, Date.parse(startsAt), MINUTE_MS),
+const sale = (
+  scenario: DemoScenario,
+  { startsAt, endsAt }: Auction,
+): Step[] => [
+  ...biddingRound(scenario, Date.parse(startsAt), MINUTE_MS),
   pauseAt(Date.parse(endsAt)),
 ];
 
-const restocking = (floor: Floor, atMs: number): Story => [
-  { atMs, act: () => restock(floor) },
-  ...biddingRound(floor, atMs, 13 * SECOND_MS),
+const restocking = (scenario: DemoScenario, atMs: number): Story => [
+  { atMs, act: () => restock(scenario) },
+  ...biddingRound(scenario, atMs, 13 * SECOND_MS),
 ];
 
 /** What the market did between two times while nobody was running it, earliest first. */
 export async function historyBetween(
-  floor: Floor,
+  scenario: DemoScenario,
   fromMs: number,
   nowMs: number,
 ): Promise<Step[]> {
   const stories = [
     ...Array.from({ length: HISTORY_DAYS }, (_, daysAgo) =>
-      morningSession(floor, nowMs - daysAgo * DAY_MS),
+      morningSession(scenario, nowMs - daysAgo * DAY_MS),
     ),
-    ...orderStories(floor, nowMs),
+    ...orderStories(scenario, nowMs),
     ...RESTOCKED_MINUTES_AGO.map(ago =>
-      restocking(floor, nowMs - ago * MINUTE_MS),
+      restocking(scenario, nowMs - ago * MINUTE_MS),
     ),
   ];
   return stories
     .filter(([first]) => first.atMs > fromMs)
     .flat()
-    .concat((await upcomingLots(floor)).flatMap(lot => sale(floor, lot)))
+    .concat((await upcomingLots(scenario)).flatMap(lot => sale(scenario, lot)))
     .filter(step => step.atMs < nowMs)
     .sort((a, b) => a.atMs - b.atMs);
 }

@@ -6,8 +6,8 @@ import {
 } from '@kwian/core/contract/offers/offers';
 import { toIso } from '@kwian/core/format/time';
 import { MINUTE_MS } from '@kwian/core/limits';
+import { unlessRefused, type DemoScenario } from './demoScenario';
 import { drawGoods } from './drawings';
-import { unlessRefused, type Floor } from './floor';
 import { LOT_CODES, LOTS, type LotCode, type UsualLot } from './lots';
 
 const LIVE_LOTS = 5;
@@ -19,16 +19,16 @@ type Timing = Pick<OfferInput, 'durationMin' | 'startsAt'>;
 
 /** A cooperative's usual lot, at a price that wanders a little from day to day. */
 export async function usualTerms(
-  floor: Floor,
+  scenario: DemoScenario,
   code: LotCode,
 ): Promise<Omit<OfferInput, keyof Timing>> {
   const { cooperative, goods, measured, ...terms }: UsualLot = LOTS[code];
-  const seller = floor.staffOf(cooperative);
+  const seller = scenario.staffOf(cooperative);
   return {
     ...terms,
-    symbolId: await floor.symbolId(seller, code),
+    symbolId: await scenario.symbolId(seller, code),
     minPriceTHB: terms.minPriceTHB + randomInt(-4, 5) * terms.tickTHB,
-    photoUrls: await floor.album(seller, goods, () => drawGoods(goods)),
+    photoUrls: await scenario.album(seller, goods, () => drawGoods(goods)),
     measurements: Object.entries(measured).map(([parameter, value]) => ({
       parameter,
       value,
@@ -38,12 +38,12 @@ export async function usualTerms(
 }
 
 export async function offerLot(
-  floor: Floor,
+  scenario: DemoScenario,
   code: LotCode,
   timing: Timing,
 ): Promise<Auction> {
-  const body = { ...(await usualTerms(floor, code)), ...timing };
-  return floor
+  const body = { ...(await usualTerms(scenario, code)), ...timing };
+  return scenario
     .staffOf(LOTS[code].cooperative)
     .call(offerRoutes.publish, { body });
 }
@@ -69,15 +69,18 @@ function gapsOnBoard(
 }
 
 /** Those offered singly, as opposed to a schedule's runs. */
-export async function upcomingLots(floor: Floor): Promise<Auction[]> {
-  const scheduled = await floor.auctions(floor.trader('exporter'), 'scheduled');
+export async function upcomingLots(scenario: DemoScenario): Promise<Auction[]> {
+  const scheduled = await scenario.auctions(
+    scenario.trader('exporter'),
+    'scheduled',
+  );
   return scheduled.filter(auction => auction.scheduleId === null);
 }
 
 /** Tops the board up with live lots, upcoming ones, and one that closes within minutes. */
-export async function restock(floor: Floor): Promise<void> {
-  const live = await floor.auctions(floor.trader('exporter'), 'live');
-  const upcoming = await upcomingLots(floor);
+export async function restock(scenario: DemoScenario): Promise<void> {
+  const live = await scenario.auctions(scenario.trader('exporter'), 'live');
+  const upcoming = await upcomingLots(scenario);
   const taken = [...live, ...upcoming].map(auction => auction.symbol.code);
   // Symbols that are not on the board come first, in any order.
   const choices = LOT_CODES.map(code => ({
@@ -88,10 +91,10 @@ export async function restock(floor: Floor): Promise<void> {
     .map(({ code }) => code);
 
   const running = live.filter(auction => auction.heldAt === null);
-  const gaps = gapsOnBoard(running, upcoming, floor.clock.now());
+  const gaps = gapsOnBoard(running, upcoming, scenario.clock.now());
   for (const code of choices) {
     const [timing] = gaps;
     if (!timing) return;
-    if (await unlessRefused(offerLot(floor, code, timing))) gaps.shift();
+    if (await unlessRefused(offerLot(scenario, code, timing))) gaps.shift();
   }
 }

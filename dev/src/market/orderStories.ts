@@ -4,8 +4,8 @@ import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import { HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import type { Client } from '../../../server/test/support/client';
 import { deliver, deliverHalf } from './deliveries';
+import type { DemoScenario } from './demoScenario';
 import { drawGoods, type Goods } from './drawings';
-import type { Floor } from './floor';
 import { LOTS, type LotCode } from './lots';
 import { offerLot } from './offers';
 import { pauseAt, type Story } from './step';
@@ -15,7 +15,7 @@ const AUCTION_MIN = 10;
 const HOURS_BETWEEN_EVENTS = 14;
 
 interface Deal {
-  floor: Floor;
+  scenario: DemoScenario;
   buyer: Client;
   seller: Client;
   goods: Goods;
@@ -24,22 +24,22 @@ interface Deal {
 
 type OrderEvent = (deal: Deal) => Promise<unknown>;
 
-const delivered: OrderEvent = ({ floor, seller, params }) =>
-  deliver(floor, seller, params.id);
+const delivered: OrderEvent = ({ scenario, seller, params }) =>
+  deliver(scenario, seller, params.id);
 
-const halfDelivered: OrderEvent = ({ floor, seller, params }) =>
-  deliverHalf(floor, seller, params.id);
+const halfDelivered: OrderEvent = ({ scenario, seller, params }) =>
+  deliverHalf(scenario, seller, params.id);
 
 const received: OrderEvent = ({ buyer, params }) =>
   buyer.call(orderRoutes.receive, { params, body: {} });
 
-const disputed: OrderEvent = async ({ floor, buyer, goods, params }) =>
+const disputed: OrderEvent = async ({ scenario, buyer, goods, params }) =>
   buyer.call(orderRoutes.dispute, {
     params,
     body: {
       reason:
         'About two tonnes at the back of the lorry arrived wet, and some of it is mouldy.',
-      photoUrls: await floor.album(buyer, goods, () => drawGoods(goods)),
+      photoUrls: await scenario.album(buyer, goods, () => drawGoods(goods)),
     },
   });
 
@@ -52,10 +52,10 @@ const answered: OrderEvent = ({ seller, params }) =>
     },
   });
 
-const resolved: OrderEvent = async ({ floor, buyer, params }) => {
+const resolved: OrderEvent = async ({ scenario, buyer, params }) => {
   const { dispute, priceTHB } = await buyer.call(orderRoutes.get, { params });
   if (!dispute) return;
-  await floor.admin.call(disputeRoutes.resolve, {
+  await scenario.admin.call(disputeRoutes.resolve, {
     params: { id: dispute.id },
     body: {
       outcome: 'buyer',
@@ -80,32 +80,43 @@ const PLOTS: { code: LotCode; hoursAgo: number; events: OrderEvent[] }[] = [
 ];
 
 /** Each test buyer asks for over half of the lot, so the second is filled in part. */
-async function sellToTestBuyers(floor: Floor, code: LotCode): Promise<Auction> {
-  const lot = await offerLot(floor, code, { durationMin: AUCTION_MIN });
+async function sellToTestBuyers(
+  scenario: DemoScenario,
+  code: LotCode,
+): Promise<Auction> {
+  const lot = await offerLot(scenario, code, { durationMin: AUCTION_MIN });
   const qtyT = Math.round(lot.volumeT * 0.6);
   const priceTHB = lot.minPriceTHB + 2 * lot.tickTHB;
-  await floor.bid(floor.trader('secondBuyer'), lot, qtyT, priceTHB);
-  await floor.bid(floor.trader('buyer'), lot, qtyT, priceTHB + lot.tickTHB);
+  await scenario.bid(scenario.trader('secondBuyer'), lot, qtyT, priceTHB);
+  await scenario.bid(
+    scenario.trader('buyer'),
+    lot,
+    qtyT,
+    priceTHB + lot.tickTHB,
+  );
   return lot;
 }
 
 async function befall(
-  floor: Floor,
+  scenario: DemoScenario,
   code: LotCode,
   auctionId: string,
   event: OrderEvent,
 ): Promise<void> {
   const { cooperative, goods } = LOTS[code];
-  const seller = floor.staffOf(cooperative);
-  for (const buyer of [floor.trader('buyer'), floor.trader('secondBuyer')]) {
+  const seller = scenario.staffOf(cooperative);
+  for (const buyer of [
+    scenario.trader('buyer'),
+    scenario.trader('secondBuyer'),
+  ]) {
     const orders = await buyer.call(orderRoutes.list, { query: { auctionId } });
     for (const { id } of orders.items) {
-      await event({ floor, buyer, seller, goods, params: { id } });
+      await event({ scenario, buyer, seller, goods, params: { id } });
     }
   }
 }
 
-export const orderStories = (floor: Floor, nowMs: number): Story[] =>
+export const orderStories = (scenario: DemoScenario, nowMs: number): Story[] =>
   PLOTS.map(({ code, hoursAgo, events }) => {
     const closesAtMs = (Math.floor(nowMs / HOUR_MS) - hoursAgo) * HOUR_MS;
     const opensAtMs = closesAtMs - AUCTION_MIN * MINUTE_MS;
@@ -113,12 +124,12 @@ export const orderStories = (floor: Floor, nowMs: number): Story[] =>
     return [
       {
         atMs: opensAtMs,
-        act: async () => (lot = await sellToTestBuyers(floor, code)),
+        act: async () => (lot = await sellToTestBuyers(scenario, code)),
       },
       pauseAt(opensAtMs + (AUCTION_MIN + 1) * MINUTE_MS),
       ...events.map((event, index) => ({
         atMs: opensAtMs + (index + 1) * HOURS_BETWEEN_EVENTS * HOUR_MS,
-        act: async () => lot && befall(floor, code, lot.id, event),
+        act: async () => lot && befall(scenario, code, lot.id, event),
       })),
     ];
   });

@@ -1,16 +1,18 @@
 import { profileRoutes } from '@kwian/core/contract/members/profile';
 import { bangkokDay } from '@kwian/core/format/time';
 import { DAY_MS } from '@kwian/core/limits';
+import type { DemoScenario } from './demoScenario';
 import { drawDocument } from './drawings';
-import type { Floor } from './floor';
 
 /** Puts a new contact and a renewed licence in the admin's queue, from a buyer who keeps trading. */
-export async function submitProfileChange(floor: Floor): Promise<void> {
-  const buyer = floor.trader('dealer');
+export async function submitProfileChange(
+  scenario: DemoScenario,
+): Promise<void> {
+  const buyer = scenario.trader('dealer');
   const profile = await buyer.call(profileRoutes.get);
   const renewal = {
-    url: await floor.photo(buyer, await drawDocument('rice licence')),
-    expiresOn: bangkokDay(floor.clock.now() + 1000 * DAY_MS),
+    url: await scenario.photo(buyer, await drawDocument('rice licence')),
+    expiresOn: bangkokDay(scenario.clock.now() + 1000 * DAY_MS),
   };
   await buyer.call(profileRoutes.save, {
     body: {

@@ -1,7 +1,7 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import { SECOND_MS } from '@kwian/core/limits';
 import type { BuyerKey } from './cast';
-import { unlessRefused, type Floor } from './floor';
+import { unlessRefused, type DemoScenario } from './demoScenario';
 
 // Those who bid by hand leave the last minute alone, so that a person can have the last word.
 const HOLD_BACK_MS = 70 * SECOND_MS;
@@ -45,39 +45,46 @@ const getQuantityT = (rival: Rival, auction: Auction): number =>
   Math.max(auction.minBidT, Math.floor(auction.volumeT * rival.share));
 
 async function placeManualBid(
-  floor: Floor,
+  scenario: DemoScenario,
   rival: Rival,
   auction: Auction,
 ): Promise<void> {
-  const priceTHB = nextPriceTHB(rival, auction, floor.clock.now());
+  const priceTHB = nextPriceTHB(rival, auction, scenario.clock.now());
   if (priceTHB === undefined) return;
-  const client = floor.trader(rival.key);
+  const client = scenario.trader(rival.key);
   const [standing] = auction.myPosition
-    ? (await floor.auction(auction, client)).myBids
+    ? (await scenario.auction(auction, client)).myBids
     : [];
-  await floor.bid(client, auction, getQuantityT(rival, auction), priceTHB, {
+  await scenario.bid(client, auction, getQuantityT(rival, auction), priceTHB, {
     replacesBidId: standing?.id,
   });
 }
 
 async function setMaximum(
-  floor: Floor,
+  scenario: DemoScenario,
   rival: Rival,
   auction: Auction,
 ): Promise<void> {
   const { myAutoBid, highBidTHB, minPriceTHB, tickTHB } = auction;
   const maxPriceTHB = minPriceTHB + rival.limitTicks * tickTHB;
   if (myAutoBid || (highBidTHB ?? 0) + tickTHB > maxPriceTHB) return;
-  await floor.setAutoBid(
-    floor.trader(rival.key),
+  await scenario.setAutoBid(
+    scenario.trader(rival.key),
     auction,
     getQuantityT(rival, auction),
     maxPriceTHB,
   );
 }
 
-export async function rivalBids(floor: Floor, rival: Rival): Promise<void> {
+export async function rivalBids(
+  scenario: DemoScenario,
+  rival: Rival,
+): Promise<void> {
   const takeTurn = rival.isAutomatic ? setMaximum : placeManualBid;
-  for (const auction of await floor.auctions(floor.trader(rival.key), 'live'))
-    if (!auction.heldAt) await unlessRefused(takeTurn(floor, rival, auction));
+  for (const auction of await scenario.auctions(
+    scenario.trader(rival.key),
+    'live',
+  ))
+    if (!auction.heldAt)
+      await unlessRefused(takeTurn(scenario, rival, auction));
 }

@@ -28,7 +28,7 @@ export async function unlessRefused<Result>(
 }
 
 /** The demo's people, each a client of the real API. */
-export class Floor extends Scenario {
+export class DemoScenario extends Scenario {
   private readonly clients = new Map([[TEST_LOGINS.admin.email, this.admin]]);
   private readonly albums = new Map<Client, Record<string, string[]>>();
   private readonly symbolIds = new Map<string, string>();
