@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 afterAll(() => market.stop());
 
-const cancellation = (auction: { id: string }) => ({
+const buildCancellation = (auction: { id: string }) => ({
   ...at(auction),
   body: { reason: 'Sold locally' },
 });
@@ -56,10 +56,13 @@ describe("a symbol's follower", () => {
 
   it('hears when the cooperative or an admin calls a lot off', async () => {
     const { seller, announceOffer, fetchTypes } = await createFollowedSymbol();
-    await seller.call(offerRoutes.cancel, cancellation(await announceOffer()));
+    await seller.call(
+      offerRoutes.cancel,
+      buildCancellation(await announceOffer()),
+    );
     await market.admin.call(
       auctionRoutes.cancel,
-      cancellation(await announceOffer()),
+      buildCancellation(await announceOffer()),
     );
     expect(await fetchTypes()).toEqual([
       'lot_announced',

@@ -15,12 +15,12 @@ beforeAll(async () => {
 afterAll(() => market.stop());
 
 const REASON = 'Three orders were not delivered';
-const suspend = (cooperative: { id: string }) =>
+const suspendCooperative = (cooperative: { id: string }) =>
   market.admin.call(cooperativeRoutes.suspend, {
     ...at(cooperative),
     body: { reason: REASON },
   });
-const reinstate = (cooperative: { id: string }) =>
+const reinstateCooperative = (cooperative: { id: string }) =>
   market.admin.call(cooperativeRoutes.reinstate, at(cooperative));
 
 describe('suspending a cooperative', () => {
@@ -29,7 +29,7 @@ describe('suspending a cooperative', () => {
       await createOfferFixture(market);
     await announceOffer();
     await publishSchedule();
-    await suspend(cooperative);
+    await suspendCooperative(cooperative);
     const { items } = await seller.call(auctionRoutes.list, {
       query: { status: 'cancelled' },
     });
@@ -42,7 +42,7 @@ describe('suspending a cooperative', () => {
     const { cooperative, publishOffer } = await createOfferFixture(market);
     const live = await publishOffer();
     const announced = await (await createOfferFixture(market)).announceOffer();
-    await suspend(cooperative);
+    await suspendCooperative(cooperative);
     expect((await market.auction(live)).status).toBe('live');
     expect((await market.auction(announced)).status).toBe('scheduled');
   });
@@ -58,7 +58,7 @@ describe('suspending a cooperative', () => {
     ];
     await seller.call(offerRoutes.skip, at(running.runs[0]));
     await seller.call(scheduleRoutes.pause, at(paused));
-    await suspend(cooperative);
+    await suspendCooperative(cooperative);
 
     for (const command of [
       publishOffer,
@@ -78,8 +78,8 @@ describe('suspending a cooperative', () => {
 
   it('tells its staff why, once', async () => {
     const { cooperative, seller } = await createOfferFixture(market);
-    await suspend(cooperative);
-    await suspend(cooperative);
+    await suspendCooperative(cooperative);
+    await suspendCooperative(cooperative);
     expect((await seller.call(cooperativeRoutes.mine)).suspension?.reason).toBe(
       REASON,
     );
@@ -95,8 +95,8 @@ describe('reinstating a cooperative', () => {
       await createOfferFixture(market);
     await announceOffer();
     const { runs } = await publishSchedule();
-    await suspend(cooperative);
-    await reinstate(cooperative);
+    await suspendCooperative(cooperative);
+    await reinstateCooperative(cooperative);
     const { items } = await seller.call(auctionRoutes.list, {
       query: { status: 'scheduled' },
     });
@@ -105,8 +105,8 @@ describe('reinstating a cooperative', () => {
 
   it('is in the audit log after its suspension', async () => {
     const { cooperative } = await createOfferFixture(market);
-    await suspend(cooperative);
-    await reinstate(cooperative);
+    await suspendCooperative(cooperative);
+    await reinstateCooperative(cooperative);
     const { items } = await market.admin.call(deskRoutes.auditLog, {
       query: { limit: 2 },
     });

@@ -19,17 +19,17 @@ async function openOfferTwice() {
   return {
     seller,
     auction,
-    save: (changes: object) =>
+    saveOffer: (changes: object) =>
       seller.call(offerRoutes.edit, editOf(auction, { revision, ...changes })),
   };
 }
 
 describe('two edits of an offer from one revision', () => {
   it('merge where they change different fields', async () => {
-    const { seller, auction, save } = await openOfferTwice();
+    const { seller, auction, saveOffer } = await openOfferTwice();
     const photoUrls = [await market.photo(seller)];
-    await save({ volumeT: 30, photoUrls });
-    await save({ note: 'Dried on the floor' });
+    await saveOffer({ volumeT: 30, photoUrls });
+    await saveOffer({ note: 'Dried on the floor' });
     expect(await market.auction(auction)).toMatchObject({
       volumeT: 30,
       lot: { photoUrls, note: 'Dried on the floor' },
@@ -40,16 +40,16 @@ describe('two edits of an offer from one revision', () => {
     ['change the same field', { volumeT: 30 }, { volumeT: 40 }],
     ['are invalid together', { volumeT: 10 }, { minBidT: 20 }],
   ])('clash where they %s', async (_, first, second) => {
-    const { auction, save } = await openOfferTwice();
-    await save(first);
-    await expect(save(second)).rejects.toThrow('edit_conflict');
+    const { auction, saveOffer } = await openOfferTwice();
+    await saveOffer(first);
+    await expect(saveOffer(second)).rejects.toThrow('edit_conflict');
     expect(await market.auction(auction)).toMatchObject(first);
   });
 
   it('clash where one changes the goods', async () => {
-    const { seller, save } = await openOfferTwice();
-    await save({ symbolId: (await ownSymbol(seller)).id });
-    await expect(save({ minPriceTHB: 16_000 })).rejects.toThrow(
+    const { seller, saveOffer } = await openOfferTwice();
+    await saveOffer({ symbolId: (await ownSymbol(seller)).id });
+    await expect(saveOffer({ minPriceTHB: 16_000 })).rejects.toThrow(
       'edit_conflict',
     );
   });
@@ -80,13 +80,13 @@ it('merges two edits of a schedule', async () => {
 it('merges two edits of a cooperative', async () => {
   const params = at(await market.cooperative());
   const opened = await market.admin.call(cooperativeRoutes.get, params);
-  const save = (changes: object) =>
+  const saveCooperative = (changes: object) =>
     market.admin.call(cooperativeRoutes.update, {
       ...params,
       body: { ...opened, ...changes },
     });
-  await save({ address: '12 Moo 4' });
-  expect(await save({ contactName: 'Malee' })).toMatchObject({
+  await saveCooperative({ address: '12 Moo 4' });
+  expect(await saveCooperative({ contactName: 'Malee' })).toMatchObject({
     address: '12 Moo 4',
     contactName: 'Malee',
   });

@@ -190,14 +190,14 @@ describe("the buyer's reading", () => {
 });
 
 describe('a delivery without a weight', () => {
-  const weigh = ({ id }) =>
+  const weighDelivery = ({ id }) =>
     scene.buyer.call(orderRoutes.weighDelivery, {
       params: { id },
       body: { netT: 27 },
     });
 
   async function createWeighedOrder() {
-    const order = await weigh(await scene.orderIn('delivered'));
+    const order = await weighDelivery(await scene.orderIn('delivered'));
     return { order, params: { id: order.id, loadId: order.loads[0].id } };
   }
 
@@ -210,14 +210,14 @@ describe('a delivery without a weight', () => {
   });
 
   it('cannot be weighed before it is made', async () => {
-    await expect(weigh(await scene.won())).rejects.toThrow(
+    await expect(weighDelivery(await scene.won())).rejects.toThrow(
       'invalid_order_move',
     );
   });
 
   it('is counted twice by neither side', async () => {
     const { order } = await createWeighedOrder();
-    await expect(weigh(order)).rejects.toThrow('delivery_has_weight');
+    await expect(weighDelivery(order)).rejects.toThrow('delivery_has_weight');
     await expect(scene.addLoad(order, { netT: 30 })).rejects.toThrow(
       'delivery_has_weight',
     );
@@ -312,11 +312,11 @@ describe('corrections', () => {
       params,
       body: { netT: 33 },
     });
-    const confirm = ({ revision }) =>
+    const confirmReceipt = ({ revision }) =>
       scene.buyer.call(orderRoutes.receive, { params, body: { revision } });
 
-    await expect(confirm(order)).rejects.toThrow('figures_changed');
-    expect((await confirm(corrected)).state).toBe('received');
+    await expect(confirmReceipt(order)).rejects.toThrow('figures_changed');
+    expect((await confirmReceipt(corrected)).state).toBe('received');
   });
 
   it('end with receipt, even if a dispute follows', async () => {

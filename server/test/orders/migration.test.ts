@@ -14,7 +14,8 @@ const FIRST_RELEASE_VERSION = 12;
 
 const db = new Database(':memory:');
 const context = { store: new Store(db), clock: { now: () => 1000 } };
-const read = (id: string) => toOrderDetail(context, findOrder(context, id));
+const readOrder = (id: string) =>
+  toOrderDetail(context, findOrder(context, id));
 
 beforeAll(() => {
   for (const file of readdirSync(MIGRATIONS_DIR)
@@ -31,7 +32,7 @@ beforeAll(() => {
 afterAll(() => void db.close());
 
 it('turns a weighed delivery into one load', () => {
-  expect(read('weighed')).toMatchObject({
+  expect(readOrder('weighed')).toMatchObject({
     loads: [
       {
         number: 1,
@@ -50,7 +51,7 @@ it('turns a weighed delivery into one load', () => {
 });
 
 it('keeps the evidence of a delivery without a weight', () => {
-  expect(read('unweighed')).toMatchObject({
+  expect(readOrder('unweighed')).toMatchObject({
     loads: [],
     deliveredT: null,
     transportReference: '0004512',
@@ -59,7 +60,7 @@ it('keeps the evidence of a delivery without a weight', () => {
 });
 
 it('fills in the parties, with the tax ID of the close', () => {
-  expect(read('weighed')).toMatchObject({
+  expect(readOrder('weighed')).toMatchObject({
     cooperative: { name: 'Songkhla Growers', lat: 7.2 },
     haulage: { hauler: 'buyer' },
   });
@@ -70,7 +71,7 @@ it('fills in the parties, with the tax ID of the close', () => {
 });
 
 it('keeps a dispute, and adds its answer to the timeline', () => {
-  const { dispute, decision, timeline } = read('lost');
+  const { dispute, decision, timeline } = readOrder('lost');
   expect(dispute).toMatchObject({ raisedBy: 'buyer', answer: 'It was sent' });
   expect(decision).toMatchObject({
     outcome: 'buyer',
@@ -92,7 +93,7 @@ it.each(['weighed', 'short', 'unweighed', 'lost', 'late', 'undelivered'])(
   'counts the %s order as the rule does',
   id => {
     expect(findOrder(context, id).delivery_result).toBe(
-      getDeliveryResult(read(id), context.clock.now()),
+      getDeliveryResult(readOrder(id), context.clock.now()),
     );
   },
 );
@@ -102,7 +103,9 @@ it('values an undelivered order that the buyer won at nothing', () => {
     .prepare("SELECT final_satang FROM orders WHERE id = 'undelivered'")
     .pluck()
     .get();
-  expect([storedSatang, read('undelivered').finalValueTHB]).toEqual([0, 0]);
+  expect([storedSatang, readOrder('undelivered').finalValueTHB]).toEqual([
+    0, 0,
+  ]);
 });
 
 it('recounts the on-time record', () => {

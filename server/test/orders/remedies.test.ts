@@ -16,11 +16,11 @@ beforeAll(async () => {
 });
 afterAll(() => market.stop());
 
-const answerTo = ({ id }) => ({
+const buildAnswer = ({ id }) => ({
   params: { id },
   body: { reason: 'That is not what happened' },
 });
-const extendBy = (days: number) =>
+const buildExtension = (days: number) =>
   ({
     kind: 'extend',
     deliverBy: toIso(market.clock.now() + days * DAY_MS),
@@ -48,11 +48,15 @@ describe("a cooperative's dispute", () => {
   it('is answered by the buyer alone', async () => {
     const order = await scene.disputeAsSeller(await scene.won());
     expect(
-      (await scene.seller.refusal(orderRoutes.answerDispute, answerTo(order)))
-        .code,
+      (
+        await scene.seller.refusal(
+          orderRoutes.answerDispute,
+          buildAnswer(order),
+        )
+      ).code,
     ).toBe('dispute_is_own');
     expect(
-      (await scene.buyer.call(orderRoutes.answerAsBuyer, answerTo(order)))
+      (await scene.buyer.call(orderRoutes.answerAsBuyer, buildAnswer(order)))
         .waitsFor,
     ).toEqual([]);
     expect(await scene.noticesAbout(order, scene.seller)).toEqual([
@@ -135,7 +139,7 @@ describe('a decision on weights', () => {
 describe('a decision', () => {
   it('is refused until an answer that arrived meanwhile has been read', async () => {
     const order = await scene.orderIn('disputed');
-    await scene.seller.call(orderRoutes.answerDispute, answerTo(order));
+    await scene.seller.call(orderRoutes.answerDispute, buildAnswer(order));
     await expect(
       scene.decide(order, { outcome: 'buyer', answerRead: false }),
     ).rejects.toThrow('answer_unread');
@@ -196,7 +200,7 @@ describe('a decision', () => {
   it('lets a disputed late order be delivered by a new deadline', async () => {
     const late = await scene.orderIn('late');
     await scene.attempt(late, 'disputed');
-    const remedy = extendBy(3);
+    const remedy = buildExtension(3);
     const order = await scene.decide(late, { outcome: 'buyer', remedy });
 
     expect(order.deliverBy).toBe(remedy.deliverBy);
@@ -211,7 +215,7 @@ describe('a decision', () => {
   it('reminds of a new deadline, and holds the order to it', async () => {
     const order = await scene.decide(await scene.orderIn('disputed'), {
       outcome: 'buyer',
-      remedy: extendBy(6),
+      remedy: buildExtension(6),
     });
     const getLastNotice = async () =>
       (await scene.noticesAbout(order, scene.seller)).at(-1);
@@ -241,7 +245,7 @@ describe('a decision', () => {
     async days => {
       const order = await scene.orderIn('disputed');
       await expect(
-        scene.decide(order, { outcome: 'buyer', remedy: extendBy(days) }),
+        scene.decide(order, { outcome: 'buyer', remedy: buildExtension(days) }),
       ).rejects.toThrow('invalid_new_deadline');
     },
   );
@@ -249,13 +253,13 @@ describe('a decision', () => {
   it('refuses to extend an order that was received', async () => {
     const order = await scene.disputeAsSeller(await scene.orderIn('received'));
     await expect(
-      scene.decide(order, { outcome: 'seller', remedy: extendBy(5) }),
+      scene.decide(order, { outcome: 'seller', remedy: buildExtension(5) }),
     ).rejects.toThrow('already confirmed');
   });
 });
 
 describe("a fill under the lot's smallest bid", () => {
-  const decline = ({ id }, user = scene.buyer) =>
+  const declineOrder = ({ id }, user = scene.buyer) =>
     user.call(orderRoutes.decline, { params: { id } });
 
   it.each([
@@ -266,7 +270,7 @@ describe("a fill under the lot's smallest bid", () => {
     async (side, otherSide) => {
       const order = await scene.winSmallFill();
       await market.advance(DAY_MS);
-      expect(await decline(order, scene[side])).toMatchObject({
+      expect(await declineOrder(order, scene[side])).toMatchObject({
         qtyT: 0.5,
         minBidT: 15,
         state: 'resolved',
@@ -283,19 +287,19 @@ describe("a fill under the lot's smallest bid", () => {
   it('cannot be declined after a day', async () => {
     const order = await scene.winSmallFill();
     await market.advance(DAY_MS + 1);
-    await expect(decline(order)).rejects.toThrow('too_late');
+    await expect(declineOrder(order)).rejects.toThrow('too_late');
   });
 
   it('cannot be declined once a truck has gone', async () => {
     const order = await scene.addLoad(await scene.winSmallFill(), {
       netT: 0.5,
     });
-    await expect(decline(order)).rejects.toThrow('under_way');
+    await expect(declineOrder(order)).rejects.toThrow('under_way');
   });
 
   it('is the only kind that can be declined', async () => {
     await expect(
-      decline(await scene.won(15, 16_000, { minBidT: 15 })),
+      declineOrder(await scene.won(15, 16_000, { minBidT: 15 })),
     ).rejects.toThrow('large_enough');
   });
 });

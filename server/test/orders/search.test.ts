@@ -90,12 +90,12 @@ it('pages through matches that lie behind several slices of other orders', async
      INSERT INTO orders (id, bid_id, auction_id, buyer_id, cooperative_id, qty_kg, asked_kg, price_thb, total_satang, created_at, deliver_by)
      SELECT n, n, auction_id, buyer_id, cooperative_id, 1, 1, 1, 1, created_at, deliver_by FROM copy, orders WHERE number = 6`,
   );
-  const search = (cursor?: string) =>
+  const searchOrders = (cursor?: string) =>
     market.admin.call(adminOrderRoutes.listAll, {
       query: { search: 'ทองดี', limit: 3, cursor },
     });
-  const first = await search();
-  const second = await search(first.nextCursor);
+  const first = await searchOrders();
+  const second = await searchOrders(first.nextCursor);
   expect([
     getLastDigits(first),
     getLastDigits(second),

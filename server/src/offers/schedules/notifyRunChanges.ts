@@ -9,7 +9,7 @@ import {
   notifyScheduleAnnounced,
 } from '../publishing/announcements';
 import { findHoliday } from './holidayCalendar';
-import { patternOf, type ScheduleRow } from './rows';
+import { getRunPattern, type ScheduleRow } from './rows';
 import { findNextRun, findRuns, type Run } from './runs';
 
 /** Tells staff and followers of a run that a holiday has just taken or given back. */
@@ -54,7 +54,7 @@ export function notifyRunChanges(
   } else if (!schedule.is_announced) {
     const nextRun = findNextRun(findRuns(context, schedule.id));
     if (nextRun)
-      notifyScheduleAnnounced(context, nextRun.row, patternOf(schedule));
+      notifyScheduleAnnounced(context, nextRun.row, getRunPattern(schedule));
   } else {
     for (const planned of days) notifyHolidayChange(context, schedule, planned);
   }

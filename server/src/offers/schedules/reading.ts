@@ -14,7 +14,7 @@ import { getRevision } from '../../platform/database/revisions';
 import { currentRow, symbolSummary } from '../../symbols/versions';
 import { findCommitment } from '../publishing/commitments';
 import { findHoliday } from './holidayCalendar';
-import { getScheduleTerms, patternOf, type ScheduleRow } from './rows';
+import { getRunPattern, getScheduleTerms, type ScheduleRow } from './rows';
 import { findRuns, planSchedule, type Run } from './runs';
 
 const findNextStartMs = (
@@ -37,7 +37,7 @@ const toSchedule = (context: QueryContext, row: ScheduleRow): Schedule => ({
   symbolWasRevised:
     currentRow(context, row.symbol_id).version > row.symbol_version,
   state: row.state,
-  ...patternOf(row),
+  ...getRunPattern(row),
   ...getScheduleTerms(row),
   nextRunAt: toIsoOrNull(findNextStartMs(context, row.id)),
 });

@@ -10,9 +10,9 @@ import { supersedeRevision } from '../../platform/database/revisions';
 import { getOfferValues, hasLotChanged, refitEvidence, saveLot } from '../lots';
 import { toAuctionTerms } from '../publishing/lotTerms';
 import {
+  getRunPattern,
   getScheduleSymbol,
   getScheduleTerms,
-  patternOf,
   type ScheduleRow,
 } from './rows';
 import { findRuns, planSchedule, type Run } from './runs';
@@ -60,7 +60,11 @@ export function reviseRuns(context: AuctionContext, edit: ScheduleEdit): void {
   const { before, after } = edit;
   const movedRuns = findRuns(context, after.id).map(run => ({
     ...run,
-    startsAtMs: getEditedRunStartMs(run, patternOf(before), patternOf(after)),
+    startsAtMs: getEditedRunStartMs(
+      run,
+      getRunPattern(before),
+      getRunPattern(after),
+    ),
   }));
   const { days } = planSchedule(context, after, movedRuns);
   for (const { run, cancelCause } of days) {

@@ -55,7 +55,7 @@ export function ownSchedule(
   return row;
 }
 
-export const patternOf = (row: ScheduleRow): Required<RunPattern> => ({
+export const getRunPattern = (row: ScheduleRow): Required<RunPattern> => ({
   recurrence: row.recurrence,
   weekday: row.weekday,
   startTime: row.start_time,

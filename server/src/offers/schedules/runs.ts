@@ -10,7 +10,7 @@ import type { AuctionRow } from '../../auctions/queries/reading';
 import { findCooperative } from '../../members/cooperatives/reading';
 import type { QueryContext } from '../../platform/context';
 import { comingHolidays } from './holidayCalendar';
-import { patternOf, type ScheduleRow } from './rows';
+import { getRunPattern, type ScheduleRow } from './rows';
 
 export interface Run extends ExistingRun {
   readonly row: AuctionRow;
@@ -53,7 +53,7 @@ export const planSchedule = (
   runs: Run[],
 ): RunPlan<Run> =>
   planRuns({
-    pattern: patternOf(schedule),
+    pattern: getRunPattern(schedule),
     stopCause: getStopCause(context, schedule),
     canAddRuns: schedule.state === 'active',
     runs,

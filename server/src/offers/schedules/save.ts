@@ -30,9 +30,9 @@ import { mergeTerms } from '../publishing/mergeTerms';
 import { reviseRuns } from './reviseRuns';
 import {
   findSchedule,
+  getRunPattern,
   getScheduleTerms,
   ownSchedule,
-  patternOf,
   type ScheduleRow,
 } from './rows';
 import { findNextRun, findRuns } from './runs';
@@ -136,7 +136,10 @@ function resetAnnouncement(
   after: ScheduleRow,
 ): void {
   const hasOtherGoods = before.symbol_id !== after.symbol_id;
-  if (!hasOtherGoods && isDeepStrictEqual(patternOf(before), patternOf(after)))
+  if (
+    !hasOtherGoods &&
+    isDeepStrictEqual(getRunPattern(before), getRunPattern(after))
+  )
     return;
   const nextRun = hasOtherGoods && findNextRun(findRuns(context, before.id));
   if (nextRun) notifyCalledOff(context, nextRun.row, 'schedule_called_off');
@@ -162,7 +165,7 @@ export function editSchedule(
       revision: input.revision,
       current: {
         ...getScheduleTerms(before),
-        ...patternOf(before),
+        ...getRunPattern(before),
       },
       edited: toScheduleValues(input, symbol, previousTerms),
       groups: [['recurrence', 'weekday']],

@@ -12,10 +12,10 @@ import { EditedOffer } from './components/EditedOffer';
 import { NewOffer } from './components/NewOffer';
 import { RepeatedOffer } from './components/RepeatedOffer';
 import {
-  editOfAuction,
-  editOfSchedule,
-  reofferOf,
-  repeatOf,
+  createAuctionEditDraft,
+  createReofferDraft,
+  createRepeatDraft,
+  createScheduleEditDraft,
 } from './offerDraft';
 
 /** None makes a new offer or resumes the draft. A repeat without `unsoldT` is a fresh lot. */
@@ -35,7 +35,7 @@ function EditedAuction({ id }: { id: string }): ReactElement {
         return (
           <EditedOffer
             id={id}
-            published={editOfAuction(record)}
+            published={createAuctionEditDraft(record)}
             revision={record.revision}
             refusal={editRefusal(record.auction.status)}
           />
@@ -55,7 +55,7 @@ function EditedSchedule({ id }: { id: string }): ReactElement {
         return (
           <EditedOffer
             id={id}
-            published={editOfSchedule(schedule)}
+            published={createScheduleEditDraft(schedule)}
             revision={schedule.revision}
             refusal={
               schedule.state === 'ended'
@@ -82,7 +82,11 @@ function RepeatedAuction({
     <WizardLoader title={t('offer.title.new')} query={query}>
       {auction => (
         <RepeatedOffer
-          repeat={unsoldT ? reofferOf(auction, unsoldT) : repeatOf(auction)}
+          repeat={
+            unsoldT
+              ? createReofferDraft(auction, unsoldT)
+              : createRepeatDraft(auction)
+          }
         />
       )}
     </WizardLoader>

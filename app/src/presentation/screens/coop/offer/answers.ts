@@ -37,7 +37,7 @@ export const lotFields = termsFields
 export type LotAnswers = z.input<typeof lotFields>;
 export type LotTerms = z.output<typeof lotFields>;
 
-export const lotSchema = (
+export const createLotSchema = (
   limits: QualityLimit[],
   volumeLimit?: VolumeLimit | null,
 ): typeof lotFields =>
@@ -85,7 +85,9 @@ export const priceFields = termsFields
 export type PriceAnswers = z.input<typeof priceFields>;
 export type PriceTerms = z.output<typeof priceFields>;
 
-export const priceSchema = (lastPriceTHB: number | null): typeof priceFields =>
+export const createPriceSchema = (
+  lastPriceTHB: number | null,
+): typeof priceFields =>
   priceFields.superRefine((terms, context) => {
     const { minPriceTHB, tickTHB, confirmedTHB, confirmedTickTHB } = terms;
     // The tick is judged against the minimum, so it waits until that is settled.
@@ -124,7 +126,7 @@ export const ASKED: Record<When, readonly ('day' | 'weekday' | 'startTime')[]> =
     weekly: ['weekday', 'startTime'],
   };
 
-export const timingSchema = (nowMs: number): typeof timingFields =>
+export const createTimingSchema = (nowMs: number): typeof timingFields =>
   timingFields.superRefine((timing, context) => {
     const missing = ASKED[timing.when].filter(
       field => (timing[field] ?? '') === '',

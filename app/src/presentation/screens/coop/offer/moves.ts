@@ -4,7 +4,7 @@ import {
   type SymbolSummary,
 } from '@kwian/core/contract/symbols/definition';
 import {
-  blankOffer,
+  createBlankDraft,
   isEdit,
   type OfferDraft,
   type OfferStep,
@@ -23,7 +23,7 @@ const USUAL_TICK_THB: Record<Commodity, number> = {
 const TERMS_STEPS: OfferStep[] = ['lot', 'price', 'timing', 'review'];
 
 /** A run and unsold tonnes keep their symbol. */
-export function stepsOf(purpose: Purpose): OfferStep[] {
+export function getSteps(purpose: Purpose): OfferStep[] {
   const { kind } = purpose;
   const keepsSymbol =
     kind === 'run' ||
@@ -32,23 +32,23 @@ export function stepsOf(purpose: Purpose): OfferStep[] {
   return keepsSymbol ? TERMS_STEPS : ['commodity', 'symbol', ...TERMS_STEPS];
 }
 
-function neighbour(
+function moveBySteps(
   { purpose, step, isDetour }: OfferDraft,
   distance: 1 | -1,
 ): DraftChange | undefined {
-  const steps = stepsOf(purpose);
+  const steps = getSteps(purpose);
   const next = isDetour ? 'review' : steps[steps.indexOf(step) + distance];
   return next && { step: next, isDetour: false };
 }
 
-export const forward = (draft: OfferDraft): DraftChange =>
-  neighbour(draft, 1) ?? {};
+export const moveForward = (draft: OfferDraft): DraftChange =>
+  moveBySteps(draft, 1) ?? {};
 
 /** Undefined where going back leaves the wizard. An edit or a repeat begins at its review. */
-export const backward = (draft: OfferDraft): DraftChange | undefined =>
+export const moveBack = (draft: OfferDraft): DraftChange | undefined =>
   (isEdit(draft.purpose) || draft.isRepeat) && draft.step === 'review'
     ? undefined
-    : neighbour(draft, -1);
+    : moveBySteps(draft, -1);
 
 /** Tonnes, measurements and prices that were typed for one symbol say nothing about another. */
 const clearFigures = ({
@@ -69,13 +69,13 @@ export function chooseCommodity(
   draft: OfferDraft,
   commodity: Commodity,
 ): DraftChange {
-  if (commodity === draft.commodity) return forward(draft);
+  if (commodity === draft.commodity) return moveForward(draft);
   return {
     step: 'symbol',
     commodity,
     symbol: null,
     definition: null,
-    lot: blankOffer().lot,
+    lot: createBlankDraft().lot,
     price: { ...clearFigures(draft).price, tickTHB: USUAL_TICK_THB[commodity] },
   };
 }
@@ -90,7 +90,8 @@ export function chooseSymbol(
     definition: null,
     isDefining: false,
   };
-  if (symbol.id === draft.symbol?.id) return { ...chosen, ...forward(draft) };
+  if (symbol.id === draft.symbol?.id)
+    return { ...chosen, ...moveForward(draft) };
   return { ...chosen, ...clearFigures(draft), step: 'lot', isDetour: false };
 }
 

@@ -62,7 +62,7 @@ export interface OfferDraft {
 
 const USUAL_DURATION_MIN = 30;
 
-export const blankOffer = (): OfferDraft => ({
+export const createBlankDraft = (): OfferDraft => ({
   purpose: { kind: 'new' },
   step: 'commodity',
   isDetour: false,
@@ -105,10 +105,10 @@ type Offered = SaleTerms &
     | 'note'
   >;
 
-function onTermsOf(offered: Offered): OfferDraft {
+function createDraftFromTerms(offered: Offered): OfferDraft {
   const { symbol, volumeT, minBidT, minPriceTHB, tickTHB, cropYear, note } =
     offered;
-  const blank = blankOffer();
+  const blank = createBlankDraft();
   return {
     ...blank,
     commodity: symbol.commodity,
@@ -130,20 +130,20 @@ function onTermsOf(offered: Offered): OfferDraft {
   };
 }
 
-const withEvidenceOf = (lot: Lot, answers: LotAnswers): LotAnswers => ({
+const addLotEvidence = (lot: Lot, answers: LotAnswers): LotAnswers => ({
   ...answers,
   photoUrls: lot.photoUrls,
   measured: lot.measurements,
 });
 
-export function editOfAuction({
+export function createAuctionEditDraft({
   auction,
   lot,
   reoffersAuctionId,
   maxVolumeT,
   isSymbolRetired,
 }: OfferRecord): OfferDraft {
-  const draft = onTermsOf({ ...auction, ...lot });
+  const draft = createDraftFromTerms({ ...auction, ...lot });
   return {
     ...draft,
     purpose: {
@@ -154,7 +154,7 @@ export function editOfAuction({
     },
     step: 'review',
     volumeLimit: { maxVolumeT, isSymbolRetired },
-    lot: withEvidenceOf(lot, draft.lot),
+    lot: addLotEvidence(lot, draft.lot),
     timing: {
       ...draft.timing,
       when: 'once',
@@ -165,11 +165,11 @@ export function editOfAuction({
   };
 }
 
-export function editOfSchedule(schedule: ScheduleDetail): OfferDraft {
+export function createScheduleEditDraft(schedule: ScheduleDetail): OfferDraft {
   const { id, recurrence, weekday, startTime, durationMin, skipsHolidays } =
     schedule;
   return {
-    ...onTermsOf(schedule),
+    ...createDraftFromTerms(schedule),
     purpose: { kind: 'schedule', id, originalSymbolId: schedule.symbol.id },
     step: 'review',
     timing: {
@@ -184,8 +184,8 @@ export function editOfSchedule(schedule: ScheduleDetail): OfferDraft {
 }
 
 /** A fresh lot on the terms of `auction`, ready to open now. Its photos and measurements were of other goods. */
-export function repeatOf(auction: AuctionDetail): OfferDraft {
-  const draft = onTermsOf({ ...auction, ...auction.lot });
+export function createRepeatDraft(auction: AuctionDetail): OfferDraft {
+  const draft = createDraftFromTerms({ ...auction, ...auction.lot });
   return {
     ...draft,
     step: 'review',
@@ -199,8 +199,15 @@ export function repeatOf(auction: AuctionDetail): OfferDraft {
 }
 
 /** Unsold tonnes are the very goods that were pictured and measured. */
-export function reofferOf(auction: AuctionDetail, unsoldT: number): OfferDraft {
-  const draft = onTermsOf({ ...auction, ...auction.lot, volumeT: unsoldT });
+export function createReofferDraft(
+  auction: AuctionDetail,
+  unsoldT: number,
+): OfferDraft {
+  const draft = createDraftFromTerms({
+    ...auction,
+    ...auction.lot,
+    volumeT: unsoldT,
+  });
   return {
     ...draft,
     purpose: {
@@ -210,7 +217,7 @@ export function reofferOf(auction: AuctionDetail, unsoldT: number): OfferDraft {
     },
     step: 'lot',
     volumeLimit: { maxVolumeT: unsoldT, isSymbolRetired: false },
-    lot: withEvidenceOf(auction.lot, draft.lot),
+    lot: addLotEvidence(auction.lot, draft.lot),
     timing: { ...draft.timing, durationMin: durationMinOf(auction) },
   };
 }

@@ -8,10 +8,10 @@ import type { ListedSymbol } from '@kwian/core/contract/symbols/symbols';
 import type { Language } from '@kwian/core/language';
 import { resolveSaleTerms } from '@kwian/core/rules/offers/saleTerms';
 import {
-  lotSchema,
+  createLotSchema,
+  createPriceSchema,
+  createTimingSchema,
   measuredAgainst,
-  priceSchema,
-  timingSchema,
   type LotTerms,
   type Timing,
 } from './answers';
@@ -74,14 +74,17 @@ export function readOffer(
     part,
     message: [...new Set(issues.map(issue => issue.message))].join('\n'),
   });
-  const lot = lotSchema(symbol.limits, draft.volumeLimit).safeParse(
+  const lot = createLotSchema(symbol.limits, draft.volumeLimit).safeParse(
     measuredAgainst(symbol.limits, draft.lot),
     worded,
   );
   if (!lot.success) return faultIn('lot', lot.error);
-  const price = priceSchema(symbol.lastPriceTHB).safeParse(draft.price, worded);
+  const price = createPriceSchema(symbol.lastPriceTHB).safeParse(
+    draft.price,
+    worded,
+  );
   if (!price.success) return faultIn('price', price.error);
-  const timing = timingSchema(nowMs).safeParse(draft.timing, worded);
+  const timing = createTimingSchema(nowMs).safeParse(draft.timing, worded);
   if (!timing.success) return faultIn('timing', timing.error);
 
   const { volumeT, minBidT = SMALLEST_LOT_T } = lot.data;

@@ -23,7 +23,7 @@ export function EarlierPublication({ id }: { id: string }): ReactElement {
     enabled: auction === null,
   }).data;
   const published = auction ?? schedule;
-  const view = (): void =>
+  const openPublication = (): void =>
     navigation.dispatch(
       auction
         ? StackActions.push('Lot', { auctionId: id })
@@ -37,7 +37,7 @@ export function EarlierPublication({ id }: { id: string }): ReactElement {
       action={
         published && {
           label: t(`offer.published.view.${auction ? 'auction' : 'schedule'}`),
-          onPress: view,
+          onPress: openPublication,
         }
       }
     >

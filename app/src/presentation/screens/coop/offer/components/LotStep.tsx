@@ -16,12 +16,12 @@ import { useStepForm } from '../../../../components/wizard/useStepForm';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
 import {
-  lotSchema,
+  createLotSchema,
   measuredAgainst,
   type LotAnswers,
   type LotTerms,
 } from '../answers';
-import { forward } from '../moves';
+import { moveForward } from '../moves';
 import type { TermsStepProps } from './stepProps';
 
 interface EvidenceFieldsProps {
@@ -77,7 +77,7 @@ export function LotStep({
   const format = useFormat();
   const units = useLotFormat(symbol);
   const form = useStepForm(
-    lotSchema(symbol.limits, draft.volumeLimit),
+    createLotSchema(symbol.limits, draft.volumeLimit),
     measuredAgainst(symbol.limits, draft.lot),
     lot => onChange({ lot }),
   );
@@ -97,7 +97,7 @@ export function LotStep({
       frame={frame}
       question={t('offer.lot.question')}
       form={form}
-      onNext={() => onChange(forward(draft))}
+      onNext={() => onChange(moveForward(draft))}
     >
       {isDry && <Callout message={t('offer.lot.dry')} />}
       <FormTextField

@@ -4,7 +4,7 @@ import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useDraft } from '../../../../hooks/session/useDraft';
 import { OFFER_DRAFT } from '../hooks/useSavedOffer';
 import type { Sent } from '../hooks/useSendOffer';
-import { blankOffer, type OfferDraft } from '../offerDraft';
+import { createBlankDraft, type OfferDraft } from '../offerDraft';
 import { OfferSteps } from './OfferSteps';
 import { Published } from './Published';
 
@@ -15,7 +15,9 @@ export function NewOffer({ start }: { start?: OfferDraft }): ReactElement {
     saveDraft,
     discardDraft,
   } = useDraft<OfferDraft>(OFFER_DRAFT);
-  const [draft, setDraft] = useState(() => start ?? saved ?? blankOffer());
+  const [draft, setDraft] = useState(
+    () => start ?? saved ?? createBlankDraft(),
+  );
   const [sent, setSent] = useState<Sent>();
   // A repeat that was only looked at leaves no draft behind.
   const hasBegun = draft.commodity !== null && draft !== start;
@@ -32,7 +34,7 @@ export function NewOffer({ start }: { start?: OfferDraft }): ReactElement {
     <OfferSteps
       draft={draft}
       draftKey={OFFER_DRAFT}
-      onDiscard={() => setDraft(blankOffer())}
+      onDiscard={() => setDraft(createBlankDraft())}
       onChange={change => setDraft(current => ({ ...current, ...change }))}
       onSent={answer => {
         discardDraft();

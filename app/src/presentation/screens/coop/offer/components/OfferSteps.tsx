@@ -11,7 +11,7 @@ import type { DefinitionDraft } from '../../../symbols/definition/definitionDraf
 import { DefinitionWizard } from '../../../symbols/definition/DefinitionWizard';
 import { NewSymbolReview } from '../../../symbols/definition/NewSymbolReview';
 import type { Sent } from '../hooks/useSendOffer';
-import { backward, chooseSymbol, stepsOf } from '../moves';
+import { chooseSymbol, getSteps, moveBack } from '../moves';
 import { CommodityStep } from './CommodityStep';
 import { DraftActions } from './DraftActions';
 import { LotStep } from './LotStep';
@@ -96,8 +96,8 @@ export function OfferSteps({
   const [restoredStep, setRestoredStep] = useState(isStored ? step : null);
   if (restoredStep && (step !== restoredStep || !isStored))
     setRestoredStep(null);
-  const steps = stepsOf(purpose);
-  const back = backward(draft);
+  const steps = getSteps(purpose);
+  const back = moveBack(draft);
   const frame: StepFrame = {
     title: t(`offer.title.${purpose.kind}`),
     subtitle: symbol?.name[language],

@@ -21,8 +21,8 @@ import { useStepForm } from '../../../../components/wizard/useStepForm';
 import { useApiQuery } from '../../../../hooks/api/useApiQuery';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { priceSchema } from '../answers';
-import { forward } from '../moves';
+import { createPriceSchema } from '../answers';
+import { moveForward } from '../moves';
 import { PriceDoubtNotice } from './PriceDoubtNotice';
 import { SaleTermsFields } from './SaleTermsFields';
 import type { TermsStepProps } from './stepProps';
@@ -42,7 +42,7 @@ function PriceForm({
   const units = useLotFormat(symbol);
   const { lastPriceTHB } = symbol;
   const form = useStepForm(
-    priceSchema(lastPriceTHB),
+    createPriceSchema(lastPriceTHB),
     { ...lastTerms, ...draft.price },
     answers => onChange({ price: answers }),
   );
@@ -75,7 +75,9 @@ function PriceForm({
             })
       }
       form={form}
-      onNext={() => onChange({ ...forward(draft), price: form.getValues() })}
+      onNext={() =>
+        onChange({ ...moveForward(draft), price: form.getValues() })
+      }
     >
       <FormTextField
         control={form.control}

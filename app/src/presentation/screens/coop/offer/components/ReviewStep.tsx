@@ -22,7 +22,7 @@ import {
   useSendOffer,
   type Sent,
 } from '../hooks/useSendOffer';
-import { detourTo, openInvalidStep, stepsOf } from '../moves';
+import { detourTo, getSteps, openInvalidStep } from '../moves';
 import { isEdit } from '../offerDraft';
 import { readOffer, type Offer, type OfferFault } from '../readOffer';
 import { CancelledRunsWarning } from './CancelledRunsWarning';
@@ -152,7 +152,7 @@ function SoundReview({
       <OfferPreview offer={offer} run={preview.runs[0]} />
       <OfferSummary
         offer={offer}
-        steps={stepsOf(draft.purpose)}
+        steps={getSteps(draft.purpose)}
         onEdit={part => onChange(detourTo(part))}
       />
       {isSchedule && <NextRuns preview={preview} symbol={symbol} />}

@@ -22,7 +22,7 @@ import { useApiList } from '../../../../hooks/api/useApiList';
 import { useDebounced } from '../../../../hooks/app/useDebounced';
 import { makeStyles } from '../../../../theme/theme';
 import { blankDefinition } from '../../../symbols/definition/definitionDraft';
-import { chooseSymbol, forward } from '../moves';
+import { chooseSymbol, moveForward } from '../moves';
 import type { StepProps } from './stepProps';
 import { SymbolSheet } from './SymbolSheet';
 
@@ -66,7 +66,7 @@ export function SymbolStep({
           {draft.symbol && (
             <Button
               label={t('offer.symbol.keep', { code: draft.symbol.code })}
-              onPress={() => onChange(forward(draft))}
+              onPress={() => onChange(moveForward(draft))}
             />
           )}
         </>

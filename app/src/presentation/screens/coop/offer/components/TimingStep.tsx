@@ -14,13 +14,13 @@ import { useServerNow } from '../../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../../i18n/useFormat';
 import {
   ASKED,
+  createTimingSchema,
   repeats,
-  timingSchema,
   type Timing,
   type When,
 } from '../answers';
 import { useRuns } from '../hooks/useRuns';
-import { forward } from '../moves';
+import { moveForward } from '../moves';
 import type { Purpose } from '../offerDraft';
 import { CancelledRunsWarning } from './CancelledRunsWarning';
 import { NextRuns } from './NextRuns';
@@ -60,7 +60,7 @@ export function TimingStep({
 }: TermsStepProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const schema = timingSchema(useServerNow(MINUTE_MS));
+  const schema = createTimingSchema(useServerNow(MINUTE_MS));
   const form = useStepForm(schema, draft.timing, timing =>
     onChange({ timing }),
   );
@@ -81,7 +81,7 @@ export function TimingStep({
       frame={frame}
       question={t('offer.timing.question')}
       form={form}
-      onNext={() => onChange(forward(draft))}
+      onNext={() => onChange(moveForward(draft))}
     >
       {!keepsItsDay && (
         <FormChoiceField
