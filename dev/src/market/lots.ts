@@ -55,7 +55,7 @@ export const LOTS = {
     minPriceTHB: 58_000,
     tickTHB: 50,
     measured: { drc: 62 },
-    note: 'Drained for seven days on a concrete scenario.',
+    note: 'Drained for seven days on a concrete floor.',
   },
   'RICE-PADDY-HM': {
     cooperative: 'rice',
