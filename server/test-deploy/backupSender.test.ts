@@ -80,7 +80,8 @@ it('records no backup, and keeps no copy, while the repository is out of reach',
   const sender = createSender();
   await sender.sendChanges();
   const record = readBackupRecord(market.dataDir);
-  market.clock.advance(HOUR_MS);
+  await market.signUp();
+  market.clock.advance(MINUTE_MS);
   renameSync(dir, `${dir}.away`);
 
   await expect(sender.sendChanges()).rejects.toThrow('restic backup failed');
@@ -101,6 +102,20 @@ it('sends neither a deleted market nor the empty one that replaces it', async ()
     'is empty or is not the one',
   );
   expect(listFiles('snapshots')).toHaveLength(1);
+});
+
+it('stops within five minutes of a restored copy taking over the repository', async () => {
+  createRepository();
+  const sender = createSender();
+  await sender.sendChanges();
+  await new ResticRepository().sendSnapshot(
+    [photosDir(market.dataDir)],
+    buildLineageTags({ ...getLineage(market.store), restoredAt: 1234 }),
+  );
+  await market.signUp();
+  market.clock.advance(5 * MINUTE_MS);
+
+  await expect(sender.sendChanges()).rejects.toThrow('tagged restored:1234');
 });
 
 it("prunes an erased photo with a lost host's snapshot, despite a killed run's lock", async () => {

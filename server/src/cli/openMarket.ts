@@ -2,10 +2,9 @@ import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { systemClock } from '../platform/clock';
 import type { WriteContext } from '../platform/context';
-import { tryLockFile } from '../platform/database/lock';
 import { isMigrated } from '../platform/database/migrate';
 import { openStore } from '../platform/database/openStore';
-import { databasePath, lockPath } from '../platform/paths';
+import { databasePath } from '../platform/paths';
 import { recordExternalChanges } from '../platform/realtime/externalChanges';
 import { SetupError, type Settings } from '../platform/settings';
 
@@ -16,7 +15,7 @@ export interface CliContext extends WriteContext {
   readonly settings: Settings;
 }
 
-/** Only the server makes a market, and no command migrates one under a running server. */
+/** Only the server makes or migrates a market: a backup that migrated first could not undo an upgrade. */
 function checkMarket(dataDir: string): void {
   const noMarket = new SetupError(
     `There is no market in ${dataDir}. Check DATA_DIR, or start the server once to make one.`,
@@ -25,17 +24,14 @@ function checkMarket(dataDir: string): void {
   const db = new Database(databasePath(dataDir));
   try {
     if (db.pragma('user_version', { simple: true }) === 0) throw noMarket;
-    if (isMigrated(db)) return;
+    if (!isMigrated(db)) {
+      throw new SetupError(
+        `The market in ${dataDir} is from an older release, and the server migrates it when it next starts. To back it up first, stop the server and copy the folder.`,
+      );
+    }
   } finally {
     db.close();
   }
-  const unlock = tryLockFile(lockPath(dataDir), 0);
-  if (!unlock) {
-    throw new SetupError(
-      `An older release is running on ${dataDir}. Restart the server first.`,
-    );
-  }
-  unlock();
 }
 
 /** Runs `work` on the market in DATA_DIR. A running server tells open apps what it changes. */

@@ -11,6 +11,9 @@ export const MIGRATIONS_DIR = join(PACKAGE_DIR, 'migrations');
 export const databasePath = (dataDir: string): string =>
   join(dataDir, 'kwian.db');
 
+export const getWalPath = (dataDir: string): string =>
+  `${databasePath(dataDir)}-wal`;
+
 export const signingKeyPath = (dataDir: string): string =>
   join(dataDir, 'signing.key');
 

@@ -6,10 +6,9 @@ import { rateRoutes } from '@kwian/core/contract/admin/rate';
 import { authRoutes } from '@kwian/core/contract/members/auth';
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { allRoutes } from '@kwian/core/contract/routes';
-import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { runCommand } from '../../src/cli/commands';
 import { allHandlers } from '../../src/handlers';
-import { lockDataDir } from '../../src/platform/database/lock';
 import { databasePath } from '../../src/platform/paths';
 import { readSettings } from '../../src/platform/settings';
 import { foundOnDisk } from '../support/disk';
@@ -24,7 +23,7 @@ beforeAll(async () => {
 });
 afterAll(() => market.stop());
 
-const admin = async (...words: string[]) =>
+const runAdminCommand = async (...words: string[]) =>
   runCommand(market.server.context.settings, words);
 
 const getLatestAuditEntry = async () =>
@@ -58,27 +57,29 @@ it('makes an admin from a piped password, beside the running server', async () =
 
 it('issues a reset code where there is no mail', async () => {
   const { email, userId } = await market.signUp();
-  const [code = ''] = (await admin('reset-code', email)).split(' ');
+  const [code = ''] = (await runAdminCommand('reset-code', email)).split(' ');
   const body = { email, code, newPassword: 'a new password' };
   const { user } = await market
     .visitor()
     .call(authRoutes.resetPassword, { body });
 
   expect(user.id).toBe(userId);
-  await expect(admin('reset-code', 'nobody@example.com')).rejects.toThrow(
-    'No account',
-  );
+  await expect(
+    runAdminCommand('reset-code', 'nobody@example.com'),
+  ).rejects.toThrow('No account');
 });
 
 it('sets the rate, by the rules of the admin area', async () => {
-  await admin('rate', '35.25');
-  await expect(admin('rate', '3525')).rejects.toThrow('from 10 to 100');
+  await runAdminCommand('rate', '35.25');
+  await expect(runAdminCommand('rate', '3525')).rejects.toThrow(
+    'from 10 to 100',
+  );
   expect((await market.admin.call(rateRoutes.get)).thbPerUsd).toBe(35.25);
 });
 
 it('audits a reset code, naming the account', async () => {
   const { email, userId } = await market.buyer();
-  await admin('reset-code', email);
+  await runAdminCommand('reset-code', email);
 
   expect(await getLatestAuditEntry()).toMatchObject({
     action: 'reset_code_issued',
@@ -90,7 +91,7 @@ it('audits a reset code, naming the account', async () => {
 
 it('erases the audited address with the account', async () => {
   const { seller } = await market.cooperative();
-  await admin('reset-code', seller.email);
+  await runAdminCommand('reset-code', seller.email);
   const { id } = await seller.call(accountRoutes.requestDeletion);
   await market.admin.call(accountRoutes.completeDeletion, { params: { id } });
 
@@ -102,7 +103,7 @@ it('audits a deletion request for removed staff', async () => {
   await market.admin.call(cooperativeRoutes.removeStaff, {
     params: { id, userId: seller.userId },
   });
-  await admin('erase-staff', seller.email);
+  await runAdminCommand('erase-staff', seller.email);
 
   expect(await getLatestAuditEntry()).toMatchObject({
     action: 'deletion_requested',
@@ -112,7 +113,7 @@ it('audits a deletion request for removed staff', async () => {
 });
 
 it('audits a rate', async () => {
-  await admin('rate', '36.5');
+  await runAdminCommand('rate', '36.5');
 
   expect(await getLatestAuditEntry()).toMatchObject({
     action: 'rate_set',
@@ -133,7 +134,7 @@ it('tells open apps of a new rate', async () => {
   };
   expect(await getChangedAreas()).not.toContain('rate');
 
-  await admin('rate', '34');
+  await runAdminCommand('rate', '34');
   expect(await getChangedAreas()).toContain('rate');
 });
 
@@ -142,16 +143,18 @@ it('verifies closed auctions, and names a tampered order', async () => {
   const [winner, other] = [await market.buyer(), await market.buyer()];
   await market.bid(winner, auction, 30, 16_000);
   await market.close(auction);
-  expect(await admin('verify')).toBe('Every order agrees with its bids.');
+  expect(await runAdminCommand('verify')).toBe(
+    'Every order agrees with its bids.',
+  );
 
   market.store.run('UPDATE orders SET buyer_id = ?', other.userId);
-  await expect(admin('verify')).rejects.toThrow(
+  await expect(runAdminCommand('verify')).rejects.toThrow(
     `has buyerId ${other.userId} in place of ${winner.userId}`,
   );
 });
 
 it('prints an OpenAPI document of exactly the routes that are served', async () => {
-  const { paths } = JSON.parse(await admin('openapi'));
+  const { paths } = JSON.parse(await runAdminCommand('openapi'));
   const documented = Object.values<object>(paths).flatMap(path =>
     Object.values(path).map(each => each.operationId),
   );
@@ -186,7 +189,9 @@ it.each([
   [['verify', '--once']],
   [['restore', '--allow-missing']],
 ])('answers %j with its usage', async words => {
-  await expect(admin(...words)).rejects.toThrow('Usage: npm run admin');
+  await expect(runAdminCommand(...words)).rejects.toThrow(
+    'Usage: npm run admin',
+  );
 });
 
 it.each([
@@ -204,13 +209,15 @@ it.each([
   expect(readdirSync(parentDir)).toEqual([]);
 });
 
-it('migrates no market under a running server', async () => {
+it('leaves the migration of an older market to the server', async () => {
   const DATA_DIR = copyFirstReleaseBackup();
   const bytes = readFileSync(databasePath(DATA_DIR));
-  onTestFinished(lockDataDir(DATA_DIR));
 
   await expect(
-    runCommand(readSettings({ DATA_DIR }), ['verify']),
-  ).rejects.toThrow('An older release is running');
+    runCommand(readSettings({ DATA_DIR }), [
+      'backup',
+      join(scratchDir(), 'backup'),
+    ]),
+  ).rejects.toThrow('is from an older release');
   expect(readFileSync(databasePath(DATA_DIR)).equals(bytes)).toBe(true);
 });

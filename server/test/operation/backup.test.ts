@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 afterEach(() => market.stop());
 
-const admin = async (DATA_DIR: string, ...words: string[]) =>
+const runAdminCommand = async (DATA_DIR: string, ...words: string[]) =>
   runCommand(readSettings({ DATA_DIR }), words);
 
 it('restores a whole market from a backup taken amid bids and uploads', async () => {
@@ -56,7 +56,7 @@ it('restores a whole market from a backup taken amid bids and uploads', async ()
   });
 
   await market.stop();
-  await admin(market.dataDir, 'restore', folder);
+  await runAdminCommand(market.dataDir, 'restore', folder);
   await market.start();
   expect(await buyer.renew()).toBe(false);
   const returning = await market.signInAgain(buyer);
@@ -73,30 +73,34 @@ it('restores a whole market from a backup taken amid bids and uploads', async ()
   await market.resumeAuction(auction);
   await market.close(auction);
   expect((await market.auction(auction)).result).toMatchObject({ soldT: 50 });
-  expect(await admin(market.dataDir, 'verify')).toContain('Every order agrees');
+  expect(await runAdminCommand(market.dataDir, 'verify')).toContain(
+    'Every order agrees',
+  );
 });
 
 it('overwrites neither a backup nor a market', async () => {
   const folder = join(scratchDir(), 'backup');
-  await admin(market.dataDir, 'backup', folder);
-  await expect(admin(market.dataDir, 'backup', folder)).rejects.toThrow(
-    'already exists',
-  );
+  await runAdminCommand(market.dataDir, 'backup', folder);
+  await expect(
+    runAdminCommand(market.dataDir, 'backup', folder),
+  ).rejects.toThrow('already exists');
   await market.halt();
-  await expect(admin(market.dataDir, 'restore', folder)).rejects.toThrow(
-    'already holds a market',
-  );
+  await expect(
+    runAdminCommand(market.dataDir, 'restore', folder),
+  ).rejects.toThrow('already holds a market');
 });
 
 it('restores nothing from a damaged or absent backup', async () => {
   const [folder, target] = [join(scratchDir(), 'backup'), scratchDir()];
-  await expect(admin(target, 'restore', folder)).rejects.toThrow(
+  await expect(runAdminCommand(target, 'restore', folder)).rejects.toThrow(
     'holds no Kwian backup',
   );
-  await admin(market.dataDir, 'backup', folder);
+  await runAdminCommand(market.dataDir, 'backup', folder);
   truncateSync(databasePath(folder), 20_000);
 
-  await expect(admin(target, 'restore', folder)).rejects.toThrow('is damaged');
+  await expect(runAdminCommand(target, 'restore', folder)).rejects.toThrow(
+    'is damaged',
+  );
   expect(existsSync(databasePath(target))).toBe(false);
 });
 
@@ -104,13 +108,17 @@ it('still backs up, with a warning, when photo files have been lost', async () =
   await market.photo(market.admin);
   rmSync(photosDir(market.dataDir), { recursive: true });
   expect(
-    await admin(market.dataDir, 'backup', join(scratchDir(), 'backup')),
+    await runAdminCommand(
+      market.dataDir,
+      'backup',
+      join(scratchDir(), 'backup'),
+    ),
   ).toContain('Warning: photos without a file: 1');
 });
 
 it('audits a backup', async () => {
   const folder = join(scratchDir(), 'backup');
-  await admin(market.dataDir, 'backup', folder);
+  await runAdminCommand(market.dataDir, 'backup', folder);
 
   const { items } = await market.admin.call(deskRoutes.auditLog, {});
   expect(items[0]).toMatchObject({ action: 'backup_made', note: folder });
@@ -118,7 +126,7 @@ it('audits a backup', async () => {
 
 it('puts no session or signing key in an unencrypted folder', async () => {
   const folder = join(scratchDir(), 'backup');
-  await admin(market.dataDir, 'backup', folder);
+  await runAdminCommand(market.dataDir, 'backup', folder);
 
   const { id } = market.store.get<{ id: string }>('SELECT id FROM sessions');
   const key = signingKey(market.server.context.settings);
@@ -136,7 +144,7 @@ it('fails `verify` on a corrupt file', async () => {
   await market.halt();
   corruptIndex(market.dataDir);
 
-  await expect(admin(market.dataDir, 'verify')).rejects.toThrow(
+  await expect(runAdminCommand(market.dataDir, 'verify')).rejects.toThrow(
     /is damaged: .* index/,
   );
 });
@@ -146,9 +154,11 @@ it.each([
   ['an empty file', (folder: string) => truncateSync(databasePath(folder))],
 ])('restores nothing from a backup with %s', async (_fault, damage) => {
   const [folder, target] = [join(scratchDir(), 'backup'), scratchDir()];
-  await admin(market.dataDir, 'backup', folder);
+  await runAdminCommand(market.dataDir, 'backup', folder);
   damage(folder);
 
-  await expect(admin(target, 'restore', folder)).rejects.toThrow('is damaged');
+  await expect(runAdminCommand(target, 'restore', folder)).rejects.toThrow(
+    'is damaged',
+  );
   expect(readdirSync(target)).toEqual(['server.lock']);
 });

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deskRoutes } from '@kwian/core/contract/admin/desk';
 import { orderRoutes } from '@kwian/core/contract/orders/orders';
@@ -7,7 +7,11 @@ import { MINUTE_MS } from '@kwian/core/limits';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { runCommand } from '../../src/cli/commands';
 import { systemClock } from '../../src/platform/clock';
-import { databasePath, photoPath } from '../../src/platform/paths';
+import {
+  databasePath,
+  photoPath,
+  signingKeyPath,
+} from '../../src/platform/paths';
 import { readSettings } from '../../src/platform/settings';
 import { ADMIN_LOGIN } from '../support/scenario';
 import { startMarket, type TestMarket } from '../support/testMarket';
@@ -24,24 +28,24 @@ afterEach(async () => {
   await market.stop();
 });
 
-const admin = async (...words: string[]) =>
+const runAdminCommand = async (...words: string[]) =>
   runCommand(readSettings({ DATA_DIR: market.dataDir }), words);
 
-async function backUp() {
+async function makeBackup() {
   const folder = join(scratchDir(), 'backup');
-  await admin('backup', folder);
+  await runAdminCommand('backup', folder);
   return folder;
 }
 
 async function loseHostAndRestore(folder: string) {
   await market.stop();
-  await admin('restore', folder);
+  await runAdminCommand('restore', folder);
   await market.start();
 }
 
 it('puts the auctions that were live on hold, and audits the restore', async () => {
   const auction = await market.offer((await market.cooperative()).seller);
-  await loseHostAndRestore(await backUp());
+  await loseHostAndRestore(await makeBackup());
   await market.admin.signIn(ADMIN_LOGIN);
 
   expect(await market.auction(auction)).toMatchObject({
@@ -57,11 +61,24 @@ it('puts the auctions that were live on hold, and audits the restore', async () 
   );
 });
 
+it('takes the signing key from a copy of DATA_DIR', async () => {
+  const folder = await makeBackup();
+  writeFileSync(signingKeyPath(folder), 'the old key');
+  await market.stop();
+
+  expect(await runAdminCommand('restore', folder)).not.toContain(
+    'no signing key',
+  );
+  expect(readFileSync(signingKeyPath(market.dataDir), 'utf8')).toBe(
+    'the old key',
+  );
+});
+
 it('hands out no number twice, also when one snapshot is restored again', async () => {
   const firstBuyer = await market.buyer();
   const { seller } = await market.cooperative();
   const auction = await market.offer(seller);
-  const folder = await backUp();
+  const folder = await makeBackup();
 
   async function tradeOnce() {
     const buyer = await market.signInAgain(firstBuyer);
@@ -81,12 +98,14 @@ it('hands out no number twice, also when one snapshot is restored again', async 
     numbers.push(...(await tradeOnce()));
   }
   expect(new Set(numbers).size).toBe(12);
-  expect(await admin('verify')).toBe('Every order agrees with its bids.');
+  expect(await runAdminCommand('verify')).toBe(
+    'Every order agrees with its bids.',
+  );
 });
 
 it("skips ahead even if the new host's clock is behind the snapshot", async () => {
   const { seller } = await market.cooperative();
-  const folder = await backUp();
+  const folder = await makeBackup();
   const lostLot = await market.offer(seller);
   market.clock.advance(-60 * MINUTE_MS);
   await loseHostAndRestore(folder);
@@ -100,24 +119,24 @@ describe('a backup that lacks a photo', () => {
   async function backUpWithoutPhoto() {
     await market.photo(market.admin);
     const url = await market.photo(market.admin);
-    const folder = await backUp();
+    const folder = await makeBackup();
     rmSync(photoPath(folder, getUploadId(url)));
     await market.stop();
     return folder;
   }
 
   it('is refused, and leaves nothing behind', async () => {
-    await expect(admin('restore', await backUpWithoutPhoto())).rejects.toThrow(
-      '1 of 2 photos are missing',
-    );
+    await expect(
+      runAdminCommand('restore', await backUpWithoutPhoto()),
+    ).rejects.toThrow('1 of 2 photos are missing');
     expect(readdirSync(market.dataDir)).toEqual(['server.lock']);
   });
 
   it('is restored with --allow-missing-photos', async () => {
     const folder = await backUpWithoutPhoto();
-    expect(await admin('restore', folder, '--allow-missing-photos')).toContain(
-      'Photos: 1. Warning: photos without a file: 1.',
-    );
+    expect(
+      await runAdminCommand('restore', folder, '--allow-missing-photos'),
+    ).toContain('Photos: 1. Warning: photos without a file: 1.');
   });
 });
 
@@ -133,7 +152,9 @@ describe('a folder of release 1.0.0', () => {
       "SELECT last_value - (SELECT max(number) FROM orders) AS gap FROM counters WHERE name = 'order'",
     );
     expect(gap).toBeGreaterThanOrEqual(1000);
-    expect(await admin('verify')).toBe('Every order agrees with its bids.');
+    expect(await runAdminCommand('verify')).toBe(
+      'Every order agrees with its bids.',
+    );
   });
 
   it('is left as it was', async () => {

@@ -1,5 +1,5 @@
 import { realpathSync, statSync, writeFileSync } from 'node:fs';
-import { HOUR_MS } from '@kwian/core/limits';
+import { HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import type { Logger } from 'pino';
 import { isMarketIdle } from '../../admin/operations/trading';
 import { signingKey } from '../../platform/access/signingKey';
@@ -24,6 +24,8 @@ import { removeSnapshot, takeSnapshot, withSnapshotLock } from './snapshot';
 
 // restic counts retention back from the newest snapshot, so an idle market must send some too.
 const MAX_SNAPSHOT_AGE_MS = HOUR_MS;
+// `restore` ignores a replaced host's snapshots, so that host must soon stop reporting them as backups.
+const LINEAGE_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 const PRUNE_INTERVAL_MS = 6 * HOUR_MS;
 // No snapshot can be sent during a prune, so it waits this long for a pause in trading.
 const MAX_PRUNE_DELAY_MS = 18 * HOUR_MS;
@@ -36,7 +38,7 @@ const getInode = (dataDir: string): number | undefined =>
 export class BackupSender {
   private readonly dataDir: string;
   private readonly inode: number | undefined;
-  private isRepositoryChecked = false;
+  private lineageCheckDueAt = 0;
   private lastSent: { dataVersion: unknown; takenAt: number } | undefined;
   private pruneRetryAt = 0;
 
@@ -127,11 +129,18 @@ export class BackupSender {
   }
 
   private async sendSnapshot(): Promise<void> {
-    if (!this.isRepositoryChecked) await this.checkRepository();
-    // While the repository is out of reach, another host may take over.
-    this.isRepositoryChecked = false;
-    await withSnapshotLock(this.dataDir, () => this.stageAndSend());
-    this.isRepositoryChecked = true;
+    const nowMs = this.context.clock.now();
+    if (nowMs >= this.lineageCheckDueAt) {
+      await this.checkRepository();
+      this.lineageCheckDueAt = nowMs + LINEAGE_CHECK_INTERVAL_MS;
+    }
+    try {
+      await withSnapshotLock(this.dataDir, () => this.stageAndSend());
+    } catch (error) {
+      // While the repository is out of reach, another host may take over.
+      this.lineageCheckDueAt = 0;
+      throw error;
+    }
   }
 
   private async stageAndSend(): Promise<void> {

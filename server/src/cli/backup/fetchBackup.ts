@@ -1,6 +1,11 @@
 import { chmodSync, cpSync, existsSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
-import { databasePath, photosDir } from '../../platform/paths';
+import {
+  databasePath,
+  getWalPath,
+  photosDir,
+  signingKeyPath,
+} from '../../platform/paths';
 import { SetupError } from '../../platform/settings';
 import { findLatestSnapshot } from './lineage';
 import { ResticRepository } from './restic';
@@ -20,15 +25,11 @@ export function fetchFromFolder(
 ): FetchedBackup {
   if (!existsSync(databasePath(folder)))
     throw new SetupError(`${folder} holds no Kwian backup.`);
-  // A copy of a DATA_DIR has its latest commits in the write-ahead log.
-  for (const suffix of ['', '-wal']) {
-    const [fromPath, toPath] = [
-      databasePath(folder) + suffix,
-      databasePath(workDir) + suffix,
-    ];
-    if (!existsSync(fromPath)) continue;
-    cpSync(fromPath, toPath, { dereference: true });
-    chmodSync(toPath, 0o600);
+  // A copy of a DATA_DIR also has a signing key, and its latest commits in the write-ahead log.
+  for (const getPath of [databasePath, getWalPath, signingKeyPath]) {
+    if (!existsSync(getPath(folder))) continue;
+    cpSync(getPath(folder), getPath(workDir), { dereference: true });
+    chmodSync(getPath(workDir), 0o600);
   }
   return { name: folder, databaseDir: workDir, photosParentDir: folder };
 }

@@ -62,7 +62,7 @@ export function checkLineage(
   }
   if (latest && getRestoredAt(latest) > lineage.restoredAt) {
     throw new WrongMarketError(
-      'Nothing was sent: a restored copy of this market now backs up to RESTIC_REPOSITORY. Stop this older one.',
+      `Nothing was sent: a restored copy of this market now backs up to RESTIC_REPOSITORY. Stop this older one. If that copy was only a test, stop it instead, and "restic forget" the snapshots tagged ${RESTORED_TAG}${getRestoredAt(latest)}.`,
     );
   }
   if (lineage.marketId === null) {

@@ -7,7 +7,7 @@ import type { WriteContext } from '../../platform/context';
 import { lockDataDir } from '../../platform/database/lock';
 import { makePrivateDir, openStore } from '../../platform/database/openStore';
 import type { ReadStore } from '../../platform/database/store';
-import { databasePath, signingKeyPath } from '../../platform/paths';
+import { databasePath, getWalPath, signingKeyPath } from '../../platform/paths';
 import { SetupError, type Settings } from '../../platform/settings';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import {
@@ -101,11 +101,13 @@ export async function restoreMarket(
   { DATA_DIR, SIGNING_KEY }: Settings,
   options: RestoreOptions,
 ): Promise<string> {
-  const targetPath = databasePath(DATA_DIR);
   const workDir = join(DATA_DIR, 'restoring');
   const unlock = lockDataDir(DATA_DIR);
   try {
-    if (existsSync(targetPath) || existsSync(`${targetPath}-wal`)) {
+    if (
+      existsSync(databasePath(DATA_DIR)) ||
+      existsSync(getWalPath(DATA_DIR))
+    ) {
       throw new SetupError(
         `${DATA_DIR} already holds a market. Move the folder aside, then restore.`,
       );
