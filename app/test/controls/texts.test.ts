@@ -63,7 +63,8 @@ test('days turn at midnight in Bangkok, and Thai years are Buddhist', () => {
   expect(dayTime('en', MINUTE_MS)).toBe('Tomorrow 00:00');
   expect(dayTime('en', -DAY_MS)).toBe('Yesterday 23:59');
   expect(dayTime('en', 3 * DAY_MS)).toBe('Thu 4 Feb 23:59');
-  expect(dayTime('th', 30 * DAY_MS)).toBe('3 มี.ค. 2570 23:59 น.');
+  expect(dayTime('th', 30 * DAY_MS)).toBe('พ. 3 มี.ค. 23:59 น.');
+  expect(dayTime('th', -30 * DAY_MS)).toBe('2 ม.ค. 2570 23:59 น.');
 });
 
 test.each([

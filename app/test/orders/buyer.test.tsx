@@ -95,3 +95,25 @@ it('shares no file for an empty range, and says why', async () => {
   expect(screen.getByText(/No orders closed on these days/)).toBeTruthy();
   expect(app.device.sharing.shareFile).not.toHaveBeenCalled();
 });
+
+it.each([
+  [150, 'Free up to 150 km'],
+  [0, 'The buyer pays the freight'],
+])(
+  'does not promise freight beyond a radius of %i km',
+  async (deliveryRadiusKm, expectedText) => {
+    await openOrder({
+      ...sampleOrder,
+      definition: { ...sampleOrder.definition, deliveryTerms: 'delivered' },
+      deliveryRadiusKm,
+      haulage: { hauler: 'buyer', distanceKm: 422 },
+    });
+    expect(screen.getByText(expectedText)).toBeTruthy();
+    expect(screen.queryByText(/The cooperative pays the freight/)).toBeNull();
+  },
+);
+
+it("does not promise the scale's tonnes where moisture is deducted", async () => {
+  await openOrder({ ...sampleOrder, moistureDeductionKgPerT: 15 });
+  expect(screen.getByText('Less the moisture deduction')).toBeTruthy();
+});

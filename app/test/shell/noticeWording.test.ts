@@ -50,3 +50,9 @@ it('names the lot and what a partly outbid buyer keeps', () => {
       'The high bid rose to ฿16,000/t, leaving you 20 t of your 30 t.',
   );
 });
+
+it("omits the cooperative's name for its own staff", () => {
+  expect(wordNotice(createNotice('disputed'), 'seller', 'en').body).toMatch(
+    /^Lot 101 · Hom Mali rice\n/,
+  );
+});

@@ -24,13 +24,12 @@ export const formatLotNumber = (
   language: Language,
 ): string => ({ en: `Lot ${lotNumber}`, th: `ล็อต ${lotNumber}` })[language];
 
-/** "Lot 142 · Hom Mali rice · Thung Kula Cooperative". The number leads, so truncation keeps it. */
-export const formatLotName = (
-  { lotNumber, goodsName, cooperativeName }: LotFacts,
+/** "Lot 142 · Hom Mali rice", where the reader knows the cooperative. */
+export const formatShortLotName = (
+  { lotNumber, goodsName }: Pick<LotFacts, 'lotNumber' | 'goodsName'>,
   language: Language,
-): string =>
-  [
-    formatLotNumber(lotNumber, language),
-    goodsName[language],
-    cooperativeName,
-  ].join(' · ');
+): string => `${formatLotNumber(lotNumber, language)} · ${goodsName[language]}`;
+
+/** "Lot 142 · Hom Mali rice · Thung Kula Cooperative". The number leads, so truncation keeps it. */
+export const formatLotName = (lot: LotFacts, language: Language): string =>
+  `${formatShortLotName(lot, language)} · ${lot.cooperativeName}`;

@@ -25,11 +25,11 @@ export const OUTCOME_NAMES: Record<Side, Localized> = {
 const DECLINED_BY: Record<Side, Localized> = {
   buyer: {
     en: 'Declined by the buyer, as under the lot’s smallest bid',
-    th: 'ผู้ซื้อขอยกเลิก เพราะได้น้อยกว่าปริมาณขั้นต่ำของล็อต',
+    th: 'ผู้ซื้อขอยกเลิก เพราะได้น้อยกว่าปริมาณเสนอซื้อขั้นต่ำของล็อต',
   },
   seller: {
     en: 'Declined by the cooperative, as under the lot’s smallest bid',
-    th: 'สหกรณ์ขอยกเลิก เพราะน้อยกว่าปริมาณขั้นต่ำของล็อต',
+    th: 'สหกรณ์ขอยกเลิก เพราะน้อยกว่าปริมาณเสนอซื้อขั้นต่ำของล็อต',
   },
 };
 

@@ -52,7 +52,7 @@ const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   1: 'tomorrow',
 };
 
-const DAYS_NAMED_BY_WEEKDAY = 7;
+const PAST_DAYS_NAMED_BY_WEEKDAY = 7;
 
 function createFormat(language: Language): Format {
   const t = i18n.getFixedT(language);
@@ -70,8 +70,8 @@ function createFormat(language: Language): Format {
       DAY_MS;
     const near = NEAR_DAYS[daysAhead];
     if (near) return t(`common.${near}`);
-    const isThisWeek = Math.abs(daysAhead) <= DAYS_NAMED_BY_WEEKDAY;
-    return time(instant, isThisWeek ? 'day' : 'date');
+    const hasWeekday = daysAhead >= -PAST_DAYS_NAMED_BY_WEEKDAY;
+    return time(instant, hasWeekday ? 'day' : 'date');
   }
 
   function duration(ms: number): string {

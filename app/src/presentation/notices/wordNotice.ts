@@ -1,7 +1,7 @@
 import type { Role } from '@kwian/core/contract/common/route';
 import type { LotFacts } from '@kwian/core/contract/notices/defineNotice';
 import type { Notice } from '@kwian/core/contract/services/notifications';
-import { formatLotName } from '@kwian/core/format/lotName';
+import { formatLotName, formatShortLotName } from '@kwian/core/format/lotName';
 import type { Language } from '@kwian/core/language';
 import { i18n } from '../i18n/i18n';
 import { formatFor, type Format } from '../i18n/useFormat';
@@ -42,6 +42,8 @@ function formatAmounts(facts: LotFacts, format: Format): PhraseValues {
   return amounts;
 }
 
+const isLotFacts = (facts: object): facts is LotFacts => 'lotNumber' in facts;
+
 /** The body of a notice about a lot starts with a line that names the lot. */
 export function wordNotice(
   { type, facts }: Notice,
@@ -50,7 +52,7 @@ export function wordNotice(
 ): Wording {
   const kind = NOTICE_KINDS[type];
   const format = formatFor(language);
-  const lot = 'lotNumber' in facts ? (facts as LotFacts) : undefined;
+  const lot = isLotFacts(facts) ? facts : undefined;
   const { title, body } = wordPhrase(
     kind.getPhrase?.(facts, reader) ?? (type as Phrase),
     {
@@ -60,8 +62,9 @@ export function wordNotice(
     },
     language,
   );
+  const formatName = reader === 'seller' ? formatShortLotName : formatLotName;
   return {
     title,
-    body: lot ? `${formatLotName(lot, language)}\n${body}` : body,
+    body: lot ? `${formatName(lot, language)}\n${body}` : body,
   };
 }

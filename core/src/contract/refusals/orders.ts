@@ -33,7 +33,7 @@ const STANDING: Record<OrderState, Localized> = {
 const DECLINE_FAULTS = {
   large_enough: {
     en: 'Only an order under the lot’s smallest bid can be declined',
-    th: 'ขอยกเลิกได้เฉพาะคำสั่งซื้อที่น้อยกว่าปริมาณขั้นต่ำของล็อต',
+    th: 'ขอยกเลิกได้เฉพาะคำสั่งซื้อที่น้อยกว่าปริมาณเสนอซื้อขั้นต่ำของล็อต',
   },
   too_late: {
     en: 'An order can be declined only within a day of the close',

@@ -5,9 +5,10 @@ import { AppText } from '../display/AppText';
 import { DetailRow } from '../display/DetailRow';
 import { Section } from '../layout/Section';
 import { PhotoGrid } from '../photo/PhotoGrid';
-import { DefinitionCard } from '../symbol/DefinitionCard';
+import { DefinitionCard, type NarrowingTerms } from '../symbol/DefinitionCard';
 
-interface LotDetailsProps {
+// The terms are separate props, so that a new bid does not defeat `memo`.
+interface LotDetailsProps extends NarrowingTerms {
   definition: ComponentProps<typeof DefinitionCard>['definition'];
   lot: Lot;
 }
@@ -16,6 +17,7 @@ interface LotDetailsProps {
 export const LotDetails = memo(function LotDetails({
   definition,
   lot,
+  ...terms
 }: LotDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { photoUrls, cropYear, note, measurements } = lot;
@@ -32,7 +34,11 @@ export const LotDetails = memo(function LotDetails({
         </Section>
       )}
       <Section title={t('symbols.definition.title')}>
-        <DefinitionCard definition={definition} measurements={measurements} />
+        <DefinitionCard
+          definition={definition}
+          measurements={measurements}
+          terms={terms}
+        />
       </Section>
     </>
   );

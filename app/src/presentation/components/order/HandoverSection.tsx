@@ -23,10 +23,11 @@ interface ContactCardProps {
 
 function ContactCard({ label, name, contact }: ContactCardProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { device } = useServices();
   const phone = contact?.phone;
-  const person = format.join(contact?.contactName, phone && formatPhone(phone));
+  const person = [contact?.contactName, phone && formatPhone(phone)]
+    .filter(Boolean)
+    .join('\n');
   return (
     <Card>
       <Row gap="md">

@@ -1,5 +1,5 @@
 import type { Order } from '@kwian/core/contract/orders/orders';
-import { formatLotNumber } from '@kwian/core/format/lotName';
+import { formatShortLotName, toLotFacts } from '@kwian/core/format/lotName';
 import { formatOrderOutcome } from '@kwian/core/format/orderStates';
 import {
   isDeliveryDue,
@@ -16,10 +16,10 @@ import { CommodityIcon } from '../display/CommodityIcon';
 import { Card } from '../layout/Card';
 import { Divider } from '../layout/Divider';
 import { Row, Stack } from '../layout/Stack';
-import { buyerName } from './buyerName';
 import { Deadline } from './Deadline';
 import { DeliveryProgress } from './DeliveryProgress';
 import { OrderStateBadge } from './OrderStateBadge';
+import { useOtherParties } from './useOtherParties';
 
 function NextStep({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -53,10 +53,7 @@ export const OrderCard = memo(function OrderCard({
   const format = useFormat();
   const lot = useLotFormat(order.symbol);
   const { role } = useUser();
-  const otherParties = format.join(
-    role === 'seller' ? null : order.cooperative.name,
-    role === 'buyer' ? null : buyerName(order, t),
-  );
+  const otherParties = useOtherParties(order);
   const outcome = formatOrderOutcome(order, format.language);
   return (
     <Card
@@ -76,10 +73,7 @@ export const OrderCard = memo(function OrderCard({
         <CommodityIcon commodity={order.symbol.commodity} />
         <Stack gap="none" fill>
           <AppText variant="strong">
-            {format.join(
-              formatLotNumber(order.lotNumber, format.language),
-              format.localized(order.symbol.name),
-            )}
+            {formatShortLotName(toLotFacts(order), format.language)}
           </AppText>
           <AppText variant="caption">
             {format.join(

@@ -27,7 +27,12 @@ export function OrderRecord({
       <DeliverySection order={order} />
       <HandoverSection order={order} />
       {children}
-      <LotDetails definition={order.definition} lot={order.lot} />
+      <LotDetails
+        definition={order.definition}
+        lot={order.lot}
+        deliveryRadiusKm={order.deliveryRadiusKm}
+        moistureDeductionKgPerT={order.moistureDeductionKgPerT}
+      />
       <OrderTimeline order={order} />
     </>
   );

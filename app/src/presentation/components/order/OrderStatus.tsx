@@ -1,5 +1,5 @@
 import type { OrderDetail } from '@kwian/core/contract/orders/orders';
-import { formatLotName, toLotFacts } from '@kwian/core/format/lotName';
+import { formatShortLotName, toLotFacts } from '@kwian/core/format/lotName';
 import { formatOrderOutcome } from '@kwian/core/format/orderStates';
 import { isDeliveryDue, type Side } from '@kwian/core/rules/orders/orderStates';
 import type { TFunction } from 'i18next';
@@ -13,6 +13,7 @@ import { Row, Stack } from '../layout/Stack';
 import { Deadline } from './Deadline';
 import { DeliveryProgress } from './DeliveryProgress';
 import { OrderStateBadge } from './OrderStateBadge';
+import { useOtherParties } from './useOtherParties';
 
 function describeNextStep(
   { state, dispute, haulage }: OrderDetail,
@@ -39,6 +40,7 @@ export function OrderStatus({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = useUser();
+  const otherParties = useOtherParties(order);
   const lastMove = order.timeline.filter(entry => !entry.event).pop();
   const nextStep = role === 'admin' ? null : describeNextStep(order, role, t);
   const outcome =
@@ -63,9 +65,14 @@ export function OrderStatus({ order }: { order: OrderDetail }): ReactElement {
           )}
         </Stack>
       </Row>
-      <AppText variant="label" color="label">
-        {formatLotName(toLotFacts(order), format.language)}
-      </AppText>
+      <Stack gap="none">
+        <AppText variant="label" color="label">
+          {formatShortLotName(toLotFacts(order), format.language)}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {otherParties}
+        </AppText>
+      </Stack>
       {order.loads.length > 0 && !order.cancelledBy && (
         <DeliveryProgress order={order} />
       )}

@@ -76,8 +76,8 @@ export function StatementForm({
   });
 
   // The answer may be lost although the statement arrived. The order then shows its text.
-  const dispute = useApiQuery(orderRoutes.get, { params: { id: orderId } }).data
-    ?.dispute;
+  const order = useApiQuery(orderRoutes.get, { params: { id: orderId } }).data;
+  const dispute = order?.dispute;
   const hasArrived =
     statement.error instanceof OutcomeUnknown &&
     [dispute?.reason, dispute?.answer].includes(
@@ -90,6 +90,7 @@ export function StatementForm({
   return (
     <Screen
       title={title}
+      subtitle={order?.reference}
       footer={
         <SubmitButton
           control={control}

@@ -1,3 +1,4 @@
+import type { SaleTerms } from '@kwian/core/contract/auctions/saleTerms';
 import type {
   Definition,
   Measurement,
@@ -5,6 +6,10 @@ import type {
 } from '@kwian/core/contract/symbols/definition';
 import { formatGrade, formatPackaging } from '@kwian/core/format/definition';
 import { DELIVERY_DAYS } from '@kwian/core/limits';
+import {
+  isCollectedOnly,
+  type HaulageTerms,
+} from '@kwian/core/rules/offers/haulage';
 import { GOODS_FORMS } from '@kwian/core/rules/symbols/goodsForms';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
@@ -18,19 +23,44 @@ import { LimitsTable } from './LimitsTable';
 import { SymbolHeading } from './SymbolHeading';
 import { useWeightBasisName } from './useWeightBasisName';
 
+/** The terms of a lot that narrow its definition's weight and delivery. */
+export type NarrowingTerms = Pick<
+  SaleTerms,
+  'deliveryRadiusKm' | 'moistureDeductionKgPerT'
+>;
+
 interface DefinitionCardProps {
   /** A saved version, or a definition that is still being written. */
   definition: SymbolVersion | (Definition & { code: string });
   /** One lot's measured values, shown beside the limits. */
   measurements?: Measurement[];
+  terms?: NarrowingTerms;
   /** Off where the screen already names the symbol. */
   named?: boolean;
+}
+
+function DeliveryTermsRow(terms: HaulageTerms): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const deliveredKind =
+    terms.deliveryRadiusKm === null ? 'delivered' : 'withinRadius';
+  const kind = isCollectedOnly(terms) ? 'collected' : deliveredKind;
+  return (
+    <DetailRow
+      label={t('symbols.definition.deliveryTerms')}
+      value={t(`symbols.deliveryTerms.${kind}.name`, {
+        km: format.number(terms.deliveryRadiusKm ?? 0),
+      })}
+      hint={t(`symbols.deliveryTerms.${kind}.meaning`)}
+    />
+  );
 }
 
 /** The contract that a trader bids on. */
 export function DefinitionCard({
   definition,
   measurements,
+  terms,
   named = true,
 }: DefinitionCardProps): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +76,7 @@ export function DefinitionCard({
     weightBasis,
     deliveryTerms,
   } = definition;
+  const deliveryRadiusKm = terms?.deliveryRadiusKm ?? null;
   return (
     <Card>
       {named && <SymbolHeading symbol={definition} />}
@@ -74,12 +105,15 @@ export function DefinitionCard({
       <DetailRow
         label={t('symbols.definition.weightBasis')}
         value={weightBasisName}
-        hint={t(`symbols.weightBasis.${weightBasis}.meaning`)}
+        hint={t(
+          terms?.moistureDeductionKgPerT
+            ? 'symbols.weightBasis.lessMoisture'
+            : `symbols.weightBasis.${weightBasis}.meaning`,
+        )}
       />
-      <DetailRow
-        label={t('symbols.definition.deliveryTerms')}
-        value={t(`symbols.deliveryTerms.${deliveryTerms}.name`)}
-        hint={t(`symbols.deliveryTerms.${deliveryTerms}.meaning`)}
+      <DeliveryTermsRow
+        deliveryTerms={deliveryTerms}
+        deliveryRadiusKm={deliveryRadiusKm}
       />
       <DetailRow
         label={t('symbols.definition.deliveryTime')}

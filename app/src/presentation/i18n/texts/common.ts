@@ -75,7 +75,7 @@ export const common = {
   conflict: {
     title: {
       en: 'Changed while you were editing',
-      th: 'ข้อมูลถูกแก้ระหว่างที่คุณแก้ไข',
+      th: 'มีการแก้ไขพร้อมกัน',
     },
     message: {
       en: 'Choose which to keep, then save.',

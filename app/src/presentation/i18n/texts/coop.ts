@@ -118,7 +118,7 @@ export const coop = {
     title: { en: 'Result', th: 'ผลประมูล' },
     proceeds: { en: 'Proceeds', th: 'ยอดขาย' },
     averagePrice: { en: 'Average price', th: 'ราคาประมูลเฉลี่ย' },
-    gain: { en: 'Gain over minimum', th: 'ขายได้สูงกว่า\nราคาขั้นต่ำรวม' },
+    gain: { en: 'Gain over minimum', th: 'ได้เพิ่มจากขั้นต่ำ' },
     winners: { en: 'Winners', th: 'ผู้ชนะประมูล' },
     contact: { en: 'Contact', th: 'ผู้ติดต่อ' },
     address: {

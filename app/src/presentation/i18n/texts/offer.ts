@@ -20,8 +20,6 @@ export const offer = {
     th: 'กรุณาแก้ไขช่องที่มีข้อความเตือนด้านบน',
   },
   draft: {
-    close: { en: 'Save the draft and close', th: 'เก็บฉบับร่างแล้วปิด' },
-    discard: { en: 'Discard the draft', th: 'ทิ้งฉบับร่าง' },
     discardQuestion: {
       en: 'Discard this draft and start again?',
       th: 'ทิ้งฉบับร่างนี้แล้วเริ่มใหม่หรือไม่',
@@ -86,7 +84,7 @@ export const offer = {
     photoCount_one: { en: '{{count}} photo', th: '{{count}} รูป' },
     photoCount_other: { en: '{{count}} photos', th: '{{count}} รูป' },
     quality: { en: 'Measured quality', th: 'ผลตรวจคุณภาพ' },
-    measured: { en: '{{name}}, as measured', th: '{{name}} ที่วัดได้' },
+    measured: { en: '{{name}}, as measured', th: 'ผลตรวจ{{name}}' },
     limit: { en: "The symbol's limit: {{bounds}}", th: 'เกณฑ์: {{bounds}}' },
     noLimit: {
       en: 'The symbol sets no limit, so buyers go by this figure',

@@ -2,7 +2,7 @@ export const orderDelivery = {
   title: { en: 'Delivery', th: 'การส่งมอบ' },
   progress: { en: '{{part}} of {{tonnes}}', th: '{{part}} จาก {{tonnes}}' },
   contracted: { en: 'Contracted', th: 'ตามสัญญา' },
-  weighed: { en: 'Weighed', th: 'น้ำหนักคิดเงิน' },
+  weighed: { en: 'Counted', th: 'น้ำหนักคิดเงิน' },
   difference: { en: 'Difference', th: 'ส่วนต่าง' },
   short: { en: '{{tonnes}} short', th: 'ขาด {{tonnes}}' },
   over: { en: '{{tonnes}} over', th: 'เกิน {{tonnes}}' },
@@ -27,7 +27,7 @@ export const orderDelivery = {
   send: { en: 'Confirm delivery', th: 'ยืนยันการส่งมอบ' },
   sureTitle: {
     en: 'Tell the buyer it is delivered?',
-    th: 'แจ้งผู้ซื้อว่าส่งมอบครบแล้วใช่ไหม',
+    th: 'แจ้งผู้ซื้อว่าส่งมอบแล้วใช่ไหม',
   },
   sureMessage: {
     en: 'You can correct the weights until the buyer confirms receipt.',

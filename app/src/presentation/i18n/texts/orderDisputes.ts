@@ -8,7 +8,7 @@ export const orderDispute = {
     },
     seller: {
       en: 'Not paid, not collected, or a weight that you contest? The buyer can answer once, and then the market decides. A dispute cannot be edited or withdrawn.',
-      th: 'เช่น ยังไม่ได้รับเงิน ผู้ซื้อไม่มารับสินค้า หรือน้ำหนักไม่ตรงกัน ผู้ซื้อชี้แจงได้หนึ่งครั้ง จากนั้นผู้ดูแลตลาดจะตัดสิน เมื่อส่งแล้วจะแก้ไขหรือถอนเรื่องไม่ได้',
+      th: 'แจ้งได้เมื่อยังไม่ได้รับเงิน ผู้ซื้อไม่มารับสินค้า หรือน้ำหนักไม่ตรงกัน\nผู้ซื้อชี้แจงได้หนึ่งครั้ง จากนั้นผู้ดูแลตลาดจะตัดสิน เมื่อส่งแล้วจะแก้ไขหรือถอนเรื่องไม่ได้',
     },
   },
   reason: { en: 'What is wrong?', th: 'ปัญหาที่พบ' },

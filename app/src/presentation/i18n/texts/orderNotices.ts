@@ -78,7 +78,7 @@ export const orderNotices = {
     title: { en: 'A small order was declined', th: 'อีกฝ่ายขอยกเลิกคำสั่งซื้อ' },
     body: {
       en: 'Order {{reference}} was under the lot’s smallest bid, and is cancelled.',
-      th: 'คำสั่งซื้อ {{reference}} ยกเลิกแล้ว เพราะน้อยกว่าปริมาณขั้นต่ำของล็อต',
+      th: 'คำสั่งซื้อ {{reference}} ยกเลิกแล้ว เพราะน้อยกว่าปริมาณเสนอซื้อขั้นต่ำของล็อต',
     },
   },
   disputed: {

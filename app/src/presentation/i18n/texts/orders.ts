@@ -36,7 +36,7 @@ export const orders = {
   },
   deletedBuyer: { en: 'Former buyer {{code}}', th: 'ผู้ซื้อที่ลบบัญชีแล้ว {{code}}' },
   partial: { en: 'Partial fill', th: 'ได้บางส่วน' },
-  dueIn: { en: 'Due in {{duration}}', th: 'ครบกำหนดในอีก {{duration}}' },
+  dueIn: { en: 'Due in {{duration}}', th: 'เหลือ {{duration}}' },
   overdueBy: { en: 'Overdue by {{duration}}', th: 'เลยกำหนดมา {{duration}}' },
   task: {
     confirm: { en: 'Check and confirm receipt', th: 'ตรวจและยืนยันรับสินค้า' },
@@ -127,7 +127,7 @@ export const orders = {
   decline: {
     notice: {
       en: 'This is under the lot’s smallest bid of {{tonnes}}. Either side can decline it until {{time}}.',
-      th: 'คำสั่งซื้อนี้น้อยกว่าปริมาณขั้นต่ำ {{tonnes}} ทั้งสองฝ่ายขอยกเลิกได้ถึง {{time}}',
+      th: 'คำสั่งซื้อนี้น้อยกว่าปริมาณเสนอซื้อขั้นต่ำ {{tonnes}} ทั้งสองฝ่ายขอยกเลิกได้ถึง {{time}}',
     },
     action: { en: 'Decline this order', th: 'ขอยกเลิกคำสั่งซื้อ' },
     question: { en: 'Decline this order?', th: 'ยกเลิกคำสั่งซื้อนี้ใช่ไหม' },
@@ -141,7 +141,7 @@ export const orders = {
   confirmation: {
     share: {
       en: 'Share trade confirmation (PDF)',
-      th: 'ส่งใบยืนยันการซื้อขาย (PDF)',
+      th: 'แชร์ใบยืนยันการซื้อขาย (PDF)',
     },
   },
   export: {

@@ -113,6 +113,10 @@ export const symbols = {
         th: 'ปริมาณและราคาไม่นับส่วนที่เป็นน้ำ',
       },
     },
+    lessMoisture: {
+      en: 'Less the moisture deduction',
+      th: 'แล้วหักความชื้นตามเงื่อนไข',
+    },
   },
   deliveryTerms: {
     collected: {
@@ -130,6 +134,10 @@ export const symbols = {
         th: 'ส่งถึงที่ภายใน {{days}} วัน',
       },
       meaning: { en: 'The cooperative pays the freight', th: 'สหกรณ์ออกค่าขนส่ง' },
+    },
+    withinRadius: {
+      name: { en: 'Free up to {{km}} km', th: 'ส่งฟรีในระยะ {{km}} กม.' },
+      meaning: { en: 'Farther buyers collect', th: 'ไกลกว่านี้ผู้ซื้อมารับเอง' },
     },
   },
   define: definitionForm,

@@ -1,4 +1,7 @@
-import { readingInput } from '@kwian/core/contract/orders/loads';
+import {
+  readingInput,
+  type LoadInput,
+} from '@kwian/core/contract/orders/loads';
 import {
   orderRoutes,
   type OrderDetail,
@@ -8,19 +11,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/display/AppText';
 import { Callout } from '../../components/display/Callout';
-import { ConfirmButton } from '../../components/form/ConfirmButton';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { Card } from '../../components/layout/Card';
-import { ScreenBody, ScreenFooter } from '../../components/layout/Screen';
 import { WeighingRow } from '../../components/order/LoadCard';
 import { OrderScreen } from '../../components/order/OrderScreen';
-import {
-  toLoadInput,
-  useWeighingForm,
-} from '../../components/order/weighing/useWeighingForm';
+import { useWeighingForm } from '../../components/order/weighing/useWeighingForm';
+import { WeighingEditor } from '../../components/order/weighing/WeighingEditor';
 import { WeighingFields } from '../../components/order/weighing/WeighingFields';
-import { WeighingMerger } from '../../components/order/weighing/WeighingMerger';
-import { useOnline } from '../../hooks/connection/useOnline';
 import { useOrderCommand } from '../../hooks/orders/useOrderCommand';
 import { useFormat } from '../../i18n/useFormat';
 
@@ -33,7 +29,6 @@ function ReadingForm({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const online = useOnline();
   const weighDelivery = useOrderCommand(orderRoutes.weighDelivery);
   const saveReading = useOrderCommand(orderRoutes.saveReading);
   const removeReading = useOrderCommand(orderRoutes.removeReading);
@@ -50,67 +45,51 @@ function ReadingForm({
     },
   });
 
-  const save = form.submit(async values => {
-    const body = readingInput.parse(toLoadInput(values));
-    await (loadId
+  function saveWeighing(input: LoadInput): Promise<OrderDetail> {
+    const body = readingInput.parse(input);
+    return loadId
       ? saveReading.mutateAsync({
           params: { id, loadId },
           body: { ...body, revision: order.revision },
         })
-      : weighDelivery.mutateAsync({ params: { id }, body }));
-    form.close();
-  });
+      : weighDelivery.mutateAsync({ params: { id }, body });
+  }
+  const removeWeighing = load?.reading
+    ? () => removeReading.mutateAsync({ params: { id, loadId: load.id } })
+    : undefined;
 
   return (
-    <>
-      <ScreenBody>
-        {loadId === undefined && (
-          <Callout message={t('orders.delivery.reading.wholeDelivery')} />
-        )}
-        {load && (
-          <Card variant="filled">
-            <AppText variant="strong" color="label">
-              {format.join(
-                t('orders.delivery.load.named', {
-                  number: String(load.number),
-                }),
-                load.transportReference,
-              )}
-            </AppText>
-            <WeighingRow
-              label={t('orders.delivery.load.bySeller')}
-              weighing={load}
-            />
-            <AppText variant="caption">
-              {t('orders.delivery.reading.intro')}
-            </AppText>
-          </Card>
-        )}
-        <WeighingFields form={form} />
-        {load?.reading && (
-          <ConfirmButton
-            small
-            label={t('orders.delivery.reading.remove')}
-            question={t('orders.delivery.reading.removeQuestion')}
-            message={t('orders.delivery.reading.removeMessage')}
-            onConfirm={() =>
-              removeReading
-                .mutateAsync({ params: { id, loadId: load.id } })
-                .then(form.close)
-            }
+    <WeighingEditor
+      kind="reading"
+      form={form}
+      saved={load?.reading ?? form.options.saved}
+      onSave={saveWeighing}
+      onRemove={removeWeighing}
+    >
+      {loadId === undefined && (
+        <Callout message={t('orders.delivery.reading.wholeDelivery')} />
+      )}
+      {load && (
+        <Card variant="filled">
+          <AppText variant="strong" color="label">
+            {format.join(
+              t('orders.delivery.load.named', {
+                number: String(load.number),
+              }),
+              load.transportReference,
+            )}
+          </AppText>
+          <WeighingRow
+            label={t('orders.delivery.load.bySeller')}
+            weighing={load}
           />
-        )}
-      </ScreenBody>
-      <ScreenFooter>
-        <SubmitButton
-          control={form.control}
-          label={t('orders.delivery.reading.save')}
-          disabled={!online}
-          onPress={save}
-        />
-      </ScreenFooter>
-      <WeighingMerger form={form} saved={load?.reading ?? form.options.saved} />
-    </>
+          <AppText variant="caption">
+            {t('orders.delivery.reading.intro')}
+          </AppText>
+        </Card>
+      )}
+      <WeighingFields form={form} />
+    </WeighingEditor>
   );
 }
 

@@ -102,7 +102,12 @@ function AdminLot({
           <LotLinks auction={auction} />
           <IncidentList auction={auction} />
           <TermsSection auction={auction} />
-          <LotDetails definition={auction.definition} lot={auction.lot} />
+          <LotDetails
+            definition={auction.definition}
+            lot={auction.lot}
+            deliveryRadiusKm={auction.deliveryRadiusKm}
+            moistureDeductionKgPerT={auction.moistureDeductionKgPerT}
+          />
         </Stack>
       </ScreenBody>
       {!isFinished(status) && (

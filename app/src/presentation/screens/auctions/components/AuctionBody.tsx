@@ -86,7 +86,12 @@ export function AuctionBody({
         <MyBids auction={auction} isLive={isLive} target={target} />
         <BidHistory auction={auction} />
         <TermsSection auction={auction} />
-        <LotDetails definition={auction.definition} lot={auction.lot} />
+        <LotDetails
+          definition={auction.definition}
+          lot={auction.lot}
+          deliveryRadiusKm={auction.deliveryRadiusKm}
+          moistureDeductionKgPerT={auction.moistureDeductionKgPerT}
+        />
         <CooperativeSection
           cooperative={auction.cooperative}
           record={auction.deliveryRecord}

@@ -1,3 +1,4 @@
+import type { LoadInput } from '@kwian/core/contract/orders/loads';
 import {
   orderRoutes,
   type OrderDetail,
@@ -5,16 +6,9 @@ import {
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmButton } from '../../../components/form/ConfirmButton';
-import { SubmitButton } from '../../../components/form/SubmitButton';
-import { ScreenBody, ScreenFooter } from '../../../components/layout/Screen';
 import { OrderScreen } from '../../../components/order/OrderScreen';
-import {
-  toLoadInput,
-  useWeighingForm,
-} from '../../../components/order/weighing/useWeighingForm';
-import { WeighingMerger } from '../../../components/order/weighing/WeighingMerger';
-import { useOnline } from '../../../hooks/connection/useOnline';
+import { useWeighingForm } from '../../../components/order/weighing/useWeighingForm';
+import { WeighingEditor } from '../../../components/order/weighing/WeighingEditor';
 import { useOrderCommand } from '../../../hooks/orders/useOrderCommand';
 import { LoadFields } from './components/LoadFields';
 
@@ -25,8 +19,6 @@ function LoadForm({
   order: OrderDetail;
   loadId?: string;
 }): ReactElement {
-  const { t } = useTranslation();
-  const online = useOnline();
   const { id } = order;
   const draftKey = `load:${id}:${loadId ?? 'new'}`;
   const add = useOrderCommand(orderRoutes.addLoad, draftKey);
@@ -40,43 +32,28 @@ function LoadForm({
     saved: load,
   });
 
-  const save = form.submit(async values => {
-    const body = toLoadInput(values);
-    await (loadId
+  const saveLoad = (body: LoadInput): Promise<OrderDetail> =>
+    loadId
       ? correct.mutateAsync({
           params: { id, loadId },
           body: { ...body, revision: order.revision },
         })
-      : add.mutateAsync({ params: { id }, body }));
-    form.close();
-  });
+      : add.mutateAsync({ params: { id }, body });
+  const removeLoad =
+    loadId && !load?.reading
+      ? () => remove.mutateAsync({ params: { id, loadId } })
+      : undefined;
 
   return (
-    <>
-      <ScreenBody>
-        <LoadFields order={order} form={form} />
-        {loadId !== undefined && !load?.reading && (
-          <ConfirmButton
-            small
-            label={t('orders.delivery.load.remove')}
-            question={t('orders.delivery.load.removeQuestion')}
-            message={t('orders.delivery.load.removeMessage')}
-            onConfirm={() =>
-              remove.mutateAsync({ params: { id, loadId } }).then(form.close)
-            }
-          />
-        )}
-      </ScreenBody>
-      <ScreenFooter>
-        <SubmitButton
-          control={form.control}
-          label={t('orders.delivery.load.save')}
-          disabled={!online}
-          onPress={save}
-        />
-      </ScreenFooter>
-      {load && <WeighingMerger form={form} saved={load} />}
-    </>
+    <WeighingEditor
+      kind="load"
+      form={form}
+      saved={load}
+      onSave={saveLoad}
+      onRemove={removeLoad}
+    >
+      <LoadFields order={order} form={form} />
+    </WeighingEditor>
   );
 }
 

@@ -74,7 +74,12 @@ function LotView({ auction, isLive }: LotViewProps): ReactElement {
           )}
           <IncidentList auction={auction} />
           <LotTerms auction={auction} commitment={record?.commitment} />
-          <LotDetails definition={auction.definition} lot={auction.lot} />
+          <LotDetails
+            definition={auction.definition}
+            lot={auction.lot}
+            deliveryRadiusKm={auction.deliveryRadiusKm}
+            moistureDeductionKgPerT={auction.moistureDeductionKgPerT}
+          />
           {canOfferAgain && !isFinished(status) && (
             <RepeatButton auctionId={id} variant="secondary" />
           )}

@@ -1,4 +1,5 @@
 import type { Auction } from '@kwian/core/contract/auctions/auctions';
+import { formatShortLotName, toLotFacts } from '@kwian/core/format/lotName';
 import type { ReactElement } from 'react';
 import { PhaseBadge } from '../../../../components/auction/PhaseBadge';
 import { useHours } from '../../../../components/auction/useHours';
@@ -6,7 +7,6 @@ import { AppText } from '../../../../components/display/AppText';
 import { CommodityIcon } from '../../../../components/display/CommodityIcon';
 import { Row, Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
-import { formatOwnLotName } from '../formatOwnLotName';
 
 export function LotHeading({ auction }: { auction: Auction }): ReactElement {
   const format = useFormat();
@@ -16,7 +16,7 @@ export function LotHeading({ auction }: { auction: Auction }): ReactElement {
       <CommodityIcon commodity={auction.symbol.commodity} />
       <Stack gap="none" fill>
         <AppText variant="title">
-          {formatOwnLotName(auction, format.language)}
+          {formatShortLotName(toLotFacts(auction), format.language)}
         </AppText>
         <Row justify="space-between" gap="xs" wrap>
           <AppText variant="caption" color="muted">

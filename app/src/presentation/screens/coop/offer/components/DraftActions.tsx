@@ -18,13 +18,13 @@ export function DraftActions({
     <>
       <IconButton
         icon={Trash2}
-        label={t('offer.draft.discard')}
+        label={t('common.draft.discard')}
         color="muted"
         onPress={() => setAsking(true)}
       />
       <IconButton
         icon={X}
-        label={t('offer.draft.close')}
+        label={t('common.draft.keep')}
         color="text"
         onPress={() => navigation.dispatch(StackActions.pop())}
       />
@@ -32,7 +32,7 @@ export function DraftActions({
         <ConfirmSheet
           destructive
           title={t('offer.draft.discardQuestion')}
-          confirmLabel={t('offer.draft.discard')}
+          confirmLabel={t('common.draft.discard')}
           cancelLabel={t('common.discard.keep')}
           onConfirm={onDiscard}
           onClose={() => setAsking(false)}

@@ -1,3 +1,4 @@
+import { formatShortLotName } from '@kwian/core/format/lotName';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceRow } from '../../../../components/auction/PriceRow';
@@ -7,7 +8,6 @@ import { Card } from '../../../../components/layout/Card';
 import { Stack } from '../../../../components/layout/Stack';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useLotFormat } from '../../../../i18n/useLotFormat';
-import { formatOwnLotName } from '../../lots/formatOwnLotName';
 import { repeats } from '../answers';
 import { useTimingWords } from '../hooks/useTimingWords';
 import type { Offer } from '../readOffer';
@@ -29,7 +29,10 @@ export function OfferGist({
       <Stack gap="none">
         <AppText variant="title">
           {lotNumber
-            ? formatOwnLotName({ lotNumber, symbol }, format.language)
+            ? formatShortLotName(
+                { lotNumber, goodsName: symbol.name },
+                format.language,
+              )
             : format.localized(symbol.name)}
         </AppText>
         <AppText color="muted">{timingWords}</AppText>

@@ -162,7 +162,12 @@ function SoundReview({
       <Section title={t('offer.saleTerms.title')} gap="sm">
         <SaleTermsRows terms={terms} definition={symbol} />
       </Section>
-      <LotDetails definition={symbol} lot={lot} />
+      <LotDetails
+        definition={symbol}
+        lot={lot}
+        deliveryRadiusKm={terms.deliveryRadiusKm}
+        moistureDeductionKgPerT={terms.moistureDeductionKgPerT}
+      />
       {isCommitting && (
         <CommitSheet
           draft={draft}
