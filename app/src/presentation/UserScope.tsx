@@ -4,6 +4,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { UserStorage } from '../domain/session';
 import { useServices } from './hooks/app/useServices';
+import { LiveListsProvider } from './hooks/auctions/useAreListsLive';
 import { SentBidsContext } from './hooks/auctions/useSentBids';
 import { UserContext } from './hooks/session/useUser';
 import { createDraftStore, DraftContext } from './store/draftStore';
@@ -63,7 +64,9 @@ export function UserScope({
     <QueryClientProvider client={client}>
       <UserContext value={user}>
         <DraftContext value={drafts}>
-          <SentBidsContext value={sentBids}>{children}</SentBidsContext>
+          <SentBidsContext value={sentBids}>
+            <LiveListsProvider>{children}</LiveListsProvider>
+          </SentBidsContext>
         </DraftContext>
       </UserContext>
     </QueryClientProvider>

@@ -8,13 +8,14 @@ import type { Quote } from '@kwian/core/contract/events';
 import { DAY_MS, HOUR_MS } from '@kwian/core/limits';
 import { screen } from '@testing-library/react-native';
 import { AuctionsScreen } from '../../src/presentation/screens/auctions/AuctionsScreen';
+import { deferred } from '../support/deferred';
 import {
   fromNow,
   page,
   sampleAuction,
   sampleTotals,
 } from '../support/fixtures';
-import { TestApp } from '../support/TestApp';
+import { settle, TestApp } from '../support/TestApp';
 import { tap, type } from './detailDriver';
 
 const live = sampleAuction({ seq: 5, highBidTHB: 15_200 });
@@ -104,6 +105,23 @@ test('without a link, a row no longer vouches for my position', async () => {
   await app.setOnline(false);
 
   expect(screen.getByText('Last known: Winning 30 t')).toBeOnTheScreen();
+});
+
+test('after a reconnection, a position is last known until the list is refetched', async () => {
+  const myPosition = { askedT: 30, winningT: 30, winningTHB: 456_000 };
+  const app = await showList([{ ...live, myPosition }]);
+  const response = deferred<void>();
+  await app.setOnline(false);
+  app.api.respond(auctionRoutes.list, async () => {
+    await response.promise;
+    return page([{ ...live, myPosition }]);
+  });
+
+  await app.setOnline(true);
+  expect(screen.getByText('Last known: Winning 30 t')).toBeOnTheScreen();
+
+  await settle(() => response.resolve());
+  expect(screen.getByText('Winning 30 t')).toBeOnTheScreen();
 });
 
 test('an empty market says what to do', async () => {

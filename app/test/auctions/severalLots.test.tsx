@@ -5,10 +5,11 @@ import {
   type AuctionDetail,
 } from '@kwian/core/contract/auctions/auctions';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
+import { HOUR_MS } from '@kwian/core/limits';
 import { screen, within } from '@testing-library/react-native';
 import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { deferred } from '../support/deferred';
-import { page } from '../support/fixtures';
+import { fromNow, page } from '../support/fixtures';
 import { settle, TestApp } from '../support/TestApp';
 import { bidButton, confirmButton, sentBids, tap, type } from './detailDriver';
 import { acceptedBid, bidEvent, lotAfter, ME, openLot, RIVAL } from './lot';
@@ -53,6 +54,36 @@ test('being outbid on another lot shows at once, and one tap goes there without 
   await tap(within(otherLots()).getByText('Outbid'));
 
   expect(screen.getByText('Raise to ฿15,200')).toBeEnabled();
+});
+
+test('after a reconnection, another lot’s position is last known until it is refetched', async () => {
+  const { app } = await startTrading();
+  const response = deferred<void>();
+  const outbid = asPaddy(lotAfter(mine, bidEvent(3, RIVAL, 50, 15_100)));
+  await app.setOnline(false);
+  app.api.respond(auctionRoutes.list, async () => {
+    await response.promise;
+    return page([auctionSchema.parse(outbid)]);
+  });
+
+  await app.setOnline(true);
+  expect(otherLots()).toHaveTextContent(/Last known: Winning 30 t/);
+
+  await settle(() => response.resolve());
+  expect(within(otherLots()).getByText('Outbid')).toBeOnTheScreen();
+});
+
+test('a lot that is held past its closing time stays among the other lots', async () => {
+  const { app, lots } = await startTrading();
+  lots.paddy = {
+    ...lots.paddy,
+    heldAt: fromNow(-2 * HOUR_MS),
+    endsAt: fromNow(-HOUR_MS),
+  };
+
+  await app.emit('data:changed', { areas: ['auctions'] });
+
+  expect(otherLots()).toHaveTextContent(/Winning 30 t1:00:00/);
 });
 
 test('an unanswered bid is settled and reported after the buyer has left its auction', async () => {

@@ -6,8 +6,8 @@ import { parameterName } from '@kwian/core/rules/symbols/parameters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAreListsLive } from '../../hooks/auctions/useAreListsLive';
 import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
-import { useIsLinked } from '../../hooks/connection/useIsLinked';
 import { useFormat, type Format } from '../../i18n/useFormat';
 import { Countdown } from '../data/Countdown';
 import { AppText } from '../display/AppText';
@@ -126,7 +126,7 @@ export function AuctionSummary({
   const format = useFormat();
   const { symbol, cooperative, lotNumber } = auction;
   const lot = useQuoteFormat(symbol);
-  const mayBeOld = !useIsLinked() && auction.status === 'live';
+  const mayBeOld = !useAreListsLive() && auction.status === 'live';
   return (
     <View>
       <Row>

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@kwian/core/limits';
 import { getActiveAutoBid } from '@kwian/core/rules/auctions/bidPreview';
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -24,7 +24,8 @@ import { Gradient } from '../../../components/display/Gradient';
 import { Icon } from '../../../components/display/Icon';
 import { Row } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
-import { useIsLinked } from '../../../hooks/connection/useIsLinked';
+import { useAreListsLive } from '../../../hooks/auctions/useAreListsLive';
+import { useConnection } from '../../../hooks/connection/useConnection';
 import { useServerNow } from '../../../hooks/connection/useServerNow';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles, useTheme } from '../../../theme/theme';
@@ -37,13 +38,13 @@ function LotSummary({ auction }: { auction: Auction }): ReactElement | null {
   const styles = useStyles();
   const { language } = useFormat();
   const known = useStanding(auction);
-  const isLinked = useIsLinked();
+  const isLive = useAreListsLive();
   const { id, status, heldAt } = auction;
   if (!known) return null;
 
   const isRunning = status === 'live';
   const { label, tone, icon } =
-    isRunning && !isLinked ? asLastKnown(known) : known;
+    isRunning && !isLive ? asLastKnown(known) : known;
   const text = {
     variant: 'label',
     maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
@@ -115,7 +116,7 @@ export const OtherLots = memo(function OtherLots({
   besidesId: string;
 }): ReactElement | null {
   // The socket keeps this list current, so opening an auction need not fetch it.
-  const { data } = useApiQuery(
+  const { data, isStale, refetch } = useApiQuery(
     auctionRoutes.list,
     { query: BID_LOTS_QUERY },
     { staleTime: Infinity },
@@ -128,10 +129,21 @@ export const OtherLots = memo(function OtherLots({
           id !== besidesId &&
           (myPosition ??
             (status === 'live' && getActiveAutoBid({ myAutoBid }))) &&
-          Date.parse(endsAt) > endedAfterMs,
+          // A lot on hold stays live past its `endsAt`.
+          (status === 'live' || Date.parse(endsAt) > endedAfterMs),
       ),
     [data, besidesId, endedAfterMs],
   );
+
+  // After a reconnection the cache delays this list's refetch, which a live position cannot wait for.
+  const needsRefetch =
+    useConnection() === 'live' &&
+    isStale &&
+    others?.some(({ status }) => status === 'live');
+  useEffect(() => {
+    if (needsRefetch) void refetch({ cancelRefetch: false });
+  }, [needsRefetch, refetch]);
+
   return others?.length ? <LotRow auctions={others} /> : null;
 });
 

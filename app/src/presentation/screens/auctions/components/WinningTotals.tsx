@@ -5,7 +5,7 @@ import { AppText } from '../../../components/display/AppText';
 import { Gradient } from '../../../components/display/Gradient';
 import { Row } from '../../../components/layout/Stack';
 import { useApiQuery } from '../../../hooks/api/useApiQuery';
-import { useIsLinked } from '../../../hooks/connection/useIsLinked';
+import { useAreListsLive } from '../../../hooks/auctions/useAreListsLive';
 import { useFormat } from '../../../i18n/useFormat';
 import { makeStyles } from '../../../theme/theme';
 
@@ -14,7 +14,7 @@ export function WinningTotals(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const isLinked = useIsLinked();
+  const isLive = useAreListsLive();
   const { data: totals } = useApiQuery(bidRoutes.totals, {});
   if (!totals) return null;
   const { winningT, winningDryT } = totals;
@@ -28,7 +28,7 @@ export function WinningTotals(): ReactElement | null {
   return (
     <Gradient accessible role="status" style={styles.totals}>
       <AppText variant="label" color="onGradientMuted">
-        {isLinked ? position : t('auctions.position.lastKnown', { position })}
+        {isLive ? position : t('auctions.position.lastKnown', { position })}
       </AppText>
       <Row justify="space-between" wrap>
         <AppText variant="header" color="onGradient">
