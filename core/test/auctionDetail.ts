@@ -22,6 +22,9 @@ export function getDetailAfter(
     qtyT: kgToTonnes(bid.qtyKg),
     filledT: kgToTonnes(book.fillKg(bid)),
   });
+  const ladder = ['A', 'B', 'C', 'D']
+    .flatMap(buyerId => getStandingBids(state, buyerId))
+    .map(toBid);
   return {
     ...state.terms,
     symbol: {
@@ -34,6 +37,9 @@ export function getDetailAfter(
     highBidTHB: book.highBidTHB,
     lowestWinningTHB: book.margin?.priceTHB ?? null,
     book: book.fills().map(({ bid }) => toBid(bid)),
+    ladder,
+    bidCount: ladder.length,
+    lastClearingPrice: null,
     myBids: getStandingBids(state, 'A').map(toBid),
     myAutoBid: null,
   } as unknown as AuctionDetail;

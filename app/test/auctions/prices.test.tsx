@@ -75,6 +75,25 @@ test('a swapped digit shows its excess, with the needed price one tap away', asy
   expect(sentBids(app)).toEqual([{ qtyT: 12.5, priceTHB: 78_600 }]);
 });
 
+test('following a rival’s swapped digit gets a second look', async () => {
+  const app = await showAuction(
+    asRubber(
+      lotAfter(bidEvent(2, ME, 12.5, 78_550), bidEvent(3, RIVAL, 50, 87_600)),
+    ),
+  );
+  await tap(bidButton());
+  expect(
+    screen.getByText(
+      'The price jumped from ฿78.55/kg to ฿87.60/kg. Following it costs you ฿113,750 more.',
+    ),
+  ).toBeOnTheScreen();
+
+  await tap(screen.getByText('Do not bid yet'));
+
+  expect(screen.queryByText('Confirm your raise')).toBeNull();
+  expect(sentBids(app)).toEqual([]);
+});
+
 test('a high price can become a maximum instead', async () => {
   await reviewBid('80');
 

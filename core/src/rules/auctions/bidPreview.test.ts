@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getDetailAfter, withAutoBid } from '../../../test/auctionDetail';
 import type { BidTotals } from '../../contract/auctions/bids';
+import type { ClearingPrice } from '../../contract/symbols/clearingPrice';
 import { previewAutoBid, previewBid } from './bidPreview';
 import { checkHeadroom } from './headroom';
 
@@ -83,6 +84,75 @@ describe('previewBid', () => {
       ).toMatchObject({ en, th, details: { minPriceTHB: 15_000 } });
     },
   );
+});
+
+describe('a rival’s price jump', () => {
+  const jumped = getDetailAfter('B 50 @ 15000; C 50 @ 51000');
+  const request = { qtyT: 30, priceTHB: 51_100 };
+
+  it('warns the bid that follows it', () => {
+    expect(previewBid(jumped, request).warning).toEqual({
+      referenceTHB: 15_000,
+      jumpTHB: 51_000,
+      excessTHB: 1_083_000,
+      needsRetyping: false,
+    });
+  });
+
+  it('warns the maximum that follows it', () => {
+    expect(
+      previewAutoBid(jumped, { qtyT: 30, maxPriceTHB: 51_100 }).warning,
+    ).toMatchObject({ jumpTHB: 51_000 });
+  });
+
+  it.each([
+    [
+      'another rival has followed it',
+      'B 50 @ 50900; C 50 @ 51000',
+      51_100,
+      50_900,
+    ],
+    [
+      'the buyer has already followed it',
+      'B 50 @ 50800; A 50 @ 50900; C 50 @ 51000',
+      51_100,
+      undefined,
+    ],
+    ['the bid takes free tonnes below it', 'B 1 @ 51000', 15_000, undefined],
+    [
+      'the price rose in steps',
+      'B 50 @ 16000; C 50 @ 17500; D 50 @ 19000',
+      19_100,
+      undefined,
+    ],
+  ])('is judged when %s', (_, script, priceTHB, jumpTHB) => {
+    expect(
+      previewBid(getDetailAfter(script), { qtyT: 30, priceTHB }).warning
+        ?.jumpTHB,
+    ).toBe(jumpTHB);
+  });
+
+  it('is plausible near the last clearing price', () => {
+    const lastClearingPrice = { priceTHB: 50_000 } as ClearingPrice;
+    expect(
+      previewBid({ ...jumped, lastClearingPrice }, request).warning,
+    ).toBeUndefined();
+  });
+
+  it('is not measured from a voided bid', () => {
+    const ladder = getDetailAfter('B 50 @ 16000').ladder.map(bid => ({
+      ...bid,
+      isVoided: true as const,
+    }));
+    expect(
+      previewBid({ ...jumped, ladder, bidCount: 1 }, request).warning,
+    ).toMatchObject({ referenceTHB: 15_000 });
+  });
+
+  it('is not inferred from bids that have left the ladder', () => {
+    const auction = { ...getDetailAfter('B 50 @ 51000'), bidCount: 300 };
+    expect(previewBid(auction, request).warning).toBeUndefined();
+  });
 });
 
 describe('previewAutoBid', () => {

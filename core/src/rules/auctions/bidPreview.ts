@@ -23,6 +23,7 @@ import { toBook, toRanked } from './liveAuction';
 import { isStanding } from './ownBids';
 import {
   getBidWarning,
+  getJumpWarning,
   getMaximumWarning,
   type PriceWarning,
 } from './priceWarning';
@@ -187,10 +188,11 @@ export function previewBid(
       : getNeededPrice(auction, qtyT, replacesBidId);
   return {
     ...amounts,
-    warning: getBidWarning(request, {
-      neededTHB,
-      tickTHB: auction.tickTHB,
-    }),
+    warning:
+      getBidWarning(request, {
+        neededTHB,
+        tickTHB: auction.tickTHB,
+      }) ?? getJumpWarning(auction, request, neededTHB),
     winsT: kgToTonnes(verdict),
     after: toHolding(getFills(nextBook, [...otherBids, bid])),
     displacedOwnT: kgToTonnes(
@@ -212,14 +214,14 @@ export function previewAutoBid(
     qtyKg: tonnesToKg(qtyT),
     standingBids,
   });
+  const maximum = { priceTHB: maxPriceTHB, qtyT };
+  const goingTHB = getGoingPrice(auction);
   return {
     ...previewExposure(auction, standingBids, request),
     refusal,
     warning: refusal
       ? undefined
-      : getMaximumWarning(
-          { priceTHB: maxPriceTHB, qtyT },
-          getGoingPrice(auction),
-        ),
+      : (getMaximumWarning(maximum, goingTHB) ??
+        getJumpWarning(auction, maximum, goingTHB)),
   };
 }

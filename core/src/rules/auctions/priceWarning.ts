@@ -1,9 +1,12 @@
+import type { AuctionDetail } from '../../contract/auctions/auctions';
 import type { BidRequest } from '../../contract/auctions/bids';
 import { totalTHB } from '../common/money';
+import { isStanding } from './ownBids';
 
 const BID_WARNING_PERCENT = 1;
 const BID_WARNING_TICKS = 5;
 const MAXIMUM_WARNING_PERCENT = 10;
+const JUMP_WARNING_PERCENT = 10;
 const RETYPE_PERCENT = 20;
 
 export type BidTerms = Pick<BidRequest, 'priceTHB' | 'qtyT'>;
@@ -15,6 +18,8 @@ export interface PriceWarning {
   /** What the whole quantity costs beyond `referenceTHB`. */
   readonly excessTHB: number;
   readonly needsRetyping: boolean;
+  /** Present if the error may be a rival's: the bid that jumped from `referenceTHB`. */
+  readonly jumpTHB?: number;
 }
 
 const exceedsBy = (
@@ -54,3 +59,42 @@ export const getMaximumWarning = (
   exceedsBy(MAXIMUM_WARNING_PERCENT, maximum.priceTHB, goingTHB)
     ? toWarning(maximum, goingTHB)
     : undefined;
+
+/** The highest price that needs no earlier bid to make it plausible. */
+function getBasePrice(auction: AuctionDetail): number {
+  const { ladder, myBids, bidCount } = auction;
+  const isLadderTruncated = bidCount > ladder.length;
+  return Math.max(
+    auction.minPriceTHB,
+    Math.round(auction.lastClearingPrice?.priceTHB ?? 0),
+    isLadderTruncated ? Math.min(...ladder.map(bid => bid.priceTHB)) : 0,
+    ...myBids.filter(isStanding).map(bid => bid.priceTHB),
+  );
+}
+
+/** A rival's typing error becomes the price to beat, `neededTHB`, so a bid that follows it shows no excess. */
+export function getJumpWarning(
+  auction: AuctionDetail,
+  bid: BidTerms,
+  neededTHB: number,
+): PriceWarning | undefined {
+  const prices = [...auction.ladder, ...auction.book]
+    .filter(({ isVoided }) => !isVoided)
+    .map(({ priceTHB }) => priceTHB)
+    .filter(priceTHB => priceTHB <= Math.min(neededTHB, bid.priceTHB))
+    .sort((a, b) => a - b);
+  let referenceTHB = getBasePrice(auction);
+  for (const priceTHB of prices) {
+    const isJump =
+      exceedsBy(JUMP_WARNING_PERCENT, priceTHB, referenceTHB) &&
+      priceTHB - referenceTHB >= auction.tickTHB * BID_WARNING_TICKS;
+    if (isJump)
+      return {
+        ...toWarning(bid, referenceTHB),
+        needsRetyping: false,
+        jumpTHB: priceTHB,
+      };
+    referenceTHB = Math.max(referenceTHB, priceTHB);
+  }
+  return undefined;
+}

@@ -75,8 +75,8 @@ export const bidding = {
     withOthers: { en: 'with your other bids here', th: 'รวมข้อเสนออื่นในล็อตนี้' },
     replaces: { en: 'replaces your {{price}}', th: 'แทนราคาเดิม {{price}}' },
     binding: {
-      en: 'An automatic bid may beat it at once. It stands until the close, may be filled in part, and cannot be taken back.',
-      th: 'อาจถูกผู้ที่ตั้งประมูลแทนแซงทันที ข้อเสนอมีผลจนปิดประมูล อาจได้ของเพียงบางส่วน และถอนไม่ได้',
+      en: 'It stands until the close, may be filled in part, and cannot be taken back. An automatic bid may beat it at once.',
+      th: 'ข้อเสนอถอนไม่ได้และมีผลจนปิดประมูล อาจได้ของเพียงบางส่วน หรือถูกผู้ที่ตั้งประมูลแทนแซงทันที',
     },
     notLive: {
       en: 'Prices may have moved. The market checks your bid when it arrives.',
@@ -105,6 +105,14 @@ export const bidding = {
         th: 'คุณใส่ {{price}} ส่วนราคาปัจจุบันคือ {{reference}}',
       },
     },
+    jump: {
+      title: { en: 'A rival may have mistyped', th: 'ผู้เสนอรายอื่นอาจพิมพ์ราคาผิด' },
+      message: {
+        en: 'The price jumped from {{reference}} to {{price}}. Following it costs you {{excess}} more.',
+        th: 'ราคากระโดดจาก {{reference}} เป็น {{price}} หากสู้ตามจะจ่ายเพิ่ม {{excess}}',
+      },
+    },
+    skipBid: { en: 'Do not bid yet', th: 'ยังไม่เสนอราคา' },
     keepBid: { en: 'Keep my bid as it is', th: 'คงข้อเสนอเดิมไว้' },
     meantIt: { en: 'Yes, I mean {{price}}', th: 'ใช่ ตั้งใจใส่ {{price}}' },
     retype: { en: 'Type the price again', th: 'พิมพ์ราคาอีกครั้ง' },

@@ -4,6 +4,7 @@ import {
   previewBid,
 } from '@kwian/core/rules/auctions/bidPreview';
 import { suggestBid } from '@kwian/core/rules/auctions/bidSuggestions';
+import type { PriceWarning } from '@kwian/core/rules/auctions/priceWarning';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -40,19 +41,24 @@ export function ConfirmBidPanel({
   // An automatic bid would take over the standing bid, not add to it.
   const isExtraBid = auction.myPosition !== null && !request.replacesBidId;
   const offersAutoBid =
-    warning && !isExtraBid && !previewAutoBid(auction, asMaximum).refusal;
+    warning &&
+    warning.jumpTHB === undefined &&
+    !isExtraBid &&
+    !previewAutoBid(auction, asMaximum).refusal;
 
-  const getSafeAction = (neededTHB: number): Action =>
-    suggestBid(
-      auction,
-      request.qtyT,
-      auction.myBids.find(({ id }) => id === request.replacesBidId),
-    )
+  function getSafeAction({ referenceTHB, jumpTHB }: PriceWarning): Action {
+    if (jumpTHB !== undefined)
+      return { label: t('bidding.warning.skipBid'), onPress: sheet.close };
+    const raised = auction.myBids.find(
+      ({ id }) => id === request.replacesBidId,
+    );
+    return suggestBid(auction, request.qtyT, raised)
       ? {
-          label: t('bidding.changeTo', { price: lot.price(neededTHB) }),
-          onPress: () => changePrice(neededTHB),
+          label: t('bidding.changeTo', { price: lot.price(referenceTHB) }),
+          onPress: () => changePrice(referenceTHB),
         }
       : { label: t('bidding.warning.keepBid'), onPress: sheet.close };
+  }
 
   // With a warning, the safe choice takes the place where a thumb expects Confirm.
   const footer = (
@@ -82,10 +88,7 @@ export function ConfirmBidPanel({
         />
       </Row>
       {warning && (
-        <Button
-          {...getSafeAction(warning.referenceTHB)}
-          disabled={heading.busy}
-        />
+        <Button {...getSafeAction(warning)} disabled={heading.busy} />
       )}
     </>
   );

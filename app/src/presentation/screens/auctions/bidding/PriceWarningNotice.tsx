@@ -60,17 +60,18 @@ export function PriceWarningNotice({
 }: PriceWarningNoticeProps): ReactElement {
   const { t } = useTranslation();
   const lot = useQuoteFormat(retyped.auction.symbol);
+  const textKey = warning.jumpTHB === undefined ? kind : 'jump';
+  const figures = {
+    excess: formatBaht(warning.excessTHB),
+    price: lot.price(warning.jumpTHB ?? retyped.priceTHB),
+    reference: lot.price(warning.referenceTHB),
+  };
   return (
     <>
       <Callout
         tone="warning"
-        title={t(`bidding.warning.${kind}.title`, {
-          excess: formatBaht(warning.excessTHB),
-        })}
-        message={t(`bidding.warning.${kind}.message`, {
-          price: lot.price(retyped.priceTHB),
-          reference: lot.price(warning.referenceTHB),
-        })}
+        title={t(`bidding.warning.${textKey}.title`, figures)}
+        message={t(`bidding.warning.${textKey}.message`, figures)}
       >
         {children}
       </Callout>
