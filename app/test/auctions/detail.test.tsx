@@ -154,6 +154,32 @@ test.each([
   },
 );
 
+test.each([
+  [ME, 'Your bid was voided: 30 t at ฿51,000/t'],
+  [RIVAL, 'A bid by RIVL was voided: 30 t at ฿51,000/t'],
+])('a voided bid of %s is listed as "%s"', async (bidderCode, text) => {
+  const incident: Incident = {
+    seq: 4,
+    kind: 'voided',
+    createdAt: fromNow(0),
+    endsAt: openLot.endsAt,
+    holdCause: null,
+    reason: null,
+    outageStartedAt: null,
+    voidedBid: {
+      seq: 3,
+      bidderCode,
+      qtyT: 30,
+      priceTHB: 51_000,
+      createdAt: fromNow(0),
+    },
+  };
+
+  await showAuction({ ...openLot, myBidderCode: ME, incidents: [incident] });
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
 test('a hold stops the countdown and the bidding, and shows its reason', async () => {
   const app = await showAuction(openLot);
   const { id: auctionId, endsAt } = openLot;

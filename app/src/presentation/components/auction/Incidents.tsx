@@ -16,7 +16,13 @@ import {
   type AuctionFields,
 } from './compareAuctionFields';
 
-const FIELDS = ['status', 'heldAt', 'incidents', 'symbol'] as const;
+const FIELDS = [
+  'status',
+  'heldAt',
+  'incidents',
+  'symbol',
+  'myBidderCode',
+] as const;
 
 interface IncidentProps {
   auction: AuctionFields<typeof FIELDS>;
@@ -64,13 +70,20 @@ export const IncidentList = memo(function IncidentList({
   const lot = useQuoteFormat(auction.symbol);
   if (auction.incidents.length === 0) return null;
   const title = t('auctions.incidents.title');
+  const getTextKey = ({
+    kind,
+    voidedBid,
+  }: Incident): Incident['kind'] | 'ownVoided' =>
+    voidedBid && voidedBid.bidderCode === auction.myBidderCode
+      ? 'ownVoided'
+      : kind;
   return (
     <Section title={title}>
       <Stack gap="sm" role="list" aria-label={title}>
         {[...auction.incidents].reverse().map(incident => (
           <Stack key={incident.seq} gap="none" role="listitem">
             <AppText variant="strong">
-              {t(`auctions.incidents.kind.${incident.kind}`, {
+              {t(`auctions.incidents.kind.${getTextKey(incident)}`, {
                 time: format.time(incident.endsAt),
                 bidder: incident.voidedBid?.bidderCode ?? '',
                 terms: incident.voidedBid ? lot.terms(incident.voidedBid) : '',

@@ -33,6 +33,10 @@ export const incidents = {
       en: 'A bid by {{bidder}} was voided: {{terms}}',
       th: 'ยกเลิกข้อเสนอของ {{bidder}}: {{terms}}',
     },
+    ownVoided: {
+      en: 'Your bid was voided: {{terms}}',
+      th: 'ข้อเสนอของคุณถูกยกเลิก: {{terms}}',
+    },
     repaired: {
       en: 'The totals were recounted from the bids',
       th: 'คำนวณยอดรวมใหม่จากข้อเสนอทั้งหมด',
