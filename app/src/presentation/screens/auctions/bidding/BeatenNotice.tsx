@@ -1,9 +1,9 @@
 import type { Bid } from '@kwian/core/contract/auctions/bids';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/display/Callout';
 import { useLotFormat, type Goods } from '../../../i18n/useLotFormat';
-import { RECEIPT_SHOWN_MS } from './BidNews';
+import { useAutoDismiss } from './useAutoDismiss';
 
 interface BeatenNoticeProps {
   bid: Bid;
@@ -20,10 +20,7 @@ export function BeatenNotice({
 }: BeatenNoticeProps): ReactElement {
   const { t } = useTranslation();
   const lot = useLotFormat(goods);
-  useEffect(() => {
-    const timer = setTimeout(onDismiss, RECEIPT_SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [onDismiss]);
+  useAutoDismiss(onDismiss);
   const kind = bid.filledT === 0 ? 'beaten' : 'partlyBeaten';
   return (
     <Callout

@@ -1,5 +1,4 @@
-import { SECOND_MS } from '@kwian/core/limits';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Callout } from '../../../components/display/Callout';
@@ -11,10 +10,8 @@ import { useSentBids } from '../../../hooks/auctions/useSentBids';
 import { useFormat } from '../../../i18n/useFormat';
 import { isUnsettled, type SentBid } from '../../../store/SentBids';
 import type { Tone } from '../../../theme/colors';
+import { useAutoDismiss } from './useAutoDismiss';
 import { wordSentBid } from './wordSentBid';
-
-/** How long the news that a bid was placed stays on screen. */
-export const RECEIPT_SHOWN_MS = 8 * SECOND_MS;
 
 /** Most urgent first. */
 const STATUSES: SentBid['status'][] = [
@@ -51,11 +48,8 @@ function SentBidNotice({
     omitsLot,
   });
 
-  useEffect(() => {
-    if (bid.status !== 'placed') return;
-    const timer = setTimeout(() => sentBids.dismiss(bid), RECEIPT_SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [bid, sentBids]);
+  const dismissBid = useCallback(() => sentBids.dismiss(bid), [bid, sentBids]);
+  useAutoDismiss(dismissBid, bid.status === 'placed');
 
   return (
     <Callout
@@ -66,9 +60,7 @@ function SentBidNotice({
           : title
       }
       message={body}
-      onDismiss={
-        isUnsettled(bid) ? undefined : (): void => sentBids.dismiss(bid)
-      }
+      onDismiss={isUnsettled(bid) ? undefined : dismissBid}
     />
   );
 }
