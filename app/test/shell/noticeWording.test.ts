@@ -41,7 +41,7 @@ it('gives rubber in dry tonnes and per kilogram', () => {
     'buyer',
     'en',
   );
-  expect(body).toMatch(/฿58\.60\/dry kg.*20 dry t of your 30 dry t/);
+  expect(body).toMatch(/rose to ฿58\.60\/dry kg.*20 dry t of your 30 dry t/);
 });
 
 it('names the lot and what a partly outbid buyer keeps', () => {

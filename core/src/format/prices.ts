@@ -22,6 +22,9 @@ export const getOtherUnit = (unit: PriceUnit): PriceUnit =>
 export const isQuotedPerKg = ({ commodity }: LotUnits): boolean =>
   commodity === 'rubber';
 
+export const getDefaultPriceUnit = (lot: LotUnits): PriceUnit =>
+  isQuotedPerKg(lot) ? 'kg' : 'tonne';
+
 /** "฿78,550" or "฿78.55" */
 export const formatPriceAmount = (priceTHB: number, unit: PriceUnit): string =>
   unit === 'kg' ? formatBahtPerKg(priceTHB) : formatBaht(priceTHB);

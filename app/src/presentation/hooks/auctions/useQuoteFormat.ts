@@ -1,4 +1,4 @@
-import { isQuotedPerKg, type PriceUnit } from '@kwian/core/format/prices';
+import { getDefaultPriceUnit, type PriceUnit } from '@kwian/core/format/prices';
 import {
   useLotFormat,
   type Goods,
@@ -10,9 +10,6 @@ interface PriceUnitSetting {
   priceUnit: PriceUnit;
   setPriceUnit: (unit: PriceUnit) => void;
 }
-
-export const getDefaultPriceUnit = (goods: Goods): PriceUnit =>
-  isQuotedPerKg(goods) ? 'kg' : 'tonne';
 
 /** Rubber is quoted per kilogram until the user switches, which the phone remembers. */
 export function usePriceUnit(goods: Goods): PriceUnitSetting {

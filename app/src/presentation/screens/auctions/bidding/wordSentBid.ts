@@ -1,8 +1,7 @@
 import { formatLotName } from '@kwian/core/format/lotName';
-import type { PriceUnit } from '@kwian/core/format/prices';
+import { getDefaultPriceUnit, type PriceUnit } from '@kwian/core/format/prices';
 import { formatRefusalCode } from '../../../components/auction/formatRefusalCode';
 import { formatAutoBidTerms } from '../../../components/auction/useStanding';
-import { getDefaultPriceUnit } from '../../../hooks/auctions/useQuoteFormat';
 import { i18n } from '../../../i18n/i18n';
 import type { Format } from '../../../i18n/useFormat';
 import { lotFormatFor, type LotFormat } from '../../../i18n/useLotFormat';
