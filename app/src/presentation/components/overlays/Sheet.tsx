@@ -118,7 +118,10 @@ export function SheetPanel({
             tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              footer ? styles.aboveFooter : null,
+            ]}
           >
             {children}
           </ScrollView>
@@ -183,8 +186,10 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     paddingHorizontal: space.gutter,
     paddingBottom: space.gutter,
   },
+  aboveFooter: { paddingBottom: space.sm },
   footer: {
     gap: space.sm,
+    paddingTop: space.sm,
     paddingHorizontal: space.gutter,
     paddingBottom: space.md,
   },
