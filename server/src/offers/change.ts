@@ -15,8 +15,10 @@ import type { QueryContext } from '../platform/context';
 import { notifyCalledOff } from './publishing/announcements';
 import { syncRuns } from './schedules/syncRuns';
 
-const statusNow = (context: QueryContext, row: AuctionRow): AuctionStatus =>
-  statusDue(toTiming(row), context.clock.now());
+const getCurrentStatus = (
+  context: QueryContext,
+  row: AuctionRow,
+): AuctionStatus => statusDue(toTiming(row), context.clock.now());
 
 export function findUnopenedAuction(
   context: QueryContext,
@@ -24,7 +26,7 @@ export function findUnopenedAuction(
   auctionId: string,
 ): AuctionRow {
   const row = visibleAuction(context, seller, auctionId);
-  const refusal = editRefusal(statusNow(context, row));
+  const refusal = editRefusal(getCurrentStatus(context, row));
   if (refusal) throw refusal;
   return row;
 }
@@ -54,7 +56,10 @@ export function cancelOffer(
 ): AuctionRow {
   return context.store.transaction(() => {
     const row = visibleAuction(context, seller, auctionId);
-    const refusal = cancelRefusal(statusNow(context, row), row.bid_count);
+    const refusal = cancelRefusal(
+      getCurrentStatus(context, row),
+      row.bid_count,
+    );
     if (refusal) throw refusal;
     cancelAuction(context, auctionId, 'seller', reason);
     return finishCancellation(context, row);

@@ -16,7 +16,7 @@ import {
   type OfferValues,
 } from './lots';
 import { getOfferRecord } from './offerRecord';
-import { openingTime } from './publish';
+import { getOpeningMs } from './publish';
 import {
   notifyCalledOff,
   notifyLotAnnounced,
@@ -72,7 +72,7 @@ export function editOffer(
       edited: {
         ...toLotTerms(input, symbol, current),
         symbolId: symbol.id,
-        startsAt: openingTime(context, input),
+        startsAt: getOpeningMs(context, input),
         photoUrls: input.photoUrls ?? [],
         measurements: input.measurements ?? [],
       },

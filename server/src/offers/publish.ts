@@ -27,7 +27,7 @@ import {
 } from './publishing/lotTerms';
 import { requireReofferableT } from './unsold';
 
-export function openingTime(
+export function getOpeningMs(
   context: QueryContext,
   { startsAt }: OfferInput,
 ): number {
@@ -47,7 +47,7 @@ function insertOffer(
   const commitmentId = recordCommitment(context, seller);
   const terms = toLotTerms(input, symbol);
   const auctionId = insertAuction(context, {
-    ...toAuctionTerms(symbol, terms, openingTime(context, input)),
+    ...toAuctionTerms(symbol, terms, getOpeningMs(context, input)),
     cooperativeId: seller.cooperativeId,
     scheduleId: null,
   });

@@ -8,7 +8,10 @@ import { bangkokDay } from '@kwian/core/format/time';
 import type { Admin } from '../../platform/actor';
 import type { WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
-import { comingHolidays, findHoliday } from '../schedules/holidayCalendar';
+import {
+  findHoliday,
+  listUpcomingHolidays,
+} from '../schedules/holidayCalendar';
 
 /** Also expires the plans that the day can affect, for `reconcileOffers`. */
 function recordHolidayChange(
@@ -41,7 +44,7 @@ export function addHoliday(
   }
   const listed = findHoliday(context, holiday.day);
   if (listed) throw cooperativeRefusals.holiday_exists(listed.name);
-  if (comingHolidays(context).size >= MAX_COMING_HOLIDAYS) {
+  if (listUpcomingHolidays(context).size >= MAX_COMING_HOLIDAYS) {
     throw cooperativeRefusals.too_many_holidays(MAX_COMING_HOLIDAYS);
   }
   context.store.run(

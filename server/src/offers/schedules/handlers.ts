@@ -2,7 +2,7 @@ import { scheduleRoutes } from '@kwian/core/contract/offers/schedules';
 import type { AuctionContext } from '../../auctions/context';
 import { handle, type Handler } from '../../platform/http/handler';
 import { listSchedules, toScheduleDetail } from './reading';
-import { ownSchedule } from './rows';
+import { findOwnSchedule } from './rows';
 import { editSchedule, publishSchedule } from './save';
 import { moveSchedule } from './states';
 
@@ -14,10 +14,10 @@ export const scheduleHandlers: Handler<AuctionContext>[] = [
     const id = context.store.transaction(() =>
       publishSchedule(context, call.actor, call.body),
     );
-    return toScheduleDetail(context, ownSchedule(context, call.actor, id));
+    return toScheduleDetail(context, findOwnSchedule(context, call.actor, id));
   }),
   handle(scheduleRoutes.get, (context, { actor, params }) =>
-    toScheduleDetail(context, ownSchedule(context, actor, params.id)),
+    toScheduleDetail(context, findOwnSchedule(context, actor, params.id)),
   ),
   handle(scheduleRoutes.edit, (context, { actor, params, body }) =>
     toScheduleDetail(context, editSchedule(context, actor, params.id, body)),

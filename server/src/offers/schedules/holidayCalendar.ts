@@ -6,7 +6,7 @@ import type { QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
 
 /** The market's holidays from today on. */
-export const comingHolidays = (context: QueryContext): Holidays =>
+export const listUpcomingHolidays = (context: QueryContext): Holidays =>
   new Set(
     context.store
       .all<Holiday>(

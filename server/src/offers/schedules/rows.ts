@@ -43,7 +43,7 @@ export function findSchedule(context: QueryContext, id: string): ScheduleRow {
   return row;
 }
 
-export function ownSchedule(
+export function findOwnSchedule(
   context: QueryContext,
   seller: Seller,
   id: string,

@@ -9,7 +9,7 @@ import {
 import type { AuctionRow } from '../../auctions/queries/reading';
 import { findCooperative } from '../../members/cooperatives/reading';
 import type { QueryContext } from '../../platform/context';
-import { comingHolidays } from './holidayCalendar';
+import { listUpcomingHolidays } from './holidayCalendar';
 import { getRunPattern, type ScheduleRow } from './rows';
 
 export interface Run extends ExistingRun {
@@ -57,6 +57,6 @@ export const planSchedule = (
     stopCause: getStopCause(context, schedule),
     canAddRuns: schedule.state === 'active',
     runs,
-    holidays: comingHolidays(context),
+    holidays: listUpcomingHolidays(context),
     nowMs: context.clock.now(),
   });

@@ -29,10 +29,10 @@ import {
 import { mergeTerms } from '../publishing/mergeTerms';
 import { reviseRuns } from './reviseRuns';
 import {
+  findOwnSchedule,
   findSchedule,
   getRunPattern,
   getScheduleTerms,
-  ownSchedule,
   type ScheduleRow,
 } from './rows';
 import { findNextRun, findRuns } from './runs';
@@ -156,7 +156,7 @@ export function editSchedule(
   input: ScheduleEditInput,
 ): ScheduleRow {
   return context.store.transaction(() => {
-    const before = ownSchedule(context, seller, id);
+    const before = findOwnSchedule(context, seller, id);
     if (before.state === 'ended') throw offerRefusals.schedule_ended();
     const symbol = getReviewedSymbol(context, input);
     const previousTerms = toSaleTerms(before);

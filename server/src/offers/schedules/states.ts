@@ -3,7 +3,7 @@ import { offerRefusals } from '@kwian/core/contract/refusals/offers';
 import type { AuctionContext } from '../../auctions/context';
 import type { Seller } from '../../platform/actor';
 import { requireUnsuspended } from '../publishing/commitments';
-import { findSchedule, ownSchedule, type ScheduleRow } from './rows';
+import { findOwnSchedule, findSchedule, type ScheduleRow } from './rows';
 import { syncRuns } from './syncRuns';
 
 /** Pauses, resumes or ends a schedule. Asking for the state that it has changes nothing. */
@@ -14,7 +14,7 @@ export function moveSchedule(
   state: ScheduleState,
 ): ScheduleRow {
   return context.store.transaction(() => {
-    const schedule = ownSchedule(context, seller, id);
+    const schedule = findOwnSchedule(context, seller, id);
     if (schedule.state === state) return schedule;
     if (schedule.state === 'ended') throw offerRefusals.schedule_ended();
     if (state === 'active') requireUnsuspended(context, seller);
