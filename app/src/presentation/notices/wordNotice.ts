@@ -2,6 +2,7 @@ import type { Role } from '@kwian/core/contract/common/route';
 import type { LotFacts } from '@kwian/core/contract/notices/defineNotice';
 import type { Notice } from '@kwian/core/contract/services/notifications';
 import { formatLotName, formatShortLotName } from '@kwian/core/format/lotName';
+import { getDefaultPriceUnit } from '@kwian/core/format/prices';
 import type { Language } from '@kwian/core/language';
 import { i18n } from '../i18n/i18n';
 import { formatFor, type Format } from '../i18n/useFormat';
@@ -32,7 +33,7 @@ export function wordPhrase(
 
 /** Facts name their unit: `keptT` is in tonnes and `priceTHB` in baht per tonne. */
 function formatAmounts(facts: LotFacts, format: Format): PhraseValues {
-  const lot = lotFormatFor(facts, format);
+  const lot = lotFormatFor(facts, format, getDefaultPriceUnit(facts));
   const amounts: PhraseValues = {};
   for (const [name, value] of Object.entries<unknown>(facts)) {
     if (typeof value !== 'number') continue;
