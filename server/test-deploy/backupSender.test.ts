@@ -7,7 +7,11 @@ import { bangkokStamp } from '@kwian/core/format/time';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kwian/core/limits';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { BackupSender } from '../src/cli/backup/backupSender';
-import { buildLineageTags, getLineage } from '../src/cli/backup/lineage';
+import {
+  buildLineageTags,
+  findLatestSnapshot,
+  getLineage,
+} from '../src/cli/backup/lineage';
 import { ResticRepository } from '../src/cli/backup/restic';
 import { readBackupRecord } from '../src/platform/backup/backupRecord';
 import { openStore } from '../src/platform/database/openStore';
@@ -54,6 +58,20 @@ function createSender() {
 
 const runRestic = (...args: string[]) =>
   execFileSync('restic', args, { encoding: 'utf8' });
+
+/** Starts the repository with another host's snapshot, dated `timeMs`. */
+function sendPhotosAt(timeMs: number) {
+  const time = `${bangkokStamp(timeMs)}:00`;
+  const tags = ['kwian', ...buildLineageTags(getLineage(market.store), 1)];
+  runRestic('init');
+  runRestic(
+    'backup',
+    '--host=lost',
+    `--time=${time}`,
+    `--tag=${tags.join()}`,
+    photosDir(market.dataDir),
+  );
+}
 
 it('sends a snapshot after a change or an idle hour, and otherwise only notes the time', async () => {
   const { listFiles } = createRepository();
@@ -110,12 +128,22 @@ it('stops within five minutes of a restored copy taking over the repository', as
   await sender.sendChanges();
   await new ResticRepository().sendSnapshot(
     [photosDir(market.dataDir)],
-    buildLineageTags({ ...getLineage(market.store), restoredAt: 1234 }),
+    buildLineageTags({ ...getLineage(market.store), restoredAt: 1234 }, 2),
   );
   await market.signUp();
   market.clock.advance(5 * MINUTE_MS);
 
   await expect(sender.sendChanges()).rejects.toThrow('tagged restored:1234');
+});
+
+it('supersedes a snapshot that was sent while the clock was ahead', async () => {
+  createRepository();
+  await market.photo(market.admin);
+  sendPhotosAt(Date.now() + DAY_MS);
+  await createSender().sendChanges();
+
+  const snapshots = await new ResticRepository().listSnapshots();
+  expect(findLatestSnapshot(snapshots).tags).toContain('sequence:2');
 });
 
 it("prunes an erased photo with a lost host's snapshot, despite a killed run's lock", async () => {
@@ -129,16 +157,7 @@ it("prunes an erased photo with a lost host's snapshot, despite a killed run's l
     'SELECT fingerprint AS blobId FROM uploads WHERE owner_id = ?',
     buyer.userId,
   );
-  const oldTime = `${bangkokStamp(Date.now() - 27 * DAY_MS)}:00`;
-  const tags = ['kwian', ...buildLineageTags(getLineage(market.store))];
-  runRestic('init');
-  runRestic(
-    'backup',
-    '--host=lost',
-    `--time=${oldTime}`,
-    `--tag=${tags.join()}`,
-    photosDir(market.dataDir),
-  );
+  sendPhotosAt(Date.now() - 27 * DAY_MS);
   expect(runRestic('list', 'blobs', '--no-lock')).toContain(blobId);
 
   const { id } = await buyer.call(accountRoutes.requestDeletion);

@@ -9,11 +9,10 @@ const ORIGINAL = { marketId: 'a', restoredAt: 0 };
 const RESTORED = { marketId: 'a', restoredAt: 500 };
 const EMPTY = { marketId: null, restoredAt: 0 };
 
-const createSnapshot = (lineage, timeMs = 0) => ({
-  id: String(timeMs),
-  time: new Date(timeMs),
+const createSnapshot = (lineage, sequence = 0) => ({
+  id: String(sequence),
   paths: [],
-  tags: buildLineageTags(lineage),
+  tags: buildLineageTags(lineage, sequence),
 });
 
 it.each([

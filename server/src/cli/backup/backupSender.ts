@@ -16,7 +16,9 @@ import type { CliContext } from '../openMarket';
 import {
   buildLineageTags,
   checkLineage,
+  findLatestSnapshot,
   getLineage,
+  getSequence,
   WrongMarketError,
 } from './lineage';
 import type { ResticRepository } from './restic';
@@ -39,6 +41,7 @@ export class BackupSender {
   private readonly dataDir: string;
   private readonly inode: number | undefined;
   private lineageCheckDueAt = 0;
+  private lastSequence = 0;
   private lastSent: { dataVersion: unknown; takenAt: number } | undefined;
   private pruneRetryAt = 0;
 
@@ -125,6 +128,8 @@ export class BackupSender {
       ? await this.repository.listSnapshots()
       : await this.repository.listOrInitialise();
     checkLineage(getLineage(this.context.store), snapshots);
+    const latest = findLatestSnapshot(snapshots);
+    this.lastSequence = latest ? getSequence(latest) : 0;
     await this.repository.removeStaleLocks();
   }
 
@@ -161,7 +166,7 @@ export class BackupSender {
       );
       await this.repository.sendSnapshot(
         paths,
-        buildLineageTags(getLineage(context.store)),
+        buildLineageTags(getLineage(context.store), ++this.lastSequence),
       );
     } finally {
       await removeSnapshot(stagingDir);

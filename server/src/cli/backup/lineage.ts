@@ -4,6 +4,7 @@ import type { ResticSnapshot } from './restic';
 
 const MARKET_TAG = 'market:';
 const RESTORED_TAG = 'restored:';
+const SEQUENCE_TAG = 'sequence:';
 
 /** Which market a database is, and which of its copies. */
 interface Lineage {
@@ -22,12 +23,13 @@ export const getLineage = (store: ReadStore): Lineage =>
      FROM backup_origin`,
   ) as Lineage;
 
-export const buildLineageTags = ({
-  marketId,
-  restoredAt,
-}: Lineage): string[] => [
+export const buildLineageTags = (
+  { marketId, restoredAt }: Lineage,
+  sequence: number,
+): string[] => [
   `${MARKET_TAG}${marketId}`,
   `${RESTORED_TAG}${restoredAt}`,
+  `${SEQUENCE_TAG}${sequence}`,
 ];
 
 const getTagValue = (
@@ -39,14 +41,17 @@ const getTagValue = (
 const getRestoredAt = (snapshot: ResticSnapshot): number =>
   Number(getTagValue(snapshot, RESTORED_TAG) ?? 0);
 
+/** Orders one copy's snapshots. Their times do not, once the host's clock has been ahead. */
+export const getSequence = (snapshot: ResticSnapshot): number =>
+  Number(getTagValue(snapshot, SEQUENCE_TAG) ?? 0);
+
 /** The newest snapshot of the most recently restored copy. A replaced host may have sent later ones. */
 export const findLatestSnapshot = (
   snapshots: readonly ResticSnapshot[],
 ): ResticSnapshot | undefined =>
   [...snapshots].sort(
     (a, b) =>
-      getRestoredAt(b) - getRestoredAt(a) ||
-      b.time.getTime() - a.time.getTime(),
+      getRestoredAt(b) - getRestoredAt(a) || getSequence(b) - getSequence(a),
   )[0];
 
 /** Refuses a database whose snapshots would hide the repository's market, and in time expire it. */

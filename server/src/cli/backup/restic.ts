@@ -21,7 +21,6 @@ const RETENTION = [
 
 const snapshotSchema = z.object({
   id: z.string(),
-  time: z.coerce.date(),
   paths: z.array(z.string()),
   tags: z.array(z.string()),
 });
