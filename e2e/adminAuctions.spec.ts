@@ -10,12 +10,19 @@ test('an admin holds a lot, voids a mistyped bid, resumes and shares the result'
   const exporter = await market.buyer({ companyName: 'Siam Export' });
   const auction = await market.offer(seller);
   await market.bid(mill, auction, 50, 15_000);
+  const { seller: otherSeller } = await market.cooperative();
+  for (let lotIndex = 0; lotIndex < 7; lotIndex++)
+    await market.offer(otherSeller);
   const phone = await openPhone({ user: market.admin });
   const { page } = phone;
   const admin = new AdminMarketDriver(page);
   const shelterFlag = page.getByText(/shelters 40 t/);
 
   await admin.tap('Manage auctions');
+  await page.getByRole('button', { name }).waitFor();
+  await expect(
+    page.getByRole('button', { name: 'Hold all (8)' }),
+  ).toBeInViewport({ ratio: 1 });
   await admin.tap(name);
   await expect(page.getByText('Winning 50 t')).toBeVisible();
   await market.bid(exporter, auction, 10, 151_000);
@@ -25,6 +32,8 @@ test('an admin holds a lot, voids a mistyped bid, resumes and shares the result'
   await admin.tap('A bid is being checked');
   await admin.confirm('Hold');
   await admin.tap('Void bid: Siam Export');
+  await admin.tap(/^Void bid$/);
+  await expect(admin.sheet.getByRole('alert')).toBeInViewport();
   await admin.tap('Mistyped price');
   await admin.confirm('Void bid');
   await expect(page.getByText('Winning 50 t')).toBeVisible();

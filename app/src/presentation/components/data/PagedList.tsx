@@ -128,12 +128,15 @@ export function PagedList<Item>({
       }
       onEndReached={loadMore}
       keyboardShouldPersistTaps="handled"
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  // Sized by its content, a long list would squeeze a ScreenFooter beside it.
+  list: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: space.gutter },
   card: { paddingHorizontal: space.gutter, paddingTop: space.md },
   laterBand: { paddingTop: space.gutter },

@@ -40,7 +40,7 @@ export function ReasonDialog({
   const { t } = useTranslation();
   const online = useOnline();
   const form = useSchemaForm(z.object({ reason: schema }), { reason: '' });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitted, isSubmitting } = form.formState;
   const [isDiscarding, setDiscarding] = useState(false);
   const discardQuestion = useDiscardQuestion({
     onDiscard: onClose,
@@ -54,6 +54,7 @@ export function ReasonDialog({
     <ConfirmSheet
       {...sheet}
       busy={isSubmitting}
+      scrollsToEnd={isSubmitted}
       disabled={!online}
       onClose={isDirty ? () => setDiscarding(true) : onClose}
       onConfirm={form.submit(async ({ reason }) => {

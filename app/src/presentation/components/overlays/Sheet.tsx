@@ -2,7 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import {
   useDeferredValue,
   useEffect,
+  useRef,
   useState,
+  type ComponentRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -62,6 +64,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Holds the sheet open, while a request that it made is in flight. */
   busy?: boolean;
+  /** Keeps the end of the children in view as they grow, so that an error added there is seen. */
+  scrollsToEnd?: boolean;
   /** Stays in view under the scrolling children. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -73,6 +77,7 @@ export function SheetPanel({
   aside,
   onClose,
   busy,
+  scrollsToEnd,
   footer,
   children,
 }: SheetProps): ReactElement {
@@ -80,6 +85,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useRise();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   return (
     <>
       <KeyboardSafeView>
@@ -115,6 +121,10 @@ export function SheetPanel({
             />
           </View>
           <ScrollView
+            ref={scrollRef}
+            onContentSizeChange={() => {
+              if (scrollsToEnd) scrollRef.current?.scrollToEnd();
+            }}
             tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"

@@ -186,6 +186,10 @@ export const auctions = {
     opens: { en: 'Opens', th: 'เปิดประมูล' },
     closes: { en: 'Closes', th: 'ปิดประมูล' },
     deliverBy: { en: 'Delivery deadline', th: 'กำหนดส่งมอบ' },
+    movesAfterHold: {
+      en: 'Moves when the hold ends',
+      th: 'จะเลื่อนเมื่อเปิดประมูลต่อ',
+    },
     afterClose: {
       en: '{{days}} days after the close',
       th: '{{days}} วันหลังปิดประมูล',

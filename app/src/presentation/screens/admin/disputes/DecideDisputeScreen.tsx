@@ -215,19 +215,21 @@ export function DecideDisputeScreen({
             <DecisionForm dispute={dispute} wasAnswerRead={isAnswerRead} />
           ) : (
             // By a colleague, or by a send whose answer was lost.
-            <Outcome
-              icon={Scale}
-              title={formatDecision(
-                { outcome: dispute.outcome, remedy: dispute.remedy },
-                language,
-              )}
-              message={t('admin.disputeDecided')}
-            >
-              <Button
-                label={t('common.done')}
-                onPress={() => navigation.goBack()}
-              />
-            </Outcome>
+            <ScreenBody>
+              <Outcome
+                icon={Scale}
+                title={formatDecision(
+                  { outcome: dispute.outcome, remedy: dispute.remedy },
+                  language,
+                )}
+                message={t('admin.disputeDecided')}
+              >
+                <Button
+                  label={t('common.done')}
+                  onPress={() => navigation.goBack()}
+                />
+              </Outcome>
+            </ScreenBody>
           )
         }
       </QueryView>

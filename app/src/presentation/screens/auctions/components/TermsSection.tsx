@@ -23,6 +23,7 @@ const FIELDS = [
   'cooperative',
   'startsAt',
   'endsAt',
+  'heldAt',
   'deliverBy',
   'minPriceTHB',
   'tickTHB',
@@ -100,7 +101,11 @@ export const TermsSection = memo(function TermsSection({
       <DetailRow
         label={t('auctions.terms.closes')}
         value={format.time(endsAt, 'dateTime')}
-        hint={t('auctions.bangkokTime')}
+        hint={t(
+          auction.heldAt
+            ? 'auctions.terms.movesAfterHold'
+            : 'auctions.bangkokTime',
+        )}
       />
       <DetailRow
         label={t('auctions.terms.deliverBy')}

@@ -68,6 +68,7 @@ export function ApprovalSheet({
       confirmLabel={t('admin.approve.action')}
       disabled={!online}
       busy={approve.isPending}
+      scrollsToEnd={form.formState.isSubmitted}
       onConfirm={submit}
       onClose={onClose}
     >

@@ -35,7 +35,7 @@ const LOOKS: Partial<Record<AdminAction, { icon: IconShape; tone: Tone }>> = {
 };
 
 /** The screen that shows what an entry is about, if there is one. */
-function screenOf(
+function getTargetScreen(
   { action, refId, buyerId, companyName }: AuditLogEntry,
   namesBuyer: boolean,
 ): NavigationAction | undefined {
@@ -60,11 +60,10 @@ export function AuditLogRow({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const screen = screenOf(entry, namesBuyer);
+  const screen = getTargetScreen(entry, namesBuyer);
   const { paper, commodities = [], revision, day, lot, limitTHB } = entry.facts;
   const subject = format.join(
     namesBuyer ? entry.companyName : null,
-    lot && formatLotName(lot, format.language),
     paper && t(`profile.paper.${paper}`),
     day && format.time(bangkokDayStartMs(day), 'date'),
     commodityNames(commodities, t),
@@ -79,6 +78,11 @@ export function AuditLogRow({
       onPress={screen && (() => navigation.dispatch(screen))}
     >
       {subject ? <AppText variant="caption">{subject}</AppText> : null}
+      {lot && (
+        <AppText variant="caption">
+          {formatLotName(lot, format.language)}
+        </AppText>
+      )}
       {entry.note ? (
         <AppText variant="caption">
           {decisionReasonIn(entry.note, format.language)}

@@ -37,7 +37,7 @@ export function BuyerCard({ buyer }: { buyer: BuyerFile }): ReactElement {
           </AppText>
         )}
         <AppText variant="caption" color="muted">
-          {format.join(buyer.contactName, maskTaxId(buyer.taxId))}
+          {format.join(maskTaxId(buyer.taxId), buyer.contactName)}
         </AppText>
         <AppText variant="caption" color="muted">
           {t('admin.buyers.submitted', {

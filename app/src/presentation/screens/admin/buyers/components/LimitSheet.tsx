@@ -36,6 +36,7 @@ export function LimitSheet({
       confirmLabel={t('admin.limit.save')}
       disabled={!online}
       busy={setLimit.isPending}
+      scrollsToEnd={form.formState.isSubmitted}
       onConfirm={form.submit(body =>
         setLimit.mutateAsync({ params: { userId }, body }),
       )}

@@ -35,6 +35,7 @@ export function AddHolidaySheet({
       message={t('adminMarket.holidays.addMessage')}
       confirmLabel={t('common.add')}
       busy={add.isPending}
+      scrollsToEnd={form.formState.isSubmitted}
       disabled={!online}
       onClose={onClose}
       onConfirm={form.submit(async body => {
