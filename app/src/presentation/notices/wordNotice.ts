@@ -55,7 +55,7 @@ export function wordNotice(
   const format = formatFor(language);
   const lot = isLotFacts(facts) ? facts : undefined;
   const { title, body } = wordPhrase(
-    kind.getPhrase?.(facts, reader) ?? (type as Phrase),
+    kind.getPhrase?.(facts, reader) ?? type,
     {
       ...facts,
       ...(lot && formatAmounts(lot, format)),
