@@ -3,8 +3,8 @@ import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { screen } from '@testing-library/react-native';
 import { SignOutRow } from '../../src/presentation/screens/account/components/SignOutRow';
 import {
-  bidButton,
-  confirmButton,
+  getBidButton,
+  getConfirmButton,
   showAuction,
   tap,
 } from '../auctions/detailDriver';
@@ -14,8 +14,8 @@ import { TestApp } from '../support/TestApp';
 it('warns of an unanswered bid until its outcome is known', async () => {
   const bidding = await showAuction(openLot);
   bidding.api.timeOut(auctionRoutes.bid);
-  await tap(bidButton());
-  await tap(confirmButton());
+  await tap(getBidButton());
+  await tap(getConfirmButton());
   await screen.unmountAsync();
 
   const app = new TestApp({ device: bidding.device });

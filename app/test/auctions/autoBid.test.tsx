@@ -11,9 +11,9 @@ import { fromNow } from '../support/fixtures';
 import { sampleProfile } from '../support/sampleProfile';
 import { TestApp } from '../support/TestApp';
 import {
-  bidButton,
-  confirmButton,
-  position,
+  getBidButton,
+  getConfirmButton,
+  getPosition,
   showAuction,
   tap,
   type,
@@ -30,7 +30,7 @@ const myAutoBid: AutoBid = {
 const mine = bidEvent(2, ME, 30, 15_000);
 const winningLot = { ...lotAfter(mine), myAutoBid };
 
-const submitButton = () => screen.getByText(/^Bid up to/);
+const getSubmitButton = () => screen.getByText(/^Bid up to/);
 
 test('a maximum is set before the opening, from a sheet that gives the most owed', async () => {
   const app = await showAuction(announcedLot());
@@ -40,12 +40,12 @@ test('a maximum is set before the opening, from a sheet that gives the most owed
   await type('Maximum', '16,000');
   expect(screen.getByText('฿480,000')).toBeOnTheScreen();
 
-  await tap(submitButton());
+  await tap(getSubmitButton());
 
   expect(app.api.callsTo(autoBidRoutes.setAutoBid)).toMatchObject([
     { body: { qtyT: 30, maxPriceTHB: 16_000 } },
   ]);
-  expect(position()).toHaveTextContent(
+  expect(getPosition()).toHaveTextContent(
     'Auto: waiting for the opening30 t, up to ฿16,000/t',
   );
 });
@@ -54,13 +54,13 @@ test('a maximum more than 10% over the going price is confirmed for that figure 
   await showAuction(openLot);
   await tap(screen.getByText('Bid for me'));
   await type('Maximum', '16,600');
-  expect(submitButton()).toBeDisabled();
+  expect(getSubmitButton()).toBeDisabled();
 
   await tap(screen.getByText('Yes, I mean ฿16,600/t'));
-  expect(submitButton()).toBeEnabled();
+  expect(getSubmitButton()).toBeEnabled();
 
   await type('Maximum', '17,600');
-  expect(submitButton()).toBeDisabled();
+  expect(getSubmitButton()).toBeDisabled();
 });
 
 test('a maximum under the minimum is refused by name, and not sent', async () => {
@@ -68,7 +68,7 @@ test('a maximum under the minimum is refused by name, and not sent', async () =>
   await tap(screen.getByText('Bid for me'));
   await type('Maximum', '1,600');
 
-  await tap(submitButton());
+  await tap(getSubmitButton());
 
   expect(screen.getByText(/^The minimum price is ฿15,000/)).toBeOnTheScreen();
   expect(app.api.callsTo(autoBidRoutes.setAutoBid)).toEqual([]);
@@ -77,12 +77,12 @@ test('a maximum under the minimum is refused by name, and not sent', async () =>
 test('stopping takes two taps, and the bid stands', async () => {
   const app = await showAuction(winningLot);
   app.api.answer(autoBidRoutes.stopAutoBid, undefined);
-  expect(position()).toHaveTextContent(/^Auto: winning 30 of 30 t/);
+  expect(getPosition()).toHaveTextContent(/^Auto: winning 30 of 30 t/);
 
   await tap(screen.getByText('My max'));
   await tap(screen.getByText('Stop'));
 
-  expect(position()).toHaveTextContent(
+  expect(getPosition()).toHaveTextContent(
     /^Winning 30 tYou stopped your automatic bid/,
   );
 });
@@ -96,7 +96,7 @@ test('the alert of a passed maximum opens the sheet at the price that gets back 
     true,
   );
 
-  expect(position()).toHaveTextContent(/^Maximum passed/);
+  expect(getPosition()).toHaveTextContent(/^Maximum passed/);
   expect(screen.getByText('Bid up to ฿16,300/t')).toBeEnabled();
 });
 
@@ -104,7 +104,7 @@ test('it reads as paused while its owner may not bid, and can still be stopped',
   const app = new TestApp();
   app.api.answer(profileRoutes.get, sampleProfile({ status: 'pending' }));
   await showAuction(winningLot, app);
-  expect(position()).toHaveTextContent(/^Auto paused/);
+  expect(getPosition()).toHaveTextContent(/^Auto paused/);
 
   await tap(screen.getByText('My max'));
 
@@ -115,7 +115,7 @@ test('a manual bid warns that it ends the automatic one', async () => {
   await showAuction(winningLot);
   await type('Quantity', '40');
 
-  await tap(bidButton());
+  await tap(getBidButton());
 
   expect(
     screen.getByText('This bid ends your automatic bid.'),
@@ -129,9 +129,9 @@ test('a bid that is beaten at once says why', async () => {
     state: 'outbid',
     filledT: 0,
   });
-  await tap(bidButton());
+  await tap(getBidButton());
 
-  await tap(confirmButton());
+  await tap(getConfirmButton());
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     /outbid at once.*automatic bid/,

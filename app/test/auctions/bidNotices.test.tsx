@@ -5,7 +5,12 @@ import { screen } from '@testing-library/react-native';
 import { NOTICE_DURATION_MS } from '../../src/presentation/screens/auctions/bidding/useAutoDismiss';
 import { RUNNING_FAKE_TIMERS } from '../alerts/timers';
 import { settle } from '../support/TestApp';
-import { bidButton, confirmButton, showAuction, tap } from './detailDriver';
+import {
+  getBidButton,
+  getConfirmButton,
+  showAuction,
+  tap,
+} from './detailDriver';
 import { acceptedBid, bidEvent, ME, openLot } from './lot';
 
 jest.useFakeTimers(RUNNING_FAKE_TIMERS);
@@ -16,8 +21,8 @@ const advancePastTimeout = () =>
   settle(() => jest.advanceTimersByTime(NOTICE_DURATION_MS));
 
 async function placeBid() {
-  await tap(bidButton());
-  await tap(confirmButton());
+  await tap(getBidButton());
+  await tap(getConfirmButton());
 }
 
 async function placeUnansweredBid(resolvedBid: Bid | null) {

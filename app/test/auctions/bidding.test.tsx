@@ -11,9 +11,9 @@ import { deferred } from '../support/deferred';
 import { fromNow, sampleTotals } from '../support/fixtures';
 import { settle, TestApp } from '../support/TestApp';
 import {
-  bidButton,
-  confirmButton,
-  field,
+  getBidButton,
+  getConfirmButton,
+  getField,
   sentBids,
   showAuction,
   tap,
@@ -29,8 +29,8 @@ test('an outbid buyer raises for the earlier quantity in two taps', async () => 
   await app.emit('bid:new', bidEvent(3, RIVAL, 50, 15_100));
   expect(screen.getByLabelText('My position')).toHaveTextContent('Outbid');
 
-  await tap(bidButton());
-  await tap(confirmButton());
+  await tap(getBidButton());
+  await tap(getConfirmButton());
 
   expect(sentBids(app)).toEqual([
     { qtyT: 30, priceTHB: 15_200, replacesBidId: acceptedBid(mine).id },
@@ -39,19 +39,19 @@ test('an outbid buyer raises for the earlier quantity in two taps', async () => 
 
 test('the box starts at the smallest bid, and one tap takes the whole lot', async () => {
   await showAuction(openLot);
-  expect(field('Quantity')).toHaveDisplayValue('1');
+  expect(getField('Quantity')).toHaveDisplayValue('1');
 
   await tap(screen.getByText('All'));
 
-  expect(field('Quantity')).toHaveDisplayValue('50');
+  expect(getField('Quantity')).toHaveDisplayValue('50');
 });
 
 test('the box starts at the last quantity for these goods, also after a restart', async () => {
   const app = await showAuction(openLot);
   app.api.answer(auctionRoutes.bid, acceptedBid(mine));
   await type('Quantity', '30');
-  await tap(bidButton());
-  await tap(confirmButton());
+  await tap(getBidButton());
+  await tap(getConfirmButton());
   await screen.unmountAsync();
 
   await showAuction(
@@ -59,7 +59,7 @@ test('the box starts at the last quantity for these goods, also after a restart'
     new TestApp({ device: app.device }),
   );
 
-  expect(field('Quantity')).toHaveDisplayValue('30');
+  expect(getField('Quantity')).toHaveDisplayValue('30');
 });
 
 test('an extra bid takes a choice, and shows the total, dollars, both positions and the most owed', async () => {
@@ -74,7 +74,7 @@ test('an extra bid takes a choice, and shows the total, dollars, both positions 
   await tap(screen.getByText('Add a bid'));
   await type('Quantity', '๒๕');
   await type('Price', '฿15 000');
-  await tap(bidButton());
+  await tap(getBidButton());
 
   for (const text of [
     'Confirm an extra bid',
@@ -86,7 +86,7 @@ test('an extra bid takes a choice, and shows the total, dollars, both positions 
     '฿750,000',
   ])
     expect(screen.getByText(text)).toBeOnTheScreen();
-  await tap(confirmButton());
+  await tap(getConfirmButton());
   expect(sentBids(app)).toEqual([{ qtyT: 25, priceTHB: 15_000 }]);
 });
 
@@ -99,14 +99,14 @@ test('no bid is suggested that would only outbid its owner', async () => {
 
 test('a sheet left open over the close no longer shows a fill', async () => {
   const app = await showAuction(openLot);
-  await tap(bidButton());
+  await tap(getBidButton());
   expect(screen.getByText('After this, at best')).toBeOnTheScreen();
 
   app.nowMs = Date.parse(openLot.endsAt);
 
   await screen.findAllByText('Time is up. Waiting for the result.');
   expect(screen.queryByText('After this, at best')).toBeNull();
-  expect(confirmButton()).toBeDisabled();
+  expect(getConfirmButton()).toBeDisabled();
 });
 
 test.each([
@@ -123,7 +123,7 @@ test.each([
     await showAuction(openLot, app);
     await type('Quantity', qtyT);
 
-    await tap(bidButton());
+    await tap(getBidButton());
 
     expect(screen.getByText(text)).toBeOnTheScreen();
     expect(
@@ -134,7 +134,7 @@ test.each([
 
 test('the price on the sheet changes only when the buyer takes the new one', async () => {
   const app = await showAuction(openLot);
-  await tap(bidButton());
+  await tap(getBidButton());
 
   await app.emit('bid:new', wholeLot);
   expect(screen.getByText('Confirm ฿15,000/t')).toBeDisabled();
@@ -145,7 +145,7 @@ test('the price on the sheet changes only when the buyer takes the new one', asy
 });
 
 test.each([
-  ['a finger is on the bid button', () => fireEvent(bidButton(), 'pressIn')],
+  ['a finger is on the bid button', () => fireEvent(getBidButton(), 'pressIn')],
   [
     'the field is being edited',
     () => fireEvent(screen.getByLabelText('Price'), 'focus'),
@@ -168,7 +168,7 @@ test('bad figures are refused by name, and the steppers stay within the terms', 
     ['51', /from 1 to 50 t/],
   ] as const) {
     await type('Quantity', typed);
-    await tap(bidButton());
+    await tap(getBidButton());
     expect(screen.getByText(message)).toBeOnTheScreen();
   }
   expect(screen.queryByText('Confirm your bid')).toBeNull();
@@ -183,9 +183,9 @@ test('bad figures are refused by name, and the steppers stay within the terms', 
 test('a refusal shows in the server’s words, with the new price one tap away', async () => {
   const app = await showAuction(openLot);
   app.api.refuse(auctionRoutes.bid, auctionRefusals.price_too_low(15_400));
-  await tap(bidButton());
+  await tap(getBidButton());
 
-  await tap(confirmButton());
+  await tap(getConfirmButton());
 
   expect(screen.getByText(/^Bid at least ฿15,400 per tonne/)).toBeOnTheScreen();
   expect(screen.getByText('Change to ฿15,400/t')).toBeOnTheScreen();
@@ -195,9 +195,9 @@ test('`bid_not_saved` is shown as a refusal although its status is 503', async (
   const app = await showAuction(openLot);
   const refusal = auctionRefusals.bid_not_saved();
   app.api.refuse(auctionRoutes.bid, refusal);
-  await tap(bidButton());
+  await tap(getBidButton());
 
-  await tap(confirmButton());
+  await tap(getConfirmButton());
 
   expect(screen.getByText(refusal.reason.en)).toBeOnTheScreen();
 });
@@ -206,10 +206,10 @@ test('no further bid can start until the placed one shows', async () => {
   const app = await showAuction(openLot);
   app.api.answer(auctionRoutes.bid, acceptedBid(mine));
   app.api.respond(auctionRoutes.get, () => deferred<AuctionDetail>().promise);
-  await tap(bidButton());
-  await tap(confirmButton());
+  await tap(getBidButton());
+  await tap(getConfirmButton());
   await type('Price', '15,100');
-  expect(bidButton()).toBeDisabled();
+  expect(getBidButton()).toBeDisabled();
 
   await app.emit('bid:new', mine);
 

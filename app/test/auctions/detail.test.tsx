@@ -12,9 +12,9 @@ import { fromNow } from '../support/fixtures';
 import { sampleProfile } from '../support/sampleProfile';
 import { settle, TestApp } from '../support/TestApp';
 import {
-  bidButton,
-  field,
-  position,
+  getBidButton,
+  getField,
+  getPosition,
   showAuction,
   tap,
   type,
@@ -32,7 +32,7 @@ test.each<[Partial<Profile>, RegExp]>([
 
   await showAuction(openLot, app);
 
-  expect(bidButton()).toBeDisabled();
+  expect(getBidButton()).toBeDisabled();
   expect(screen.getByText(reason)).toBeOnTheScreen();
 });
 
@@ -47,7 +47,7 @@ test('offline, nothing passes for live, bidding is off, and what was typed stays
       /Last known: Winning 30 t$/,
     );
   expect(screen.queryByText('Live')).toBeNull();
-  expect(bidButton()).toBeDisabled();
+  expect(getBidButton()).toBeDisabled();
 
   await app.setOnline(true);
   expect(screen.getByText('Live')).toBeOnTheScreen();
@@ -77,7 +77,7 @@ test('after the phone has slept, prices are not live until the market has answer
   await settle(() => focusManager.setFocused(true));
 
   expect(screen.getByText('Prices may be old')).toBeOnTheScreen();
-  expect(bidButton()).toBeDisabled();
+  expect(getBidButton()).toBeDisabled();
 });
 
 test('a countdown tick redraws only the countdown, and at zero bidding stops', async () => {
@@ -93,7 +93,7 @@ test('a countdown tick redraws only the countdown, and at zero bidding stops', a
 
   app.nowMs = Date.parse(openLot.endsAt);
   await screen.findByText('Time is up. Waiting for the result.');
-  expect(bidButton()).toBeDisabled();
+  expect(getBidButton()).toBeDisabled();
 });
 
 test('a bid redraws neither the header, the terms nor the quantity field', async () => {
@@ -105,8 +105,8 @@ test('a bid redraws neither the header, the terms nor the quantity field', async
       screen.getByText('Volume'),
       screen.getByText('Delivery deadline'),
       screen.getByText('30 t at ฿15,000/t'),
-      position(),
-      field('Quantity'),
+      getPosition(),
+      getField('Quantity'),
     ].map(node => node.props);
   const before = getProps();
 
@@ -134,7 +134,7 @@ test('a buyer who holds the whole lot through a second bid is simply winning', a
     lotAfter(bidEvent(2, ME, 50, 15_000), bidEvent(3, ME, 50, 15_100)),
   );
 
-  expect(position()).toHaveTextContent(/^Winning 50 t/);
+  expect(getPosition()).toHaveTextContent(/^Winning 50 t/);
 });
 
 test.each([
@@ -150,7 +150,7 @@ test.each([
       myBids: [{ ...bid, state: 'withdrawn', filledT: 0, isVoided }],
     });
 
-    expect(position()).toHaveTextContent(text);
+    expect(getPosition()).toHaveTextContent(text);
   },
 );
 
@@ -205,7 +205,7 @@ test('a hold stops the countdown and the bidding, and shows its reason', async (
   expect(screen.getByRole('timer')).toHaveTextContent('30:00');
   expect(screen.getByText('On hold')).toBeOnTheScreen();
   expect(screen.getByText(reason)).toBeOnTheScreen();
-  expect(bidButton()).toBeDisabled();
+  expect(getBidButton()).toBeDisabled();
   expect(screen.getByText('Bid for me')).toBeDisabled();
 });
 
@@ -219,7 +219,7 @@ test('the stated terms show on the lot, and who hauls on the sheet too', async (
   expect(screen.getByText('Beat the lowest winning bid')).toBeOnTheScreen();
   expect(screen.getByText('Within 7 days of delivery')).toBeOnTheScreen();
 
-  await tap(bidButton());
+  await tap(getBidButton());
 
   expect(screen.getAllByText('You collect at the cooperative')).toHaveLength(2);
 });

@@ -24,21 +24,21 @@ export async function showAuction(
   return app;
 }
 
-export const bidButton = () =>
+export const getBidButton = () =>
   screen.getByText(/^(Bid$|Bid placed|Bid ฿|Raise to ฿)/);
-export const confirmButton = () => screen.getByText(/^Confirm ฿/);
+export const getConfirmButton = () => screen.getByText(/^Confirm ฿/);
 
-export const position = () => screen.getByLabelText('My position');
+export const getPosition = () => screen.getByLabelText('My position');
 
-export const tap = (target: ReturnType<typeof bidButton>) =>
+export const tap = (target: ReturnType<typeof getBidButton>) =>
   settle(() => fireEvent.press(target));
 
 /** An open sheet's field comes after the bid box's. */
-export const field = (label: string) =>
+export const getField = (label: string) =>
   screen.getAllByLabelText(label).slice(-1)[0];
 
 export const type = (label: string, text: string) =>
-  settle(() => fireEvent.changeText(field(label), text));
+  settle(() => fireEvent.changeText(getField(label), text));
 
 export const sentBids = (app: TestApp) =>
   app.api.callsTo(auctionRoutes.bid).map(({ body }) => body);

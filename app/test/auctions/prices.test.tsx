@@ -3,9 +3,9 @@ import type { AuctionDetail } from '@kwian/core/contract/auctions/auctions';
 import { screen } from '@testing-library/react-native';
 import { TestApp } from '../support/TestApp';
 import {
-  bidButton,
-  confirmButton,
-  field,
+  getBidButton,
+  getConfirmButton,
+  getField,
   sentBids,
   showAuction,
   tap,
@@ -13,20 +13,20 @@ import {
 } from './detailDriver';
 import { bidEvent, lotAfter, ME, RIVAL } from './lot';
 
-const asRubber = (lot: AuctionDetail): AuctionDetail => ({
+const toRubberLot = (lot: AuctionDetail): AuctionDetail => ({
   ...lot,
   minPriceTHB: 78_000,
   tickTHB: 50,
   symbol: { ...lot.symbol, commodity: 'rubber' },
 });
 
-const rubberLot = asRubber(lotAfter(bidEvent(2, RIVAL, 50, 78_550)));
+const rubberLot = toRubberLot(lotAfter(bidEvent(2, RIVAL, 50, 78_550)));
 
 async function reviewBid(price: string, lot = rubberLot) {
   const app = await showAuction(lot);
   await type('Quantity', '12.5');
   await type('Price', price);
-  await tap(bidButton());
+  await tap(getBidButton());
   return app;
 }
 
@@ -35,8 +35,8 @@ test('rubber is shown, stepped and confirmed per kilogram, and sent per tonne', 
   expect(screen.getByLabelText('Latest bids')).toHaveTextContent(/฿78\.55$/);
 
   await tap(screen.getByLabelText('Increase: Price'));
-  expect(field('Price')).toHaveDisplayValue('78.65');
-  await tap(bidButton());
+  expect(getField('Price')).toHaveDisplayValue('78.65');
+  await tap(getBidButton());
   await tap(screen.getByText('Confirm ฿78.65/kg'));
 
   expect(sentBids(app)).toEqual([{ qtyT: 1, priceTHB: 78_650 }]);
@@ -58,11 +58,11 @@ test('switching the unit converts the typed price, and is remembered', async () 
   await type('Price', '78.705');
 
   await tap(screen.getByLabelText('Show prices per tonne'));
-  expect(field('Price')).toHaveDisplayValue('78,705');
+  expect(getField('Price')).toHaveDisplayValue('78,705');
 
   await screen.unmountAsync();
   await showAuction(rubberLot, new TestApp({ device: app.device }));
-  expect(field('Price')).toHaveDisplayValue('78,600');
+  expect(getField('Price')).toHaveDisplayValue('78,600');
 });
 
 test('a swapped digit shows its excess, with the needed price one tap away', async () => {
@@ -70,18 +70,18 @@ test('a swapped digit shows its excess, with the needed price one tap away', asy
   expect(screen.getByText('฿112,500 more than needed')).toBeOnTheScreen();
 
   await tap(screen.getByText('Change to ฿78.60/kg'));
-  await tap(confirmButton());
+  await tap(getConfirmButton());
 
   expect(sentBids(app)).toEqual([{ qtyT: 12.5, priceTHB: 78_600 }]);
 });
 
 test('following a rival’s swapped digit gets a second look', async () => {
   const app = await showAuction(
-    asRubber(
+    toRubberLot(
       lotAfter(bidEvent(2, ME, 12.5, 78_550), bidEvent(3, RIVAL, 50, 87_600)),
     ),
   );
-  await tap(bidButton());
+  await tap(getBidButton());
   expect(
     screen.getByText(
       'The price jumped from ฿78.55/kg to ฿87.60/kg. Following it costs you ฿113,750 more.',
@@ -99,14 +99,14 @@ test('a high price can become a maximum instead', async () => {
 
   await tap(screen.getAllByText('Bid for me')[1]);
 
-  expect(field('Quantity')).toHaveDisplayValue('12.5');
+  expect(getField('Quantity')).toHaveDisplayValue('12.5');
   expect(screen.getByText('Bid up to ฿80.00/kg')).toBeEnabled();
 });
 
 test('a winning buyer who types a high price is offered to keep their bid', async () => {
   const app = await reviewBid(
     '87.60',
-    asRubber(lotAfter(bidEvent(2, ME, 12.5, 78_600))),
+    toRubberLot(lotAfter(bidEvent(2, ME, 12.5, 78_600))),
   );
 
   await tap(screen.getByText('Keep my bid as it is'));
@@ -119,9 +119,9 @@ test('a price more than 20% too high must be typed again', async () => {
   await reviewBid('๗๘๘.๒๕');
   await type('Type the price again', '78.825');
   expect(screen.getByText('The two prices differ')).toBeOnTheScreen();
-  expect(confirmButton()).toBeDisabled();
+  expect(getConfirmButton()).toBeDisabled();
 
   await type('Type the price again', '788.25');
 
-  expect(confirmButton()).toBeEnabled();
+  expect(getConfirmButton()).toBeEnabled();
 });

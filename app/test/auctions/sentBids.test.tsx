@@ -12,8 +12,8 @@ import { deferred } from '../support/deferred';
 import { fromNow } from '../support/fixtures';
 import { settle, TestApp } from '../support/TestApp';
 import {
-  bidButton,
-  confirmButton,
+  getBidButton,
+  getConfirmButton,
   sentBids,
   showAuction,
   tap,
@@ -119,13 +119,13 @@ test.each([
     const app = await showAuction(openLot);
     app.api.timeOut(auctionRoutes.bid);
     app.api.timeOut(auctionRoutes.resolveBid);
-    await tap(bidButton());
+    await tap(getBidButton());
     await settle(() => app.device.hasNetwork.setState(hasNetwork));
-    await tap(confirmButton());
+    await tap(getConfirmButton());
     expect(
       screen.getByText('Checking whether your bid arrived'),
     ).toBeOnTheScreen();
-    expect(bidButton()).toBeDisabled();
+    expect(getBidButton()).toBeDisabled();
     await screen.unmountAsync();
 
     const restarted = new TestApp({ device: app.device });

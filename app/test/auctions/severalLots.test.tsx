@@ -11,7 +11,13 @@ import { BuyerApp } from '../../src/presentation/BuyerApp';
 import { deferred } from '../support/deferred';
 import { fromNow, page } from '../support/fixtures';
 import { settle, TestApp } from '../support/TestApp';
-import { bidButton, confirmButton, sentBids, tap, type } from './detailDriver';
+import {
+  getBidButton,
+  getConfirmButton,
+  sentBids,
+  tap,
+  type,
+} from './detailDriver';
 import { acceptedBid, bidEvent, lotAfter, ME, openLot, RIVAL } from './lot';
 
 const mine = bidEvent(2, ME, 30, 15_000);
@@ -90,8 +96,8 @@ test('an unanswered bid is settled and reported after the buyer has left its auc
   const { app, lots, tapAlertOf } = await startTrading();
   app.api.timeOut(auctionRoutes.bid);
   app.api.timeOut(auctionRoutes.resolveBid);
-  await tap(bidButton());
-  await tap(confirmButton());
+  await tap(getBidButton());
+  await tap(getConfirmButton());
   await tapAlertOf(lots.paddy);
   await app.setOnline(false);
 
@@ -118,8 +124,8 @@ test('a refusal that comes after an alert took the buyer elsewhere is not lost',
     await slowLink.promise;
     throw auctionRefusals.price_too_low(15_400);
   });
-  await tap(bidButton());
-  await tap(confirmButton());
+  await tap(getBidButton());
+  await tap(getConfirmButton());
   await tapAlertOf(lots.paddy);
 
   await settle(() => slowLink.resolve());
@@ -131,7 +137,7 @@ test('a refusal that comes after an alert took the buyer elsewhere is not lost',
 
 test('a confirm sheet does not stay over the order that an alert opens', async () => {
   const { app } = await startTrading();
-  await tap(bidButton());
+  await tap(getBidButton());
 
   await settle(() => app.device.tapAlert({ type: 'won', refId: 'order-1' }));
 
@@ -163,8 +169,8 @@ test('the outcomes of several unanswered bids show one at a time', async () => {
   for (const lot of [openLot, lots.paddy]) {
     await tapAlertOf(lot);
     await type('Price', '15,100');
-    await tap(bidButton());
-    await tap(confirmButton());
+    await tap(getBidButton());
+    await tap(getConfirmButton());
   }
   expect(screen.getByRole('alert')).toHaveTextContent(
     /not placed \(1 of 2\)30 t at/,

@@ -99,7 +99,7 @@ export function AutoBidPanel({
     sheet.send({ kind: 'auto_bid', request });
   });
 
-  function stop(): void {
+  function stopAutoBid(): void {
     setSentRequest(undefined);
     sheet.send({ kind: 'stop_auto_bid' });
   }
@@ -118,7 +118,7 @@ export function AutoBidPanel({
             label={t('bidding.auto.stop')}
             disabled={!online}
             loading={sheet.sendingKind === 'stop_auto_bid'}
-            onPress={stop}
+            onPress={stopAutoBid}
             style={styles.side}
           />
         )}

@@ -57,7 +57,7 @@ export function useBidSheet(auction: AuctionDetail): BidSheetControl {
     }, []),
   );
 
-  async function send(command: BidCommand): Promise<void> {
+  async function sendCommand(command: BidCommand): Promise<void> {
     if (sentBids.hasUnsettled(auction.id)) return;
     const { content } = state;
     const attempt: Attempt = {
@@ -91,7 +91,7 @@ export function useBidSheet(auction: AuctionDetail): BidSheetControl {
       Keyboard.dismiss();
       setState({ content });
     },
-    send: command => void send(command),
+    send: command => void sendCommand(command),
     close: useCallback(() => setState(CLOSED), []),
   };
 }
