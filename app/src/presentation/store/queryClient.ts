@@ -1,12 +1,12 @@
 import { AREAS, type Area } from '@kwian/core/contract/common/route';
-import { DAY_MS, SECOND_MS } from '@kwian/core/limits';
+import { DAY_MS } from '@kwian/core/limits';
+import { QUERY_RETRY_INTERVAL_MS } from '@kwian/core/rules/common/reconnection';
 import { QueryClient } from '@tanstack/react-query';
 import { isPassing } from '../../domain/api';
 import type { Observable } from '../../domain/observable';
 import type { Connection } from '../../domain/realtime';
 
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
-const RETRY_EVERY_MS = 5 * SECOND_MS;
 
 /** The socket reports every change to these, so a screen that opens need not ask again. */
 const PUSHED_AREAS: readonly Area[] = ['bids', 'profile', 'notifications'];
@@ -22,7 +22,7 @@ export function createQueryClient(
         // The socket's reconnection refetches, and spreads the requests out.
         refetchOnReconnect: false,
         refetchInterval: ({ state }) =>
-          isPassing(state.error) && RETRY_EVERY_MS,
+          isPassing(state.error) && QUERY_RETRY_INTERVAL_MS,
       },
       // Any other setting holds a mutation back while offline and sends it later.
       mutations: { networkMode: 'always', retry: 0, gcTime: 0 },

@@ -13,3 +13,6 @@ export const getRetryDelayMs = (failureCount: number): number =>
 /** For the answers that are not on screen. */
 export const getBackgroundRefetchDelayMs = (): number =>
   (4 + 10 * Math.random()) * SECOND_MS;
+
+/** Between the attempts of a query that failed for a temporary cause. */
+export const QUERY_RETRY_INTERVAL_MS = 5 * SECOND_MS;
