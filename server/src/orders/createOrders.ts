@@ -9,7 +9,7 @@ import {
 } from '@kwian/core/rules/offers/haulage';
 import { deliveryDeadlineMs } from '@kwian/core/rules/orders/orderStates';
 import type { CommandContext, QueryContext } from '../platform/context';
-import { takeNextNumber } from '../platform/database/counters';
+import { reserveNumbers } from '../platform/database/counters';
 import { newId } from '../platform/database/ids';
 import type { Store } from '../platform/database/store';
 import { notify } from '../services/notifications/notify';
@@ -74,8 +74,13 @@ function readSale(context: QueryContext, auction: ClosedAuction): Sale {
   };
 }
 
-/** Copies both parties, so that later edits change no order. Returns the order's number. */
-function insertOrder(store: Store, id: string, sale: Sale, fill: Fill): number {
+/** Copies both parties, so that later edits change no order. */
+function insertOrder(
+  store: Store,
+  { id, number }: { id: string; number: number },
+  sale: Sale,
+  fill: Fill,
+): void {
   const { seller } = sale;
   const buyer = store.get<BuyerRow>(
     'SELECT company_name, tax_id, branch_number, address, lat, lng FROM buyer_profiles WHERE user_id = ?',
@@ -84,13 +89,13 @@ function insertOrder(store: Store, id: string, sale: Sale, fill: Fill): number {
   assert(buyer, `Winning buyer ${fill.buyerId} has no profile`);
   const { hauler, distanceKm } = getHaulage(sale, seller, buyer);
   const isCompany = isCompanyTaxId(buyer.tax_id);
-  return store.insert(
+  store.run(
     `INSERT INTO orders (number, id, bid_id, auction_id, weight_basis, qty_kg, asked_kg, price_thb,
        total_satang, created_at, deliver_by, hauler, distance_km,
        buyer_id, buyer_company, buyer_tax_id, buyer_branch_number, buyer_address, buyer_lat, buyer_lng,
        cooperative_id, cooperative_name, cooperative_province, cooperative_address, cooperative_lat, cooperative_lng)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [takeNextNumber(store, 'order'), id, fill.bidId, sale.auctionId],
+    [number, id, fill.bidId, sale.auctionId],
     [sale.lot.weightBasis, fill.qtyKg, fill.askedKg, fill.priceTHB],
     totalSatang(fill.qtyKg, fill.priceTHB),
     [sale.endsAt, deliveryDeadlineMs(sale.endsAt)],
@@ -112,10 +117,12 @@ export function createOrders(
   if (fills.length === 0) return;
   const sale = readSale(context, auction);
 
-  for (const fill of fills) {
+  const firstNumber = reserveNumbers(context.store, 'order', fills.length);
+  for (const [index, fill] of fills.entries()) {
     const { buyerId, priceTHB, qtyKg } = fill;
     const id = newId();
-    const number = insertOrder(context.store, id, sale, fill);
+    const number = firstNumber + index;
+    insertOrder(context.store, { id, number }, sale, fill);
     notify(context, buyerId, {
       type: 'won',
       refId: id,

@@ -1,6 +1,6 @@
-import { takeNextNumber } from '../../platform/database/counters';
+import { reserveNumbers } from '../../platform/database/counters';
 import { newId } from '../../platform/database/ids';
-import { Store } from '../../platform/database/store';
+import type { Store } from '../../platform/database/store';
 import type { AuctionTerms, RevisedTerms } from '../terms';
 
 export function insertAuctionRow(store: Store, terms: AuctionTerms): string {
@@ -16,7 +16,7 @@ export function insertAuctionRow(store: Store, terms: AuctionTerms): string {
       ...terms,
       ...terms.saleTerms,
       id,
-      lotNumber: takeNextNumber(store, 'lot'),
+      lotNumber: reserveNumbers(store, 'lot'),
     },
   );
   return id;
