@@ -22,8 +22,8 @@ import {
   winningFills,
 } from './bidRows';
 import { listIncidents } from './incidents';
-import { findOwnAutoBid, findPosition } from './positions';
-import { toAuction, visibleAuction, type AuctionRow } from './reading';
+import { toOwnAuction } from './positions';
+import { visibleAuction, type AuctionRow } from './reading';
 
 function getBook(
   { store, engine }: AuctionQueryContext,
@@ -46,7 +46,7 @@ export function getAuctionDetail(
   const row = visibleAuction(context, actor, auctionId);
   const ownBids = getOwnBids(store, auctionId, actor.userId);
   return {
-    ...toAuction(context, row),
+    ...toOwnAuction(context, row, actor.userId),
     definition: symbolVersion(context, row.symbol_id, row.symbol_version),
     lot: getLot(context, auctionId),
     deliveryRecord: getDeliveryRecord(context, row.cooperative_id),
@@ -58,8 +58,7 @@ export function getAuctionDetail(
     incidents: listIncidents(store, auctionId, MAX_LISTED_INCIDENTS),
     myBids: ownBids.map(bid => toBid(store, row, bid)),
     myBidderCode: ownBids[0]?.bidderCode ?? null,
-    myPosition: findPosition(context, row, actor.userId),
-    myAutoBid: findOwnAutoBid(context, auctionId, actor.userId),
+
     serverTime: toIso(context.clock.now()),
   };
 }

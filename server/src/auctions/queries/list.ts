@@ -10,11 +10,15 @@ import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
 import type { Actor } from '../../platform/actor';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { AuctionQueryContext } from '../context';
-import { findOwnAutoBid, findPosition } from './positions';
-import { toAuction, type AuctionRow } from './reading';
+import { toOwnAuction } from './positions';
+import { getCurrentRow } from './reading';
 import { getListGroups, type ListGroup } from './search';
 
-type ListedRow = AuctionRow & { group_index: number; sorted_at: number };
+interface ListedRow {
+  id: string;
+  group_index: number;
+  sorted_at: number;
+}
 
 /** The index that a group is read through, and the columns by which that orders it. */
 interface Source {
@@ -85,7 +89,7 @@ function groupSql(
     query.closedToday && isFinished(status) && 'ends_at >= @endedSinceMs',
     isResumed && `(${time}, ${id}) ${beyond} (@afterMs, @afterId)`,
   ];
-  return `SELECT auctions.*, @groupIndex AS group_index, ${time} AS sorted_at FROM ${from}
+  return `SELECT auctions.id, @groupIndex AS group_index, ${time} AS sorted_at FROM ${from}
     WHERE ${allOf(conditions)}
     ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT @limit`;
 }
@@ -129,11 +133,7 @@ export function listAuctions(
     rows,
     query.limit,
     row => [row.group_index, row.sorted_at, row.id],
-    row => ({
-      ...toAuction(context, row),
-      myPosition: findPosition(context, row, actor.userId),
-      myAutoBid: findOwnAutoBid(context, row.id, actor.userId),
-    }),
+    ({ id }) => toOwnAuction(context, getCurrentRow(context, id), actor.userId),
   );
   if (!query.followed) return page;
   const follows = context.store.all<{ symbol_id: string }>(

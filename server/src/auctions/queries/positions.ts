@@ -1,3 +1,4 @@
+import type { Auction } from '@kwian/core/contract/auctions/auctions';
 import type {
   AutoBid,
   AutoBidEndCause,
@@ -16,7 +17,13 @@ import { kgToTonnes } from '@kwian/core/rules/common/money';
 import type { QueryContext } from '../../platform/context';
 import type { AuctionQueryContext } from '../context';
 import { BIDS_OF_BUYER } from './bidRows';
-import { getCurrentRow, toMargin, toQuote, type AuctionRow } from './reading';
+import {
+  getCurrentRow,
+  toAuction,
+  toMargin,
+  toQuote,
+  type AuctionRow,
+} from './reading';
 
 export interface AutoBidRow {
   buyer_id: string;
@@ -109,3 +116,14 @@ export const countLiveBids = (
     buyerId,
     buyerId,
   )?.count ?? 0;
+
+/** An auction with one user's part in it. */
+export const toOwnAuction = (
+  context: AuctionQueryContext,
+  row: AuctionRow,
+  userId: string,
+): Auction => ({
+  ...toAuction(context, row),
+  myPosition: findPosition(context, row, userId),
+  myAutoBid: findOwnAutoBid(context, row.id, userId),
+});

@@ -50,8 +50,12 @@ export function getCooperativeSummary(
   context: QueryContext,
   id: string,
 ): CooperativeSummary {
-  const { name, province, lat, lng } = findCooperative(context, id);
-  return { id, name, province, lat, lng };
+  const summary = context.store.get<CooperativeSummary>(
+    'SELECT id, name, province, lat, lng FROM cooperatives WHERE id = ?',
+    id,
+  );
+  if (!summary) throw commonRefusals.not_found();
+  return summary;
 }
 
 export function listCooperatives(
