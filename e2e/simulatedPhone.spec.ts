@@ -1,7 +1,10 @@
+import { MAX_BACKGROUND_REFETCH_DELAY_MS } from '@kwian/core/rules/common/reconnection';
 import { PHONE_QUERIES } from '../bench/market/phoneRequests';
 import { SimulatedPhone } from '../bench/market/simulatedPhone';
 import { AuctionsDriver, openAuction } from './drivers/auctions';
 import { expect, test } from './support/test';
+
+const REFETCH_TIMEOUT_MS = 2 * MAX_BACKGROUND_REFETCH_DELAY_MS;
 
 /** The app asks the time again for each failed probe, and its notice cursor varies. */
 const normalisePaths = (paths: string[]) =>
@@ -62,7 +65,9 @@ test("the benchmark's phones send the app's requests through bids, a publication
   await market.start();
   for (const { simulatedPaths, queries } of pairs) {
     await expect
-      .poll(() => normalisePaths(simulatedPaths).length, { timeout: 30_000 })
+      .poll(() => normalisePaths(simulatedPaths).length, {
+        timeout: REFETCH_TIMEOUT_MS,
+      })
       .toBeGreaterThan(queries.length);
   }
   await market.bid(rival, auction, 50, 15_000);
@@ -70,7 +75,7 @@ test("the benchmark's phones send the app's requests through bids, a publication
 
   for (const { simulated, appPaths, simulatedPaths } of pairs) {
     await expect
-      .configure({ soft: true })
+      .configure({ soft: true, timeout: REFETCH_TIMEOUT_MS })
       .poll(() => normalisePaths(appPaths))
       .toEqual(normalisePaths(simulatedPaths));
     simulated.close();

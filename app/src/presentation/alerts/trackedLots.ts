@@ -9,13 +9,14 @@ import {
   applyQuote,
 } from '@kwian/core/rules/auctions/auctionLists';
 import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
+import { MAX_BACKGROUND_REFETCH_DELAY_MS } from '@kwian/core/rules/common/reconnection';
 import { createStore, type StoreApi } from 'zustand';
 import type { Unsubscribe } from '../../domain/device';
 import type { Realtime } from '../../domain/realtime';
 import type { Services } from '../../domain/services';
 
 /** Longer than the query cache waits to refetch after a reconnection. */
-const MIN_REFETCH_DELAY_MS = 15 * SECOND_MS;
+const MIN_REFETCH_DELAY_MS = MAX_BACKGROUND_REFETCH_DELAY_MS + SECOND_MS;
 
 export const BID_LOTS_QUERY = {
   mine: true,
@@ -107,7 +108,7 @@ export function refetchStaleBidLots(
     // An interval, so that a failed request is repeated.
     timer = setInterval(
       () => void refetchLots(),
-      MIN_REFETCH_DELAY_MS * (1 + Math.random()),
+      MIN_REFETCH_DELAY_MS * (1 + Math.random() / 3),
     );
   });
   return () => {
