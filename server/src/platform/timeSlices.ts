@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 
-// A longer slice delays incoming bids; a shorter one spends more of the core on commits.
-const TIME_SLICE_MS = 2;
+// A longer slice delays incoming bids; a shorter one delays broadcasts and reads.
+const MIN_SLICE_MS = 4;
+const MAX_SLICE_MS = 16;
+const MAX_IO_WAIT_MS = 2;
 /** An event-loop iteration that is shorter than this found no I/O to serve. */
 const IDLE_ITERATION_MS = 0.04;
 
@@ -10,12 +12,12 @@ type Step = () => boolean;
 
 // The process has one event loop, so all deferrable work shares one budget.
 const pendingSteps = new Set<Step>();
-let budgetMs = TIME_SLICE_MS;
+let budgetMs = MIN_SLICE_MS;
 let isRefilling = false;
 
 /** Node accepts one connection an iteration, so a single iteration between slices would starve them. */
 async function waitForPendingIo(): Promise<void> {
-  const deadlineMs = performance.now() + TIME_SLICE_MS;
+  const deadlineMs = performance.now() + MAX_IO_WAIT_MS;
   for (let previousMs = performance.now(); previousMs < deadlineMs;) {
     await setImmediate();
     const nowMs = performance.now();
@@ -26,9 +28,12 @@ async function waitForPendingIo(): Promise<void> {
 
 async function refillBudget(): Promise<void> {
   isRefilling = true;
+  const startMs = performance.now();
   await (pendingSteps.size > 0 ? waitForPendingIo() : setImmediate());
   isRefilling = false;
-  budgetMs = TIME_SLICE_MS;
+  // A slice lasts as long as the other work before it, so heavy bidding cannot starve the steps.
+  const otherWorkMs = performance.now() - startMs;
+  budgetMs = Math.min(Math.max(otherWorkMs, MIN_SLICE_MS), MAX_SLICE_MS);
   if (pendingSteps.size > 0) runSlice();
 }
 
@@ -49,3 +54,13 @@ export function runInTimeSlices(step: Step): void {
   if (pendingSteps.size === 0) queueMicrotask(runSlice);
   pendingSteps.add(step);
 }
+
+/** Runs `work` as a single step, and settles as it does. */
+export const runInNextSlice = <Result>(work: () => Result): Promise<Result> =>
+  new Promise(resolve =>
+    runInTimeSlices(() => {
+      // The inner promise turns an exception into a rejection.
+      resolve(new Promise(settle => settle(work())));
+      return false;
+    }),
+  );

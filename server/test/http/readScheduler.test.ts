@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterEach, expect, test, vi } from 'vitest';
 import { ReadScheduler } from '../../src/platform/http/readScheduler';
 
@@ -31,4 +32,16 @@ test('a read that throws rejects, and the next one still runs', async () => {
     scheduler.schedule('account', () => 'answer'),
   ]);
   expect(results).toMatchObject([{ status: 'rejected' }, { value: 'answer' }]);
+});
+
+test("an account's next read waits until an asynchronous one has settled", async () => {
+  const scheduler = new ReadScheduler();
+  const order: string[] = [];
+  await Promise.all([
+    scheduler.schedule('account', () =>
+      sleep(10).then(() => order.push('first')),
+    ),
+    scheduler.schedule('account', () => order.push('second')),
+  ]);
+  expect(order).toEqual(['first', 'second']);
 });

@@ -1,10 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Page, PageQuery } from '@kwian/core/contract/common/paging';
 import type { Order } from '@kwian/core/contract/orders/orders';
 import { searchKey } from '@kwian/core/rules/common/typedInput';
-import pLimit from 'p-limit';
 import type { QueryContext } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
+import { runInNextSlice } from '../../platform/timeSlices';
 import { buildLotCondition, searchLots } from '../../services/search/lotSearch';
 import { SELECT_ORDERS, type OrderRow } from '../orderRows';
 import { parseOrderReference } from '../reference';
@@ -17,9 +16,6 @@ export interface OrderCondition {
   sql: string;
   values: Record<string, unknown>;
 }
-
-// However many searches are running, one turn of the event loop scans one slice.
-const sliceQueue = pLimit(1);
 
 const buildContainsKey = (column: string): string =>
   `instr(replace(replace(lower(${column}), ' ', ''), '-', ''), @key)`;
@@ -84,13 +80,12 @@ export async function searchOrders(
   ])[0];
   while (before !== undefined && numbers.length <= limit) {
     const values: object = { ...scope.values, ...plan.values, before };
-    const slice = await sliceQueue(async () => {
-      await nextTurn();
-      return store.all<{ number: number; is_match: number | null }>(
+    const slice = await runInNextSlice(() =>
+      store.all<{ number: number; is_match: number | null }>(
         selectSlice,
         values,
-      );
-    });
+      ),
+    );
     numbers.push(...slice.filter(row => row.is_match).map(row => row.number));
     before = slice[ORDERS_PER_SLICE - 1]?.number;
   }

@@ -1,5 +1,8 @@
 import { parseOrRefuse } from '@kwian/core/contract/common/issues';
-import { commonRefusals } from '@kwian/core/contract/common/refusal';
+import {
+  commonRefusals,
+  type Refusal,
+} from '@kwian/core/contract/common/refusal';
 import {
   takesIdempotencyKey,
   type Role,
@@ -13,6 +16,7 @@ import express, {
   type Response,
 } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
+import type { RateLimit } from '../access/rateLimiter';
 import type { Actor } from '../actor';
 import type { CommandContext, ServerContext } from '../context';
 import { addDefaultReplay } from '../idempotency/defaultReplay';
@@ -44,6 +48,20 @@ async function authorise(
   return actor;
 }
 
+/** A refused read waits its account's turn too, so that a loop of them cannot fill the thread. */
+const spendLimit = (
+  { limiter, readScheduler }: ServerContext,
+  limit: RateLimit,
+  caller: string,
+): Promise<unknown> =>
+  limiter
+    .spend(limit, caller)
+    .catch((refusal: Refusal) =>
+      limit === 'reads'
+        ? readScheduler.schedule(caller, () => Promise.reject(refusal))
+        : Promise.reject(refusal),
+    );
+
 /** Checks access, then limits, then input, and only then runs the route's work. */
 async function answer<Context extends ServerContext>(
   context: Context,
@@ -58,7 +76,7 @@ async function answer<Context extends ServerContext>(
       : await authorise(context, request, route.access);
   const caller = actor?.userId ?? ipKeyGenerator(request.ip ?? '');
   const limit = rateLimitOf(route);
-  if (limit) await context.limiter.spend(limit, caller);
+  if (limit) await spendLimit(context, limit, caller);
 
   const call = {
     actor,
@@ -79,7 +97,8 @@ async function answer<Context extends ServerContext>(
       throw commonRefusals.unauthorized();
     return runOnce(context, handler, call);
   }
-  return limit === 'reads'
+  // A file is made off this thread, and must not hold up its account's other reads.
+  return limit === 'reads' && !route.produces
     ? context.readScheduler.schedule(caller, runHandler)
     : runHandler();
 }

@@ -1,55 +1,75 @@
+import assert from 'node:assert';
 import { runInTimeSlices } from '../timeSlices';
 
 const SLOW_READ_MS = 5;
 const MAX_COOLDOWN_MS = 500;
 /** After a slow read, its account waits this many times as long as it took. */
 const COOLDOWN_FACTOR = 4;
+/** Bounds the rate of a client that repeats refused reads. */
+const REFUSAL_COOLDOWN_MS = 2;
+
+interface QueuedRead {
+  read(): unknown;
+  resolve(answer: unknown): void;
+  reject(error: unknown): void;
+}
+
+function getCooldownMs(elapsedMs: number, isRefused: boolean): number {
+  if (elapsedMs >= SLOW_READ_MS)
+    return Math.min(elapsedMs * COOLDOWN_FACTOR, MAX_COOLDOWN_MS);
+  return isRefused ? REFUSAL_COOLDOWN_MS : 0;
+}
 
 /**
  * Runs reads in time slices, one account after another, with bids served in between. Neither
  * a reconnecting market nor one account's queue of slow reads can then hold up a bid.
  */
 export class ReadScheduler {
-  private readonly queuesByAccount = new Map<string, (() => void)[]>();
+  private readonly queuesByAccount = new Map<string, QueuedRead[]>();
   private readonly readyAccountIds: string[] = [];
 
   schedule(accountId: string, read: () => unknown): Promise<unknown> {
-    return new Promise(resolve => {
-      // The inner promise turns an exception into a rejection.
-      const runRead = (): void =>
-        resolve(new Promise(settle => settle(read())));
+    return new Promise((resolve, reject) => {
       const queue = this.queuesByAccount.get(accountId);
       if (queue) {
-        queue.push(runRead);
+        queue.push({ read, resolve, reject });
       } else {
-        this.queuesByAccount.set(accountId, [runRead]);
+        this.queuesByAccount.set(accountId, [{ read, resolve, reject }]);
         this.markReady(accountId);
       }
     });
   }
 
   private markReady(accountId: string): void {
-    if (this.queuesByAccount.get(accountId)?.length)
+    if (this.queuesByAccount.get(accountId)?.length) {
       this.readyAccountIds.push(accountId);
-    else this.queuesByAccount.delete(accountId);
-    runInTimeSlices(this.serveNextAccount);
+      runInTimeSlices(this.serveNextAccount);
+    } else {
+      this.queuesByAccount.delete(accountId);
+    }
   }
 
   private readonly serveNextAccount = (): boolean => {
     const accountId = this.readyAccountIds.shift();
-    if (accountId !== undefined) this.runNextRead(accountId);
+    if (accountId !== undefined) void this.runNextRead(accountId);
     return this.readyAccountIds.length > 0;
   };
 
-  private runNextRead(accountId: string): void {
+  private async runNextRead(accountId: string): Promise<void> {
+    const queued = this.queuesByAccount.get(accountId)?.shift();
+    assert(queued, `Account ${accountId} is ready without a queued read`);
     const startMs = performance.now();
-    this.queuesByAccount.get(accountId)?.shift()?.();
-    const elapsedMs = performance.now() - startMs;
-    if (elapsedMs < SLOW_READ_MS) this.markReady(accountId);
-    else
-      setTimeout(
-        () => this.markReady(accountId),
-        Math.min(elapsedMs * COOLDOWN_FACTOR, MAX_COOLDOWN_MS),
-      );
+    let isRefused = false;
+    try {
+      const answer = queued.read();
+      // Awaiting a synchronous answer would add the rest of the slice to its time.
+      queued.resolve(answer instanceof Promise ? await answer : answer);
+    } catch (error) {
+      isRefused = true;
+      queued.reject(error);
+    }
+    const cooldownMs = getCooldownMs(performance.now() - startMs, isRefused);
+    if (cooldownMs === 0) this.markReady(accountId);
+    else setTimeout(() => this.markReady(accountId), cooldownMs);
   }
 }

@@ -1,6 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Notice } from '@kwian/core/contract/services/notifications';
-import type { CommandContext, WriteContext } from '../../platform/context';
+import type {
+  CommandContext,
+  QueryContext,
+  WriteContext,
+} from '../../platform/context';
+import { runInNextSlice } from '../../platform/timeSlices';
 import { notify } from './notify';
 
 const FOLLOWERS_PER_COMMIT = 50;
@@ -25,12 +29,16 @@ export function notifyFollowers(
   );
 }
 
+const findNextQueued = ({
+  store,
+}: QueryContext): FollowerNoticeRow | undefined =>
+  store.get('SELECT * FROM follower_notices ORDER BY id LIMIT 1');
+
 /** A slice commits with its cursor, so a crash neither loses nor repeats a notice. */
-function deliverSlice(
-  context: CommandContext,
-  queued: FollowerNoticeRow,
-): void {
+function deliverSlice(context: CommandContext): void {
   const { store } = context;
+  const queued = findNextQueued(context);
+  if (!queued) return;
   const notice = JSON.parse(queued.notice) as Notice;
   const followers = store.all<{ buyer_id: string }>(
     'SELECT buyer_id FROM follows WHERE symbol_id = ? AND buyer_id > ? ORDER BY buyer_id LIMIT ?',
@@ -53,13 +61,9 @@ function deliverSlice(
 export async function deliverFollowerNotices(
   context: CommandContext,
 ): Promise<void> {
-  const { store } = context;
-  for (;;) {
-    const queued = store.get<FollowerNoticeRow>(
-      'SELECT * FROM follower_notices ORDER BY id LIMIT 1',
+  while (findNextQueued(context)) {
+    await runInNextSlice(() =>
+      context.store.transaction(() => deliverSlice(context)),
     );
-    if (!queued) return;
-    store.transaction(() => deliverSlice(context, queued));
-    await setImmediate();
   }
 }
