@@ -1,6 +1,6 @@
-import { Refusal } from '@kwian/core/contract/common/refusal';
+import type { Refusal } from '@kwian/core/contract/common/refusal';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
-import { Store, type ReadStore } from '../platform/database/store';
+import type { ReadStore, Store } from '../platform/database/store';
 import type { AuctionRow } from './queries/reading';
 
 /** Identifies one request of one buyer in one auction. Copies of it carry the same key. */

@@ -1,8 +1,8 @@
 import assert from 'node:assert';
-import {
+import type {
+  AutoBid,
+  AutoBidRequest,
   autoBidRoutes,
-  type AutoBid,
-  type AutoBidRequest,
 } from '@kwian/core/contract/auctions/autoBids';
 import { commonRefusals, Refusal } from '@kwian/core/contract/common/refusal';
 import type { RouteOutput } from '@kwian/core/contract/common/route';

@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
+import type { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import type { Bid, BidRequest } from '@kwian/core/contract/auctions/bids';
 import { commonRefusals, Refusal } from '@kwian/core/contract/common/refusal';
 import type { RouteOutput } from '@kwian/core/contract/common/route';

@@ -1,6 +1,6 @@
 import type { QueryContext, ServerContext } from '../platform/context';
-import { AttemptLog } from './attemptLog';
-import { AuctionEngine, type AuctionReader } from './engine/auctionEngine';
+import type { AttemptLog } from './attemptLog';
+import type { AuctionEngine, AuctionReader } from './engine/auctionEngine';
 
 /** Adds read access to the cached state of live auctions. */
 export interface AuctionQueryContext extends QueryContext {

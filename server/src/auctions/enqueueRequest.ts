@@ -1,4 +1,4 @@
-import { Refusal } from '@kwian/core/contract/common/refusal';
+import type { Refusal } from '@kwian/core/contract/common/refusal';
 import { auctionRefusals } from '@kwian/core/contract/refusals/auctions';
 import Database from 'better-sqlite3';
 import { isAmbiguousCommit, isStorageFault } from '../platform/http/asRefusal';

@@ -1,11 +1,11 @@
 import type { Logger } from 'pino';
-import { RateLimiter } from './access/rateLimiter';
-import { Tokens } from './access/tokens';
+import type { RateLimiter } from './access/rateLimiter';
+import type { Tokens } from './access/tokens';
 import type { Clock } from './clock';
-import { Store, type ReadStore } from './database/store';
-import { ReadScheduler } from './http/readScheduler';
+import type { ReadStore, Store } from './database/store';
+import type { ReadScheduler } from './http/readScheduler';
 import type { Mailer } from './mail/mailer';
-import { Publisher } from './realtime/publisher';
+import type { Publisher } from './realtime/publisher';
 import type { Settings } from './settings';
 
 /** What a query receives. It cannot write, publish or send mail. */

@@ -1,5 +1,5 @@
 import { isFinished } from '@kwian/core/rules/auctions/auctionTime';
-import { Store } from '../../platform/database/store';
+import type { Store } from '../../platform/database/store';
 import type { LoadedAuction } from './loadAuction';
 
 /** Unfinished auctions by id. A change is staged, and enters the cache only with its commit. */

@@ -16,7 +16,7 @@ import {
   type BiddingRights,
 } from '../../members/profile/standing';
 import type { CommandContext } from '../../platform/context';
-import { GuardedClock } from '../../platform/guardedClock';
+import type { GuardedClock } from '../../platform/guardedClock';
 import type { AuctionQueryContext } from '../context';
 import {
   listActiveAuctions,

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { Store } from '../../platform/database/store';
+import type { Store } from '../../platform/database/store';
 
 // Without vowels and look-alikes, a code spells no word and is easy to read out.
 const CODE_ALPHABET = '23456789BCDFGHJKMNPQRTVWXY';

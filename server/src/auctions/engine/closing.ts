@@ -1,5 +1,5 @@
 import { valueSatang } from '@kwian/core/rules/auctions/allocation';
-import { Book } from '@kwian/core/rules/auctions/book';
+import type { Book } from '@kwian/core/rules/auctions/book';
 import { bidId } from '@kwian/core/rules/auctions/ownBids';
 import { createOrders } from '../../orders/createOrders';
 import type { CommandContext } from '../../platform/context';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import { Store } from '../../platform/database/store';
+import type { Store } from '../../platform/database/store';
 import { isAmbiguousCommit } from '../../platform/http/asRefusal';
 
 const MAX_BATCH_DELAY_MS = 8;

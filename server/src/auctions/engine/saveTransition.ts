@@ -9,7 +9,7 @@ import type {
   ActiveAutoBid,
   LiveAuctionState,
 } from '@kwian/core/rules/auctions/engine/state';
-import { Store } from '../../platform/database/store';
+import type { Store } from '../../platform/database/store';
 import type { AuctionRow } from '../queries/reading';
 import { assignBidderCode } from './bidderCodes';
 import type { LoadedAuction } from './loadAuction';

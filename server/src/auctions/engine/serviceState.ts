@@ -1,6 +1,6 @@
 import { LONG_OUTAGE_MS } from '@kwian/core/rules/auctions/auctionTime';
 import type { WriteContext } from '../../platform/context';
-import { Store, type ReadStore } from '../../platform/database/store';
+import type { ReadStore, Store } from '../../platform/database/store';
 
 interface ServiceState {
   readonly heartbeatAt: number | null;

@@ -10,7 +10,7 @@ import {
   type DataChange,
 } from '@kwian/core/rules/common/dataChanges';
 import type { Logger } from 'pino';
-import { Store } from '../database/store';
+import type { Store } from '../database/store';
 import { KeyedThrottle } from './keyedThrottle';
 import { auctionRoom, audienceRoom, sessionRoom } from './rooms';
 import { SectionWriter } from './sectionWriter';

@@ -1,7 +1,7 @@
 import type { Area } from '@kwian/core/contract/common/route';
-import { Store } from '../database/store';
+import type { Store } from '../database/store';
 import { CHANGE_RULES, type ChangeRule } from './changeRules';
-import { Publisher } from './publisher';
+import type { Publisher } from './publisher';
 
 const OPERATIONS = [
   { name: 'INSERT', rowAlias: 'NEW' },

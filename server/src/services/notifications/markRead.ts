@@ -1,8 +1,8 @@
 import { commonRefusals } from '@kwian/core/contract/common/refusal';
-import type { CommandContext } from '../../platform/context';
+import type { WriteContext } from '../../platform/context';
 
 export function markRead(
-  { store, publisher }: CommandContext,
+  { store }: WriteContext,
   userId: string,
   notificationId: string,
 ): void {
@@ -14,10 +14,7 @@ export function markRead(
   if (!found) throw commonRefusals.not_found();
 }
 
-export function markAllRead(
-  { store, publisher }: CommandContext,
-  userId: string,
-): void {
+export function markAllRead({ store }: WriteContext, userId: string): void {
   store.run(
     'UPDATE notifications SET read = 1 WHERE user_id = ? AND read = 0',
     userId,

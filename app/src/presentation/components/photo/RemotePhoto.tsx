@@ -33,7 +33,7 @@ export const RemotePhoto = memo(function RemotePhoto({
   const { colors } = useTheme();
   const styles = useStyles();
   const localUri = useOutboxState(photos => photos[url]?.uri);
-  const { data: loadedUri, isFetching } = useQuery({
+  const { data: loadedUri, isFetching } = useQuery<string>({
     queryKey: ['photo', url, size],
     queryFn: ({ signal }) =>
       isPublic && size === 'thumbnail'

@@ -1,4 +1,4 @@
-import { Refusal } from '../../../contract/common/refusal';
+import type { Refusal } from '../../../contract/common/refusal';
 import { auctionRefusals } from '../../../contract/refusals/auctions';
 import { isFinished, statusDue } from '../auctionTime';
 import { endAutoBids, setAutoBid } from './autoBidCommands';

@@ -1,5 +1,5 @@
 import type { AutoBidEndCause } from '../../../contract/auctions/autoBids';
-import { Refusal } from '../../../contract/common/refusal';
+import type { Refusal } from '../../../contract/common/refusal';
 import { timingRefusal } from '../auctionTime';
 import { judgeAutoBid } from '../bidding';
 import type { CommandInputs, SetAutoBidCommand } from './commands';

@@ -1,4 +1,4 @@
-import { Refusal } from '../../../contract/common/refusal';
+import type { Refusal } from '../../../contract/common/refusal';
 import { auctionRefusals } from '../../../contract/refusals/auctions';
 import {
   getTimeLeftOnResume,

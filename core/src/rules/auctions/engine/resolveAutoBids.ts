@@ -1,6 +1,6 @@
 import { fillKg } from '../allocation';
 import { getEntryPrice } from '../bidding';
-import { Book } from '../book';
+import type { Book } from '../book';
 import type { CommandInputs } from './commands';
 import {
   getStandingBids,

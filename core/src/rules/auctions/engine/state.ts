@@ -10,7 +10,7 @@ import {
 } from '../allocation';
 import type { AuctionTiming } from '../auctionTime';
 import type { BiddingTerms } from '../bidding';
-import { Book } from '../book';
+import type { Book } from '../book';
 import { toPosition } from '../ownBids';
 
 export interface StandingBid extends RankedBid {
