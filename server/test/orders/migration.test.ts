@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { getDeliveryResult } from '@kwian/core/rules/orders/deliveryResult';
 import Database from 'better-sqlite3';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { deliveryRecord } from '../../src/members/cooperatives/deliveryRecord';
+import { getDeliveryRecord } from '../../src/members/cooperatives/deliveryRecord';
 import { findOrder } from '../../src/orders/orderRows';
 import { toOrderDetail } from '../../src/orders/queries/detail';
 import { migrate } from '../../src/platform/database/migrate';
@@ -109,5 +109,5 @@ it('values an undelivered order that the buyer won at nothing', () => {
 });
 
 it('recounts the on-time record', () => {
-  expect(deliveryRecord(context, 'coop')).toEqual({ onTime: 1, total: 5 });
+  expect(getDeliveryRecord(context, 'coop')).toEqual({ onTime: 1, total: 5 });
 });

@@ -121,7 +121,7 @@ describe('a decision on weights', () => {
     const order = await scene.decide(await disputeWeight(), {
       outcome: 'buyer',
       discardLoads: true,
-      remedy: extendBy(5),
+      remedy: buildExtension(5),
     });
     expect((await scene.addLoad(order, { netT: 30 })).deliveredT).toBe(30);
   });

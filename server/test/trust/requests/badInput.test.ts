@@ -26,7 +26,12 @@ afterEach(() =>
 );
 afterAll(() => market.stop());
 
-it.each(allRoutes)(
+// A changed profile returns the buyer to `pending`, and other examples need their bids.
+const routesWithProfileLast = allRoutes.toSorted(
+  (a, b) => Number(a.area === 'profile') - Number(b.area === 'profile'),
+);
+
+it.each(routesWithProfileLast)(
   '$method $path takes or clearly refuses anything',
   async route => {
     // A cooperative can keep only so many symbols and schedules.
@@ -56,6 +61,7 @@ it('still lists, exports and auctions all that it took', async () => {
         limit: 100,
         from: '2027-01-01',
         to: '2027-12-31',
+        lotNumbers: '101,102',
         cursor: '',
       };
       do query.cursor = (await user.call(route, { query })).nextCursor;
