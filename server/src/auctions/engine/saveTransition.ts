@@ -11,6 +11,7 @@ import type {
 } from '@kwian/core/rules/auctions/engine/state';
 import type { Store } from '../../platform/database/store';
 import type { AuctionRow } from '../queries/reading';
+import { applyTotals } from './applyTotals';
 import { assignBidderCode } from './bidderCodes';
 import type { LoadedAuction } from './loadAuction';
 
@@ -137,20 +138,9 @@ function saveEvent(
 function saveTotals(
   store: Store,
   row: AuctionRow,
-  { book, seq, bidCount }: LiveAuctionState,
+  state: LiveAuctionState,
 ): AuctionRow {
-  const { margin } = book;
-  // In V8, spreading an object that was itself made by a spread is three times slower.
-  const next: AuctionRow = Object.assign({}, row, {
-    seq,
-    bid_count: bidCount,
-    high_bid_thb: book.highBidTHB,
-    covered_kg: book.coveredKg,
-    proceeds_satang: book.proceedsSatang,
-    margin_price_thb: margin?.priceTHB ?? null,
-    margin_seq: margin?.seq ?? null,
-    margin_filled_kg: margin?.filledKg ?? null,
-  });
+  const next = applyTotals(row, state);
   store.run(
     `UPDATE auctions SET seq = ?, bid_count = ?, high_bid_thb = ?, covered_kg = ?, proceeds_satang = ?,
        margin_price_thb = ?, margin_seq = ?, margin_filled_kg = ? WHERE id = ?`,
