@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@kwian/core/limits';
 import type { Job } from '../platform/jobs/job';
+import { waitForPendingIo } from '../platform/timeSlices';
 import { deliverFollowerNotices } from '../services/notifications/followerNotices';
 import { pruneAttempts } from './attemptLog';
 import { pruneAutoBidRequests } from './autoBids';
@@ -27,6 +28,7 @@ async function advanceDueAuctions({ engine }: AuctionContext): Promise<void> {
     await Promise.all(
       auctionIds.splice(0, AUCTIONS_PER_COMMIT).map(advanceAuction),
     );
+    await waitForPendingIo();
   }
   const [firstError] = errors;
   if (!firstError) return;

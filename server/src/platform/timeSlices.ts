@@ -16,7 +16,7 @@ let budgetMs = MIN_SLICE_MS;
 let isRefilling = false;
 
 /** Node accepts one connection an iteration, so a single iteration between slices would starve them. */
-async function waitForPendingIo(): Promise<void> {
+export async function waitForPendingIo(): Promise<void> {
   const deadlineMs = performance.now() + MAX_IO_WAIT_MS;
   for (let previousMs = performance.now(); previousMs < deadlineMs;) {
     await setImmediate();

@@ -126,12 +126,12 @@ export function publishListing(context: PublishContext, row: AuctionRow): void {
 function publishQuote(
   context: PublishContext,
   row: AuctionRow,
-  tradersRoom: string,
+  marketRooms = [MARKET_ROOM],
 ): void {
   const buildPayload = (auctionIds: string[]): Quote[] =>
     auctionIds.map(id => toQuote(getCurrentRow(context, id)));
   for (const room of [
-    tradersRoom,
+    ...marketRooms,
     audienceRoom({ cooperativeId: row.cooperative_id }),
   ]) {
     context.publisher.publishLatest(
@@ -154,7 +154,7 @@ const toPriceUpdate = (row: AuctionRow): PriceUpdate => [
 ];
 
 function publishPrices(context: PublishContext, row: AuctionRow): void {
-  publishQuote(context, row, MARKET_ROOM);
+  publishQuote(context, row);
   context.publisher.publishLatest(
     COMPACT_MARKET_ROOM,
     'market:prices',
@@ -222,9 +222,9 @@ export function publishEvents(
 
   if (events.some(({ type }) => LISTING_EVENTS.has(type))) {
     publishListing(context, row);
-    publishQuote(context, row, MARKET_ROOM);
+    publishQuote(context, row);
   } else if (events.some(({ type }) => TIMING_EVENTS.has(type))) {
-    publishQuote(context, row, audienceRoom('traders'));
+    publishQuote(context, row, [MARKET_ROOM, COMPACT_MARKET_ROOM]);
   } else if (row.seq !== before.seq) {
     publishPrices(context, row);
   }
