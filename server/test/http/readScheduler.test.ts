@@ -15,14 +15,27 @@ test("an account's queue of reads does not hold up another account", async () =>
   expect(order).toEqual(['busy', 'other', 'busy', 'busy']);
 });
 
-test("after a slow read, its account's next one waits for a timer", async () => {
+const blockThread = () =>
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 10);
+
+test('a read that is queued behind a slow one waits for a timer', async () => {
   const scheduler = new ReadScheduler();
   const setTimer = vi.spyOn(globalThis, 'setTimeout');
-  await scheduler.schedule('busy', () =>
-    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 10),
-  );
+  const slowRead = scheduler.schedule('busy', blockThread);
+  const nextRead = scheduler.schedule('busy', () => 'answer');
+  await slowRead;
   const [, delayMs] = setTimer.mock.lastCall;
   expect(delayMs).toBeGreaterThanOrEqual(36);
+  await nextRead;
+});
+
+test('a slow read with none queued behind it starts no cooldown', async () => {
+  const setTimer = vi.spyOn(globalThis, 'setTimeout');
+  await new ReadScheduler().schedule('account', () => {
+    setTimer.mockClear();
+    blockThread();
+  });
+  expect(setTimer).not.toHaveBeenCalled();
 });
 
 test('a read that throws rejects, and the next one still runs', async () => {

@@ -3,7 +3,7 @@ import { runInTimeSlices } from '../timeSlices';
 
 const SLOW_READ_MS = 5;
 const MAX_COOLDOWN_MS = 500;
-/** After a slow read, its account waits this many times as long as it took. */
+/** After a slow read, those queued behind it wait this many times as long as it took. */
 const COOLDOWN_FACTOR = 4;
 /** Bounds the rate of a client that repeats refused reads. */
 const REFUSAL_COOLDOWN_MS = 2;
@@ -41,12 +41,8 @@ export class ReadScheduler {
   }
 
   private markReady(accountId: string): void {
-    if (this.queuesByAccount.get(accountId)?.length) {
-      this.readyAccountIds.push(accountId);
-      runInTimeSlices(this.serveNextAccount);
-    } else {
-      this.queuesByAccount.delete(accountId);
-    }
+    this.readyAccountIds.push(accountId);
+    runInTimeSlices(this.serveNextAccount);
   }
 
   private readonly serveNextAccount = (): boolean => {
@@ -56,7 +52,8 @@ export class ReadScheduler {
   };
 
   private async runNextRead(accountId: string): Promise<void> {
-    const queued = this.queuesByAccount.get(accountId)?.shift();
+    const queue = this.queuesByAccount.get(accountId) ?? [];
+    const queued = queue.shift();
     assert(queued, `Account ${accountId} is ready without a queued read`);
     const startMs = performance.now();
     let isRefused = false;
@@ -69,7 +66,8 @@ export class ReadScheduler {
       queued.reject(error);
     }
     const cooldownMs = getCooldownMs(performance.now() - startMs, isRefused);
-    if (cooldownMs === 0) this.markReady(accountId);
+    if (queue.length === 0) this.queuesByAccount.delete(accountId);
+    else if (cooldownMs === 0) this.markReady(accountId);
     else setTimeout(() => this.markReady(accountId), cooldownMs);
   }
 }
