@@ -9,7 +9,8 @@ export default defineConfig({
   outputDir: join(RUN_DIR, 'results'),
   globalSetup: './support/buildPreview.ts',
   fullyParallel: true,
-  workers: 2,
+  // One more than two cores, since stories spend much of their time waiting.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
