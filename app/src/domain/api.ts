@@ -4,6 +4,7 @@ import type {
   RouteInput,
   RouteOutput,
 } from '@kwian/core/contract/common/route';
+import { isTemporaryStatus } from '@kwian/core/rules/common/reconnection';
 import type { LocalPhoto } from './photos';
 
 export interface DownloadedFile {
@@ -59,7 +60,7 @@ export class Unreachable extends Error {}
 /** Whether the same request may well succeed a moment later. */
 export const isPassing = (error: unknown): boolean =>
   error instanceof Unreachable ||
-  (error instanceof Refused && (error.status >= 500 || error.status === 429));
+  (error instanceof Refused && isTemporaryStatus(error.status));
 
 export const isRefusedWith = (error: unknown, status: number): boolean =>
   error instanceof Refused && error.status === status;

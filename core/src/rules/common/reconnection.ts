@@ -17,3 +17,6 @@ export const getBackgroundRefetchDelayMs = (): number =>
 
 /** Between the attempts of a query that failed for a temporary cause. */
 export const QUERY_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+
+export const isTemporaryStatus = (status: number): boolean =>
+  status >= 500 || status === 429;
