@@ -5,6 +5,9 @@ import type { Observable } from './observable';
 /** The signed-in user's own keys on this phone. Signing out deletes them all. */
 export type UserStorage = Omit<KeyValueStorage, 'getAllKeys'>;
 
+/** The key of the server's answers. The others hold the user's own unsent work. */
+export const CACHE_STORAGE_KEY = 'cache';
+
 export type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; byServer: boolean }

@@ -9,16 +9,21 @@ import {
   tap,
 } from '../auctions/detailDriver';
 import { openLot } from '../auctions/lot';
+import { sampleSession } from '../support/fixtures';
 import { TestApp } from '../support/TestApp';
 
-it('warns of an unanswered bid until its outcome is known', async () => {
-  const bidding = await showAuction(openLot);
-  bidding.api.timeOut(auctionRoutes.bid);
+async function sendUnansweredBid() {
+  const app = await showAuction(openLot);
+  app.api.timeOut(auctionRoutes.bid);
   await tap(getBidButton());
   await tap(getConfirmButton());
   await screen.unmountAsync();
+  return app;
+}
 
-  const app = new TestApp({ device: bidding.device });
+it('warns of an unanswered bid until its outcome is known', async () => {
+  const { device } = await sendUnansweredBid();
+  const app = new TestApp({ device });
   await app.setOnline(false);
   await app.show(<SignOutRow />);
   await tap(screen.getByText('Sign out'));
@@ -28,4 +33,18 @@ it('warns of an unanswered bid until its outcome is known', async () => {
   await app.setOnline(true);
   expect(screen.getByText('Your bid was not placed')).toBeOnTheScreen();
   expect(screen.queryByText('Sign out anyway')).toBeNull();
+});
+
+it('resolves an unanswered bid after the server has ended the session', async () => {
+  const { api, device, services } = await sendUnansweredBid();
+  await services.session.expire(services.session.grant);
+  await services.session.open(Promise.resolve(sampleSession('buyer')));
+
+  const app = new TestApp({ device });
+  app.api.answer(auctionRoutes.resolveBid, { bid: null });
+  await app.show(<SignOutRow />);
+  const [{ idempotencyKey }] = api.callsTo(auctionRoutes.bid);
+  expect(app.api.callsTo(auctionRoutes.resolveBid)).toMatchObject([
+    { body: { idempotencyKey } },
+  ]);
 });

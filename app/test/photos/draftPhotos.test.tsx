@@ -8,12 +8,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { z } from 'zod';
 import { Refused, Unreachable } from '../../src/domain/api';
+import { CACHE_STORAGE_KEY } from '../../src/domain/session';
 import { Button } from '../../src/presentation/components/controls/Button';
 import { SubmitButton } from '../../src/presentation/components/form/SubmitButton';
 import { useFormDraft } from '../../src/presentation/components/form/useFormDraft';
 import { useSchemaForm } from '../../src/presentation/components/form/useSchemaForm';
 import { FormPhotoField } from '../../src/presentation/components/photo/PhotoField';
 import { deferred } from '../support/deferred';
+import { sampleSession } from '../support/fixtures';
 import { settle, TestApp } from '../support/TestApp';
 
 const evidenceSchema = z.object({ reason: z.string(), photoUrls });
@@ -297,5 +299,40 @@ describe('cleaning up', () => {
     await app.services.session.signOut();
     expect(await listFiles(app)).toEqual([]);
     expect(await thumbnailFolder.listIds()).toEqual([]);
+  });
+});
+
+describe('a session that the server ends', () => {
+  async function expireWithPhoto() {
+    const app = await showForm();
+    await press('Take photo');
+    screen.unmount();
+    const { session } = app.services;
+    await session.state
+      .getState()
+      .storage.setItem(CACHE_STORAGE_KEY, 'answers');
+    await session.expire(session.grant);
+    return app;
+  }
+
+  test('keeps the draft and its photo for the same user', async () => {
+    const app = await expireWithPhoto();
+    await app.services.session.open(Promise.resolve(sampleSession('buyer')));
+    await restartApp(app);
+    expect(countPhotos()).toBe(1);
+    expect(await listFiles(app)).toEqual(['photo-1']);
+  });
+
+  test('leaves neither once another user signs in', async () => {
+    const app = await expireWithPhoto();
+    await app.services.session.open(Promise.resolve(sampleSession('admin')));
+    await restartApp(app);
+    expect([...app.device.stored.values()].join()).not.toContain('photo-1');
+    expect(await listFiles(app)).toEqual([]);
+  });
+
+  test("deletes the server's saved answers at once", async () => {
+    const app = await expireWithPhoto();
+    expect([...app.device.stored.values()]).not.toContain('answers');
   });
 });

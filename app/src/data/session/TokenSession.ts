@@ -9,7 +9,11 @@ import type { Session, SessionState } from '../../domain/session';
 import { requestFor } from '../api/requestFor';
 import type { Transport } from '../api/transport';
 import { SessionVault } from './SessionVault';
-import { clearUserStorage, createUserStorage } from './userStorage';
+import {
+  clearUserCache,
+  clearUserStorage,
+  createUserStorage,
+} from './userStorage';
 
 /** Holds the tokens, in memory and in the vault only. Nothing but the server's 401 ends a session unasked. */
 export class TokenSession implements Session {
@@ -43,6 +47,9 @@ export class TokenSession implements Session {
 
   async open(request: Promise<Grant>): Promise<void> {
     const grant = await request;
+    await clearUserStorage(this.device.storage, grant.user.id).catch(
+      () => null,
+    );
     this.queueLogout();
     await this.keep(grant);
   }
@@ -51,7 +58,12 @@ export class TokenSession implements Session {
     if (!this.current) return;
     this.queueLogout();
     this.sendPendingLogouts();
-    await this.end({ byServer: false });
+    const { storage, photos } = this.device;
+    await Promise.allSettled([
+      this.end({ byServer: false }),
+      clearUserStorage(storage),
+      photos.draftFolder.clear(),
+    ]);
   }
 
   /** Nothing waits for these: leaving a phone must not depend on the signal. A failed one stays pending. */
@@ -75,8 +87,13 @@ export class TokenSession implements Session {
     return this.current?.user.id === refused.user.id ? this.current : null;
   }
 
-  async expire(dead: Grant): Promise<void> {
-    if (this.current === dead) await this.end({ byServer: true });
+  /** Keeps the user's drafts and unanswered bids, until they or another user sign in. */
+  async expire(refused: Grant): Promise<void> {
+    if (this.current !== refused) return;
+    await Promise.allSettled([
+      this.end({ byServer: true }),
+      clearUserCache(this.device.storage, refused.user.id),
+    ]);
   }
 
   private async refresh(old: Grant): Promise<void> {
@@ -128,14 +145,12 @@ export class TokenSession implements Session {
   }
 
   private async end(cause: { byServer: boolean }): Promise<void> {
-    const { storage, alerts, photos } = this.device;
+    const { alerts, photos } = this.device;
     this.current = null;
     this.state.setState({ status: 'signedOut', ...cause }, true);
     await Promise.allSettled([
       this.saveTokens(),
-      clearUserStorage(storage),
       alerts.clear(),
-      photos.draftFolder.clear(),
       photos.thumbnailFolder.clear(),
     ]);
   }

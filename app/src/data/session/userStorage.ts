@@ -1,7 +1,9 @@
 import type { KeyValueStorage } from '../../domain/device';
-import type { UserStorage } from '../../domain/session';
+import { CACHE_STORAGE_KEY, type UserStorage } from '../../domain/session';
 
 const PREFIX = 'user:';
+
+const getUserPrefix = (userId: string): string => `${PREFIX}${userId}:`;
 
 /** One user's keys. Once they have signed out, a write that was still on its way is dropped. */
 export function createUserStorage(
@@ -9,23 +11,33 @@ export function createUserStorage(
   userId: string,
   isSignedIn: () => boolean,
 ): UserStorage {
-  const own = (key: string): string => `${PREFIX}${userId}:${key}`;
+  const prefix = getUserPrefix(userId);
   return {
-    getItem: key => storage.getItem(own(key)),
-    removeItem: key => storage.removeItem(own(key)),
+    getItem: key => storage.getItem(prefix + key),
+    removeItem: key => storage.removeItem(prefix + key),
     async setItem(key, value) {
-      if (isSignedIn()) await storage.setItem(own(key), value);
+      if (isSignedIn()) await storage.setItem(prefix + key, value);
     },
   };
 }
 
 export async function clearUserStorage(
   storage: KeyValueStorage,
+  exceptUserId?: string,
 ): Promise<void> {
   const keys = await storage.getAllKeys();
   await Promise.all(
     keys
       .filter(key => key.startsWith(PREFIX))
+      .filter(
+        key => !exceptUserId || !key.startsWith(getUserPrefix(exceptUserId)),
+      )
       .map(key => storage.removeItem(key)),
   );
 }
+
+export const clearUserCache = (
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<void> =>
+  storage.removeItem(getUserPrefix(userId) + CACHE_STORAGE_KEY);

@@ -129,8 +129,10 @@ export class PhotoOutbox {
     try {
       const { uri } = await storeDraftPhoto(device.photos, id, saved);
       this.update(url, { uri, status: isOnServer ? 'uploaded' : 'waiting' });
-      const isSignedOut = session.state.getState().status !== 'signedIn';
-      if (isSignedOut || !this.state.getState()[url])
+      const sessionState = session.state.getState();
+      const hasSignedOut =
+        sessionState.status === 'signedOut' && !sessionState.byServer;
+      if (hasSignedOut || !this.state.getState()[url])
         await device.photos.draftFolder.remove(id);
     } catch (error) {
       this.update(url, { status: 'failed', error });

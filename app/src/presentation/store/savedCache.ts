@@ -5,7 +5,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import type { UserStorage } from '../../domain/session';
+import { CACHE_STORAGE_KEY, type UserStorage } from '../../domain/session';
 
 /** Raise this when an answer's shape changes, so that older copies are dropped. */
 const CACHE_VERSION = '2';
@@ -54,7 +54,7 @@ export const savedCacheOptions = (
 ): Omit<PersistQueryClientOptions, 'queryClient'> => ({
   persister: createAsyncStoragePersister({
     storage,
-    key: 'cache',
+    key: CACHE_STORAGE_KEY,
     serialize: serializeNewest,
   }),
   buster: CACHE_VERSION,

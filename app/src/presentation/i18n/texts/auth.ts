@@ -24,8 +24,8 @@ export const auth = {
     },
   },
   signedOut: {
-    en: 'You have been signed out: your session ended, or your account was closed.',
-    th: 'ออกจากระบบแล้ว เพราะการเข้าสู่ระบบหมดอายุหรือบัญชีถูกปิด',
+    en: 'You have been signed out: your session ended, or your account was closed. Sign in again to carry on where you left off.',
+    th: 'ออกจากระบบแล้ว เพราะการเข้าสู่ระบบหมดอายุหรือบัญชีถูกปิด เข้าสู่ระบบอีกครั้งเพื่อทำงานที่ค้างไว้ต่อ',
   },
   email: { en: 'E-mail', th: 'อีเมล' },
   password: { en: 'Password', th: 'รหัสผ่าน' },
