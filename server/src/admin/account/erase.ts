@@ -14,6 +14,7 @@ import type { WriteContext } from '../../platform/context';
 import { recordAdminAction } from '../../services/auditLog/auditLog';
 import { eraseUploads } from '../../services/uploads/erase';
 import { eraseDecisionReasons } from './decisionReasons';
+import { redactDisputeTexts } from './disputeTexts';
 import { eraseReasonsNaming } from './lotReasons';
 import { findRequest } from './requests';
 import { sweepErasedData } from './sweep';
@@ -48,6 +49,7 @@ export function completeDeletion(
     if (findProfileRow(context, userId)) {
       eraseReasonsNaming(context, userId);
       eraseDecisionReasons(context, userId);
+      redactDisputeTexts(context, userId);
     }
     eraseBiddingData(context, userId);
     eraseProfile(context, userId);

@@ -35,3 +35,19 @@ export function createNameMatcher(
     );
   };
 }
+
+/** Returns a function that replaces those names in a text, however they are spaced or punctuated. */
+export function createNameRedactor(
+  context: QueryContext,
+  buyerId: string,
+): (text: string) => string {
+  // A key has only letters, marks and digits, so it needs no escaping.
+  const patterns = listApprovedNameKeys(context, buyerId).map(
+    key => new RegExp([...key].join('[^\\p{L}\\p{M}\\p{N}]*'), 'giu'),
+  );
+  return text =>
+    patterns.reduce(
+      (redacted, pattern) => redacted.replace(pattern, '[…]'),
+      text,
+    );
+}
