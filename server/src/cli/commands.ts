@@ -7,7 +7,7 @@ import { openApiDocument } from '../platform/system/openApi';
 import { runCreate, runEraseStaff, runRemove, runResetCode } from './accounts';
 import { backUpContinuously, backUpOnce } from './backup/continuousBackup';
 import { backUpToFolder } from './backup/folderBackup';
-import { restoreMarket } from './backup/restore';
+import { dryRunRestore, restoreMarket } from './backup/restore';
 import { withMarket, type CliContext } from './openMarket';
 import { verifyMarket } from './verify';
 
@@ -15,12 +15,14 @@ const OPTIONS = {
   once: { type: 'boolean' },
   snapshot: { type: 'string' },
   'allow-missing-photos': { type: 'boolean' },
+  'dry-run': { type: 'boolean' },
 } as const;
 
 interface Options {
   readonly once?: boolean;
   readonly snapshot?: string;
   readonly 'allow-missing-photos'?: boolean;
+  readonly 'dry-run'?: boolean;
 }
 
 /** What a command prints. */
@@ -47,6 +49,19 @@ function runRate(context: CliContext, argument: string): string {
   const { thbPerUsd } = parseOrRefuse(rateInputSchema, { thbPerUsd: argument });
   setRate(context, 'command_line', thbPerUsd);
   return `One US dollar is now ${thbPerUsd} baht.`;
+}
+
+function runRestore(
+  settings: Settings,
+  folder: string,
+  options: Options,
+): Output {
+  const restore = options['dry-run'] ? dryRunRestore : restoreMarket;
+  return restore(settings, {
+    folder,
+    snapshotId: options.snapshot,
+    allowsMissingPhotos: options['allow-missing-photos'],
+  });
 }
 
 const COMMANDS: Command[] = [
@@ -89,23 +104,15 @@ const COMMANDS: Command[] = [
   },
   {
     usage: 'restore',
-    options: ['snapshot', 'allow-missing-photos'],
+    options: ['snapshot', 'allow-missing-photos', 'dry-run'],
     summary: 'Fill an empty DATA_DIR from RESTIC_REPOSITORY',
-    run: (settings, _argument, options) =>
-      restoreMarket(settings, {
-        snapshotId: options.snapshot,
-        allowsMissingPhotos: options['allow-missing-photos'],
-      }),
+    run: runRestore,
   },
   {
     usage: 'restore FOLDER',
-    options: ['allow-missing-photos'],
+    options: ['allow-missing-photos', 'dry-run'],
     summary: 'Fill an empty DATA_DIR from a folder',
-    run: (settings, folder, options) =>
-      restoreMarket(settings, {
-        folder,
-        allowsMissingPhotos: options['allow-missing-photos'],
-      }),
+    run: runRestore,
   },
   {
     usage: 'verify',

@@ -165,3 +165,23 @@ describe('a folder of release 1.0.0', () => {
     expect(readFileSync(databasePath(folder)).equals(bytes)).toBe(true);
   });
 });
+
+describe('a dry run beside the running market', () => {
+  it('checks the backup and leaves no copy', async () => {
+    await market.photo(await market.buyer());
+    const folder = await makeBackup();
+    const expectedNames = readdirSync(market.dataDir);
+    expect(await runAdminCommand('restore', folder, '--dry-run')).toMatch(
+      /^Nothing was changed.*Photos: 2\.$/,
+    );
+    expect(readdirSync(market.dataDir)).toEqual(expectedNames);
+  });
+
+  it('fails for a damaged backup', async () => {
+    const folder = await makeBackup();
+    writeFileSync(databasePath(folder), 'not a database');
+    await expect(
+      runAdminCommand('restore', folder, '--dry-run'),
+    ).rejects.toThrow('is damaged');
+  });
+});

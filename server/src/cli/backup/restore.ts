@@ -62,7 +62,18 @@ function markRestored(context: WriteContext, backupName: string): number {
   return takenAt;
 }
 
-/** Checks and migrates the fetched database, and copies its photos. Returns what to print. */
+async function fetchBackup(
+  { folder, snapshotId }: RestoreOptions,
+  workDir: string,
+): Promise<FetchedBackup> {
+  rmSync(workDir, { recursive: true, force: true });
+  makePrivateDir(workDir);
+  return folder
+    ? fetchFromFolder(folder, workDir)
+    : fetchFromRepository(snapshotId, workDir);
+}
+
+/** Checks and migrates the fetched database, and copies its photos. Returns a description of them. */
 function prepareBackup(
   backup: FetchedBackup,
   dataDir: string,
@@ -82,7 +93,7 @@ function prepareBackup(
     const takenAt = markRestored({ store, clock: systemClock }, backup.name);
     // Only the main file is moved, and `close` does not report a checkpoint that fails.
     store.db.pragma('wal_checkpoint(TRUNCATE)');
-    return `Restored ${backup.name} of ${bangkokStamp(takenAt)} (Bangkok) to ${dataDir}. Photos: ${photoCount}.${describeMissingPhotos(missingCount)}`;
+    return `${backup.name} of ${bangkokStamp(takenAt)} (Bangkok). Photos: ${photoCount}.${describeMissingPhotos(missingCount)}`;
   } finally {
     store.db.close();
   }
@@ -112,22 +123,37 @@ export async function restoreMarket(
         `${DATA_DIR} already holds a market. Move the folder aside, then restore.`,
       );
     }
-    rmSync(workDir, { recursive: true, force: true });
-    makePrivateDir(workDir);
-    const backup = options.folder
-      ? fetchFromFolder(options.folder, workDir)
-      : await fetchFromRepository(options.snapshotId, workDir);
-    const summary = prepareBackup(backup, DATA_DIR, options);
+    const backup = await fetchBackup(options, workDir);
+    const description = prepareBackup(backup, DATA_DIR, options);
     installBackup(backup, DATA_DIR);
     const hasKey =
       SIGNING_KEY !== undefined || existsSync(signingKeyPath(DATA_DIR));
     return [
-      summary,
+      `Restored ${DATA_DIR} from ${description}`,
       'Auctions that were live will be on hold until an admin resumes them.',
       ...(hasKey ? [] : [NO_KEY_ADVICE]),
     ].join('\n');
   } finally {
     rmSync(workDir, { recursive: true, force: true });
     unlock();
+  }
+}
+
+/** Works beside the running market. It leaves no copy, whose backups would replace the market's. */
+export async function dryRunRestore(
+  { DATA_DIR }: Settings,
+  options: RestoreOptions,
+): Promise<string> {
+  const workDir = join(DATA_DIR, 'dry-run');
+  try {
+    const backup = await fetchBackup(options, workDir);
+    const description = prepareBackup(
+      backup,
+      join(workDir, 'restored'),
+      options,
+    );
+    return `Nothing was changed. A restore would use ${description}`;
+  } finally {
+    rmSync(workDir, { recursive: true, force: true });
   }
 }
