@@ -142,6 +142,41 @@ describe('a load', () => {
     expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
   });
 
+  describe('that a colleague has recorded meanwhile', () => {
+    async function typeRecordedLoad() {
+      const app = await openLoad();
+      await type('Weighed tonnes', '10.12');
+      const { loads } = createDeliveredOrder(10.12);
+      app.api.answer(orderRoutes.get, {
+        ...order,
+        loads: [{ ...loads[0], transportReference: '81-2345' }],
+      });
+      await app.emit('data:changed', { areas: ['orders'] });
+      return app;
+    }
+    const getSaveButton = () =>
+      screen.getByRole('button', { name: 'Save load' });
+
+    it.each(['', '๘๑ ๒๓๔๕'])('is held back with the plate %j', async plate => {
+      await typeRecordedLoad();
+      await type('Truck or weighbridge reference', plate);
+      expect(screen.getByText(/^Load 1 is already recorded/)).toBeTruthy();
+      expect(getSaveButton()).toBeDisabled();
+    });
+
+    it('is saved once the clerk says that it is another', async () => {
+      const app = await typeRecordedLoad();
+      await tap('This is another load', 'Save load');
+      expect(app.api.callsTo(orderRoutes.addLoad)).toHaveLength(1);
+    });
+
+    it('is not questioned with another plate', async () => {
+      await typeRecordedLoad();
+      await type('Truck or weighbridge reference', '70-1111');
+      expect(getSaveButton()).toBeEnabled();
+    });
+  });
+
   it('is resent with its key after a lost answer, though the order shows it by then', async () => {
     const app = await openLoad();
     app.api.timeOut(orderRoutes.addLoad);

@@ -1,9 +1,11 @@
 import type { SaleTerms } from '../../contract/auctions/saleTerms';
 import type { Refusal } from '../../contract/common/refusal';
+import type { Load, LoadInput } from '../../contract/orders/loads';
 import type { Order } from '../../contract/orders/orders';
 import { orderRefusals } from '../../contract/refusals/orders';
 import type { Definition } from '../../contract/symbols/definition';
 import { kgToTonnes, tonnesToKg } from '../common/money';
+import { searchKey } from '../common/typedInput';
 import { getPricedAtMoisture } from '../offers/saleTerms';
 
 const PARTS_PER_MILLION = 1_000_000;
@@ -96,3 +98,16 @@ export function getSellerWeighedT(
     ? kgToTonnes(countedKgs.reduce((sum, kg) => sum + kg))
     : null;
 }
+
+/** A recorded load of the same net weight, unless its plate or ticket shows it to be another truck. */
+export const findDuplicateLoad = (
+  loads: readonly Load[],
+  { netT, transportReference }: Pick<LoadInput, 'netT' | 'transportReference'>,
+): Load | undefined =>
+  loads.find(
+    load =>
+      load.netT === netT &&
+      (!load.transportReference ||
+        !transportReference ||
+        searchKey(load.transportReference) === searchKey(transportReference)),
+  );

@@ -50,6 +50,11 @@ export const orderDelivery = {
     correct: { en: 'Correct', th: 'แก้ไข' },
     correctTitle: { en: 'Correct a load', th: 'แก้ไขเที่ยวรถ' },
     save: { en: 'Save load', th: 'บันทึกเที่ยวนี้' },
+    isAnother: { en: 'This is another load', th: 'ยืนยันว่าเป็นคนละเที่ยว' },
+    sameWeight: {
+      en: 'Load {{number}} is already recorded with this weight.',
+      th: 'เที่ยวที่ {{number}} บันทึกน้ำหนักเท่านี้ไว้แล้ว',
+    },
     remove: { en: 'Remove this load', th: 'ลบเที่ยวนี้' },
     removeQuestion: { en: 'Remove this load?', th: 'ลบเที่ยวนี้ใช่ไหม' },
     removeMessage: {

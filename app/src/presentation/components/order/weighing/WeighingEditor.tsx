@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../hooks/connection/useOnline';
 import { ConfirmButton } from '../../form/ConfirmButton';
-import { SubmitButton } from '../../form/SubmitButton';
 import { ScreenBody, ScreenFooter } from '../../layout/Screen';
 import { toLoadInput, type WeighingForm } from './useWeighingForm';
 import { WeighingMerger } from './WeighingMerger';
+import { WeighingSubmitButton } from './WeighingSubmitButton';
 
 interface WeighingEditorProps {
   /** The cooperative's load, or the buyer's reading of it. */
@@ -45,8 +45,8 @@ export function WeighingEditor({
         )}
       </ScreenBody>
       <ScreenFooter>
-        <SubmitButton
-          control={form.control}
+        <WeighingSubmitButton
+          form={form}
           label={t(`orders.delivery.${kind}.save`)}
           disabled={!online}
           onPress={form.submit(values =>

@@ -25,6 +25,7 @@ export interface WeighingForm extends SchemaForm<
 > {
   /** As the form opened. A load whose answer was lost must not count against its own resending. */
   options: Options;
+  currentLoads: readonly Load[];
   schema: z.ZodType<DeliveryInput, WeighingValues>;
   discardDraft: () => void;
   isClosed: boolean;
@@ -69,5 +70,13 @@ export function useWeighingForm(currentOptions: Options): WeighingForm {
     setClosed(true);
   }
 
-  return { ...form, options, schema, discardDraft, isClosed, close };
+  return {
+    ...form,
+    options,
+    currentLoads: currentOptions.order.loads,
+    schema,
+    discardDraft,
+    isClosed,
+    close,
+  };
 }

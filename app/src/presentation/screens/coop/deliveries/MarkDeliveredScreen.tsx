@@ -3,10 +3,10 @@ import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../../../components/form/SubmitButton';
 import { ScreenBody, ScreenFooter } from '../../../components/layout/Screen';
 import { OrderScreen } from '../../../components/order/OrderScreen';
 import { useWeighingForm } from '../../../components/order/weighing/useWeighingForm';
+import { WeighingSubmitButton } from '../../../components/order/weighing/WeighingSubmitButton';
 import { DeliverySheet } from './components/DeliverySheet';
 import { LoadFields } from './components/LoadFields';
 
@@ -39,8 +39,8 @@ function DeliveryForm({ order }: { order: OrderDetail }): ReactElement {
         />
       </ScreenBody>
       <ScreenFooter>
-        <SubmitButton
-          control={form.control}
+        <WeighingSubmitButton
+          form={form}
           label={t('orders.delivery.send')}
           onPress={form.submit(delivery => setChecked(delivery))}
         />
