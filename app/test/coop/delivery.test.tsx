@@ -97,6 +97,18 @@ describe('a load', () => {
     ]);
   });
 
+  it('starts with gross and tare if the last one was entered so', async () => {
+    const { device } = await openLoad();
+    await tap('Gross and tare');
+    await type('Gross weight', '28560');
+    await type('Tare weight', '18440');
+    await tap('Save load');
+    screen.unmount();
+
+    await openLoad(device);
+    expect(screen.getByLabelText('Gross weight')).toHaveDisplayValue('');
+  });
+
   it('is refused with gross and tare swapped', async () => {
     await openLoad();
     await tap('Gross and tare');

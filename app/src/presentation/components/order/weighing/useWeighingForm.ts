@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { useFormDraft } from '../../form/useFormDraft';
 import { useSchemaForm, type SchemaForm } from '../../form/useSchemaForm';
+import { useWeightEntry } from './useWeightEntry';
 import {
   createWeighingSchema,
   type WeighingRules,
@@ -56,7 +57,11 @@ export function useWeighingForm(currentOptions: Options): WeighingForm {
   const navigation = useNavigation();
   const [options] = useState(currentOptions);
   const [schema] = useState(() => createWeighingSchema(options));
-  const form = useSchemaForm(schema, toWeighingValues(options.saved));
+  const { initialEntry, rememberEntry } = useWeightEntry(options.draftKey);
+  const form = useSchemaForm(schema, {
+    ...toWeighingValues(options.saved),
+    entry: options.saved ? 'net' : initialEntry,
+  });
   const discardDraft = useFormDraft(options.draftKey, form);
 
   // Leaving waits one render, in which the form's DiscardGuard unmounts.
@@ -66,6 +71,7 @@ export function useWeighingForm(currentOptions: Options): WeighingForm {
   }, [isClosed, navigation]);
 
   function close(): void {
+    if (!options.saved) rememberEntry(form.getValues('entry'));
     discardDraft();
     setClosed(true);
   }
