@@ -117,3 +117,14 @@ it("does not promise the scale's tonnes where moisture is deducted", async () =>
   await openOrder({ ...sampleOrder, moistureDeductionKgPerT: 15 });
   expect(screen.getByText('Less the moisture deduction')).toBeTruthy();
 });
+
+it('leads with the price per kilogram for rubber', async () => {
+  await openOrder({
+    ...sampleOrder,
+    symbol: { ...sampleOrder.symbol, commodity: 'rubber' },
+    priceTHB: 78_550,
+  });
+  const [first, second] = screen.getAllByText(/^฿78/);
+  expect(first).toHaveTextContent('฿78.55/kg');
+  expect(second).toHaveTextContent('฿78,550/t');
+});

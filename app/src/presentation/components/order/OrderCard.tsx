@@ -8,9 +8,9 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
 import { useUser } from '../../hooks/session/useUser';
 import { useFormat } from '../../i18n/useFormat';
-import { useLotFormat } from '../../i18n/useLotFormat';
 import { AppText } from '../display/AppText';
 import { CommodityIcon } from '../display/CommodityIcon';
 import { Card } from '../layout/Card';
@@ -51,7 +51,7 @@ export const OrderCard = memo(function OrderCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const lot = useLotFormat(order.symbol);
+  const lot = useQuoteFormat(order.symbol);
   const { role } = useUser();
   const otherParties = useOtherParties(order);
   const outcome = formatOrderOutcome(order, format.language);

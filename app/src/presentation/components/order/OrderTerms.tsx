@@ -1,9 +1,8 @@
 import type { OrderDetail } from '@kwian/core/contract/orders/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useQuoteFormat } from '../../hooks/auctions/useQuoteFormat';
 import { useFormat } from '../../i18n/useFormat';
-import { useLotFormat } from '../../i18n/useLotFormat';
-import { PriceRow } from '../auction/PriceRow';
 import { AppText } from '../display/AppText';
 import { DetailRow } from '../display/DetailRow';
 import { Card } from '../layout/Card';
@@ -15,7 +14,7 @@ import { ValueRows } from './ValueRows';
 export function OrderTerms({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const lot = useLotFormat(order.symbol);
+  const lot = useQuoteFormat(order.symbol);
   return (
     <Card>
       <SymbolHeading symbol={order.symbol} />
@@ -29,10 +28,10 @@ export function OrderTerms({ order }: { order: OrderDetail }): ReactElement {
             : undefined
         }
       />
-      <PriceRow
+      <DetailRow
         label={t('orders.price')}
-        symbol={order.symbol}
-        priceTHB={order.priceTHB}
+        value={lot.price(order.priceTHB)}
+        hint={lot.otherPrice(order.priceTHB)}
       />
       <DetailRow
         label={t('orders.deadline')}
