@@ -223,3 +223,20 @@ test("an admin's form gives way to a colleague's decision", async ({
     admin.page.getByText('Decided for the buyer').filter({ visible: true }),
   ).toBeVisible();
 });
+
+test('a form scrolls to a choice that was left out', async ({
+  market,
+  openPhone,
+}) => {
+  await (await OrderScene.in(market)).orderIn('disputed');
+  const admin = new OrdersDriver(await openPhone({ user: market.admin }));
+  await admin.page.getByRole('button', { name: 'Disputes' }).click();
+  await admin.cards.click();
+  await admin.button('Decide').click();
+  await admin.page.getByRole('textbox').fill('The lab confirms it');
+  await expect(admin.page.getByRole('radio').first()).not.toBeInViewport();
+
+  await admin.button('Send decision').click();
+
+  await expect(admin.page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});

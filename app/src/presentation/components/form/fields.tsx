@@ -15,6 +15,7 @@ import {
 } from '../inputs/ChoiceField';
 import { TextField, type TextFieldProps } from '../inputs/TextField';
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
+import { FocusTarget } from './FocusTarget';
 
 /** A control's props, with its value and error taken from a form. */
 export type Bound<Props, Values extends FieldValues, Output> = Omit<
@@ -59,16 +60,21 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<ChoiceFieldProps<OptionValue>, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <ChoiceField
-      {...props}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={value =>
-        field.onChange(props.optional && value === field.value ? null : value)
-      }
-    />
+    <FocusTarget ref={ref}>
+      <ChoiceField
+        {...props}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={value =>
+          field.onChange(props.optional && value === field.value ? null : value)
+        }
+      />
+    </FocusTarget>
   );
 }
 
@@ -77,14 +83,19 @@ export function FormMultiChoiceField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<MultiChoiceFieldProps<OptionValue>, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <MultiChoiceField
-      {...props}
-      values={field.value ?? []}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
-    />
+    <FocusTarget ref={ref}>
+      <MultiChoiceField
+        {...props}
+        values={field.value ?? []}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+    </FocusTarget>
   );
 }
 
@@ -93,14 +104,19 @@ export function FormCheckbox<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<CheckboxProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Checkbox
-      {...props}
-      checked={field.value === true}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
-    />
+    <FocusTarget ref={ref}>
+      <Checkbox
+        {...props}
+        checked={field.value === true}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+    </FocusTarget>
   );
 }
 
@@ -109,13 +125,18 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<DateTimeFieldProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <DateTimeField
-      {...props}
-      value={field.value ?? ''}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
-    />
+    <FocusTarget ref={ref}>
+      <DateTimeField
+        {...props}
+        value={field.value ?? ''}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+    </FocusTarget>
   );
 }

@@ -1,20 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
+import { FocusScrollView, type FocusScrollViewProps } from './FocusScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-interface ScreenBodyProps extends ScrollViewProps {
+interface ScreenBodyProps extends FocusScrollViewProps {
   /** Puts the gutter around the children and a gap between them. */
   padded?: boolean;
-  ref?: Ref<ScrollView>;
 }
 
 /** The scrolling part of a screen, for a `scroll={false}` screen that loads it first. */
@@ -24,7 +19,7 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FocusScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.body}

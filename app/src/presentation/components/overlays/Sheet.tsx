@@ -4,7 +4,6 @@ import {
   useEffect,
   useRef,
   useState,
-  type ComponentRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -14,14 +13,15 @@ import {
   Easing,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText, MAX_FIXED_FONT_SCALE } from '../display/AppText';
+import { FocusScrollView } from '../layout/FocusScrollView';
 import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 import { ScreenModal } from './ScreenModal';
 
@@ -85,7 +85,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useRise();
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <>
       <KeyboardSafeView>
@@ -120,7 +120,7 @@ export function SheetPanel({
               onPress={onClose}
             />
           </View>
-          <ScrollView
+          <FocusScrollView
             ref={scrollRef}
             onContentSizeChange={() => {
               if (scrollsToEnd) scrollRef.current?.scrollToEnd();
@@ -134,7 +134,7 @@ export function SheetPanel({
             ]}
           >
             {children}
-          </ScrollView>
+          </FocusScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardSafeView>

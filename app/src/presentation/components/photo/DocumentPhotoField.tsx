@@ -4,6 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../controls/Button';
 import type { Bound } from '../form/fields';
+import { FocusTarget } from '../form/FocusTarget';
 import { FieldError } from '../inputs/Field';
 import { Stack } from '../layout/Stack';
 import { DocumentPhoto } from './DocumentPhoto';
@@ -19,7 +20,10 @@ export function DocumentPhotoField<Values extends FieldValues, Output>({
   label,
 }: Bound<{ label: string }, Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isRetaking, setRetaking] = useState(false);
   const [previousUrl, setPreviousUrl] = useState('');
   const url: string = field.value;
@@ -36,21 +40,23 @@ export function DocumentPhotoField<Values extends FieldValues, Output>({
   });
 
   return (
-    <Stack gap="sm" role="group" aria-label={label}>
-      {url !== '' && <DocumentPhoto url={url} label={label} />}
-      <PhotoErrorNotice picker={picker} />
-      {url === '' || isRetaking ? (
-        <PhotoSources picker={picker} />
-      ) : (
-        <Button
-          small
-          variant="secondary"
-          icon={RefreshCw}
-          label={t('photo.retake')}
-          onPress={() => setRetaking(true)}
-        />
-      )}
-      <FieldError message={fieldState.error?.message} />
-    </Stack>
+    <FocusTarget ref={ref}>
+      <Stack gap="sm" role="group" aria-label={label}>
+        {url !== '' && <DocumentPhoto url={url} label={label} />}
+        <PhotoErrorNotice picker={picker} />
+        {url === '' || isRetaking ? (
+          <PhotoSources picker={picker} />
+        ) : (
+          <Button
+            small
+            variant="secondary"
+            icon={RefreshCw}
+            label={t('photo.retake')}
+            onPress={() => setRetaking(true)}
+          />
+        )}
+        <FieldError message={fieldState.error?.message} />
+      </Stack>
+    </FocusTarget>
   );
 }

@@ -2,6 +2,7 @@ import { MAX_PHOTOS } from '@kwian/core/limits';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { Bound } from '../form/fields';
+import { FocusTarget } from '../form/FocusTarget';
 import { Field, type FieldProps } from '../inputs/Field';
 import { Stack } from '../layout/Stack';
 import { PhotoErrorNotice } from './PhotoErrorNotice';
@@ -15,7 +16,10 @@ export function FormPhotoField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<FieldProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const urls: readonly string[] = field.value ?? [];
   const removePhotos = (removedUrls: readonly string[]): void =>
     field.onChange(urls.filter(url => !removedUrls.includes(url)));
@@ -26,12 +30,14 @@ export function FormPhotoField<Values extends FieldValues, Output>({
     onRemove: removePhotos,
   });
   return (
-    <Field {...props} error={fieldState.error?.message}>
-      <Stack gap="sm" role="group" aria-label={props.label}>
-        <PhotoGrid urls={urls} onRemove={url => removePhotos([url])} />
-        <PhotoErrorNotice picker={picker} />
-        <PhotoSources picker={picker} />
-      </Stack>
-    </Field>
+    <FocusTarget ref={ref}>
+      <Field {...props} error={fieldState.error?.message}>
+        <Stack gap="sm" role="group" aria-label={props.label}>
+          <PhotoGrid urls={urls} onRemove={url => removePhotos([url])} />
+          <PhotoErrorNotice picker={picker} />
+          <PhotoSources picker={picker} />
+        </Stack>
+      </Field>
+    </FocusTarget>
   );
 }

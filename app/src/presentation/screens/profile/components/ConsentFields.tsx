@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LegalRows } from '../../../components/account/LegalRows';
 import { Checkbox } from '../../../components/controls/Checkbox';
+import { FocusTarget } from '../../../components/form/FocusTarget';
 import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { Stack } from '../../../components/layout/Stack';
@@ -11,7 +12,10 @@ import type { ProfileFieldsProps } from '../formValues';
 
 export function ConsentFields({ control }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const accepts = useController({ control, name: 'acceptsTerms' });
+  const {
+    field: { ref, ...accepts },
+    fieldState,
+  } = useController({ control, name: 'acceptsTerms' });
   const version = useController({ control, name: 'termsVersion' });
   return (
     <Card>
@@ -19,16 +23,18 @@ export function ConsentFields({ control }: ProfileFieldsProps): ReactElement {
         <LegalRows flush />
       </Stack>
       <Divider />
-      <Checkbox
-        checked={accepts.field.value && version.field.value === TERMS_VERSION}
-        error={accepts.fieldState.error?.message}
-        onChange={checked => {
-          version.field.onChange(TERMS_VERSION);
-          accepts.field.onChange(checked);
-        }}
-        label={t('profile.form.accept')}
-        hint={t('profile.form.acceptHint')}
-      />
+      <FocusTarget ref={ref}>
+        <Checkbox
+          checked={accepts.value && version.field.value === TERMS_VERSION}
+          error={fieldState.error?.message}
+          onChange={checked => {
+            version.field.onChange(TERMS_VERSION);
+            accepts.onChange(checked);
+          }}
+          label={t('profile.form.accept')}
+          hint={t('profile.form.acceptHint')}
+        />
+      </FocusTarget>
     </Card>
   );
 }

@@ -1,13 +1,7 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { ScreenBody, ScreenFooter } from '../../../components/layout/Screen';
@@ -24,31 +18,26 @@ const GROUPS = [
   {
     title: 'profile.form.business',
     Fields: BusinessFields,
-    isTyped: true,
     names: ['companyName', 'taxId', 'branchNumber'],
   },
   {
     title: 'profile.form.contact',
     Fields: ContactFields,
-    isTyped: true,
     names: ['contactName', 'phone', 'address', 'lat', 'lng'],
   },
   {
     title: 'profile.paper.id',
     Fields: IdFields,
-    isTyped: false,
     names: ['idDocUrl'],
   },
   {
     title: 'profile.form.documents',
     Fields: DocumentFields,
-    isTyped: false,
     names: ['documents'],
   },
   {
     title: 'profile.legal.terms',
     Fields: ConsentFields,
-    isTyped: false,
     names: ['acceptsTerms'],
   },
 ] as const;
@@ -70,36 +59,22 @@ export function ProfileForm({
   const { t } = useTranslation();
   const styles = useStyles();
   const online = useOnline();
-  const { errors, submitCount } = useFormState({ control });
+  const { errors } = useFormState({ control });
   const faulty = GROUPS.find(({ names }) => names.some(name => errors[name]));
-
-  // A faulty text field takes the focus and so comes into view. A photo or a checkbox does not.
-  const body = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const firstFaulty = useRef<View>(null);
-  const revealFirstFault = useEffectEvent(() => {
-    if (faulty?.isTyped || !content.current) return;
-    firstFaulty.current?.measureLayout(content.current, (_x, y) =>
-      body.current?.scrollTo({ y }),
-    );
-  });
-  useEffect(() => revealFirstFault(), [submitCount]);
 
   return (
     <>
-      <ScreenBody ref={body}>
-        <View ref={content} style={styles.content}>
-          {intro}
-          {GROUPS.map(group => (
-            <View
-              key={group.title}
-              ref={group === faulty ? firstFaulty : null}
-              style={styles.group}
-            >
-              <group.Fields control={control} />
-            </View>
-          ))}
-        </View>
+      <ScreenBody>
+        {intro}
+        {GROUPS.map(group => (
+          <View
+            key={group.title}
+
+            style={styles.group}
+          >
+            <group.Fields control={control} />
+          </View>
+        ))}
       </ScreenBody>
       <ScreenFooter>
         {faulty && (
@@ -121,6 +96,5 @@ export function ProfileForm({
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  content: { gap: space.field },
   group: { paddingBottom: space.sm },
 }));
