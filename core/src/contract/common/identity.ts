@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { THAI_NUMBER_WORDS } from '../../rules/common/thaiNumberWords';
 import { plainDigits, searchKey } from '../../rules/common/typedInput';
 import { hasValidCheckDigit } from '../../rules/members/taxId';
 import { REQUIRED, saying } from './issues';
@@ -55,6 +56,8 @@ function readBranchDigits(typed: string): string {
   const [, before = '', digits, after = ''] =
     FIVE_DIGITS_IN_WORDS.exec(text) ?? [];
   if (digits && !HEAD_OFFICE.test(before + after)) return digits;
+  const speltNumber = THAI_NUMBER_WORDS.get(text.replace(/^สาขาที่/, ''));
+  if (speltNumber) return String(speltNumber);
   return NUMBERED_BRANCH.exec(text)?.[1] ?? typed;
 }
 

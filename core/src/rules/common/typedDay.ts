@@ -28,12 +28,15 @@ const getNames = (date: dayjs.Dayjs, formats: string[]): string[] =>
 
 const EPOCH = dayjs.utc(0);
 
+/** In speech a Thai month loses its last syllable: ธันวา for ธันวาคม. */
+const THAI_MONTH_ENDING = /(?:คม|ยน|พันธ์)$/;
+
 /** The English abbreviation of each month, by any of its names. */
 const MONTHS = new Map(
   Array.from({ length: 12 }, (_, index) => EPOCH.month(index)).flatMap(month =>
-    getNames(month, ['MMMM', 'MMM']).map(
-      name => [name, month.format('MMM')] as const,
-    ),
+    getNames(month, ['MMMM', 'MMM'])
+      .flatMap(name => [name, name.replace(THAI_MONTH_ENDING, '')])
+      .map(name => [name, month.format('MMM')] as const),
   ),
 )
   .set('sept', 'Sep')
