@@ -31,6 +31,7 @@ describe.each([
       ['ข้าวสารหอมมะลิ', ['RICE-HM-A']],
       ['ข้าวเจ้า', ['RICE-PADDY-WH', 'RICE-WH-B']],
       ['jasmine', HOM_MALI],
+      ['fragrant rice', HOM_MALI],
       ['sticky rice', GLUTINOUS],
       ['Thai Hom Mali', HOM_MALI],
       ['rubber sheets', [...SMOKED, 'RUB-USS']],

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { PROVINCE_NAMES } from './provinceNames';
-import { TRADE_NAMES } from './tradeNames';
+import { BROADER_NAMES, TRADE_NAMES } from './tradeNames';
 import { getPhrasesAt, splitWords } from './words';
 
 /** Maps each name, written without spaces, to the index term that its synonyms share. */
@@ -9,6 +9,16 @@ for (const [index, names] of [...TRADE_NAMES, ...PROVINCE_NAMES].entries()) {
   for (const name of names)
     SYNONYM_TERMS.set(splitWords(name).join(''), `#${index}`);
 }
+
+const findTerm = (name: string): string | undefined =>
+  SYNONYM_TERMS.get(splitWords(name).join(''));
+
+const BROADER_TERMS = new Map(
+  BROADER_NAMES.map(([name, broaderName]) => [
+    findTerm(name),
+    findTerm(broaderName),
+  ]),
+);
 
 /** Takes the longest name at each position, so that ขาวดอกมะลิ is Hom Mali and not white rice. */
 export function findSynonymTerms(words: string[]): string[] {
@@ -21,5 +31,5 @@ export function findSynonymTerms(words: string[]): string[] {
     if (term) terms.push(term);
     start += phrase?.length ?? 1;
   }
-  return terms;
+  return terms.flatMap(term => [term, BROADER_TERMS.get(term) ?? term]);
 }

@@ -51,3 +51,6 @@ export const TRADE_NAMES: readonly (readonly string[])[] = [
   ['4', 'สี่'],
   ['5', 'ห้า'],
 ];
+
+/** Goods that a broader name also finds, though their own name does not contain it. */
+export const BROADER_NAMES = [['Hom Mali', 'fragrant']] as const;
