@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { use } from 'react';
+import { useIsScreenVisible } from '../app/useIsScreenVisible';
 
 interface QueryVisibility {
   subscribed: boolean;
@@ -11,21 +12,11 @@ interface QueryVisibility {
  * screen returns. A background query, like any outside a screen, always stays current.
  */
 export function useQueryVisibility(isBackground = false): QueryVisibility {
-  const context = use(NavigationContext);
-  const navigation = isBackground ? undefined : context;
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        navigation?.addListener('focus', onChange),
-        navigation?.addListener('blur', onChange),
-      ];
-      return () => stops.forEach(stop => stop?.());
-    },
-    [navigation],
-  );
-  const subscribed = useSyncExternalStore(
-    subscribe,
-    () => navigation?.isFocused() ?? true,
-  );
-  return { subscribed, meta: { isBackground: !navigation } };
+  const isOutsideScreen = use(NavigationContext) === undefined;
+  const isScreenVisible = useIsScreenVisible();
+  const staysCurrent = isBackground || isOutsideScreen;
+  return {
+    subscribed: staysCurrent || isScreenVisible,
+    meta: { isBackground: staysCurrent },
+  };
 }

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import type { Observable } from '../../../domain/observable';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useObservable } from './useObservable';
 
 const appIsAwake: Observable<boolean> = {
@@ -12,5 +12,5 @@ const appIsAwake: Observable<boolean> = {
 /** False under another screen, and while the app sleeps: its socket may then die unnoticed. */
 export function useIsInFront(): boolean {
   const isAwake = useObservable(appIsAwake);
-  return useIsFocused() && isAwake;
+  return useIsScreenVisible() && isAwake;
 }
