@@ -32,6 +32,8 @@ export type SentBid = Attempt &
     hadNetwork?: boolean;
   };
 
+export type Answer = AttemptOutcome | Refused | null;
+
 interface StoredState {
   /** At most one for each auction, kept on the phone until the buyer has seen its outcome. */
   unacknowledgedBids: SentBid[];
@@ -120,30 +122,23 @@ export class SentBids {
   }
 
   /**
-   * Resolves to null if no answer came, or if nothing was sent because the auction's last request
-   * is unsettled. Whoever shows the buyer the outcome then calls `dismiss`.
+   * Sends nothing while the auction's last request is unsettled. `onAnswer` receives null if no
+   * answer came. It runs in the same tick as the change of state, so one render shows both.
+   * Whoever shows the buyer the outcome then calls `dismiss`.
    */
-  async send(attempt: Attempt): Promise<AttemptOutcome | Refused | null> {
-    if (this.hasUnsettled(attempt.auctionId)) return null;
+  async send(
+    attempt: Attempt,
+    onAnswer: (answer: Answer) => void,
+  ): Promise<void> {
+    if (this.hasUnsettled(attempt.auctionId)) return;
     await this.save({ ...attempt, status: 'sending' });
-    try {
-      const outcome = await sendAttempt(this.services.api, attempt);
-      this.settle(attempt, outcome);
-      return outcome;
-    } catch (error) {
-      if (isDefiniteRefusal(error)) {
-        const { code, message } = error.body;
-        this.settle(attempt, { isApplied: false, refusal: { code, message } });
-        return error;
-      }
-      void this.save({
-        ...attempt,
-        status: 'unknown',
-        hadNetwork: this.hasNetwork,
-      });
-      void this.resolveUnknown();
-      return null;
-    }
+    await sendAttempt(this.services.api, attempt).then(
+      outcome => {
+        this.settle(attempt, outcome);
+        onAnswer(outcome);
+      },
+      (error: unknown) => onAnswer(this.recordFailure(attempt, error)),
+    );
   }
 
   hasUnsettled(auctionId: string): boolean {
@@ -188,6 +183,21 @@ export class SentBids {
 
   private get bids(): SentBid[] {
     return this.state.getState().unacknowledgedBids;
+  }
+
+  private recordFailure(attempt: Attempt, error: unknown): Refused | null {
+    if (isDefiniteRefusal(error)) {
+      const { code, message } = error.body;
+      this.settle(attempt, { isApplied: false, refusal: { code, message } });
+      return error;
+    }
+    void this.save({
+      ...attempt,
+      status: 'unknown',
+      hadNetwork: this.hasNetwork,
+    });
+    void this.resolveUnknown();
+    return null;
   }
 
   private async resolveUnknown(): Promise<void> {

@@ -7,7 +7,12 @@ import {
   suggestQuantity,
 } from '@kwian/core/rules/auctions/bidSuggestions';
 import type { BidTerms } from '@kwian/core/rules/auctions/priceWarning';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { Callout } from '../../../components/display/Callout';
@@ -55,6 +60,8 @@ export function BidBar({
   const sheet = useBidSheet(auction);
   const news = useBidNews(auction.id);
   const placed = useObservable(useSentBids().state).lastPlaced[auction.id];
+  // Mounting a new bid box is slow, so the sheet closes first.
+  const deferredPlacedId = useDeferredValue(placed?.id);
   // These two are requested here, so that the sheet opens complete.
   const thbPerUsd = useUsdRate();
   const totals = useApiQuery(bidRoutes.totals, {}).data;
@@ -111,12 +118,15 @@ export function BidBar({
     ) : (
       // The box starts afresh after each of its bids, and for each choice of what to raise.
       <BidBox
-        key={`${placed?.id} ${target.chosenId}`}
+        key={`${deferredPlacedId} ${target.chosenId}`}
         auction={auction}
         target={target}
         lastQtyT={lastQtyT}
         disabled={barrier !== undefined || isUnresolved}
-        isCatchingUp={placed !== undefined && !hasReached(auction, placed)}
+        isCatchingUp={
+          placed !== undefined &&
+          (placed.id !== deferredPlacedId || !hasReached(auction, placed))
+        }
         onReview={request => sheet.open({ kind: 'bid', request })}
         renderAutoBidButton={renderAutoBidButton}
       />

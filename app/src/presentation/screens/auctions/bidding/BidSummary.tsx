@@ -5,7 +5,7 @@ import {
   type Holding,
 } from '@kwian/core/rules/auctions/bidPreview';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/display/AppText';
 import { Callout } from '../../../components/display/Callout';
@@ -18,11 +18,15 @@ import { useFormat } from '../../../i18n/useFormat';
 import { HeadroomRow, LotName, TotalRow } from './CommitmentParts';
 import type { PanelProps } from './usePanelNotice';
 
-interface BidSummaryProps extends PanelProps {
+interface BidSummaryProps extends Pick<
+  PanelProps,
+  'auction' | 'totals' | 'thbPerUsd'
+> {
   request: BidRequest;
   preview: BidPreview;
   /** False while the bid cannot be placed, as after the close. */
   showsFill: boolean;
+  onLeave: () => void;
 }
 
 /** The buyer's whole position in the lot, before and after the bid. */
@@ -84,11 +88,13 @@ function PositionChange({
   );
 }
 
-/** What a bid commits its buyer to. */
-export function BidSummary(props: BidSummaryProps): ReactElement {
+/** What a bid commits its buyer to. Memoised, because the request waits for the render after Confirm. */
+export const BidSummary = memo(function BidSummary(
+  props: BidSummaryProps,
+): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { auction, request, preview, totals, thbPerUsd, sheet, showsFill } =
+  const { auction, request, preview, totals, thbPerUsd, showsFill, onLeave } =
     props;
   const lot = useQuoteFormat(auction.symbol);
   const { totalTHB, mostOwedTHB } = preview;
@@ -125,10 +131,10 @@ export function BidSummary(props: BidSummaryProps): ReactElement {
         />
       )}
       {showsFill && <HeadroomRow preview={preview} totals={totals} />}
-      <HaulageNotice auction={auction} onLeave={sheet.close} />
+      <HaulageNotice auction={auction} onLeave={onLeave} />
       <AppText variant="caption" color="muted">
         {t('bidding.confirm.binding')}
       </AppText>
     </Stack>
   );
-}
+});

@@ -5,7 +5,7 @@ import {
 } from '@kwian/core/rules/auctions/bidPreview';
 import { suggestBid } from '@kwian/core/rules/auctions/bidSuggestions';
 import type { PriceWarning } from '@kwian/core/rules/auctions/priceWarning';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import type { Action } from '../../../components/display/Callout';
@@ -27,7 +27,10 @@ export function ConfirmBidPanel({
   const { auction, sheet, heading } = panel;
   const lot = useQuoteFormat(auction.symbol);
   const [isRetyped, setRetyped] = useState(false);
-  const preview = previewBid(auction, request, lot.priceUnit);
+  const preview = useMemo(
+    () => previewBid(auction, request, lot.priceUnit),
+    [auction, request, lot.priceUnit],
+  );
   const changePrice = (priceTHB: number): void =>
     sheet.open({ kind: 'bid', request: { ...request, priceTHB } });
   const { notice, isBlocked } = usePanelNotice(panel, {
@@ -110,10 +113,13 @@ export function ConfirmBidPanel({
         />
       )}
       <BidSummary
-        {...panel}
+        auction={auction}
+        totals={panel.totals}
+        thbPerUsd={panel.thbPerUsd}
         request={request}
         preview={preview}
         showsFill={!isBlocked}
+        onLeave={sheet.close}
       />
     </SheetPanel>
   );

@@ -14,6 +14,7 @@ import { useServices } from '../../../hooks/app/useServices';
 import { useSentBids } from '../../../hooks/auctions/useSentBids';
 import { useDraft } from '../../../hooks/session/useDraft';
 import type { Attempt, BidCommand } from '../../../store/bidAttempts';
+import type { Answer } from '../../../store/SentBids';
 
 export type SheetContent =
   | { kind: 'bid'; request: BidRequest }
@@ -57,9 +58,22 @@ export function useBidSheet(auction: AuctionDetail): BidSheetControl {
     }, []),
   );
 
-  async function sendCommand(command: BidCommand): Promise<void> {
+  function showAnswer(attempt: Attempt, answer: Answer): void {
+    if ('request' in attempt) lastQuantity.saveDraft(attempt.request.qtyT);
+    if (answer === null || !isOnScreen.current) return setState(CLOSED);
+    sentBids.dismiss(attempt);
+    if (answer instanceof Refused)
+      return setState({ content: state.content, refusal: answer.body });
+    const { bid } = answer;
+    const isBeaten =
+      bid &&
+      attempt.kind === 'bid' &&
+      bid.filledT < previewBid(auction, attempt.request).winsT;
+    setState(isBeaten ? { beatenBid: bid } : CLOSED);
+  }
+
+  function sendCommand(command: BidCommand): void {
     if (sentBids.hasUnsettled(auction.id)) return;
-    const { content } = state;
     const attempt: Attempt = {
       ...command,
       auctionId: auction.id,
@@ -68,20 +82,8 @@ export function useBidSheet(auction: AuctionDetail): BidSheetControl {
       lot: toLotFacts(auction),
       sentAt: toIso(clock.now()),
     };
-    setState({ content, sendingKind: command.kind });
-    const answer = await sentBids.send(attempt);
-    if ('request' in command) lastQuantity.saveDraft(command.request.qtyT);
-    if (answer === null || !isOnScreen.current) return setState(CLOSED);
-
-    sentBids.dismiss(attempt);
-    if (answer instanceof Refused)
-      return setState({ content, refusal: answer.body });
-    const { bid } = answer;
-    const isBeaten =
-      bid &&
-      command.kind === 'bid' &&
-      bid.filledT < previewBid(auction, command.request).winsT;
-    setState(isBeaten ? { beatenBid: bid } : CLOSED);
+    setState({ content: state.content, sendingKind: command.kind });
+    void sentBids.send(attempt, answer => showAnswer(attempt, answer));
   }
 
   return {
@@ -91,7 +93,7 @@ export function useBidSheet(auction: AuctionDetail): BidSheetControl {
       Keyboard.dismiss();
       setState({ content });
     },
-    send: command => void sendCommand(command),
+    send: sendCommand,
     close: useCallback(() => setState(CLOSED), []),
   };
 }
