@@ -57,7 +57,8 @@ async function answerRequest(
 export function serveDocuments(definitions: Definitions): void {
   process.on('message', (request: DocumentRequest) => {
     void answerRequest(definitions, request).then(
-      reply => process.connected && process.send?.(reply),
+      // With a callback, a server that has exited meanwhile causes no uncaught error.
+      reply => process.send?.(reply, () => undefined),
     );
   });
 }
