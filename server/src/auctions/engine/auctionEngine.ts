@@ -7,10 +7,7 @@ import type {
   EngineEvent,
   Transition,
 } from '@kwian/core/rules/auctions/engine/events';
-import {
-  getStandingBids,
-  type LiveAuctionState,
-} from '@kwian/core/rules/auctions/engine/state';
+import type { LiveAuctionState } from '@kwian/core/rules/auctions/engine/state';
 import {
   getBiddingRights,
   type BiddingRights,
@@ -90,13 +87,7 @@ export class AuctionEngine {
 
   /** The live and announced auctions in which a buyer has a standing or an automatic bid. */
   listAuctionsOf(buyerId: string): LoadedAuction[] {
-    return this.cache
-      .list()
-      .filter(
-        ({ state }) =>
-          state.autoBids.has(buyerId) ||
-          getStandingBids(state, buyerId).length > 0,
-      );
+    return this.cache.listAuctionsOf(buyerId);
   }
 
   /** Runs `work` in the next shared transaction, and resolves after its commit. */
