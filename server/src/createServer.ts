@@ -59,6 +59,7 @@ export function createServer(parts: ServerParts): MarketServer {
     engine: new AuctionEngine(commandContext, clock),
     attemptLog: new AttemptLog(store),
   };
+  store.enableQueryCache();
   trackChanges(store, publisher);
 
   const admission = createAdmission(context);

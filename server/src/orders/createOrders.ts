@@ -82,7 +82,7 @@ function insertOrder(
   fill: Fill,
 ): void {
   const { seller } = sale;
-  const buyer = store.get<BuyerRow>(
+  const buyer = store.getCached<BuyerRow>(
     'SELECT company_name, tax_id, branch_number, address, lat, lng FROM buyer_profiles WHERE user_id = ?',
     fill.buyerId,
   );

@@ -9,7 +9,7 @@ interface LotRow {
 }
 
 export function getLot(context: QueryContext, auctionId: string): Lot {
-  const row = context.store.get<LotRow>(
+  const row = context.store.getCached<LotRow>(
     'SELECT * FROM lots WHERE auction_id = ?',
     auctionId,
   );

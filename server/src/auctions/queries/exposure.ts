@@ -25,7 +25,7 @@ const getUnfinishedOrdersSatang = (
   { store }: QueryContext,
   buyerId: string,
 ): number =>
-  store.get<{ total: number }>(
+  store.getCached<{ total: number }>(
     `SELECT total(total_satang) AS total FROM orders
      WHERE buyer_id = ? AND state IN ('awaiting_delivery', 'late', 'delivered', 'disputed')`,
     buyerId,
@@ -63,7 +63,7 @@ function getLimitTotals(
   buyerId: string,
 ): Pick<BidTotals, 'limitTHB' | 'headroomTHB'> {
   const limitSatang =
-    context.store.get<{ limit_satang: number | null }>(
+    context.store.getCached<{ limit_satang: number | null }>(
       'SELECT limit_satang FROM buyer_profiles WHERE user_id = ?',
       buyerId,
     )?.limit_satang ?? null;

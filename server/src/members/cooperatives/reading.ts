@@ -50,7 +50,7 @@ export function getCooperativeSummary(
   context: QueryContext,
   id: string,
 ): CooperativeSummary {
-  const summary = context.store.get<CooperativeSummary>(
+  const summary = context.store.getCached<CooperativeSummary>(
     'SELECT id, name, province, lat, lng FROM cooperatives WHERE id = ?',
     id,
   );

@@ -50,13 +50,12 @@ export function toStanding(row: StandingRow): Standing {
   };
 }
 
-/** Runs for every bid, so it reads one row by its key. */
 export function getBiddingRights(
   { store, clock }: QueryContext,
   buyerId: string,
   commodity: Commodity,
 ): BiddingRights {
-  const row = store.get<StandingRow>(SELECT_STANDING, buyerId);
+  const row = store.getCached<StandingRow>(SELECT_STANDING, buyerId);
   const standing = row ? toStanding(row) : null;
   return {
     refusal: biddingRefusal(standing, commodity, clock.now()),

@@ -1,13 +1,18 @@
 import assert from 'node:assert';
 import Sqlite, { type Database, type Statement } from 'better-sqlite3';
+import { QueryCache } from './queryCache';
 
-export type ReadStore = Pick<Store, 'get' | 'all' | 'afterCommit'>;
+export type ReadStore = Pick<
+  Store,
+  'get' | 'getCached' | 'all' | 'afterCommit'
+>;
 
 /** Bound SQL on cached statements, and transactions whose effects wait for the commit. */
 export class Store {
   /** Set when SQLite fails a transaction. The health check clears it once a write succeeds. */
   hasFailedWrite = false;
   private readonly statements = new Map<string, Statement>();
+  private queryCache: QueryCache | undefined;
   private effects: (() => void)[] = [];
   private rollbackHooks: (() => void)[] = [];
   private readonly atomically: <Result>(work: () => Result) => Result;
@@ -19,6 +24,21 @@ export class Store {
 
   get<Row>(sql: string, ...values: unknown[]): Row | undefined {
     return this.prepareQuery(sql).get(...values) as Row | undefined;
+  }
+
+  /** As `get`, for a query that reads only the rows with `key` in one of the tables of QueryCache. */
+  getCached<Row>(sql: string, key: string): Readonly<Row> | undefined {
+    const { queryCache } = this;
+    if (!queryCache) return this.get(sql, key);
+    return queryCache.getOrLoad(key, sql, () => {
+      if (this.db.inTransaction) this.onRollback(() => queryCache.evict(key));
+      return this.get<Row>(sql, key);
+    });
+  }
+
+  /** For the server, which is the process that writes the cached tables. */
+  enableQueryCache(): void {
+    this.queryCache = new QueryCache(this.db);
   }
 
   all<Row>(sql: string, ...values: unknown[]): Row[] {
