@@ -14,6 +14,7 @@ type Step = () => boolean;
 const pendingSteps = new Set<Step>();
 let budgetMs = MIN_SLICE_MS;
 let isRefilling = false;
+let urgentWork: Promise<unknown> | undefined;
 
 /** Node accepts one connection an iteration, so a single iteration between slices would starve them. */
 export async function waitForPendingIo(): Promise<void> {
@@ -30,6 +31,7 @@ async function refillBudget(): Promise<void> {
   isRefilling = true;
   const startMs = performance.now();
   await (pendingSteps.size > 0 ? waitForPendingIo() : setImmediate());
+  await urgentWork;
   isRefilling = false;
   // A slice lasts as long as the other work before it, so heavy bidding cannot starve the steps.
   const otherWorkMs = performance.now() - startMs;
@@ -64,3 +66,8 @@ export const runInNextSlice = <Result>(work: () => Result): Promise<Result> =>
       return false;
     }),
   );
+
+/** Delays the next slice until `work` has settled and its callers have been answered. */
+export function runBeforeNextSlice(work: Promise<void>): void {
+  urgentWork = work.then(() => setImmediate());
+}

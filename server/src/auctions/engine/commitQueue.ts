@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Store } from '../../platform/database/store';
 import { isAmbiguousCommit } from '../../platform/http/asRefusal';
+import { runBeforeNextSlice } from '../../platform/timeSlices';
 
 const MAX_BATCH_DELAY_MS = 8;
 
@@ -32,7 +33,7 @@ export class CommitQueue {
         resolve: () => resolve(result),
         reject,
       });
-      if (batchSize === 1) void this.closeBatch();
+      if (batchSize === 1) runBeforeNextSlice(this.closeBatch());
     });
   }
 
