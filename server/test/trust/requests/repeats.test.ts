@@ -1,3 +1,4 @@
+import { operationRoutes } from '@kwian/core/contract/admin/operations';
 import { interventionRoutes } from '@kwian/core/contract/auctions/interventions';
 import type { Route } from '@kwian/core/contract/common/route';
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
@@ -26,12 +27,13 @@ const commands = allRoutes.filter(
     !(area === 'auctions' && access.includes('buyer')),
 );
 
-/** A repeat of these gives the invitation a new code, renews the photo, or lists no auction. */
+/** A repeat of these gives the invitation a new code, renews the photo, lists no auction, or reads the free disk space again. */
 const ANSWERED_ANEW: Route[] = [
   cooperativeRoutes.invite,
   uploadRoutes.put,
   interventionRoutes.holdAll,
   interventionRoutes.resumeAll,
+  operationRoutes.rewriteDatabase,
 ];
 
 const countWrites = () => market.store.get('SELECT total_changes()');
