@@ -58,3 +58,13 @@ test("an account's next read waits until an asynchronous one has settled", async
   ]);
   expect(order).toEqual(['first', 'second']);
 });
+
+test('a refusal that is queued behind another waits for a timer', async () => {
+  const scheduler = new ReadScheduler();
+  const setTimer = vi.spyOn(globalThis, 'setTimeout');
+  await Promise.all([
+    scheduler.delayRefusal('busy'),
+    scheduler.delayRefusal('busy'),
+  ]);
+  expect(setTimer).toHaveBeenCalled();
+});

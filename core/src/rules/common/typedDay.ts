@@ -12,7 +12,7 @@ const FIRST_YEAR = 1900;
 const LAST_YEAR = 2199;
 
 /** Figures alone are never read month first, which nobody in Thailand writes. */
-const FORMATS = ['D M YYYY', 'YYYY M D', 'D MMM YYYY', 'MMM D YYYY'];
+const FORMATS = ['YYYY M D', 'D M YYYY', 'D MMM YYYY', 'MMM D YYYY'];
 
 const TRAILING_TIME =
   /[\s,]+(?:เวลา\s*)?\d\d?(?:(?::\d\d){1,2}|[:.]\d\d\s*น\.?)$/;
@@ -78,10 +78,10 @@ function normalizeDay(typed: string): string {
 /** Reads a date in figures or with its month in words, in either era, as YYYY-MM-DD. */
 export function readDay(typed: string): string | undefined {
   const text = normalizeDay(typed);
-  return FORMATS.map(format => dayjs.utc(text, format, true))
-    .find(
-      day =>
-        day.isValid() && day.year() >= FIRST_YEAR && day.year() <= LAST_YEAR,
-    )
-    ?.format('YYYY-MM-DD');
+  for (const format of FORMATS) {
+    const day = dayjs.utc(text, format, true);
+    if (day.isValid() && day.year() >= FIRST_YEAR && day.year() <= LAST_YEAR)
+      return day.format('YYYY-MM-DD');
+  }
+  return undefined;
 }

@@ -1,8 +1,5 @@
 import { parseOrRefuse } from '@kwian/core/contract/common/issues';
-import {
-  commonRefusals,
-  type Refusal,
-} from '@kwian/core/contract/common/refusal';
+import { commonRefusals } from '@kwian/core/contract/common/refusal';
 import {
   takesIdempotencyKey,
   type Role,
@@ -16,7 +13,6 @@ import express, {
   type Response,
 } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
-import type { RateLimit } from '../access/rateLimiter';
 import type { Actor } from '../actor';
 import type { CommandContext, ServerContext } from '../context';
 import { addDefaultReplay } from '../idempotency/defaultReplay';
@@ -48,20 +44,6 @@ async function authorise(
   return actor;
 }
 
-/** A refused read waits its account's turn too, so that a loop of them cannot fill the thread. */
-const spendLimit = (
-  { limiter, readScheduler }: ServerContext,
-  limit: RateLimit,
-  caller: string,
-): Promise<unknown> =>
-  limiter
-    .spend(limit, caller)
-    .catch((refusal: Refusal) =>
-      limit === 'reads'
-        ? readScheduler.schedule(caller, () => Promise.reject(refusal))
-        : Promise.reject(refusal),
-    );
-
 /** Checks access, then limits, then input, and only then runs the route's work. */
 async function answer<Context extends ServerContext>(
   context: Context,
@@ -76,31 +58,36 @@ async function answer<Context extends ServerContext>(
       : await authorise(context, request, route.access);
   const caller = actor?.userId ?? ipKeyGenerator(request.ip ?? '');
   const limit = rateLimitOf(route);
-  if (limit) await spendLimit(context, limit, caller);
-
-  const call = {
-    actor,
-    visitor: actor ? undefined : visitorAt(caller, response),
-    params: request.params,
-    query: route.query && parseOrRefuse(route.query, request.query),
-    body: route.body && parseOrRefuse(route.body, await readJson(request)),
-    file: route.accepts && (await readFile(request, response)),
-    idempotencyKey: takesIdempotencyKey(route)
-      ? readIdempotencyKey(request)
-      : undefined,
-    recordKey: ignoreKey,
-    language: preferredLanguage(request.headers['accept-language']),
-  };
-  function runHandler(): unknown {
-    // The session may have ended while the body was arriving, or the read was waiting.
-    if (actor && !context.tokens.actorOf(actor.sessionId))
-      throw commonRefusals.unauthorized();
-    return runOnce(context, handler, call);
+  try {
+    if (limit) await context.limiter.spend(limit, caller);
+    const call = {
+      actor,
+      visitor: actor ? undefined : visitorAt(caller, response),
+      params: request.params,
+      query: route.query && parseOrRefuse(route.query, request.query),
+      body: route.body && parseOrRefuse(route.body, await readJson(request)),
+      file: route.accepts && (await readFile(request, response)),
+      idempotencyKey: takesIdempotencyKey(route)
+        ? readIdempotencyKey(request)
+        : undefined,
+      recordKey: ignoreKey,
+      language: preferredLanguage(request.headers['accept-language']),
+    };
+    const runHandler = (): unknown => {
+      // The session may have ended while the body was arriving, or the read was waiting.
+      if (actor && !context.tokens.actorOf(actor.sessionId))
+        throw commonRefusals.unauthorized();
+      return runOnce(context, handler, call);
+    };
+    // A file is made off this thread, and must not hold up its account's other reads.
+    return await (limit === 'reads' && !route.produces
+      ? context.readScheduler.schedule(caller, runHandler)
+      : runHandler());
+  } catch (error) {
+    // A refused read waits its account's turn, so that a loop of them cannot fill the thread.
+    if (limit === 'reads') await context.readScheduler.delayRefusal(caller);
+    throw error;
   }
-  // A file is made off this thread, and must not hold up its account's other reads.
-  return limit === 'reads' && !route.produces
-    ? context.readScheduler.schedule(caller, runHandler)
-    : runHandler();
 }
 
 function refuse(

@@ -9,16 +9,16 @@ const COOLDOWN_FACTOR = 4;
 const REFUSAL_COOLDOWN_MS = 2;
 
 interface QueuedRead {
+  readonly minCooldownMs: number;
   read(): unknown;
   resolve(answer: unknown): void;
   reject(error: unknown): void;
 }
 
-function getCooldownMs(elapsedMs: number, isRefused: boolean): number {
-  if (elapsedMs >= SLOW_READ_MS)
-    return Math.min(elapsedMs * COOLDOWN_FACTOR, MAX_COOLDOWN_MS);
-  return isRefused ? REFUSAL_COOLDOWN_MS : 0;
-}
+const getCooldownMs = (elapsedMs: number): number =>
+  elapsedMs < SLOW_READ_MS
+    ? 0
+    : Math.min(elapsedMs * COOLDOWN_FACTOR, MAX_COOLDOWN_MS);
 
 /**
  * Runs reads in time slices, one account after another, with bids served in between. Neither
@@ -28,16 +28,25 @@ export class ReadScheduler {
   private readonly queuesByAccount = new Map<string, QueuedRead[]>();
   private readonly readyAccountIds: string[] = [];
 
-  schedule(accountId: string, read: () => unknown): Promise<unknown> {
+  schedule(
+    accountId: string,
+    read: () => unknown,
+    minCooldownMs = 0,
+  ): Promise<unknown> {
     return new Promise((resolve, reject) => {
+      const queued = { minCooldownMs, read, resolve, reject };
       const queue = this.queuesByAccount.get(accountId);
       if (queue) {
-        queue.push({ read, resolve, reject });
+        queue.push(queued);
       } else {
-        this.queuesByAccount.set(accountId, [{ read, resolve, reject }]);
+        this.queuesByAccount.set(accountId, [queued]);
         this.markReady(accountId);
       }
     });
+  }
+
+  delayRefusal(accountId: string): Promise<unknown> {
+    return this.schedule(accountId, () => undefined, REFUSAL_COOLDOWN_MS);
   }
 
   private markReady(accountId: string): void {
@@ -56,16 +65,18 @@ export class ReadScheduler {
     const queued = queue.shift();
     assert(queued, `Account ${accountId} is ready without a queued read`);
     const startMs = performance.now();
-    let isRefused = false;
+
     try {
       const answer = queued.read();
       // Awaiting a synchronous answer would add the rest of the slice to its time.
       queued.resolve(answer instanceof Promise ? await answer : answer);
     } catch (error) {
-      isRefused = true;
       queued.reject(error);
     }
-    const cooldownMs = getCooldownMs(performance.now() - startMs, isRefused);
+    const cooldownMs = Math.max(
+      getCooldownMs(performance.now() - startMs),
+      queued.minCooldownMs,
+    );
     if (queue.length === 0) this.queuesByAccount.delete(accountId);
     else if (cooldownMs === 0) this.markReady(accountId);
     else setTimeout(() => this.markReady(accountId), cooldownMs);
