@@ -8,6 +8,7 @@ import {
 } from '@jest/globals';
 import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { autoBidRoutes } from '@kwian/core/contract/auctions/autoBids';
+import { orderRoutes } from '@kwian/core/contract/orders/orders';
 import {
   CHOSEN_UPLOAD_ID,
   getUploadId,
@@ -231,4 +232,15 @@ it('creates photo URLs that the server accepts', () => {
   expect(getUploadId(createClient().api.createPhotoUrl())).toMatch(
     CHOSEN_UPLOAD_ID,
   );
+});
+
+it('waits longer for a document than for a read', async () => {
+  const client = createClient();
+  client.api
+    .download(orderRoutes.confirmation, { params: { id: 'a' } })
+    .catch(() => null);
+  await advance(3 * IDLE_TIMEOUT_MS);
+  expect([...client.inFlight.keys()]).toEqual([
+    'get /orders/a/confirmation.pdf',
+  ]);
 });

@@ -16,6 +16,8 @@ import type { HttpRequest, Transport } from './transport';
 /** Bids, automatic bids and their resolution are the commands under this path. */
 const BIDDING_PATH_PREFIX = '/auctions/:id/';
 const PHOTO_IDLE_TIMEOUT_MS = 20 * SECOND_MS;
+/** The server renders one document at a time, and sends nothing until it is done. */
+const DOCUMENT_IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 
 interface Dependencies {
   send: Transport;
@@ -75,7 +77,11 @@ export function createHttpApi({ send, session, photos }: Dependencies): Api {
         : scheduler.sendCommand(() => sendSigned(request));
     },
 
-    download: (route, input) => downloadFile(requestFor(route, input)),
+    download: (route, input) =>
+      downloadFile({
+        ...requestFor(route, input),
+        idleTimeoutMs: DOCUMENT_IDLE_TIMEOUT_MS,
+      }),
 
     createPhotoUrl: () =>
       getUploadUrl(CHOSEN_UPLOAD_ID_PREFIX + createRandomId()),
