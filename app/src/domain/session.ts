@@ -10,7 +10,7 @@ export const CACHE_STORAGE_KEY = 'cache';
 
 export type SessionState =
   | { status: 'restoring' }
-  | { status: 'signedOut'; byServer: boolean }
+  | { status: 'signedOut'; byServer: boolean; keepsDrafts?: boolean }
   | { status: 'signedIn'; user: User; storage: UserStorage };
 
 export interface Session {

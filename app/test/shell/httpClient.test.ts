@@ -108,11 +108,28 @@ describe('an expired token', () => {
       expect(await app.state()).toEqual({
         status: 'signedOut',
         byServer: true,
+        keepsDrafts: true,
       });
       expect(app.wire.refresh).toHaveBeenCalledTimes(1);
       expect(app.device.secret).toBeNull();
     },
   );
+
+  it('deletes the drafts of an account that was closed', async () => {
+    const app = await signedIn();
+    await app.session.state.getState().storage.setItem('drafts', '{}');
+    app.wire.refresh.mockReturnValue([
+      401,
+      {
+        code: 'unauthorized',
+        message: 'Sign in',
+        details: { cause: 'account_closed' },
+      },
+    ]);
+    await expect(app.ask()).rejects.toBeInstanceOf(Refused);
+    await aMoment();
+    expect(app.device.stored.size).toBe(0);
+  });
 
   it.each<[string, () => Reply | Promise<Reply>]>([
     ['a timeout', timeOut],

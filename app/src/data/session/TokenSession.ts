@@ -3,7 +3,7 @@ import {
   type Session as Grant,
 } from '@kwian/core/contract/members/auth';
 import { createStore } from 'zustand/vanilla';
-import { isRefusedWith } from '../../domain/api';
+import { Refused } from '../../domain/api';
 import type { Device } from '../../domain/device';
 import type { Session, SessionState } from '../../domain/session';
 import { requestFor } from '../api/requestFor';
@@ -58,12 +58,7 @@ export class TokenSession implements Session {
     if (!this.current) return;
     this.queueLogout();
     this.sendPendingLogouts();
-    const { storage, photos } = this.device;
-    await Promise.allSettled([
-      this.end({ byServer: false }),
-      clearUserStorage(storage),
-      photos.draftFolder.clear(),
-    ]);
+    await this.end(this.current, { byServer: false });
   }
 
   /** Nothing waits for these: leaving a phone must not depend on the signal. A failed one stays pending. */
@@ -87,13 +82,10 @@ export class TokenSession implements Session {
     return this.current?.user.id === refused.user.id ? this.current : null;
   }
 
-  /** Keeps the user's drafts and unanswered bids, until they or another user sign in. */
-  async expire(refused: Grant): Promise<void> {
+  /** Unless the account was closed, its drafts and unanswered bids stay until another user signs in. */
+  async expire(refused: Grant, isAccountClosed = false): Promise<void> {
     if (this.current !== refused) return;
-    await Promise.allSettled([
-      this.end({ byServer: true }),
-      clearUserCache(this.device.storage, refused.user.id),
-    ]);
+    await this.end(refused, { byServer: true, keepsDrafts: !isAccountClosed });
   }
 
   private async refresh(old: Grant): Promise<void> {
@@ -104,7 +96,8 @@ export class TokenSession implements Session {
       );
       if (this.current === old) await this.keep(fresh);
     } catch (error) {
-      if (isRefusedWith(error, 401)) void this.expire(old);
+      if (error instanceof Refused && error.status === 401)
+        void this.expire(old, error.body.details?.cause === 'account_closed');
       throw error;
     } finally {
       if (this.renewal?.of === old) this.renewal = null;
@@ -144,14 +137,20 @@ export class TokenSession implements Session {
     this.state.setState({ status: 'signedIn', user, storage }, true);
   }
 
-  private async end(cause: { byServer: boolean }): Promise<void> {
-    const { alerts, photos } = this.device;
+  private async end(
+    { user }: Grant,
+    cause: { byServer: boolean; keepsDrafts?: boolean },
+  ): Promise<void> {
+    const { storage, alerts, photos } = this.device;
     this.current = null;
     this.state.setState({ status: 'signedOut', ...cause }, true);
     await Promise.allSettled([
       this.saveTokens(),
       alerts.clear(),
       photos.thumbnailFolder.clear(),
+      ...(cause.keepsDrafts
+        ? [clearUserCache(storage, user.id)]
+        : [clearUserStorage(storage), photos.draftFolder.clear()]),
     ]);
   }
 }

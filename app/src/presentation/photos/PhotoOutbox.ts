@@ -130,9 +130,9 @@ export class PhotoOutbox {
       const { uri } = await storeDraftPhoto(device.photos, id, saved);
       this.update(url, { uri, status: isOnServer ? 'uploaded' : 'waiting' });
       const sessionState = session.state.getState();
-      const hasSignedOut =
-        sessionState.status === 'signedOut' && !sessionState.byServer;
-      if (hasSignedOut || !this.state.getState()[url])
+      const areDraftsDeleted =
+        sessionState.status === 'signedOut' && !sessionState.keepsDrafts;
+      if (areDraftsDeleted || !this.state.getState()[url])
         await device.photos.draftFolder.remove(id);
     } catch (error) {
       this.update(url, { status: 'failed', error });

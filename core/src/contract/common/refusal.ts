@@ -74,7 +74,8 @@ export const commonRefusals = defineRefusals({
     status: 422,
     fields,
   }),
-  unauthorized: () => ({
+  unauthorized: (cause?: 'account_closed') => ({
+    details: cause && { cause },
     status: 401,
     en: 'Sign in again',
     th: 'กรุณาเข้าสู่ระบบอีกครั้ง',

@@ -66,7 +66,13 @@ export async function refreshSession(
     `SELECT id, user_id FROM sessions WHERE ${isPresented}`,
     values,
   );
-  if (!session) throw commonRefusals.unauthorized();
+  if (!session) {
+    const isClosed = store.get(
+      'SELECT 1 FROM closed_account_tokens WHERE refresh_hash = ?',
+      values.presented,
+    );
+    throw commonRefusals.unauthorized(isClosed ? 'account_closed' : undefined);
+  }
   await context.limiter.spend('refreshes', session.user_id);
 
   return commitSession(context, () => {
@@ -107,15 +113,23 @@ export const endSession = (
     { presented: digest(refreshToken) },
   );
 
-export const endUserSessions = (
+export function endUserSessions(
   context: ServerContext,
   userId: string,
   keptSessionId?: string,
-): void =>
+): void {
+  context.store.run(
+    `INSERT INTO closed_account_tokens
+     SELECT value FROM sessions JOIN users ON users.id = user_id,
+       json_each(json_array(refresh_hash, previous_refresh_hash))
+     WHERE user_id = ? AND removed_at IS NOT NULL AND value IS NOT NULL`,
+    userId,
+  );
   endSessionsWhere(context, 'user_id = :userId AND id IS NOT :keptSessionId', {
     userId,
     keptSessionId,
   });
+}
 
 export const endIdleSessions = (context: ServerContext): void =>
   endSessionsWhere(context, 'expires_at <= :now', { now: context.clock.now() });

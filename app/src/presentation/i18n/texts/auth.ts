@@ -23,9 +23,13 @@ export const auth = {
       th: 'สนใจเปิดตลาดในประเทศของคุณ',
     },
   },
-  signedOut: {
-    en: 'You have been signed out: your session ended, or your account was closed. Sign in again to carry on where you left off.',
-    th: 'ออกจากระบบแล้ว เพราะการเข้าสู่ระบบหมดอายุหรือบัญชีถูกปิด เข้าสู่ระบบอีกครั้งเพื่อทำงานที่ค้างไว้ต่อ',
+  sessionEnded: {
+    en: 'You have been signed out. Sign in again to carry on where you left off.',
+    th: 'ออกจากระบบแล้ว กรุณาเข้าสู่ระบบอีกครั้งเพื่อทำงานที่ค้างไว้ต่อ',
+  },
+  accountClosed: {
+    en: 'You have been signed out, because your account was closed.',
+    th: 'ออกจากระบบแล้ว เพราะบัญชีถูกปิด',
   },
   email: { en: 'E-mail', th: 'อีเมล' },
   password: { en: 'Password', th: 'รหัสผ่าน' },

@@ -22,7 +22,12 @@ export function WelcomeScreen(): ReactElement {
       message={t(`auth.welcome.${edition}.message`, { days: DELIVERY_DAYS })}
     >
       {session.status === 'signedOut' && session.byServer && (
-        <Callout tone="warning" message={t('auth.signedOut')} />
+        <Callout
+          tone="warning"
+          message={t(
+            session.keepsDrafts ? 'auth.sessionEnded' : 'auth.accountClosed',
+          )}
+        />
       )}
       <Stack gap="sm">
         <Button
