@@ -1,10 +1,11 @@
 import { toIso } from '@kwian/core/format/time';
 import { HOUR_MS, SECOND_MS } from '@kwian/core/limits';
+import { MAX_BACKGROUND_REFETCH_DELAY_MS } from '@kwian/core/rules/common/reconnection';
 import type { Page, Request } from '@playwright/test';
 import { AuctionsDriver, openAuction } from './drivers/auctions';
 import { expect, test } from './support/test';
 
-const QUIET_MS = 400;
+const QUIET_MS = SECOND_MS;
 
 /** The paths that the app reads while `act` runs, once the screen has finished loading. */
 async function recordGets(page: Page, act: () => Promise<void>) {
@@ -84,6 +85,9 @@ test('bids and publications reach every screen without a GET', async ({
   const screen = new AuctionsDriver(page);
   const row = screen.row(auction.cooperative.name);
   await screen.open(auction.cooperative.name);
+
+  // The refetch that follows each connection must not count against a bid.
+  await page.waitForTimeout(MAX_BACKGROUND_REFETCH_DELAY_MS);
 
   const ownBid = await recordGets(page, async () => {
     await screen.bid(50, 15_000);

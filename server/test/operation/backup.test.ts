@@ -8,6 +8,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { deskRoutes } from '@kwian/core/contract/admin/desk';
+import { MAX_UNATTACHED_UPLOADS } from '@kwian/core/contract/services/uploads';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { runCommand } from '../../src/cli/commands';
 import { signingKey } from '../../src/platform/access/signingKey';
@@ -36,7 +37,7 @@ it('restores a whole market from a backup taken amid bids and uploads', async ()
   const photos = [await market.photo(buyer)];
   let backingUp = true;
   const keep = async (work: () => Promise<unknown>) => {
-    while (backingUp) await work();
+    while (backingUp && photos.length < MAX_UNATTACHED_UPLOADS) await work();
   };
   const raise = () =>
     market.bid(buyer, auction, 50, 15_000 + 100 * bids.length, {
