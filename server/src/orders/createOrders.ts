@@ -83,6 +83,7 @@ function insertOrder(
 ): void {
   const { seller } = sale;
   const buyer = store.getCached<BuyerRow>(
+    'buyer_profiles',
     'SELECT company_name, tax_id, branch_number, address, lat, lng FROM buyer_profiles WHERE user_id = ?',
     fill.buyerId,
   );

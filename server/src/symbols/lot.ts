@@ -10,6 +10,7 @@ interface LotRow {
 
 export function getLot(context: QueryContext, auctionId: string): Lot {
   const row = context.store.getCached<LotRow>(
+    'lots',
     'SELECT * FROM lots WHERE auction_id = ?',
     auctionId,
   );

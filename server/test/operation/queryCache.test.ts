@@ -13,7 +13,11 @@ beforeEach(async () => {
 afterAll(() => market.stop());
 
 const readRow = () =>
-  market.store.getCached('SELECT province FROM cooperatives WHERE id = ?', id);
+  market.store.getCached(
+    'cooperatives',
+    'SELECT province FROM cooperatives WHERE id = ?',
+    id,
+  );
 const setProvince = (province: string, store = market.store) =>
   store.run('UPDATE cooperatives SET province = ? WHERE id = ?', province, id);
 

@@ -26,6 +26,7 @@ const getUnfinishedOrdersSatang = (
   buyerId: string,
 ): number =>
   store.getCached<{ total: number }>(
+    'orders',
     `SELECT total(total_satang) AS total FROM orders
      WHERE buyer_id = ? AND state IN ('awaiting_delivery', 'late', 'delivered', 'disputed')`,
     buyerId,
@@ -64,6 +65,7 @@ function getLimitTotals(
 ): Pick<BidTotals, 'limitTHB' | 'headroomTHB'> {
   const limitSatang =
     context.store.getCached<{ limit_satang: number | null }>(
+      'buyer_profiles',
       'SELECT limit_satang FROM buyer_profiles WHERE user_id = ?',
       buyerId,
     )?.limit_satang ?? null;

@@ -51,6 +51,7 @@ export function getCooperativeSummary(
   id: string,
 ): CooperativeSummary {
   const summary = context.store.getCached<CooperativeSummary>(
+    'cooperatives',
     'SELECT id, name, province, lat, lng FROM cooperatives WHERE id = ?',
     id,
   );

@@ -55,7 +55,11 @@ export function getBiddingRights(
   buyerId: string,
   commodity: Commodity,
 ): BiddingRights {
-  const row = store.getCached<StandingRow>(SELECT_STANDING, buyerId);
+  const row = store.getCached<StandingRow>(
+    'buyer_profiles',
+    SELECT_STANDING,
+    buyerId,
+  );
   const standing = row ? toStanding(row) : null;
   return {
     refusal: biddingRefusal(standing, commodity, clock.now()),

@@ -9,6 +9,7 @@ const KEY_COLUMNS = {
   lots: 'auction_id',
   orders: 'buyer_id',
 };
+export type CachedTable = keyof typeof KEY_COLUMNS;
 
 const AFFECTED_ROWS = {
   INSERT: ['NEW'],
@@ -21,7 +22,6 @@ const TTL_MS = SECOND_MS;
 
 /** Keeps a query's result until this connection writes a row with its key. */
 export class QueryCache {
-  /** The keys are ids, which are unique across tables. */
   private readonly resultsByKey = new LRUCache<string, Map<string, unknown>>({
     max: MAX_KEY_COUNT,
     ttl: TTL_MS,
@@ -29,27 +29,36 @@ export class QueryCache {
 
   /** Evicts through temporary triggers, so that no command can omit it. */
   constructor(db: Database) {
-    db.function('evict_cached', key => this.evict(key as string));
+    db.function('evict_cached', (table, key) =>
+      this.evict(table as CachedTable, key as string),
+    );
     for (const [table, column] of Object.entries(KEY_COLUMNS)) {
       for (const [operation, rows] of Object.entries(AFFECTED_ROWS)) {
-        const evictions = rows.map(row => `evict_cached(${row}.${column})`);
+        const evictions = rows.map(
+          row => `evict_cached('${table}', ${row}.${column})`,
+        );
         db.exec(`CREATE TEMP TRIGGER evict_${table}_${operation} AFTER ${operation} ON ${table}
           BEGIN SELECT ${evictions.join()}; END`);
       }
     }
   }
 
-  getOrLoad<Result>(key: string, sql: string, load: () => Result): Result {
-    let resultsBySql = this.resultsByKey.get(key);
+  getOrLoad<Result>(
+    table: CachedTable,
+    key: string,
+    sql: string,
+    load: () => Result,
+  ): Result {
+    let resultsBySql = this.resultsByKey.get(table + key);
     if (!resultsBySql) {
       resultsBySql = new Map();
-      this.resultsByKey.set(key, resultsBySql);
+      this.resultsByKey.set(table + key, resultsBySql);
     }
     if (!resultsBySql.has(sql)) resultsBySql.set(sql, load());
     return resultsBySql.get(sql) as Result;
   }
 
-  evict(key: string): void {
-    this.resultsByKey.delete(key);
+  evict(table: CachedTable, key: string): void {
+    this.resultsByKey.delete(table + key);
   }
 }

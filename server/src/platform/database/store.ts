@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import Sqlite, { type Database, type Statement } from 'better-sqlite3';
-import { QueryCache } from './queryCache';
+import { QueryCache, type CachedTable } from './queryCache';
 
 export type ReadStore = Pick<
   Store,
@@ -26,12 +26,17 @@ export class Store {
     return this.prepareQuery(sql).get(...values) as Row | undefined;
   }
 
-  /** As `get`, for a query that reads only the rows with `key` in one of the tables of QueryCache. */
-  getCached<Row>(sql: string, key: string): Readonly<Row> | undefined {
+  /** As `get`, for a query that reads only the rows of `table` that have `key`. */
+  getCached<Row>(
+    table: CachedTable,
+    sql: string,
+    key: string,
+  ): Readonly<Row> | undefined {
     const { queryCache } = this;
     if (!queryCache) return this.get(sql, key);
-    return queryCache.getOrLoad(key, sql, () => {
-      if (this.db.inTransaction) this.onRollback(() => queryCache.evict(key));
+    return queryCache.getOrLoad(table, key, sql, () => {
+      if (this.db.inTransaction)
+        this.onRollback(() => queryCache.evict(table, key));
       return this.get<Row>(sql, key);
     });
   }

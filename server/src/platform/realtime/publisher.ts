@@ -78,9 +78,8 @@ export class Publisher {
 
   /** Tells a room that cached data is stale. `trackChanges` calls it for every write. */
   publishChange(room: string, change: DataChange): void {
-    this.store.afterCommit(() => {
-      if (this.hasSubscribers(room)) this.changes.add(room, change);
-    });
+    if (!this.hasSubscribers(room)) return;
+    this.store.afterCommit(() => this.changes.add(room, change));
   }
 
   /**
