@@ -194,6 +194,7 @@ test('a dispute whose answer is lost is found to have arrived', async ({
     await route.abort('timedout');
   });
   await buyer.open();
+  await buyer.timeline.last().scrollIntoViewIfNeeded();
   await buyer.button('Raise dispute').click();
   await buyer.page
     .getByRole('textbox', { name: 'What is wrong?' })
@@ -202,6 +203,7 @@ test('a dispute whose answer is lost is found to have arrived', async ({
   await buyer.button('Send dispute').click();
 
   await expect(buyer.status).toContainText('Disputed');
+  await expect(buyer.status).toBeInViewport();
 });
 
 test("an admin's form gives way to a colleague's decision", async ({

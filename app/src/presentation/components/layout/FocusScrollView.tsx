@@ -13,6 +13,9 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 
+/** Keeps the heading or hint above a field in view. */
+const TOP_MARGIN = 120;
+
 /** Scrolls the nearest FocusScrollView to one of its descendants. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(
   null,
@@ -35,7 +38,7 @@ export function FocusScrollView({
   const scrollToView = useCallback((view: View): void => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y }),
+      scrollRef.current?.scrollTo({ y: Math.max(0, y - TOP_MARGIN) }),
     );
   }, []);
 
