@@ -86,9 +86,9 @@ export class World {
         'SELECT seq FROM bids WHERE auction_id = ? ORDER BY seq',
         auction.id,
       );
-      auction.bids.forEach(
-        (bid, index) => (bid.id ??= `${auction.id}_${rows[index]?.seq}`),
-      );
+      // The server has fewer bids until its job has opened the auction.
+      for (const [index, bid] of auction.bids.slice(0, rows.length).entries())
+        bid.id ??= `${auction.id}_${rows[index].seq}`;
     }
   }
 
