@@ -8,10 +8,15 @@ import { audit } from './audit';
 import { acknowledgedIn, CrashingMarket } from './crashingMarket';
 
 const KILLS = Number(process.env.KILLS ?? 3);
-const MOMENTS = ['amid bids', 'inside a close', 'around a close'] as const;
+const MOMENTS = ['amid bids', 'inside a close', 'after a close'] as const;
 // Deep enough to reach beyond the orders of the first auction that closes.
 const CLOSE_DEPTH = 40;
 type Moment = (typeof MOMENTS)[number];
+
+const countResults = (market: CrashingMarket) =>
+  market.live.filter(lot =>
+    lot.events.some(event => event.name === 'auction:closed'),
+  ).length;
 
 async function tradeUntilKilled(market: CrashingMarket, moment: Moment) {
   const { dice, server } = market;
@@ -20,6 +25,10 @@ async function tradeUntilKilled(market: CrashingMarket, moment: Moment) {
   await Promise.race([market.acknowledgements(dice.between(30, 90)), bidding]);
 
   if (moment !== 'amid bids') market.leapPastEveryEnd();
+  if (moment === 'after a close')
+    await expect
+      .poll(() => countResults(market), { interval: 1 })
+      .toBeGreaterThanOrEqual(market.live.length / 3);
   await (moment === 'inside a close'
     ? server.printed(/killed while closing/)
     : setTimeout(dice.between(0, 25)));

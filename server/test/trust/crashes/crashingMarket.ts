@@ -66,7 +66,9 @@ export class CrashingMarket {
       FATAL_READING: String(fatalReading),
     });
     this.scenario.url = await this.server.url();
-    for (const buyer of this.buyers) expect(await buyer.renew()).toBe(true);
+    // A token that is first renewed as a leap begins would expire again before its retry.
+    for (const buyer of [...this.buyers, ...this.autoBidders])
+      expect(await buyer.renew()).toBe(true);
     await this.scenario.admin.call(interventionRoutes.resumeAll);
   }
 
