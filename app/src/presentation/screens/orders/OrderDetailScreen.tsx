@@ -4,9 +4,8 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { QueryView } from '../../components/data/QueryView';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
@@ -45,13 +44,6 @@ export function OrderDetailScreen({
   const side = useSide();
   const { orderId } = route.params;
   const query = useApiQuery(orderRoutes.get, { params: { id: orderId } });
-  const bodyRef = useRef<ScrollView>(null);
-  const state = query.data?.state;
-  // The status at the top is the only sign that a dispute or a receipt went through.
-  useEffect(() => {
-    bodyRef.current?.scrollTo({ y: 0 });
-  }, [state]);
-
   return (
     <Screen
       scroll={false}
@@ -61,7 +53,8 @@ export function OrderDetailScreen({
       <QueryView query={query}>
         {order => (
           <>
-            <ScreenBody ref={bodyRef}>
+            {/* Keyed, so that a new state starts at the top, where its status is. */}
+            <ScreenBody key={order.state}>
               <OrderStatus order={order} />
               <DeclineNotice order={order} />
               <OrderRecord order={order}>
