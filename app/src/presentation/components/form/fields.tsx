@@ -4,6 +4,7 @@ import {
   type Control,
   type FieldPath,
   type FieldValues,
+  type ControllerRenderProps,
 } from 'react-hook-form';
 import { Checkbox, type CheckboxProps } from '../controls/Checkbox';
 import {
@@ -54,27 +55,54 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
+interface FocusableControllerProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  children: (
+    field: Pick<ControllerRenderProps<Values>, 'value' | 'onChange'> & {
+      error?: string;
+    },
+  ) => ReactElement;
+}
+
+/** Binds a control that has no text input to its form. */
+function FocusableController<Values extends FieldValues, Output>({
+  control,
+  name,
+  children,
+}: FocusableControllerProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <FocusTarget ref={ref}>
+      {children({ value, onChange, error: fieldState.error?.message })}
+    </FocusTarget>
+  );
+}
+
 /** In an `optional` field, a second tap takes the choice back. */
 export function FormChoiceField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
 }: Bound<ChoiceFieldProps<OptionValue>, Values, Output>): ReactElement {
-  const {
-    field: { ref, ...field },
-    fieldState,
-  } = useController({ control, name });
   return (
-    <FocusTarget ref={ref}>
-      <ChoiceField
-        {...props}
-        value={field.value}
-        error={fieldState.error?.message}
-        onChange={value =>
-          field.onChange(props.optional && value === field.value ? null : value)
-        }
-      />
-    </FocusTarget>
+    <FocusableController control={control} name={name}>
+      {field => (
+        <ChoiceField
+          {...props}
+          value={field.value}
+          error={field.error}
+          onChange={value =>
+            field.onChange(
+              props.optional && value === field.value ? null : value,
+            )
+          }
+        />
+      )}
+    </FocusableController>
   );
 }
 
@@ -83,19 +111,17 @@ export function FormMultiChoiceField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<MultiChoiceFieldProps<OptionValue>, Values, Output>): ReactElement {
-  const {
-    field: { ref, ...field },
-    fieldState,
-  } = useController({ control, name });
   return (
-    <FocusTarget ref={ref}>
-      <MultiChoiceField
-        {...props}
-        values={field.value ?? []}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
-      />
-    </FocusTarget>
+    <FocusableController control={control} name={name}>
+      {field => (
+        <MultiChoiceField
+          {...props}
+          values={field.value ?? []}
+          error={field.error}
+          onChange={field.onChange}
+        />
+      )}
+    </FocusableController>
   );
 }
 
@@ -104,19 +130,17 @@ export function FormCheckbox<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<CheckboxProps, Values, Output>): ReactElement {
-  const {
-    field: { ref, ...field },
-    fieldState,
-  } = useController({ control, name });
   return (
-    <FocusTarget ref={ref}>
-      <Checkbox
-        {...props}
-        checked={field.value === true}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
-      />
-    </FocusTarget>
+    <FocusableController control={control} name={name}>
+      {field => (
+        <Checkbox
+          {...props}
+          checked={field.value === true}
+          error={field.error}
+          onChange={field.onChange}
+        />
+      )}
+    </FocusableController>
   );
 }
 
@@ -125,18 +149,16 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Bound<DateTimeFieldProps, Values, Output>): ReactElement {
-  const {
-    field: { ref, ...field },
-    fieldState,
-  } = useController({ control, name });
   return (
-    <FocusTarget ref={ref}>
-      <DateTimeField
-        {...props}
-        value={field.value ?? ''}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
-      />
-    </FocusTarget>
+    <FocusableController control={control} name={name}>
+      {field => (
+        <DateTimeField
+          {...props}
+          value={field.value ?? ''}
+          error={field.error}
+          onChange={field.onChange}
+        />
+      )}
+    </FocusableController>
   );
 }
