@@ -24,7 +24,7 @@ import { getBidTotals } from './queries/exposure';
 import { listAuctions } from './queries/list';
 import { findAuction, toAuction } from './queries/reading';
 
-const replayAuction = (
+export const replayAuction = (
   context: QueryContext,
   _call: unknown,
   auctionId: string,

@@ -1,17 +1,10 @@
-import {
-  auctionRoutes,
-  type Auction,
-} from '@kwian/core/contract/auctions/auctions';
+import { auctionRoutes } from '@kwian/core/contract/auctions/auctions';
 import { cooperativeRoutes } from '@kwian/core/contract/members/cooperatives';
 import { offerRoutes } from '@kwian/core/contract/offers/offers';
 import type { AuctionContext } from '../auctions/context';
-import {
-  findAuction,
-  toAuction,
-  visibleAuction,
-} from '../auctions/queries/reading';
+import { replayAuction } from '../auctions/handlers';
+import { toAuction, visibleAuction } from '../auctions/queries/reading';
 import { findCooperative } from '../members/cooperatives/reading';
-import type { QueryContext } from '../platform/context';
 import { handle, type Handler } from '../platform/http/handler';
 import { cancelOffer, cancelOfferAsAdmin, skipRun } from './change';
 import { editOffer } from './edit';
@@ -21,12 +14,6 @@ import { getLastSaleTerms } from './publishing/lastSaleTerms';
 import { commitAndReconcile } from './reconcile';
 import { restoreRun } from './schedules/restore';
 import { setSuspension } from './suspension';
-
-const replayAuction = (
-  context: QueryContext,
-  _call: unknown,
-  id: string,
-): Auction => toAuction(context, findAuction(context, id));
 
 export const offerHandlers: Handler<AuctionContext>[] = [
   handle(
