@@ -7,7 +7,7 @@ import { openApiDocument } from '../platform/system/openApi';
 import { runCreate, runEraseStaff, runRemove, runResetCode } from './accounts';
 import { backUpContinuously, backUpOnce } from './backup/continuousBackup';
 import { backUpToFolder } from './backup/folderBackup';
-import { dryRunRestore, restoreMarket } from './backup/restore';
+import { restoreMarket, simulateRestore } from './backup/restore';
 import { withMarket, type CliContext } from './openMarket';
 import { verifyMarket } from './verify';
 
@@ -56,7 +56,7 @@ function runRestore(
   folder: string,
   options: Options,
 ): Output {
-  const restore = options['dry-run'] ? dryRunRestore : restoreMarket;
+  const restore = options['dry-run'] ? simulateRestore : restoreMarket;
   return restore(settings, {
     folder,
     snapshotId: options.snapshot,

@@ -140,7 +140,7 @@ export async function restoreMarket(
 }
 
 /** Works beside the running market. It leaves no copy, whose backups would replace the market's. */
-export async function dryRunRestore(
+export async function simulateRestore(
   { DATA_DIR }: Settings,
   options: RestoreOptions,
 ): Promise<string> {
