@@ -3,15 +3,15 @@ import { DAY_MS, SECOND_MS } from '@kwian/core/limits';
 import { openAuction } from './drivers/auctions';
 import { expect, test } from './support/test';
 
+const openAsNewBuyer = async ({ market, openPhone }, auction) =>
+  openAuction(await openPhone({ user: await market.buyer() }), auction);
+
 test('Acceptance check 3: a bid under the minimum is rejected, naming the minimum', async ({
   market,
   openPhone,
 }) => {
   const auction = await market.offer((await market.cooperative()).seller);
-  const anan = await openAuction(
-    await openPhone({ user: await market.buyer() }),
-    auction,
-  );
+  const anan = await openAsNewBuyer({ market, openPhone }, auction);
 
   await anan.review(50, 14_900);
 
@@ -27,14 +27,8 @@ test('Acceptance check 4: an outbid buyer sees it, is notified, and leads again 
   openPhone,
 }) => {
   const auction = await market.offer((await market.cooperative()).seller);
-  const anan = await openAuction(
-    await openPhone({ user: await market.buyer() }),
-    auction,
-  );
-  const busaba = await openAuction(
-    await openPhone({ user: await market.buyer() }),
-    auction,
-  );
+  const anan = await openAsNewBuyer({ market, openPhone }, auction);
+  const busaba = await openAsNewBuyer({ market, openPhone }, auction);
 
   await anan.bid(50, 15_000);
   await expect(busaba.price).toHaveValue('15,100');
@@ -67,10 +61,7 @@ test('Acceptance check 5: a bid with 30 s left adds 60 s, whatever the phone’s
   openPhone,
 }) => {
   const auction = await market.offer((await market.cooperative()).seller);
-  const anan = await openAuction(
-    await openPhone({ user: await market.buyer() }),
-    auction,
-  );
+  const anan = await openAsNewBuyer({ market, openPhone }, auction);
   const abroad = await openPhone({
     user: await market.buyer(),
     timezoneId: 'America/New_York',
@@ -138,10 +129,7 @@ test('a double tap never confirms by itself, and on Confirm makes one bid', asyn
   openPhone,
 }) => {
   const auction = await market.offer((await market.cooperative()).seller);
-  const anan = await openAuction(
-    await openPhone({ user: await market.buyer() }),
-    auction,
-  );
+  const anan = await openAsNewBuyer({ market, openPhone }, auction);
   await anan.quantity.fill('10');
 
   for (let opening = 1; opening <= 20; opening++) {
@@ -165,10 +153,7 @@ test('a bid whose answer is lost is found to have landed', async ({
   openPhone,
 }) => {
   const auction = await market.offer((await market.cooperative()).seller);
-  const anan = await openAuction(
-    await openPhone({ user: await market.buyer() }),
-    auction,
-  );
+  const anan = await openAsNewBuyer({ market, openPhone }, auction);
   await anan.page.route('**/bids', async route => {
     await route.fetch();
     await route.abort('timedout');
